@@ -1,0 +1,20 @@
+export const MAX_NAME_LENGTH = 80;
+export const MAX_AMOUNT_LENGTH = 60;
+export const MAX_UNIT_LENGTH = 20;
+export const MAX_NOTE_LENGTH = 1000;
+
+export const MIN_CONCENTRATION_MG_PER_ML = 1;
+export const MAX_CONCENTRATION_MG_PER_ML = 1000;
+
+export const MIN_INTERVAL_HOURS = 24;
+export const MAX_INTERVAL_HOURS = 720;
+export const INTERVAL_STEP_HOURS = 12;
+export const MAX_CYCLE_DAY_COUNT = 365;
+
+export const MAX_FUTURE_LOG_MINUTES = 5;
+
+export const DEFAULT_LOW_THRESHOLD = 2;
+export const EXPIRY_WARNING_DAY_COUNT = 3;
+
+export const FREE_SCHEDULE_LIMIT = 1;
+export const FREE_VIAL_LIMIT = 2;

@@ -1,0 +1,11 @@
+export const PRESET_KEYS = ['cyp', 'enan', 'ev'] as const;
+
+/** `name` is the stored value; screens show the translation of the preset key. */
+export const PRESETS = {
+  cyp: { name: 'Testosterone cypionate', concentrationMgPerMl: 200 },
+  enan: { name: 'Testosterone enanthate', concentrationMgPerMl: 250 },
+  ev: { name: 'Estradiol valerate', concentrationMgPerMl: 40 },
+} as const;
+
+export const HORMONE_UNIT = 'mg';
+export const PEPTIDE_UNITS = ['mcg', 'mg', 'IU', 'units', 'ml'] as const;

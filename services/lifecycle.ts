@@ -1,0 +1,6 @@
+export type LifecycleState = 'active' | 'inactive' | 'background';
+
+export interface Lifecycle {
+  subscribeToState(listener: (state: LifecycleState) => void): () => void;
+  subscribeToUncaughtErrors(listener: (error: unknown) => void): () => void;
+}

@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+
+const MAX_ID_LENGTH = 64;
+const DATE_PATTERN = '(?:19|2\\d)\\d\\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\\d|3[01])';
+const TIME_PATTERN = '(?:[01]\\d|2[0-3]):[0-5]\\d';
+
+const createPatternSchema = (pattern: string) =>
+  v.pipe(v.string(), v.regex(new RegExp(`^${pattern}$`)));
+
+/** Counts code points, so that an emoji is one character. */
+export const countCharacters = (text: string): number => [...text].length;
+
+export const createTextSchema = (maxLength: number) =>
+  v.pipe(
+    v.string(),
+    v.check((text) => text.length <= maxLength || countCharacters(text) <= maxLength),
+  );
+
+export const IdSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_ID_LENGTH));
+
+/** The format of `Date.prototype.toISOString`, so that string order is chronological order. */
+export const TimestampSchema = createPatternSchema(
+  `${DATE_PATTERN}T${TIME_PATTERN}:[0-5]\\d\\.\\d{3}Z`,
+);
+export const LocalDateSchema = createPatternSchema(DATE_PATTERN);
+export const LocalTimeSchema = createPatternSchema(TIME_PATTERN);
+export const SlotKeySchema = createPatternSchema(`${DATE_PATTERN}#[01]`);
+
+export const NonNegativeNumberSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
+export const PositiveNumberSchema = v.pipe(v.number(), v.finite(), v.gtValue(0));
+export const CountSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
+
+/** A calendar date without a zone, `YYYY-MM-DD`. */
+export type LocalDate = string;
+/** A wall-clock time, `HH:mm`. */
+export type LocalTime = string;

@@ -1,0 +1,39 @@
+import * as v from 'valibot';
+
+import { TimestampSchema } from './fields';
+import { TimeZoneSchema } from './schedule';
+
+export const LANGUAGES = ['en', 'de', 'es', 'fr', 'pt'] as const;
+export const FOLLOW_UP_MINUTES = [30, 60, 120] as const;
+
+/** The settings that a backup carries to another phone. */
+export const PreferencesSchema = v.object({
+  showNamesInNotifications: v.boolean(),
+  followUpMinutes: v.nullable(v.picklist(FOLLOW_UP_MINUTES)),
+  colorScheme: v.picklist(['system', 'light', 'dark']),
+  timeFormat: v.picklist(['system', '12h', '24h']),
+  /** 1 is Monday, 6 is Saturday and 7 is Sunday. */
+  firstWeekday: v.picklist(['system', 1, 6, 7]),
+  language: v.picklist(['system', ...LANGUAGES]),
+});
+
+export const SettingsSchema = v.object({
+  ...PreferencesSchema.entries,
+  disclaimerAccepted: v.boolean(),
+  analyticsEnabled: v.boolean(),
+  appLockEnabled: v.boolean(),
+  isPro: v.boolean(),
+  proExpiresAt: v.nullable(TimestampSchema),
+  proEndedAt: v.nullable(TimestampSchema),
+  /** When every notification was last submitted again. */
+  lastReminderReschedule: v.nullable(TimestampSchema),
+  /** The zone that the pending reminders were planned in. */
+  reminderTimeZone: v.nullable(TimeZoneSchema),
+  hasTimeZoneNotice: v.boolean(),
+  lastBackupAt: v.nullable(TimestampSchema),
+  acknowledgedRecoveryKeys: v.array(v.string()),
+});
+
+export type Preferences = v.InferOutput<typeof PreferencesSchema>;
+export type Settings = v.InferOutput<typeof SettingsSchema>;
+export type Language = (typeof LANGUAGES)[number];
