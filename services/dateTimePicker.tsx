@@ -1,6 +1,10 @@
-import type { ComponentType } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { DateTime } from 'luxon';
+import { useEffect, useEffectEvent, type ComponentType } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { LocalDate, LocalTime } from '../types/fields';
+import type { Clock } from './clock';
 
 export type DateTimePickerProps = {
   mode: 'date' | 'time';
@@ -23,3 +27,89 @@ export interface DateTimePickerService {
   presentation: 'inline' | 'dialog';
   Picker: ComponentType<DateTimePickerProps>;
 }
+
+type ZonedPickerProps = DateTimePickerProps & { timeZone: string };
+
+const TIME_REFERENCE_DATE: LocalDate = '2001-01-01';
+
+/**
+ * The native pickers work on instants. Both directions are converted in the zone that the picker
+ * is told to use, never with `Date`'s local getters, whose zone can be stale on Hermes.
+ */
+function createNativeProps(props: ZonedPickerProps) {
+  const { mode, value, minimumDate, maximumDate, timeZone, onChange } = props;
+  const parseInZone = (isoText: string) => DateTime.fromISO(isoText, { zone: timeZone });
+  const isoValue = mode === 'date' ? `${value}T12:00` : `${TIME_REFERENCE_DATE}T${value}`;
+  const hasMinimum = mode === 'date' && minimumDate !== undefined;
+  const hasMaximum = mode === 'date' && maximumDate !== undefined;
+  return {
+    mode,
+    timeZoneName: timeZone,
+    value: parseInZone(isoValue).toJSDate(),
+    minimumDate: hasMinimum ? parseInZone(minimumDate).toJSDate() : undefined,
+    maximumDate: hasMaximum ? parseInZone(`${maximumDate}T23:59`).toJSDate() : undefined,
+    onValueChange(_event: unknown, date: Date) {
+      // An explicit locale and calendar keep the digits and the year in ISO form.
+      const options = { zone: timeZone, locale: 'en-US', outputCalendar: 'gregory' };
+      const format = mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm';
+      onChange(DateTime.fromJSDate(date, options).toFormat(format));
+    },
+  };
+}
+
+function InlinePicker(props: ZonedPickerProps) {
+  const isDateMode = props.mode === 'date';
+  // iOS has no 24-hour option; its time wheels follow the picker's locale.
+  const timeLocale = props.uses24HourClock ? 'en-GB' : 'en-US';
+  return (
+    <DateTimePicker
+      {...createNativeProps(props)}
+      display={isDateMode ? 'inline' : 'spinner'}
+      locale={isDateMode ? props.languageTag : timeLocale}
+      themeVariant={props.colorScheme}
+      accentColor={props.accentColor}
+      accessibilityLabel={props.accessibilityLabel}
+      style={styles.inlinePicker}
+    />
+  );
+}
+
+/** Opens once per mount. The library's own component resets the dialog on every re-render. */
+function DialogPicker(props: ZonedPickerProps) {
+  const { mode } = props;
+  const reportChange = useEffectEvent((value: string) => props.onChange(value));
+  const reportDismissal = useEffectEvent(() => props.onDismiss());
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...createNativeProps({ ...props, onChange: (value) => reportChange(value) }),
+      is24Hour: props.uses24HourClock,
+      onDismiss: () => reportDismissal(),
+      onError: () => reportDismissal(),
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
+
+export function createDeviceDateTimePicker(clock: Clock): DateTimePickerService {
+  const presentation = Platform.OS === 'ios' ? 'inline' : 'dialog';
+  const PlatformPicker = presentation === 'inline' ? InlinePicker : DialogPicker;
+
+  function Picker(props: DateTimePickerProps) {
+    // A calendar marks today and applies its bounds in the phone's zone. A time uses UTC, where no
+    // clock change skips or repeats one.
+    const timeZone = props.mode === 'date' ? clock.getTimeZone() : 'UTC';
+    return <PlatformPicker {...props} timeZone={timeZone} />;
+  }
+
+  return { presentation, Picker };
+}
+
+const styles = StyleSheet.create({
+  inlinePicker: { alignSelf: 'center' },
+});
