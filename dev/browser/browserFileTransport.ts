@@ -1,0 +1,26 @@
+import type { PickedFile } from '../../services/files';
+import type { FileTransport, SharedFile } from '../fakeFiles';
+
+/** A browser cannot print to a file, so a PDF is downloaded as its HTML. */
+function downloadFile({ baseName, type, text }: SharedFile): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: 'application/octet-stream' }));
+  link.download = `${baseName}.${type === 'pdf' ? 'html' : type}`;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+function pickFile(): Promise<PickedFile | null> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.addEventListener('cancel', () => resolve(null));
+    input.addEventListener('change', () => {
+      const file = input.files?.[0];
+      resolve(file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null);
+    });
+    input.click();
+  });
+}
+
+export const browserFileTransport: FileTransport = { sendFile: downloadFile, pickFile };

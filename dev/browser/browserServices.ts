@@ -1,0 +1,57 @@
+import random from 'lodash/random';
+
+import type { AppServices } from '../../services/appServices';
+import { createDeviceStorage } from '../../services/storage';
+import { createFakeClock } from '../fakeClock';
+import { createFakeFiles } from '../fakeFiles';
+import { createIdGenerator } from '../fakeIds';
+import { createFakeNotifications } from '../fakeNotifications';
+import { createFakeServices, type FakeServices } from '../fakeServices';
+import { applyScenarios } from '../scenarios';
+import { BrowserPicker } from './BrowserPicker';
+import { browserClock, forwardLifecycleEvents, getBrowserLocale } from './browserEnvironment';
+import { browserFileTransport } from './browserFileTransport';
+import { loadNotificationState, saveNotificationState } from './notificationState';
+
+const MAX_ID_SEED = 0xffffffff;
+
+/** Android, because only it has the exact-alarm setting that a scenario can turn off. */
+const PLATFORM = 'android';
+
+/**
+ * Without a `scenario` parameter, records and notifications survive a reload. A scenario runs in
+ * memory, since its records can exceed localStorage and must not replace the user's own.
+ */
+export async function createBrowserServices(): Promise<AppServices> {
+  const searchParams = new URLSearchParams(window.location.search);
+  const fakes = createBrowserFakes();
+  await applyScenarios(fakes, searchParams);
+  const services = searchParams.get('scenario') ? fakes : addPersistence(fakes);
+  Object.assign(globalThis, { pinwheelFakes: services });
+  return services;
+}
+
+function createBrowserFakes(): FakeServices {
+  const clock = createFakeClock(browserClock);
+  const fakes = createFakeServices({ platform: PLATFORM, clock, locale: getBrowserLocale() });
+  forwardLifecycleEvents(fakes.lifecycle);
+  return {
+    ...fakes,
+    files: createFakeFiles(browserFileTransport),
+    dateTimePicker: { presentation: 'inline', Picker: BrowserPicker },
+    generateId: createIdGenerator(random(MAX_ID_SEED)),
+  };
+}
+
+function addPersistence(fakes: FakeServices): AppServices {
+  return {
+    ...fakes,
+    storage: createDeviceStorage(),
+    notifications: createFakeNotifications({
+      platform: PLATFORM,
+      clock: fakes.clock,
+      ...loadNotificationState(),
+      onStateChange: saveNotificationState,
+    }),
+  };
+}

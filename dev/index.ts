@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '../App';
+import type { AppServices } from '../services/appServices';
+import { createDeviceServices } from '../services/deviceServices';
+import { createBrowserServices } from './browser/browserServices';
+import { showStartupError } from './browser/startupError';
+import { createFakeBilling } from './fakeBilling';
+import { createFakeTelemetry } from './fakeTelemetry';
+
+function createPhoneServices(): AppServices {
+  const deviceServices = createDeviceServices();
+  return {
+    ...deviceServices,
+    billing: createFakeBilling(deviceServices.clock),
+    telemetry: createFakeTelemetry(),
+  };
+}
+
+function registerApp(services: AppServices): void {
+  registerRootComponent(() => createElement(App, { services }));
+}
+
+if (Platform.OS === 'web') {
+  createBrowserServices().then(registerApp, showStartupError);
+} else {
+  registerApp(createPhoneServices());
+}
