@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './scripts/chromium';
+
+const PREVIEW_PORT = process.env.PINWHEEL_PREVIEW_PORT ?? '8090';
+const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+const runningServerUrl = process.env.PINWHEEL_BASE_URL;
+
+export default defineConfig({
+  testDir: 'tests/e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: runningServerUrl ?? PREVIEW_URL,
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    screenshot: 'only-on-failure',
+  },
+  webServer: runningServerUrl
+    ? undefined
+    : {
+        command: `npm run preview:export && npm run preview:serve -- --port ${PREVIEW_PORT}`,
+        url: PREVIEW_URL,
+        timeout: 600_000,
+      },
+});
