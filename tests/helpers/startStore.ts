@@ -1,0 +1,50 @@
+import type { FakeServices } from '../../dev/fakeServices';
+import { createAppStore } from '../../store/createAppStore';
+import { type PrepareOptions, prepareServices } from './prepareServices';
+import { type ApplyChange, createTimeControls } from './timeControls';
+
+const stopFunctions = new Set<() => void>();
+
+afterEach(() => {
+  stopFunctions.forEach((stopStore) => stopStore());
+});
+
+const applyChange: ApplyChange = async (change, timerDurationMs = 0) => {
+  change();
+  await jest.advanceTimersByTimeAsync(timerDurationMs);
+};
+
+/** Resolves once the store has loaded and synced. It switches Jest to fake timers. */
+export async function startStore(options: PrepareOptions = {}) {
+  jest.useFakeTimers({ advanceTimers: true });
+  return launchStore(await prepareServices(options));
+}
+
+async function launchStore(services: FakeServices) {
+  const { state, actions, start } = createAppStore(services);
+  const stopSubscriptions = await start();
+  function stopStore(): void {
+    if (stopFunctions.delete(stopStore)) stopSubscriptions();
+  }
+  stopFunctions.add(stopStore);
+
+  const timeControls = createTimeControls(services, applyChange);
+  const waitUntilIdle = () => timeControls.runTimers();
+  await waitUntilIdle();
+
+  return {
+    ...timeControls,
+    state,
+    getState: state.getState,
+    actions,
+    services,
+    /** Resolves once the notification sync that follows an action has finished. */
+    waitUntilIdle,
+    stop: stopStore,
+    /** Stops this store and returns a new one on the same services. */
+    restart() {
+      stopStore();
+      return launchStore(services);
+    },
+  };
+}
