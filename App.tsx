@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DialogProvider } from './components/DialogProvider';
+import { SnackbarProvider } from './components/SnackbarProvider';
+import { StartupGate } from './components/StartupGate';
+import { ThemeProvider } from './components/ThemeProvider';
+import { AppStoreContext } from './hooks/useAppStore';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { AppServices } from './services/appServices';
+import { createAppStore } from './store/createAppStore';
+
+export function App({ services }: { services: AppServices }) {
+  const [appStore] = useState(() => createAppStore(services));
+  useEffect(() => appStore.start(), [appStore]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <AppStoreContext value={appStore}>
+            <I18nextProvider i18n={appStore.i18n}>
+              <ThemeProvider>
+                <StartupGate>
+                  <SnackbarProvider>
+                    <DialogProvider>
+                      <RootNavigator />
+                    </DialogProvider>
+                  </SnackbarProvider>
+                </StartupGate>
+              </ThemeProvider>
+            </I18nextProvider>
+          </AppStoreContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

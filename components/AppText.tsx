@@ -1,0 +1,46 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import type { ColorToken } from '../theme/colors';
+import { useTheme } from '../theme/themeContext';
+import { FONT_FAMILIES, type FontWeight, type TextVariant, TYPOGRAPHY } from '../theme/typography';
+
+type AppTextProps = TextProps & {
+  variant?: TextVariant;
+  color?: ColorToken;
+  weight?: FontWeight;
+  align?: 'center' | 'right';
+  /** Gives digits equal widths, for times and amounts. */
+  isTabular?: boolean;
+};
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  isTabular,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        styles[variant],
+        { color: colors[color] },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        align && styles[align],
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,65 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '../theme/metrics';
+import { useToneColors } from '../theme/tones';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconComponent } from './Icon';
+
+const DEFAULT_ICONS = { warning: TriangleAlert, danger: CircleAlert, info: Info };
+
+type BannerProps = {
+  title: string;
+  text?: string;
+  tone?: keyof typeof DEFAULT_ICONS;
+  icon?: IconComponent;
+  /** Makes the whole banner a button, which ends in `actionLabel` or else in a chevron. */
+  onPress?(): void;
+  actionLabel?: string;
+};
+
+export function Banner({ title, text, tone = 'warning', icon, onPress, actionLabel }: BannerProps) {
+  const { fill, foreground } = useToneColors(tone === 'info' ? 'primary' : tone);
+  return (
+    <Card
+      fill={fill}
+      onPress={onPress}
+      accessibilityLabel={[title, text, actionLabel].filter(Boolean).join(', ')}
+      style={styles.banner}
+    >
+      <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
+      <View style={styles.texts}>
+        <AppText variant="label" color={foreground}>
+          {title}
+        </AppText>
+        {text ? (
+          <AppText variant="caption" color="textSecondary">
+            {text}
+          </AppText>
+        ) : null}
+      </View>
+      {onPress && actionLabel ? (
+        <AppText variant="label" color={foreground} align="right" style={styles.action}>
+          {actionLabel}
+        </AppText>
+      ) : null}
+      {onPress && !actionLabel && <Icon icon={ChevronRight} color={foreground} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flex: 1 },
+  action: { maxWidth: '35%' },
+});

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../theme/metrics';
+import type { Tone } from '../theme/tones';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+
+const MAX_TEXT_WIDTH = 320;
+
+type EmptyStateProps = {
+  title: string;
+  message: string;
+  icon?: IconComponent;
+  tone?: Tone;
+  /** A drawing in place of the icon tile. */
+  illustration?: ReactNode;
+  action?: { label: string; icon?: IconComponent; isBusy?: boolean; onPress(): void };
+  /** Secondary actions. */
+  children?: ReactNode;
+};
+
+export function EmptyState({
+  title,
+  message,
+  icon,
+  tone = 'primary',
+  illustration,
+  action,
+  children,
+}: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      {illustration}
+      {icon && <IconTile icon={icon} tone={tone} size="large" />}
+      <View style={styles.texts}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      </View>
+      <View style={styles.actions}>
+        {action && <Button {...action} />}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    padding: SPACING.xxl,
+  },
+  texts: { maxWidth: MAX_TEXT_WIDTH, gap: SPACING.xs },
+  actions: { maxWidth: '100%', gap: SPACING.xs },
+});

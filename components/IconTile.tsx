@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SIZES } from '../theme/metrics';
+import { useTheme } from '../theme/themeContext';
+import { type Tone, useToneColors } from '../theme/tones';
+import { Icon, type IconComponent } from './Icon';
+
+const DIMENSIONS = {
+  small: { tileSize: 40, iconSize: SIZES.icon, borderRadius: RADIUS.tile },
+  medium: { tileSize: SIZES.iconTile, iconSize: 24, borderRadius: RADIUS.tile },
+  large: { tileSize: 64, iconSize: 32, borderRadius: RADIUS.card },
+};
+
+type IconTileProps = { icon: IconComponent; tone?: Tone; size?: keyof typeof DIMENSIONS };
+
+export function IconTile({ icon, tone = 'neutral', size = 'medium' }: IconTileProps) {
+  const { colors } = useTheme();
+  const { fill, foreground } = useToneColors(tone);
+  const { tileSize, iconSize, borderRadius } = DIMENSIONS[size];
+  return (
+    <View
+      style={[
+        styles.tile,
+        { width: tileSize, height: tileSize, borderRadius, backgroundColor: colors[fill] },
+      ]}
+    >
+      <Icon icon={icon} color={foreground} size={iconSize} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

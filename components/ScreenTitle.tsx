@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+
+type ScreenTitleProps = { title: string; eyebrow?: string };
+
+export function ScreenTitle({ title, eyebrow }: ScreenTitleProps) {
+  return (
+    <View>
+      {eyebrow ? (
+        <AppText variant="label" weight="medium" color="textSecondary">
+          {eyebrow}
+        </AppText>
+      ) : null}
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type PropsWithChildren, useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { useAppState } from '../hooks/useAppStore';
+import { COLORS } from '../theme/colors';
+import { ColorSchemeContext } from '../theme/themeContext';
+
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const preference = useAppState((state) => state.settings.colorScheme);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = preference === 'system' ? systemScheme : preference;
+
+  useEffect(() => {
+    void setBackgroundColorAsync(COLORS[colorScheme].background);
+  }, [colorScheme]);
+
+  return (
+    <ColorSchemeContext value={colorScheme}>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </ColorSchemeContext>
+  );
+}

@@ -1,0 +1,62 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import House from 'lucide-react-native/icons/house';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import PillBottle from 'lucide-react-native/icons/pill-bottle';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useTranslation } from 'react-i18next';
+
+import type { IconComponent } from '../components/Icon';
+import { HistoryScreen } from '../screens/HistoryScreen';
+import { RoutinesScreen } from '../screens/RoutinesScreen';
+import { SitesScreen } from '../screens/SitesScreen';
+import { TodayScreen } from '../screens/TodayScreen';
+import { VialsScreen } from '../screens/VialsScreen';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const createTabOptions = (title: string, Glyph: IconComponent): BottomTabNavigationOptions => ({
+  title,
+  tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} />,
+});
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
+      <Tab.Screen
+        name="Today"
+        component={TodayScreen}
+        options={createTabOptions(t('ui.tabs.today'), House)}
+      />
+      <Tab.Screen
+        name="History"
+        component={HistoryScreen}
+        options={createTabOptions(t('ui.tabs.history'), CalendarDays)}
+      />
+      <Tab.Screen
+        name="Sites"
+        component={SitesScreen}
+        options={createTabOptions(t('ui.tabs.sites'), PersonStanding)}
+      />
+      <Tab.Screen
+        name="Routines"
+        component={RoutinesScreen}
+        options={createTabOptions(t('ui.tabs.routines'), Repeat)}
+      />
+      <Tab.Screen
+        name="Vials"
+        component={VialsScreen}
+        options={createTabOptions(t('ui.tabs.vials'), PillBottle)}
+      />
+    </Tab.Navigator>
+  );
+}

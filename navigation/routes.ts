@@ -1,0 +1,71 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { SlotReference } from '../types/slot';
+
+export type TabParamList = {
+  Today: undefined;
+  History: undefined;
+  Sites: undefined;
+  Routines: undefined;
+  Vials: { vialId?: string } | undefined;
+};
+
+type SetupParams = { isFirstRun?: boolean } | undefined;
+type ScheduleFormParams = { compoundId: string; mode: 'add' | 'edit' | 'resume' | 'restart' };
+type VialFormParams =
+  { vialId?: string; compoundId?: string; returnsToLogForm?: boolean } | undefined;
+
+/** A route that the free plan's limits can stand in front of. */
+export type LimitedRoute =
+  | { name: 'Setup'; params?: SetupParams }
+  | { name: 'ScheduleForm'; params: ScheduleFormParams }
+  | { name: 'VialForm'; params?: VialFormParams };
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Setup: SetupParams;
+  LogForm:
+    | {
+        logId?: string;
+        compoundId?: string;
+        slot?: SlotReference;
+        takenAtMs?: number;
+        newVialId?: string;
+      }
+    | undefined;
+  CompoundForm: { compoundId?: string } | undefined;
+  ScheduleForm: ScheduleFormParams;
+  SiteForm: { siteId?: string } | undefined;
+  VialForm: VialFormParams;
+  VialCorrection: { vialId: string };
+  Reminders: undefined;
+  Settings: undefined;
+  Appearance: undefined;
+  Language: undefined;
+  Disclaimer: undefined;
+  Terms: undefined;
+  Privacy: undefined;
+  Paywall: { trigger: 'scheduleLimit' | 'vialLimit' | 'settings'; nextRoute?: LimitedRoute };
+  Export: { compoundId?: string } | undefined;
+  Backup: undefined;
+  StorageNotice: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabRouteProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<RootStackParamList>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

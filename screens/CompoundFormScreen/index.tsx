@@ -1,0 +1,5 @@
+import { StackScreen } from '../../components/StackScreen';
+
+export function CompoundFormScreen() {
+  return <StackScreen title="CompoundForm" leadingButton="close" />;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '../../components/StackScreen';
+
+export function DisclaimerScreen() {
+  return <StackScreen title="Disclaimer" />;
+}

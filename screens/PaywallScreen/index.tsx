@@ -1,0 +1,5 @@
+import { StackScreen } from '../../components/StackScreen';
+
+export function PaywallScreen() {
+  return <StackScreen title="Paywall" leadingButton="close" />;
+}

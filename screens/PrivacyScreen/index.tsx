@@ -1,0 +1,5 @@
+import { StackScreen } from '../../components/StackScreen';
+
+export function PrivacyScreen() {
+  return <StackScreen title="Privacy" />;
+}

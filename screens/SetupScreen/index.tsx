@@ -1,0 +1,5 @@
+import { StackScreen } from '../../components/StackScreen';
+
+export function SetupScreen() {
+  return <StackScreen title="Setup" leadingButton="close" />;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '../../components/StackScreen';
+
+export function SiteFormScreen() {
+  return <StackScreen title="SiteForm" leadingButton="close" />;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '../../components/StackScreen';
+
+export function StorageNoticeScreen() {
+  return <StackScreen title="StorageNotice" />;
+}

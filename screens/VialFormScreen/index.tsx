@@ -1,0 +1,5 @@
+import { StackScreen } from '../../components/StackScreen';
+
+export function VialFormScreen() {
+  return <StackScreen title="VialForm" leadingButton="close" />;
+}
