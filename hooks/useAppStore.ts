@@ -3,7 +3,8 @@ import { useStore } from 'zustand';
 
 import type { AppServices } from '../services/appServices';
 import type { AppState } from '../store/appState';
-import type { AppActions, AppStore } from '../store/createAppStore';
+import type { AppActions } from '../store/createAppActions';
+import type { AppStore } from '../store/createAppStore';
 
 export const AppStoreContext = createContext<AppStore | null>(null);
 

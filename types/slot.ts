@@ -11,6 +11,10 @@ export type TrackedSlot = Slot & {
   compoundId: string;
   status: SlotStatus;
   log: InjectionLog | null;
+  /** The nominal interval of the timing that the slot belongs to. */
+  intervalMs: number;
+  /** The schedule ends or pauses after this slot. */
+  isLast: boolean;
 };
 
 /** The instants with `fromMs <= instant < toMs`. */

@@ -1,0 +1,29 @@
+import type { Settings } from '../types/settings';
+
+export const DEFAULT_SETTINGS: Settings = {
+  showNamesInNotifications: false,
+  followUpMinutes: null,
+  colorScheme: 'system',
+  timeFormat: 'system',
+  firstWeekday: 'system',
+  language: 'system',
+  disclaimerAccepted: false,
+  analyticsEnabled: true,
+  appLockEnabled: false,
+  isPro: false,
+  proExpiresAt: null,
+  proEndedAt: null,
+  lastReminderReschedule: null,
+  reminderTimeZone: null,
+  hasTimeZoneNotice: false,
+  lastBackupAt: null,
+  acknowledgedRecoveryKeys: [],
+};
+
+/** Replaces lost settings: the user may have opted out of analytics and turned the lock on. */
+export const RECOVERY_SETTINGS: Settings = {
+  ...DEFAULT_SETTINGS,
+  disclaimerAccepted: true,
+  analyticsEnabled: false,
+  appLockEnabled: true,
+};

@@ -1,0 +1,6 @@
+import type { SlotContext } from '../domain/slotStatus';
+import { selectSlotContext } from '../store/selectors';
+import { useAppState } from './useAppStore';
+
+/** Renders the calling component again on every minute tick. */
+export const useSlotContext = (): SlotContext => useAppState(selectSlotContext);

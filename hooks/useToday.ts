@@ -1,0 +1,5 @@
+import { selectToday } from '../store/selectors';
+import type { LocalDate } from '../types/fields';
+import { useAppState } from './useAppStore';
+
+export const useToday = (): LocalDate => useAppState(selectToday);

@@ -1,0 +1,95 @@
+import { toTimestamp } from '../../domain/localTime';
+import { findLatestLog } from '../../domain/logIndex';
+import { applySiteSelection, listRotationSites } from '../../domain/rotation';
+import { archiveSchedule, createSchedule } from '../../domain/scheduleRevision';
+import { findCurrentSchedule } from '../../domain/timing';
+import type { Compound, CompoundInput } from '../../types/compound';
+import type { Timing } from '../../types/schedule';
+import type { AppState } from '../appState';
+import type { RecordChanges } from '../persistence/commitChanges';
+import { isCollectionBlocked } from '../persistence/storageProblems';
+import { findById, removeById, updateById, upsertById } from '../recordLists';
+import { selectSlotContext } from '../selectors';
+import type { StoreContext } from '../storeContext';
+
+const hasLogs = (state: AppState, compoundId: string): boolean =>
+  findLatestLog(state.logIndex.byCompoundId, compoundId) !== null;
+
+function computeSaveChanges(state: AppState, input: CompoundInput): RecordChanges {
+  const stored = findById(state.compounds, input.id);
+  const compounds = upsertById(state.compounds, {
+    ...input,
+    kind: stored && hasLogs(state, stored.id) ? stored.kind : input.kind,
+    createdAt: stored?.createdAt ?? toTimestamp(state.nowMs),
+    archivedAt: stored?.archivedAt ?? null,
+  });
+  const previousSites =
+    stored && input.siteIds.length ? listRotationSites(stored, state.sites, state.compounds) : [];
+  const selection = {
+    selectedSiteIds: input.siteIds.filter(
+      (id) => !stored?.siteIds.includes(id) || findById(previousSites, id),
+    ),
+    releasedSiteIds: previousSites.map(({ id }) => id),
+  };
+  return { sites: applySiteSelection(state.sites, selection, compounds), compounds };
+}
+
+function computeArchiveChanges(state: AppState, { id }: Compound) {
+  const archivedAt = toTimestamp(state.nowMs);
+  const isCurrent = (record: { compoundId: string; archivedAt: string | null }) =>
+    record.compoundId === id && !record.archivedAt;
+  return {
+    schedules: state.schedules.map((schedule) =>
+      isCurrent(schedule) ? archiveSchedule(schedule, selectSlotContext(state)) : schedule,
+    ),
+    vials: state.vials.map((vial) => (isCurrent(vial) ? { ...vial, archivedAt } : vial)),
+    compounds: updateById(state.compounds, id, (compound) => ({ ...compound, archivedAt })),
+  };
+}
+
+function computeRemovalChanges(state: AppState, { id }: Compound) {
+  const isUnrelated = ({ scheduleId }: { scheduleId: string }) =>
+    findById(state.schedules, scheduleId)?.compoundId !== id;
+  return {
+    schedules: state.schedules.filter(({ compoundId }) => compoundId !== id),
+    skippedSlots: state.skippedSlots.filter(isUnrelated),
+    snoozedSlots: state.snoozedSlots.filter(isUnrelated),
+    vials: state.vials.filter(({ compoundId }) => compoundId !== id),
+    compounds: removeById(state.compounds, id),
+  };
+}
+
+export function createCompoundActions({ commit, services }: StoreContext) {
+  /** Adds a compound with its schedule. A null `timing` makes it "as needed". */
+  async function addRoutine(input: CompoundInput, timing: Timing | null): Promise<void> {
+    await commit((state) => {
+      const changes = computeSaveChanges(state, input);
+      if (!timing || findCurrentSchedule(state.schedules, input.id)) return changes;
+      const ids = { id: services.generateId(), compoundId: input.id };
+      return {
+        ...changes,
+        schedules: [...state.schedules, createSchedule(ids, timing, state.nowMs)],
+      };
+    });
+    services.telemetry.track('routine_added', { hasSchedule: timing !== null });
+  }
+
+  /** Newly listed sites are enabled. The kind stays as it is once the compound has logs. */
+  const updateCompound = (input: CompoundInput) =>
+    commit((state) => computeSaveChanges(state, input));
+
+  /** A compound that has logs, or may have unread ones, is archived so that History keeps its name. */
+  const deleteCompound = (compoundId: string) =>
+    commit((state) => {
+      const compound = findById(state.compounds, compoundId);
+      if (!compound) return {};
+      const changes =
+        hasLogs(state, compoundId) || isCollectionBlocked(state.storageProblems, 'logs')
+          ? computeArchiveChanges(state, compound)
+          : computeRemovalChanges(state, compound);
+      const selection = { selectedSiteIds: [], releasedSiteIds: compound.siteIds };
+      return { ...changes, sites: applySiteSelection(state.sites, selection, changes.compounds) };
+    });
+
+  return { addRoutine, updateCompound, deleteCompound };
+}

@@ -1,0 +1,58 @@
+import { toTimestamp } from '../../domain/localTime';
+import { findLogById, findSlotLog } from '../../domain/logIndex';
+import { isTooFarInFuture } from '../../domain/slotMatching';
+import { getVialStatus } from '../../domain/vials';
+import type { InjectionLog, InjectionLogInput } from '../../types/injectionLog';
+import { ActionError } from '../actionError';
+import type { AppState } from '../appState';
+import { appendLogs, replaceLog } from '../persistence/logPages';
+import { findById } from '../recordLists';
+import { selectToday } from '../selectors';
+import type { StoreContext } from '../storeContext';
+
+/** Checks only what `input` changes, so that a stored log always stays editable. */
+function assertCanSave(input: InjectionLogInput, storedLog: InjectionLog | null, state: AppState) {
+  const { scheduleId, slotKey, vialId, takenAt } = input;
+  if (takenAt !== storedLog?.takenAt && isTooFarInFuture(Date.parse(takenAt), state.nowMs)) {
+    throw new ActionError('futureTime');
+  }
+  const isSameSlot = scheduleId === storedLog?.scheduleId && slotKey === storedLog.slotKey;
+  if (
+    !isSameSlot &&
+    scheduleId &&
+    slotKey &&
+    findSlotLog(state.logIndex, { scheduleId, slotKey })
+  ) {
+    throw new ActionError('slotAlreadyLogged');
+  }
+  const newVial = vialId === storedLog?.vialId ? undefined : findById(state.vials, vialId);
+  if (newVial && getVialStatus(newVial, state.logIndex, selectToday(state)).remainingAmount === 0) {
+    throw new ActionError('vialEmpty');
+  }
+}
+
+export function createLogActions({ commit, services }: StoreContext) {
+  /** Adds the log, or replaces the one with the same id, so saving twice stores one log. */
+  async function saveLog(input: InjectionLogInput): Promise<void> {
+    let isEdit = false;
+    await commit((state) => {
+      const storedLog = findLogById(state.logIndex, input.id);
+      assertCanSave(input, storedLog, state);
+      isEdit = storedLog !== null;
+      const updatedAt = toTimestamp(state.nowMs);
+      const log = { ...input, createdAt: storedLog?.createdAt ?? updatedAt, updatedAt };
+      return {
+        logPages: storedLog ? replaceLog(state.logPages, storedLog, log) : appendLogs(state, [log]),
+      };
+    });
+    services.telemetry.track('log_saved', { isEdit });
+  }
+
+  const deleteLog = (logId: string) =>
+    commit(({ logIndex, logPages }) => {
+      const log = findLogById(logIndex, logId);
+      return log ? { logPages: replaceLog(logPages, log, null) } : {};
+    });
+
+  return { saveLog, deleteLog };
+}

@@ -1,0 +1,56 @@
+import {
+  archiveSchedule,
+  createSchedule,
+  pauseSchedule,
+  reviseSchedule,
+} from '../../domain/scheduleRevision';
+import type { SlotContext } from '../../domain/slotStatus';
+import { findCurrentSchedule } from '../../domain/timing';
+import type { Schedule, Timing } from '../../types/schedule';
+import { findById, upsertById } from '../recordLists';
+import { selectSlotContext } from '../selectors';
+import type { StoreContext } from '../storeContext';
+
+export function createScheduleActions({ commit, services }: StoreContext) {
+  /** Also drops the snoozes of the slots that the change replaces. */
+  const changeSchedule = (
+    scheduleId: string,
+    computeSchedule: (schedule: Schedule, context: SlotContext) => Schedule,
+  ) =>
+    commit((state) => {
+      const stored = findById(state.schedules, scheduleId);
+      if (!stored || stored.archivedAt) return {};
+      const schedule = computeSchedule(stored, selectSlotContext(state));
+      const lastKeptKey = schedule.revisions.at(-1)?.lastSlotKey ?? '';
+      return {
+        snoozedSlots: state.snoozedSlots.filter(
+          (snooze) => snooze.scheduleId !== scheduleId || snooze.slotKey <= lastKeptKey,
+        ),
+        schedules: upsertById(state.schedules, schedule),
+      };
+    });
+
+  return {
+    addSchedule: (compoundId: string, timing: Timing) =>
+      commit(({ schedules, nowMs }) => {
+        if (findCurrentSchedule(schedules, compoundId)) return {};
+        const ids = { id: services.generateId(), compoundId };
+        return { schedules: [...schedules, createSchedule(ids, timing, nowMs)] };
+      }),
+
+    /** An edit or a restart. A paused schedule stays paused. */
+    updateSchedule: (scheduleId: string, timing: Timing) =>
+      changeSchedule(scheduleId, (schedule, context) =>
+        reviseSchedule(schedule, { timing, active: schedule.active }, context),
+      ),
+
+    resumeSchedule: (scheduleId: string, timing: Timing) =>
+      changeSchedule(scheduleId, (schedule, context) =>
+        reviseSchedule(schedule, { timing, active: true }, context),
+      ),
+
+    pauseSchedule: (scheduleId: string) => changeSchedule(scheduleId, pauseSchedule),
+
+    deleteSchedule: (scheduleId: string) => changeSchedule(scheduleId, archiveSchedule),
+  };
+}

@@ -1,0 +1,45 @@
+import { toTimestamp } from '../../domain/localTime';
+import { createSnooze } from '../../domain/reminderTime';
+import { getSlotId } from '../../domain/slots';
+import { findTrackedSlot } from '../../domain/slotStatus';
+import type { SlotReference } from '../../types/slot';
+import { ActionError } from '../actionError';
+import type { AppState } from '../appState';
+import { selectSlotContext } from '../selectors';
+import type { StoreContext } from '../storeContext';
+
+const omitSlot = <Item extends SlotReference>(items: Item[], slot: SlotReference): Item[] =>
+  items.filter((item) => getSlotId(item) !== getSlotId(slot));
+
+/** Null where the slot no longer exists or is already skipped. */
+function findActionableSlot(state: AppState, reference: SlotReference) {
+  const slot = findTrackedSlot(state.schedules, reference, selectSlotContext(state));
+  if (slot?.log) throw new ActionError('slotAlreadyLogged');
+  return slot?.status === 'skipped' ? null : slot;
+}
+
+export function createSlotActions({ commit }: StoreContext) {
+  return {
+    skipSlot: ({ scheduleId, slotKey }: SlotReference) =>
+      commit((state) => {
+        if (!findActionableSlot(state, { scheduleId, slotKey })) return {};
+        const skippedSlot = { scheduleId, slotKey, createdAt: toTimestamp(state.nowMs) };
+        return { skippedSlots: [...state.skippedSlots, skippedSlot] };
+      }),
+
+    undoSkip: (reference: SlotReference) =>
+      commit(({ skippedSlots }) => ({ skippedSlots: omitSlot(skippedSlots, reference) })),
+
+    /** Also drops the snoozes of slots that are over. */
+    snoozeSlot: (reference: SlotReference, minutes: number) =>
+      commit((state) => {
+        const slot = findActionableSlot(state, reference);
+        if (!slot) return {};
+        const pendingSnoozes = omitSlot(state.snoozedSlots, reference).filter((snooze) => {
+          const status = findTrackedSlot(state.schedules, snooze, selectSlotContext(state))?.status;
+          return status === 'overdue' || status === 'upcoming';
+        });
+        return { snoozedSlots: [...pendingSnoozes, createSnooze(slot, minutes, state.nowMs)] };
+      }),
+  };
+}

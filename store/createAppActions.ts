@@ -1,0 +1,49 @@
+import { createBillingActions } from './actions/billingActions';
+import { createCompoundActions } from './actions/compoundActions';
+import { createLockActions } from './actions/lockActions';
+import { createLogActions } from './actions/logActions';
+import { createScheduleActions } from './actions/scheduleActions';
+import { createSettingsActions } from './actions/settingsActions';
+import { createSiteActions } from './actions/siteActions';
+import { createSlotActions } from './actions/slotActions';
+import { createStorageActions } from './actions/storageActions';
+import { createVialActions } from './actions/vialActions';
+import { createReminderActions } from './reminders/reminderActions';
+import type { StoreContext } from './storeContext';
+
+export function createAppActions(context: StoreContext) {
+  const lockActions = createLockActions(context);
+  const billingActions = createBillingActions(context, lockActions);
+  const { deleteStoredRecords, ...storageActions } = createStorageActions(context);
+  const { removeAllNotifications, ...reminderActions } = createReminderActions(
+    context,
+    lockActions,
+  );
+
+  /** The next launch repeats a notification or file removal that fails here. */
+  async function deleteAllData(): Promise<void> {
+    await deleteStoredRecords();
+    await Promise.all([
+      removeAllNotifications(),
+      context.services.files.deleteExportedFiles(),
+    ]).catch(context.reportError);
+    void billingActions.refreshBillingStatus();
+  }
+
+  return {
+    ...createCompoundActions(context),
+    ...createScheduleActions(context),
+    ...createSlotActions(context),
+    ...createLogActions(context),
+    ...createSiteActions(context),
+    ...createVialActions(context),
+    ...createSettingsActions(context),
+    ...lockActions,
+    ...billingActions,
+    ...storageActions,
+    ...reminderActions,
+    deleteAllData,
+  };
+}
+
+export type AppActions = ReturnType<typeof createAppActions>;

@@ -1,0 +1,20 @@
+import type { CollectionName, StorageProblem } from '../../types/storageProblem';
+
+const SLOT_COLLECTIONS: CollectionName[] = ['schedules', 'logs', 'skippedSlots'];
+
+/** The key may hold records that the app has not read, so nothing is written to it. */
+export const isBlocking = ({ kind }: StorageProblem): boolean =>
+  kind === 'unreadable' || kind === 'newerVersion';
+
+export const listBlockedKeys = (problems: StorageProblem[]): string[] =>
+  problems.filter(isBlocking).map(({ storageKey }) => storageKey);
+
+export const isCollectionBlocked = (problems: StorageProblem[], collection: CollectionName) =>
+  problems.some((problem) => problem.collection === collection && isBlocking(problem));
+
+/** A sync on incomplete records would cancel valid reminders or remind of logged slots. */
+export const isReminderSyncBlocked = (problems: StorageProblem[]): boolean =>
+  SLOT_COLLECTIONS.some((collection) => isCollectionBlocked(problems, collection));
+
+export const hasUnacknowledgedLogLoss = (problems: StorageProblem[]): boolean =>
+  problems.some(({ collection, isAcknowledged }) => collection === 'logs' && !isAcknowledged);

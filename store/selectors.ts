@@ -1,0 +1,53 @@
+import type { i18n as I18n } from 'i18next';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { getLocalDate } from '../domain/localTime';
+import { getSlotId } from '../domain/slots';
+import type { SlotContext } from '../domain/slotStatus';
+import type { LocalDate } from '../types/fields';
+import { resolveDisplayOptions } from '../utils/displayOptions';
+import { createFormatter, type Formatter } from '../utils/formatter';
+import type { AppState } from './appState';
+import { hasUnacknowledgedLogLoss } from './persistence/storageProblems';
+
+/** Returns the previous result for as long as `selectInput` returns a shallowly equal value. */
+function createSelector<Input, Output>(
+  selectInput: (state: AppState) => Input,
+  computeOutput: (input: Input) => Output,
+): (state: AppState) => Output {
+  let previous: { input: Input; output: Output } | null = null;
+  return (state) => {
+    const input = selectInput(state);
+    if (!previous || !shallow(previous.input, input))
+      previous = { input, output: computeOutput(input) };
+    return previous.output;
+  };
+}
+
+export const selectToday = (state: AppState): LocalDate =>
+  getLocalDate(state.nowMs, state.timeZone);
+
+const selectSkippedSlotIds = createSelector(
+  ({ skippedSlots }) => ({ skippedSlots }),
+  ({ skippedSlots }) => new Set(skippedSlots.map(getSlotId)),
+);
+
+/** The result changes with every minute tick. */
+export const selectSlotContext = createSelector(
+  (state): SlotContext => ({
+    nowMs: state.nowMs,
+    timeZone: state.timeZone,
+    logIndex: state.logIndex,
+    skippedSlotIds: selectSkippedSlotIds(state),
+    hasLostLogs: hasUnacknowledgedLogLoss(state.storageProblems),
+  }),
+  (context) => context,
+);
+
+export type FormatterSelector = (state: AppState) => Formatter;
+
+export const createFormatterSelector = (i18n: I18n): FormatterSelector =>
+  createSelector(
+    (state) => resolveDisplayOptions(state.settings, state.deviceLocale, state.timeZone),
+    (options) => createFormatter(i18n.getFixedT(options.language), options),
+  );

@@ -1,0 +1,54 @@
+import pLimit from 'p-limit';
+
+import type { AppServices } from '../services/appServices';
+import type { AppState, AppStateStore } from './appState';
+import {
+  commitChanges,
+  type ProgressListener,
+  type RecordChanges,
+} from './persistence/commitChanges';
+import type { FormatterSelector } from './selectors';
+
+/** What every group of actions is built from. */
+export function createStoreContext(
+  store: AppStateStore,
+  services: AppServices,
+  selectFormatter: FormatterSelector,
+) {
+  const runInStorageQueue = pLimit(1);
+
+  /** The state with the exact time, where `state.nowMs` can be up to a minute old. */
+  const getCurrentState = (): AppState => ({
+    ...store.getState(),
+    nowMs: services.clock.getNowMs(),
+  });
+
+  /** Computes changes from the latest state once all earlier writes have finished, and saves them. */
+  const commit = (
+    computeChanges: (state: AppState) => RecordChanges,
+    onProgress?: ProgressListener,
+  ) =>
+    runInStorageQueue(() => {
+      const state = getCurrentState();
+      const target = { store, storage: services.storage, nowMs: state.nowMs };
+      return commitChanges(target, computeChanges(state), onProgress);
+    });
+
+  /** Records a failure of background work, which has no screen to show it on. */
+  function reportError(error: unknown): void {
+    console.warn(error);
+    services.telemetry.captureError(error);
+  }
+
+  return {
+    store,
+    services,
+    getCurrentState,
+    getFormatter: () => selectFormatter(store.getState()),
+    runInStorageQueue,
+    commit,
+    reportError,
+  };
+}
+
+export type StoreContext = ReturnType<typeof createStoreContext>;

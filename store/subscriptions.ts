@@ -1,0 +1,99 @@
+import type { i18n as I18n } from 'i18next';
+import isEqual from 'lodash/isEqual';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { MINUTE_MS } from '../constants/time';
+import type { Schedule } from '../types/schedule';
+import type { AppState } from './appState';
+import type { AppActions } from './createAppActions';
+import type { StoreContext } from './storeContext';
+
+/** `notificationIds` is the output of a sync, so it must not trigger the next one. */
+const omitNotificationIds = (schedules: Schedule[]) =>
+  schedules.map((schedule) => ({ ...schedule, notificationIds: null }));
+
+const selectPlanInputs = ({ settings, ...state }: AppState) => [
+  state.loadStatus,
+  state.compounds,
+  state.vials,
+  state.skippedSlots,
+  state.snoozedSlots,
+  state.logIndex,
+  state.storageProblems,
+  state.timeZone,
+  settings.disclaimerAccepted,
+  settings.showNamesInNotifications,
+  settings.followUpMinutes,
+  settings.language,
+  settings.timeFormat,
+];
+
+const hasPlanInputChanged = (state: AppState, previous: AppState): boolean =>
+  !shallow(selectPlanInputs(state), selectPlanInputs(previous)) ||
+  (state.schedules !== previous.schedules &&
+    !isEqual(omitNotificationIds(state.schedules), omitNotificationIds(previous.schedules)));
+
+const isTelemetryAllowed = ({ settings }: AppState): boolean =>
+  settings.disclaimerAccepted && settings.analyticsEnabled;
+
+/** Keeps the services in step with the state. */
+export function subscribeToState(context: StoreContext, actions: AppActions, i18n: I18n) {
+  const { telemetry, authentication } = context.services;
+  return context.store.subscribe((state, previous) => {
+    const { language } = context.getFormatter();
+    if (language !== i18n.language) void i18n.changeLanguage(language);
+
+    if (isTelemetryAllowed(state) !== isTelemetryAllowed(previous)) {
+      telemetry.setEnabled(isTelemetryAllowed(state));
+    }
+    if (state.settings.appLockEnabled !== previous.settings.appLockEnabled) {
+      authentication
+        .setAppSwitcherProtection(state.settings.appLockEnabled)
+        .catch(context.reportError);
+    }
+    if (hasPlanInputChanged(state, previous)) void actions.syncReminders();
+  });
+}
+
+/** Follows the phone's time, zone and language: each minute, and on every foreground. */
+export function subscribeToDevice({ store, services }: StoreContext, actions: AppActions) {
+  const { clock, locale, lifecycle } = services;
+  let tickTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleTick(): void {
+    clearTimeout(tickTimer);
+    tickTimer = setTimeout(
+      () => {
+        store.setState({ nowMs: clock.getNowMs(), timeZone: clock.getTimeZone() });
+        scheduleTick();
+      },
+      MINUTE_MS - (clock.getNowMs() % MINUTE_MS),
+    );
+  }
+
+  function handleForeground(): void {
+    store.setState({
+      isForeground: true,
+      nowMs: clock.getNowMs(),
+      timeZone: clock.getTimeZone(),
+      deviceLocale: locale.getDeviceLocale(),
+    });
+    scheduleTick();
+    if (store.getState().loadStatus !== 'ready') return;
+    void actions.syncReminders();
+    void actions.refreshBillingStatus();
+  }
+
+  scheduleTick();
+  const unsubscribe = lifecycle.subscribeToState((lifecycleState) => {
+    if (lifecycleState === 'active') return handleForeground();
+    store.setState({ isForeground: false });
+    // Face ID and the notification centre make the app inactive without the user leaving it.
+    if (lifecycleState === 'background') actions.lockAppIfEnabled();
+  });
+
+  return () => {
+    clearTimeout(tickTimer);
+    unsubscribe();
+  };
+}

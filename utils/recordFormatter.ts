@@ -1,0 +1,95 @@
+import type { TFunction } from 'i18next';
+
+import { getWeekdays } from '../domain/timing';
+import type { VialStatus } from '../domain/vials';
+import type { Compound } from '../types/compound';
+import type { InjectionLog } from '../types/injectionLog';
+import type { Timing } from '../types/schedule';
+import type { Site } from '../types/site';
+import type { DateFormatter } from './dateFormatter';
+import type { DisplayOptions } from './displayOptions';
+
+const SMALLEST_VOLUME_ML = 0.01;
+
+/** The unit follows the amount unless the amount already ends in a letter. */
+const appendUnit = (amountText: string, unit: string): string =>
+  unit === '' || /\p{L}\p{M}*$/u.test(amountText) ? amountText : `${amountText} ${unit}`;
+
+export function createRecordFormatter(t: TFunction, options: DisplayOptions, dates: DateFormatter) {
+  /** Without grouping, so that `parseDecimal` reads the result back. */
+  const formatNumber = (value: number, fractionDigitCount?: number): string =>
+    (fractionDigitCount === undefined ? String(value) : value.toFixed(fractionDigitCount)).replace(
+      '.',
+      options.decimalSeparator,
+    );
+
+  /** An injected volume without its unit: "0.50" or "< 0.01". */
+  const formatVolume = (volumeMl: number): string =>
+    volumeMl < SMALLEST_VOLUME_ML
+      ? `< ${formatNumber(SMALLEST_VOLUME_ML)}`
+      : formatNumber(volumeMl, 2);
+
+  const formatConcentration = (concentrationMgPerMl: number): string =>
+    `${formatNumber(concentrationMgPerMl)} mg/ml`;
+
+  const formatAmount = ({ amountMg, amountText, unit }: InjectionLog): string =>
+    appendUnit(amountMg === null ? amountText : formatNumber(amountMg), unit);
+
+  const formatPlannedAmount = ({ defaultAmount, defaultUnit }: Compound): string | null =>
+    defaultAmount === '' ? null : appendUnit(defaultAmount, defaultUnit);
+
+  /** "2 doses left" or "6.20 ml left" */
+  const formatVialRemainder = ({ unit, remainingAmount }: VialStatus): string =>
+    unit === 'doses'
+      ? t('format.dosesLeft', { count: remainingAmount })
+      : t('format.mlLeft', { volume: formatNumber(remainingAmount, 2) });
+
+  function formatCompoundName(compound: Compound | null | undefined): string {
+    if (compound?.presetKey) return t(`format.preset.${compound.presetKey}`);
+    return compound?.name || t('format.unknownCompound');
+  }
+
+  function formatSiteName(site: Site | null | undefined): string {
+    if (site?.locationKey) return t(`format.site.${site.locationKey}`);
+    return site?.name ?? t('format.unknownSite');
+  }
+
+  /** "Mon, Wed and Fri" */
+  function formatList(items: string[]): string {
+    if (items.length < 2) return items.join('');
+    return t('format.listEnd', { items: items.slice(0, -1).join(', '), lastItem: items.at(-1) });
+  }
+
+  /** "Weekly", "Every 3.5 days", "Mon and Thu" or "5 days on, 2 off". Null is "As needed". */
+  function formatFrequency(timing: Timing | null): string {
+    if (!timing) return t('format.frequency.asNeeded');
+    const { cycle, intervalHours, secondReminderTime } = timing;
+    const weekdays = getWeekdays(timing);
+    if (weekdays)
+      return formatList(weekdays.map((weekday) => dates.formatWeekday(weekday, 'short')));
+    if (cycle) {
+      return t('format.frequency.cycle', {
+        count: cycle.onDayCount,
+        offDayCount: cycle.offDayCount,
+      });
+    }
+    const intervalDays = intervalHours / 24;
+    if (intervalDays === 7) return t('format.frequency.weekly');
+    if (intervalDays > 1)
+      return t('format.frequency.everyDays', { days: formatNumber(intervalDays) });
+    return secondReminderTime ? t('format.frequency.twiceDaily') : t('format.frequency.daily');
+  }
+
+  return {
+    formatNumber,
+    formatVolume,
+    formatConcentration,
+    formatAmount,
+    formatPlannedAmount,
+    formatVialRemainder,
+    formatCompoundName,
+    formatSiteName,
+    formatList,
+    formatFrequency,
+  };
+}
