@@ -1,9 +1,38 @@
+import { getLogPageKey } from '../store/persistence/storageKeys';
 import type { FakeServices } from './fakeServices';
+import {
+  createHormoneUser,
+  createLargeHistory,
+  createLongNameUser,
+  createMixedUser,
+  createOverdueUser,
+  createPeptideUser,
+  createVialStateUser,
+} from './sampleData/sampleUsers';
+import { seedStorage } from './sampleData/seedStorage';
 
 /** Seeds or breaks the services before `App` mounts. */
 type Scenario = (services: FakeServices, searchParams: URLSearchParams) => void | Promise<void>;
 
 const SCENARIOS: Record<string, Scenario> = {
+  empty: ({ storage }) => seedStorage(storage),
+  hormone: ({ storage, clock }) => seedStorage(storage, createHormoneUser(clock)),
+  mixed: ({ storage, clock }) => seedStorage(storage, createMixedUser(clock)),
+  peptides: ({ storage, clock }) => seedStorage(storage, createPeptideUser(clock)),
+  overdue: ({ storage, clock }) => seedStorage(storage, createOverdueUser(clock)),
+  vials: ({ storage, clock }) => seedStorage(storage, createVialStateUser(clock)),
+  longNames: ({ storage, clock }) => seedStorage(storage, createLongNameUser(clock)),
+  large({ storage, clock }, searchParams) {
+    const logCount = Number(searchParams.get('logs') ?? 20_000);
+    const seed = Number(searchParams.get('seed') ?? 1);
+    return seedStorage(storage, createLargeHistory(clock, logCount, seed));
+  },
+  locked: ({ storage }) => seedStorage(storage, { settings: { appLockEnabled: true } }),
+  corruptLogs: ({ storage }) =>
+    storage.writeValue(getLogPageKey(0), '{"version":1,"records":[{"id'),
+  newerLogs: ({ storage }) => storage.writeValue(getLogPageKey(0), '{"version":2}'),
+  unreadableLogs: ({ storage }) => storage.failReads(getLogPageKey(0)),
+  notificationsGranted: ({ notifications }) => notifications.setPermission('granted'),
   notificationsDenied: ({ notifications }) => notifications.setPermission('denied'),
   exactAlarmsOff: ({ notifications }) => notifications.setExactAlarmsAllowed(false),
   schedulingFails: ({ notifications }) => notifications.failCalls('schedule'),

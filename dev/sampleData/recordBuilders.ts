@@ -1,0 +1,119 @@
+import { PRESETS } from '../../constants/presets';
+import { resolveLocalTime, toTimestamp } from '../../domain/localTime';
+import { createSchedule } from '../../domain/scheduleRevision';
+import type { Compound } from '../../types/compound';
+import type { LocalDate } from '../../types/fields';
+import type { InjectionLog } from '../../types/injectionLog';
+import type { Schedule, Timing } from '../../types/schedule';
+import type { Vial } from '../../types/vial';
+
+const CREATED_AT = '2027-01-01T00:00:00.000Z';
+
+export type TimingOptions = Partial<Timing> & { firstDate?: LocalDate };
+
+export const buildHormone = (fields: Partial<Compound> = {}): Compound => ({
+  id: 'compound-1',
+  kind: 'oil',
+  presetKey: 'cyp',
+  ...PRESETS[fields.presetKey ?? 'cyp'],
+  defaultAmount: '',
+  defaultUnit: 'mg',
+  defaultRoute: 'IM',
+  defaultSyringeMl: 1,
+  siteIds: ['thigh-L', 'thigh-R'],
+  createdAt: CREATED_AT,
+  archivedAt: null,
+  ...fields,
+});
+
+export const buildPeptide = (fields: Partial<Compound> = {}): Compound =>
+  buildHormone({
+    kind: 'peptide',
+    name: 'BPC-157',
+    presetKey: null,
+    concentrationMgPerMl: null,
+    defaultUnit: 'mcg',
+    defaultRoute: null,
+    defaultSyringeMl: null,
+    siteIds: ['lowerAbdomen-L', 'lowerAbdomen-R'],
+    ...fields,
+  });
+
+/** Weekly on Monday at 08:00 from 2027-01-04 in Berlin, unless `options` differ. */
+export function buildTiming({ firstDate = '2027-01-04', ...fields }: TimingOptions = {}): Timing {
+  const { reminderTime = '08:00', anchorTimeZone = 'Europe/Berlin' } = fields;
+  return {
+    frequency: 'weekly',
+    intervalHours: 168,
+    anchorAt: toTimestamp(resolveLocalTime(firstDate, reminderTime, anchorTimeZone)),
+    anchorTimeZone,
+    reminderTime,
+    weekdays: null,
+    secondReminderTime: null,
+    cycle: null,
+    endDate: null,
+    ...fields,
+  };
+}
+
+/** The schedule was created at the time of its first slot. */
+export function buildSchedule(
+  options: TimingOptions = {},
+  fields: Partial<Schedule> = {},
+): Schedule {
+  const timing = buildTiming(options);
+  const ids = { id: 'schedule-1', compoundId: 'compound-1' };
+  return { ...createSchedule(ids, timing, Date.parse(timing.anchorAt)), ...fields };
+}
+
+export function buildLog(fields: Partial<InjectionLog> = {}): InjectionLog {
+  const { takenAt = '2027-01-04T07:00:00.000Z' } = fields;
+  return {
+    id: 'log-1',
+    compoundId: 'compound-1',
+    scheduleId: null,
+    slotKey: null,
+    vialId: null,
+    takenAt,
+    amountText: '100',
+    amountMg: 100,
+    concentrationMgPerMl: 200,
+    volumeMl: 0.5,
+    unit: 'mg',
+    route: 'IM',
+    syringeMl: 1,
+    siteId: null,
+    note: '',
+    createdAt: takenAt,
+    updatedAt: takenAt,
+    ...fields,
+  };
+}
+
+export const buildPeptideLog = (fields: Partial<InjectionLog> = {}): InjectionLog =>
+  buildLog({
+    amountText: '250',
+    amountMg: null,
+    concentrationMgPerMl: null,
+    volumeMl: null,
+    unit: 'mcg',
+    route: null,
+    syringeMl: null,
+    ...fields,
+  });
+
+/** A vial of ten doses, or of `totalMl` where that is given. */
+export const buildVial = (fields: Partial<Vial> = {}): Vial => ({
+  id: 'vial-1',
+  compoundId: 'compound-1',
+  totalDoses: fields.totalMl ? null : 10,
+  totalMl: null,
+  correctionAmount: 0,
+  openedAt: '2027-01-01',
+  expiresAt: null,
+  lowThreshold: 2,
+  lowWarningAt: null,
+  createdAt: CREATED_AT,
+  archivedAt: null,
+  ...fields,
+});

@@ -1,0 +1,127 @@
+import { addDays, getLocalDate, toTimestamp } from '../../domain/localTime';
+import type { Clock } from '../../services/clock';
+import type { Vial } from '../../types/vial';
+import { generateRecords, type SampleRoutine } from './generateRecords';
+import { buildHormone, buildPeptide, buildVial } from './recordBuilders';
+import type { SampleRecords } from './seedStorage';
+
+const DAILY = { frequency: 'daily', intervalHours: 24 } as const;
+const BELLY_SITE_IDS = ['lowerAbdomen-L', 'lowerAbdomen-R', 'upperAbdomen-L', 'upperAbdomen-R'];
+/** A little below what `listPeptideRoutines` logs on an average day. */
+const PEPTIDE_LOGS_PER_DAY = 2.6;
+
+const TESTOSTERONE: SampleRoutine = {
+  compound: buildHormone({
+    id: 'testosterone',
+    defaultAmount: '100',
+    siteIds: ['thigh-L', 'thigh-R', 'hip-L', 'hip-R'],
+  }),
+  timing: { frequency: 'every3_5', intervalHours: 84, startedDaysAgo: 98 },
+  dosesPerVial: 20,
+  unloggedHourCount: 20,
+};
+
+const buildBellyPeptide = (id: string, name: string, defaultAmount: string, defaultUnit: string) =>
+  buildPeptide({ id, name, defaultAmount, defaultUnit, siteIds: BELLY_SITE_IDS });
+
+const EVENING_PEPTIDE: SampleRoutine = {
+  compound: buildBellyPeptide('bpc', 'BPC-157', '250', 'mcg'),
+  timing: { ...DAILY, reminderTime: '21:00', startedDaysAgo: 40 },
+  dosesPerVial: 20,
+};
+
+const listPeptideRoutines = (startedDaysAgo: number): SampleRoutine[] => [
+  {
+    ...EVENING_PEPTIDE,
+    timing: { ...DAILY, secondReminderTime: '21:00', startedDaysAgo },
+    dosesPerVial: 40,
+  },
+  {
+    compound: buildBellyPeptide('ipamorelin', 'Ipamorelin', '200', 'mcg'),
+    timing: {
+      ...DAILY,
+      reminderTime: '22:00',
+      cycle: { onDayCount: 5, offDayCount: 2 },
+      startedDaysAgo,
+    },
+    dosesPerVial: 25,
+  },
+  {
+    compound: buildBellyPeptide('tb', 'TB-500', '2', 'mg'),
+    timing: { reminderTime: '09:00', startedDaysAgo: startedDaysAgo - 2 },
+    dosesPerVial: 10,
+  },
+  { compound: buildBellyPeptide('pt', 'PT-141', '', 'mg'), timing: null },
+];
+
+export const createHormoneUser = (clock: Clock) => generateRecords([TESTOSTERONE], clock);
+
+export const createMixedUser = (clock: Clock) =>
+  generateRecords([TESTOSTERONE, EVENING_PEPTIDE], clock);
+
+export const createPeptideUser = (clock: Clock) => generateRecords(listPeptideRoutines(56), clock);
+
+/** Estradiol was due yesterday at 20:00. */
+export function createOverdueUser(clock: Clock) {
+  const estradiol: SampleRoutine = {
+    compound: buildHormone({ id: 'estradiol', presetKey: 'ev', defaultAmount: '4' }),
+    timing: { frequency: 'custom', intervalHours: 120, reminderTime: '20:00', startedDaysAgo: 41 },
+    dosesPerVial: 50,
+    unloggedHourCount: 48,
+  };
+  return generateRecords([estradiol, EVENING_PEPTIDE], clock);
+}
+
+export function createLongNameUser(clock: Clock) {
+  const rename = (routine: SampleRoutine, name: string): SampleRoutine => ({
+    ...routine,
+    compound: { ...routine.compound, name, presetKey: null },
+  });
+  return generateRecords(
+    [
+      rename(
+        TESTOSTERONE,
+        'Testosteronundecanoat-Depotinjektionslösung aus der Krankenhausapotheke',
+      ),
+      rename(EVENING_PEPTIDE, 'CJC-1295 ohne DAC mit Ipamorelin, zweite Charge vom Dezember'),
+    ],
+    clock,
+  );
+}
+
+export function createVialStateUser(clock: Clock): SampleRecords {
+  const today = getLocalDate(clock.getNowMs(), clock.getTimeZone());
+  const buildPeptideVial = (id: string, expiresInDayCount: number, fields: Partial<Vial> = {}) =>
+    buildVial({
+      id,
+      compoundId: EVENING_PEPTIDE.compound.id,
+      totalDoses: 20,
+      openedAt: addDays(today, -30),
+      expiresAt: addDays(today, expiresInDayCount),
+      ...fields,
+    });
+  const { vials, logs, ...records } = createMixedUser(clock);
+  const isHormoneRecord = ({ compoundId }: { compoundId: string }) =>
+    compoundId === TESTOSTERONE.compound.id;
+  return {
+    ...records,
+    logs: logs.map((log) => (isHormoneRecord(log) ? log : { ...log, vialId: null })),
+    vials: [
+      ...vials.filter(isHormoneRecord),
+      buildPeptideVial('low', 13, { correctionAmount: -18 }),
+      buildPeptideVial('expiring', 2, { correctionAmount: -6 }),
+      buildPeptideVial('expired', -4, { correctionAmount: -12 }),
+      buildPeptideVial('empty', 20, { correctionAmount: -20 }),
+      buildPeptideVial('archived', 20, { archivedAt: toTimestamp(clock.getNowMs()) }),
+    ],
+  };
+}
+
+/** The four-peptide user with exactly `logCount` logs. Today's plan is the same at every size. */
+export function createLargeHistory(clock: Clock, logCount: number, seed: number) {
+  const weekCount = Math.ceil(logCount / PEPTIDE_LOGS_PER_DAY / 7) + 1;
+  return generateRecords(listPeptideRoutines(weekCount * 7), clock, {
+    seed,
+    maxLogCount: logCount,
+  });
+}
