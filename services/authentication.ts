@@ -6,15 +6,19 @@ import { Platform } from 'react-native';
 export type AuthenticationResult = 'success' | 'failure' | 'notEnrolled';
 
 export interface Authentication {
-  authenticate(promptMessage: string): Promise<AuthenticationResult>;
+  /** Without `cancelLabel`, the prompt's button reads "Cancel" in every language. */
+  authenticate(promptMessage: string, cancelLabel?: string): Promise<AuthenticationResult>;
   setAppSwitcherProtection(isEnabled: boolean): Promise<void>;
 }
 
 const MAX_BLUR_INTENSITY = 1;
 
-async function authenticate(promptMessage: string): Promise<AuthenticationResult> {
+async function authenticate(
+  promptMessage: string,
+  cancelLabel?: string,
+): Promise<AuthenticationResult> {
   if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'notEnrolled';
-  const { success } = await authenticateAsync({ promptMessage });
+  const { success } = await authenticateAsync({ promptMessage, cancelLabel });
   return success ? 'success' : 'failure';
 }
 

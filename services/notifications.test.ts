@@ -1,0 +1,173 @@
+import { openSettings } from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import * as exactAlarm from '../modules/exact-alarm/exactAlarmModule';
+import { createDeviceNotifications } from './notifications';
+
+jest.mock('expo-linking');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 2, DEFAULT: 5, HIGH: 6 },
+  IosAuthorizationStatus: { PROVISIONAL: 3 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+jest.mock('../modules/exact-alarm/exactAlarmModule', () => ({
+  __esModule: true,
+  exactAlarmModule: null,
+}));
+
+const { AndroidImportance, IosAuthorizationStatus } = Notifications;
+const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+const LABELS = {
+  reminderChannel: 'Reminders',
+  warningChannel: 'Warnings',
+  logAction: 'Log',
+  snoozeAction: 'Snooze',
+  skipAction: 'Skip',
+};
+
+let notifications;
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  notifications = createDeviceNotifications();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test("caps pending requests at the platform's limit", () => {
+  expect(notifications.maxPendingCount).toBe(Platform.select({ ios: 64, android: 450 }));
+});
+
+test('shows notifications with sound while the app is open', async () => {
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  expect(await handleNotification()).toEqual({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  });
+});
+
+describe('configure', () => {
+  test('registers three buttons that each open the app', async () => {
+    await notifications.configure(LABELS);
+    expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith('slot', [
+      { identifier: 'log', buttonTitle: 'Log', options: { opensAppToForeground: true } },
+      { identifier: 'snooze', buttonTitle: 'Snooze', options: { opensAppToForeground: true } },
+      { identifier: 'skip', buttonTitle: 'Skip', options: { opensAppToForeground: true } },
+    ]);
+  });
+
+  test('creates both channels on Android only', async () => {
+    await notifications.configure(LABELS);
+    expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(
+      Platform.select({
+        ios: [],
+        android: [
+          ['reminders', { name: 'Reminders', importance: AndroidImportance.HIGH }],
+          ['warnings', { name: 'Warnings', importance: AndroidImportance.DEFAULT }],
+        ],
+      }),
+    );
+  });
+});
+
+describe('permission', () => {
+  const provisional = { status: IosAuthorizationStatus.PROVISIONAL };
+
+  test.each([
+    ['a grant', 'granted', GRANTED],
+    ['iOS before the prompt', 'undetermined', { status: 'undetermined', canAskAgain: true }],
+    ['a provisional grant on iOS', 'granted', { status: 'undetermined', ios: provisional }],
+    ['Android before the prompt', 'undetermined', { status: 'denied', canAskAgain: true }],
+    ['a final refusal', 'denied', { status: 'denied', canAskAgain: false }],
+    ['a grant with notifications off on Android', 'denied', { ...GRANTED, status: 'denied' }],
+  ])('reads %s as %s', async (_description, expectedPermission, response) => {
+    Notifications.getPermissionsAsync.mockResolvedValue(response);
+    expect(await notifications.getPermission()).toBe(expectedPermission);
+  });
+
+  test('reads a disabled reminder channel as denied on Android only', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue(GRANTED);
+    Notifications.getNotificationChannelAsync.mockImplementation(async (id) => ({
+      importance: id === 'reminders' ? AndroidImportance.NONE : AndroidImportance.DEFAULT,
+    }));
+    expect(await notifications.getPermission()).toBe(
+      Platform.select({ ios: 'granted', android: 'denied' }),
+    );
+  });
+
+  test("returns the prompt's answer", async () => {
+    Notifications.requestPermissionsAsync.mockResolvedValue(GRANTED);
+    expect(await notifications.requestPermission()).toBe('granted');
+  });
+
+  test("opens the app's system settings", async () => {
+    await notifications.openSystemSettings();
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('exact alarms', () => {
+  test('are allowed where the native module is absent', () => {
+    expect(notifications.canScheduleExactAlarms()).toBe(true);
+  });
+
+  test('are read from the native module', () => {
+    jest.replaceProperty(exactAlarm, 'exactAlarmModule', { canScheduleExactAlarms: () => false });
+    expect(notifications.canScheduleExactAlarms()).toBe(false);
+  });
+
+  test('have their settings page opened by the native module', async () => {
+    const nativeModule = { openSettings: jest.fn() };
+    jest.replaceProperty(exactAlarm, 'exactAlarmModule', nativeModule);
+    await notifications.openExactAlarmSettings();
+    expect(nativeModule.openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('requests', () => {
+  const request = { id: 'a', fireAtMs: 5000, title: 'T', body: 'B', target: { type: 'app' } };
+
+  test('lists a scheduled request as pending', async () => {
+    await notifications.schedule(request);
+    const nativeRequests = Notifications.scheduleNotificationAsync.mock.lastCall;
+    Notifications.getAllScheduledNotificationsAsync.mockResolvedValue(nativeRequests);
+    expect(await notifications.listPending()).toEqual([request]);
+  });
+
+  test('rejects when scheduling fails', async () => {
+    Notifications.scheduleNotificationAsync.mockRejectedValue(new Error('Date is in the past'));
+    await expect(notifications.schedule(request)).rejects.toThrow('Date is in the past');
+  });
+
+  test('lists the ids of delivered notifications', async () => {
+    const deliveredNotifications = [{ request: { identifier: 'a' } }];
+    Notifications.getPresentedNotificationsAsync.mockResolvedValue(deliveredNotifications);
+    expect(await notifications.listDeliveredIds()).toEqual(['a']);
+  });
+
+  test.each([
+    ['cancel', 'cancelScheduledNotificationAsync', ['a']],
+    ['cancelAll', 'cancelAllScheduledNotificationsAsync', []],
+    ['dismiss', 'dismissNotificationAsync', ['a']],
+    ['dismissAll', 'dismissAllNotificationsAsync', []],
+  ])('%s calls %s', async (methodName, libraryFunctionName, parameters) => {
+    await notifications[methodName](...parameters);
+    expect(Notifications[libraryFunctionName].mock.calls).toEqual([parameters]);
+  });
+});
