@@ -23,36 +23,46 @@ export type LimitedRoute =
   | { name: 'ScheduleForm'; params: ScheduleFormParams }
   | { name: 'VialForm'; params?: VialFormParams };
 
-export type RootStackParamList = {
-  Welcome: undefined;
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Setup: SetupParams;
-  LogForm:
-    | {
-        logId?: string;
-        compoundId?: string;
-        slot?: SlotReference;
-        takenAtMs?: number;
-        newVialId?: string;
-      }
-    | undefined;
-  CompoundForm: { compoundId?: string } | undefined;
-  ScheduleForm: ScheduleFormParams;
-  SiteForm: { siteId?: string } | undefined;
-  VialForm: VialFormParams;
-  VialCorrection: { vialId: string };
-  Reminders: undefined;
-  Settings: undefined;
-  Appearance: undefined;
-  Language: undefined;
-  Disclaimer: undefined;
-  Terms: undefined;
-  Privacy: undefined;
-  Paywall: { trigger: 'scheduleLimit' | 'vialLimit' | 'settings'; nextRoute?: LimitedRoute };
-  Export: { compoundId?: string } | undefined;
-  Backup: undefined;
-  StorageNotice: undefined;
-};
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Welcome: undefined;
+      Tabs: NavigatorScreenParams<TabParamList> | undefined;
+      Setup: SetupParams;
+      LogForm:
+        | {
+            logId?: string;
+            compoundId?: string;
+            slot?: SlotReference;
+            takenAtMs?: number;
+            newVialId?: string;
+          }
+        | undefined;
+      CompoundForm: { compoundId?: string } | undefined;
+      ScheduleForm: ScheduleFormParams;
+      SiteForm: { siteId?: string } | undefined;
+      VialForm: VialFormParams;
+      VialCorrection: { vialId: string };
+      Reminders: undefined;
+      Settings: undefined;
+      Appearance: undefined;
+      Language: undefined;
+      Disclaimer: undefined;
+      Terms: undefined;
+      Privacy: undefined;
+      Paywall: { trigger: 'scheduleLimit' | 'vialLimit' | 'settings'; nextRoute?: LimitedRoute };
+      Export: { compoundId?: string } | undefined;
+      Backup: undefined;
+      StorageNotice: undefined;
+    }
+  }
+}
+
+/** A navigator needs a type alias, because an interface has no implicit index signature. */
+export type RootStackParamList = Pick<
+  ReactNavigation.RootParamList,
+  keyof ReactNavigation.RootParamList
+>;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,
@@ -63,9 +73,3 @@ export type TabRouteProps<Name extends keyof TabParamList> = CompositeScreenProp
   BottomTabScreenProps<TabParamList, Name>,
   NativeStackScreenProps<RootStackParamList>
 >;
-
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList extends RootStackParamList {}
-  }
-}
