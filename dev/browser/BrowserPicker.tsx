@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { DateTimePickerProps } from '../../services/dateTimePicker';
+import { FONT_FAMILIES } from '../../theme/typography';
 
 /** Keeps half-typed input to itself and reports only a complete value within the range. */
 export function BrowserPicker(props: DateTimePickerProps) {
@@ -31,7 +32,7 @@ export function BrowserPicker(props: DateTimePickerProps) {
         outlineColor: accentColor,
         background: 'transparent',
         colorScheme,
-        fontFamily: 'Figtree_600SemiBold',
+        fontFamily: FONT_FAMILIES.semibold,
         fontSize: 28,
         fontVariantNumeric: 'tabular-nums',
       }}

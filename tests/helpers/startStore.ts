@@ -21,8 +21,8 @@ export async function startStore(options: PrepareOptions = {}) {
 }
 
 async function launchStore(services: FakeServices) {
-  const { state, actions, start } = createAppStore(services);
-  const stopSubscriptions = await start();
+  const { start, ...appStore } = createAppStore(services);
+  const stopSubscriptions = start();
   function stopStore(): void {
     if (stopFunctions.delete(stopStore)) stopSubscriptions();
   }
@@ -34,10 +34,8 @@ async function launchStore(services: FakeServices) {
 
   return {
     ...timeControls,
-    state,
-    getState: state.getState,
-    actions,
-    services,
+    ...appStore,
+    getState: appStore.state.getState,
     /** Resolves once the notification sync that follows an action has finished. */
     waitUntilIdle,
     stop: stopStore,
