@@ -1,0 +1,11 @@
+import type { FieldResult } from '../domain/fieldValidation';
+import type { Formatter } from './formatter';
+
+/** The message to show under a field, or undefined where its value is accepted. */
+export function formatFieldError(
+  result: FieldResult<unknown>,
+  { t, decimalSeparator }: Formatter,
+): string | undefined {
+  if (result.ok) return undefined;
+  return t(`validation.${result.errorCode}`, { decimalSeparator, maxLength: result.maxLength });
+}
