@@ -54,5 +54,13 @@ export function createLogActions({ commit, services }: StoreContext) {
       return log ? { logPages: replaceLog(logPages, log, null) } : {};
     });
 
-  return { saveLog, deleteLog };
+  /** Undoes `deleteLog`. Unlike a new log, it may return to a vial that is empty. */
+  const restoreLog = (log: InjectionLog) =>
+    commit((state) => {
+      if (findLogById(state.logIndex, log.id)) return {};
+      assertCanSave(log, { ...log, scheduleId: null, slotKey: null }, state);
+      return { logPages: appendLogs(state, [log]) };
+    });
+
+  return { saveLog, deleteLog, restoreLog };
 }
