@@ -1,0 +1,109 @@
+import type { FakeServices } from '../../dev/fakeServices';
+import {
+  buildHormone,
+  buildLog,
+  buildPeptide,
+  buildSchedule,
+  buildTiming,
+  buildVial,
+} from '../../dev/sampleData/recordBuilders';
+import { seedStorage } from '../../dev/sampleData/seedStorage';
+import type { AppActions } from '../../store/createAppActions';
+
+const OVERDUE_SLOT = { scheduleId: 'schedule-1', slotKey: '2027-01-11#0' };
+const NEXT_SLOT = { scheduleId: 'schedule-1', slotKey: '2027-01-18#0' };
+const SKIPPED_SLOT = { scheduleId: 'schedule-2', slotKey: '2027-01-04#0' };
+const EVENING_TIMING = buildTiming({ reminderTime: '20:00' });
+
+/** At least one record under every key: a logged hormone, a paused peptide and an as-needed one. */
+export const seedEveryKey = ({ storage }: FakeServices) =>
+  seedStorage(storage, {
+    compounds: [
+      buildHormone(),
+      buildPeptide({ id: 'compound-2' }),
+      buildPeptide({ id: 'compound-3', name: 'TB-500', siteIds: ['flank-L'] }),
+    ],
+    schedules: [
+      buildSchedule(),
+      buildSchedule({}, { id: 'schedule-2', compoundId: 'compound-2', active: false }),
+    ],
+    sites: [
+      {
+        id: 'site-1',
+        name: 'Calf',
+        side: null,
+        enabled: true,
+        order: 0,
+        locationKey: null,
+        archivedAt: null,
+      },
+    ],
+    vials: [buildVial({ totalMl: 10 }), buildVial({ id: 'vial-2', compoundId: 'compound-2' })],
+    skippedSlots: [{ ...SKIPPED_SLOT, createdAt: '2027-01-04T07:00:00.000Z' }],
+    snoozedSlots: [{ ...NEXT_SLOT, snoozedUntil: '2027-01-18T08:00:00.000Z' }],
+    logs: [
+      buildLog({
+        scheduleId: 'schedule-1',
+        slotKey: '2027-01-04#0',
+        vialId: 'vial-1',
+        siteId: 'site-1',
+      }),
+    ],
+  });
+
+/** Every action that writes records, applied to those of `seedEveryKey`. */
+export const WRITING_ACTIONS: [string, (actions: AppActions) => Promise<unknown>][] =
+  Object.entries({
+    addRoutine: (actions) =>
+      actions.addRoutine(buildHormone({ id: 'compound-4', siteIds: ['hip-L'] }), EVENING_TIMING),
+    updateCompound: (actions) => actions.updateCompound(buildHormone({ siteIds: ['hip-R'] })),
+    'deleteCompound with logs': (actions) => actions.deleteCompound('compound-1'),
+    'deleteCompound without logs': (actions) => actions.deleteCompound('compound-2'),
+    addSchedule: (actions) => actions.addSchedule('compound-3', EVENING_TIMING),
+    updateSchedule: (actions) => actions.updateSchedule('schedule-1', EVENING_TIMING),
+    pauseSchedule: (actions) => actions.pauseSchedule('schedule-1'),
+    resumeSchedule: (actions) => actions.resumeSchedule('schedule-2', EVENING_TIMING),
+    deleteSchedule: (actions) => actions.deleteSchedule('schedule-1'),
+    skipSlot: (actions) => actions.skipSlot(OVERDUE_SLOT),
+    undoSkip: (actions) => actions.undoSkip(SKIPPED_SLOT),
+    snoozeSlot: (actions) => actions.snoozeSlot(OVERDUE_SLOT, 30),
+    'saveLog of a new log': (actions) =>
+      actions.saveLog(buildLog({ id: 'log-2', ...OVERDUE_SLOT })),
+    'saveLog of an edit': (actions) => actions.saveLog(buildLog({ note: 'Edited' })),
+    deleteLog: (actions) => actions.deleteLog('log-1'),
+    saveSite: (actions) => actions.saveSite({ id: 'site-2', name: 'Forearm', side: 'L' }),
+    setSiteEnabled: (actions) => actions.setSiteEnabled('hip-L', true),
+    reorderSites: (actions) => actions.reorderSites(['thigh-R', 'thigh-L']),
+    deleteSite: (actions) => actions.deleteSite('site-1'),
+    saveVial: (actions) => actions.saveVial(buildVial({ id: 'vial-3', totalMl: 5 })),
+    correctVial: (actions) => actions.correctVial('vial-1', 4),
+    setVialArchived: (actions) => actions.setVialArchived('vial-1', true),
+    deleteVial: (actions) => actions.deleteVial('vial-2'),
+    updateSettings: (actions) => actions.updateSettings({ colorScheme: 'dark' }),
+  });
+
+export const STORAGE_KEYS = [
+  'pinwheel:compounds',
+  'pinwheel:schedules',
+  'pinwheel:sites',
+  'pinwheel:vials',
+  'pinwheel:skippedSlots',
+  'pinwheel:snoozedSlots',
+  'pinwheel:settings',
+  'pinwheel:logs:0',
+];
+
+export const VALUE_MUTATIONS: Record<string, (text: string) => string> = {
+  'truncated JSON': (text) => text.slice(0, -20),
+  null: () => 'null',
+  'the wrong type': () => '{"version":1,"records":"text"}',
+  'one invalid record': (text) => text.replace('"records":[', '"records":[{"id":7},'),
+  'a newer version': (text) => text.replace('"version":1', '"version":2'),
+};
+
+/** Applies one of `VALUE_MUTATIONS` to a stored value and returns the result. */
+export function mutateValue({ storage }: FakeServices, key: string, mutationName: string): string {
+  const text = VALUE_MUTATIONS[mutationName](storage.values.get(key));
+  storage.values.set(key, text);
+  return text;
+}
