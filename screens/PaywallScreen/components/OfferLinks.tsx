@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+
+type OfferLinksProps = { isRestoring: boolean; isDisabled: boolean; onRestore(): void };
+
+export function OfferLinks({ isRestoring, isDisabled, onRestore }: OfferLinksProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const linkProps = { variant: 'text', isCompact: true, isDisabled } as const;
+  return (
+    <View style={styles.links}>
+      <Button
+        {...linkProps}
+        label={t('paywall.restore')}
+        isBusy={isRestoring}
+        onPress={onRestore}
+      />
+      <Button
+        {...linkProps}
+        label={t('paywall.terms')}
+        onPress={() => navigation.navigate('Terms')}
+      />
+      <Button
+        {...linkProps}
+        label={t('paywall.privacy')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

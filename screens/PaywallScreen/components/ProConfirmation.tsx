@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { AppLogo } from '../../../components/AppLogo';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { StackScreen } from '../../../components/StackScreen';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useSubscriptionManagement } from '../../../hooks/useSubscriptionManagement';
+
+const LOGO_SIZE = 76;
+
+export function ProConfirmation({ isNewSubscription }: { isNewSubscription: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openSubscriptionManagement = useSubscriptionManagement();
+  const textKey = isNewSubscription ? 'paywall.success' : 'paywall.alreadyPro';
+  useAnnouncement(t(`${textKey}.title`));
+
+  return (
+    <StackScreen
+      title={t('paywall.title')}
+      leadingButton="close"
+      footer={<Button label={t('ui.done')} onPress={navigation.goBack} />}
+    >
+      <EmptyState
+        illustration={<AppLogo size={LOGO_SIZE} />}
+        title={t(`${textKey}.title`)}
+        message={t(`${textKey}.message`)}
+      >
+        <Button label={t('paywall.manage')} variant="text" onPress={openSubscriptionManagement} />
+      </EmptyState>
+    </StackScreen>
+  );
+}

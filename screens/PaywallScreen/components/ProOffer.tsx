@@ -1,0 +1,82 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { StackScreen } from '../../../components/StackScreen';
+import type { RootStackParamList } from '../../../navigation/routes';
+import type { PlanId } from '../../../services/billing';
+import { SPACING } from '../../../theme/metrics';
+import { usePlans } from '../usePlans';
+import { useTransaction } from '../useTransaction';
+import { OfferHeader } from './OfferHeader';
+import { OfferLinks } from './OfferLinks';
+import { OutcomeNotice } from './OutcomeNotice';
+import { PlanList } from './PlanList';
+import { PlanListSkeleton } from './PlanListSkeleton';
+
+/** The purchase button scrolls with the plans, so it is never shown apart from their prices. */
+export function ProOffer({ trigger }: Pick<RootStackParamList['Paywall'], 'trigger'>) {
+  const { t } = useTranslation();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { request, reloadPlans } = usePlans();
+  const { runningType, outcome, purchasePlan, restorePurchases } = useTransaction();
+  const [planId, setPlanId] = useState<PlanId>('yearly');
+  const plans = request.status === 'ready' ? request.plans : [];
+  const selectedPlan = plans.find((plan) => plan.id === planId);
+  const purchaseLabel = selectedPlan?.trial ? t('paywall.startTrial') : t('paywall.subscribe');
+
+  return (
+    <StackScreen
+      leadingButton="close"
+      scrollRef={scrollRef}
+      headerContent={<OfferHeader reason={t(`paywall.reason.${trigger}`)} />}
+    >
+      {request.status === 'loading' && <PlanListSkeleton />}
+      {request.status === 'failed' && (
+        <Banner
+          title={t('paywall.plansUnavailable.title')}
+          text={t('paywall.plansUnavailable.text')}
+        />
+      )}
+      {selectedPlan && (
+        <PlanList
+          plans={plans}
+          selectedPlan={selectedPlan}
+          isDisabled={runningType !== null}
+          onSelect={setPlanId}
+        />
+      )}
+      {outcome && (
+        <OutcomeNotice outcome={outcome} onLayout={() => scrollRef.current?.scrollToEnd()} />
+      )}
+      <View style={styles.actions}>
+        {request.status === 'failed' ? (
+          <Button
+            label={t('ui.tryAgain')}
+            isDisabled={runningType !== null}
+            onPress={reloadPlans}
+          />
+        ) : (
+          <Button
+            label={runningType === 'purchase' ? t('paywall.purchasing') : purchaseLabel}
+            isBusy={runningType === 'purchase'}
+            isDisabled={!selectedPlan || runningType === 'restore'}
+            onPress={() => purchasePlan(planId)}
+          />
+        )}
+        <OfferLinks
+          isRestoring={runningType === 'restore'}
+          isDisabled={runningType !== null}
+          onRestore={restorePurchases}
+        />
+      </View>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { marginTop: 'auto', marginBottom: -SPACING.md },
+});
