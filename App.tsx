@@ -4,7 +4,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppLock } from './components/appLock/AppLock';
 import { DialogProvider } from './components/DialogProvider';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { SnackbarProvider } from './components/SnackbarProvider';
 import { StartupGate } from './components/StartupGate';
 import { ThemeProvider } from './components/ThemeProvider';
@@ -25,11 +27,15 @@ export function App({ services }: { services: AppServices }) {
             <I18nextProvider i18n={appStore.i18n}>
               <ThemeProvider>
                 <StartupGate>
-                  <SnackbarProvider>
-                    <DialogProvider>
-                      <RootNavigator />
-                    </DialogProvider>
-                  </SnackbarProvider>
+                  <ErrorBoundary onError={(error) => services.telemetry.captureError(error)}>
+                    <AppLock>
+                      <SnackbarProvider>
+                        <DialogProvider>
+                          <RootNavigator />
+                        </DialogProvider>
+                      </SnackbarProvider>
+                    </AppLock>
+                  </ErrorBoundary>
                 </StartupGate>
               </ThemeProvider>
             </I18nextProvider>

@@ -1,7 +1,7 @@
 import type { AuthenticationResult } from '../../services/authentication';
 import type { StoreContext } from '../storeContext';
 
-export function createLockActions({ store, services }: StoreContext) {
+export function createLockActions({ store, services, commit, getFormatter }: StoreContext) {
   let systemUiCount = 0;
 
   /** Android sends the app to the background while a system dialog or share sheet is open. */
@@ -15,7 +15,9 @@ export function createLockActions({ store, services }: StoreContext) {
   }
 
   const authenticateUser = (promptMessage: string): Promise<AuthenticationResult> =>
-    runWithSystemUi(() => services.authentication.authenticate(promptMessage));
+    runWithSystemUi(() =>
+      services.authentication.authenticate(promptMessage, getFormatter().t('ui.cancel')),
+    );
 
   /** A phone without a screen lock cannot authenticate, and its user must not be locked out. */
   async function unlockApp(promptMessage: string): Promise<AuthenticationResult> {
@@ -24,12 +26,23 @@ export function createLockActions({ store, services }: StoreContext) {
     return result;
   }
 
+  /** Changes the setting only on `success`. Turning the lock off needs no screen lock. */
+  async function setAppLockEnabled(
+    appLockEnabled: boolean,
+    promptMessage: string,
+  ): Promise<AuthenticationResult> {
+    const result = await authenticateUser(promptMessage);
+    if (result === 'failure' || (result === 'notEnrolled' && appLockEnabled)) return result;
+    await commit(({ settings }) => ({ settings: { ...settings, appLockEnabled } }));
+    return 'success';
+  }
+
   function lockAppIfEnabled(): void {
     if (store.getState().settings.appLockEnabled && systemUiCount === 0)
       store.setState({ isLocked: true });
   }
 
-  return { runWithSystemUi, authenticateUser, unlockApp, lockAppIfEnabled };
+  return { runWithSystemUi, unlockApp, setAppLockEnabled, lockAppIfEnabled };
 }
 
 export type LockActions = ReturnType<typeof createLockActions>;
