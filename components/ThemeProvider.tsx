@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 
 import { useAppState } from '../hooks/useAppStore';
 import { COLORS } from '../theme/colors';
@@ -15,6 +15,12 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     void setBackgroundColorAsync(COLORS[colorScheme].background);
   }, [colorScheme]);
+
+  // iOS keyboards and pickers take the scheme as a prop. Android's dialogs follow only the app's.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
 
   return (
     <ColorSchemeContext value={colorScheme}>

@@ -1,5 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { RadioRowGroup } from '../../components/RadioRowGroup';
 import { StackScreen } from '../../components/StackScreen';
+import { LANGUAGE_NAMES } from '../../constants/languageNames';
+import { useSetting } from '../../hooks/useSetting';
+import { LANGUAGES } from '../../types/settings';
 
 export function LanguageScreen() {
-  return <StackScreen title="Language" />;
+  const { t } = useTranslation();
+  const [language, saveLanguage] = useSetting('language');
+
+  return (
+    <StackScreen title={t('settings.language.title')}>
+      <RadioRowGroup
+        accessibilityLabel={t('settings.language.title')}
+        options={[
+          { value: 'system', label: t('settings.system'), caption: t('settings.followsPhone') },
+          ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+        ]}
+        value={language}
+        onChange={saveLanguage}
+      />
+      <Banner
+        tone="info"
+        title={t('settings.language.noteTitle')}
+        text={t('settings.language.note')}
+      />
+    </StackScreen>
+  );
 }

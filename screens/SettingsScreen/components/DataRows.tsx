@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { ActivityIndicator } from 'react-native';
+
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
+import { getLocalDate } from '../../../domain/localTime';
+import { useAppState } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useToday';
+import { useTheme } from '../../../theme/themeContext';
+import { useDeleteAllData } from '../useDeleteAllData';
+
+export function DataRows() {
+  const { t, timeZone, formatRelativeDate } = useFormatter();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { confirmDeletion, isDeleting } = useDeleteAllData();
+  const lastBackupAt = useAppState((state) => state.settings.lastBackupAt);
+  const lastBackupDate = lastBackupAt && getLocalDate(Date.parse(lastBackupAt), timeZone);
+
+  return (
+    <RowGroup>
+      <Row
+        icon={FileDown}
+        label={t('settings.export.label')}
+        value={t('settings.export.formats')}
+        onPress={() => navigation.navigate('Export')}
+      />
+      <Row
+        icon={Archive}
+        label={t('settings.backup.label')}
+        value={
+          lastBackupDate
+            ? formatRelativeDate(lastBackupDate, today, { style: 'dayMonth' })
+            : t('settings.backup.never')
+        }
+        onPress={() => navigation.navigate('Backup')}
+      />
+      <Row
+        icon={Trash2}
+        label={t('settings.deleteAll.label')}
+        isDanger
+        isDisabled={isDeleting}
+        trailing={isDeleting && <ActivityIndicator aria-hidden color={colors.danger} />}
+        onPress={confirmDeletion}
+      />
+    </RowGroup>
+  );
+}

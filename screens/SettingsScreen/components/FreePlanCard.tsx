@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { FREE_SCHEDULE_LIMIT, FREE_VIAL_LIMIT } from '../../../constants/limits';
+import { countActiveSchedules } from '../../../domain/limits';
+import { listUsableVials } from '../../../domain/vials';
+import { useAppState } from '../../../hooks/useAppStore';
+import { useToday } from '../../../hooks/useToday';
+import { PlanCard } from './PlanCard';
+
+export function FreePlanCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const scheduleCount = useAppState(({ schedules }) => countActiveSchedules(schedules, today));
+  const vialCount = useAppState(
+    ({ vials, logIndex }) => listUsableVials(vials, logIndex, today).length,
+  );
+  // A lapse or a restored backup can leave more than the limit, where "3 of 1" would read wrong.
+  const isOverLimit = scheduleCount > FREE_SCHEDULE_LIMIT || vialCount > FREE_VIAL_LIMIT;
+
+  const formatUsage = (key: 'schedules' | 'vials', count: number, limit: number) =>
+    isOverLimit
+      ? t(`settings.plan.${key}`, { count })
+      : t(`settings.plan.${key}OfLimit`, { used: count, limit });
+
+  return (
+    <PlanCard
+      title={t('settings.plan.free')}
+      caption={t('settings.plan.usage', {
+        schedules: formatUsage('schedules', scheduleCount, FREE_SCHEDULE_LIMIT),
+        vials: formatUsage('vials', vialCount, FREE_VIAL_LIMIT),
+      })}
+      note={isOverLimit ? t('settings.plan.overLimit') : undefined}
+      action={{
+        label: t('settings.plan.seePro'),
+        onPress: () => navigation.navigate('Paywall', { trigger: 'settings' }),
+      }}
+    />
+  );
+}

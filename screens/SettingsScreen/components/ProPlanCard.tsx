@@ -1,0 +1,31 @@
+import { getLocalDate } from '../../../domain/localTime';
+import { useAppState } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useSubscriptionManagement } from '../../../hooks/useSubscriptionManagement';
+import { useToday } from '../../../hooks/useToday';
+import { PlanCard } from './PlanCard';
+
+export function ProPlanCard() {
+  const { t, timeZone, formatNearbyDate } = useFormatter();
+  const today = useToday();
+  const openSubscriptionManagement = useSubscriptionManagement();
+  const proExpiresAt = useAppState((state) => state.settings.proExpiresAt);
+  // Play reports no date, and the App Store's date is past during a grace period.
+  const endDate = proExpiresAt && getLocalDate(Date.parse(proExpiresAt), timeZone);
+  const caption =
+    endDate && endDate >= today
+      ? t('settings.plan.periodEnd', { date: formatNearbyDate(endDate, today, 'dayMonth') })
+      : t('settings.plan.unlimited');
+
+  return (
+    <PlanCard
+      title={t('paywall.title')}
+      caption={caption}
+      action={{
+        label: t('settings.plan.manage'),
+        accessibilityLabel: t('paywall.manage'),
+        onPress: openSubscriptionManagement,
+      }}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useActions } from '../../hooks/useAppStore';
+import { useDialog } from '../../hooks/useConfirm';
+import { useSnackbar } from '../../hooks/useSnackbar';
+
+/** Deleting clears the accepted disclaimer, which makes the navigator return to Welcome. */
+export function useDeleteAllData() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actions = useActions();
+  const showDialog = useDialog();
+  const showSnackbar = useSnackbar();
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function deleteAllData(): Promise<void> {
+    setIsDeleting(true);
+    try {
+      await actions.deleteAllData();
+      showSnackbar({ message: t('settings.deleteAll.done') });
+    } catch {
+      showSnackbar({ message: t('settings.deleteAll.failed') });
+    } finally {
+      setIsDeleting(false);
+    }
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const choice = await showDialog({
+      title: t('settings.deleteAll.title'),
+      message: t('settings.deleteAll.message'),
+      alternativeLabel: t('settings.deleteAll.backUp'),
+      confirmLabel: t('settings.deleteAll.confirm'),
+      isDestructive: true,
+    });
+    if (choice === 'alternative') navigation.navigate('Backup');
+    if (choice === 'confirm') await deleteAllData();
+  }
+
+  return { confirmDeletion, isDeleting };
+}
