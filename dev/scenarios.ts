@@ -1,7 +1,9 @@
 import { getLogPageKey } from '../store/persistence/storageKeys';
 import type { FakeServices } from './fakeServices';
 import {
+  createEndedScheduleUser,
   createHormoneUser,
+  createSeveralOverdueUser,
   createLargeHistory,
   createLongNameUser,
   createMixedUser,
@@ -20,6 +22,8 @@ const SCENARIOS: Record<string, Scenario> = {
   mixed: ({ storage, clock }) => seedStorage(storage, createMixedUser(clock)),
   peptides: ({ storage, clock }) => seedStorage(storage, createPeptideUser(clock)),
   overdue: ({ storage, clock }) => seedStorage(storage, createOverdueUser(clock)),
+  severalOverdue: ({ storage, clock }) => seedStorage(storage, createSeveralOverdueUser(clock)),
+  endedSchedule: ({ storage, clock }) => seedStorage(storage, createEndedScheduleUser(clock)),
   vials: ({ storage, clock }) => seedStorage(storage, createVialStateUser(clock)),
   longNames: ({ storage, clock }) => seedStorage(storage, createLongNameUser(clock)),
   large({ storage, clock }, searchParams) {
@@ -28,6 +32,8 @@ const SCENARIOS: Record<string, Scenario> = {
     return seedStorage(storage, createLargeHistory(clock, logCount, seed));
   },
   locked: ({ storage }) => seedStorage(storage, { settings: { appLockEnabled: true } }),
+  timeZoneChanged: ({ storage }) =>
+    seedStorage(storage, { settings: { reminderTimeZone: 'Atlantic/Azores' } }),
   corruptLogs: ({ storage }) =>
     storage.writeValue(getLogPageKey(0), '{"version":1,"records":[{"id'),
   newerLogs: ({ storage }) => storage.writeValue(getLogPageKey(0), '{"version":2}'),

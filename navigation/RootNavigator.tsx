@@ -4,13 +4,16 @@ import {
   type InitialState,
   NavigationContainer,
   type Theme,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useAppState } from '../hooks/useAppStore';
 import { COLORS, type ColorScheme } from '../theme/colors';
 import { useTheme } from '../theme/themeContext';
+import { NotificationResponseHandler } from './NotificationResponseHandler';
 import { RootStack } from './RootStack';
+import type { RootStackParamList } from './routes';
 
 const FIRST_RUN_STATE: InitialState = {
   index: 1,
@@ -38,18 +41,23 @@ const NAVIGATION_THEMES = {
 export function RootNavigator() {
   const { colorScheme } = useTheme();
   const isDisclaimerAccepted = useAppState((state) => state.settings.disclaimerAccepted);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
   const [hasShownWelcome, setHasShownWelcome] = useState(false);
   if (!isDisclaimerAccepted && !hasShownWelcome) setHasShownWelcome(true);
 
   return (
     <NavigationContainer
       key={String(isDisclaimerAccepted)}
+      ref={navigationRef}
+      onReady={() => setIsNavigationReady(true)}
       initialState={isDisclaimerAccepted && hasShownWelcome ? FIRST_RUN_STATE : undefined}
       theme={NAVIGATION_THEMES[colorScheme]}
       documentTitle={{ enabled: false }}
     >
       <BottomSheetModalProvider>
         <RootStack isDisclaimerAccepted={isDisclaimerAccepted} />
+        {isNavigationReady && <NotificationResponseHandler navigation={navigationRef} />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -72,6 +72,20 @@ export function createOverdueUser(clock: Clock) {
   return generateRecords([estradiol, EVENING_PEPTIDE], clock);
 }
 
+/** No peptide has been logged for two days. */
+export const createSeveralOverdueUser = (clock: Clock) =>
+  generateRecords(
+    listPeptideRoutines(56).map((routine) => ({ ...routine, unloggedHourCount: 48 })),
+    clock,
+  );
+
+/** The only schedule ended a week ago. */
+export function createEndedScheduleUser(clock: Clock) {
+  const endDate = addDays(getLocalDate(clock.getNowMs(), clock.getTimeZone()), -7);
+  const timing = { ...DAILY, startedDaysAgo: 20, endDate };
+  return generateRecords([{ ...EVENING_PEPTIDE, timing }], clock);
+}
+
 export function createLongNameUser(clock: Clock) {
   const rename = (routine: SampleRoutine, name: string): SampleRoutine => ({
     ...routine,

@@ -1,0 +1,77 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { getLocalDate } from '../../../domain/localTime';
+import { findLastCoveredReminder, listNextReminders } from '../../../domain/pendingReminders';
+import { useAppState } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useToday';
+import { isReminderSyncBlocked } from '../../../store/persistence/storageProblems';
+import { findById } from '../../../store/recordLists';
+import { SPACING } from '../../../theme/metrics';
+import type { NotificationTarget } from '../../../types/notification';
+
+const VISIBLE_REMINDER_COUNT = 5;
+
+export function NextReminders() {
+  const { t, timeZone, formatCompoundName, formatNearbyDate, formatRelativeDateTime } =
+    useFormatter();
+  const today = useToday();
+  const nowMs = useAppState((state) => state.nowMs);
+  const schedules = useAppState((state) => state.schedules);
+  const compounds = useAppState((state) => state.compounds);
+  const isSyncBlocked = useAppState((state) => isReminderSyncBlocked(state.storageProblems));
+  const { pendingRequests, coveredUntilMs, hasSyncFailed } = useAppState(
+    (state) => state.reminderStatus,
+  );
+  // Without a sync the pending requests are unknown, which is not the same as none.
+  if (isSyncBlocked) return null;
+
+  const reminders = listNextReminders(pendingRequests, nowMs);
+
+  function formatTarget(target: NotificationTarget): string {
+    if (target.type !== 'slot') return t('reminders.next.vialNotice');
+    const schedule = findById(schedules, target.scheduleId);
+    return formatCompoundName(schedule && findById(compounds, schedule.compoundId));
+  }
+
+  function formatCoverage(): string | null {
+    if (hasSyncFailed || reminders.length === 0) return null;
+    if (coveredUntilMs === null) return t('reminders.next.allSet');
+    const lastReminder = findLastCoveredReminder(reminders, coveredUntilMs);
+    if (!lastReminder) return null;
+    const date = formatNearbyDate(getLocalDate(lastReminder.fireAtMs, timeZone), today);
+    return t('reminders.next.setThrough', { date });
+  }
+
+  const coverageText = formatCoverage();
+  return (
+    <>
+      <SectionLabel label={t('reminders.next.title')} />
+      <RowGroup>
+        {reminders.slice(0, VISIBLE_REMINDER_COUNT).map(({ id, fireAtMs, target }) => (
+          <Row
+            key={id}
+            label={formatRelativeDateTime(fireAtMs, today)}
+            value={formatTarget(target)}
+          />
+        ))}
+        {reminders.length === 0 && (
+          <Row label={t('reminders.next.none')} caption={t('reminders.next.noneCaption')} />
+        )}
+      </RowGroup>
+      {coverageText ? (
+        <AppText variant="caption" color="textSecondary" style={styles.coverage}>
+          {coverageText}
+        </AppText>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  coverage: { paddingHorizontal: SPACING.xs },
+});

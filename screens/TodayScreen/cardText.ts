@@ -1,0 +1,111 @@
+import { countDaysBetween, getLocalDate } from '../../domain/localTime';
+import {
+  type CompoundSummary,
+  DAYS_PER_WEEK,
+  type DueItem,
+  getCountdownMs,
+  getOverdueDurationMs,
+} from '../../domain/today';
+import type { LocalDate } from '../../types/fields';
+import { formatNearbyTime } from '../../utils/formatNearbyTime';
+import type { Formatter } from '../../utils/formatter';
+
+const INLINE = { isInline: true };
+
+const joinDetails = (details: (string | null)[]): string => details.filter(Boolean).join(' · ');
+
+/** The text of the cards on Today at the instant `nowMs`. */
+export function createCardText(formatter: Formatter, nowMs: number) {
+  const { t, timeZone, formatDuration, formatRelativeDateTime } = formatter;
+  const today = getLocalDate(nowMs, timeZone);
+
+  const formatCountdown = (dueAtMs: number) => formatDuration(getCountdownMs(dueAtMs, nowMs));
+
+  /** "In 40 min", "11 h overdue" or "Planned" */
+  function formatHeadline({ slot, urgency }: DueItem): string {
+    if (urgency === 'unconfirmed') return t('ui.dayStatus.upcoming');
+    if (urgency !== 'overdue') {
+      return t('today.card.countdown', { duration: formatCountdown(slot.dueAtMs) });
+    }
+    const overdueMs = getOverdueDurationMs(slot.dueAtMs, nowMs);
+    return overdueMs === 0
+      ? t('today.card.dueNow')
+      : t('today.card.overdue', { duration: formatDuration(overdueMs) });
+  }
+
+  /** "Today, 08:00" or "Due yesterday, 20:00" */
+  const formatDueTime = ({ slot, urgency }: DueItem): string =>
+    urgency === 'overdue'
+      ? t('today.card.dueAt', { when: formatRelativeDateTime(slot.dueAtMs, today, INLINE) })
+      : formatRelativeDateTime(slot.dueAtMs, today);
+
+  /** "21:00 · in 13 h 40 min" */
+  function formatCompactTiming(item: DueItem): string {
+    const { slot, urgency } = item;
+    if (urgency === 'unconfirmed') return formatDueTime(item);
+    const time =
+      getLocalDate(slot.dueAtMs, timeZone) === today
+        ? formatter.formatTimeOf(slot.dueAtMs)
+        : formatRelativeDateTime(slot.dueAtMs, today);
+    const status =
+      urgency === 'overdue'
+        ? formatHeadline(item)
+        : t('today.card.countdownInline', { duration: formatCountdown(slot.dueAtMs) });
+    return joinDetails([time, status]);
+  }
+
+  /** "Every 3.5 days · your plan: 100 mg" */
+  function formatScheduleDetails({ compound, schedule, followingSlot }: DueItem): string {
+    const amount = formatter.formatPlannedAmount(compound);
+    const when = followingSlot && formatRelativeDateTime(followingSlot.dueAtMs, today, INLINE);
+    return joinDetails([
+      formatter.formatFrequency(schedule),
+      amount && t('today.card.plan', { amount }),
+      when && t('today.card.next', { when }),
+    ]);
+  }
+
+  const formatSnooze = ({ snoozedUntilMs }: DueItem): string | null =>
+    snoozedUntilMs === null
+      ? null
+      : t('today.card.reminderMoved', { when: formatNearbyTime(snoozedUntilMs, today, formatter) });
+
+  function formatPastDate(date: LocalDate): string {
+    const dayCount = countDaysBetween(date, today);
+    return dayCount > 1 && dayCount < DAYS_PER_WEEK
+      ? formatter.formatDate(date, 'shortWeekday')
+      : formatter.formatRelativeDate(date, today, { style: 'dayMonth' });
+  }
+
+  /** "Sun · Right thigh" */
+  function formatLastLog({ lastLog, lastSite }: CompoundSummary): string {
+    if (!lastLog) return t('today.card.neverLogged');
+    const takenAtMs = Date.parse(lastLog.takenAt);
+    const date = getLocalDate(takenAtMs, timeZone);
+    return joinDetails([
+      date === today ? formatRelativeDateTime(takenAtMs, today) : formatPastDate(date),
+      lastSite && formatter.formatSiteName(lastSite),
+    ]);
+  }
+
+  /** "Last logged 3 days ago" */
+  function formatLastLogSentence({ lastLog }: CompoundSummary): string {
+    if (!lastLog) return t('today.card.neverLoggedAlone');
+    const takenAtMs = Date.parse(lastLog.takenAt);
+    const when =
+      getLocalDate(takenAtMs, timeZone) === today
+        ? formatRelativeDateTime(takenAtMs, today, INLINE)
+        : formatter.formatDaysAgo(takenAtMs, today);
+    return t('today.card.lastLoggedAt', { when });
+  }
+
+  return {
+    formatHeadline,
+    formatDueTime,
+    formatCompactTiming,
+    formatScheduleDetails,
+    formatSnooze,
+    formatLastLog,
+    formatLastLogSentence,
+  };
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../components/IconButton';
+import { useAppState } from '../../../hooks/useAppStore';
+import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
+
+export function HeaderButtons() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openLimitedRoute = useLimitedNavigation();
+  const hasCompound = useAppState(({ compounds }) => compounds.some((item) => !item.archivedAt));
+
+  const addAction = hasCompound
+    ? { accessibilityLabel: t('today.addEntry'), onPress: () => navigation.navigate('LogForm') }
+    : {
+        accessibilityLabel: t('today.addFirstRoutine'),
+        onPress: () => openLimitedRoute({ name: 'Setup' }),
+      };
+
+  return (
+    <>
+      <IconButton icon={Plus} {...addAction} />
+      <IconButton
+        icon={Settings}
+        accessibilityLabel={t('today.settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import type { DueItem } from '../../../domain/today';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { SIZES, SPACING } from '../../../theme/metrics';
+import { useCardText } from '../useCardText';
+import { SiteSummary } from './SiteSummary';
+import { SnoozeNote } from './SnoozeNote';
+
+const QUIET_APPEARANCE = { accent: 'textSecondary', headline: 'title', button: 'tinted' } as const;
+
+const APPEARANCES = {
+  overdue: { accent: 'danger', headline: 'display', button: 'danger' },
+  dueToday: { accent: 'primary', headline: 'display', button: 'primary' },
+  unconfirmed: QUIET_APPEARANCE,
+  dueLater: QUIET_APPEARANCE,
+} as const;
+
+type HeroCardProps = { item: DueItem; onLog(): void; onOpenMenu(): void };
+
+export function HeroCard({ item, onLog, onOpenMenu }: HeroCardProps) {
+  const { t, formatCompoundName } = useFormatter();
+  const cardText = useCardText();
+  const { accent, headline, button } = APPEARANCES[item.urgency];
+  const isOverdue = item.urgency === 'overdue';
+  const name = formatCompoundName(item.compound);
+
+  return (
+    <Card isHero fill={isOverdue ? 'dangerTint' : 'card'} style={styles.card}>
+      <View>
+        <View style={styles.dueLine}>
+          <Icon icon={isOverdue ? CircleAlert : Clock} color={accent} size={SIZES.smallIcon} />
+          <AppText variant="label" color={accent} style={styles.dueTime}>
+            {cardText.formatDueTime(item)}
+          </AppText>
+        </View>
+        <AppText variant={headline} color={isOverdue ? 'danger' : 'text'} style={styles.headline}>
+          {cardText.formatHeadline(item)}
+        </AppText>
+        <AppText role="heading" variant="cardTitle">
+          {name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {cardText.formatScheduleDetails(item)}
+        </AppText>
+        <SnoozeNote text={cardText.formatSnooze(item)} />
+      </View>
+      <SiteSummary
+        nextSite={item.nextSite}
+        lastLogText={cardText.formatLastLog(item)}
+        isOverdue={isOverdue}
+      />
+      <Button
+        label={t('today.card.logNow')}
+        accessibilityLabel={t('today.card.logNowFor', { name })}
+        icon={Check}
+        variant={button}
+        onPress={onLog}
+      />
+      <IconButton
+        icon={Ellipsis}
+        accessibilityLabel={t('today.card.moreActions', { name })}
+        isPlain
+        onPress={onOpenMenu}
+        style={styles.menuButton}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  dueLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginRight: SIZES.touchTarget - SPACING.md,
+  },
+  dueTime: { flex: 1 },
+  headline: { marginVertical: SPACING.xs },
+  menuButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+});

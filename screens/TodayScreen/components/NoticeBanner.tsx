@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Globe from 'lucide-react-native/icons/globe';
+import { type ComponentProps, memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/Banner';
+import { useActions, useAppState } from '../../../hooks/useAppStore';
+import { useSubmitWithSnackbar } from '../../../hooks/useSubmit';
+import type { Notice } from '../selectNotices';
+
+type BannerOptions = Omit<ComponentProps<typeof Banner>, 'title' | 'text'>;
+
+export const NoticeBanner = memo(function NoticeBanner({ notice }: { notice: Notice }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actions = useActions();
+  const { submit } = useSubmitWithSnackbar();
+  const canPrompt = useAppState((state) => state.reminderStatus.permission === 'undetermined');
+
+  const openStorageNotice = () => navigation.navigate('StorageNotice');
+  const openReminders = () => navigation.navigate('Reminders');
+
+  const optionsByNotice: Record<Notice, BannerOptions> = {
+    storageProblem: { tone: 'danger', onPress: openStorageNotice },
+    storageBlocked: { onPress: openStorageNotice },
+    remindersOff: {
+      icon: BellOff,
+      actionLabel: t('today.notice.turnOn'),
+      onPress: canPrompt ? () => submit(actions.requestNotificationPermission) : openReminders,
+    },
+    schedulingFailed: { tone: 'danger', onPress: openReminders },
+    exactAlarmsOff: { icon: AlarmClock, onPress: openReminders },
+    timeZoneChanged: {
+      tone: 'info',
+      icon: Globe,
+      actionLabel: t('today.notice.dismiss'),
+      onPress: () => submit(() => actions.updateSettings({ hasTimeZoneNotice: false })),
+    },
+  };
+
+  return (
+    <Banner
+      title={t(`today.notice.${notice}.title`)}
+      text={t(`today.notice.${notice}.text`)}
+      {...optionsByNotice[notice]}
+    />
+  );
+});

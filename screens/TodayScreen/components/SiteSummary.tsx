@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { SiteThumbnail } from '../../../components/body/SiteThumbnail';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { RADIUS, SPACING } from '../../../theme/metrics';
+import type { Site } from '../../../types/site';
+import { useIsNarrowLayout } from '../useIsNarrowLayout';
+
+type SiteSummaryProps = { nextSite: Site | null; lastLogText: string; isOverdue: boolean };
+
+export function SiteSummary({ nextSite, lastLogText, isOverdue }: SiteSummaryProps) {
+  const { t, formatSiteName } = useFormatter();
+  const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
+  const lastLogAlignment = isNarrow ? undefined : 'right';
+  return (
+    <View style={[styles.summary, isOverdue && styles.overdueSummary]}>
+      <SiteThumbnail site={nextSite} />
+      <View style={[styles.facts, !isNarrow && styles.factColumns]}>
+        <View accessible style={styles.fact}>
+          <AppText variant="caption" color="textSecondary">
+            {t('today.card.nextSite')}
+          </AppText>
+          <AppText weight="semibold">
+            {nextSite ? formatSiteName(nextSite) : t('today.card.noSite')}
+          </AppText>
+        </View>
+        <View accessible style={styles.fact}>
+          <AppText variant="caption" color="textSecondary" align={lastLogAlignment}>
+            {t('today.card.lastLogged')}
+          </AppText>
+          <AppText variant="caption" align={lastLogAlignment}>
+            {lastLogText}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xs + 2,
+    paddingRight: SPACING.md,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.background,
+  },
+  overdueSummary: { backgroundColor: colors.card },
+  facts: { flex: 1, gap: SPACING.xs },
+  factColumns: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+  fact: { flexShrink: 1 },
+}));

@@ -1,0 +1,51 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { addDays } from '../../../domain/localTime';
+import { DAYS_PER_WEEK } from '../../../domain/today';
+import { useToday } from '../../../hooks/useToday';
+import { RADIUS, SPACING } from '../../../theme/metrics';
+import type { LocalDate } from '../../../types/fields';
+
+type WeekNavigationProps = { selectedDate: LocalDate; onSelectDate(date: LocalDate): void };
+
+/** The way back to today, and the alternative to swiping the week strip. */
+export function WeekNavigation({ selectedDate, onSelectDate }: WeekNavigationProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon={ChevronLeft}
+        accessibilityLabel={t('today.week.previous')}
+        onPress={() => onSelectDate(addDays(selectedDate, -DAYS_PER_WEEK))}
+      />
+      <Button
+        label={t('today.week.backToToday')}
+        variant="tinted"
+        isCompact
+        onPress={() => onSelectDate(today)}
+        style={styles.todayButton}
+      />
+      <IconButton
+        icon={ChevronRight}
+        accessibilityLabel={t('today.week.next')}
+        onPress={() => onSelectDate(addDays(selectedDate, DAYS_PER_WEEK))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+  todayButton: { flexShrink: 1, paddingHorizontal: SPACING.xl, borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useShallow } from 'zustand/react/shallow';
+
+import { DayCell } from '../../../components/DayCell';
+import { listDayStatuses } from '../../../domain/dayStatus';
+import { addDays } from '../../../domain/localTime';
+import { DAYS_PER_WEEK, getWeekStartDate } from '../../../domain/today';
+import { useAppState } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useToday';
+import { selectSlotContext } from '../../../store/selectors';
+import { SPACING } from '../../../theme/metrics';
+import type { LocalDate } from '../../../types/fields';
+
+const SWIPE_SLOP = 16;
+const MIN_SWIPE_DISTANCE = 48;
+
+type WeekStripProps = { selectedDate: LocalDate; onSelectDate(date: LocalDate): void };
+
+export function WeekStrip({ selectedDate, onSelectDate }: WeekStripProps) {
+  const { t, firstWeekday, formatDate } = useFormatter();
+  const today = useToday();
+  const firstDate = getWeekStartDate(selectedDate, firstWeekday);
+  const week = { firstDate, lastDate: addDays(firstDate, DAYS_PER_WEEK - 1) };
+  // Selecting the statuses alone keeps a minute tick that changes none of them from rendering.
+  const statuses = useAppState(
+    useShallow((state) =>
+      listDayStatuses(state.schedules, week, selectSlotContext(state)).map(({ status }) => status),
+    ),
+  );
+
+  const swipeGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
+    .failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
+    .onEnd(({ translationX }, isCompleted) => {
+      if (!isCompleted || Math.abs(translationX) < MIN_SWIPE_DISTANCE) return;
+      onSelectDate(addDays(selectedDate, translationX < 0 ? DAYS_PER_WEEK : -DAYS_PER_WEEK));
+    });
+
+  return (
+    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+      <View role="radiogroup" aria-label={t('today.week.label')} style={styles.strip}>
+        {statuses.map((status, dayIndex) => {
+          const date = addDays(firstDate, dayIndex);
+          return (
+            <DayCell
+              key={dayIndex}
+              date={date}
+              accessibilityLabel={formatDate(date, 'long')}
+              weekdayLabel={formatDate(date, 'shortWeekday')}
+              status={status}
+              isSelected={date === selectedDate}
+              isToday={date === today}
+              onPress={onSelectDate}
+            />
+          );
+        })}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Seven cells keep their 44-point width on a 320-point screen.
+  strip: { flexDirection: 'row', marginHorizontal: '1.8%', marginBottom: SPACING.md },
+});
