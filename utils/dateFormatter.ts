@@ -25,6 +25,7 @@ const DATE_STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   /** January 2027 */
   monthYear: { month: 'long', year: 'numeric' },
+  shortMonth: { month: 'short' },
   longWeekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
   narrowWeekday: { weekday: 'narrow' },
