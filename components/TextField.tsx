@@ -27,6 +27,8 @@ type TextFieldProps = Omit<TextInputProps, 'style' | 'maxLength' | 'value'> & {
   hint?: string;
   suffix?: string;
   error?: string | null;
+  /** Marks the field invalid but leaves `error` to the caller, where the field is too narrow. */
+  isErrorTextHidden?: boolean;
   /** Shows a counter near this length. Longer text is kept, for the form to reject. */
   characterLimit?: number;
   /** Sets the value in display type, for an amount. */
@@ -40,6 +42,7 @@ export function TextField({
   hint,
   suffix,
   error,
+  isErrorTextHidden,
   characterLimit,
   isLarge,
   style,
@@ -109,7 +112,7 @@ export function TextField({
           ) : null}
         </View>
       </Pressable>
-      <FieldError message={error} />
+      {!isErrorTextHidden && <FieldError message={error} />}
       {hint && !error ? (
         <AppText variant="caption" color="textSecondary" style={styles.hint}>
           {hint}

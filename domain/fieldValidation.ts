@@ -12,7 +12,15 @@ import {
 } from './decimal';
 
 export type FieldErrorCode =
-  DecimalErrorCode | 'notWhole' | 'nameRequired' | 'tooLong' | 'concentrationRange';
+  | DecimalErrorCode
+  | 'notWhole'
+  | 'nameRequired'
+  | 'tooLong'
+  | 'concentrationRange'
+  | 'amountRequired'
+  | 'tooPrecise'
+  | 'aboveTotal'
+  | 'expiryBeforeOpening';
 
 /** A typed value, or the reason that it is refused. `errorCode` is a key of the validation text. */
 export type FieldResult<Value> =

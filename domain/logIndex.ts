@@ -89,9 +89,12 @@ export const addToLogIndex = (index: LogIndex, log: InjectionLog): LogIndex =>
     logs.splice(logs.findLastIndex((other) => compareLogs(other, log) <= 0) + 1, 0, log);
   });
 
-/** `log` must be the object that the index holds. */
+/** Removes nothing unless `log` is the object that the index holds. */
 export const removeFromLogIndex = (index: LogIndex, log: InjectionLog): LogIndex =>
-  editLists(index, log, (logs) => logs.splice(logs.lastIndexOf(log), 1));
+  editLists(index, log, (logs) => {
+    const logPosition = logs.lastIndexOf(log);
+    if (logPosition >= 0) logs.splice(logPosition, 1);
+  });
 
 export const findLogById = (index: LogIndex, logId: string): InjectionLog | null =>
   index.all.findLast((log) => log.id === logId) ?? null;
