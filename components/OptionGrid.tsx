@@ -2,18 +2,25 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SIZES, SPACING } from '../theme/metrics';
-import { useToneColors } from '../theme/tones';
+import { useNeutralFill, useToneColors } from '../theme/tones';
 import { AppText } from './AppText';
 import type { SingleChoiceProps } from './option';
 import { Touchable } from './Touchable';
+
+type OptionGridProps<Value> = SingleChoiceProps<Value> & {
+  /** A last tile that shows or hides further options. */
+  disclosure?: { label: string; isExpanded: boolean; onPress(): void };
+};
 
 export function OptionGrid<Value extends string | number>({
   accessibilityLabel,
   options,
   value,
   onChange,
-}: SingleChoiceProps<Value>) {
+  disclosure,
+}: OptionGridProps<Value>) {
   const styles = useStyles();
+  const neutralFill = useNeutralFill();
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.grid}>
       {options.map((option) => (
@@ -24,6 +31,18 @@ export function OptionGrid<Value extends string | number>({
           onPress={() => onChange(option.value)}
         />
       ))}
+      {disclosure && (
+        <Touchable
+          aria-expanded={disclosure.isExpanded}
+          onPress={() => disclosure.onPress()}
+          fill={neutralFill}
+          style={styles.option}
+        >
+          <AppText weight="semibold" color="primary" align="center">
+            {disclosure.label}
+          </AppText>
+        </Touchable>
+      )}
     </View>
   );
 }

@@ -22,3 +22,9 @@ export const DEFAULT_SITE_IDS = {
   oil: ['thigh-L', 'thigh-R'],
   peptide: ['lowerAbdomen-L', 'lowerAbdomen-R'],
 } as const;
+
+/** The sites that a routine's form shows without opening the body diagram. */
+export const COMMON_SITE_IDS = {
+  oil: [...DEFAULT_SITE_IDS.oil, 'hip-L', 'hip-R', 'shoulder-L', 'shoulder-R'],
+  peptide: [...DEFAULT_SITE_IDS.peptide, 'upperAbdomen-L', 'upperAbdomen-R'],
+} as const;

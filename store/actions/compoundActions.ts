@@ -15,7 +15,11 @@ import type { StoreContext } from '../storeContext';
 const hasLogs = (state: AppState, compoundId: string): boolean =>
   findLatestLog(state.logIndex.byCompoundId, compoundId) !== null;
 
-function computeSaveChanges(state: AppState, input: CompoundInput): RecordChanges {
+function computeSaveChanges(
+  state: AppState,
+  input: CompoundInput,
+  selectedSiteIds?: string[],
+): RecordChanges {
   const stored = findById(state.compounds, input.id);
   const compounds = upsertById(state.compounds, {
     ...input,
@@ -26,9 +30,9 @@ function computeSaveChanges(state: AppState, input: CompoundInput): RecordChange
   const previousSites =
     stored && input.siteIds.length ? listRotationSites(stored, state.sites, state.compounds) : [];
   const selection = {
-    selectedSiteIds: input.siteIds.filter(
-      (id) => !stored?.siteIds.includes(id) || findById(previousSites, id),
-    ),
+    selectedSiteIds:
+      selectedSiteIds ??
+      input.siteIds.filter((id) => !stored?.siteIds.includes(id) || findById(previousSites, id)),
     releasedSiteIds: previousSites.map(({ id }) => id),
   };
   return { sites: applySiteSelection(state.sites, selection, compounds), compounds };
@@ -74,9 +78,12 @@ export function createCompoundActions({ commit, services }: StoreContext) {
     services.telemetry.track('routine_added', { hasSchedule: timing !== null });
   }
 
-  /** Newly listed sites are enabled. The kind stays as it is once the compound has logs. */
-  const updateCompound = (input: CompoundInput) =>
-    commit((state) => computeSaveChanges(state, input));
+  /**
+   * Enables `selectedSiteIds`, or without them the newly listed sites. The kind stays as it is once
+   * the compound has logs.
+   */
+  const updateCompound = (input: CompoundInput, selectedSiteIds?: string[]) =>
+    commit((state) => computeSaveChanges(state, input, selectedSiteIds));
 
   /** A compound that has logs, or may have unread ones, is archived so that History keeps its name. */
   const deleteCompound = (compoundId: string) =>

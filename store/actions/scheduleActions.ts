@@ -51,6 +51,9 @@ export function createScheduleActions({ commit, services }: StoreContext) {
 
     pauseSchedule: (scheduleId: string) => changeSchedule(scheduleId, pauseSchedule),
 
+    /** Undoes a pause by storing the record from before it. */
+    restoreSchedule: (schedule: Schedule) => changeSchedule(schedule.id, () => schedule),
+
     deleteSchedule: (scheduleId: string) => changeSchedule(scheduleId, archiveSchedule),
   };
 }
