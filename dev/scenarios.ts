@@ -46,6 +46,17 @@ const SCENARIOS: Record<string, Scenario> = {
   billingCancelled: ({ billing }) => billing.setFailure('cancelled'),
   billingPending: ({ billing }) => billing.setFailure('pending'),
   billingTimeout: ({ billing }) => billing.setFailure('timeout'),
+  pricesLoadForever({ billing }) {
+    billing.getPlans = () => new Promise(() => {});
+  },
+  purchaseRunsForever({ billing }) {
+    billing.purchase = () => new Promise(() => {});
+  },
+  paywallCrashes({ billing }) {
+    billing.getPlans = () => {
+      throw new Error('Simulated crash in the Paywall');
+    };
+  },
   noTrial: ({ billing }) => billing.setTrialEligibility(false),
   pro: ({ billing }) => billing.grantSubscription('yearly'),
   writesFail: ({ storage }) => storage.failAllWrites(),

@@ -1,20 +1,24 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
-import { useAppState, useServices } from '../../hooks/useAppStore';
+import { useActions, useAppState, useServices } from '../../hooks/useAppStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ProConfirmation } from './components/ProConfirmation';
 import { ProOffer } from './components/ProOffer';
 import { useNextRoute } from './useNextRoute';
+import { useTransaction } from './useTransaction';
 
 export function PaywallScreen({ route }: RootScreenProps<'Paywall'>) {
   const { trigger, nextRoute } = route.params;
   const { telemetry } = useServices();
+  const actions = useActions();
   const isPro = useAppState((state) => state.settings.isPro);
-  const [wasProOnMount] = useState(isPro);
+  const transaction = useTransaction();
 
   useEffect(() => telemetry.track('paywall_opened', { trigger }), [telemetry, trigger]);
+  // The cached status can be out of date, and a subscriber must not be offered a second plan.
+  useEffect(() => void actions.refreshBillingStatus(), [actions]);
   useNextRoute(nextRoute);
 
-  if (isPro && !nextRoute) return <ProConfirmation isNewSubscription={!wasProOnMount} />;
-  return <ProOffer trigger={trigger} />;
+  if (isPro && !nextRoute) return <ProConfirmation isNewSubscription={transaction.hasStarted} />;
+  return <ProOffer trigger={trigger} transaction={transaction} />;
 }

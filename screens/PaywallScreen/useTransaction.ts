@@ -19,10 +19,12 @@ export function useTransaction() {
   const actions = useActions();
   const { submit } = useSubmitWithSnackbar();
   const [runningType, setRunningType] = useState<TransactionType | null>(null);
+  const [hasStarted, setHasStarted] = useState(false);
   const [outcome, setOutcome] = useState<TransactionOutcome | null>(null);
 
   const runTransaction = (type: TransactionType, requestStatus: () => Promise<BillingStatus>) =>
     submit(async () => {
+      setHasStarted(true);
       setOutcome(null);
       setRunningType(type);
       try {
@@ -37,6 +39,7 @@ export function useTransaction() {
     });
 
   return {
+    hasStarted,
     runningType,
     outcome,
     purchasePlan: (planId: PlanId) =>
@@ -44,3 +47,5 @@ export function useTransaction() {
     restorePurchases: () => runTransaction('restore', actions.restorePurchases),
   };
 }
+
+export type Transaction = ReturnType<typeof useTransaction>;

@@ -10,19 +10,24 @@ import type { RootStackParamList } from '../../../navigation/routes';
 import type { PlanId } from '../../../services/billing';
 import { SPACING } from '../../../theme/metrics';
 import { usePlans } from '../usePlans';
-import { useTransaction } from '../useTransaction';
+import type { Transaction } from '../useTransaction';
 import { OfferHeader } from './OfferHeader';
 import { OfferLinks } from './OfferLinks';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PlanList } from './PlanList';
 import { PlanListSkeleton } from './PlanListSkeleton';
 
+type ProOfferProps = {
+  trigger: RootStackParamList['Paywall']['trigger'];
+  transaction: Transaction;
+};
+
 /** The purchase button scrolls with the plans, so it is never shown apart from their prices. */
-export function ProOffer({ trigger }: Pick<RootStackParamList['Paywall'], 'trigger'>) {
+export function ProOffer({ trigger, transaction }: ProOfferProps) {
   const { t } = useTranslation();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { request, reloadPlans } = usePlans();
-  const { runningType, outcome, purchasePlan, restorePurchases } = useTransaction();
+  const { runningType, outcome, purchasePlan, restorePurchases } = transaction;
   const [planId, setPlanId] = useState<PlanId>('yearly');
   const plans = request.status === 'ready' ? request.plans : [];
   const selectedPlan = plans.find((plan) => plan.id === planId);
