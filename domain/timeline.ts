@@ -25,8 +25,10 @@ export type CompoundFilter = { compoundId?: string | null };
 export const filterSchedules = (schedules: readonly Schedule[], { compoundId }: CompoundFilter) =>
   schedules.filter((schedule) => !compoundId || schedule.compoundId === compoundId);
 
-export const filterLogs = ({ logIndex }: SlotContext, { compoundId }: CompoundFilter) =>
-  compoundId ? getLogGroup(logIndex.byCompoundId, compoundId) : logIndex.all;
+export const filterLogs = (
+  { logIndex }: Pick<SlotContext, 'logIndex'>,
+  { compoundId }: CompoundFilter,
+) => (compoundId ? getLogGroup(logIndex.byCompoundId, compoundId) : logIndex.all);
 
 const toLogEntry = (log: InjectionLog): LogEntry => ({
   id: log.id,

@@ -1,5 +1,10 @@
 export type ActionErrorCode =
-  'writeFailed' | 'storageBlocked' | 'slotAlreadyLogged' | 'vialEmpty' | 'futureTime';
+  | 'writeFailed'
+  | 'storageBlocked'
+  | 'slotAlreadyLogged'
+  | 'vialEmpty'
+  | 'futureTime'
+  | 'shareFailed';
 
 /** A store action was refused or could not be saved, and changed nothing. */
 export class ActionError extends Error {

@@ -1,5 +1,7 @@
+import { createBackupActions } from './actions/backupActions';
 import { createBillingActions } from './actions/billingActions';
 import { createCompoundActions } from './actions/compoundActions';
+import { createExportActions } from './actions/exportActions';
 import { createLockActions } from './actions/lockActions';
 import { createLogActions } from './actions/logActions';
 import { createScheduleActions } from './actions/scheduleActions';
@@ -38,6 +40,8 @@ export function createAppActions(context: StoreContext) {
     ...createSiteActions(context),
     ...createVialActions(context),
     ...createSettingsActions(context),
+    ...createBackupActions(context, lockActions, reminderActions.requestNotificationPermission),
+    ...createExportActions(context, lockActions),
     ...lockActions,
     ...billingActions,
     ...storageActions,

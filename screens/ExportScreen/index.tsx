@@ -1,5 +1,95 @@
-import { StackScreen } from '../../components/StackScreen';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Share from 'lucide-react-native/icons/share';
 
-export function ExportScreen() {
-  return <StackScreen title="Export" />;
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FieldError } from '../../components/FieldError';
+import { SelectField } from '../../components/SelectField';
+import { StackScreen } from '../../components/StackScreen';
+import { TaskProgress } from '../../components/TaskProgress';
+import { useAppState } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { RootScreenProps } from '../../navigation/routes';
+import { isBlocking } from '../../store/persistence/storageProblems';
+import { FormatField } from './components/FormatField';
+import { PeriodFields } from './components/PeriodFields';
+import { useExportForm } from './useExportForm';
+
+export function ExportScreen({ route, navigation }: RootScreenProps<'Export'>) {
+  const { t, formatCompoundName } = useFormatter();
+  const form = useExportForm(route.params?.compoundId);
+  const isIncomplete = useAppState((state) => state.storageProblems.some(isBlocking));
+
+  const incompleteBanner = isIncomplete && (
+    <Banner
+      title={t('export.incompleteTitle')}
+      text={t('export.incompleteText')}
+      onPress={() => navigation.navigate('StorageNotice')}
+    />
+  );
+
+  if (!form.hasLogs) {
+    return (
+      <StackScreen title={t('export.title')}>
+        {incompleteBanner}
+        <EmptyState
+          icon={FileDown}
+          title={t('export.empty.title')}
+          message={t('export.empty.message')}
+          action={{
+            label: t('export.empty.action'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Today' }),
+          }}
+        />
+      </StackScreen>
+    );
+  }
+
+  const emptyReason = form.hasCompoundLogs ? t('export.emptyPeriod') : t('export.emptyCompound');
+  const footer = (
+    <>
+      <FieldError message={form.errorMessage} />
+      {form.isBusy ? (
+        <TaskProgress label={t('export.progress')} fraction={form.fraction} />
+      ) : (
+        <AppText
+          aria-live="polite"
+          variant="label"
+          color={form.logCount ? 'textSecondary' : 'warning'}
+          align="center"
+        >
+          {form.logCount ? t('export.selectedCount', { count: form.logCount }) : emptyReason}
+        </AppText>
+      )}
+      <Button
+        label={t(`export.${form.format}.action`)}
+        icon={Share}
+        isBusy={form.isBusy}
+        isDisabled={form.logCount === 0}
+        onPress={form.exportLogs}
+      />
+    </>
+  );
+
+  return (
+    <StackScreen title={t('export.title')} footer={footer}>
+      {incompleteBanner}
+      <SelectField
+        label={t('export.compound')}
+        options={[
+          { value: null, label: t('export.allCompounds') },
+          ...form.compounds.map((compound) => ({
+            value: compound.id,
+            label: formatCompoundName(compound),
+          })),
+        ]}
+        value={form.compoundId}
+        onChange={form.setCompoundId}
+      />
+      <PeriodFields period={form.period} preset={form.preset} onChange={form.setPeriodChoice} />
+      <FormatField value={form.format} onChange={form.setFormat} />
+    </StackScreen>
+  );
 }

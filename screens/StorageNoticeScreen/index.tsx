@@ -1,5 +1,83 @@
-import { StackScreen } from '../../components/StackScreen';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
 
-export function StorageNoticeScreen() {
-  return <StackScreen title="StorageNotice" />;
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { StackScreen } from '../../components/StackScreen';
+import { useActions, useAppState } from '../../hooks/useAppStore';
+import { useSubmitWithSnackbar } from '../../hooks/useSubmit';
+import type { RootScreenProps } from '../../navigation/routes';
+import { isBlocking, isReminderSyncBlocked } from '../../store/persistence/storageProblems';
+import { ProblemCard } from './components/ProblemCard';
+import { groupProblems } from './problemGroups';
+
+export function StorageNoticeScreen({ navigation }: RootScreenProps<'StorageNotice'>) {
+  const { t } = useTranslation();
+  const actions = useActions();
+  const problems = useAppState((state) => state.storageProblems);
+  const { submit, isBusy } = useSubmitWithSnackbar();
+  const isBlocked = problems.some(isBlocking);
+
+  const acknowledgeProblems = () =>
+    submit(async () => {
+      await actions.acknowledgeStorageProblems();
+      navigation.goBack();
+    });
+
+  const restoreRow = (
+    <RowGroup>
+      <Row
+        icon={ArchiveRestore}
+        label={t('storage.restore')}
+        caption={isBlocked ? t('storage.restoreBlockedCaption') : t('storage.restoreCaption')}
+        onPress={() => navigation.navigate('Backup', undefined, { pop: true })}
+      />
+    </RowGroup>
+  );
+
+  if (problems.length === 0) {
+    return (
+      <StackScreen title={t('storage.title')}>
+        <EmptyState
+          icon={ShieldCheck}
+          title={t('storage.resolved.title')}
+          message={t('storage.resolved.message')}
+          action={{ label: t('ui.done'), onPress: navigation.goBack }}
+        />
+        {restoreRow}
+      </StackScreen>
+    );
+  }
+
+  return (
+    <StackScreen
+      title={t('storage.title')}
+      footer={
+        <Button label={t('storage.continue')} isBusy={isBusy} onPress={acknowledgeProblems} />
+      }
+    >
+      {groupProblems(problems).map((group) => (
+        <ProblemCard key={group.id} group={group} />
+      ))}
+      {isReminderSyncBlocked(problems) && (
+        <Banner
+          icon={BellOff}
+          title={t('storage.remindersTitle')}
+          text={t('storage.remindersText')}
+        />
+      )}
+      <Banner
+        tone="info"
+        icon={ShieldCheck}
+        title={t('storage.safeTitle')}
+        text={t('storage.safeText')}
+      />
+      {restoreRow}
+    </StackScreen>
+  );
 }

@@ -1,0 +1,37 @@
+import { unparse } from 'papaparse';
+
+import { getUtcOffsetMs, toTimestamp } from './localTime';
+import { mapChunks, type SteppedTask } from './steppedTask';
+
+const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_BREAK = '\r\n';
+/**
+ * Papa Parse's own pattern misses multi-line cells and leading white space. Spreadsheets in East
+ * Asian locales also run the full-width signs.
+ */
+const FORMULA_PATTERN = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+
+export type CsvCell = string | number | null;
+export type CsvColumn<Item> = { header: string; getCell(item: Item): CsvCell };
+
+const serializeRows = (rows: CsvCell[][]): string =>
+  unparse(rows, { escapeFormulae: FORMULA_PATTERN, newline: LINE_BREAK }) + LINE_BREAK;
+
+/** The byte order mark makes Excel read the file as UTF-8. */
+export function* serializeCsv<Item>(
+  columns: CsvColumn<Item>[],
+  items: readonly Item[],
+): SteppedTask<string> {
+  const chunks = yield* mapChunks(items, (chunk) =>
+    serializeRows(chunk.map((item) => columns.map((column) => column.getCell(item)))),
+  );
+  return BYTE_ORDER_MARK + serializeRows([columns.map(({ header }) => header)]) + chunks.join('');
+}
+
+/** `2027-01-04T08:00:00+01:00` */
+export function toOffsetTimestamp(timestamp: string, timeZone: string): string {
+  const instantMs = Date.parse(timestamp);
+  const offsetMs = getUtcOffsetMs(instantMs, timeZone);
+  const offset = toTimestamp(Math.abs(offsetMs)).slice(11, 16);
+  return `${toTimestamp(instantMs + offsetMs).slice(0, 19)}${offsetMs < 0 ? '-' : '+'}${offset}`;
+}

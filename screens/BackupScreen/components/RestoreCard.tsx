@@ -1,0 +1,65 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { CardHeader } from '../../../components/CardHeader';
+import { FieldError } from '../../../components/FieldError';
+import { TaskProgress } from '../../../components/TaskProgress';
+import { useActions, useAppState } from '../../../hooks/useAppStore';
+import { useProgressSubmit } from '../../../hooks/useProgressSubmit';
+import { isBlocking } from '../../../store/persistence/storageProblems';
+import { SPACING } from '../../../theme/metrics';
+import type { Backup, BackupError } from '../../../types/backup';
+import { describeBackupError } from '../describeBackupError';
+import { NoteLine } from './NoteLine';
+
+type RestoreCardProps = { isPrimary: boolean; onPick(backup: Backup): void };
+
+export function RestoreCard({ isPrimary, onPick }: RestoreCardProps) {
+  const { t } = useTranslation();
+  const actions = useActions();
+  const isBlocked = useAppState((state) => state.storageProblems.some(isBlocking));
+  const { submit, isBusy, fraction, errorMessage } = useProgressSubmit();
+  const [fileError, setFileError] = useState<BackupError | null>(null);
+
+  const pickFile = () =>
+    submit(async (onProgress) => {
+      setFileError(null);
+      const result = await actions.pickBackup(onProgress);
+      if (result?.ok) onPick(result.backup);
+      else setFileError(result);
+    });
+
+  return (
+    <Card isHero style={styles.card}>
+      <CardHeader
+        icon={ArchiveRestore}
+        title={t('backup.restore.title')}
+        caption={t('backup.restore.caption')}
+      />
+      {isBlocked ? (
+        <Banner title={t('backup.restore.blockedTitle')} text={t('backup.restore.blockedText')} />
+      ) : (
+        <NoteLine icon={ShieldCheck} text={t('backup.restore.note')} />
+      )}
+      <FieldError message={fileError ? describeBackupError(fileError, t) : errorMessage} />
+      {isBusy && <TaskProgress label={t('backup.restore.checking')} fraction={fraction} />}
+      <Button
+        label={t('backup.restore.action')}
+        icon={FolderOpen}
+        variant={isPrimary ? 'primary' : 'tinted'}
+        isBusy={isBusy}
+        isDisabled={isBlocked}
+        onPress={pickFile}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.lg } });

@@ -1,0 +1,83 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Pause from 'lucide-react-native/icons/pause';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { CardHeader } from '../../../components/CardHeader';
+import { FieldError } from '../../../components/FieldError';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { StackScreen } from '../../../components/StackScreen';
+import { TaskProgress } from '../../../components/TaskProgress';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useToday';
+import type { Backup } from '../../../types/backup';
+import { useRestore } from '../useRestore';
+import { BackupContents } from './BackupContents';
+
+type RestorePreviewProps = { backup: Backup; onCancel(): void };
+
+export function RestorePreview({ backup, onCancel }: RestorePreviewProps) {
+  const { t, formatRelativeDateTime } = useFormatter();
+  const today = useToday();
+  const { plan, hasChanges, restoreBackup, isBusy, fraction, errorMessage } = useRestore(backup);
+  const dateTime = formatRelativeDateTime(Date.parse(backup.createdAt), today, { isInline: true });
+  const hasPausedSchedules =
+    plan.pausesSchedules && plan.missingRecords.schedules.some(({ active }) => active);
+
+  useAndroidBack(() => {
+    if (!isBusy) onCancel();
+  });
+
+  const footer = (
+    <>
+      <FieldError message={errorMessage} />
+      {isBusy && <TaskProgress label={t('backup.preview.progress')} fraction={fraction} />}
+      <Button
+        label={hasChanges ? t('backup.preview.action') : t('ui.done')}
+        isBusy={isBusy}
+        onPress={hasChanges ? restoreBackup : onCancel}
+      />
+    </>
+  );
+
+  return (
+    <StackScreen
+      title={t('backup.preview.title')}
+      leadingButton={isBusy ? 'none' : 'close'}
+      onLeadingPress={onCancel}
+      footer={footer}
+    >
+      <Card>
+        <CardHeader
+          icon={ArchiveRestore}
+          title={t('backup.preview.createdAt', { dateTime })}
+          caption={
+            plan.adoptsPreferences
+              ? t('backup.preview.adoptsPreferences')
+              : t('backup.preview.keepsPreferences')
+          }
+        />
+      </Card>
+      {!hasChanges && (
+        <Banner
+          tone="info"
+          icon={CircleCheck}
+          title={t('backup.preview.nothingNewTitle')}
+          text={t('backup.preview.nothingNewText')}
+        />
+      )}
+      {hasPausedSchedules && (
+        <Banner
+          icon={Pause}
+          title={t('backup.preview.pausedTitle')}
+          text={t('backup.preview.pausedText')}
+        />
+      )}
+      <SectionLabel label={t('backup.preview.contents')} />
+      <BackupContents records={backup} missingRecords={plan.missingRecords} />
+    </StackScreen>
+  );
+}

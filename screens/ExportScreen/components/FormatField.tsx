@@ -1,0 +1,39 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RadioRow } from '../../../components/RadioRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { SectionLabel } from '../../../components/SectionLabel';
+import type { ExportFormat } from '../../../domain/logExport';
+
+const FORMATS = [
+  { format: 'csv', icon: FileSpreadsheet },
+  { format: 'pdf', icon: FileText },
+] as const;
+
+type FormatFieldProps = { value: ExportFormat; onChange(format: ExportFormat): void };
+
+export function FormatField({ value, onChange }: FormatFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionLabel label={t('export.format')} />
+      <View role="radiogroup" aria-label={t('export.format')}>
+        <RowGroup>
+          {FORMATS.map(({ format, icon }) => (
+            <RadioRow
+              key={format}
+              icon={icon}
+              label={t(`export.${format}.label`)}
+              caption={t(`export.${format}.caption`)}
+              isSelected={format === value}
+              onPress={() => onChange(format)}
+            />
+          ))}
+        </RowGroup>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+
+import {
+  countExportedLogs,
+  type ExportFormat,
+  type ExportPeriod,
+  type ExportPreset,
+  getPresetPeriod,
+} from '../../domain/logExport';
+import { filterLogs } from '../../domain/timeline';
+import { useActions, useAppState } from '../../hooks/useAppStore';
+import { useProgressSubmit } from '../../hooks/useProgressSubmit';
+import { useToday } from '../../hooks/useToday';
+import { findById } from '../../store/recordLists';
+
+export function useExportForm(initialCompoundId: string | undefined) {
+  const actions = useActions();
+  const today = useToday();
+  const compounds = useAppState((state) => state.compounds);
+  const logIndex = useAppState((state) => state.logIndex);
+  const timeZone = useAppState((state) => state.timeZone);
+  const { submit, ...status } = useProgressSubmit();
+  const [format, setFormat] = useState<ExportFormat>('csv');
+  const [periodChoice, setPeriodChoice] = useState<ExportPreset | ExportPeriod>('allTime');
+  const [compoundId, setCompoundId] = useState(findById(compounds, initialCompoundId)?.id ?? null);
+
+  const isPreset = typeof periodChoice === 'string';
+  const compoundLogs = filterLogs({ logIndex }, { compoundId });
+  const period = isPreset
+    ? getPresetPeriod(periodChoice, compoundLogs, today, timeZone)
+    : periodChoice;
+  const filter = { ...period, compoundId };
+
+  return {
+    ...status,
+    format,
+    setFormat,
+    period,
+    preset: isPreset ? periodChoice : null,
+    setPeriodChoice,
+    compounds,
+    compoundId,
+    setCompoundId,
+    hasLogs: logIndex.all.length > 0,
+    hasCompoundLogs: compoundLogs.length > 0,
+    logCount: countExportedLogs(filter, { logIndex, timeZone }),
+    exportLogs: () => submit((onProgress) => actions.exportLogs(format, filter, onProgress)),
+  };
+}

@@ -1,0 +1,102 @@
+import {
+  createBackup,
+  MAX_BACKUP_SIZE_BYTES,
+  parseBackupInSteps,
+  serializeBackup,
+} from '../../domain/backup';
+import { mergeBackup } from '../../domain/backupMerge';
+import { countActiveSchedules } from '../../domain/limits';
+import type { Backup, BackupResult } from '../../types/backup';
+import type { StorageProblem } from '../../types/storageProblem';
+import { ActionError } from '../actionError';
+import type { AppState } from '../appState';
+import type { RecordChanges } from '../persistence/commitChanges';
+import { appendLogs } from '../persistence/logPages';
+import { isBlocking } from '../persistence/storageProblems';
+import { type FractionListener, runWithProgress, yieldToUi } from '../runWithProgress';
+import { selectToday } from '../selectors';
+import type { StoreContext } from '../storeContext';
+import type { LockActions } from './lockActions';
+import { shareFile } from './shareFile';
+
+/**
+ * The order lets a repeated restore finish an interrupted one. Settings and sites are adopted only
+ * while the phone has no compounds, so they precede the compounds. Vials and schedules follow the
+ * logs, so that no warning or reminder is planned from half of a history.
+ */
+function computeRestoreChanges(state: AppState, backup: Backup): RecordChanges {
+  // A blocked key may hold the file's records already, and they would be added a second time.
+  if (state.storageProblems.some(isBlocking)) throw new ActionError('storageBlocked');
+  const merged = mergeBackup(state, backup);
+  return {
+    settings: merged.settings,
+    sites: merged.sites,
+    compounds: merged.compounds,
+    logPages: appendLogs(state, merged.addedLogs),
+    skippedSlots: merged.skippedSlots,
+    snoozedSlots: merged.snoozedSlots,
+    vials: merged.vials,
+    schedules: merged.schedules,
+  };
+}
+
+export function createBackupActions(
+  { commit, getCurrentState, reportError, services }: StoreContext,
+  lockActions: LockActions,
+  requestNotificationPermission: () => Promise<void>,
+) {
+  const { files, storage, telemetry } = services;
+
+  async function shareBackup(onProgress?: FractionListener): Promise<void> {
+    const state = getCurrentState();
+    const backup = createBackup(state, state.nowMs);
+    const text = await runWithProgress(serializeBackup(backup), onProgress);
+    const baseName = `pinwheel-backup-${selectToday(state)}`;
+    await shareFile(lockActions, () => files.shareTextFile({ baseName, type: 'json', text }));
+    telemetry.track('backup_created', {});
+    // The file has been handed over, so a full or blocked storage is no failure of the backup.
+    await commit(({ settings }) => ({
+      settings: { ...settings, lastBackupAt: backup.createdAt },
+    })).catch(reportError);
+  }
+
+  /** Opens the file picker and validates the file. Resolves to null when the user cancels. */
+  async function pickBackup(onProgress?: FractionListener): Promise<BackupResult | null> {
+    let text: string;
+    try {
+      const file = await lockActions.runWithSystemUi(() => files.pickFile());
+      if (!file) return null;
+      if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) return { ok: false, errorCode: 'tooLarge' };
+      text = await file.readText();
+    } catch {
+      return { ok: false, errorCode: 'unreadable' };
+    }
+    return runWithProgress(parseBackupInSteps(text), onProgress);
+  }
+
+  /** Adds the records of `backup` that the phone lacks. */
+  async function restoreBackup(backup: Backup, onProgress?: FractionListener): Promise<void> {
+    const getActiveCount = (state: AppState) =>
+      countActiveSchedules(state.schedules, selectToday(state));
+    const previousActiveCount = getActiveCount(getCurrentState());
+    await yieldToUi();
+    await commit(
+      (state) => computeRestoreChanges(state, backup),
+      (writtenCount, totalCount) => onProgress?.(writtenCount / totalCount),
+    );
+    telemetry.track('backup_restored', {});
+    if (getActiveCount(getCurrentState()) > previousActiveCount) {
+      await requestNotificationPermission();
+    }
+  }
+
+  /** Shares the text that was found under a damaged key, exactly as it was. */
+  const shareRecoveryCopy = ({ collection, storageKey }: StorageProblem) =>
+    shareFile(lockActions, async () => {
+      const text = await storage.readValue(storageKey);
+      if (text === null) throw new Error(`Recovery key "${storageKey}" has no value`);
+      await files.shareTextFile({ baseName: `pinwheel-recovery-${collection}`, type: 'txt', text });
+    });
+
+  return { shareBackup, pickBackup, restoreBackup, shareRecoveryCopy };
+}

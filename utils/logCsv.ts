@@ -1,0 +1,74 @@
+import memoize from 'lodash/memoize';
+
+import { type CsvCell, serializeCsv, toOffsetTimestamp } from '../domain/csv';
+import type { ExportRecords } from '../domain/logExport';
+import { getSlotDate } from '../domain/slots';
+import type { SteppedTask } from '../domain/steppedTask';
+import type { InjectionLog } from '../types/injectionLog';
+import { createNameLookups } from './exportNames';
+import type { Formatter } from './formatter';
+
+/** The second slot of a day is written `2027-01-04 (2)`. */
+function formatSlotKey(slotKey: string): string {
+  const date = getSlotDate(slotKey);
+  return slotKey.endsWith('#0') ? date : `${date} (2)`;
+}
+
+/** One cell for each field of a log except its id. */
+function createCellGetters(records: ExportRecords, formatter: Formatter) {
+  const { t, timeZone } = formatter;
+  const { getCompoundName, getSiteName } = createNameLookups(records, formatter);
+  const formatFrequency = memoize(formatter.formatFrequency);
+  const routeNames = { IM: t('format.route.IM'), SC: t('format.route.SC') };
+  const unknownName = t('export.unknownRecord');
+
+  const getVialName = memoize((vialId: string) => {
+    const vial = records.vials.find(({ id }) => id === vialId);
+    if (!vial) return unknownName;
+    return vial.totalDoses === null
+      ? t('export.mlVial', { volume: vial.totalMl, date: vial.openedAt })
+      : t('export.doseVial', { count: vial.totalDoses, date: vial.openedAt });
+  });
+
+  /** The frequency that applied to the log's slot, which a later edit does not change. */
+  function getScheduleName({ scheduleId, slotKey }: InjectionLog): string | null {
+    if (scheduleId === null || slotKey === null) return null;
+    const schedule = records.schedules.find(({ id }) => id === scheduleId);
+    if (!schedule) return unknownName;
+    const revision = schedule.revisions.find(({ lastSlotKey }) => slotKey <= lastSlotKey);
+    return formatFrequency(revision ?? schedule);
+  }
+
+  return {
+    takenAt: (log) => toOffsetTimestamp(log.takenAt, timeZone),
+    compoundId: (log) => getCompoundName(log.compoundId),
+    amountText: (log) => log.amountText,
+    unit: (log) => log.unit,
+    amountMg: (log) => log.amountMg,
+    concentrationMgPerMl: (log) => log.concentrationMgPerMl,
+    volumeMl: (log) => log.volumeMl,
+    route: (log) => log.route && routeNames[log.route],
+    syringeMl: (log) => log.syringeMl,
+    siteId: (log) => getSiteName(log.siteId),
+    vialId: (log) => log.vialId && getVialName(log.vialId),
+    scheduleId: getScheduleName,
+    slotKey: (log) => log.slotKey && formatSlotKey(log.slotKey),
+    note: (log) => log.note,
+    createdAt: (log) => toOffsetTimestamp(log.createdAt, timeZone),
+    updatedAt: (log) => toOffsetTimestamp(log.updatedAt, timeZone),
+  } satisfies Record<Exclude<keyof InjectionLog, 'id'>, (log: InjectionLog) => CsvCell>;
+}
+
+export function createLogCsv(
+  logs: readonly InjectionLog[],
+  records: ExportRecords,
+  formatter: Formatter,
+): SteppedTask<string> {
+  const cellGetters = createCellGetters(records, formatter);
+  const fields = Object.keys(cellGetters) as (keyof typeof cellGetters)[];
+  const columns = fields.map((field) => ({
+    header: formatter.t(`export.csvColumn.${field}`),
+    getCell: cellGetters[field],
+  }));
+  return serializeCsv(columns, logs);
+}

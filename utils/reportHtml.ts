@@ -1,0 +1,135 @@
+import { getLocalDate, toEpochDay, toWeekday } from '../domain/localTime';
+import type { ExportRecords } from '../domain/logExport';
+import type { Report, ReportRoutine } from '../domain/report';
+import { mapChunks, type SteppedTask } from '../domain/steppedTask';
+import { getScheduleState } from '../domain/timing';
+import type { LocalDate } from '../types/fields';
+import type { InjectionLog } from '../types/injectionLog';
+import { createNameLookups } from './exportNames';
+import type { Formatter } from './formatter';
+import {
+  type Cell,
+  renderDocument,
+  renderParagraph,
+  renderRows,
+  renderTable,
+} from './reportMarkup';
+
+type ReportContext = Formatter & ReturnType<typeof createNameLookups> & { today: LocalDate };
+
+const joinDetails = (...details: (string | null | false)[]): string =>
+  details.filter(Boolean).join(' · ');
+
+function describeSchedule({ compound, schedule }: ReportRoutine, context: ReportContext): Cell {
+  const { t, formatFrequency, today } = context;
+  if (compound.archivedAt) return t('export.report.state.ended');
+  const state = schedule && getScheduleState(schedule, today);
+  const isInactive = state === 'paused' || state === 'ended';
+  return [formatFrequency(schedule), isInactive ? t(`export.report.state.${state}`) : ''];
+}
+
+function renderRoutines({ routines }: Report, context: ReportContext): string {
+  const { t } = context;
+  const toRow = (routine: ReportRoutine): Cell[] => {
+    const { compound, logCount, loggedCount, plannedCount } = routine;
+    const { concentrationMgPerMl, defaultRoute } = compound;
+    const details = joinDetails(
+      concentrationMgPerMl !== null && context.formatConcentration(concentrationMgPerMl),
+      defaultRoute && t(`format.route.${defaultRoute}`),
+    );
+    return [
+      [context.getCompoundName(compound.id), details],
+      describeSchedule(routine, context),
+      context.formatPlannedAmount(compound) ?? '–',
+      plannedCount ? t('export.report.loggedOfPlanned', { loggedCount, plannedCount }) : '–',
+      String(logCount),
+    ];
+  };
+  const columns = [
+    { header: t('export.report.column.compound'), widthPercent: 30 },
+    { header: t('export.report.column.schedule'), widthPercent: 21 },
+    { header: t('export.report.column.plannedAmount'), widthPercent: 18 },
+    { header: t('export.report.column.loggedOfPlanned'), widthPercent: 19 },
+    { header: t('export.report.column.logCount'), widthPercent: 12 },
+  ];
+  return (
+    renderTable(t('export.report.routines'), columns, renderRows(routines.map(toRow))) +
+    renderParagraph(t('export.report.routinesNote'))
+  );
+}
+
+function renderSiteUses({ siteUses }: Report, context: ReportContext): string {
+  const { t, timeZone } = context;
+  const rows = siteUses.map(({ siteId, useCount, lastUsedAt }) => [
+    siteId === null ? t('export.report.noSite') : context.getSiteName(siteId),
+    getLocalDate(Date.parse(lastUsedAt), timeZone),
+    String(useCount),
+  ]);
+  const columns = [
+    { header: t('export.report.column.site'), widthPercent: 69 },
+    { header: t('export.report.column.lastUsed'), widthPercent: 19 },
+    { header: t('export.report.column.logCount'), widthPercent: 12 },
+  ];
+  return renderTable(t('export.report.sites'), columns, renderRows(rows));
+}
+
+function* renderLogs({ logs }: Report, context: ReportContext): SteppedTask<string> {
+  const { t, timeZone } = context;
+  const routeNames = { IM: t('format.route.IM'), SC: t('format.route.SC') };
+  const unscheduledLabel = t('export.report.unscheduled');
+
+  // Dates stay in ISO form, which reads the same in every country and needs no `Intl` call.
+  function toRow(log: InjectionLog): Cell[] {
+    const takenAtMs = Date.parse(log.takenAt);
+    const date = getLocalDate(takenAtMs, timeZone);
+    const weekday = context.formatWeekday(toWeekday(toEpochDay(date)), 'short');
+    const volumeDetails = joinDetails(
+      log.volumeMl !== null && `${context.formatVolume(log.volumeMl)} ml`,
+      log.concentrationMgPerMl !== null && context.formatConcentration(log.concentrationMgPerMl),
+    );
+    return [
+      [date, `${weekday} ${context.formatTimeOf(takenAtMs)}`],
+      [context.getCompoundName(log.compoundId), log.slotKey === null ? unscheduledLabel : ''],
+      [context.formatAmount(log), volumeDetails],
+      [context.getSiteName(log.siteId), log.route ? routeNames[log.route] : ''],
+      log.note,
+    ];
+  }
+
+  const columns = [
+    { header: t('export.report.column.date'), widthPercent: 14 },
+    { header: t('export.report.column.compound'), widthPercent: 23 },
+    { header: t('export.report.column.amount'), widthPercent: 19 },
+    { header: t('export.report.column.site'), widthPercent: 18 },
+    { header: t('export.report.column.note'), widthPercent: 26 },
+  ];
+  const chunks = yield* mapChunks(logs, (chunk) => renderRows(chunk.map(toRow)));
+  return renderTable(t('export.report.logs'), columns, chunks.join(''));
+}
+
+type ReportOptions = { today: LocalDate; hasMissingRecords: boolean };
+
+export function* createReportHtml(
+  report: Report,
+  records: ExportRecords,
+  formatter: Formatter,
+  { today, hasMissingRecords }: ReportOptions,
+): SteppedTask<string> {
+  const context = { ...formatter, ...createNameLookups(records, formatter), today };
+  const { t, language, timeZone } = formatter;
+  const { firstDate, lastDate, compoundId } = report.filter;
+  const formatDate = (date: LocalDate) => formatter.formatDate(date, 'dayMonthYear');
+  const subtitle = joinDetails(
+    t('export.report.period', { firstDate: formatDate(firstDate), lastDate: formatDate(lastDate) }),
+    compoundId === null ? t('export.allCompounds') : context.getCompoundName(compoundId),
+    t('export.logCount', { count: report.logs.length }),
+  );
+  const notes = [t('export.report.source', { date: formatDate(today), timeZone })];
+  if (hasMissingRecords) notes.push(t('export.report.missingRecords'));
+
+  const logsHtml = yield* renderLogs(report, context);
+  return renderDocument(
+    { language, title: t('export.report.title'), subtitle, notes },
+    renderRoutines(report, context) + renderSiteUses(report, context) + logsHtml,
+  );
+}

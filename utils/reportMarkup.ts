@@ -1,0 +1,60 @@
+import escape from 'lodash/escape';
+
+import { COLORS } from '../theme/colors';
+
+const { text, textSecondary, primary, divider, panel } = COLORS.light;
+
+const STYLESHEET = `
+@page { margin: 40pt }
+body { margin: 0; color: ${text}; font: 9.5pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif;
+  -webkit-print-color-adjust: exact; print-color-adjust: exact }
+header { padding-bottom: 10pt; border-bottom: 2pt solid ${primary} }
+h1 { margin: 0 0 2pt; font-size: 20pt }
+h2 { margin: 18pt 0 6pt; font-size: 12pt; color: ${primary}; break-after: avoid }
+p { margin: 4pt 0 0; color: ${textSecondary}; font-size: 8.5pt; overflow-wrap: anywhere }
+p.subtitle { margin: 0; color: ${text}; font-size: 11pt }
+table { width: 100%; border-collapse: collapse; table-layout: fixed }
+thead { display: table-header-group; break-after: avoid }
+tr { break-inside: avoid }
+th, td { padding: 4pt 6pt; text-align: left; vertical-align: top; overflow-wrap: anywhere }
+th { background: ${panel}; font-size: 8.5pt }
+td { border-bottom: 0.5pt solid ${divider}; white-space: pre-wrap; font-variant-numeric: tabular-nums }
+small { display: block; color: ${textSecondary}; font-size: 8.5pt }`;
+
+/** Plain text, or a main line with a smaller second one. Every function here escapes its text. */
+export type Cell = string | [mainText: string, detailText: string];
+
+export type Column = { header: string; widthPercent: number };
+
+function renderCell(cell: Cell): string {
+  const [mainText, detailText] = typeof cell === 'string' ? [cell, ''] : cell;
+  // `dir` keeps a right-to-left name or note in reading order.
+  const detail = detailText && `<small>${escape(detailText)}</small>`;
+  return `<td dir="auto">${escape(mainText)}${detail}</td>`;
+}
+
+export const renderRows = (rows: Cell[][]): string =>
+  rows.map((cells) => `<tr>${cells.map(renderCell).join('')}</tr>\n`).join('');
+
+export function renderTable(title: string, columns: Column[], rowsHtml: string): string {
+  const headers = columns.map(
+    ({ header, widthPercent }) => `<th style="width:${widthPercent}%">${escape(header)}</th>`,
+  );
+  return `<h2>${escape(title)}</h2>
+<table><thead><tr>${headers.join('')}</tr></thead><tbody>
+${rowsHtml}</tbody></table>`;
+}
+
+export const renderParagraph = (content: string): string => `<p>${escape(content)}</p>`;
+
+type Heading = { language: string; title: string; subtitle: string; notes: string[] };
+
+export const renderDocument = ({ language, title, subtitle, notes }: Heading, bodyHtml: string) =>
+  `<!DOCTYPE html>
+<html lang="${escape(language)}"><head><meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${escape(title)}</title><style>${STYLESHEET}</style></head><body>
+<header><h1>${escape(title)}</h1><p class="subtitle">${escape(subtitle)}</p>
+${notes.map(renderParagraph).join('')}</header>
+${bodyHtml}
+</body></html>`;
