@@ -1,8 +1,85 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FloatingButton } from '../../components/FloatingButton';
 import { TabScreen } from '../../components/TabScreen';
+import { countActiveSchedules } from '../../domain/limits';
+import { findCurrentSchedule } from '../../domain/timing';
+import { useAppState } from '../../hooks/useAppStore';
+import { useLimitedNavigation } from '../../hooks/useLimitedNavigation';
+import { useToday } from '../../hooks/useToday';
+import type { TabRouteProps } from '../../navigation/routes';
+import { findById } from '../../store/recordLists';
+import { RoutineCard } from './components/RoutineCard';
+import { RoutineSheet } from './components/RoutineSheet';
 
-export function RoutinesScreen() {
+export function RoutinesScreen({ navigation }: TabRouteProps<'Routines'>) {
   const { t } = useTranslation();
-  return <TabScreen title={t('ui.tabs.routines')} />;
+  const navigateWithinLimits = useLimitedNavigation();
+  const today = useToday();
+  const schedules = useAppState((state) => state.schedules);
+  const compounds = useAppState((state) => state.compounds).filter(({ archivedAt }) => !archivedAt);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedCompound = findById(compounds, selectedId);
+
+  const addRoutine = () => navigateWithinLimits({ name: 'Setup' });
+  const addCompoundButton = (
+    <Button
+      label={t('routines.addCompound')}
+      variant="text"
+      isCompact
+      onPress={() => navigation.navigate('CompoundForm')}
+    />
+  );
+
+  if (compounds.length === 0) {
+    return (
+      <TabScreen title={t('ui.tabs.routines')}>
+        <EmptyState
+          icon={Repeat}
+          title={t('routines.empty.title')}
+          message={t('routines.empty.message')}
+          action={{ label: t('routines.addRoutine'), icon: Plus, onPress: addRoutine }}
+        >
+          {addCompoundButton}
+        </EmptyState>
+      </TabScreen>
+    );
+  }
+
+  return (
+    <TabScreen
+      title={t('ui.tabs.routines')}
+      eyebrow={t('routines.activeCount', { count: countActiveSchedules(schedules, today) })}
+      floatingButton={<FloatingButton label={t('routines.addRoutine')} onPress={addRoutine} />}
+    >
+      {compounds.map((compound) => (
+        <RoutineCard
+          key={compound.id}
+          compound={compound}
+          schedule={findCurrentSchedule(schedules, compound.id)}
+          onPress={setSelectedId}
+        />
+      ))}
+      <View>
+        {addCompoundButton}
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('routines.addCompoundHint')}
+        </AppText>
+      </View>
+      {selectedCompound && (
+        <RoutineSheet
+          compound={selectedCompound}
+          schedule={findCurrentSchedule(schedules, selectedCompound.id)}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
+    </TabScreen>
+  );
 }

@@ -1,5 +1,34 @@
-import { StackScreen } from '../../components/StackScreen';
+import { useTranslation } from 'react-i18next';
 
-export function ScheduleFormScreen() {
-  return <StackScreen title="ScheduleForm" leadingButton="close" />;
+import { MissingRecord } from '../../components/MissingRecord';
+import { findCurrentSchedule } from '../../domain/timing';
+import { useAppState } from '../../hooks/useAppStore';
+import type { RootScreenProps } from '../../navigation/routes';
+import { findById } from '../../store/recordLists';
+import { ScheduleForm } from './components/ScheduleForm';
+
+export function ScheduleFormScreen({ route }: RootScreenProps<'ScheduleForm'>) {
+  const { t } = useTranslation();
+  const { compoundId, mode } = route.params;
+  const compound = useAppState((state) => findById(state.compounds, compoundId));
+  const schedule = useAppState((state) =>
+    mode === 'add' ? null : findCurrentSchedule(state.schedules, compoundId),
+  );
+  if (!compound || compound.archivedAt || (mode !== 'add' && !schedule)) {
+    return (
+      <MissingRecord
+        title={t('routines.missing.title')}
+        message={t('routines.missing.message')}
+        screenTitle={t(`routines.schedule.${mode}.title`)}
+      />
+    );
+  }
+  return (
+    <ScheduleForm
+      key={`${compoundId}/${mode}`}
+      mode={mode}
+      compound={compound}
+      schedule={schedule}
+    />
+  );
 }

@@ -1,17 +1,73 @@
-import { Button } from '../../components/Button';
-import { StackScreen } from '../../components/StackScreen';
-import { useActions } from '../../hooks/useAppStore';
-import { useSubmitWithSnackbar } from '../../hooks/useSubmit';
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-export function WelcomeScreen() {
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FieldError } from '../../components/FieldError';
+import { Icon } from '../../components/Icon';
+import { StackScreen } from '../../components/StackScreen';
+import { Switch } from '../../components/Switch';
+import { useActions, useAppState } from '../../hooks/useAppStore';
+import { useSubmit } from '../../hooks/useSubmit';
+import type { RootScreenProps } from '../../navigation/routes';
+import { SPACING } from '../../theme/metrics';
+import { WelcomeIntro } from './components/WelcomeIntro';
+
+export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
+  const { t } = useTranslation();
   const actions = useActions();
-  const { submit, isBusy } = useSubmitWithSnackbar();
-  const acceptDisclaimer = () => submit(() => actions.updateSettings({ disclaimerAccepted: true }));
+  const { submit, isBusy, errorMessage } = useSubmit();
+  const storedChoice = useAppState((state) => state.settings.analyticsEnabled);
+  const [analyticsEnabled, setAnalyticsEnabled] = useState(storedChoice);
+
+  // One write, so that telemetry never sees an accepted disclaimer without the user's choice.
+  const acceptDisclaimer = () =>
+    submit(() => actions.updateSettings({ disclaimerAccepted: true, analyticsEnabled }));
+
+  // The button scrolls with the content, so that it cannot be reached before the disclaimer.
   return (
-    <StackScreen
-      title="Welcome"
-      leadingButton="none"
-      footer={<Button label="I understand" isBusy={isBusy} onPress={acceptDisclaimer} />}
-    />
+    <StackScreen leadingButton="none" headerContent={<WelcomeIntro />}>
+      <Card style={styles.disclaimer}>
+        <View style={styles.line}>
+          <Icon icon={Info} color="primary" />
+          <AppText role="heading" variant="cardTitle" style={styles.fill}>
+            {t('welcome.disclaimer.title')}
+          </AppText>
+        </View>
+        <AppText color="textSecondary">{t('welcome.disclaimer.text')}</AppText>
+      </Card>
+      <View style={styles.fill}>
+        <View style={[styles.line, styles.analytics]}>
+          <AppText variant="caption" color="textSecondary" style={styles.fill}>
+            {t('welcome.analytics')}
+          </AppText>
+          <Switch
+            accessibilityLabel={t('welcome.analytics')}
+            isOn={analyticsEnabled}
+            onChange={setAnalyticsEnabled}
+          />
+        </View>
+        <Button
+          label={t('welcome.privacy')}
+          variant="text"
+          isCompact
+          onPress={() => navigation.navigate('Privacy')}
+          style={styles.privacyLink}
+        />
+      </View>
+      <FieldError message={errorMessage} />
+      <Button label={t('welcome.accept')} isBusy={isBusy} onPress={acceptDisclaimer} />
+    </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  disclaimer: { gap: SPACING.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fill: { flexGrow: 1, flexShrink: 1 },
+  analytics: { paddingLeft: SPACING.md },
+  privacyLink: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,91 @@
+import compact from 'lodash/compact';
+import union from 'lodash/union';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_AMOUNT_LENGTH, MAX_NAME_LENGTH } from '../../constants/limits';
+import { HORMONE_UNIT, PEPTIDE_UNITS } from '../../constants/presets';
+import { selectPreset } from '../../domain/compoundDraft';
+import { useRefusalEffect } from '../../hooks/useRefusalEffect';
+import { SelectField } from '../SelectField';
+import { TextField, type TextFieldHandle } from '../TextField';
+import { PresetField } from './PresetField';
+import type { CompoundDraftState } from './useCompoundDraft';
+
+/** The name, concentration and planned amount of a compound. */
+export function CompoundFields({ state }: { state: CompoundDraftState }) {
+  const { t } = useTranslation();
+  const { draft, errors, updateDraft } = state;
+  const nameRef = useRef<TextFieldHandle>(null);
+  const concentrationRef = useRef<TextFieldHandle>(null);
+  const amountRef = useRef<TextFieldHandle>(null);
+  const isOil = draft.kind === 'oil';
+  const units = union(PEPTIDE_UNITS, compact([draft.peptideUnit]));
+
+  useRefusalEffect(state.refusalCount, () => {
+    if (errors.name) nameRef.current?.focus();
+    else if (errors.concentration) concentrationRef.current?.focus();
+    else amountRef.current?.focus();
+  });
+
+  return (
+    <>
+      {isOil && (
+        <PresetField
+          presetKey={draft.presetKey}
+          onChange={(presetKey) => updateDraft(selectPreset(draft, presetKey))}
+        />
+      )}
+      {(!isOil || !draft.presetKey) && (
+        <TextField
+          ref={nameRef}
+          label={t('routines.compound.name')}
+          value={draft.name}
+          onChangeText={(name) => updateDraft({ name })}
+          error={errors.name}
+          characterLimit={MAX_NAME_LENGTH}
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => (isOil ? concentrationRef : amountRef).current?.focus()}
+        />
+      )}
+      {isOil && (
+        <TextField
+          ref={concentrationRef}
+          label={t('routines.compound.concentration')}
+          value={draft.concentrationText}
+          onChangeText={(concentrationText) => updateDraft({ concentrationText })}
+          error={errors.concentration}
+          hint={t('routines.compound.concentrationHint')}
+          suffix={`${HORMONE_UNIT}/ml`}
+          inputMode="decimal"
+        />
+      )}
+      <TextField
+        ref={amountRef}
+        label={t('routines.compound.plannedAmount')}
+        value={draft.amountText}
+        onChangeText={(amountText) => updateDraft({ amountText })}
+        error={errors.amount}
+        hint={t('routines.compound.plannedAmountHint')}
+        suffix={isOil ? HORMONE_UNIT : undefined}
+        characterLimit={MAX_AMOUNT_LENGTH}
+        inputMode={isOil ? 'decimal' : 'text'}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {!isOil && (
+        <SelectField
+          label={t('routines.compound.unit')}
+          options={[
+            { value: null, label: t('routines.compound.noUnit') },
+            ...units.map((unit) => ({ value: unit, label: unit })),
+          ]}
+          value={draft.peptideUnit || null}
+          onChange={(unit) => updateDraft({ peptideUnit: unit ?? '' })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
+import { useState } from 'react';
+
+import { type CompoundDraft, parseCompoundDraft } from '../../domain/compoundDraft';
+import { useServices } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import { formatFieldError } from '../../utils/fieldError';
+
+/** The state of the compound fields. A new compound gets one id for the life of the form. */
+export function useCompoundDraft(createDraft: () => CompoundDraft, compoundId?: string) {
+  const formatter = useFormatter();
+  const { generateId } = useServices();
+  const [id] = useState(() => compoundId ?? generateId());
+  const [initialDraft] = useState(createDraft);
+  const [draft, setDraft] = useState(initialDraft);
+  const [refusalCount, setRefusalCount] = useState(0);
+  const { fields, input } = parseCompoundDraft(draft, id, formatter.decimalSeparator);
+
+  return {
+    draft,
+    input,
+    refusalCount,
+    errors: mapValues(fields, (field) =>
+      refusalCount > 0 ? formatFieldError(field, formatter) : undefined,
+    ),
+    isDirty: !isEqual(draft, initialDraft),
+    updateDraft: (changes: Partial<CompoundDraft>) =>
+      setDraft((current) => ({ ...current, ...changes })),
+    /** Shows the errors and focuses the first refused field. */
+    revealErrors: () => setRefusalCount((count) => count + 1),
+    hideErrors: () => setRefusalCount(0),
+  };
+}
+
+export type CompoundDraftState = ReturnType<typeof useCompoundDraft>;

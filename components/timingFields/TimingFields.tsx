@@ -1,0 +1,106 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellPlus from 'lucide-react-native/icons/bell-plus';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { allowsSecondTime } from '../../domain/timingDraft';
+import { useRefusalEffect } from '../../hooks/useRefusalEffect';
+import { Banner } from '../Banner';
+import { DateRow } from '../DateRow';
+import { RowGroup } from '../RowGroup';
+import { TimeRow } from '../TimeRow';
+import { CadenceFields } from './CadenceFields';
+import { PatternField } from './PatternField';
+import { TimingPreview } from './TimingPreview';
+import type { TimingDraftState } from './useTimingDraft';
+
+const DEFAULT_SECOND_TIME = '20:00';
+
+type TimingFieldsProps = {
+  state: TimingDraftState;
+  dateLabel: string;
+  allowsAsNeeded?: boolean;
+  isPaused?: boolean;
+  /** Asks the screen to scroll to a refused field, `offset` points from the top of the panel. */
+  onScrollRequest(offset: number): void;
+};
+
+export function TimingFields({
+  state,
+  dateLabel,
+  allowsAsNeeded = false,
+  isPaused = false,
+  onScrollRequest,
+}: TimingFieldsProps) {
+  const { t } = useTranslation();
+  const { draft, getError, updateDraft } = state;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const rowsOffsetRef = useRef(0);
+
+  useRefusalEffect(state.refusalCount, () => {
+    if (getError('weekdays')) onScrollRequest(0);
+    else if (getError('secondTime') ?? getError('endDate')) onScrollRequest(rowsOffsetRef.current);
+  });
+
+  return (
+    <>
+      <PatternField
+        pattern={draft.pattern}
+        onChange={(pattern) => updateDraft({ pattern })}
+        allowsAsNeeded={allowsAsNeeded}
+        isExpanded={isExpanded}
+        onToggleExpanded={() => setIsExpanded(!isExpanded)}
+      />
+      <CadenceFields state={state} />
+      {draft.pattern === 'asNeeded' ? (
+        <Banner
+          tone="info"
+          title={t('routines.timing.asNeededTitle')}
+          text={t('routines.timing.asNeededText')}
+        />
+      ) : (
+        <View onLayout={({ nativeEvent }) => (rowsOffsetRef.current = nativeEvent.layout.y)}>
+          <RowGroup>
+            <DateRow
+              label={dateLabel}
+              value={state.displayedDate}
+              onChange={(firstDate) => updateDraft({ firstDate })}
+            />
+            <TimeRow
+              label={t('routines.timing.reminder')}
+              icon={Bell}
+              value={draft.reminderTime}
+              onChange={(reminderTime) => updateDraft({ reminderTime })}
+            />
+            {allowsSecondTime(draft.pattern) &&
+              (isExpanded || draft.secondReminderTime !== null) && (
+                <TimeRow
+                  label={t('routines.timing.secondReminder')}
+                  icon={BellPlus}
+                  value={draft.secondReminderTime}
+                  defaultValue={DEFAULT_SECOND_TIME}
+                  onChange={(secondReminderTime) => updateDraft({ secondReminderTime })}
+                  onClear={() => updateDraft({ secondReminderTime: null })}
+                  error={getError('secondTime')}
+                />
+              )}
+            {(isExpanded || draft.endDate !== null) && (
+              <DateRow
+                label={t('routines.timing.endDate')}
+                icon={CalendarOff}
+                value={draft.endDate}
+                defaultValue={state.displayedDate}
+                onChange={(endDate) => updateDraft({ endDate })}
+                onClear={() => updateDraft({ endDate: null })}
+                error={getError('endDate')}
+              />
+            )}
+            <TimingPreview preview={state.preview} isPaused={isPaused} />
+          </RowGroup>
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import range from 'lodash/range';
+import xor from 'lodash/xor';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
+import { COLUMN_MAX_FONT_SCALE } from '../../theme/typography';
+import type { Weekday } from '../../types/schedule';
+import { AppText } from '../AppText';
+import { FieldError } from '../FieldError';
+import { SectionLabel } from '../SectionLabel';
+import { Touchable } from '../Touchable';
+
+type WeekdaysFieldProps = {
+  weekdays: Weekday[];
+  onChange(weekdays: Weekday[]): void;
+  error?: string;
+};
+
+const listWeekdaysFrom = (firstWeekday: Weekday) =>
+  range(7).map((offset) => (((firstWeekday - 1 + offset) % 7) + 1) as Weekday);
+
+export function WeekdaysField({ weekdays, onChange, error }: WeekdaysFieldProps) {
+  const { t, firstWeekday, formatWeekday } = useFormatter();
+  return (
+    <>
+      <SectionLabel label={t('routines.timing.days')} />
+      <View role="group" aria-label={t('routines.timing.days')} style={styles.week}>
+        {listWeekdaysFrom(firstWeekday).map((weekday) => {
+          const isSelected = weekdays.includes(weekday);
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-label={formatWeekday(weekday, 'long')}
+              aria-checked={isSelected}
+              onPress={() => onChange(xor(weekdays, [weekday]))}
+              fill={isSelected ? 'primary' : 'card'}
+              style={styles.day}
+            >
+              <AppText
+                variant="label"
+                weight={isSelected ? 'bold' : 'medium'}
+                color={isSelected ? 'onPrimary' : 'text'}
+                maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}
+              >
+                {formatWeekday(weekday, 'short')}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+      <FieldError message={error} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Seven touch targets do not fit one line of the narrowest phones.
+  week: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  day: {
+    flexGrow: 1,
+    flexBasis: SIZES.touchTarget,
+    maxWidth: SIZES.control + SPACING.md,
+    minHeight: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.field,
+  },
+});

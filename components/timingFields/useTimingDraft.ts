@@ -1,0 +1,55 @@
+import isEqual from 'lodash/isEqual';
+import { useState } from 'react';
+
+import { findNextDate, previewSchedule } from '../../domain/schedulePreview';
+import { resolveFirstDate, resolveWeekdays, type TimingDraft } from '../../domain/timingDraft';
+import { parseTimingDraft, type TimingErrors } from '../../domain/timingParser';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSlotContext } from '../../hooks/useSlotContext';
+import type { Schedule } from '../../types/schedule';
+
+/** A number is incomplete while it is being typed, so its error waits for an attempt to save. */
+const TEXT_FIELDS: (keyof TimingErrors)[] = ['interval', 'onDays', 'offDays'];
+
+/** The state of the timing fields. `schedule` is the one being changed, or null for a new one. */
+export function useTimingDraft(createDraft: () => TimingDraft, schedule: Schedule | null) {
+  const { t, decimalSeparator } = useFormatter();
+  const slotContext = useSlotContext();
+  const [initialDraft] = useState(createDraft);
+  const [draft, setDraft] = useState(initialDraft);
+  const [refusalCount, setRefusalCount] = useState(0);
+
+  const previous = schedule && {
+    timing: schedule,
+    nextDate: findNextDate(schedule, schedule, slotContext),
+  };
+  const context = { ...slotContext, decimalSeparator, previous };
+  const result = parseTimingDraft(draft, context);
+  const timing = result.ok ? result.timing : null;
+
+  function getError(field: keyof TimingErrors): string | undefined {
+    if (result.ok || (refusalCount === 0 && TEXT_FIELDS.includes(field))) return undefined;
+    const errorCode = result.errors[field];
+    return errorCode && t(`routines.timing.errors.${errorCode}`);
+  }
+
+  return {
+    draft,
+    result,
+    refusalCount,
+    weekdays: resolveWeekdays(draft, context),
+    displayedDate:
+      schedule && timing && draft.firstDate === null
+        ? findNextDate(timing, schedule, slotContext)
+        : resolveFirstDate(draft, context),
+    preview: timing && previewSchedule(timing, schedule, slotContext),
+    isDirty: !isEqual(draft, initialDraft),
+    getError,
+    updateDraft: (changes: Partial<TimingDraft>) =>
+      setDraft((current) => ({ ...current, ...changes })),
+    /** Shows the errors and brings the first into view. */
+    revealErrors: () => setRefusalCount((count) => count + 1),
+  };
+}
+
+export type TimingDraftState = ReturnType<typeof useTimingDraft>;

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { CompoundFields } from '../../../components/compoundFields/CompoundFields';
+import { SitesField } from '../../../components/compoundFields/SitesField';
+import { FieldError } from '../../../components/FieldError';
+import { Note } from '../../../components/Note';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { StackScreen } from '../../../components/StackScreen';
+import { selectKind } from '../../../domain/compoundDraft';
+import { findLatestLog } from '../../../domain/logIndex';
+import { isPlaceholderCompound } from '../../../domain/placeholderCompounds';
+import { useAppState } from '../../../hooks/useAppStore';
+import { type Compound, CompoundSchema } from '../../../types/compound';
+import { useCompoundForm } from '../useCompoundForm';
+import { HormoneDefaults } from './HormoneDefaults';
+
+export function CompoundForm({ compound }: { compound: Compound | undefined }) {
+  const { t } = useTranslation();
+  const { state, isBusy, errorMessage, saveCompound } = useCompoundForm(compound);
+  const { draft, updateDraft } = state;
+  const hasLogs = useAppState(({ logIndex }) =>
+    Boolean(compound && findLatestLog(logIndex.byCompoundId, compound.id)),
+  );
+
+  return (
+    <StackScreen
+      title={t(compound ? 'routines.compound.editTitle' : 'routines.compound.addTitle')}
+      leadingButton="close"
+      footer={
+        <>
+          <FieldError message={errorMessage} />
+          <Button label={t('ui.save')} isBusy={isBusy} onPress={saveCompound} />
+        </>
+      }
+    >
+      {compound && isPlaceholderCompound(compound) && (
+        <Banner
+          title={t('routines.compound.incompleteTitle')}
+          text={t('routines.compound.incompleteText')}
+        />
+      )}
+      {hasLogs ? (
+        <RowGroup>
+          <Row
+            label={t('routines.compound.kind')}
+            value={t(`format.kind.${draft.kind}`)}
+            caption={t('routines.compound.fixedKind')}
+          />
+        </RowGroup>
+      ) : (
+        <SegmentedControl
+          accessibilityLabel={t('routines.compound.kind')}
+          options={CompoundSchema.entries.kind.options.map((value) => ({
+            value,
+            label: t(`format.kind.${value}`),
+          }))}
+          value={draft.kind}
+          onChange={(kind) => updateDraft(selectKind(draft, kind))}
+        />
+      )}
+      <CompoundFields state={state} />
+      {draft.kind === 'oil' && <HormoneDefaults state={state} />}
+      <SitesField
+        kind={draft.kind}
+        siteIds={draft.siteIds}
+        onChange={(siteIds) => updateDraft({ siteIds })}
+      />
+      {hasLogs && <Note text={t('routines.compound.forwardOnly')} />}
+    </StackScreen>
+  );
+}

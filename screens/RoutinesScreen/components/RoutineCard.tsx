@@ -1,0 +1,91 @@
+import compact from 'lodash/compact';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Syringe from 'lucide-react-native/icons/syringe';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
+import { isPlaceholderCompound } from '../../../domain/placeholderCompounds';
+import { getScheduleState } from '../../../domain/timing';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useToday';
+import { SPACING } from '../../../theme/metrics';
+import type { Compound } from '../../../types/compound';
+import type { Schedule } from '../../../types/schedule';
+import type { Formatter } from '../../../utils/formatter';
+import { formatSchedule } from '../../../utils/scheduleText';
+
+type RoutineCardProps = {
+  compound: Compound;
+  schedule: Schedule | null;
+  onPress(compoundId: string): void;
+};
+
+/** "200 mg/ml · IM · 1 ml syringe" or "Peptide" */
+function formatDetails(compound: Compound, { t, formatConcentration }: Formatter): string {
+  if (isPlaceholderCompound(compound)) return t('routines.card.incomplete');
+  if (compound.kind === 'peptide') return t('format.kind.peptide');
+  const { concentrationMgPerMl, defaultRoute, defaultSyringeMl } = compound;
+  return compact([
+    concentrationMgPerMl && formatConcentration(concentrationMgPerMl),
+    defaultRoute && t(`format.routeShort.${defaultRoute}`),
+    defaultSyringeMl && t('routines.card.syringe', { volume: defaultSyringeMl }),
+  ]).join(' · ');
+}
+
+export const RoutineCard = memo(function RoutineCard({
+  compound,
+  schedule,
+  onPress,
+}: RoutineCardProps) {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const today = useToday();
+  const state = schedule && getScheduleState(schedule, today);
+  const name = formatter.formatCompoundName(compound);
+  const badge = state === 'paused' || state === 'ended' ? t(`routines.card.${state}`) : null;
+  const times = formatSchedule(schedule, formatter);
+  const details = compact([
+    formatDetails(compound, formatter),
+    schedule?.endDate &&
+      t('routines.card.endsOn', {
+        date: formatter.formatNearbyDate(schedule.endDate, today, 'dayMonth'),
+      }),
+  ]).join(' · ');
+
+  return (
+    <Card
+      onPress={() => onPress(compound.id)}
+      accessibilityLabel={compact([name, badge, times, details]).join(', ')}
+      style={styles.card}
+    >
+      <IconTile icon={Syringe} />
+      <View style={styles.texts}>
+        <View style={styles.nameLine}>
+          <AppText variant="cardTitle" style={styles.name}>
+            {name}
+          </AppText>
+          {badge ? <Badge label={badge} /> : null}
+        </View>
+        <AppText variant="label" color={badge ? 'textSecondary' : 'primary'}>
+          {times}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {details}
+        </AppText>
+      </View>
+      <Icon icon={ChevronRight} color="textSecondary" />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  texts: { flex: 1 },
+  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,57 @@
+import Syringe from 'lucide-react-native/icons/syringe';
+import { useRef } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { FeatureRow } from '../../../components/FeatureRow';
+import { FieldError } from '../../../components/FieldError';
+import { Note } from '../../../components/Note';
+import { StackScreen } from '../../../components/StackScreen';
+import { TimingFields } from '../../../components/timingFields/TimingFields';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { formatSchedule } from '../../../utils/scheduleText';
+import { type ScheduleFormProps, useScheduleForm } from '../useScheduleForm';
+
+export function ScheduleForm(props: ScheduleFormProps) {
+  const { mode, compound, schedule } = props;
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { state, isBusy, errorMessage, saveSchedule } = useScheduleForm(props);
+
+  return (
+    <StackScreen
+      title={t(`routines.schedule.${mode}.title`)}
+      leadingButton="close"
+      scrollRef={scrollRef}
+      footer={
+        <>
+          <FieldError message={errorMessage} />
+          <Button
+            label={t(`routines.schedule.${mode}.submit`)}
+            isBusy={isBusy}
+            onPress={saveSchedule}
+          />
+        </>
+      }
+    >
+      <Card>
+        <FeatureRow
+          icon={Syringe}
+          title={formatter.formatCompoundName(compound)}
+          caption={t('routines.schedule.current', {
+            schedule: formatSchedule(schedule, formatter),
+          })}
+        />
+      </Card>
+      <TimingFields
+        state={state}
+        dateLabel={t(`routines.schedule.${mode}.date`)}
+        isPaused={schedule?.active === false && mode !== 'resume'}
+        onScrollRequest={(y) => scrollRef.current?.scrollTo({ y })}
+      />
+      {schedule && <Note text={t('routines.schedule.forwardOnly')} />}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
+
+import { useTimingDraft } from '../../components/timingFields/useTimingDraft';
+import { getTiming } from '../../domain/timing';
+import { NEW_TIMING_DRAFT, toRestartDraft, toTimingDraft } from '../../domain/timingDraft';
+import { useActions } from '../../hooks/useAppStore';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { useSubmit } from '../../hooks/useSubmit';
+import { useToday } from '../../hooks/useToday';
+import type { RootStackParamList } from '../../navigation/routes';
+import type { Compound } from '../../types/compound';
+import type { Schedule, Timing } from '../../types/schedule';
+
+export type ScheduleFormProps = {
+  mode: RootStackParamList['ScheduleForm']['mode'];
+  compound: Compound;
+  /** Null in the `add` mode. */
+  schedule: Schedule | null;
+};
+
+export function useScheduleForm({ mode, compound, schedule }: ScheduleFormProps) {
+  const { t, decimalSeparator } = useFormatter();
+  const navigation = useNavigation();
+  const actions = useActions();
+  const showSnackbar = useSnackbar();
+  const today = useToday();
+  const { submit, isBusy, errorMessage } = useSubmit();
+  const state = useTimingDraft(createDraft, schedule);
+  const { allowLeaving } = useDiscardGuard(state.isDirty);
+
+  function createDraft() {
+    if (!schedule) return NEW_TIMING_DRAFT;
+    return mode === 'restart'
+      ? toRestartDraft(schedule, today, decimalSeparator)
+      : toTimingDraft(schedule, decimalSeparator);
+  }
+
+  async function storeTiming(timing: Timing): Promise<void> {
+    if (!schedule) {
+      await actions.addSchedule(compound.id, timing);
+      await actions.requestNotificationPermission();
+    } else if (mode === 'resume') {
+      await actions.resumeSchedule(schedule.id, timing);
+    } else if (!isEqual(timing, getTiming(schedule))) {
+      await actions.updateSchedule(schedule.id, timing);
+    }
+  }
+
+  function saveSchedule() {
+    if (mode === 'edit' && !state.isDirty) return navigation.goBack();
+    const timing = state.result.ok ? state.result.timing : null;
+    if (!timing) return state.revealErrors();
+    void submit(async () => {
+      await storeTiming(timing);
+      allowLeaving();
+      navigation.goBack();
+      showSnackbar({ message: t(`routines.schedule.${mode}.done`) });
+    });
+  }
+
+  return { state, isBusy, errorMessage, saveSchedule };
+}

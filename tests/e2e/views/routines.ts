@@ -1,0 +1,138 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { View } from './view';
+
+const tapButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).last().tap();
+
+const tapRadio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).tap();
+
+async function openSetup(page: Page, t: TFunction, questionNumber: number) {
+  await tapButton(page, t('welcome.accept'));
+  for (let number = 1; number < questionNumber; number++) {
+    await tapButton(page, t('routines.setup.continue'));
+  }
+  await page
+    .getByText(t('routines.setup.progress', { number: questionNumber, total: 3 }))
+    .waitFor();
+}
+
+const openRoutines = (page: Page, t: TFunction) =>
+  page.getByRole('tab', { name: t('ui.tabs.routines') }).tap();
+
+async function openSheet(page: Page, t: TFunction, name: string = t('format.preset.cyp')) {
+  await openRoutines(page, t);
+  await page
+    .getByRole('button', { name: new RegExp(`^${name}, `) })
+    .last()
+    .tap();
+  await page.getByRole('dialog').waitFor();
+}
+
+async function chooseAction(page: Page, t: TFunction, label: string, name?: string) {
+  await openSheet(page, t, name);
+  await tapButton(page, label);
+  await page
+    .getByRole('button', { name: t('routines.sheet.log'), exact: true })
+    .waitFor({ state: 'hidden' });
+}
+
+export const ROUTINE_VIEWS: View[] = [
+  { name: 'welcome' },
+  { name: 'setup-kind', open: (page, t) => openSetup(page, t, 1) },
+  { name: 'setup-hormone', open: (page, t) => openSetup(page, t, 2) },
+  {
+    name: 'setup-peptide-error',
+    async open(page, t) {
+      await openSetup(page, t, 1);
+      await tapRadio(page, t('format.kind.peptide'));
+      await tapButton(page, t('routines.setup.continue'));
+      await tapButton(page, t('routines.setup.continue'));
+    },
+  },
+  { name: 'setup-timing', open: (page, t) => openSetup(page, t, 3) },
+  {
+    name: 'setup-weekdays',
+    async open(page, t) {
+      await openSetup(page, t, 3);
+      await tapButton(page, t('routines.timing.moreOptions'));
+      await tapRadio(page, t('routines.timing.weekdays'));
+    },
+  },
+  {
+    name: 'setup-cycle-error',
+    async open(page, t) {
+      await openSetup(page, t, 3);
+      await tapButton(page, t('routines.timing.moreOptions'));
+      await tapRadio(page, t('routines.timing.cycle'));
+      await tapButton(page, t('routines.setup.finish'));
+    },
+  },
+  {
+    name: 'setup-as-needed',
+    async open(page, t) {
+      await openSetup(page, t, 3);
+      await tapButton(page, t('routines.timing.moreOptions'));
+      await tapRadio(page, t('format.frequency.asNeeded'));
+    },
+  },
+  {
+    name: 'setup-sites',
+    async open(page, t) {
+      await openSetup(page, t, 3);
+      await tapButton(page, t('routines.sites.all'));
+      await page.getByRole('dialog').waitFor();
+    },
+  },
+  { name: 'routines-empty', scenario: 'empty', open: openRoutines },
+  { name: 'routines', scenario: 'peptides', open: openRoutines },
+  { name: 'routines-long-names', scenario: 'longNames', open: openRoutines },
+  { name: 'routines-sheet', scenario: 'mixed', open: openSheet },
+  {
+    name: 'routines-paused',
+    scenario: 'mixed',
+    open: (page, t) => chooseAction(page, t, t('routines.sheet.pause'), 'BPC-157'),
+  },
+  {
+    name: 'routines-delete',
+    scenario: 'mixed',
+    open: (page, t) => chooseAction(page, t, t('routines.sheet.deleteRoutine')),
+  },
+  {
+    name: 'compound-add',
+    scenario: 'empty',
+    async open(page, t) {
+      await openRoutines(page, t);
+      await tapButton(page, t('routines.addCompound'));
+    },
+  },
+  {
+    name: 'compound-edit',
+    scenario: 'mixed',
+    open: (page, t) => chooseAction(page, t, t('routines.sheet.editDetails'), 'BPC-157'),
+  },
+  {
+    name: 'schedule-add',
+    scenario: 'peptides,pro',
+    open: (page, t) => chooseAction(page, t, t('routines.sheet.addSchedule'), 'PT-141'),
+  },
+  {
+    name: 'schedule-edit',
+    scenario: 'mixed',
+    open: (page, t) => chooseAction(page, t, t('routines.sheet.editSchedule')),
+  },
+  {
+    name: 'schedule-restart',
+    scenario: 'overdue',
+    open: (page, t) => chooseAction(page, t, t('routines.sheet.restart'), t('format.preset.ev')),
+  },
+  {
+    name: 'schedule-resume',
+    scenario: 'hormone',
+    async open(page, t) {
+      await chooseAction(page, t, t('routines.sheet.pause'));
+      await chooseAction(page, t, t('routines.sheet.resume'));
+    },
+  },
+];
