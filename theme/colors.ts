@@ -16,6 +16,8 @@ const LIGHT_COLORS = {
   dangerTint: '#FCE9E6',
   warning: '#854A00',
   warningTint: '#FDEFD6',
+  /** Liquid in a drawing that carries a warning. */
+  warningAccent: '#EBA954',
   bodyDiagramFill: '#D3E3C9',
   inverseSurface: '#222B23',
   onInverseSurface: '#E7EEE4',
@@ -47,6 +49,7 @@ const DARK_COLORS: Colors = {
   dangerTint: '#3D1F1C',
   warning: '#F5BE6B',
   warningTint: '#382B14',
+  warningAccent: '#C98A35',
   bodyDiagramFill: '#364536',
   inverseSurface: '#E7EEE4',
   onInverseSurface: '#172018',

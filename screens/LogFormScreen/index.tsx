@@ -1,5 +1,52 @@
-import { StackScreen } from '../../components/StackScreen';
+import Plus from 'lucide-react-native/icons/plus';
+import Syringe from 'lucide-react-native/icons/syringe';
+import { useState } from 'react';
 
-export function LogFormScreen() {
-  return <StackScreen title="LogForm" leadingButton="close" />;
+import { EmptyState } from '../../components/EmptyState';
+import { MissingRecord } from '../../components/MissingRecord';
+import { StackScreen } from '../../components/StackScreen';
+import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { RootScreenProps } from '../../navigation/routes';
+import { LogForm } from './components/LogForm';
+import { getLogFormStart } from './logFormStart';
+
+type LogFormScreenProps = RootScreenProps<'LogForm'>;
+
+/** The form starts again when its route names another log or slot, or the first compound exists. */
+export function LogFormScreen(props: LogFormScreenProps) {
+  const { logId, compoundId, slot } = props.route.params ?? {};
+  const hasCompound = useAppState((state) => state.compounds.some(({ archivedAt }) => !archivedAt));
+  return <LogFormContent key={JSON.stringify([logId, compoundId, slot, hasCompound])} {...props} />;
+}
+
+function LogFormContent({ route: { params = {} }, navigation }: LogFormScreenProps) {
+  const { t, decimalSeparator } = useFormatter();
+  const { state } = useAppStore();
+  const [start] = useState(() => getLogFormStart(params, state.getState(), decimalSeparator));
+
+  if (start) return <LogForm start={start} newVialId={params.newVialId} />;
+  if (params.logId) {
+    return (
+      <MissingRecord
+        screenTitle={t('logForm.editTitle')}
+        title={t('logForm.missingEntry.title')}
+        message={t('logForm.missingEntry.message')}
+      />
+    );
+  }
+  return (
+    <StackScreen title={t('logForm.newTitle')} leadingButton="close">
+      <EmptyState
+        icon={Syringe}
+        title={t('logForm.noCompounds.title')}
+        message={t('logForm.noCompounds.message')}
+        action={{
+          label: t('logForm.noCompounds.action'),
+          icon: Plus,
+          onPress: () => navigation.navigate('CompoundForm'),
+        }}
+      />
+    </StackScreen>
+  );
 }

@@ -1,0 +1,44 @@
+import maxBy from 'lodash/maxBy';
+import orderBy from 'lodash/orderBy';
+
+import type { LocalDate } from '../types/fields';
+import { findPreselectedVial, isUsable, type VialStatus } from './vials';
+
+export type VialWarning =
+  { type: 'expired'; expiresAt: LocalDate } | { type: 'exceedsRemainder'; remainingMl: number };
+
+/** The vials that a log may link, usable ones first. `linkedVialId` is listed in any state. */
+export function listLinkableVials(statuses: VialStatus[], linkedVialId: string | null) {
+  const isLinkable = (status: VialStatus) =>
+    isUsable(status) || status.state === 'expired' || status.vial.id === linkedVialId;
+  return orderBy(
+    statuses.filter(isLinkable),
+    [isUsable, ({ vial }) => vial.openedAt],
+    ['desc', 'desc'],
+  );
+}
+
+export const findVialForNewLog = (statuses: VialStatus[], logDate: LocalDate): VialStatus | null =>
+  findPreselectedVial(statuses.filter(({ vial }) => vial.openedAt <= logDate));
+
+/** The state of the newest vial where none is usable. Archiving a vial ends the offer. */
+export function findReplacementReason(statuses: VialStatus[]): 'empty' | 'expired' | null {
+  if (statuses.some(isUsable)) return null;
+  const state = maxBy(statuses, ({ vial }) => `${vial.openedAt} ${vial.createdAt}`)?.state;
+  return state === 'empty' || state === 'expired' ? state : null;
+}
+
+/** `status` must leave out the log's own share of the vial. */
+export function listVialWarnings(
+  { vial, unit, remainingAmount }: VialStatus,
+  log: { date: LocalDate; volumeMl: number | null },
+): VialWarning[] {
+  const warnings: VialWarning[] = [];
+  if (vial.expiresAt && vial.expiresAt < log.date) {
+    warnings.push({ type: 'expired', expiresAt: vial.expiresAt });
+  }
+  if (unit === 'ml' && log.volumeMl !== null && log.volumeMl > remainingAmount) {
+    warnings.push({ type: 'exceedsRemainder', remainingMl: remainingAmount });
+  }
+  return warnings;
+}

@@ -1,0 +1,111 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { RadioRowGroup } from '../../../components/RadioRowGroup';
+import { Sheet } from '../../../components/Sheet';
+import { Touchable } from '../../../components/Touchable';
+import { findLatestLog, type LogIndex } from '../../../domain/logIndex';
+import { useAppState } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useToday';
+import { findById } from '../../../store/recordLists';
+import { RADIUS, SIZES, SPACING } from '../../../theme/metrics';
+import type { Compound } from '../../../types/compound';
+
+type CompoundHeaderProps = {
+  compound: Compound;
+  otherLogs: LogIndex;
+  isNewLog: boolean;
+  onChange(compound: Compound): void;
+};
+
+export const CompoundHeader = memo(function CompoundHeader({
+  compound,
+  otherLogs,
+  isNewLog,
+  onChange,
+}: CompoundHeaderProps) {
+  const { t, formatCompoundName, formatPlannedAmount, formatRelativeDateTime } = useFormatter();
+  const today = useToday();
+  const [isPicking, setIsPicking] = useState(false);
+  const options = useAppState((state) => state.compounds).filter(
+    ({ id, archivedAt }) => !archivedAt || id === compound.id,
+  );
+
+  function formatLastLogged({ id }: Compound): string {
+    const log = findLatestLog(otherLogs.byCompoundId, id);
+    if (!log) return t('logForm.compound.neverLogged');
+    const when = formatRelativeDateTime(Date.parse(log.takenAt), today, { isInline: true });
+    return t('logForm.compound.lastLogged', { when });
+  }
+
+  function formatCaption(): string | null {
+    const amount = formatPlannedAmount(compound);
+    if (!isNewLog) return amount && t('logForm.compound.planAlone', { amount });
+    const plan = amount && t('logForm.compound.plan', { amount });
+    return [formatLastLogged(compound), plan].filter(Boolean).join(' · ');
+  }
+
+  function chooseCompound(compoundId: string) {
+    setIsPicking(false);
+    const option = findById(options, compoundId);
+    if (option && option.id !== compound.id) onChange(option);
+  }
+
+  const name = formatCompoundName(compound);
+  const caption = formatCaption();
+  const texts = (
+    <View style={styles.texts}>
+      <AppText variant="cardTitle">{name}</AppText>
+      {caption ? (
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+      ) : null}
+    </View>
+  );
+  if (!isNewLog || options.length < 2) return <View style={styles.line}>{texts}</View>;
+
+  return (
+    <>
+      <Touchable
+        aria-label={[t('logForm.compound.label'), name, caption].join(', ')}
+        onPress={() => setIsPicking(true)}
+        style={[styles.line, styles.button]}
+      >
+        {texts}
+        <Icon icon={ChevronDown} color="textSecondary" />
+      </Touchable>
+      <Sheet
+        isOpen={isPicking}
+        onClose={() => setIsPicking(false)}
+        title={t('logForm.compound.label')}
+      >
+        <RadioRowGroup
+          accessibilityLabel={t('logForm.compound.label')}
+          options={options.map((option) => ({
+            value: option.id,
+            label: formatCompoundName(option),
+            caption: formatLastLogged(option),
+          }))}
+          value={compound.id}
+          onChange={chooseCompound}
+        />
+      </Sheet>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  button: {
+    minHeight: SIZES.touchTarget,
+    margin: -SPACING.xs,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.badge,
+  },
+  texts: { flex: 1 },
+});

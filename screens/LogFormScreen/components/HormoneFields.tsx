@@ -1,0 +1,101 @@
+import type { Ref } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import { FieldError } from '../../../components/FieldError';
+import { SelectField } from '../../../components/SelectField';
+import { TextField, type TextFieldHandle } from '../../../components/TextField';
+import { HORMONE_UNIT } from '../../../constants/presets';
+import type { LogDraft } from '../../../domain/logDraft';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { RouteSchema, SyringeMlSchema } from '../../../types/compound';
+import type { UpdateLogDraft } from '../useLogDraft';
+import { FieldPair, usePairedFieldStyle } from './FieldPair';
+import { SyringeDrawing } from './SyringeDrawing';
+import { VolumeTile } from './VolumeTile';
+
+/** Fits "Intramuscular" on one line. */
+const MIN_SELECT_WIDTH = 140;
+
+type HormoneFieldsProps = {
+  draft: LogDraft;
+  concentrationMgPerMl: number | null;
+  volumeMl: number | null;
+  error: string | undefined;
+  autoFocus: boolean;
+  amountRef: Ref<TextFieldHandle>;
+  onChange: UpdateLogDraft;
+};
+
+export function HormoneFields({
+  draft: { amountText, route, syringeMl },
+  concentrationMgPerMl,
+  volumeMl,
+  error,
+  autoFocus,
+  amountRef,
+  onChange,
+}: HormoneFieldsProps) {
+  const { t, formatVolume } = useFormatter();
+  const fieldStyle = usePairedFieldStyle();
+  const selectStyle = usePairedFieldStyle(MIN_SELECT_WIDTH);
+  const capacityWarning =
+    volumeMl !== null && syringeMl !== null && volumeMl > syringeMl
+      ? t('logForm.exceedsSyringe', { volume: formatVolume(volumeMl), size: syringeMl })
+      : null;
+  useAnnouncement(capacityWarning);
+
+  return (
+    <>
+      <FieldPair>
+        <TextField
+          ref={amountRef}
+          label={t('logForm.amount')}
+          value={amountText}
+          onChangeText={(text) => onChange({ amountText: text })}
+          suffix={HORMONE_UNIT}
+          inputMode="decimal"
+          autoFocus={autoFocus}
+          isLarge
+          error={error}
+          isErrorTextHidden
+          style={fieldStyle}
+        />
+        {concentrationMgPerMl !== null && (
+          <VolumeTile
+            volumeMl={volumeMl}
+            concentrationMgPerMl={concentrationMgPerMl}
+            isOverCapacity={capacityWarning !== null}
+          />
+        )}
+      </FieldPair>
+      <FieldError message={error} />
+      {capacityWarning && <Banner title={capacityWarning} text={t('logForm.checkAmount')} />}
+      {concentrationMgPerMl !== null && syringeMl !== null && (
+        <SyringeDrawing volumeMl={volumeMl ?? 0} syringeMl={syringeMl} />
+      )}
+      <FieldPair>
+        <SelectField
+          label={t('logForm.route')}
+          options={RouteSchema.options.map((value) => ({
+            value,
+            label: t(`format.route.${value}`),
+          }))}
+          value={route}
+          onChange={(value) => onChange({ route: value })}
+          style={selectStyle}
+        />
+        <SelectField
+          label={t('logForm.syringe')}
+          options={SyringeMlSchema.options.map((value) => ({
+            value,
+            label: t('logForm.milliliters', { volume: value }),
+          }))}
+          value={syringeMl}
+          onChange={(value) => onChange({ syringeMl: value })}
+          style={selectStyle}
+        />
+      </FieldPair>
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { FieldError } from '../../../components/FieldError';
+import { IconButton } from '../../../components/IconButton';
+import { RowGroup } from '../../../components/RowGroup';
+import { StackScreen } from '../../../components/StackScreen';
+import { useDeleteLog } from '../../../hooks/useDeleteLog';
+import { SPACING } from '../../../theme/metrics';
+import type { InjectionLog } from '../../../types/injectionLog';
+import type { LogFormStart } from '../logFormStart';
+import { useLogForm } from '../useLogForm';
+import { CompoundHeader } from './CompoundHeader';
+import { CountsForRow } from './CountsForRow';
+import { HormoneFields } from './HormoneFields';
+import { NoteRow } from './NoteRow';
+import { PeptideFields } from './PeptideFields';
+import { SiteCard } from './SiteCard';
+import { AlreadyLoggedBanner, SlotSummary } from './SlotNotices';
+import { VialBanners } from './VialBanners';
+import { VialRow } from './VialRow';
+import { WhenRow } from './WhenRow';
+
+type LogFormProps = { start: LogFormStart; newVialId: string | undefined };
+
+export function LogForm({ start, newVialId }: LogFormProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deleteLog = useDeleteLog();
+  const { scrollRef, amountRef, ...form } = useLogForm(start, newVialId);
+  const { draft, compound, otherLogs, errors, slotSelection, vialSelection, updateDraft } = form;
+  const { editedLog } = start;
+  const isNewLog = editedLog === null;
+  const amountProps = {
+    draft,
+    amountRef,
+    error: errors.amount,
+    autoFocus: isNewLog,
+    onChange: updateDraft,
+  };
+
+  async function handleDelete(log: InjectionLog) {
+    if (!(await deleteLog(log))) return;
+    form.allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <StackScreen
+      title={t(isNewLog ? 'logForm.newTitle' : 'logForm.editTitle')}
+      leadingButton="close"
+      headerTrailing={
+        editedLog && (
+          <IconButton
+            icon={Trash2}
+            accessibilityLabel={t('logForm.deleteEntry')}
+            onPress={() => void handleDelete(editedLog)}
+          />
+        )
+      }
+      scrollRef={scrollRef}
+      footer={
+        <>
+          <FieldError message={errors.save} />
+          <SlotSummary selection={slotSelection} />
+          <Button label={t('ui.save')} isBusy={form.isBusy} onPress={form.handleSave} />
+        </>
+      }
+    >
+      <AlreadyLoggedBanner selection={slotSelection} />
+      <Card style={styles.amountCard}>
+        <CompoundHeader
+          compound={compound}
+          otherLogs={otherLogs}
+          isNewLog={isNewLog}
+          onChange={form.changeCompound}
+        />
+        {form.amountRules.isHormone ? (
+          <HormoneFields
+            {...amountProps}
+            concentrationMgPerMl={form.amountRules.concentrationMgPerMl}
+            volumeMl={form.volumeMl}
+          />
+        ) : (
+          <PeptideFields key={compound.id} {...amountProps} />
+        )}
+      </Card>
+      <VialBanners
+        compoundId={compound.id}
+        selection={vialSelection}
+        logDate={form.logDate}
+        volumeMl={form.volumeMl}
+      />
+      <SiteCard
+        siteId={draft.siteId}
+        compound={compound}
+        otherLogs={otherLogs}
+        isNewLog={isNewLog}
+        onChange={updateDraft}
+      />
+      <RowGroup>
+        <WhenRow takenAtMs={form.takenAtMs} error={errors.time} onChange={form.changeTime} />
+        {slotSelection.choices.length > 0 && (
+          <CountsForRow selection={slotSelection} onChange={updateDraft} />
+        )}
+        <VialRow compoundId={compound.id} selection={vialSelection} onChange={updateDraft} />
+        <NoteRow note={draft.note} error={errors.note} onChange={updateDraft} />
+      </RowGroup>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  amountCard: { gap: SPACING.md },
+});

@@ -1,0 +1,57 @@
+import union from 'lodash/union';
+import { type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SelectField } from '../../../components/SelectField';
+import { TextField, type TextFieldHandle } from '../../../components/TextField';
+import { MAX_AMOUNT_LENGTH } from '../../../constants/limits';
+import { PEPTIDE_UNITS } from '../../../constants/presets';
+import type { LogDraft } from '../../../domain/logDraft';
+import type { UpdateLogDraft } from '../useLogDraft';
+
+type PeptideFieldsProps = {
+  draft: LogDraft;
+  error: string | undefined;
+  autoFocus: boolean;
+  amountRef: Ref<TextFieldHandle>;
+  onChange: UpdateLogDraft;
+};
+
+export function PeptideFields({
+  draft,
+  error,
+  autoFocus,
+  amountRef,
+  onChange,
+}: PeptideFieldsProps) {
+  const { t } = useTranslation();
+  // A restored record may carry a unit outside the list.
+  const [units] = useState(() => union<string>(PEPTIDE_UNITS, [draft.unit]).filter(Boolean));
+  return (
+    <>
+      <TextField
+        ref={amountRef}
+        label={t('logForm.amount')}
+        value={draft.amountText}
+        onChangeText={(amountText) => onChange({ amountText })}
+        characterLimit={MAX_AMOUNT_LENGTH}
+        autoCapitalize="none"
+        autoCorrect={false}
+        spellCheck={false}
+        smartInsertDelete={false}
+        autoFocus={autoFocus}
+        isLarge
+        error={error}
+      />
+      <SelectField
+        label={t('logForm.unit')}
+        options={[
+          { value: null, label: t('logForm.noUnit') },
+          ...units.map((unit) => ({ value: unit, label: unit })),
+        ]}
+        value={draft.unit || null}
+        onChange={(unit) => onChange({ unit: unit ?? '' })}
+      />
+    </>
+  );
+}

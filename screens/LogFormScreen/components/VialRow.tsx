@@ -1,0 +1,82 @@
+import PillBottle from 'lucide-react-native/icons/pill-bottle';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { RadioRow } from '../../../components/RadioRow';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
+import { Sheet } from '../../../components/Sheet';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useToday';
+import { formatVialDates } from '../../../utils/vialText';
+import { useAddVial } from '../useAddVial';
+import type { UpdateLogDraft } from '../useLogDraft';
+import type { VialSelection } from '../useVialSelection';
+
+type VialRowProps = { compoundId: string; selection: VialSelection; onChange: UpdateLogDraft };
+
+export const VialRow = memo(function VialRow({ compoundId, selection, onChange }: VialRowProps) {
+  const { vialId, linkableVials } = selection;
+  const formatter = useFormatter();
+  const { t, formatVialRemainder } = formatter;
+  const today = useToday();
+  const addVial = useAddVial(compoundId);
+  const [isPicking, setIsPicking] = useState(false);
+
+  function formatValue(): string {
+    const status = linkableVials.find(({ vial }) => vial.id === vialId);
+    if (status) return formatVialRemainder(status);
+    return t(vialId === null ? 'logForm.vial.none' : 'logForm.vial.missing');
+  }
+
+  function chooseVial(chosenVialId: string | null) {
+    setIsPicking(false);
+    onChange({ chosenVialId });
+  }
+
+  return (
+    <>
+      <Row
+        icon={PillBottle}
+        label={t('logForm.vial.label')}
+        value={formatValue()}
+        onPress={() => setIsPicking(true)}
+      />
+      <Sheet isOpen={isPicking} onClose={() => setIsPicking(false)} title={t('logForm.vial.label')}>
+        <View role="radiogroup" aria-label={t('logForm.vial.label')}>
+          <RowGroup>
+            {linkableVials.map((status) => {
+              const { opened, expiry } = formatVialDates(status, today, formatter);
+              return (
+                <RadioRow
+                  key={status.vial.id}
+                  label={formatVialRemainder(status)}
+                  value={status.state === 'active' ? undefined : t(`vials.state.${status.state}`)}
+                  caption={[opened, expiry].filter(Boolean).join(' · ')}
+                  isSelected={status.vial.id === vialId}
+                  onPress={() => chooseVial(status.vial.id)}
+                />
+              );
+            })}
+            <RadioRow
+              label={t('logForm.vial.none')}
+              isSelected={vialId === null}
+              onPress={() => chooseVial(null)}
+            />
+          </RowGroup>
+        </View>
+        <Button
+          label={t('logForm.vial.add')}
+          icon={Plus}
+          variant="tinted"
+          onPress={() => {
+            setIsPicking(false);
+            addVial();
+          }}
+        />
+      </Sheet>
+    </>
+  );
+});

@@ -1,0 +1,74 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DateTimePickerPrompt } from '../../../components/DateTimePickerPrompt';
+import { FieldError } from '../../../components/FieldError';
+import { Row } from '../../../components/Row';
+import { getLocalDate, getLocalTime, resolveLocalTime } from '../../../domain/localTime';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useToday';
+import { SPACING } from '../../../theme/metrics';
+import type { LocalDate, LocalTime } from '../../../types/fields';
+
+type PickerStep = { mode: 'date' } | { mode: 'time'; pickedDate: LocalDate };
+
+type WhenRowProps = {
+  takenAtMs: number;
+  error: string | undefined;
+  onChange(takenAtMs: number): void;
+};
+
+/** Asks for the date, then the time. Confirming both unchanged keeps the exact instant. */
+export const WhenRow = memo(function WhenRow({ takenAtMs, error, onChange }: WhenRowProps) {
+  const { t, timeZone, formatRelativeDateTime } = useFormatter();
+  const today = useToday();
+  const [step, setStep] = useState<PickerStep | null>(null);
+  const date = getLocalDate(takenAtMs, timeZone);
+  const time = getLocalTime(takenAtMs, timeZone);
+
+  function confirmTime(pickedDate: LocalDate, pickedTime: LocalTime) {
+    setStep(null);
+    if (pickedDate === date && pickedTime === time) return;
+    onChange(resolveLocalTime(pickedDate, pickedTime, timeZone));
+  }
+
+  return (
+    <View>
+      <Row
+        icon={Clock}
+        label={t('logForm.when.label')}
+        value={formatRelativeDateTime(takenAtMs, today)}
+        onPress={() => setStep({ mode: 'date' })}
+      />
+      {error ? (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      ) : null}
+      {step?.mode === 'date' && (
+        <DateTimePickerPrompt
+          mode="date"
+          title={t('logForm.when.date')}
+          initialValue={date}
+          maximumDate={date > today ? date : today}
+          onConfirm={(pickedDate) => setStep({ mode: 'time', pickedDate })}
+          onCancel={() => setStep(null)}
+        />
+      )}
+      {step?.mode === 'time' && (
+        <DateTimePickerPrompt
+          mode="time"
+          title={t('logForm.when.time')}
+          initialValue={time}
+          onConfirm={(pickedTime) => confirmTime(step.pickedDate, pickedTime)}
+          onCancel={() => setStep(null)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  error: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+});

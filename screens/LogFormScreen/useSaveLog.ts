@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useActions, useServices } from '../../hooks/useAppStore';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { useSubmit, useSubmitWithSnackbar } from '../../hooks/useSubmit';
+import type { InjectionLog, InjectionLogInput } from '../../types/injectionLog';
+
+/** Saves, leaves the form and offers Undo, which deletes a new log or restores `editedLog`. */
+export function useSaveLog(editedLog: InjectionLog | null, allowLeaving: () => void) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actions = useActions();
+  const services = useServices();
+  const showSnackbar = useSnackbar();
+  const { submit, isBusy, errorMessage } = useSubmit();
+  const { submit: submitUndo } = useSubmitWithSnackbar();
+
+  const undoSave = (logId: string) =>
+    submitUndo(() => (editedLog ? actions.saveLog(editedLog) : actions.deleteLog(logId)));
+
+  const saveLog = (input: InjectionLogInput) =>
+    submit(async () => {
+      await actions.saveLog(input);
+      services.playSuccessHaptic();
+      allowLeaving();
+      navigation.goBack();
+      showSnackbar({
+        message: t(editedLog ? 'logForm.updated' : 'logForm.logged'),
+        action: { label: t('ui.undo'), onPress: () => void undoSave(input.id) },
+      });
+    });
+
+  return { saveLog, isBusy, errorMessage };
+}

@@ -1,0 +1,59 @@
+import { useMemo } from 'react';
+
+import { getSelectedSlot, isSameSlot, type LogDraft } from '../../domain/logDraft';
+import { matchLogToSlots } from '../../domain/slotMatching';
+import { toSlotReference } from '../../domain/slots';
+import { findNextSlot, type SlotContext } from '../../domain/slotStatus';
+import { useAppState } from '../../hooks/useAppStore';
+import { findById } from '../../store/recordLists';
+import type { LogFormStart } from './logFormStart';
+
+export type SlotSelection = ReturnType<typeof useSlotSelection>;
+
+/** What the log may count for, and what it does count for. */
+export function useSlotSelection(draft: LogDraft, start: LogFormStart, context: SlotContext) {
+  const allSchedules = useAppState((state) => state.schedules);
+  const { compoundId, takenAtMs, isTimeEdited, chosenSlot } = draft;
+  const { editedLog, openedSlot } = start;
+
+  return useMemo(() => {
+    const schedules = allSchedules.filter((schedule) => schedule.compoundId === compoundId);
+    const match = matchLogToSlots(
+      { schedules, takenAtMs: takenAtMs ?? context.nowMs, isTimeEdited, openedSlot, editedLog },
+      context,
+    );
+    const selectedReference = getSelectedSlot({ chosenSlot, isTimeEdited }, match, editedLog);
+    const choices = match.candidateSlots.map((slot) => {
+      const schedule = findById(schedules, slot.scheduleId);
+      return {
+        slot,
+        isSelected: isSameSlot(toSlotReference(slot), selectedReference),
+        nextSlot: schedule ? findNextSlot(schedule, context, slot.key) : null,
+      };
+    });
+    const selectedSlot = choices.find((choice) => choice.isSelected)?.slot ?? null;
+    const earlierOverdueSlot = match.candidateSlots.find(
+      (slot) => slot.status === 'overdue' && selectedSlot && slot.dueAtMs < selectedSlot.dueAtMs,
+    );
+    return {
+      choices,
+      selectedReference,
+      /** Null also where `selectedReference` names a slot that its schedule no longer has. */
+      selectedSlot,
+      /** The overdue slot that turns missed because a later one is selected. */
+      newlyMissedSlot: earlierOverdueSlot ?? null,
+      allowsUnscheduled: match.allowsUnscheduled,
+      isAmbiguous: match.isAmbiguous,
+      conflictingLog: !editedLog || isTimeEdited ? match.conflictingLog : null,
+    };
+  }, [
+    allSchedules,
+    compoundId,
+    takenAtMs,
+    isTimeEdited,
+    chosenSlot,
+    editedLog,
+    openedSlot,
+    context,
+  ]);
+}

@@ -1,0 +1,21 @@
+import { getLocalDate } from '../domain/localTime';
+import type { VialStatus } from '../domain/vials';
+import type { LocalDate } from '../types/fields';
+import type { Formatter } from './formatter';
+
+/** "Opened 6 Dec", "Expires 27 Jan" and "Last used 25 Dec"; null where the vial has no such date. */
+export function formatVialDates(
+  { vial, lastLog }: VialStatus,
+  today: LocalDate,
+  { t, timeZone, formatNearbyDate }: Formatter,
+) {
+  const formatLine = (key: 'opened' | 'expires' | 'expired' | 'lastUsed', date: LocalDate) =>
+    t(`vials.${key}`, { date: formatNearbyDate(date, today, 'dayMonth') });
+  const { openedAt, expiresAt } = vial;
+  return {
+    opened: formatLine('opened', openedAt),
+    expiry: expiresAt && formatLine(expiresAt < today ? 'expired' : 'expires', expiresAt),
+    lastUsed:
+      lastLog && formatLine('lastUsed', getLocalDate(Date.parse(lastLog.takenAt), timeZone)),
+  };
+}
