@@ -8,10 +8,13 @@ export type DecimalErrorCode =
 export type DecimalResult =
   { ok: true; value: number } | { ok: false; errorCode: DecimalErrorCode };
 
-/** Phone keypads in some regions type full-width, Arabic or Persian digits. */
+/**
+ * Phone keypads in some regions type full-width, Arabic or Persian digits. Only full-width forms go
+ * through NFKC, which would also turn `10²` into `102`.
+ */
 const normalizeDigits = (text: string, decimalSeparator: DecimalSeparator): string =>
   text
-    .normalize('NFKC')
+    .replace(/[\uff01-\uff5e]/g, (character) => character.normalize('NFKC'))
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace('\u066b', decimalSeparator);
 

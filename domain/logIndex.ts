@@ -20,12 +20,16 @@ export type LogIndex = {
 
 const NO_LOGS: readonly InjectionLog[] = [];
 
-const createComparator = (field: SortField) => (first: InjectionLog, second: InjectionLog) => {
-  const firstValue = first[field] ?? '';
-  const secondValue = second[field] ?? '';
-  if (firstValue === secondValue) return 0;
-  return firstValue < secondValue ? -1 : 1;
-};
+function compareText(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+/** A total order, so that an edit or a restart never reorders logs with the same `field`. */
+const createComparator = (field: SortField) => (first: InjectionLog, second: InjectionLog) =>
+  compareText(first[field] ?? '', second[field] ?? '') ||
+  compareText(first.createdAt, second.createdAt) ||
+  compareText(first.id, second.id);
 
 /** The index of the first log whose `field` is not below `value`. */
 const findLowerBound = (logs: readonly InjectionLog[], field: SortField, value: string): number =>
@@ -72,8 +76,13 @@ function editLists(
     editList(copy, sortField);
     return copy;
   };
-  const editGroup = (groups: LogGroups, id: string | null, sortField: SortField) =>
-    id === null ? groups : new Map(groups).set(id, editCopy(getLogGroup(groups, id), sortField));
+  const editGroup = (groups: LogGroups, id: string | null, sortField: SortField) => {
+    if (id === null) return groups;
+    const group = editCopy(getLogGroup(groups, id), sortField);
+    const nextGroups = new Map(groups).set(id, group);
+    if (group.length === 0) nextGroups.delete(id);
+    return nextGroups;
+  };
   return {
     all: editCopy(index.all, 'takenAt'),
     byCompoundId: editGroup(index.byCompoundId, log.compoundId, 'takenAt'),

@@ -37,6 +37,15 @@ export const listRotationSites = (
   compounds: Compound[],
 ) => listRotationPositions(compound, sites, compounds).filter((site) => site.enabled);
 
+/**
+ * A disabled site that `compound` does not list belongs to its rotation only through its own logs.
+ * Otherwise the sites that another compound has just released would move the rotation.
+ */
+function countsAsUse(site: Site, compound: Compound | null, logIndex: LogIndex): boolean {
+  if (site.enabled || !compound?.siteIds.length || compound.siteIds.includes(site.id)) return true;
+  return findLatestLog(logIndex.bySiteId, site.id)?.compoundId === compound.id;
+}
+
 /** Null where no site was used or the latest use is a tie. */
 function findLastUsedSite(positions: Site[], logIndex: LogIndex): Site | null {
   const uses = positions.map((site) => ({
@@ -49,7 +58,10 @@ function findLastUsedSite(positions: Site[], logIndex: LogIndex): Site | null {
 
 export function getRotationState(compound: Compound | null, records: RotationRecords) {
   const positions = listRotationPositions(compound, records.sites, records.compounds);
-  const lastUsedSite = findLastUsedSite(positions, records.logIndex);
+  const lastUsedSite = findLastUsedSite(
+    positions.filter((site) => countsAsUse(site, compound, records.logIndex)),
+    records.logIndex,
+  );
   const startIndex = lastUsedSite ? positions.indexOf(lastUsedSite) + 1 : 0;
   const followingSites = [...positions.slice(startIndex), ...positions.slice(0, startIndex)];
   return { lastUsedSite, nextSite: followingSites.find((site) => site.enabled) ?? null };

@@ -1,20 +1,9 @@
-import maxBy from 'lodash/maxBy';
-import minBy from 'lodash/minBy';
-
 import type { Revision, Schedule, Timing } from '../types/schedule';
-import { getLocalDate, getLocalEpochDay, toEpochDay, toTimestamp } from './localTime';
-import { findLatestLog } from './logIndex';
-import { findFirst, takeWhile } from './sequence';
-import {
-  findSlot,
-  getSlotDate,
-  iterateSlots,
-  iterateSlotsBackward,
-  listRevisions,
-  type ScheduledSlot,
-} from './slots';
+import { getLocalDate, toTimestamp } from './localTime';
+import { findDisplacedSlot, findFirstNewSlot, findLastSettledSlot } from './revisionBoundary';
+import { getSlotDate, listRevisions, type ScheduledSlot } from './slots';
 import type { SlotContext } from './slotStatus';
-import { getScheduleState, getShortestGapDays, getTiming } from './timing';
+import { getScheduleState, getTiming } from './timing';
 
 export type ScheduleChange = { timing: Timing; active: boolean };
 
@@ -36,101 +25,10 @@ export function createSchedule(
   };
 }
 
-function listCadenceSlots(schedule: Schedule, cadenceDay: number, timeZone: string) {
-  const slots = iterateSlots(schedule, Math.floor(cadenceDay), timeZone);
-  return takeWhile(slots, (slot) => slot.cadenceDay <= cadenceDay).filter(
-    (slot) => slot.cadenceDay === cadenceDay,
-  );
-}
+const isAfterEndDate = (slot: ScheduledSlot, { endDate }: Timing): boolean =>
+  endDate !== null && getSlotDate(slot.key) > endDate;
 
-/** The slot of `target` that stands for the same injection as `slot` of `source`. */
-function findCounterpart(
-  slot: ScheduledSlot,
-  source: Schedule,
-  target: Schedule,
-  timeZone: string,
-) {
-  const sourceSlots = listCadenceSlots(source, slot.cadenceDay, timeZone);
-  const targetSlots = listCadenceSlots(target, slot.cadenceDay, timeZone);
-  return sourceSlots.length === targetSlots.length
-    ? targetSlots[sourceSlots.findIndex(({ key }) => key === slot.key)]
-    : minBy(targetSlots, ({ minuteOfDay }) => Math.abs(minuteOfDay - slot.minuteOfDay));
-}
-
-/** The latest slot that was logged or skipped. */
-function findLastResolvedSlot(schedule: Schedule, context: SlotContext): ScheduledSlot | null {
-  const idPrefix = `${schedule.id}/`;
-  const skippedKeys = [...context.skippedSlotIds]
-    .filter((slotId) => slotId.startsWith(idPrefix))
-    .map((slotId) => slotId.slice(idPrefix.length));
-  const loggedKey = findLatestLog(context.logIndex.byScheduleId, schedule.id)?.slotKey;
-  const lastKey = maxBy([loggedKey, ...skippedKeys], (key) => key);
-  return lastKey ? findSlot(schedule, lastKey, context.timeZone) : null;
-}
-
-/** Earlier days keep their slots, and so does everything up to the last resolved slot. */
-function findLastSettledSlot(schedule: Schedule, context: SlotContext): ScheduledSlot | null {
-  const yesterday = getLocalEpochDay(context.nowMs, context.timeZone) - 1;
-  const pastSlot = iterateSlotsBackward(schedule, yesterday, context.timeZone).next().value;
-  return maxBy([pastSlot ?? null, findLastResolvedSlot(schedule, context)], 'key') ?? null;
-}
-
-/**
- * The next slot of the old timing where the new timing would lose it, because its counterpart falls
- * on an earlier day or has the key of a settled slot.
- */
-function findDisplacedSlot(
-  schedule: Schedule,
-  proposal: Schedule,
-  settledKey: string,
-  { nowMs, timeZone }: SlotContext,
-): ScheduledSlot | null {
-  const today = getLocalDate(nowMs, timeZone);
-  const slots = iterateSlots(schedule, toEpochDay(today), timeZone);
-  const slot = findFirst(slots, ({ key }) => key > settledKey);
-  const counterpart = slot && findCounterpart(slot, schedule, proposal, timeZone);
-  if (!counterpart) return null;
-  const isUnavailable = getSlotDate(counterpart.key) < today || counterpart.key <= settledKey;
-  const isMutual = findCounterpart(counterpart, proposal, schedule, timeZone)?.key === slot.key;
-  return isUnavailable && isMutual ? slot : null;
-}
-
-/**
- * Whether a slot on a day that the old timing did not plan lies within half an interval of the last
- * injection, and so stands for that injection.
- */
-function repeatsLastInjection(slot: ScheduledSlot, schedule: Schedule, context: SlotContext) {
-  const { timeZone, logIndex } = context;
-  const lastLog = findLatestLog(logIndex.byCompoundId, schedule.compoundId);
-  const lastInjectionDay = Math.max(
-    findLastResolvedSlot(schedule, context)?.cadenceDay ?? -Infinity,
-    lastLog ? getLocalEpochDay(Date.parse(lastLog.takenAt), timeZone) : -Infinity,
-  );
-  const gapDays = Math.min(getShortestGapDays(schedule), getShortestGapDays(slot.revision));
-  if (slot.cadenceDay - lastInjectionDay >= gapDays / 2) return false;
-
-  const wasLoggedWhilePaused = !schedule.active && lastLog?.slotKey === null;
-  const plannedSlots = listCadenceSlots({ ...schedule, active: true }, slot.cadenceDay, timeZone);
-  return wasLoggedWhilePaused || plannedSlots.length === 0;
-}
-
-function findFirstNewSlot(
-  schedule: Schedule,
-  proposal: Schedule,
-  lastKeptSlot: ScheduledSlot | null,
-  context: SlotContext,
-): ScheduledSlot | null {
-  const { nowMs, timeZone } = context;
-  const counterpart = lastKeptSlot && findCounterpart(lastKeptSlot, schedule, proposal, timeZone);
-  return findFirst(
-    iterateSlots(proposal, getLocalEpochDay(nowMs, timeZone), timeZone),
-    (slot) =>
-      slot.key > (lastKeptSlot?.key ?? '') &&
-      slot.key > (counterpart?.key ?? '') &&
-      !repeatsLastInjection(slot, schedule, context),
-  );
-}
-
+/** Drops every slot after `lastSlotKey`. */
 function truncateRevisions(revisions: Revision[], lastSlotKey: string, endsInPause: boolean) {
   return revisions
     .filter((revision) => (revision.firstSlotKey ?? '') <= lastSlotKey)
@@ -151,11 +49,11 @@ export function reviseSchedule(
   context: SlotContext,
 ): Schedule {
   const proposal = createSchedule(schedule, { ...timing, endDate: null }, context.nowMs);
+  const input = { schedule, proposal, context };
   const settledSlot = findLastSettledSlot(schedule, context);
-  const displacedSlot = active
-    ? findDisplacedSlot(schedule, proposal, settledSlot?.key ?? '', context)
-    : null;
-  const lastKeptSlot = displacedSlot ?? settledSlot;
+  const displacedSlot = active ? findDisplacedSlot(input, settledSlot) : null;
+  const lastKeptSlot =
+    displacedSlot && !isAfterEndDate(displacedSlot, timing) ? displacedSlot : settledSlot;
 
   const today = getLocalDate(context.nowMs, context.timeZone);
   const endsInPause = !active || getScheduleState(schedule, today) === 'ended';
@@ -163,7 +61,7 @@ export function reviseSchedule(
     ...schedule,
     ...getTiming(timing),
     active,
-    firstSlotKey: findFirstNewSlot(schedule, proposal, lastKeptSlot, context)?.key ?? null,
+    firstSlotKey: findFirstNewSlot(input, lastKeptSlot)?.key ?? null,
     revisions: lastKeptSlot
       ? truncateRevisions(listRevisions(schedule), lastKeptSlot.key, endsInPause)
       : [],

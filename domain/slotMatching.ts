@@ -8,7 +8,7 @@ import { MINUTE_MS } from '../constants/time';
 import type { InjectionLog } from '../types/injectionLog';
 import type { Schedule } from '../types/schedule';
 import type { SlotReference, TrackedSlot } from '../types/slot';
-import { removeFromLogIndex } from './logIndex';
+import { findLogById, removeFromLogIndex } from './logIndex';
 import { findFirst } from './sequence';
 import { getSlotId, toSlotReference } from './slots';
 import { findTrackedSlot, iterateCurrentSlots, type SlotContext } from './slotStatus';
@@ -78,53 +78,71 @@ function findNearestSlot(
   return minBy(slotsInRange, getDistanceMs) ?? null;
 }
 
-function getRetainedSlot({ editedLog, isTimeEdited, openedSlot }: MatchRequest) {
+/** Statuses are those at the time of the injection, with the edited log's own slot open. */
+function createMatchContext({ takenAtMs, editedLog }: MatchRequest, context: SlotContext) {
+  const storedLog = editedLog && findLogById(context.logIndex, editedLog.id);
+  const logIndex = storedLog ? removeFromLogIndex(context.logIndex, storedLog) : context.logIndex;
+  return { ...context, nowMs: takenAtMs, logIndex };
+}
+
+function getInitialReference({ editedLog, isTimeEdited, openedSlot }: MatchRequest) {
   if (!editedLog) return openedSlot;
   const { scheduleId, slotKey } = editedLog;
   return !isTimeEdited && scheduleId && slotKey ? { scheduleId, slotKey } : null;
 }
 
+/**
+ * The slot that the form opened with, for as long as it stays selected: until another log fills it,
+ * or the time is changed to one at which it is not the latest due slot.
+ */
+function findRetainedSlot(
+  request: MatchRequest,
+  previousSlot: TrackedSlot | null,
+  context: SlotContext,
+): TrackedSlot | null {
+  const reference = getInitialReference(request);
+  const slot = reference && findTrackedSlot(request.schedules, reference, context);
+  if (!slot || slot.log) return null;
+  return !request.isTimeEdited || slot.key === previousSlot?.key ? slot : null;
+}
+
+const isOverdue = (slot: TrackedSlot, schedules: readonly Schedule[], context: SlotContext) =>
+  findTrackedSlot(schedules, toSlotReference(slot), context)?.status === 'overdue';
+
 export function matchLogToSlots(request: MatchRequest, currentContext: SlotContext): SlotMatch {
   const { schedules, takenAtMs, isTimeEdited, editedLog } = request;
-  const { logIndex } = currentContext;
-  const context = {
-    ...currentContext,
-    nowMs: takenAtMs,
-    logIndex: editedLog ? removeFromLogIndex(logIndex, editedLog) : logIndex,
-  };
+  const context = createMatchContext(request, currentContext);
   const { previousSlot, nextSlot, nextUnloggedSlot } = findAdjacentSlots(schedules, context);
+
+  const retainedSlot = findRetainedSlot(request, previousSlot, context);
   const nearestSlot = findNearestSlot(previousSlot, nextSlot, takenAtMs);
   const overdueSlot = previousSlot?.status === 'overdue' ? previousSlot : null;
 
-  const reference = getRetainedSlot(request);
-  const referencedSlot = reference && findTrackedSlot(schedules, reference, context);
-  const isStillSelected = !isTimeEdited || referencedSlot?.key === previousSlot?.key;
-  const retainedSlot = isStillSelected && !referencedSlot?.log ? referencedSlot : null;
-
+  const keepsStoredMatch = editedLog !== null && !isTimeEdited;
+  const staysUnscheduled = keepsStoredMatch && editedLog.slotKey === null;
   const conflictingLog = retainedSlot ? null : (nearestSlot?.log ?? null);
-  const staysUnscheduled = editedLog?.slotKey === null && !isTimeEdited;
-  const defaultSlot = conflictingLog ? null : (retainedSlot ?? nearestSlot ?? overdueSlot);
+  const matchedSlot =
+    staysUnscheduled || conflictingLog ? null : (retainedSlot ?? nearestSlot ?? overdueSlot);
 
-  const isNearestSlotOverdueNow =
-    nearestSlot !== null &&
-    findTrackedSlot(schedules, toSlotReference(nearestSlot), {
-      ...context,
-      nowMs: currentContext.nowMs,
-    })?.status === 'overdue';
-
-  const isPreviousSlotOver = previousSlot?.isLast && !overdueSlot && nearestSlot !== previousSlot;
-  const competingSlots = listUnfilledSlots([retainedSlot, overdueSlot, nearestSlot]);
+  // An unscheduled log must not leave a slot overdue, at the time of the injection or now.
+  const hasOverdueSlot =
+    overdueSlot !== null ||
+    (nearestSlot !== null &&
+      isOverdue(nearestSlot, schedules, { ...context, nowMs: currentContext.nowMs }));
+  // The slot before a pause or an end date is offered only while it is overdue or nearest.
+  const offersPreviousSlot =
+    !previousSlot?.isLast || previousSlot === overdueSlot || previousSlot === nearestSlot;
 
   return {
     candidateSlots: listUnfilledSlots([
       retainedSlot,
-      isPreviousSlotOver ? null : previousSlot,
+      offersPreviousSlot ? previousSlot : null,
       nextUnloggedSlot,
     ]),
-    matchedSlot: staysUnscheduled ? null : defaultSlot,
-    allowsUnscheduled:
-      staysUnscheduled || !defaultSlot || (!overdueSlot && !isNearestSlotOverdueNow),
-    isAmbiguous: (!editedLog || isTimeEdited) && competingSlots.length > 1,
+    matchedSlot,
+    allowsUnscheduled: matchedSlot === null || !hasOverdueSlot,
+    isAmbiguous:
+      !keepsStoredMatch && listUnfilledSlots([retainedSlot, overdueSlot, nearestSlot]).length > 1,
     conflictingLog,
   };
 }
