@@ -1,8 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Share from 'lucide-react-native/icons/share';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
+import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/TabScreen';
+import type { LocalDate } from '../../types/fields';
+import { HistoryEmptyState } from './components/HistoryEmptyState';
+import { HistoryFilters } from './components/HistoryFilters';
+import { HistoryList } from './components/HistoryList';
+import { MonthCalendar } from './components/MonthCalendar';
+import { useHistoryList } from './useHistoryList';
+
+/** In a shorter window the open calendar leaves no room for the selected day's entries. */
+const MIN_HEIGHT_FOR_CALENDAR_AND_LIST = 760;
 
 export function HistoryScreen() {
   const { t } = useTranslation();
-  return <TabScreen title={t('ui.tabs.history')} />;
+  const navigation = useNavigation();
+  const isWindowShort = useWindowDimensions().height < MIN_HEIGHT_FOR_CALENDAR_AND_LIST;
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const { listRef, compound, selectedDate, selectDate, ...history } = useHistoryList();
+
+  const handleSelectDate = useCallback(
+    (date: LocalDate) => {
+      selectDate(date);
+      if (isWindowShort) setIsCalendarOpen(false);
+    },
+    [selectDate, isWindowShort],
+  );
+
+  return (
+    <TabScreen
+      title={t('ui.tabs.history')}
+      isScrollable={false}
+      headerButtons={
+        <>
+          <IconButton
+            icon={CalendarDays}
+            accessibilityLabel={t('history.calendar.label')}
+            isExpanded={isCalendarOpen}
+            onPress={() => setIsCalendarOpen(!isCalendarOpen)}
+          />
+          <IconButton
+            icon={Share}
+            accessibilityLabel={t('history.export')}
+            onPress={() => navigation.navigate('Export', { compoundId: compound?.id })}
+          />
+        </>
+      }
+      headerContent={
+        isCalendarOpen && (
+          <MonthCalendar
+            compoundId={compound?.id}
+            selectedDate={selectedDate}
+            onSelectDate={handleSelectDate}
+          />
+        )
+      }
+    >
+      <HistoryList
+        listRef={listRef}
+        items={history.items}
+        onEndReached={history.showOlderEntries}
+        header={
+          <HistoryFilters
+            compounds={history.compounds}
+            compoundId={compound?.id ?? null}
+            selectedDate={selectedDate}
+            onSelectCompound={history.selectCompound}
+            onShowNewer={history.showNewerEntries}
+            onShowLatest={() => selectDate(null)}
+          />
+        }
+        emptyState={
+          <HistoryEmptyState
+            compound={compound}
+            hasCompounds={history.compounds.some(({ archivedAt }) => !archivedAt)}
+            onShowAll={() => history.selectCompound(null)}
+          />
+        }
+      />
+    </TabScreen>
+  );
 }

@@ -1,5 +1,91 @@
-import { StackScreen } from '../../components/StackScreen';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function SiteFormScreen() {
-  return <StackScreen title="SiteForm" leadingButton="close" />;
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FieldError } from '../../components/FieldError';
+import { SectionLabel } from '../../components/SectionLabel';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { StackScreen } from '../../components/StackScreen';
+import { TextField } from '../../components/TextField';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { listOrderedSites } from '../../domain/rotation';
+import { useAppState } from '../../hooks/useAppStore';
+import type { RootScreenProps } from '../../navigation/routes';
+import { findById } from '../../store/recordLists';
+import type { Site } from '../../types/site';
+import { useSiteForm } from './useSiteForm';
+
+export function SiteFormScreen({ navigation, route }: RootScreenProps<'SiteForm'>) {
+  const { t } = useTranslation();
+  const siteId = route.params?.siteId;
+  const sites = useAppState((state) => state.sites);
+  // Read once, so that the form stays as it is while it closes after a deletion.
+  const [site] = useState(() => findById(listOrderedSites(sites), siteId));
+  if (!siteId || site) return <SiteForm site={site} />;
+
+  return (
+    <StackScreen title={t('sites.form.editTitle')} leadingButton="close">
+      <EmptyState
+        icon={MapPinOff}
+        title={t('sites.form.missingTitle')}
+        message={t('sites.form.missingMessage')}
+        action={{ label: t('ui.back'), onPress: navigation.goBack }}
+      />
+    </StackScreen>
+  );
+}
+
+function SiteForm({ site }: { site: Site | undefined }) {
+  const { t } = useTranslation();
+  const form = useSiteForm(site);
+  const sideOptions = [
+    { value: 'none', label: t('sites.form.noSide') },
+    { value: 'L', label: t('sites.form.left') },
+    { value: 'R', label: t('sites.form.right') },
+  ] as const;
+
+  return (
+    <StackScreen
+      title={t(site ? 'sites.form.editTitle' : 'sites.form.addTitle')}
+      leadingButton="close"
+      footer={
+        <>
+          <FieldError message={form.errorMessage} />
+          <Button label={t('ui.save')} isBusy={form.isBusy} onPress={form.saveForm} />
+        </>
+      }
+    >
+      <TextField
+        label={t('sites.form.name')}
+        value={form.name}
+        onChangeText={form.setName}
+        error={form.nameError}
+        characterLimit={MAX_NAME_LENGTH}
+        autoFocus={!site}
+        returnKeyType="done"
+      />
+      <SectionLabel label={t('sites.form.side')} />
+      <SegmentedControl
+        accessibilityLabel={t('sites.form.side')}
+        options={sideOptions}
+        value={form.side ?? 'none'}
+        onChange={(value) => form.setSide(value === 'none' ? null : value)}
+      />
+      <AppText variant="caption" color="textSecondary">
+        {t('sites.form.explanation')}
+      </AppText>
+      {site && (
+        <Button
+          label={t('sites.actions.delete')}
+          icon={Trash}
+          variant="dangerText"
+          onPress={form.deleteAndClose}
+        />
+      )}
+    </StackScreen>
+  );
 }

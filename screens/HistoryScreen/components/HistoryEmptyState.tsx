@@ -1,0 +1,50 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
+import type { Compound } from '../../../types/compound';
+
+type HistoryEmptyStateProps = {
+  /** The compound of the filter. */
+  compound: Compound | undefined;
+  hasCompounds: boolean;
+  onShowAll(): void;
+};
+
+export function HistoryEmptyState({ compound, hasCompounds, onShowAll }: HistoryEmptyStateProps) {
+  const { t, formatCompoundName } = useFormatter();
+  const navigation = useNavigation();
+  const navigateWithinLimits = useLimitedNavigation();
+
+  const logAction = {
+    label: t('history.empty.log'),
+    icon: Plus,
+    onPress: () => navigation.navigate('LogForm', { compoundId: compound?.id }),
+  };
+  const addRoutineAction = {
+    label: t('history.empty.addRoutine'),
+    icon: Plus,
+    onPress: () => navigateWithinLimits({ name: 'Setup' }),
+  };
+
+  return (
+    <EmptyState
+      icon={CalendarDays}
+      title={t('history.empty.title')}
+      message={
+        compound
+          ? t('history.emptyFilter.message', { name: formatCompoundName(compound) })
+          : t('history.empty.message')
+      }
+      action={hasCompounds ? logAction : addRoutineAction}
+    >
+      {compound && (
+        <Button label={t('history.emptyFilter.showAll')} variant="text" onPress={onShowAll} />
+      )}
+    </EmptyState>
+  );
+}

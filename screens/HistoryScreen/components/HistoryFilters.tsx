@@ -1,0 +1,78 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useToday';
+import { SPACING } from '../../../theme/metrics';
+import type { Compound } from '../../../types/compound';
+import type { LocalDate } from '../../../types/fields';
+
+type HistoryFiltersProps = {
+  compounds: Compound[];
+  compoundId: string | null;
+  selectedDate: LocalDate | null;
+  onSelectCompound(compoundId: string | null): void;
+  onShowNewer(): void;
+  onShowLatest(): void;
+};
+
+export function HistoryFilters({
+  compounds,
+  compoundId,
+  selectedDate,
+  onSelectCompound,
+  onShowNewer,
+  onShowLatest,
+}: HistoryFiltersProps) {
+  const { t, formatCompoundName } = useFormatter();
+  const today = useToday();
+  const options = [
+    { value: null, label: t('history.filter.all') },
+    ...compounds.map((compound) => ({ value: compound.id, label: formatCompoundName(compound) })),
+  ];
+  return (
+    <>
+      {compounds.length > 1 && (
+        <View style={styles.section}>
+          <ChipGroup
+            accessibilityLabel={t('history.filter.label')}
+            options={options}
+            value={compoundId}
+            onChange={onSelectCompound}
+          />
+        </View>
+      )}
+      {selectedDate && selectedDate !== today && (
+        <View style={[styles.section, styles.buttons]}>
+          {selectedDate < today && (
+            <Button
+              label={t('history.showNewer')}
+              icon={ArrowUp}
+              variant="tinted"
+              isCompact
+              onPress={onShowNewer}
+              style={styles.button}
+            />
+          )}
+          <Button
+            label={t('history.showLatest')}
+            icon={ArrowUpToLine}
+            variant="tinted"
+            isCompact
+            onPress={onShowLatest}
+            style={styles.button}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginBottom: SPACING.md },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flex: 1 },
+});

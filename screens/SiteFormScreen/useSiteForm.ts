@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { parseName } from '../../domain/fieldValidation';
+import { listOrderedSites } from '../../domain/rotation';
+import { isDuplicateName } from '../../domain/siteList';
+import { useActions, useAppState, useServices } from '../../hooks/useAppStore';
+import { useDeleteSite } from '../../hooks/useDeleteSite';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { useSubmit } from '../../hooks/useSubmit';
+import type { Site } from '../../types/site';
+import { formatFieldError } from '../../utils/fieldError';
+
+/** Without `site`, the form adds one. */
+export function useSiteForm(site: Site | undefined) {
+  const formatter = useFormatter();
+  const { t, formatSiteName } = formatter;
+  const navigation = useNavigation();
+  const actions = useActions();
+  const { generateId } = useServices();
+  const sites = useAppState((state) => state.sites);
+  const showSnackbar = useSnackbar();
+  const deleteSite = useDeleteSite();
+  const { submit, isBusy, errorMessage } = useSubmit();
+
+  const [id] = useState(() => site?.id ?? generateId());
+  const [name, setName] = useState(site?.name ?? '');
+  const [side, setSide] = useState(site?.side ?? null);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { allowLeaving } = useDiscardGuard(
+    name !== (site?.name ?? '') || side !== (site?.side ?? null),
+  );
+
+  const parsedName = parseName(name);
+  const otherNames = listOrderedSites(sites)
+    .filter((other) => other.id !== id)
+    .map(formatSiteName);
+  const nameError = isDuplicateName(name, otherNames)
+    ? t('sites.form.duplicateName')
+    : formatFieldError(parsedName, formatter);
+
+  function closeForm() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  async function saveForm() {
+    setHasSubmitted(true);
+    if (!parsedName.ok || nameError) return;
+    await submit(async () => {
+      await actions.saveSite({ id, name: parsedName.value, side });
+      if (!site) showSnackbar({ message: t('sites.form.added') });
+      closeForm();
+    });
+  }
+
+  async function deleteAndClose() {
+    if (site && (await deleteSite(site))) closeForm();
+  }
+
+  return {
+    name,
+    setName,
+    nameError: hasSubmitted ? nameError : undefined,
+    side,
+    setSide,
+    isBusy,
+    errorMessage,
+    saveForm,
+    deleteAndClose,
+  };
+}

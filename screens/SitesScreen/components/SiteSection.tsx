@@ -1,0 +1,20 @@
+import { RowGroup } from '../../../components/RowGroup';
+import { SectionLabel } from '../../../components/SectionLabel';
+import type { SiteSummary } from '../../../domain/siteList';
+import { SiteRow, type SiteRowCallbacks } from './SiteRow';
+
+type SiteSectionProps = SiteRowCallbacks & { label: string; summaries: SiteSummary[] };
+
+export function SiteSection({ label, summaries, ...callbacks }: SiteSectionProps) {
+  if (summaries.length === 0) return null;
+  return (
+    <>
+      <SectionLabel label={label} />
+      <RowGroup>
+        {summaries.map((summary) => (
+          <SiteRow key={summary.site.id} summary={summary} {...callbacks} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
