@@ -19,6 +19,7 @@ const LIGHT_COLORS = {
   /** Liquid in a drawing that carries a warning. */
   warningAccent: '#EBA954',
   bodyDiagramFill: '#D3E3C9',
+  glassHighlight: 'rgba(255, 255, 255, 0.7)',
   inverseSurface: '#222B23',
   onInverseSurface: '#E7EEE4',
   inversePrimary: '#A5D977',
@@ -51,6 +52,7 @@ const DARK_COLORS: Colors = {
   warningTint: '#382B14',
   warningAccent: '#C98A35',
   bodyDiagramFill: '#364536',
+  glassHighlight: 'rgba(255, 255, 255, 0.22)',
   inverseSurface: '#E7EEE4',
   onInverseSurface: '#172018',
   inversePrimary: '#2D6A28',

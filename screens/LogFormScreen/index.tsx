@@ -5,8 +5,9 @@ import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { MissingRecord } from '../../components/MissingRecord';
 import { StackScreen } from '../../components/StackScreen';
-import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasCompound } from '../../hooks/useHasCompound';
 import type { RootScreenProps } from '../../navigation/routes';
 import { LogForm } from './components/LogForm';
 import { getLogFormStart } from './logFormStart';
@@ -16,7 +17,7 @@ type LogFormScreenProps = RootScreenProps<'LogForm'>;
 /** The form starts again when its route names another log or slot, or the first compound exists. */
 export function LogFormScreen(props: LogFormScreenProps) {
   const { logId, compoundId, slot } = props.route.params ?? {};
-  const hasCompound = useAppState((state) => state.compounds.some(({ archivedAt }) => !archivedAt));
+  const hasCompound = useHasCompound();
   return <LogFormContent key={JSON.stringify([logId, compoundId, slot, hasCompound])} {...props} />;
 }
 

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Pencil from 'lucide-react-native/icons/pencil';
+import PillBottle from 'lucide-react-native/icons/pill-bottle';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import compact from 'lodash/compact';
+
+import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
+import type { VialStatus } from '../../../domain/vials';
+import { useAppState } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useToday';
+import { findById } from '../../../store/recordLists';
+import { formatVialDates } from '../../../utils/vialText';
+import { useVialCommands } from '../useVialCommands';
+
+type VialActionSheetProps = { status: VialStatus; onClose(): void };
+
+export function VialActionSheet({ status, onClose }: VialActionSheetProps) {
+  const { vial, lastLog } = status;
+  const formatter = useFormatter();
+  const { t, formatCompoundName, formatVialRemainder } = formatter;
+  const today = useToday();
+  const navigation = useNavigation();
+  const compound = useAppState((state) => findById(state.compounds, vial.compoundId));
+  const { archiveVial, unarchiveVial, deleteVial } = useVialCommands();
+  const isArchived = vial.archivedAt !== null;
+
+  const actions = compact<SheetAction>([
+    {
+      label: t('vials.actions.edit'),
+      icon: Pencil,
+      onPress: () => navigation.navigate('VialForm', { vialId: vial.id }),
+    },
+    {
+      label: t('vials.actions.correct'),
+      icon: Droplet,
+      onPress: () => navigation.navigate('VialCorrection', { vialId: vial.id }),
+    },
+    !isArchived && {
+      label: t('vials.actions.archive'),
+      icon: Archive,
+      tone: 'warning',
+      onPress: () => void archiveVial(vial),
+    },
+    isArchived &&
+      !compound?.archivedAt && {
+        label: t('vials.actions.unarchive'),
+        icon: ArchiveRestore,
+        onPress: () => void unarchiveVial(vial),
+      },
+    // Deleting a vial that has logs only archives it.
+    !(isArchived && lastLog) && {
+      label: t('vials.actions.delete'),
+      icon: Trash2,
+      tone: 'danger',
+      onPress: () => void deleteVial(status),
+    },
+  ]);
+
+  return (
+    <ActionSheet
+      isOpen
+      onClose={onClose}
+      icon={PillBottle}
+      title={formatCompoundName(compound)}
+      subtitle={[
+        formatVialRemainder(status),
+        formatVialDates(status, today, formatter).opened,
+      ].join(' · ')}
+      actions={actions}
+    />
+  );
+}
