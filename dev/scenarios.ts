@@ -25,6 +25,11 @@ const SCENARIOS: Record<string, Scenario> = {
   severalOverdue: ({ storage, clock }) => seedStorage(storage, createSeveralOverdueUser(clock)),
   endedSchedule: ({ storage, clock }) => seedStorage(storage, createEndedScheduleUser(clock)),
   vials: ({ storage, clock }) => seedStorage(storage, createVialStateUser(clock)),
+  withoutVials({ storage, clock }) {
+    const { logs, ...records } = createHormoneUser(clock);
+    const unlinkedLogs = logs.map((log) => ({ ...log, vialId: null }));
+    return seedStorage(storage, { ...records, logs: unlinkedLogs, vials: [] });
+  },
   longNames: ({ storage, clock }) => seedStorage(storage, createLongNameUser(clock)),
   large({ storage, clock }, searchParams) {
     const logCount = Number(searchParams.get('logs') ?? 20_000);
