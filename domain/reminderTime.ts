@@ -26,6 +26,19 @@ export const createSnooze = (slot: Slot, minutes: number, nowMs: number): Snooze
   snoozedUntil: toTimestamp(Math.max(nowMs, slot.dueAtMs) + minutes * MINUTE_MS),
 });
 
+/** A snooze outlives a change to its schedule only where the slot keeps its key and due time. */
+export function listRetainedSnoozes(
+  snoozedSlots: SnoozedSlot[],
+  { before, after }: { before: Schedule; after: Schedule },
+  timeZone: string,
+): SnoozedSlot[] {
+  return snoozedSlots.filter(({ scheduleId, slotKey }) => {
+    if (scheduleId !== after.id) return true;
+    const slot = findSlot(after, slotKey, timeZone);
+    return slot !== null && slot.dueAtMs === findSlot(before, slotKey, timeZone)?.dueAtMs;
+  });
+}
+
 /**
  * After a zone change, a slot whose due time has passed in only one of the two zones would be
  * reminded twice (westward) or never (eastward). A snooze keeps its reminder at the original time.

@@ -31,6 +31,9 @@ const DATE_STYLES = {
   narrowWeekday: { weekday: 'narrow' },
 } as const;
 
+/** With `hour12: true`, a region that uses 24 hours can show noon as "0:30 pm". */
+const TWELVE_HOUR_STYLE = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' } as const;
+
 const STYLES_WITH_YEAR = { dayMonth: 'dayMonthYear', short: 'dayMonthYear', long: 'full' } as const;
 const ADJACENT_DAY_KEYS = ['yesterday', 'today', 'tomorrow'] as const;
 
@@ -52,9 +55,7 @@ export function createDateFormatter(t: TFunction, options: DisplayOptions) {
   );
 
   const formatTime = memoize((time: LocalTime): string =>
-    uses24HourClock
-      ? time
-      : formatIso(`${SUNDAY_DATE}T${time}`, { hour: 'numeric', minute: '2-digit', hour12: true }),
+    uses24HourClock ? time : formatIso(`${SUNDAY_DATE}T${time}`, TWELVE_HOUR_STYLE),
   );
 
   const formatTimeOf = (instantMs: number) => formatTime(getLocalTime(instantMs, timeZone));

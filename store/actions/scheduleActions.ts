@@ -1,3 +1,4 @@
+import { listRetainedSnoozes } from '../../domain/reminderTime';
 import {
   archiveSchedule,
   createSchedule,
@@ -21,11 +22,9 @@ export function createScheduleActions({ commit, services }: StoreContext) {
       const stored = findById(state.schedules, scheduleId);
       if (!stored || stored.archivedAt) return {};
       const schedule = computeSchedule(stored, selectSlotContext(state));
-      const lastKeptKey = schedule.revisions.at(-1)?.lastSlotKey ?? '';
+      const change = { before: stored, after: schedule };
       return {
-        snoozedSlots: state.snoozedSlots.filter(
-          (snooze) => snooze.scheduleId !== scheduleId || snooze.slotKey <= lastKeptKey,
-        ),
+        snoozedSlots: listRetainedSnoozes(state.snoozedSlots, change, state.timeZone),
         schedules: upsertById(state.schedules, schedule),
       };
     });

@@ -78,7 +78,7 @@ export function createReminderActions(context: StoreContext, { runWithSystemUi }
 
     await commit((state) => ({
       ...computeNotificationIdChanges(state, pendingRequests),
-      ...(needsResubmission && computeRescheduleTimeChanges(state)),
+      ...(needsResubmission && errors.length === 0 && computeRescheduleTimeChanges(state)),
     })).catch(reportError);
   }
 

@@ -58,10 +58,11 @@ export async function syncNotifications(
     });
   }
 
-  const elapsedIds = new Set(elapsedRequests.map(({ id }) => id));
   await attemptCall(async () => {
     const deliveredIds = await notifications.listDeliveredIds();
-    const obsoleteIds = deliveredIds.filter((id) => isOwn(id) && !elapsedIds.has(id));
+    // The clock is read again, because an upcoming request can fire while this sync runs.
+    const isDue = (id: string) => (plannedById.get(id)?.fireAtMs ?? Infinity) <= clock.getNowMs();
+    const obsoleteIds = deliveredIds.filter((id) => isOwn(id) && !isDue(id));
     await Promise.all(obsoleteIds.map((id) => notifications.dismiss(id)));
   });
 

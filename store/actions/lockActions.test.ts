@@ -1,0 +1,85 @@
+import { startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
+
+const startLockedStore = () => startStoreWithRecords({ settings: { appLockEnabled: true } });
+const isLocked = (store) => store.getState().isLocked;
+
+async function startUnlockedStore() {
+  const store = await startLockedStore();
+  await store.actions.unlockApp('Unlock');
+  return store;
+}
+
+test('a launch with the lock on starts locked', async () => {
+  expect(isLocked(await startLockedStore())).toBe(true);
+});
+
+test('with the lock off the background does not lock', async () => {
+  const store = await startStoreWithRecords();
+
+  await store.moveToBackground();
+
+  expect(isLocked(store)).toBe(false);
+});
+
+test.each([
+  ['success', false],
+  ['failure', true],
+  ['notEnrolled', false],
+])('after the result %s, isLocked is %s', async (result, expected) => {
+  const store = await startLockedStore();
+  store.services.authentication.setResult(result);
+
+  await store.actions.unlockApp('Unlock');
+
+  expect(isLocked(store)).toBe(expected);
+});
+
+test('the background locks the app', async () => {
+  const store = await startUnlockedStore();
+
+  await store.moveToBackground();
+
+  expect(isLocked(store)).toBe(true);
+});
+
+test('becoming inactive does not lock the app', async () => {
+  const store = await startUnlockedStore();
+
+  store.services.lifecycle.emitState('inactive');
+
+  expect(isLocked(store)).toBe(false);
+});
+
+test('a system dialog that the app opened does not lock it', async () => {
+  const store = await startUnlockedStore();
+
+  await store.actions.runWithSystemUi(store.moveToBackground);
+
+  expect(isLocked(store)).toBe(false);
+});
+
+test('the background locks again after a system dialog has failed', async () => {
+  const store = await startUnlockedStore();
+  await store.actions.runWithSystemUi(() => Promise.reject(new Error('Failed'))).catch(() => {});
+
+  await store.moveToBackground();
+
+  expect(isLocked(store)).toBe(true);
+});
+
+test('turning the lock on hides the app in the app switcher', async () => {
+  const { actions, services } = await startStoreWithRecords();
+
+  await actions.updateSettings({ appLockEnabled: true });
+
+  expect(services.authentication.isAppSwitcherProtected()).toBe(true);
+});
+
+test('the response that launched a locked app is kept until a screen handles it', async () => {
+  const response = { action: 'skip', target: { type: 'slot', scheduleId: 'a', slotKey: 'b' } };
+  const seed = ({ notifications }) => notifications.emitResponse(response);
+
+  const store = await startStoreWithRecords({ settings: { appLockEnabled: true } }, { seed });
+
+  expect(store.getState()).toMatchObject({ isLocked: true, notificationResponse: response });
+});

@@ -1,0 +1,77 @@
+import { buildHormone, buildPeptide, buildVial } from '../dev/sampleData/recordBuilders';
+import { buildFormatter } from '../tests/helpers/buildFormatter';
+import { toInstantMs } from '../tests/helpers/slotFixtures';
+import { composeRequest, composeTestRequest, getNotificationLabels } from './notificationText';
+
+const KINDS = ['reminder', 'followUp', 'vialLow', 'vialExpiry', 'renewal'];
+const formatter = buildFormatter();
+
+/** The slot is due at 08:00 and the notification fires at 09:00. */
+const composeKind = (kind, namedCompounds = []) =>
+  composeRequest(
+    {
+      id: kind,
+      kind,
+      fireAtMs: toInstantMs('01-04 09:00'),
+      slot: {
+        scheduleId: 'schedule-1',
+        compoundId: 'compound-1',
+        key: '2027-01-04#0',
+        dueAtMs: toInstantMs('01-04 08:00'),
+      },
+      vialStatus: { vial: buildVial({ expiresAt: '2027-01-07' }) },
+    },
+    namedCompounds,
+    formatter,
+  );
+
+const joinTexts = (requests) =>
+  [
+    ...[...requests, composeTestRequest(0, formatter)].flatMap(({ title, body }) => [title, body]),
+    ...Object.values(getNotificationLabels(formatter)),
+  ].join('\n');
+
+test('a reminder names the planned time, whenever it fires', () => {
+  expect(composeKind('reminder')).toMatchObject({ title: 'Reminder', body: 'Planned for 08:00' });
+});
+
+test('no default text, channel or action reveals what the app is for', () => {
+  expect(joinTexts(KINDS.map((kind) => composeKind(kind)))).not.toMatch(
+    /inject|dose|vial|testosterone|thigh|\bmg\b|\bml\b/i,
+  );
+});
+
+test('no text says "take", with names shown or not', () => {
+  const requests = KINDS.flatMap((kind) => [
+    composeKind(kind),
+    composeKind(kind, [buildHormone()]),
+  ]);
+
+  expect(joinTexts(requests)).not.toMatch(/\btak(e|en|ing)\b/i);
+});
+
+test.each([
+  ['reminder', 'Planned for 08:00'],
+  ['followUp', 'Planned for 08:00 and not logged yet'],
+  ['vialLow', 'This vial is running low.'],
+  ['vialExpiry', expect.stringMatching(/^This vial expires on Thu,? 7 Jan\.$/)],
+])('with names shown, a %s names the compound', (kind, body) => {
+  expect(composeKind(kind, [buildPeptide()])).toMatchObject({ title: 'BPC-157', body });
+});
+
+test.each(['{{time}}', '$t(notification.title)', '$&'])('the name %s stays text', (name) => {
+  const titles = ['reminder', 'vialLow'].map(
+    (kind) => composeKind(kind, [buildPeptide({ name })]).title,
+  );
+
+  expect(titles).toEqual([name, name]);
+});
+
+test.each([
+  ['reminder', { type: 'slot', scheduleId: 'schedule-1', slotKey: '2027-01-04#0' }],
+  ['followUp', { type: 'slot', scheduleId: 'schedule-1', slotKey: '2027-01-04#0' }],
+  ['vialLow', { type: 'vial', vialId: 'vial-1' }],
+  ['renewal', { type: 'app' }],
+])('a %s carries its own target', (kind, target) => {
+  expect(composeKind(kind).target).toEqual(target);
+});
