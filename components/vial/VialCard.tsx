@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { Trans } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,29 +22,38 @@ const STATE_COLORS: Record<VialState, { badgeTone: Tone; liquidColor: ColorToken
   archived: { badgeTone: 'neutral', liquidColor: 'outline' },
 };
 
-type VialCardProps = {
-  status: VialStatus;
-  onPress?(): void;
-  /** The lines below the remainder. */
-  children?: ReactNode;
-};
+export type VialDetail = { text: string; isWarning?: boolean };
 
-export function VialCard({ status, onPress, children }: VialCardProps) {
+type VialCardProps = { status: VialStatus; details?: VialDetail[]; onPress?(): void };
+
+export function VialCard({ status, details = [], onPress }: VialCardProps) {
   const { vial, state, unit, totalAmount, remainingAmount } = status;
-  const { t, formatCompoundName, formatNumber } = useFormatter();
+  const { t, formatCompoundName, formatNumber, formatVialRemainder } = useFormatter();
   const compound = useAppState(({ compounds }) => findById(compounds, vial.compoundId));
   const { badgeTone, liquidColor } = STATE_COLORS[state];
   const remaining = formatNumber(remainingAmount, unit === 'ml' ? 2 : 0);
+  const name = formatCompoundName(compound);
+  const badge = state === 'active' ? null : t(`vials.state.${state}`);
+  const spokenParts = [
+    name,
+    badge,
+    formatVialRemainder(status),
+    ...details.map(({ text }) => text),
+  ];
 
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card
+      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.card}
+    >
       <VialDrawing fillRatio={remainingAmount / totalAmount} liquidColor={liquidColor} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <AppText variant="cardTitle" style={styles.name}>
-            {formatCompoundName(compound)}
+            {name}
           </AppText>
-          {state !== 'active' && <Badge label={t(`vials.state.${state}`)} tone={badgeTone} />}
+          {badge && <Badge label={badge} tone={badgeTone} />}
         </View>
         <AppText color="textSecondary" style={styles.remainder}>
           <Trans
@@ -55,7 +63,18 @@ export function VialCard({ status, onPress, children }: VialCardProps) {
             components={{ amount: <AppText variant="title" isTabular /> }}
           />
         </AppText>
-        <View>{children}</View>
+        <View>
+          {details.map(({ text, isWarning }) => (
+            <AppText
+              key={text}
+              variant="caption"
+              weight={isWarning ? 'semibold' : 'regular'}
+              color={isWarning ? 'warning' : 'textSecondary'}
+            >
+              {text}
+            </AppText>
+          ))}
+        </View>
       </View>
     </Card>
   );

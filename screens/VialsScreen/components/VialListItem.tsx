@@ -1,7 +1,6 @@
 import { memo } from 'react';
 
-import { AppText } from '../../../components/AppText';
-import { VialCard } from '../../../components/vial/VialCard';
+import { VialCard, type VialDetail } from '../../../components/vial/VialCard';
 import { findCurrentSchedule } from '../../../domain/timing';
 import {
   getExpiryWarningDate,
@@ -11,61 +10,38 @@ import {
 } from '../../../domain/vials';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useSlotContext } from '../../../hooks/useSlotContext';
 import { useToday } from '../../../hooks/useToday';
+import { selectSlotContext } from '../../../store/selectors';
+import type { LocalDate } from '../../../types/fields';
 import { formatVialDates } from '../../../utils/vialText';
 
 type VialListItemProps = { status: VialStatus; onPress(vialId: string): void };
 
 export const VialListItem = memo(function VialListItem({ status, onPress }: VialListItemProps) {
+  const { vial, state, unit } = status;
+  const formatter = useFormatter();
+  const { t, formatNearbyDate, formatRelativeDate } = formatter;
   const today = useToday();
-  const { opened, expiry, lastUsed } = formatVialDates(status, today, useFormatter());
-  const expiryWarningDate = getExpiryWarningDate(status.vial);
-  const isExpiringSoon = expiryWarningDate !== null && expiryWarningDate <= today;
-  return (
-    <VialCard status={status} onPress={() => onPress(status.vial.id)}>
-      {isUsable(status) ? (
-        <>
-          <DepletionLine status={status} fallbackText={opened} />
-          <DetailLine text={expiry} isWarning={isExpiringSoon} />
-        </>
-      ) : (
-        <>
-          <DetailLine text={opened} />
-          <DetailLine text={status.state === 'expired' ? expiry : lastUsed} />
-        </>
-      )}
-    </VialCard>
-  );
-});
+  // Projected per row, so that only the mounted vials pay for it.
+  const depletionDate = useAppState((appState) => {
+    const schedule = isUsable(status) && findCurrentSchedule(appState.schedules, vial.compoundId);
+    return schedule ? projectDepletionDate(status, schedule, selectSlotContext(appState)) : null;
+  });
 
-/** A component of its own, so that only mounted usable vials project and follow the minute tick. */
-function DepletionLine({ status, fallbackText }: { status: VialStatus; fallbackText: string }) {
-  const { t, formatNearbyDate, formatRelativeDate } = useFormatter();
-  const today = useToday();
-  const context = useSlotContext();
-  const schedule = useAppState((state) =>
-    findCurrentSchedule(state.schedules, status.vial.compoundId),
-  );
-  const date = schedule && projectDepletionDate(status, schedule, context);
-  if (!date) return <DetailLine text={fallbackText} />;
-
-  const text =
-    status.unit === 'ml'
+  const formatDepletion = (date: LocalDate) =>
+    unit === 'ml'
       ? t('vials.lastsThroughAbout', { date: formatNearbyDate(date, today, 'dayMonth') })
       : t('vials.lastsThrough', { date: formatRelativeDate(date, today, { isInline: true }) });
-  return <DetailLine text={text} />;
-}
 
-function DetailLine({ text, isWarning }: { text: string | null; isWarning?: boolean }) {
-  if (!text) return null;
-  return (
-    <AppText
-      variant="caption"
-      weight={isWarning ? 'semibold' : 'regular'}
-      color={isWarning ? 'warning' : 'textSecondary'}
-    >
-      {text}
-    </AppText>
-  );
-}
+  const { opened, expiry, lastUsed } = formatVialDates(status, today, formatter);
+  const details: VialDetail[] = [{ text: depletionDate ? formatDepletion(depletionDate) : opened }];
+  if (state === 'empty' || state === 'archived') {
+    if (lastUsed) details.push({ text: lastUsed });
+  } else if (expiry) {
+    const warningDate = getExpiryWarningDate(vial);
+    const isExpiringSoon = isUsable(status) && warningDate !== null && warningDate <= today;
+    details.push({ text: expiry, isWarning: isExpiringSoon });
+  }
+
+  return <VialCard status={status} details={details} onPress={() => onPress(vial.id)} />;
+});
