@@ -63,11 +63,7 @@ export function TimingFields({
       ) : (
         <View onLayout={({ nativeEvent }) => (rowsOffsetRef.current = nativeEvent.layout.y)}>
           <RowGroup>
-            <DateRow
-              label={dateLabel}
-              value={state.displayedDate}
-              onChange={(firstDate) => updateDraft({ firstDate })}
-            />
+            <DateRow label={dateLabel} value={state.displayedDate} onChange={state.selectDate} />
             <TimeRow
               label={t('routines.timing.reminder')}
               icon={Bell}

@@ -6,6 +6,7 @@ import { resolveFirstDate, resolveWeekdays, type TimingDraft } from '../../domai
 import { parseTimingDraft, type TimingErrors } from '../../domain/timingParser';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSlotContext } from '../../hooks/useSlotContext';
+import type { LocalDate } from '../../types/fields';
 import type { Schedule } from '../../types/schedule';
 
 /** A number is incomplete while it is being typed, so its error waits for an attempt to save. */
@@ -27,6 +28,19 @@ export function useTimingDraft(createDraft: () => TimingDraft, schedule: Schedul
   const result = parseTimingDraft(draft, context);
   const timing = result.ok ? result.timing : null;
 
+  const displayedDate =
+    schedule && timing && draft.firstDate === null
+      ? findNextDate(timing, schedule, slotContext)
+      : resolveFirstDate(draft, context);
+
+  const updateDraft = (changes: Partial<TimingDraft>) =>
+    setDraft((current) => ({ ...current, ...changes }));
+
+  /** Confirming the next date of a schedule is no change, so its anchor stays. */
+  function selectDate(firstDate: LocalDate) {
+    if (!schedule || firstDate !== displayedDate) updateDraft({ firstDate });
+  }
+
   function getError(field: keyof TimingErrors): string | undefined {
     if (result.ok || (refusalCount === 0 && TEXT_FIELDS.includes(field))) return undefined;
     const errorCode = result.errors[field];
@@ -38,15 +52,12 @@ export function useTimingDraft(createDraft: () => TimingDraft, schedule: Schedul
     result,
     refusalCount,
     weekdays: resolveWeekdays(draft, context),
-    displayedDate:
-      schedule && timing && draft.firstDate === null
-        ? findNextDate(timing, schedule, slotContext)
-        : resolveFirstDate(draft, context),
+    displayedDate,
     preview: timing && previewSchedule(timing, schedule, slotContext),
     isDirty: !isEqual(draft, initialDraft),
     getError,
-    updateDraft: (changes: Partial<TimingDraft>) =>
-      setDraft((current) => ({ ...current, ...changes })),
+    updateDraft,
+    selectDate,
     /** Shows the errors and brings the first into view. */
     revealErrors: () => setRefusalCount((count) => count + 1),
   };

@@ -1,0 +1,172 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { buildHormone, buildLog, buildSchedule } from '../../dev/sampleData/recordBuilders';
+import { type SampleRecords, seedStorage } from '../../dev/sampleData/seedStorage';
+import { addMissingBuiltInSites } from '../../domain/rotation';
+import { renderApp } from '../helpers/renderApp';
+import { buildSlotLog, EVERY_3_5_DAYS } from '../helpers/slotFixtures';
+import {
+  chooseOption,
+  chooseRoutineAction,
+  pressButton,
+  setPickerRow,
+} from '../helpers/userSteps/routines';
+
+const NAME = 'Testosterone cypionate';
+
+/** Weekly on Monday at 08:00, unless `records` differ. Today is Thursday 14 January. */
+const renderRoutine = (records: SampleRecords = {}) =>
+  renderApp({
+    permission: 'granted',
+    seed: ({ storage }) =>
+      seedStorage(storage, {
+        compounds: [buildHormone()],
+        schedules: [buildSchedule()],
+        logs: [buildSlotLog('2027-01-11#0')],
+        ...records,
+      }),
+  });
+
+describe('the action sheet', () => {
+  test('pausing cancels the reminders', async () => {
+    const app = await renderRoutine();
+    await chooseRoutineAction(NAME, 'Pause routine');
+    await app.runTimers();
+    expect(app.services.notifications.getPendingRequests()).toEqual([]);
+  });
+
+  test('Undo makes a paused routine active again', async () => {
+    await renderRoutine();
+    await chooseRoutineAction(NAME, 'Pause routine');
+    await pressButton('Undo');
+    expect(await screen.findByText('1 active')).toBeOnTheScreen();
+  });
+
+  test('deleting the schedule leaves an as-needed routine', async () => {
+    await renderRoutine();
+    await chooseRoutineAction(NAME, 'Delete schedule');
+    await pressButton('Delete');
+    expect(await screen.findByText('As needed')).toBeOnTheScreen();
+  });
+
+  test('a deleted routine keeps its name in History', async () => {
+    await renderRoutine();
+    await chooseRoutineAction(NAME, 'Delete routine');
+    await pressButton('Delete');
+    await screen.findByText('No routines yet');
+    await userEvent.press(screen.getByRole('tab', { name: 'History' }));
+    expect(screen.getAllByText(NAME)[0]).toBeOnTheScreen();
+  });
+});
+
+describe('the compound form', () => {
+  test('a changed concentration shows on the card', async () => {
+    await renderRoutine();
+    await chooseRoutineAction(NAME, 'Edit details');
+    fireEvent.changeText(screen.getByLabelText('Concentration'), '250');
+    await pressButton('Save');
+    expect(await screen.findByText('250 mg/ml · IM · 1 ml syringe')).toBeOnTheScreen();
+  });
+
+  test('the kind cannot be changed once there are logs', async () => {
+    await renderRoutine();
+    await chooseRoutineAction(NAME, 'Edit details');
+    expect(screen.queryByRole('radio', { name: 'Peptide' })).toBeNull();
+  });
+
+  test('choosing a listed site that was switched off switches it on', async () => {
+    const sites = addMissingBuiltInSites([], [buildHormone({ siteIds: ['thigh-L'] })]);
+    await renderRoutine({ sites });
+    await chooseRoutineAction(NAME, 'Edit details');
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Right thigh', checked: false }));
+    await pressButton('Save');
+    await chooseRoutineAction(NAME, 'Edit details');
+    expect(screen.getByRole('checkbox', { name: 'Right thigh' })).toBeChecked();
+  });
+
+  test('a compound whose record was lost can be filled in again', async () => {
+    await renderRoutine({ compounds: [], logs: [buildLog()] });
+    await chooseRoutineAction('Unknown compound', 'Edit details');
+    await chooseOption('Estradiol valerate');
+    await pressButton('Save');
+    expect(await screen.findByText('Estradiol valerate')).toBeOnTheScreen();
+  });
+});
+
+describe('the schedule form', () => {
+  test('a changed reminder time shows on the card', async () => {
+    await renderRoutine();
+    await chooseRoutineAction(NAME, 'Edit schedule');
+    await setPickerRow('Reminder', '19:30');
+    await pressButton('Save');
+    expect(await screen.findByText('Weekly · Mon 19:30')).toBeOnTheScreen();
+  });
+
+  test('saving without a change writes nothing', async () => {
+    const { services } = await renderRoutine();
+    await chooseRoutineAction(NAME, 'Edit schedule');
+    const writeCount = services.storage.writeLog.length;
+    await pressButton('Save');
+    expect(services.storage.writeLog).toHaveLength(writeCount);
+  });
+
+  test('confirming the next date keeps the times of a half-day interval', async () => {
+    await renderRoutine({ schedules: [buildSchedule(EVERY_3_5_DAYS)] });
+    await chooseRoutineAction(NAME, 'Edit schedule');
+    await setPickerRow('Next injection', '2027-01-14');
+    await pressButton('Save');
+    expect(await screen.findByText('Mon 08:00 and Thu 20:00')).toBeOnTheScreen();
+  });
+
+  test('closing after a change asks first', async () => {
+    await renderRoutine();
+    await chooseRoutineAction(NAME, 'Edit schedule');
+    await chooseOption('Daily');
+    await pressButton('Close');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('an edited paused schedule stays paused', async () => {
+    await renderRoutine({ schedules: [buildSchedule({}, { active: false })] });
+    await chooseRoutineAction(NAME, 'Edit schedule');
+    await chooseOption('Daily');
+    await pressButton('Save');
+    expect(
+      await screen.findByRole('button', { name: /, Paused, Daily · 08:00,/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('resuming on a chosen date moves the weekday', async () => {
+    await renderRoutine({ schedules: [buildSchedule({}, { active: false })] });
+    await chooseRoutineAction(NAME, 'Resume routine');
+    await setPickerRow('Next injection', '2027-01-20');
+    await pressButton('Resume');
+    expect(
+      await screen.findByRole('button', { name: /cypionate, Weekly · Wed 08:00,/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('resuming is refused while the end date is in the past', async () => {
+    await renderRoutine({
+      schedules: [buildSchedule({ endDate: '2027-01-12' }, { active: false })],
+    });
+    await chooseRoutineAction(NAME, 'Resume routine');
+    await pressButton('Resume');
+    expect(screen.getByText(/^This date has passed/)).toBeOnTheScreen();
+  });
+
+  test('a restart says that an injection logged today covers today', async () => {
+    await renderRoutine({ logs: [buildSlotLog('2027-01-11#0', '01-14 07:00')] });
+    await chooseRoutineAction(NAME, 'Restart schedule from…');
+    expect(screen.getByText(/already logged or skipped covers today/)).toBeOnTheScreen();
+  });
+
+  test('adding a schedule asks for notification permission', async () => {
+    const { services } = await renderApp({
+      seed: ({ storage }) => seedStorage(storage, { compounds: [buildHormone()] }),
+    });
+    await chooseRoutineAction(NAME, 'Add schedule');
+    await pressButton('Start schedule');
+    expect(services.notifications.getCallCount('requestPermission')).toBe(1);
+  });
+});
