@@ -10,12 +10,18 @@ const LINE_BREAK = '\r\n';
  * Asian locales also run the full-width signs.
  */
 const FORMULA_PATTERN = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+/** Spreadsheets may also split an unquoted cell at these, and run the rest as a formula. */
+const OTHER_DELIMITER_PATTERN = /[;\t]/;
 
 export type CsvCell = string | number | null;
 export type CsvColumn<Item> = { header: string; getCell(item: Item): CsvCell };
 
 const serializeRows = (rows: CsvCell[][]): string =>
-  unparse(rows, { escapeFormulae: FORMULA_PATTERN, newline: LINE_BREAK }) + LINE_BREAK;
+  unparse(rows, {
+    escapeFormulae: FORMULA_PATTERN,
+    quotes: (cell) => OTHER_DELIMITER_PATTERN.test(String(cell)),
+    newline: LINE_BREAK,
+  }) + LINE_BREAK;
 
 /** The byte order mark makes Excel read the file as UTF-8. */
 export function* serializeCsv<Item>(

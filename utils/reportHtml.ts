@@ -7,13 +7,7 @@ import type { LocalDate } from '../types/fields';
 import type { InjectionLog } from '../types/injectionLog';
 import { createNameLookups } from './exportNames';
 import type { Formatter } from './formatter';
-import {
-  type Cell,
-  renderDocument,
-  renderParagraph,
-  renderRows,
-  renderTable,
-} from './reportMarkup';
+import { type Cell, renderDocument, renderParagraph, renderRow, renderTable } from './reportMarkup';
 
 type ReportContext = Formatter & ReturnType<typeof createNameLookups> & { today: LocalDate };
 
@@ -21,29 +15,35 @@ const joinDetails = (...details: (string | null | false)[]): string =>
   details.filter(Boolean).join(' · ');
 
 function describeSchedule({ compound, schedule }: ReportRoutine, context: ReportContext): Cell {
-  const { t, formatFrequency, today } = context;
+  const { t, formatFrequency, formatList, formatTime, today } = context;
   if (compound.archivedAt) return t('export.report.state.ended');
-  const state = schedule && getScheduleState(schedule, today);
-  const isInactive = state === 'paused' || state === 'ended';
-  return [formatFrequency(schedule), isInactive ? t(`export.report.state.${state}`) : ''];
+  if (!schedule) return formatFrequency(null);
+  const { reminderTime, secondReminderTime } = schedule;
+  const state = getScheduleState(schedule, today);
+  // A frequency such as "Mon and Thu" does not say that each of those days has two injections.
+  const details = joinDetails(
+    secondReminderTime && formatList([reminderTime, secondReminderTime].sort().map(formatTime)),
+    (state === 'paused' || state === 'ended') && t(`export.report.state.${state}`),
+  );
+  return [formatFrequency(schedule), details];
 }
 
 function renderRoutines({ routines }: Report, context: ReportContext): string {
   const { t } = context;
-  const toRow = (routine: ReportRoutine): Cell[] => {
+  const renderRoutine = (routine: ReportRoutine): string => {
     const { compound, logCount, loggedCount, plannedCount } = routine;
     const { concentrationMgPerMl, defaultRoute } = compound;
     const details = joinDetails(
       concentrationMgPerMl !== null && context.formatConcentration(concentrationMgPerMl),
       defaultRoute && t(`format.route.${defaultRoute}`),
     );
-    return [
+    return renderRow([
       [context.getCompoundName(compound.id), details],
       describeSchedule(routine, context),
       context.formatPlannedAmount(compound) ?? '–',
       plannedCount ? t('export.report.loggedOfPlanned', { loggedCount, plannedCount }) : '–',
       String(logCount),
-    ];
+    ]);
   };
   const columns = [
     { header: t('export.report.column.compound'), widthPercent: 30 },
@@ -53,24 +53,26 @@ function renderRoutines({ routines }: Report, context: ReportContext): string {
     { header: t('export.report.column.logCount'), widthPercent: 12 },
   ];
   return (
-    renderTable(t('export.report.routines'), columns, renderRows(routines.map(toRow))) +
+    renderTable(t('export.report.routines'), columns, routines.map(renderRoutine)) +
     renderParagraph(t('export.report.routinesNote'))
   );
 }
 
 function renderSiteUses({ siteUses }: Report, context: ReportContext): string {
   const { t, timeZone } = context;
-  const rows = siteUses.map(({ siteId, useCount, lastUsedAt }) => [
-    siteId === null ? t('export.report.noSite') : context.getSiteName(siteId),
-    getLocalDate(Date.parse(lastUsedAt), timeZone),
-    String(useCount),
-  ]);
+  const rows = siteUses.map(({ siteId, useCount, lastUsedAt }) =>
+    renderRow([
+      siteId === null ? t('export.report.noSite') : context.getSiteName(siteId),
+      getLocalDate(Date.parse(lastUsedAt), timeZone),
+      String(useCount),
+    ]),
+  );
   const columns = [
     { header: t('export.report.column.site'), widthPercent: 69 },
     { header: t('export.report.column.lastUsed'), widthPercent: 19 },
     { header: t('export.report.column.logCount'), widthPercent: 12 },
   ];
-  return renderTable(t('export.report.sites'), columns, renderRows(rows));
+  return renderTable(t('export.report.sites'), columns, rows);
 }
 
 function* renderLogs({ logs }: Report, context: ReportContext): SteppedTask<string> {
@@ -79,7 +81,7 @@ function* renderLogs({ logs }: Report, context: ReportContext): SteppedTask<stri
   const unscheduledLabel = t('export.report.unscheduled');
 
   // Dates stay in ISO form, which reads the same in every country and needs no `Intl` call.
-  function toRow(log: InjectionLog): Cell[] {
+  function renderLog(log: InjectionLog): string {
     const takenAtMs = Date.parse(log.takenAt);
     const date = getLocalDate(takenAtMs, timeZone);
     const weekday = context.formatWeekday(toWeekday(toEpochDay(date)), 'short');
@@ -87,24 +89,23 @@ function* renderLogs({ logs }: Report, context: ReportContext): SteppedTask<stri
       log.volumeMl !== null && `${context.formatVolume(log.volumeMl)} ml`,
       log.concentrationMgPerMl !== null && context.formatConcentration(log.concentrationMgPerMl),
     );
-    return [
+    const cells: Cell[] = [
       [date, `${weekday} ${context.formatTimeOf(takenAtMs)}`],
       [context.getCompoundName(log.compoundId), log.slotKey === null ? unscheduledLabel : ''],
       [context.formatAmount(log), volumeDetails],
       [context.getSiteName(log.siteId), log.route ? routeNames[log.route] : ''],
-      log.note,
     ];
+    return renderRow(cells, log.note);
   }
 
   const columns = [
-    { header: t('export.report.column.date'), widthPercent: 14 },
-    { header: t('export.report.column.compound'), widthPercent: 23 },
-    { header: t('export.report.column.amount'), widthPercent: 19 },
-    { header: t('export.report.column.site'), widthPercent: 18 },
-    { header: t('export.report.column.note'), widthPercent: 26 },
+    { header: t('export.report.column.date'), widthPercent: 16 },
+    { header: t('export.report.column.compound'), widthPercent: 37 },
+    { header: t('export.report.column.amount'), widthPercent: 23 },
+    { header: t('export.report.column.site'), widthPercent: 24 },
   ];
-  const chunks = yield* mapChunks(logs, (chunk) => renderRows(chunk.map(toRow)));
-  return renderTable(t('export.report.logs'), columns, chunks.join(''));
+  const chunks = yield* mapChunks(logs, (chunk) => chunk.map(renderLog));
+  return renderTable(t('export.report.logs'), columns, chunks.flat());
 }
 
 type ReportOptions = { today: LocalDate; hasMissingRecords: boolean };

@@ -15,10 +15,11 @@ p { margin: 4pt 0 0; color: ${textSecondary}; font-size: 8.5pt; overflow-wrap: a
 p.subtitle { margin: 0; color: ${text}; font-size: 11pt }
 table { width: 100%; border-collapse: collapse; table-layout: fixed }
 thead { display: table-header-group; break-after: avoid }
-tr { break-inside: avoid }
+tbody { break-inside: avoid; border-bottom: 0.5pt solid ${divider} }
 th, td { padding: 4pt 6pt; text-align: left; vertical-align: top; overflow-wrap: anywhere }
 th { background: ${panel}; font-size: 8.5pt }
-td { border-bottom: 0.5pt solid ${divider}; white-space: pre-wrap; font-variant-numeric: tabular-nums }
+td.note { padding-top: 0; font-style: italic }
+td { white-space: pre-wrap; font-variant-numeric: tabular-nums }
 small { display: block; color: ${textSecondary}; font-size: 8.5pt }`;
 
 /** Plain text, or a main line with a smaller second one. Every function here escapes its text. */
@@ -33,16 +34,21 @@ function renderCell(cell: Cell): string {
   return `<td dir="auto">${escape(mainText)}${detail}</td>`;
 }
 
-export const renderRows = (rows: Cell[][]): string =>
-  rows.map((cells) => `<tr>${cells.map(renderCell).join('')}</tr>\n`).join('');
+/** A note runs under all cells but the first. The `tbody` keeps it on the page of its row. */
+export function renderRow(cells: Cell[], note = ''): string {
+  const noteRow =
+    note &&
+    `<tr><td></td><td class="note" colspan="${cells.length - 1}" dir="auto">${escape(note)}</td></tr>`;
+  return `<tbody><tr>${cells.map(renderCell).join('')}</tr>${noteRow}</tbody>\n`;
+}
 
-export function renderTable(title: string, columns: Column[], rowsHtml: string): string {
+export function renderTable(title: string, columns: Column[], rows: string[]): string {
   const headers = columns.map(
     ({ header, widthPercent }) => `<th style="width:${widthPercent}%">${escape(header)}</th>`,
   );
   return `<h2>${escape(title)}</h2>
-<table><thead><tr>${headers.join('')}</tr></thead><tbody>
-${rowsHtml}</tbody></table>`;
+<table><thead><tr>${headers.join('')}</tr></thead>
+${rows.join('')}</table>`;
 }
 
 export const renderParagraph = (content: string): string => `<p>${escape(content)}</p>`;

@@ -25,7 +25,7 @@ type Collection = (typeof ROWS)[number]['collection'];
 /** Every phone has the built-in sites, so only the user's own are counted. */
 const countRecords = (records: BackupRecords, collection: Collection): number =>
   collection === 'sites'
-    ? records.sites.filter(({ locationKey }) => locationKey === null).length
+    ? records.sites.filter(({ locationKey, archivedAt }) => !locationKey && !archivedAt).length
     : records[collection].length;
 
 type BackupContentsProps = { records: BackupRecords; missingRecords: BackupRecords };

@@ -24,8 +24,7 @@ export function RestorePreview({ backup, onCancel }: RestorePreviewProps) {
   const today = useToday();
   const { plan, hasChanges, restoreBackup, isBusy, fraction, errorMessage } = useRestore(backup);
   const dateTime = formatRelativeDateTime(Date.parse(backup.createdAt), today, { isInline: true });
-  const hasPausedSchedules =
-    plan.pausesSchedules && plan.missingRecords.schedules.some(({ active }) => active);
+  const addsActiveSchedules = plan.missingRecords.schedules.some(({ active }) => active);
 
   useAndroidBack(() => {
     if (!isBusy) onCancel();
@@ -69,7 +68,7 @@ export function RestorePreview({ backup, onCancel }: RestorePreviewProps) {
           text={t('backup.preview.nothingNewText')}
         />
       )}
-      {hasPausedSchedules && (
+      {addsActiveSchedules && plan.pausesSchedules && (
         <Banner
           icon={Pause}
           title={t('backup.preview.pausedTitle')}
@@ -78,6 +77,13 @@ export function RestorePreview({ backup, onCancel }: RestorePreviewProps) {
       )}
       <SectionLabel label={t('backup.preview.contents')} />
       <BackupContents records={backup} missingRecords={plan.missingRecords} />
+      {addsActiveSchedules && !plan.pausesSchedules && (
+        <Banner
+          tone="info"
+          title={t('backup.preview.laterEntriesTitle')}
+          text={t('backup.preview.laterEntriesText')}
+        />
+      )}
     </StackScreen>
   );
 }
