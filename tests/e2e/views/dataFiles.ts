@@ -1,0 +1,182 @@
+import { readFileSync } from 'node:fs';
+
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { FakeServices } from '../../../dev/fakeServices';
+import type { View } from './view';
+
+type BrowserGlobals = typeof globalThis & { pinwheelFakes: FakeServices };
+
+const BACKUP_TEXT = readFileSync('tests/fixtures/backup-v1.json', 'utf8');
+
+const tapButton = (page: Page, name: string) => page.getByRole('button', { name }).last().tap();
+
+const waitForText = (page: Page, text: string) =>
+  page.getByText(text).filter({ visible: true }).first().waitFor();
+
+const failFileCalls = (page: Page) =>
+  page.evaluate(() => (globalThis as BrowserGlobals).pinwheelFakes.files.setFailing(true));
+
+/** Leaves the share sheet open for good, so that the progress stays on screen. */
+const suspendSharing = (page: Page) =>
+  page.evaluate(() => {
+    (globalThis as BrowserGlobals).pinwheelFakes.files.shareTextFile = () => new Promise(() => {});
+  });
+
+async function openBackup(page: Page, t: TFunction): Promise<void> {
+  await tapButton(page, t('today.settings'));
+  await tapButton(page, t('settings.backup.label'));
+  await waitForText(page, t('backup.create.privacyNote'));
+}
+
+async function pickFile(page: Page, t: TFunction, text: string): Promise<void> {
+  await page.evaluate(
+    (file) => (globalThis as BrowserGlobals).pinwheelFakes.files.setNextPickedFile(file),
+    { name: 'backup.json', text },
+  );
+  await tapButton(page, t('backup.restore.action'));
+}
+
+async function openPreview(page: Page, t: TFunction): Promise<void> {
+  await openBackup(page, t);
+  await pickFile(page, t, BACKUP_TEXT);
+  await waitForText(page, t('backup.preview.contents'));
+}
+
+async function openExport(page: Page, t: TFunction, expectedText = t('export.csv.label')) {
+  await tapButton(page, t('today.settings'));
+  await tapButton(page, t('settings.export.label'));
+  await waitForText(page, expectedText);
+}
+
+async function openStorageNotice(page: Page, t: TFunction): Promise<void> {
+  await tapButton(page, t('today.notice.storageProblem.title'));
+  await waitForText(page, t('storage.safeTitle'));
+}
+
+const BACKUP_VIEWS: View[] = [
+  { name: 'backup', scenario: 'mixed', open: openBackup },
+  { name: 'backup-new-phone', scenario: 'empty', open: openBackup },
+  { name: 'backup-blocked', scenario: 'mixed,unreadableLogs', open: openBackup },
+  {
+    name: 'backup-progress',
+    scenario: 'mixed',
+    async open(page, t) {
+      await openBackup(page, t);
+      await suspendSharing(page);
+      await tapButton(page, t('backup.create.action'));
+      await waitForText(page, t('backup.create.progress'));
+    },
+  },
+  {
+    name: 'backup-incomplete-dialog',
+    scenario: 'mixed,unreadableLogs',
+    async open(page, t) {
+      await openBackup(page, t);
+      await tapButton(page, t('backup.create.action'));
+      await waitForText(page, t('backup.incomplete.title'));
+    },
+  },
+  {
+    name: 'restore-truncated-file',
+    scenario: 'empty',
+    async open(page, t) {
+      await openBackup(page, t);
+      await pickFile(page, t, BACKUP_TEXT.slice(0, 500));
+      await waitForText(page, t('backup.error.truncated'));
+    },
+  },
+  { name: 'restore-preview', scenario: 'empty', open: openPreview },
+  { name: 'restore-preview-paused', scenario: 'hormone', open: openPreview },
+  {
+    name: 'restore-nothing-new',
+    scenario: 'empty',
+    async open(page, t) {
+      await openPreview(page, t);
+      await tapButton(page, t('backup.preview.action'));
+      await waitForText(page, t('backup.preview.restored'));
+      await openPreview(page, t);
+    },
+  },
+  {
+    name: 'restore-failed',
+    scenario: 'empty,writesFail',
+    async open(page, t) {
+      await openPreview(page, t);
+      await tapButton(page, t('backup.preview.action'));
+      await waitForText(page, t('ui.errors.writeFailed'));
+    },
+  },
+];
+
+const EXPORT_VIEWS: View[] = [
+  { name: 'export', scenario: 'mixed', open: openExport },
+  {
+    name: 'export-no-entries',
+    scenario: 'empty',
+    open: (page, t) => openExport(page, t, t('export.empty.title')),
+  },
+  {
+    name: 'export-empty-period',
+    scenario: 'longNames',
+    async open(page, t) {
+      await openExport(page, t);
+      await page.getByLabel(t('export.compound'), { exact: true }).selectOption('testosterone');
+      await tapButton(page, `${t('export.lastDate')},`);
+      await page.getByTestId('date-time-picker').fill('2026-01-01');
+      await tapButton(page, t('ui.done'));
+      await page.getByTestId('date-time-picker').waitFor({ state: 'detached' });
+      await waitForText(page, t('export.emptyPeriod'));
+    },
+  },
+  {
+    name: 'export-progress',
+    scenario: 'mixed',
+    async open(page, t) {
+      await openExport(page, t);
+      await suspendSharing(page);
+      await tapButton(page, t('export.csv.action'));
+      await waitForText(page, t('export.progress'));
+    },
+  },
+  {
+    name: 'export-failed',
+    scenario: 'mixed',
+    async open(page, t) {
+      await openExport(page, t);
+      await failFileCalls(page);
+      await tapButton(page, t('export.csv.action'));
+      await waitForText(page, t('ui.errors.shareFailed'));
+    },
+  },
+];
+
+const STORAGE_NOTICE_VIEWS: View[] = [
+  { name: 'storage-notice-damaged', scenario: 'mixed,corruptLogs', open: openStorageNotice },
+  { name: 'storage-notice-unreadable', scenario: 'mixed,unreadableLogs', open: openStorageNotice },
+  { name: 'storage-notice-newer', scenario: 'mixed,newerLogs', open: openStorageNotice },
+  {
+    name: 'storage-notice-discard-dialog',
+    scenario: 'mixed,unreadableLogs',
+    async open(page, t) {
+      await openStorageNotice(page, t);
+      await tapButton(page, t('storage.discard.action'));
+      await waitForText(page, t('storage.discard.confirm'));
+    },
+  },
+  {
+    name: 'storage-notice-resolved',
+    scenario: 'mixed,unreadableLogs',
+    async open(page, t) {
+      await openStorageNotice(page, t);
+      await page.evaluate(() =>
+        (globalThis as BrowserGlobals).pinwheelFakes.storage.clearFailures(),
+      );
+      await tapButton(page, t('ui.tryAgain'));
+      await waitForText(page, t('storage.resolved.title'));
+    },
+  },
+];
+
+export const DATA_FILE_VIEWS: View[] = [...BACKUP_VIEWS, ...EXPORT_VIEWS, ...STORAGE_NOTICE_VIEWS];

@@ -1,0 +1,26 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import type { renderApp } from '../renderApp';
+
+type App = Awaited<ReturnType<typeof renderApp>>;
+
+/** Longer than the pauses that a short history needs between its chunks. */
+const FILE_TASK_DURATION_MS = 50;
+
+/** Presses a button that makes, reads or restores a file, and waits for the result. */
+export async function pressFileButton(app: App, name: string | RegExp): Promise<void> {
+  await userEvent.press(screen.getByRole('button', { name }));
+  await app.runTimers(FILE_TASK_DURATION_MS);
+}
+
+/** Starts on the Backup screen. */
+export async function chooseBackupFile(app: App, text: string, sizeBytes?: number): Promise<void> {
+  app.services.files.setNextPickedFile({ name: 'backup.json', text, sizeBytes });
+  await pressFileButton(app, 'Choose a backup file');
+}
+
+/** Starts on the Backup screen and ends on Today. */
+export async function restoreBackupFile(app: App, text: string): Promise<void> {
+  await chooseBackupFile(app, text);
+  await pressFileButton(app, 'Restore');
+}
