@@ -1,12 +1,11 @@
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { FieldError } from '../../components/FieldError';
+import { MissingRecord } from '../../components/MissingRecord';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackScreen } from '../../components/StackScreen';
@@ -19,7 +18,7 @@ import { findById } from '../../store/recordLists';
 import type { Site } from '../../types/site';
 import { useSiteForm } from './useSiteForm';
 
-export function SiteFormScreen({ navigation, route }: RootScreenProps<'SiteForm'>) {
+export function SiteFormScreen({ route }: RootScreenProps<'SiteForm'>) {
   const { t } = useTranslation();
   const siteId = route.params?.siteId;
   const sites = useAppState((state) => state.sites);
@@ -28,14 +27,11 @@ export function SiteFormScreen({ navigation, route }: RootScreenProps<'SiteForm'
   if (!siteId || site) return <SiteForm site={site} />;
 
   return (
-    <StackScreen title={t('sites.form.editTitle')} leadingButton="close">
-      <EmptyState
-        icon={MapPinOff}
-        title={t('sites.form.missingTitle')}
-        message={t('sites.form.missingMessage')}
-        action={{ label: t('ui.back'), onPress: navigation.goBack }}
-      />
-    </StackScreen>
+    <MissingRecord
+      screenTitle={t('sites.form.editTitle')}
+      title={t('sites.form.missingTitle')}
+      message={t('sites.form.missingMessage')}
+    />
   );
 }
 

@@ -6,6 +6,7 @@ import { useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { BodyDiagram } from '../../components/body/BodyDiagram';
+import type { BodyView } from '../../components/body/bodyGeometry';
 import { BodyViewControl } from '../../components/body/BodyViewControl';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
@@ -36,11 +37,16 @@ export function SitesScreen() {
   const selectedSummary = rotation.summaries.find(({ site }) => site.id === selectedSiteId);
   const listProps = { commands, onSelectSite: setSelectedSiteId };
 
+  function showView(view: BodyView) {
+    rotation.selectView(view);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
   return (
     <TabScreen
       title={t('ui.tabs.sites')}
       scrollRef={scrollRef}
-      headerButtons={<BodyViewControl view={rotation.view} onChange={rotation.selectView} />}
+      headerButtons={<BodyViewControl view={rotation.view} onChange={showView} />}
       headerContent={
         <BodyDiagram
           view={rotation.view}

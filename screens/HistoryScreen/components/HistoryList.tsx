@@ -77,6 +77,6 @@ function EmptyDayCard({ date }: { date: LocalDate }) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACING.lg },
+  content: { flexGrow: 1, padding: SPACING.lg },
   item: { paddingBottom: SPACING.md },
 });

@@ -22,7 +22,7 @@ async function selectDay(
   page: Page,
   t: TFunction,
   month: 'previousMonth' | 'nextMonth',
-  status: 'missed' | 'skipped' | 'upcoming',
+  status: 'missed' | 'upcoming',
 ) {
   await openCalendar(page, t);
   await tapButton(page, t(`history.calendar.${month}`));
@@ -78,9 +78,10 @@ export const HISTORY_VIEWS: View[] = [
   },
   {
     name: 'history-skipped-sheet',
-    scenario: 'mixed',
+    scenario: 'overdue',
     async open(page, t) {
-      await selectDay(page, t, 'previousMonth', 'skipped');
+      await openHistory(page, t);
+      await page.getByRole('radio', { name: t('format.preset.ev') }).tap();
       await tapButton(page, t('ui.dayStatus.skipped'));
       await page.getByRole('dialog').waitFor();
     },

@@ -1,0 +1,23 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { pressSave } from './logForm';
+import { pressButton } from './routines';
+
+export const openSites = () => userEvent.press(screen.getByRole('tab', { name: 'Sites' }));
+
+export const toggleSite = (name: string) => userEvent.press(screen.getByRole('switch', { name }));
+
+/** The rows of the rotation, as "1. Left thigh". */
+export const listRotation = (): string[] =>
+  screen.queryAllByText(/^\d+\. /).map((title) => title.props.children);
+
+/** Completes the open site form. */
+export async function saveSiteName(name: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await pressSave();
+}
+
+export async function addOwnSite(name: string): Promise<void> {
+  await pressButton('Add your own site');
+  await saveSiteName(name);
+}
