@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import { HOUR_MS, MINUTE_MS } from '../constants/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../constants/time';
 import type { Compound } from '../types/compound';
 import type { LocalDate } from '../types/fields';
 import type { InjectionLog } from '../types/injectionLog';
@@ -120,10 +120,11 @@ export function getTodayPlan(records: TodayRecords, context: SlotContext): Today
 export const getCountdownMs = (dueAtMs: number, nowMs: number): number =>
   Math.ceil((dueAtMs - nowMs) / MINUTE_MS) * MINUTE_MS;
 
-/** Whole minutes during the first hour, whole hours after it. */
+/** Rounds down to the largest unit that has elapsed: minutes, hours or days. */
 export function getOverdueDurationMs(dueAtMs: number, nowMs: number): number {
   const elapsedMs = nowMs - dueAtMs;
-  return elapsedMs - (elapsedMs % (elapsedMs < HOUR_MS ? MINUTE_MS : HOUR_MS));
+  const unitMs = [DAY_MS, HOUR_MS].find((candidateMs) => candidateMs <= elapsedMs) ?? MINUTE_MS;
+  return elapsedMs - (elapsedMs % unitMs);
 }
 
 /** The first date of the week that contains `date`. */

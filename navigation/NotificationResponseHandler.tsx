@@ -43,7 +43,8 @@ export function NotificationResponseHandler({ navigation }: NotificationResponse
 
   /** Returning to the tabs would close a form that is being filled in. */
   function openVial(vialId: string) {
-    dismissSheets();
+    // The Vials tab shows the vial in its own sheet, which must stay open.
+    if (navigation.getCurrentRoute()?.name !== 'Vials') dismissSheets();
     const isTabVisible = navigation.getRootState().index === 0;
     if (isTabVisible) navigation.navigate('Tabs', { screen: 'Vials', params: { vialId } });
     else navigation.dispatch(StackActions.push('VialForm', { vialId }));

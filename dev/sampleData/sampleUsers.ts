@@ -72,10 +72,10 @@ export function createOverdueUser(clock: Clock) {
   return generateRecords([estradiol, EVENING_PEPTIDE], clock);
 }
 
-/** No peptide has been logged for two days. */
+/** No peptide has been logged for six days. */
 export const createSeveralOverdueUser = (clock: Clock) =>
   generateRecords(
-    listPeptideRoutines(56).map((routine) => ({ ...routine, unloggedHourCount: 48 })),
+    listPeptideRoutines(56).map((routine) => ({ ...routine, unloggedHourCount: 144 })),
     clock,
   );
 

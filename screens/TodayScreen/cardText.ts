@@ -79,7 +79,7 @@ export function createCardText(formatter: Formatter, nowMs: number) {
 
   /** "Sun · Right thigh" */
   function formatLastLog({ lastLog, lastSite }: CompoundSummary): string {
-    if (!lastLog) return t('today.card.neverLogged');
+    if (!lastLog) return t('today.card.noEntries');
     const takenAtMs = Date.parse(lastLog.takenAt);
     const date = getLocalDate(takenAtMs, timeZone);
     return joinDetails([
@@ -90,7 +90,7 @@ export function createCardText(formatter: Formatter, nowMs: number) {
 
   /** "Last logged 3 days ago" */
   function formatLastLogSentence({ lastLog }: CompoundSummary): string {
-    if (!lastLog) return t('today.card.neverLoggedAlone');
+    if (!lastLog) return t('today.card.noEntries');
     const takenAtMs = Date.parse(lastLog.takenAt);
     const when =
       getLocalDate(takenAtMs, timeZone) === today

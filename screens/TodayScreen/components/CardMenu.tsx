@@ -58,5 +58,5 @@ export function CardMenu({ menu, onChange }: CardMenuProps) {
       ? { title: t('today.menu.snoozeTitle'), subtitle: name, actions: snoozeActions }
       : { title: name, subtitle: formatDueTime(item), icon: Syringe, actions: mainActions };
 
-  return <ActionSheet isOpen onClose={() => onChange(null)} {...content} />;
+  return <ActionSheet key={page} isOpen onClose={() => onChange(null)} {...content} />;
 }

@@ -4,14 +4,14 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/IconButton';
-import { useAppState } from '../../../hooks/useAppStore';
+import { useHasCompound } from '../../../hooks/useHasCompound';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
 
 export function HeaderButtons() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openLimitedRoute = useLimitedNavigation();
-  const hasCompound = useAppState(({ compounds }) => compounds.some((item) => !item.archivedAt));
+  const hasCompound = useHasCompound();
 
   const addAction = hasCompound
     ? { accessibilityLabel: t('today.addEntry'), onPress: () => navigation.navigate('LogForm') }

@@ -19,7 +19,7 @@ export function SiteSummary({ nextSite, lastLogText, isOverdue }: SiteSummaryPro
     <View style={[styles.summary, isOverdue && styles.overdueSummary]}>
       <SiteThumbnail site={nextSite} />
       <View style={[styles.facts, !isNarrow && styles.factColumns]}>
-        <View accessible style={styles.fact}>
+        <View accessible style={!isNarrow && styles.nextSiteColumn}>
           <AppText variant="caption" color="textSecondary">
             {t('today.card.nextSite')}
           </AppText>
@@ -27,7 +27,7 @@ export function SiteSummary({ nextSite, lastLogText, isOverdue }: SiteSummaryPro
             {nextSite ? formatSiteName(nextSite) : t('today.card.noSite')}
           </AppText>
         </View>
-        <View accessible style={styles.fact}>
+        <View accessible style={!isNarrow && styles.lastLogColumn}>
           <AppText variant="caption" color="textSecondary" align={lastLogAlignment}>
             {t('today.card.lastLogged')}
           </AppText>
@@ -55,8 +55,8 @@ const useStyles = createThemedStyles((colors) => ({
   factColumns: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.md,
   },
-  fact: { flexShrink: 1 },
+  nextSiteColumn: { maxWidth: '55%' },
+  lastLogColumn: { flex: 1 },
 }));

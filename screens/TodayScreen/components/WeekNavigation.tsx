@@ -1,5 +1,5 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,7 @@ export function WeekNavigation({ selectedDate, onSelectDate }: WeekNavigationPro
   return (
     <View style={styles.row}>
       <IconButton
-        icon={ChevronLeft}
+        icon={ChevronsLeft}
         accessibilityLabel={t('today.week.previous')}
         onPress={() => onSelectDate(addDays(selectedDate, -DAYS_PER_WEEK))}
       />
@@ -32,7 +32,7 @@ export function WeekNavigation({ selectedDate, onSelectDate }: WeekNavigationPro
         style={styles.todayButton}
       />
       <IconButton
-        icon={ChevronRight}
+        icon={ChevronsRight}
         accessibilityLabel={t('today.week.next')}
         onPress={() => onSelectDate(addDays(selectedDate, DAYS_PER_WEEK))}
       />

@@ -1,0 +1,177 @@
+import { screen } from '@testing-library/react-native';
+
+import { MINUTE_MS } from '../../constants/time';
+import { renderApp } from '../helpers/renderApp';
+import { saveAmount } from '../helpers/userSteps/logForm';
+import { chooseOption, pressButton } from '../helpers/userSteps/routines';
+import { chooseCardAction, pressLogNow } from '../helpers/userSteps/today';
+
+const TESTOSTERONE = 'Testosterone cypionate';
+const TODAY_REMINDER_ID = 'reminder/testosterone-schedule/2027-01-14#0';
+
+const renderHormoneUser = () => renderApp({ scenario: 'hormone,notificationsGranted' });
+
+describe('the cards', () => {
+  test('the countdown follows the clock', async () => {
+    const app = await renderHormoneUser();
+    await app.advanceTime(MINUTE_MS);
+    expect(screen.getByText('In 39 min')).toBeOnTheScreen();
+  });
+
+  test('after logging, the hero counts down to the next injection', async () => {
+    await renderHormoneUser();
+    await pressLogNow(TESTOSTERONE);
+    await saveAmount('100');
+    expect(screen.getByText('Nothing more due today')).toBeOnTheScreen();
+    expect(screen.getByText('In 3 days 12 h')).toBeOnTheScreen();
+  });
+
+  test('a late log from the overdue card keeps the next reminder', async () => {
+    const app = await renderHormoneUser();
+    await app.setTime('2027-01-17T08:00:00+01:00');
+    await pressLogNow(TESTOSTERONE);
+    await saveAmount('100');
+    expect(screen.getByText('In 12 h')).toBeOnTheScreen();
+  });
+
+  test('a second log on the same day does not use up the next injection', async () => {
+    await renderHormoneUser();
+    await pressLogNow(TESTOSTERONE);
+    await saveAmount('100');
+    await pressLogNow(TESTOSTERONE);
+    await saveAmount('100');
+    expect(screen.getByText('In 3 days 12 h')).toBeOnTheScreen();
+  });
+
+  test('an as-needed compound can be logged', async () => {
+    await renderApp({ scenario: 'peptides' });
+    await pressLogNow('PT-141');
+    await saveAmount('1 mg');
+    expect(screen.getByText('Last logged today, 07:20')).toBeOnTheScreen();
+  });
+
+  test('nothing is overdue while a notice about lost logs is unanswered', async () => {
+    await renderApp({ scenario: 'overdue,corruptLogs' });
+    expect(screen.getByText('Planned')).toBeOnTheScreen();
+    expect(screen.queryByText(/overdue/)).toBeNull();
+  });
+
+  test('an ended schedule leaves nothing planned', async () => {
+    await renderApp({ scenario: 'endedSchedule' });
+    expect(screen.getByRole('heading', { name: 'Nothing is planned' })).toBeOnTheScreen();
+  });
+
+  test.each(['Add routine', 'Add your first routine'])('"%s" opens Setup', async (buttonName) => {
+    await renderApp({ scenario: 'empty' });
+    await pressButton(buttonName);
+    expect(screen.getByText('Question 1 of 3')).toBeOnTheScreen();
+  });
+});
+
+describe('the card menu', () => {
+  test('skipping cancels the reminder', async () => {
+    const app = await renderHormoneUser();
+    await chooseCardAction(TESTOSTERONE, 'Skip this one');
+    await app.runTimers();
+    expect(app.services.notifications.getPendingRequests()[0]?.id).toBe(
+      'reminder/testosterone-schedule/2027-01-17#0',
+    );
+  });
+
+  test('Undo reopens a skipped injection', async () => {
+    await renderHormoneUser();
+    await chooseCardAction(TESTOSTERONE, 'Skip this one');
+    await pressButton('Undo');
+    expect(await screen.findByText('In 40 min')).toBeOnTheScreen();
+  });
+
+  test('a skip that cannot be saved says so', async () => {
+    const app = await renderHormoneUser();
+    app.services.storage.failAllWrites();
+    await chooseCardAction(TESTOSTERONE, 'Skip this one');
+    expect(await screen.findByText(/^That couldn’t be saved/)).toBeOnTheScreen();
+  });
+
+  test('snoozing moves the reminder, and the card says when', async () => {
+    const app = await renderHormoneUser();
+    await chooseCardAction(TESTOSTERONE, 'Snooze reminder…', '2 hours');
+    await app.runTimers();
+    expect(screen.getByText('Reminder moved to 10:00')).toBeOnTheScreen();
+    expect(app.services.notifications.getPendingRequests()[0]).toMatchObject({
+      id: TODAY_REMINDER_ID,
+      fireAtMs: Date.parse('2027-01-14T09:00Z'),
+    });
+  });
+
+  test('restarting opens the schedule form', async () => {
+    await renderHormoneUser();
+    await chooseCardAction(TESTOSTERONE, 'Restart schedule from…');
+    expect(screen.getByRole('heading', { name: 'Restart schedule' })).toBeOnTheScreen();
+  });
+});
+
+describe('the week strip', () => {
+  test('starts on the first weekday of the phone', async () => {
+    await renderApp({ scenario: 'hormone', locale: { firstWeekday: 7 } });
+    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Sunday 10 January, Logged');
+  });
+
+  test('a day shows its planned injections', async () => {
+    await renderHormoneUser();
+    await chooseOption('Sunday 17 January, Planned');
+    expect(screen.getByLabelText(`${TESTOSTERONE}, Planned, 20:00`)).toBeOnTheScreen();
+  });
+
+  test('"Previous week" shows the entries of that week', async () => {
+    await renderHormoneUser();
+    await chooseOption('Sunday 17 January, Planned');
+    await pressButton('Previous week');
+    expect(screen.getByRole('button', { name: /^Testosterone cypionate, Logged/ })).toBeVisible();
+  });
+
+  test('"Back to today" shows the cards again', async () => {
+    await renderHormoneUser();
+    await chooseOption('Friday 15 January');
+    await pressButton('Back to today');
+    expect(screen.getByText('In 40 min')).toBeOnTheScreen();
+  });
+
+  test('moves on at midnight', async () => {
+    const app = await renderApp({ scenario: 'hormone', time: '2027-01-17T23:59:00+01:00' });
+    await app.advanceTime(MINUTE_MS);
+    expect(screen.getByRole('radio', { name: 'Monday 18 January, Today' })).toBeChecked();
+  });
+
+  test('returns to today after days in the background', async () => {
+    const app = await renderHormoneUser();
+    await chooseOption('Friday 15 January');
+    await app.moveToBackground();
+    app.services.clock.setTime('2027-01-20T09:00:00+01:00');
+    await app.moveToForeground();
+    expect(screen.getByText('Due Sun 17 Jan, 20:00')).toBeOnTheScreen();
+  });
+});
+
+describe('the banners', () => {
+  test('"Turn on" asks for permission and sets the reminders', async () => {
+    const app = await renderApp({ scenario: 'hormone' });
+    await pressButton(/^Reminders are off/);
+    await app.runTimers();
+    expect(app.services.notifications.getPendingRequests()[0]?.id).toBe(TODAY_REMINDER_ID);
+  });
+
+  test('a dismissed time-zone notice stays away after a relaunch', async () => {
+    const app = await renderHormoneUser();
+    app.services.clock.setTimeZone('America/New_York');
+    await app.moveToForeground();
+    await pressButton(/^Your time zone changed/);
+    await app.relaunch();
+    expect(screen.queryByText('Your time zone changed')).toBeNull();
+  });
+
+  test('a vial warning opens that vial', async () => {
+    await renderApp({ scenario: 'vials' });
+    await pressButton('BPC-157 vial: expires Sat 16 Jan');
+    expect(screen.getByRole('button', { name: /^Correct what’s left/ })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,31 @@
+import { expect, test } from '@playwright/test';
+
+import type { FakeServices } from '../../dev/fakeServices';
+import { openApp } from './helpers/openApp';
+import { swipeLeft } from './helpers/touch';
+
+type BrowserGlobals = typeof globalThis & { pinwheelFakes: FakeServices };
+
+test('a swipe on the week strip shows the next week', async ({ page }) => {
+  await openApp(page, { scenario: 'hormone' });
+
+  await swipeLeft(page, page.getByRole('radiogroup', { name: 'Days of the week' }));
+
+  await expect(page.getByRole('radio', { name: /21 January/ })).toBeChecked();
+});
+
+test('a tap on a reminder closes an open sheet', async ({ page }) => {
+  await openApp(page, { scenario: 'hormone' });
+  await page.getByRole('button', { name: /^More actions/ }).tap();
+  await expect(page.getByRole('button', { name: 'Restart schedule from…' })).toBeInViewport();
+
+  await page.evaluate(() =>
+    (globalThis as BrowserGlobals).pinwheelFakes.notifications.emitResponse({
+      action: 'open',
+      target: { type: 'slot', scheduleId: 'testosterone-schedule', slotKey: '2027-01-14#0' },
+    }),
+  );
+
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
