@@ -50,12 +50,18 @@ test('becoming inactive does not lock the app', async () => {
   expect(isLocked(store)).toBe(false);
 });
 
-test('a system dialog that the app opened does not lock it', async () => {
+test.each([
+  [60_000, false],
+  [60_001, true],
+])('after %i ms behind a system dialog, isLocked is %s', async (durationMs, expected) => {
   const store = await startUnlockedStore();
 
-  await store.actions.runWithSystemUi(store.moveToBackground);
+  await store.actions.runWithSystemUi(async () => {
+    await store.moveToBackground();
+    store.services.clock.advanceTime(durationMs);
+  });
 
-  expect(isLocked(store)).toBe(false);
+  expect(isLocked(store)).toBe(expected);
 });
 
 test('the background locks again after a system dialog has failed', async () => {

@@ -1,8 +1,26 @@
+import { MINUTE_MS } from '../../constants/time';
 import type { AuthenticationResult } from '../../services/authentication';
 import type { StoreContext } from '../storeContext';
 
+/** After longer than this behind a system dialog, the user may have left the phone. */
+const SYSTEM_UI_TIMEOUT_MS = MINUTE_MS;
+
 export function createLockActions({ store, services, commit, getFormatter }: StoreContext) {
   let systemUiCount = 0;
+  let lockDeferredAtMs: number | null = null;
+
+  function lockAppIfEnabled(): void {
+    if (!store.getState().settings.appLockEnabled) return;
+    if (systemUiCount === 0) store.setState({ isLocked: true });
+    else lockDeferredAtMs ??= services.clock.getNowMs();
+  }
+
+  function applyDeferredLock(): void {
+    if (lockDeferredAtMs === null) return;
+    const elapsedMs = services.clock.getNowMs() - lockDeferredAtMs;
+    lockDeferredAtMs = null;
+    if (elapsedMs > SYSTEM_UI_TIMEOUT_MS) lockAppIfEnabled();
+  }
 
   /** Android sends the app to the background while a system dialog or share sheet is open. */
   async function runWithSystemUi<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -11,6 +29,7 @@ export function createLockActions({ store, services, commit, getFormatter }: Sto
       return await task();
     } finally {
       systemUiCount--;
+      if (systemUiCount === 0) applyDeferredLock();
     }
   }
 
@@ -35,11 +54,6 @@ export function createLockActions({ store, services, commit, getFormatter }: Sto
     if (result === 'failure' || (result === 'notEnrolled' && appLockEnabled)) return result;
     await commit(({ settings }) => ({ settings: { ...settings, appLockEnabled } }));
     return 'success';
-  }
-
-  function lockAppIfEnabled(): void {
-    if (store.getState().settings.appLockEnabled && systemUiCount === 0)
-      store.setState({ isLocked: true });
   }
 
   return { runWithSystemUi, unlockApp, setAppLockEnabled, lockAppIfEnabled };
