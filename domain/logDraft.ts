@@ -140,6 +140,9 @@ export const parseNote = (text: string): FieldResult<string> => parseText(text, 
 export const hasFutureTime = ({ takenAtMs, isTimeEdited }: LogDraft, nowMs: number): boolean =>
   isTimeEdited && takenAtMs !== null && isTooFarInFuture(takenAtMs, nowMs);
 
+export const getLogSlot = ({ scheduleId, slotKey }: InjectionLog): SlotReference | null =>
+  scheduleId && slotKey ? { scheduleId, slotKey } : null;
+
 export const isSameSlot = (first: SlotReference | null, second: SlotReference | null): boolean =>
   first !== null && second !== null && getSlotId(first) === getSlotId(second);
 
@@ -152,10 +155,7 @@ export function getSelectedSlot(
   if (chosenSlot === null && match.allowsUnscheduled) return null;
   const candidates = match.candidateSlots.map(toSlotReference);
   if (chosenSlot && candidates.some((slot) => isSameSlot(slot, chosenSlot))) return chosenSlot;
-  if (editedLog && !isTimeEdited) {
-    const { scheduleId, slotKey } = editedLog;
-    return scheduleId && slotKey ? { scheduleId, slotKey } : null;
-  }
+  if (editedLog && !isTimeEdited) return getLogSlot(editedLog);
   return match.matchedSlot && toSlotReference(match.matchedSlot);
 }
 

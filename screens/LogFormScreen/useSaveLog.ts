@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActions, useServices } from '../../hooks/useAppStore';
@@ -15,6 +16,9 @@ export function useSaveLog(editedLog: InjectionLog | null, allowLeaving: () => v
   const showSnackbar = useSnackbar();
   const { submit, isBusy, errorMessage } = useSubmit();
   const { submit: submitUndo } = useSubmitWithSnackbar();
+
+  // The previous log's confirmation would read as if this one were saved already.
+  useEffect(() => showSnackbar(null), [showSnackbar]);
 
   const undoSave = (logId: string) =>
     submitUndo(() => (editedLog ? actions.saveLog(editedLog) : actions.deleteLog(logId)));

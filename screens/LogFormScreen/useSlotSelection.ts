@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { getSelectedSlot, isSameSlot, type LogDraft } from '../../domain/logDraft';
+import { getLogSlot, getSelectedSlot, isSameSlot, type LogDraft } from '../../domain/logDraft';
 import { matchLogToSlots } from '../../domain/slotMatching';
 import { toSlotReference } from '../../domain/slots';
-import { findNextSlot, type SlotContext } from '../../domain/slotStatus';
+import { findNextSlot, findTrackedSlot, type SlotContext } from '../../domain/slotStatus';
 import { useAppState } from '../../hooks/useAppStore';
 import { findById } from '../../store/recordLists';
 import type { LogFormStart } from './logFormStart';
@@ -23,18 +23,28 @@ export function useSlotSelection(draft: LogDraft, start: LogFormStart, context: 
       context,
     );
     const selectedReference = getSelectedSlot({ chosenSlot, isTimeEdited }, match, editedLog);
+    const storedReference = editedLog && getLogSlot(editedLog);
     const choices = match.candidateSlots.map((slot) => {
+      const reference = toSlotReference(slot);
       const schedule = findById(schedules, slot.scheduleId);
+      // `slot.status` is the status at the time of the log, which may be long ago.
+      const currentStatus = findTrackedSlot(schedules, reference, context)?.status ?? 'missed';
       return {
         slot,
-        isSelected: isSameSlot(toSlotReference(slot), selectedReference),
+        status: isSameSlot(reference, storedReference) ? ('logged' as const) : currentStatus,
+        isSelected: isSameSlot(reference, selectedReference),
         nextSlot: schedule ? findNextSlot(schedule, context, slot.key) : null,
       };
     });
-    const selectedSlot = choices.find((choice) => choice.isSelected)?.slot ?? null;
-    const earlierOverdueSlot = match.candidateSlots.find(
-      (slot) => slot.status === 'overdue' && selectedSlot && slot.dueAtMs < selectedSlot.dueAtMs,
-    );
+    const selectedChoice = choices.find((choice) => choice.isSelected);
+    const selectedSlot = selectedChoice?.slot ?? null;
+    const earlierOverdueSlot =
+      selectedChoice?.status === 'logged'
+        ? null
+        : choices.find(
+            ({ slot, status }) =>
+              status === 'overdue' && selectedSlot && slot.dueAtMs < selectedSlot.dueAtMs,
+          )?.slot;
     return {
       choices,
       selectedReference,

@@ -55,11 +55,11 @@ export const CountsForRow = memo(function CountsForRow({ selection, onChange }: 
       )}
       {isExpanded && (
         <View role="radiogroup" aria-label={row.label} style={styles.choices}>
-          {choices.map(({ slot, isSelected, nextSlot }) => (
+          {choices.map(({ slot, status, isSelected, nextSlot }) => (
             <RadioRow
               key={getSlotId(toSlotReference(slot))}
               label={formatRelativeDateTime(slot.dueAtMs, today)}
-              value={t(`ui.dayStatus.${slot.status}`)}
+              value={t(`ui.dayStatus.${status}`)}
               caption={
                 nextSlot
                   ? t('logForm.countsFor.nextReminder', { when: formatInline(nextSlot) })

@@ -7,6 +7,10 @@ import { useTheme } from '../../../theme/themeContext';
 import { useToneColors } from '../../../theme/tones';
 import { usePairedFieldStyle } from './FieldPair';
 
+/** A longer volume, such as "< 0.01", does not fit the tile of a small phone in display type. */
+const MAX_LARGE_TEXT_LENGTH = 4;
+const LONG_VOLUME_FONT_SIZE = 24;
+
 type VolumeTileProps = {
   volumeMl: number | null;
   concentrationMgPerMl: number;
@@ -18,6 +22,8 @@ export function VolumeTile({ volumeMl, concentrationMgPerMl, isOverCapacity }: V
   const { colors } = useTheme();
   const { fill, foreground } = useToneColors(isOverCapacity ? 'warning' : 'primary');
   const fieldStyle = usePairedFieldStyle();
+  const volumeText = volumeMl === null ? '–' : formatVolume(volumeMl);
+  const isLong = volumeText.length > MAX_LARGE_TEXT_LENGTH;
   return (
     <View
       accessible
@@ -27,8 +33,8 @@ export function VolumeTile({ volumeMl, concentrationMgPerMl, isOverCapacity }: V
       <AppText variant="caption" color="textSecondary">
         {t('logForm.atConcentration', { concentration: formatConcentration(concentrationMgPerMl) })}
       </AppText>
-      <AppText variant="display" color={foreground} isTabular>
-        {volumeMl === null ? '–' : formatVolume(volumeMl)}
+      <AppText variant="display" color={foreground} isTabular style={isLong && styles.longVolume}>
+        {volumeText}
         <AppText weight="medium" color={foreground} style={styles.unit}>
           {' ml'}
         </AppText>
@@ -45,6 +51,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + SIZES.selectedBorder,
     borderRadius: RADIUS.field,
   },
+  longVolume: { fontSize: LONG_VOLUME_FONT_SIZE },
   // A nested line height would replace that of the whole line on a phone.
   unit: { lineHeight: undefined, letterSpacing: 0 },
 });

@@ -1,6 +1,24 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pickDateTime } from '../pickDateTime';
+import { pressButton } from './routines';
+
+export function openLogForm(): void {
+  fireEvent.press(screen.getByRole('tab', { name: 'Today' }));
+  fireEvent.press(screen.getAllByRole('button', { name: 'Log an injection' })[0]!);
+}
+
+/** Opens the newest entry of History for editing. */
+export function openLatestEntry(): void {
+  fireEvent.press(screen.getByRole('tab', { name: 'History' }));
+  fireEvent.press(screen.getAllByRole('button', { name: /, Logged, \d/ })[0]!);
+}
+
+/** Deletes the entry that the form is editing. */
+export async function deleteOpenEntry(): Promise<void> {
+  await pressButton('Delete entry');
+  await pressButton('Delete');
+}
 
 export function enterAmount(amountText: string): void {
   fireEvent.changeText(screen.getByLabelText('Amount'), amountText);

@@ -1,0 +1,116 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildLog, buildSchedule, buildVial } from '../../dev/sampleData/recordBuilders';
+import { renderApp } from '../helpers/renderApp';
+import { renderAppWithRecords } from '../helpers/renderAppWithRecords';
+import { pressSave } from '../helpers/userSteps/logForm';
+import { pressButton, setPickerRow } from '../helpers/userSteps/routines';
+import { chooseVialAction, openVials } from '../helpers/userSteps/vials';
+
+const VIAL_CARD = /^Testosterone cypionate, /;
+const TWO_VIALS = [buildVial(), buildVial({ id: 'vial-2' })];
+
+describe('the list', () => {
+  test('asks for a compound before the first vial', async () => {
+    await renderApp({ scenario: 'empty' });
+    openVials();
+    expect(screen.getByRole('button', { name: 'Add compound' })).toBeOnTheScreen();
+  });
+
+  test('marks each state with a word', async () => {
+    await renderApp({ scenario: 'vials' });
+    openVials();
+    const badges = screen.getAllByText(/^(Low|Empty|Expired|Archived)$/);
+    expect(new Set(badges.map((badge) => badge.props.children))).toEqual(
+      new Set(['Low', 'Empty', 'Expired', 'Archived']),
+    );
+  });
+
+  test("counts a ml vial's doses along the schedule", async () => {
+    await renderAppWithRecords({
+      schedules: [buildSchedule({ firstDate: '2027-01-18' })],
+      vials: [buildVial({ totalMl: 2 })],
+      logs: [buildLog({ vialId: 'vial-1' })],
+    });
+    openVials();
+    expect(screen.getByText('Lasts through about 1 Feb')).toBeOnTheScreen();
+  });
+
+  test('opens the sheet of the vial that a notification names', async () => {
+    const app = await renderAppWithRecords({ vials: [buildVial()] });
+    await app.respondToNotification({ action: 'open', target: { type: 'vial', vialId: 'vial-1' } });
+    expect(await screen.findByText('10 doses left · Opened 1 Jan')).toBeOnTheScreen();
+  });
+});
+
+describe('the form', () => {
+  test("shows the compound's concentration", async () => {
+    await renderAppWithRecords();
+    openVials();
+    await pressButton('Add vial');
+    expect(
+      screen.getByRole('button', { name: /^Concentration, 200 mg\/ml, Check/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('refuses an opening after the expiry', async () => {
+    await renderAppWithRecords({ vials: [buildVial({ expiresAt: '2027-01-10' })] });
+    await chooseVialAction(VIAL_CARD, 'Edit vial');
+    await setPickerRow('Opened', '2027-01-11');
+    await pressSave();
+    expect(screen.getByText(/^The expiry date is before the vial was opened/)).toBeOnTheScreen();
+  });
+
+  test('offers no other unit for a vial that has entries', async () => {
+    await renderAppWithRecords({ vials: [buildVial()], logs: [buildLog({ vialId: 'vial-1' })] });
+    await chooseVialAction(VIAL_CARD, 'Edit vial');
+    expect(screen.getByLabelText('Total doses')).toHaveDisplayValue('10');
+    expect(screen.queryByRole('radio', { name: 'Millilitres' })).toBeNull();
+  });
+});
+
+test('a correction sets what is left', async () => {
+  await renderAppWithRecords({ vials: [buildVial({ totalMl: 10 })] });
+  await chooseVialAction(VIAL_CARD, 'Correct what’s left');
+  fireEvent.changeText(screen.getByLabelText('Volume left'), '6,2');
+  await pressSave();
+  expect(screen.getByRole('button', { name: /, 6\.20 ml left/ })).toBeOnTheScreen();
+});
+
+test('archiving can be undone', async () => {
+  await renderAppWithRecords({ vials: [buildVial()] });
+  await chooseVialAction(VIAL_CARD, 'Archive');
+  expect(screen.getByText('0 in use')).toBeOnTheScreen();
+  await pressButton('Undo');
+  expect(screen.getByText('1 in use')).toBeOnTheScreen();
+});
+
+test('deleting removes a vial without entries', async () => {
+  await renderAppWithRecords({ vials: [buildVial()] });
+  await chooseVialAction(VIAL_CARD, 'Delete vial');
+  await pressButton('Delete');
+  expect(screen.getByText('No vials yet')).toBeOnTheScreen();
+});
+
+test('deleting archives a vial that has entries', async () => {
+  await renderAppWithRecords({ vials: [buildVial()], logs: [buildLog({ vialId: 'vial-1' })] });
+  await chooseVialAction(VIAL_CARD, 'Delete vial');
+  await pressButton('Archive');
+  expect(screen.getByText('Archived')).toBeOnTheScreen();
+});
+
+describe('with two vials in use on the free plan', () => {
+  test('adding a third opens the Paywall', async () => {
+    await renderAppWithRecords({ vials: TWO_VIALS });
+    openVials();
+    await pressButton('Add vial');
+    expect(screen.getByText('Unlimited vials')).toBeOnTheScreen();
+  });
+
+  test('unarchiving a third opens the Paywall', async () => {
+    const archivedVial = buildVial({ id: 'vial-3', archivedAt: '2027-01-10T00:00:00.000Z' });
+    await renderAppWithRecords({ vials: [...TWO_VIALS, archivedVial] });
+    await chooseVialAction(/, Archived, /, 'Move out of archive');
+    expect(screen.getByText('Unlimited vials')).toBeOnTheScreen();
+  });
+});

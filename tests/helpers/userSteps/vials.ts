@@ -1,0 +1,14 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton } from './routines';
+
+export function openVials(): void {
+  fireEvent.press(screen.getByRole('tab', { name: 'Vials' }));
+}
+
+/** `cardName` matches the accessible name of the vial's card. */
+export async function chooseVialAction(cardName: RegExp, action: string): Promise<void> {
+  openVials();
+  await pressButton(cardName);
+  await pressButton(action);
+}
