@@ -37,22 +37,29 @@ export function TimingFields({
   const { t } = useTranslation();
   const { draft, getError, updateDraft } = state;
   const [isExpanded, setIsExpanded] = useState(false);
+  const cadenceOffsetRef = useRef(0);
   const rowsOffsetRef = useRef(0);
 
   useRefusalEffect(state.refusalCount, () => {
-    if (getError('weekdays')) onScrollRequest(0);
+    if (getError('weekdays')) onScrollRequest(cadenceOffsetRef.current);
     else if (getError('secondTime') ?? getError('endDate')) onScrollRequest(rowsOffsetRef.current);
   });
 
   return (
     <>
-      <PatternField
-        pattern={draft.pattern}
-        onChange={(pattern) => updateDraft({ pattern })}
-        allowsAsNeeded={allowsAsNeeded}
-        isExpanded={isExpanded}
-        onToggleExpanded={() => setIsExpanded(!isExpanded)}
-      />
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          (cadenceOffsetRef.current = layout.y + layout.height)
+        }
+      >
+        <PatternField
+          pattern={draft.pattern}
+          onChange={(pattern) => updateDraft({ pattern })}
+          allowsAsNeeded={allowsAsNeeded}
+          isExpanded={isExpanded}
+          onToggleExpanded={() => setIsExpanded(!isExpanded)}
+        />
+      </View>
       <CadenceFields state={state} />
       {draft.pattern === 'asNeeded' ? (
         <Banner

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import xor from 'lodash/xor';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
@@ -10,6 +10,10 @@ import { AppText } from '../AppText';
 import { FieldError } from '../FieldError';
 import { SectionLabel } from '../SectionLabel';
 import { Touchable } from '../Touchable';
+
+const DAY_GAP = 3;
+/** Seven touch targets need this window width; below it they form two rows. */
+const SINGLE_ROW_MIN_WIDTH = 7 * SIZES.touchTarget + 6 * DAY_GAP + 2 * SPACING.lg;
 
 type WeekdaysFieldProps = {
   weekdays: Weekday[];
@@ -22,6 +26,7 @@ const listWeekdaysFrom = (firstWeekday: Weekday) =>
 
 export function WeekdaysField({ weekdays, onChange, error }: WeekdaysFieldProps) {
   const { t, firstWeekday, formatWeekday } = useFormatter();
+  const hasTwoRows = useWindowDimensions().width < SINGLE_ROW_MIN_WIDTH;
   return (
     <>
       <SectionLabel label={t('routines.timing.days')} />
@@ -36,7 +41,7 @@ export function WeekdaysField({ weekdays, onChange, error }: WeekdaysFieldProps)
               aria-checked={isSelected}
               onPress={() => onChange(xor(weekdays, [weekday]))}
               fill={isSelected ? 'primary' : 'card'}
-              style={styles.day}
+              style={[styles.day, hasTwoRows ? styles.quarterWidth : styles.sharedWidth]}
             >
               <AppText
                 variant="label"
@@ -56,15 +61,13 @@ export function WeekdaysField({ weekdays, onChange, error }: WeekdaysFieldProps)
 }
 
 const styles = StyleSheet.create({
-  // Seven touch targets do not fit one line of the narrowest phones.
-  week: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  week: { flexDirection: 'row', flexWrap: 'wrap', gap: DAY_GAP },
   day: {
-    flexGrow: 1,
-    flexBasis: SIZES.touchTarget,
-    maxWidth: SIZES.control + SPACING.md,
     minHeight: SIZES.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.field,
   },
+  sharedWidth: { flex: 1 },
+  quarterWidth: { width: '24%' },
 });

@@ -10,8 +10,6 @@ import {
   setPickerRow,
 } from '../helpers/userSteps/routines';
 
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
-
 describe('Welcome', () => {
   test('sends nothing when the user switches analytics off before accepting', async () => {
     const { services } = await renderApp();
@@ -46,13 +44,15 @@ describe('Setup', () => {
     expect(screen.getByLabelText('Concentration')).toHaveDisplayValue('100');
   });
 
-  testOnAndroid('the hardware back button shows the previous question', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await renderApp();
-    await openTimingQuestion();
-    act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
-    expect(screen.getByText('Question 2 of 3')).toBeOnTheScreen();
-  });
+  if (Platform.OS === 'android') {
+    test('the hardware back button shows the previous question', async () => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      await renderApp();
+      await openTimingQuestion();
+      act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+      expect(screen.getByText('Question 2 of 3')).toBeOnTheScreen();
+    });
+  }
 
   test('a peptide without a name is refused under its field', async () => {
     await renderApp();

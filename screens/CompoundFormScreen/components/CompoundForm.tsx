@@ -69,7 +69,7 @@ export function CompoundForm({ compound }: { compound: Compound | undefined }) {
         siteIds={draft.siteIds}
         onChange={(siteIds) => updateDraft({ siteIds })}
       />
-      {hasLogs && <Note text={t('routines.compound.forwardOnly')} />}
+      {hasLogs && draft.kind === 'oil' && <Note text={t('routines.compound.forwardOnly')} />}
     </StackScreen>
   );
 }
