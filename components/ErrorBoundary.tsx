@@ -9,17 +9,17 @@ type ErrorBoundaryProps = PropsWithChildren<{ onError(error: unknown): void }>;
 
 /** Trying again mounts `children` anew. The store lives above the boundary and keeps its records. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps> {
-  state = { hasError: false };
+  override state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
   }
 
-  componentDidCatch(error: unknown) {
+  override componentDidCatch(error: unknown) {
     this.props.onError(error);
   }
 
-  render() {
+  override render() {
     if (!this.state.hasError) return this.props.children;
     return <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />;
   }

@@ -42,7 +42,7 @@ export function AppearanceScreen() {
         onChange={saveTimeFormat}
       />
       <SectionLabel label={t('settings.appearance.firstWeekday')} />
-      <RadioRowGroup
+      <RadioRowGroup<typeof firstWeekday>
         accessibilityLabel={t('settings.appearance.firstWeekday')}
         options={[
           systemOption,
