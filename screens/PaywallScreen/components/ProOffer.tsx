@@ -6,6 +6,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { StackScreen } from '../../../components/StackScreen';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { RootStackParamList } from '../../../navigation/routes';
 import type { PlanId } from '../../../services/billing';
 import { SPACING } from '../../../theme/metrics';
@@ -32,6 +33,7 @@ export function ProOffer({ trigger, transaction }: ProOfferProps) {
   const plans = request.status === 'ready' ? request.plans : [];
   const selectedPlan = plans.find((plan) => plan.id === planId);
   const purchaseLabel = selectedPlan?.trial ? t('paywall.startTrial') : t('paywall.subscribe');
+  useAnnouncement(request.status === 'failed' ? t('paywall.plansUnavailable.title') : null);
 
   return (
     <StackScreen
