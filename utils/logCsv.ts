@@ -22,8 +22,9 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
   const routeNames = { IM: t('format.route.IM'), SC: t('format.route.SC') };
   const unknownName = t('export.unknownRecord');
 
+  const vialsById = new Map(records.vials.map((vial) => [vial.id, vial]));
   const getVialName = memoize((vialId: string) => {
-    const vial = records.vials.find(({ id }) => id === vialId);
+    const vial = vialsById.get(vialId);
     if (!vial) return unknownName;
     return vial.totalDoses === null
       ? t('export.mlVial', { volume: vial.totalMl, date: vial.openedAt })
