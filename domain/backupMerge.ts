@@ -56,7 +56,7 @@ export function planRestore(phone: PhoneState, backup: Backup) {
   };
 }
 
-export type RestorePlan = ReturnType<typeof planRestore>;
+type RestorePlan = ReturnType<typeof planRestore>;
 
 /** Puts the sites of `otherSites` that `sites` lacks at the end of the rotation. */
 function appendSites(sites: Site[], otherSites: Site[]): Site[] {

@@ -14,7 +14,7 @@ const FORMULA_PATTERN = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
 const OTHER_DELIMITER_PATTERN = /[;\t]/;
 
 export type CsvCell = string | number | null;
-export type CsvColumn<Item> = { header: string; getCell(item: Item): CsvCell };
+type CsvColumn<Item> = { header: string; getCell(item: Item): CsvCell };
 
 const serializeRows = (rows: CsvCell[][]): string =>
   unparse(rows, {

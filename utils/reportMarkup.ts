@@ -25,7 +25,7 @@ small { display: block; color: ${textSecondary}; font-size: 8.5pt }`;
 /** Plain text, or a main line with a smaller second one. Every function here escapes its text. */
 export type Cell = string | [mainText: string, detailText: string];
 
-export type Column = { header: string; widthPercent: number };
+type Column = { header: string; widthPercent: number };
 
 function renderCell(cell: Cell): string {
   const [mainText, detailText] = typeof cell === 'string' ? [cell, ''] : cell;
