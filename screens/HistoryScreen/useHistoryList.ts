@@ -48,11 +48,14 @@ export function useHistoryList() {
     return { items: page.days.flatMap(toItems), hasOlderEntries: page.hasOlderEntries };
   }, [schedules, compoundId, selectedDate, entryCount, context]);
 
-  const selectDate = useCallback((date: LocalDate | null) => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    setEntryCount(PAGE_SIZE);
-    setSelectedDate(date);
-  }, []);
+  const selectDate = useCallback(
+    (date: LocalDate | null) => {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+      setEntryCount(PAGE_SIZE);
+      setSelectedDate(date);
+    },
+    [setEntryCount, setSelectedDate],
+  );
 
   function selectCompound(id: string | null) {
     setEntryCount(PAGE_SIZE);

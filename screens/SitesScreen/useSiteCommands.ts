@@ -9,7 +9,7 @@ import { useSubmitWithSnackbar } from '../../hooks/useSubmit';
 import type { Compound } from '../../types/compound';
 import type { Site } from '../../types/site';
 
-export type MoveCommand = { name: 'moveUp' | 'moveDown'; run(): void };
+type MoveCommand = { name: 'moveUp' | 'moveDown'; run(): void };
 
 export type SiteCommands = ReturnType<typeof useSiteCommands>;
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildHormone, buildLog, buildPeptide } from '../../dev/sampleData/recordBuilders';
@@ -87,7 +88,11 @@ describe('the rotation', () => {
   test('gains the site nearest to a tap on the diagram', async () => {
     await renderSites({ compounds: TWO_COMPOUNDS });
 
-    act(() => fireGestureHandler(getByGestureTestId('bodyDiagramTap'), [{ x: 50, y: 110 }]));
+    act(() =>
+      fireGestureHandler(getByGestureTestId('bodyDiagramTap'), [
+        { state: State.ACTIVE, x: 50, y: 110 },
+      ]),
+    );
     await pressButton('Use for Testosterone cypionate');
 
     expect(listRotation()).toContain('3. Left shoulder');

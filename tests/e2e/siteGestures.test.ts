@@ -9,21 +9,22 @@ async function getHandleY(page: Page, siteId: string): Promise<number> {
   return (await getHandle(page, siteId).boundingBox())?.y ?? NaN;
 }
 
-const isLeftThighAbove = async (page: Page) =>
-  (await getHandleY(page, 'thigh-L')) < (await getHandleY(page, 'thigh-R'));
+const isLeftThighAbove = async (page: Page, siteId: string) =>
+  (await getHandleY(page, 'thigh-L')) < (await getHandleY(page, siteId));
 
 async function openSites(page: Page, scenario: string) {
   await openApp(page, { scenario });
   await page.getByRole('tab', { name: 'Sites' }).tap();
 }
 
-/** Repeats a touch that came before the list had measured its rows and could start a drag. */
-async function dragFirstSiteDown(page: Page) {
+/** Drags the first site by `distance` and holds it there until it has passed `siteId`. */
+async function dragFirstSitePast(page: Page, siteId: string, distance: number) {
+  // A touch that comes before the list has measured its rows starts no drag, so it is repeated.
   await expect(async () => {
     const touch = await startTouch(page, await getCenter(getHandle(page, 'thigh-L')));
     try {
-      await touch.moveBy({ y: 66 });
-      await expect.poll(() => isLeftThighAbove(page), { timeout: 5000 }).toBe(false);
+      await touch.moveBy({ y: distance });
+      await expect.poll(() => isLeftThighAbove(page, siteId)).toBe(false);
     } finally {
       await touch.release();
     }
@@ -33,17 +34,26 @@ async function dragFirstSiteDown(page: Page) {
 test('dragging a site by its handle reorders the rotation', async ({ page }) => {
   await openSites(page, 'hormone');
 
-  await dragFirstSiteDown(page);
+  await dragFirstSitePast(page, 'thigh-R', 80);
 
   await expect(page.getByText('2. Left thigh')).toBeVisible();
+});
+
+test('holding a site at the edge scrolls to positions out of view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openSites(page, 'hormone');
+
+  await dragFirstSitePast(page, 'hip-R', 96);
+
+  await expect(page.getByText('4. Left thigh')).toBeVisible();
 });
 
 test('a failed write puts a dragged site back', async ({ page }) => {
   await openSites(page, 'hormone,writesFail');
 
-  await dragFirstSiteDown(page);
+  await dragFirstSitePast(page, 'thigh-R', 80);
 
-  await expect.poll(() => isLeftThighAbove(page)).toBe(true);
+  await expect.poll(() => isLeftThighAbove(page, 'thigh-R')).toBe(true);
 });
 
 test('a tap beside a site on the diagram offers its actions', async ({ page }) => {

@@ -73,6 +73,6 @@ export function HistoryFilters({
 
 const styles = StyleSheet.create({
   section: { marginBottom: SPACING.md },
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });
