@@ -1,0 +1,188 @@
+import fc from 'fast-check';
+
+import { DAY_MS, HOUR_MS } from '../../constants/time';
+import { buildLog, buildSchedule, buildTiming } from '../../dev/sampleData/recordBuilders';
+import { addDays, getLocalDate, toTimestamp } from '../../domain/localTime';
+import { addToLogIndex } from '../../domain/logIndex';
+import { pauseSchedule, reviseSchedule } from '../../domain/scheduleRevision';
+import { findSlot, getSlotId, listSlots, toSlotReference } from '../../domain/slots';
+import { listPendingSlots } from '../../domain/slotStatus';
+import { getAnchorDate } from '../../domain/timing';
+import { BERLIN, buildContext, DAILY, EVERY_3_5_DAYS, TWICE_WEEKLY } from '../helpers/slotFixtures';
+import { getRunCount } from './runCount';
+
+// The sequences run through Berlin's clock change on 28 March, which skips 02:30.
+const FIRST_DATE = '2027-03-24';
+const TIMES = ['00:00', '02:30', '03:00', '08:00', '12:00', '18:00', '20:00', '23:30'];
+
+const timingArbitrary = fc
+  .tuple(
+    fc.constantFrom(
+      DAILY,
+      EVERY_3_5_DAYS,
+      TWICE_WEEKLY,
+      { frequency: 'weekly', intervalHours: 168 },
+      { frequency: 'custom', intervalHours: 36 },
+      { frequency: 'weekdays', intervalHours: 24, weekdays: [1, 3, 7] },
+      { ...DAILY, cycle: { onDayCount: 2, offDayCount: 1 } },
+    ),
+    fc.shuffledSubarray(TIMES, { minLength: 1, maxLength: 2 }),
+  )
+  .map(([fields, [reminderTime, secondTime = null]]) => ({
+    ...fields,
+    reminderTime,
+    secondReminderTime: fields.intervalHours === 24 ? secondTime : null,
+  }));
+
+const dayOffsetArbitrary = fc.option(fc.integer({ min: -3, max: 5 }), { freq: 2 });
+
+const commandArbitrary = fc.oneof(
+  fc.record({ type: fc.constant('wait'), hourCount: fc.constantFrom(1, 5, 12, 24, 40, 100) }),
+  fc.record({ type: fc.constantFrom('log', 'skip'), slotIndex: fc.constantFrom(0, 0, 1) }),
+  fc.record({
+    type: fc.constantFrom('edit', 'edit', 'resume'),
+    fields: timingArbitrary,
+    keepsFrequency: fc.boolean(),
+    firstDayOffset: dayOffsetArbitrary,
+    endDayOffset: dayOffsetArbitrary,
+  }),
+  fc.constant({ type: 'pause' }),
+  fc.record({
+    type: fc.constant('travel'),
+    timeZone: fc.constantFrom(BERLIN, 'America/Los_Angeles', 'Pacific/Auckland'),
+  }),
+);
+
+function buildChangedTiming(schedule, command, today) {
+  const { fields, keepsFrequency, firstDayOffset, endDayOffset } = command;
+  const { frequency, intervalHours, weekdays, cycle } = schedule;
+  const timing = {
+    ...fields,
+    ...(keepsFrequency && { frequency, intervalHours, weekdays, cycle }),
+  };
+  return buildTiming({
+    ...timing,
+    secondReminderTime: timing.intervalHours === 24 ? timing.secondReminderTime : null,
+    firstDate: firstDayOffset === null ? getAnchorDate(schedule) : addDays(today, firstDayOffset),
+    endDate: endDayOffset === null ? null : addDays(today, endDayOffset),
+  });
+}
+
+function resolveSlot(type, slot, context) {
+  const reference = toSlotReference(slot);
+  if (type === 'skip') {
+    return { skippedSlotIds: new Set(context.skippedSlotIds).add(getSlotId(reference)) };
+  }
+  const log = buildLog({ id: slot.key, ...reference, takenAt: toTimestamp(context.nowMs) });
+  return { logIndex: addToLogIndex(context.logIndex, log) };
+}
+
+/** Returns each edit, pause and resume with the schedule before and after it. */
+function runCommands(initialFields, commands) {
+  let schedule = buildSchedule({ ...initialFields, firstDate: FIRST_DATE });
+  let context = buildContext('03-24 07:00');
+  let resolvedKeys = [];
+  const changes = [];
+
+  for (const command of commands) {
+    const { type } = command;
+    if (type === 'wait') {
+      context = { ...context, nowMs: context.nowMs + command.hourCount * HOUR_MS };
+    } else if (type === 'travel') {
+      context = { ...context, timeZone: command.timeZone };
+    } else if (type === 'log' || type === 'skip') {
+      const slot = listPendingSlots(schedule, 2, context)[command.slotIndex];
+      if (!slot) continue;
+      context = { ...context, ...resolveSlot(type, slot, context) };
+      resolvedKeys = [...resolvedKeys, slot.key];
+    } else {
+      const before = schedule;
+      const today = getLocalDate(context.nowMs, context.timeZone);
+      const active = type === 'resume' || before.active;
+      schedule =
+        type === 'pause'
+          ? pauseSchedule(before, context)
+          : reviseSchedule(
+              before,
+              { timing: buildChangedTiming(before, command, today), active },
+              context,
+            );
+      changes.push({ before, after: schedule, context, today, resolvedKeys });
+    }
+  }
+  return changes;
+}
+
+const listAllSlots = (schedule, { nowMs, timeZone }) =>
+  listSlots(schedule, { fromMs: 0, toMs: nowMs + 12 * DAY_MS }, timeZone);
+
+function assertForEachChange(assertChange) {
+  const commandsArbitrary = fc.array(commandArbitrary, { maxLength: 25, size: 'max' });
+  fc.assert(
+    fc.property(timingArbitrary, commandsArbitrary, (initialFields, commands) => {
+      runCommands(initialFields, commands).forEach(assertChange);
+    }),
+    { seed: 1, numRuns: getRunCount(200) },
+  );
+}
+
+test('no change alters the slots of an earlier day', () => {
+  assertForEachChange(({ before, after, context, today }) => {
+    const listEarlierSlots = (schedule) =>
+      listAllSlots(schedule, context).filter(({ key }) => key < today);
+
+    expect(listEarlierSlots(after)).toEqual(listEarlierSlots(before));
+  });
+});
+
+test('no change repeats a slot key', () => {
+  assertForEachChange(({ after, context }) => {
+    const keys = listAllSlots(after, context).map(({ key }) => key);
+
+    expect(keys).toEqual([...new Set(keys)]);
+  });
+});
+
+test('a logged or skipped slot keeps its key and its due time', () => {
+  assertForEachChange(({ before, after, context, resolvedKeys }) => {
+    const listDueTimes = (schedule) =>
+      resolvedKeys.map((key) => findSlot(schedule, key, context.timeZone)?.dueAtMs);
+
+    expect(listDueTimes(after)).toEqual(listDueTimes(before));
+  });
+});
+
+test('no change opens a slot at or before a logged or skipped one', () => {
+  assertForEachChange(({ before, after, context, resolvedKeys }) => {
+    // UTC has no clock change that could reorder two times of one day.
+    const utcContext = { ...context, timeZone: 'UTC' };
+    const lastResolvedMs = Math.max(
+      ...resolvedKeys.map((key) => findSlot(before, key, 'UTC').dueAtMs),
+    );
+    const listSlotsUntilResolved = (schedule) =>
+      listAllSlots(schedule, utcContext).filter(({ dueAtMs }) => dueAtMs <= lastResolvedMs);
+
+    expect(listSlotsUntilResolved(after)).toEqual(listSlotsUntilResolved(before));
+  });
+});
+
+test('no change leaves an open slot after the end date and the last logged or skipped slot', () => {
+  assertForEachChange(({ after, context, today, resolvedKeys }) => {
+    const lateSlots = listAllSlots(after, context).filter(
+      ({ key }) =>
+        key > today &&
+        key.slice(0, 10) > (after.endDate ?? '9999') &&
+        resolvedKeys.every((resolvedKey) => key > resolvedKey),
+    );
+
+    expect(lateSlots).toEqual([]);
+  });
+});
+
+test('saving the same timing again changes no slot', () => {
+  assertForEachChange(({ after, context }) => {
+    const savedAgain = reviseSchedule(after, { timing: after, active: after.active }, context);
+
+    expect(listAllSlots(savedAgain, context)).toEqual(listAllSlots(after, context));
+  });
+});

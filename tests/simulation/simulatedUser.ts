@@ -1,0 +1,63 @@
+import type { Random } from '../../dev/sampleData/random';
+import { buildLog, buildTiming } from '../../dev/sampleData/recordBuilders';
+import { addDays, toTimestamp } from '../../domain/localTime';
+import { toSlotReference } from '../../domain/slots';
+import { listPendingSlots } from '../../domain/slotStatus';
+import { getAnchorDate, getTiming } from '../../domain/timing';
+import { selectSlotContext, selectToday } from '../../store/selectors';
+import { DAILY, EVERY_3_5_DAYS, TWICE_DAILY, TWICE_WEEKLY } from '../helpers/slotFixtures';
+import type { TestStore } from '../helpers/startStoreWithRecords';
+
+export const TIMINGS = [
+  TWICE_DAILY,
+  EVERY_3_5_DAYS,
+  TWICE_WEEKLY,
+  { ...DAILY, cycle: { onDayCount: 5, offDayCount: 2 } },
+  { frequency: 'custom', intervalHours: 36 },
+];
+
+const TIMES = ['00:00', '02:30', '07:40', '08:00', '12:00', '21:15', '23:30'];
+const ACTIONS = ['log', 'log', 'log', 'log', 'skip', 'snooze', 'snooze', 'edit', 'pause'];
+
+export const pickItem = <Item>(items: readonly Item[], random: Random) =>
+  items[random.nextInteger(items.length)];
+
+function buildRandomTiming(schedule, today, random) {
+  const isRestart = random.nextInteger(3) === 0;
+  return buildTiming({
+    ...pickItem(TIMINGS, random),
+    reminderTime: pickItem(TIMES, random),
+    firstDate: isRestart ? addDays(today, random.nextInteger(4)) : getAnchorDate(schedule),
+  });
+}
+
+/** Performs one random action on one schedule, and returns what it did. */
+export async function performRandomAction(store: TestStore, random: Random) {
+  const { actions, services } = store;
+  const state = store.getState();
+  const schedule = pickItem(state.schedules, random);
+  const type = schedule.active ? pickItem(ACTIONS, random) : pickItem(['resume', 'edit'], random);
+  const pendingSlots = listPendingSlots(schedule, 2, selectSlotContext(state));
+  const slot = pendingSlots.length ? toSlotReference(pickItem(pendingSlots, random)) : null;
+
+  const handlers = {
+    log: () =>
+      actions.saveLog(
+        buildLog({
+          ...slot,
+          id: services.generateId(),
+          compoundId: schedule.compoundId,
+          takenAt: toTimestamp(state.nowMs),
+        }),
+      ),
+    skip: () => actions.skipSlot(slot),
+    snooze: () => actions.snoozeSlot(slot, pickItem([15, 30, 60, 120], random)),
+    edit: () =>
+      actions.updateSchedule(schedule.id, buildRandomTiming(schedule, selectToday(state), random)),
+    pause: () => actions.pauseSchedule(schedule.id),
+    resume: () => actions.resumeSchedule(schedule.id, getTiming(schedule)),
+  };
+  await handlers[type]();
+  await store.waitUntilIdle();
+  return { type, scheduleId: schedule.id, slot };
+}

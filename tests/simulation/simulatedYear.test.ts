@@ -1,0 +1,189 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/time';
+import { createRandom } from '../../dev/sampleData/random';
+import { buildHormone, buildSchedule } from '../../dev/sampleData/recordBuilders';
+import { getSlotId, toSlotReference } from '../../domain/slots';
+import { listTrackedSlots } from '../../domain/slotStatus';
+import { selectSlotContext } from '../../store/selectors';
+import { startStoreWithRecords } from '../helpers/startStoreWithRecords';
+import { getRunCount } from './runCount';
+import { performRandomAction, pickItem, TIMINGS } from './simulatedUser';
+
+const MAX_PENDING_COUNTS = { ios: 64, android: 450 };
+const END_MS = Date.UTC(2028, 0, 14);
+const CLOSED_DURATIONS_MS = [0.25, 2, 5, 9, 14, 23, 31, 70, 167].map((hours) => hours * HOUR_MS);
+const TIME_ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Asia/Kolkata', 'Australia/Lord_Howe'];
+const FAILING_METHODS = ['schedule', 'cancel', 'listPending', 'getPermission', 'dismiss'];
+
+const CASES = Array.from({ length: getRunCount(1) }, (_, index) => [
+  { platform: 'ios', seed: 2 * index + 1 },
+  { platform: 'android', seed: 2 * index + 2 },
+]).flat();
+
+const getId = (slot) => getSlotId(toSlotReference(slot));
+
+/** The slots of active schedules from two weeks before `state.nowMs` to eight days after it. */
+function listNearbySlots(state) {
+  const range = { fromMs: state.nowMs - 14 * DAY_MS, toMs: state.nowMs + 8 * DAY_MS };
+  const activeSchedules = state.schedules.filter(({ active }) => active);
+  return listTrackedSlots(activeSchedules, range, selectSlotContext(state));
+}
+
+function listExpectedReminders(state, untilMs) {
+  return listNearbySlots(state)
+    .filter(({ status }) => status === 'upcoming' || status === 'overdue')
+    .map((slot) => {
+      const snooze = state.snoozedSlots.find((item) => getSlotId(item) === getId(slot));
+      return {
+        slotId: getId(slot),
+        fireAtMs: snooze ? Date.parse(snooze.snoozedUntil) : slot.dueAtMs,
+      };
+    })
+    .filter(({ fireAtMs }) => fireAtMs > state.nowMs && fireAtMs <= untilMs);
+}
+
+const serializeReminders = (reminders) =>
+  reminders.map(({ slotId, fireAtMs }) => `${slotId} ${new Date(fireAtMs).toISOString()}`).sort();
+
+/** Records which slots were reminded, whatever zone the phone was in at the time. */
+function createReminderLedger() {
+  const remindedIds = new Set();
+  /** Slots that became due through an edit, or after the covered period. */
+  const exemptIds = new Set();
+
+  return {
+    recordReminder(slotId) {
+      expect(remindedIds).not.toContain(slotId);
+      remindedIds.add(slotId);
+    },
+    exemptSlots: (slotIds) => slotIds.forEach((slotId) => exemptIds.add(slotId)),
+    /** A snooze, or an edit that changes a slot's time, asks for one more reminder. */
+    allowRepeat(idPrefix) {
+      for (const slotId of [...remindedIds].filter((id) => id.startsWith(idPrefix))) {
+        remindedIds.delete(slotId);
+        exemptIds.add(slotId);
+      }
+    },
+    isAccountedFor: (slotId) => remindedIds.has(slotId) || exemptIds.has(slotId),
+  };
+}
+
+async function runRandomActions(store, random, ledger) {
+  const { notifications } = store.services;
+  const hasFailure = random.nextInteger(8) === 0;
+  if (hasFailure) notifications.failCalls(pickItem(FAILING_METHODS, random));
+
+  for (let actionCount = random.nextInteger(3); actionCount > 0; actionCount--) {
+    const { type, scheduleId, slot } = await performRandomAction(store, random);
+    if (type === 'snooze') ledger.allowRepeat(getSlotId(slot));
+    if (type === 'edit' || type === 'resume') {
+      const state = store.getState();
+      const dueSlots = listNearbySlots(state).filter(
+        (item) => item.scheduleId === scheduleId && item.dueAtMs <= state.nowMs,
+      );
+      ledger.allowRepeat(`${scheduleId}/`);
+      ledger.exemptSlots(dueSlots.map(getId));
+    }
+  }
+  notifications.clearFailures();
+  if (hasFailure) await store.moveToForeground();
+}
+
+function assertOverdueSlotsAreReminded(store, ledger) {
+  const pendingIds = store.services.notifications.getPendingRequests().map(({ id }) => id);
+  const slots = listNearbySlots(store.getState());
+  const droppedIds = slots
+    .filter(({ status }) => status === 'overdue')
+    .map(getId)
+    .filter((id) => !ledger.isAccountedFor(id) && !pendingIds.includes(`reminder/${id}`));
+  expect(droppedIds).toEqual([]);
+  // A flight east can pass over a slot, which a flight west then makes overdue.
+  ledger.exemptSlots(slots.filter(({ status }) => status === 'missed').map(getId));
+}
+
+/** Moves the clock without running the app, and checks what the phone showed meanwhile. */
+function keepAppClosed({ services, getState }, durationMs, ledger) {
+  const { clock, notifications } = services;
+  const state = getState();
+  const coveredUntilMs = state.reminderStatus.coveredUntilMs ?? Infinity;
+  const isCovered = ({ fireAtMs }) => fireAtMs < coveredUntilMs;
+  const previousFiredCount = notifications.getFiredRequests().length;
+
+  clock.advanceTime(durationMs);
+
+  const firedRequests = notifications.getFiredRequests().slice(previousFiredCount);
+  const firedReminders = firedRequests
+    .filter(({ id }) => id.startsWith('reminder/'))
+    .map(({ target, fireAtMs }) => ({ slotId: getSlotId(target), fireAtMs }));
+  const expectedReminders = listExpectedReminders(state, clock.getNowMs());
+  expect(serializeReminders(firedReminders.filter(isCovered))).toEqual(
+    serializeReminders(expectedReminders.filter(isCovered)),
+  );
+  expect(firedRequests.some(({ id }) => id === 'renewal')).toBe(coveredUntilMs <= clock.getNowMs());
+
+  const openIds = listNearbySlots(state)
+    .filter(({ status }) => status === 'upcoming' || status === 'overdue')
+    .map(getId);
+  const firedIds = firedRequests
+    .filter(({ target }) => target.type === 'slot')
+    .map(({ target }) => getSlotId(target));
+  expect(firedIds.filter((id) => !openIds.includes(id))).toEqual([]);
+
+  firedReminders.forEach(({ slotId }) => ledger.recordReminder(slotId));
+  ledger.exemptSlots(
+    expectedReminders.filter((item) => !isCovered(item)).map(({ slotId }) => slotId),
+  );
+}
+
+function trackPeakPendingCount(notifications) {
+  const { schedule } = notifications;
+  const peak = { pendingCount: 0 };
+  notifications.schedule = async (request) => {
+    const otherRequests = (await notifications.listPending()).filter(({ id }) => id !== request.id);
+    peak.pendingCount = Math.max(peak.pendingCount, otherRequests.length + 1);
+    return schedule(request);
+  };
+  return peak;
+}
+
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+});
+
+test.each(CASES)(
+  'in a year on $platform each open slot is reminded once, under the cap (seed $seed)',
+  async ({ platform, seed }) => {
+    const random = createRandom(seed);
+    const ledger = createReminderLedger();
+    let store = await startStoreWithRecords(
+      {
+        compounds: TIMINGS.map((_, index) => buildHormone({ id: `compound-${index}` })),
+        schedules: TIMINGS.map((timing, index) =>
+          buildSchedule(
+            { ...timing, firstDate: '2027-01-14' },
+            { id: `schedule-${index}`, compoundId: `compound-${index}` },
+          ),
+        ),
+        settings: { followUpMinutes: 60 },
+      },
+      { platform },
+    );
+    const { clock, notifications } = store.services;
+    const peak = trackPeakPendingCount(notifications);
+
+    while (clock.getNowMs() < END_MS) {
+      await runRandomActions(store, random, ledger);
+      assertOverdueSlotsAreReminded(store, ledger);
+      await store.moveToBackground();
+
+      const jitterMs = random.nextInteger(60) * MINUTE_MS;
+      keepAppClosed(store, pickItem(CLOSED_DURATIONS_MS, random) + jitterMs, ledger);
+
+      if (random.nextInteger(6) === 0) clock.setTimeZone(pickItem(TIME_ZONES, random));
+      if (random.nextInteger(5) === 0) store = await store.restart();
+      else await store.moveToForeground();
+    }
+
+    expect(peak.pendingCount).toBeLessThanOrEqual(MAX_PENDING_COUNTS[platform]);
+    expect(notifications.getFiredRequests().length).toBeGreaterThan(500);
+  },
+);
