@@ -45,7 +45,7 @@ export function NotificationResponseHandler({ navigation }: NotificationResponse
   function openVial(vialId: string) {
     // The Vials tab shows the vial in its own sheet, which must stay open.
     if (navigation.getCurrentRoute()?.name !== 'Vials') dismissSheets();
-    const isTabVisible = navigation.getRootState().index === 0;
+    const isTabVisible = navigation.getRootState()?.index === 0;
     if (isTabVisible) navigation.navigate('Tabs', { screen: 'Vials', params: { vialId } });
     else navigation.dispatch(StackActions.push('VialForm', { vialId }));
   }

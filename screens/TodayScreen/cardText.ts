@@ -11,6 +11,7 @@ import { formatNearbyTime } from '../../utils/formatNearbyTime';
 import type { Formatter } from '../../utils/formatter';
 
 const INLINE = { isInline: true };
+const NO_BREAK_SPACE = '\u00a0';
 
 const joinDetails = (details: (string | null)[]): string => details.filter(Boolean).join(' · ');
 
@@ -51,7 +52,7 @@ export function createCardText(formatter: Formatter, nowMs: number) {
       urgency === 'overdue'
         ? formatHeadline(item)
         : t('today.card.countdownInline', { duration: formatCountdown(slot.dueAtMs) });
-    return joinDetails([time, status]);
+    return joinDetails([time, status.replaceAll(' ', NO_BREAK_SPACE)]);
   }
 
   /** "Every 3.5 days · your plan: 100 mg" */

@@ -1,6 +1,9 @@
 import { startStore } from '../../tests/helpers/startStore';
 import { selectNotices } from './selectNotices';
 
+// The store logs each simulated failure.
+jest.spyOn(console, 'warn').mockImplementation(() => {});
+
 const startAndroidStore = (scenario: string) => startStore({ scenario, platform: 'android' });
 
 test.each([

@@ -5,6 +5,9 @@ import { renderApp } from '../helpers/renderApp';
 import { chooseOption, pressButton } from '../helpers/userSteps/routines';
 import { openSettingsRow } from '../helpers/userSteps/settings';
 
+// The store logs each simulated failure.
+jest.spyOn(console, 'warn').mockImplementation(() => {});
+
 async function openReminders(scenario = 'hormone,notificationsGranted') {
   const app = await renderApp({ scenario });
   await openSettingsRow('Notifications');
