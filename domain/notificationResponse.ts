@@ -5,7 +5,7 @@ import type { TrackedSlot } from '../types/slot';
 import type { Vial } from '../types/vial';
 import { findTrackedSlot, type SlotContext } from './slotStatus';
 
-export type ResponseOutcome =
+type ResponseOutcome =
   | { type: 'openLogForm' | 'snooze' | 'skip'; slot: TrackedSlot }
   | { type: 'openVial'; vialId: string }
   | { type: 'alreadyLogged'; log: InjectionLog }
