@@ -35,7 +35,7 @@ export type LogDraft = {
 };
 
 /** How the amount is read. An edited log keeps the kind and concentration it was made with. */
-export type AmountRules = {
+type AmountRules = {
   isHormone: boolean;
   concentrationMgPerMl: number | null;
   decimalSeparator: DecimalSeparator;

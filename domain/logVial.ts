@@ -4,7 +4,7 @@ import orderBy from 'lodash/orderBy';
 import type { LocalDate } from '../types/fields';
 import { findPreselectedVial, isUsable, type VialStatus } from './vials';
 
-export type VialWarning =
+type VialWarning =
   { type: 'expired'; expiresAt: LocalDate } | { type: 'exceedsRemainder'; remainingMl: number };
 
 /** The vials that a log may link, usable ones first. `linkedVialId` is listed in any state. */

@@ -36,6 +36,17 @@ describe('the list', () => {
     expect(screen.getByText('Lasts through about 1 Feb')).toBeOnTheScreen();
   });
 
+  test('projects no date beyond the expiry', async () => {
+    await renderAppWithRecords({
+      schedules: [buildSchedule({ firstDate: '2027-01-18' })],
+      vials: [buildVial({ expiresAt: '2027-02-01' })],
+    });
+    openVials();
+    expect(
+      screen.getByRole('button', { name: /left, Opened 1 Jan, Expires 1 Feb$/ }),
+    ).toBeOnTheScreen();
+  });
+
   test('opens the sheet of the vial that a notification names', async () => {
     const app = await renderAppWithRecords({ vials: [buildVial()] });
     await app.respondToNotification({ action: 'open', target: { type: 'vial', vialId: 'vial-1' } });

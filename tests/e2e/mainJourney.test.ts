@@ -23,7 +23,7 @@ test('a new user sets up a routine, logs an injection and finds it after a reloa
     await tapButton('Continue');
     await page.getByRole('radio', { name: 'Every 3.5 days' }).tap();
     await tapButton('Start my routine');
-    await expect(page.getByText('Due today, 08:00')).toBeVisible();
+    await expect(page.getByText('Today, 08:00', { exact: true })).toBeVisible();
   });
 
   await test.step('log 100 mg in two taps and the amount', async () => {

@@ -34,7 +34,12 @@ export const VialListItem = memo(function VialListItem({ status, onPress }: Vial
       : t('vials.lastsThrough', { date: formatRelativeDate(date, today, { isInline: true }) });
 
   const { opened, expiry, lastUsed } = formatVialDates(status, today, formatter);
-  const details: VialDetail[] = [{ text: depletionDate ? formatDepletion(depletionDate) : opened }];
+  // A date after the expiry would suggest using an expired vial.
+  const isDepletionShown =
+    depletionDate !== null && depletionDate <= (vial.expiresAt ?? depletionDate);
+  const details: VialDetail[] = [
+    { text: isDepletionShown ? formatDepletion(depletionDate) : opened },
+  ];
   if (state === 'empty' || state === 'archived') {
     if (lastUsed) details.push({ text: lastUsed });
   } else if (expiry) {

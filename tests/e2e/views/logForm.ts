@@ -67,6 +67,17 @@ export const LOG_FORM_VIEWS: View[] = [
     },
   },
   {
+    name: 'log-form-empty-vial',
+    scenario: 'mixed',
+    async open(page, t) {
+      await openPeptideForm(page, t);
+      await getButton(page, t('ui.save')).tap();
+      await page.getByText(t('logForm.logged')).first().waitFor();
+      await openPeptideForm(page, t);
+      await page.getByText(t('logForm.vial.emptyTitle')).waitFor();
+    },
+  },
+  {
     name: 'log-form-late',
     scenario: 'overdue',
     async open(page, t) {
