@@ -3,7 +3,7 @@ import {
   findReplacementReason,
   findVialForNewLog,
   listLinkableVials,
-  listVialWarnings,
+  listLinkWarnings,
 } from './logVial';
 
 const ACTIVE = buildVialStatus({ id: 'active' });
@@ -50,30 +50,30 @@ describe('findReplacementReason', () => {
   });
 });
 
-describe('listVialWarnings', () => {
+describe('listLinkWarnings', () => {
   const smallVial = buildVialStatus({ totalMl: 0.2 });
 
   test('warns of a log after the expiry date', () => {
-    expect(listVialWarnings(EXPIRED, { date: '2027-01-11', volumeMl: null })).toEqual([
+    expect(listLinkWarnings(EXPIRED, { date: '2027-01-11', volumeMl: null })).toEqual([
       { type: 'expired', expiresAt: '2027-01-10' },
     ]);
   });
 
   test('accepts a log on the expiry date', () => {
-    expect(listVialWarnings(EXPIRED, { date: '2027-01-10', volumeMl: null })).toEqual([]);
+    expect(listLinkWarnings(EXPIRED, { date: '2027-01-10', volumeMl: null })).toEqual([]);
   });
 
   test('warns of a volume above the remainder', () => {
-    expect(listVialWarnings(smallVial, { date: '2027-01-14', volumeMl: 0.21 })).toEqual([
+    expect(listLinkWarnings(smallVial, { date: '2027-01-14', volumeMl: 0.21 })).toEqual([
       { type: 'exceedsRemainder', remainingMl: 0.2 },
     ]);
   });
 
   test('accepts exactly the remainder', () => {
-    expect(listVialWarnings(smallVial, { date: '2027-01-14', volumeMl: 0.2 })).toEqual([]);
+    expect(listLinkWarnings(smallVial, { date: '2027-01-14', volumeMl: 0.2 })).toEqual([]);
   });
 
   test('compares no volume with a count of doses', () => {
-    expect(listVialWarnings(ACTIVE, { date: '2027-01-14', volumeMl: 11 })).toEqual([]);
+    expect(listLinkWarnings(ACTIVE, { date: '2027-01-14', volumeMl: 11 })).toEqual([]);
   });
 });

@@ -4,7 +4,7 @@ import orderBy from 'lodash/orderBy';
 import type { LocalDate } from '../types/fields';
 import { findPreselectedVial, isUsable, type VialStatus } from './vials';
 
-type VialWarning =
+type LinkWarning =
   { type: 'expired'; expiresAt: LocalDate } | { type: 'exceedsRemainder'; remainingMl: number };
 
 /** The vials that a log may link, usable ones first. `linkedVialId` is listed in any state. */
@@ -29,11 +29,11 @@ export function findReplacementReason(statuses: VialStatus[]): 'empty' | 'expire
 }
 
 /** `status` must leave out the log's own share of the vial. */
-export function listVialWarnings(
+export function listLinkWarnings(
   { vial, unit, remainingAmount }: VialStatus,
   log: { date: LocalDate; volumeMl: number | null },
-): VialWarning[] {
-  const warnings: VialWarning[] = [];
+): LinkWarning[] {
+  const warnings: LinkWarning[] = [];
   if (vial.expiresAt && vial.expiresAt < log.date) {
     warnings.push({ type: 'expired', expiresAt: vial.expiresAt });
   }

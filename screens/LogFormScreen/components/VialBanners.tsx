@@ -1,5 +1,5 @@
 import { Banner } from '../../../components/Banner';
-import { listVialWarnings } from '../../../domain/logVial';
+import { listLinkWarnings } from '../../../domain/logVial';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import type { LocalDate } from '../../../types/fields';
@@ -31,7 +31,7 @@ export function VialBanners({ compoundId, selection, logDate, volumeMl }: VialBa
   }
   if (!statusWithoutLog) return null;
 
-  return listVialWarnings(statusWithoutLog, { date: logDate, volumeMl }).map((warning) =>
+  return listLinkWarnings(statusWithoutLog, { date: logDate, volumeMl }).map((warning) =>
     warning.type === 'expired' ? (
       <Banner
         key={warning.type}
