@@ -8,6 +8,7 @@ import type { Schedule } from '../types/schedule';
 import { PreferencesSchema, type Settings } from '../types/settings';
 import { InvalidRecordError, isCalendarDate, parseRecords } from './backupRecords';
 import { toTimestamp } from './localTime';
+import { listLogs } from './logGroup';
 import type { LogIndex } from './logIndex';
 import { mapChunks, runToCompletion, type SteppedTask } from './steppedTask';
 
@@ -50,7 +51,7 @@ export const createBackup = (records: PhoneRecords, nowMs: number): Backup => ({
   vials: records.vials,
   skippedSlots: records.skippedSlots,
   snoozedSlots: records.snoozedSlots,
-  logs: [...records.logIndex.all],
+  logs: listLogs(records.logIndex.all),
 });
 
 /** The logs, which are the only long section, come last and are serialized in chunks. */

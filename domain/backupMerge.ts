@@ -12,6 +12,7 @@ import type { SlotReference } from '../types/slot';
 import type { PhoneRecords } from './backup';
 import { countActiveSchedules } from './limits';
 import { getLocalDate } from './localTime';
+import { listLogs } from './logGroup';
 import { createLogIndex } from './logIndex';
 import { addPlaceholderCompounds, isPlaceholderCompound } from './placeholderCompounds';
 import { applySiteSelection, getNextSiteOrder } from './rotation';
@@ -41,7 +42,7 @@ function listMissingRecords(phone: PhoneRecords, backup: Backup) {
     snoozedSlots: listMissingSlots(backup.snoozedSlots, phone.snoozedSlots).filter((snooze) =>
       schedules.some(({ id }) => id === snooze.scheduleId),
     ),
-    logs: differenceBy(backup.logs, phone.logIndex.all, 'id'),
+    logs: differenceBy(backup.logs, listLogs(phone.logIndex.all), 'id'),
   };
 }
 
@@ -126,8 +127,9 @@ export function mergeBackup(phone: PhoneState, backup: Backup) {
     ...differenceBy(phone.compounds, missingRecords.compounds, 'id'),
     ...missingRecords.compounds,
   ];
-  const addedLogs = detachFromFilledSlots(missingRecords.logs, phone.logIndex.all);
-  const logIndex = createLogIndex([...phone.logIndex.all, ...addedLogs]);
+  const storedLogs = listLogs(phone.logIndex.all);
+  const addedLogs = detachFromFilledSlots(missingRecords.logs, storedLogs);
+  const logIndex = createLogIndex([...storedLogs, ...addedLogs]);
   const skippedSlots = [...phone.skippedSlots, ...missingRecords.skippedSlots];
   const vials = [...phone.vials, ...missingRecords.vials];
   const schedules = mergeSchedules(phone, plan, compounds, {

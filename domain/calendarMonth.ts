@@ -6,6 +6,7 @@ import { DateTime } from 'luxon';
 import type { LocalDate } from '../types/fields';
 import type { Schedule, Weekday } from '../types/schedule';
 import { addDays, getLocalDate, toEpochDay, toWeekday } from './localTime';
+import { getFirstTakenAt } from './logGroup';
 import type { SlotContext } from './slotStatus';
 
 const DAYS_PER_WEEK = 7;
@@ -47,7 +48,10 @@ export function groupIntoWeeks<Day extends { date: LocalDate }>(
 /** The years from that of the first log or schedule through the current one, newest first. */
 export function listRecordYears(schedules: readonly Schedule[], context: SlotContext): number[] {
   const { logIndex, nowMs, timeZone } = context;
-  const timestamps = [logIndex.all[0]?.takenAt, ...schedules.map(({ createdAt }) => createdAt)];
+  const timestamps = [
+    getFirstTakenAt(logIndex.all),
+    ...schedules.map(({ createdAt }) => createdAt),
+  ];
   const firstTimestamp = min(timestamps);
   const firstMs = firstTimestamp ? Math.min(Date.parse(firstTimestamp), nowMs) : nowMs;
   const firstYear = getYear(getLocalDate(firstMs, timeZone));

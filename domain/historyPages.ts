@@ -5,7 +5,7 @@ import min from 'lodash/min';
 import type { LocalDate } from '../types/fields';
 import type { Schedule } from '../types/schedule';
 import { getDateRange, getLocalDate, getLocalEpochDay } from './localTime';
-import { countLogsBefore } from './logIndex';
+import { findNthLog, getLastTakenAt } from './logGroup';
 import { takeWhile } from './sequence';
 import { iterateSlotsBackward, iterateSlotsFrom } from './slots';
 import type { SlotContext } from './slotStatus';
@@ -40,8 +40,7 @@ function findPageStartMs(
   context: SlotContext,
 ): number | undefined {
   const { entryCount } = query;
-  const logs = filterLogs(context, query);
-  const log = logs[countLogsBefore(logs, toMs) - entryCount];
+  const log = findNthLog(filterLogs(context, query), entryCount, 'before', toMs);
   const lastDay = getLocalEpochDay(Math.min(toMs - 1, context.nowMs), context.timeZone);
   const slots = filterSchedules(schedules, query).map(
     (schedule) =>
@@ -57,8 +56,8 @@ function findPageStartMs(
 function getHistoryEndMs(query: HistoryQuery, context: SlotContext): number {
   const today = getLocalDate(context.nowMs, context.timeZone);
   const { toMs } = getDateRange(today, today, context.timeZone);
-  const latestLog = filterLogs(context, query).at(-1);
-  return latestLog ? Math.max(toMs, Date.parse(latestLog.takenAt) + 1) : toMs;
+  const lastTakenAt = getLastTakenAt(filterLogs(context, query));
+  return lastTakenAt ? Math.max(toMs, Date.parse(lastTakenAt) + 1) : toMs;
 }
 
 /**
@@ -103,8 +102,7 @@ export function findNewerDate(
   const { selectedDate, entryCount } = query;
   const { nowMs, timeZone } = context;
   const fromMs = getDateRange(selectedDate, selectedDate, timeZone).toMs;
-  const logs = filterLogs(context, query);
-  const log = logs[countLogsBefore(logs, fromMs) + entryCount - 1];
+  const log = findNthLog(filterLogs(context, query), entryCount, 'from', fromMs);
   const slots = filterSchedules(schedules, query).map(
     (schedule) =>
       takeWhile(

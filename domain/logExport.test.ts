@@ -15,7 +15,7 @@ test('30 days end today and include it', () => {
 
 test('all time runs from the first log to a last log that lies past today', () => {
   const logs = buildLogs('2026-05-01T22:30:00.000Z', '2027-01-14T23:02:00.000Z');
-  expect(getPresetPeriod('allTime', logs, '2027-01-14', TIME_ZONE)).toEqual({
+  expect(getPresetPeriod('allTime', createLogIndex(logs).all, '2027-01-14', TIME_ZONE)).toEqual({
     firstDate: '2026-05-02',
     lastDate: '2027-01-15',
   });

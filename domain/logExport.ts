@@ -1,11 +1,11 @@
 import type { Compound } from '../types/compound';
 import type { LocalDate } from '../types/fields';
-import type { InjectionLog } from '../types/injectionLog';
 import type { Schedule } from '../types/schedule';
 import type { Site } from '../types/site';
 import type { Vial } from '../types/vial';
 import { addDays, getDateRange, getLocalDate } from './localTime';
-import { countLogsBefore, type LogIndex, sliceLogs } from './logIndex';
+import { countLogs, getFirstTakenAt, getLastTakenAt, listLogs, type LogGroup } from './logGroup';
+import type { LogIndex } from './logIndex';
 import { filterLogs } from './timeline';
 
 export const EXPORT_PRESETS = ['allTime', 'last30Days', 'last90Days', 'lastYear'] as const;
@@ -26,20 +26,23 @@ export type ExportRecords = {
 
 type LogSource = { logIndex: LogIndex; timeZone: string };
 
-/** `logs` must be ordered by `takenAt`. After travel, the latest of them can lie past `today`. */
+/** After travel, the latest of `logs` can lie past `today`. */
 export function getPresetPeriod(
   preset: ExportPreset,
-  logs: readonly InjectionLog[],
+  logs: LogGroup,
   today: LocalDate,
   timeZone: string,
 ): ExportPeriod {
   if (preset !== 'allTime') {
     return { firstDate: addDays(today, 1 - PRESET_DAY_COUNTS[preset]), lastDate: today };
   }
-  const getLogDate = (log?: InjectionLog) =>
-    log ? getLocalDate(Date.parse(log.takenAt), timeZone) : today;
-  const lastLogDate = getLogDate(logs.at(-1));
-  return { firstDate: getLogDate(logs[0]), lastDate: lastLogDate > today ? lastLogDate : today };
+  const getLogDate = (takenAt: string | null) =>
+    takenAt ? getLocalDate(Date.parse(takenAt), timeZone) : today;
+  const lastLogDate = getLogDate(getLastTakenAt(logs));
+  return {
+    firstDate: getLogDate(getFirstTakenAt(logs)),
+    lastDate: lastLogDate > today ? lastLogDate : today,
+  };
 }
 
 /** Moves one end of `period`, and the other end with it where the two would cross. */
@@ -50,15 +53,12 @@ export function movePeriodEnd(period: ExportPeriod, end: keyof ExportPeriod, dat
     : { firstDate: date, lastDate: date };
 }
 
-export function countExportedLogs(filter: ExportFilter, { logIndex, timeZone }: LogSource): number {
-  const logs = filterLogs({ logIndex }, filter);
-  const { fromMs, toMs } = getDateRange(filter.firstDate, filter.lastDate, timeZone);
-  return countLogsBefore(logs, toMs) - countLogsBefore(logs, fromMs);
-}
+const getPeriodRange = ({ firstDate, lastDate }: ExportPeriod, { timeZone }: LogSource) =>
+  getDateRange(firstDate, lastDate, timeZone);
+
+export const countExportedLogs = (filter: ExportFilter, source: LogSource): number =>
+  countLogs(filterLogs(source, filter), getPeriodRange(filter, source));
 
 /** Oldest first. */
-export const listExportedLogs = (filter: ExportFilter, { logIndex, timeZone }: LogSource) =>
-  sliceLogs(
-    filterLogs({ logIndex }, filter),
-    getDateRange(filter.firstDate, filter.lastDate, timeZone),
-  );
+export const listExportedLogs = (filter: ExportFilter, source: LogSource) =>
+  listLogs(filterLogs(source, filter), getPeriodRange(filter, source));

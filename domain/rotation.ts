@@ -3,12 +3,13 @@ import sortBy from 'lodash/sortBy';
 import { SITE_LOCATION_KEYS } from '../constants/siteCatalog';
 import type { Compound } from '../types/compound';
 import type { Site } from '../types/site';
-import { findLatestLog, type LogIndex } from './logIndex';
+import { getLastTakenAt } from './logGroup';
+import { findLatestLog, getLogGroup, type LogIndex } from './logIndex';
 
 export type RotationRecords = { sites: Site[]; compounds: Compound[]; logIndex: LogIndex };
 
 export const getSiteLastUsedAt = (logIndex: LogIndex, siteId: string): string | null =>
-  findLatestLog(logIndex.bySiteId, siteId)?.takenAt ?? null;
+  getLastTakenAt(getLogGroup(logIndex.bySiteId, siteId));
 
 export const listOrderedSites = (sites: Site[]): Site[] =>
   sortBy(

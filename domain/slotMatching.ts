@@ -8,7 +8,7 @@ import { MINUTE_MS } from '../constants/time';
 import type { InjectionLog } from '../types/injectionLog';
 import type { Schedule } from '../types/schedule';
 import type { SlotReference, TrackedSlot } from '../types/slot';
-import { findLogById, removeFromLogIndex } from './logIndex';
+import { removeFromLogIndex } from './logIndex';
 import { findFirst } from './sequence';
 import { getSlotId, toSlotReference } from './slots';
 import { findTrackedSlot, iterateCurrentSlots, type SlotContext } from './slotStatus';
@@ -80,8 +80,9 @@ function findNearestSlot(
 
 /** Statuses are those at the time of the injection, with the edited log's own slot open. */
 function createMatchContext({ takenAtMs, editedLog }: MatchRequest, context: SlotContext) {
-  const storedLog = editedLog && findLogById(context.logIndex, editedLog.id);
-  const logIndex = storedLog ? removeFromLogIndex(context.logIndex, storedLog) : context.logIndex;
+  const logIndex = editedLog
+    ? removeFromLogIndex(context.logIndex, editedLog.id)
+    : context.logIndex;
   return { ...context, nowMs: takenAtMs, logIndex };
 }
 

@@ -3,7 +3,8 @@ import sortBy from 'lodash/sortBy';
 import type { InjectionLog } from '../types/injectionLog';
 import type { Schedule } from '../types/schedule';
 import type { SlotReference, SlotStatus, TimeRange, TrackedSlot } from '../types/slot';
-import { getLogGroup, sliceLogs } from './logIndex';
+import { listLogs } from './logGroup';
+import { getLogGroup } from './logIndex';
 import { getSlotId, toSlotReference } from './slots';
 import { listTrackedSlots, type SlotContext } from './slotStatus';
 
@@ -53,7 +54,7 @@ export function listTimelineEntries(
   context: SlotContext,
   options: CompoundFilter & { includesUpcoming?: boolean } = {},
 ): TimelineEntry[] {
-  const logEntries = sliceLogs(filterLogs(context, options), range).map(toLogEntry);
+  const logEntries = listLogs(filterLogs(context, options), range).map(toLogEntry);
   const slotEntries = listTrackedSlots(filterSchedules(schedules, options), range, context)
     .flatMap((slot) => toSlotEntry(slot) ?? [])
     .filter(({ status }) => options.includesUpcoming || status !== 'upcoming');

@@ -4,10 +4,10 @@ import sumBy from 'lodash/sumBy';
 
 import { EXPIRY_WARNING_DAY_COUNT } from '../constants/limits';
 import type { LocalDate } from '../types/fields';
-import type { InjectionLog } from '../types/injectionLog';
 import type { Schedule } from '../types/schedule';
 import type { Vial } from '../types/vial';
 import { addDays } from './localTime';
+import { countLogs, findLastSegment, type LogGroup } from './logGroup';
 import { getLogGroup, type LogIndex } from './logIndex';
 import { getSlotDate } from './slots';
 import { listPendingSlots, type SlotContext } from './slotStatus';
@@ -27,30 +27,27 @@ export type VialStatus = {
   remainingAmount: number;
   /** For a ml vial this counts the volume last logged from it, and is null until there is one. */
   remainingDoseCount: number | null;
-  lastLog: InjectionLog | null;
+  /** Null until a log is linked. */
+  lastUsedAt: string | null;
 };
 
 const getTotalAmount = (vial: Vial): number => vial.totalMl ?? vial.totalDoses ?? 0;
 
-/** A log's `volumeMl` is already a whole number of hundredths. */
-const getVolumeHundredths = (log: InjectionLog): number => Math.round((log.volumeMl ?? 0) * 100);
-
 /** What remains without the user's corrections, in hundredths. It may be negative. */
-function countUncorrectedHundredths(vial: Vial, logs: readonly InjectionLog[]): number {
+function countUncorrectedHundredths(vial: Vial, logs: LogGroup): number {
   const usedHundredths =
-    vial.totalMl === null ? logs.length * 100 : sumBy(logs, getVolumeHundredths);
+    vial.totalMl === null ? countLogs(logs) * 100 : sumBy(logs, 'volumeHundredths');
   return toHundredths(getTotalAmount(vial)) - usedHundredths;
 }
 
 export function getVialStatus(vial: Vial, logIndex: LogIndex, today: LocalDate): VialStatus {
   const logs = getLogGroup(logIndex.byVialId, vial.id);
-  const lastLog = logs.at(-1) ?? null;
+  const lastSegment = findLastSegment(logs);
   const remainingHundredths = Math.max(
     0,
     countUncorrectedHundredths(vial, logs) + toHundredths(vial.correctionAmount),
   );
-  const lastVolumeHundredths = lastLog ? getVolumeHundredths(lastLog) : 0;
-  const doseHundredths = vial.totalMl === null ? 100 : lastVolumeHundredths;
+  const doseHundredths = vial.totalMl === null ? 100 : (lastSegment?.lastVolumeHundredths ?? 0);
 
   const getState = (): VialState => {
     if (vial.archivedAt) return 'archived';
@@ -66,7 +63,7 @@ export function getVialStatus(vial: Vial, logIndex: LogIndex, today: LocalDate):
     totalAmount: getTotalAmount(vial),
     remainingAmount: remainingHundredths / 100,
     remainingDoseCount: doseHundredths ? Math.floor(remainingHundredths / doseHundredths) : null,
-    lastLog,
+    lastUsedAt: lastSegment?.lastKey ?? null,
   };
 }
 
@@ -85,9 +82,7 @@ export function listUsableVials(vials: Vial[], logIndex: LogIndex, today: LocalD
 export function findPreselectedVial(statuses: VialStatus[]): VialStatus | null {
   const usableVials = statuses.filter(isUsable);
   return (
-    maxBy(usableVials, ({ lastLog }) => lastLog?.takenAt) ??
-    minBy(usableVials, ({ vial }) => vial.openedAt) ??
-    null
+    maxBy(usableVials, 'lastUsedAt') ?? minBy(usableVials, ({ vial }) => vial.openedAt) ?? null
   );
 }
 

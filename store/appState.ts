@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { LogIndex } from '../domain/logIndex';
+import type { LogPages } from '../domain/logPage';
 import type { DeviceLocale } from '../services/locale';
 import type { Compound } from '../types/compound';
-import type { InjectionLog } from '../types/injectionLog';
 import type {
   NotificationPermission,
   NotificationRequest,
@@ -16,9 +16,6 @@ import type { SkippedSlot } from '../types/skippedSlot';
 import type { SnoozedSlot } from '../types/snoozedSlot';
 import type { StorageProblem } from '../types/storageProblem';
 import type { Vial } from '../types/vial';
-
-/** The logs of each storage key, by page number. */
-export type LogPages = ReadonlyMap<number, InjectionLog[]>;
 
 export type StoredRecords = {
   compounds: Compound[];

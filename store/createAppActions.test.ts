@@ -4,6 +4,7 @@ import {
   listPendingIds,
   startStoreWithRecords,
 } from '../tests/helpers/startStoreWithRecords';
+import { listLogs } from '../domain/logGroup';
 import { getCollectionKey } from './persistence/storageKeys';
 
 describe('Delete all data', () => {
@@ -67,6 +68,6 @@ describe('Delete all data', () => {
     services.storage.failNextWrite();
 
     await expect(actions.deleteAllData()).rejects.toMatchObject({ code: 'writeFailed' });
-    expect(getState().logIndex.all).toHaveLength(1);
+    expect(listLogs(getState().logIndex.all)).toHaveLength(1);
   });
 });

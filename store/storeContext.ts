@@ -2,11 +2,8 @@ import pLimit from 'p-limit';
 
 import type { AppServices } from '../services/appServices';
 import type { AppState, AppStateStore } from './appState';
-import {
-  commitChanges,
-  type ProgressListener,
-  type RecordChanges,
-} from './persistence/commitChanges';
+import { commitChanges, type ProgressListener } from './persistence/commitChanges';
+import type { RecordChanges } from './persistence/keyWrites';
 import type { FormatterSelector } from './selectors';
 
 /** What every group of actions is built from. */

@@ -5,7 +5,7 @@ import type { Formatter } from './formatter';
 
 /** "Opened 6 Dec", "Expires 27 Jan" and "Last used 25 Dec"; null where the vial has no such date. */
 export function formatVialDates(
-  { vial, lastLog }: VialStatus,
+  { vial, lastUsedAt }: VialStatus,
   today: LocalDate,
   { t, timeZone, formatNearbyDate }: Formatter,
 ) {
@@ -15,7 +15,6 @@ export function formatVialDates(
   return {
     opened: formatLine('opened', openedAt),
     expiry: expiresAt && formatLine(expiresAt < today ? 'expired' : 'expires', expiresAt),
-    lastUsed:
-      lastLog && formatLine('lastUsed', getLocalDate(Date.parse(lastLog.takenAt), timeZone)),
+    lastUsed: lastUsedAt && formatLine('lastUsed', getLocalDate(Date.parse(lastUsedAt), timeZone)),
   };
 }

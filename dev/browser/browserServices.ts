@@ -37,6 +37,7 @@ function createBrowserFakes(): FakeServices {
   forwardLifecycleEvents(fakes.lifecycle);
   return {
     ...fakes,
+    storage: { ...fakes.storage, computeChecksum: createDeviceStorage().computeChecksum },
     files: createFakeFiles(browserFileTransport),
     dateTimePicker: { presentation: 'inline', Picker: BrowserPicker },
     generateId: createIdGenerator(random(MAX_ID_SEED)),

@@ -3,6 +3,7 @@ import { addMissingBuiltInSites } from '../../domain/rotation';
 import type { KeyValueStorage } from '../../services/storage';
 import type { StoredRecords } from '../../store/appState';
 import { appendLogs } from '../../store/persistence/logPages';
+import { encodeLogPage } from '../../store/persistence/logPageValue';
 import { getCollectionKey, getLogPageKey } from '../../store/persistence/storageKeys';
 import { decodeValue, encodeValue } from '../../store/persistence/storedValue';
 import type { InjectionLog } from '../../types/injectionLog';
@@ -39,6 +40,6 @@ export async function seedStorage(storage: KeyValueStorage, records: SampleRecor
     );
   }
   for (const [pageNumber, page] of appendLogs({ logPages: new Map(), storageProblems: [] }, logs)) {
-    await storage.writeValue(getLogPageKey(pageNumber), encodeValue(page));
+    await storage.writeValue(getLogPageKey(pageNumber), await encodeLogPage(storage, page));
   }
 }

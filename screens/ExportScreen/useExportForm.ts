@@ -7,6 +7,7 @@ import {
   type ExportPreset,
   getPresetPeriod,
 } from '../../domain/logExport';
+import { countLogs } from '../../domain/logGroup';
 import { filterLogs } from '../../domain/timeline';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useProgressSubmit } from '../../hooks/useProgressSubmit';
@@ -41,8 +42,8 @@ export function useExportForm(initialCompoundId: string | undefined) {
     compounds,
     compoundId,
     setCompoundId,
-    hasLogs: logIndex.all.length > 0,
-    hasCompoundLogs: compoundLogs.length > 0,
+    hasLogs: countLogs(logIndex.all) > 0,
+    hasCompoundLogs: countLogs(compoundLogs) > 0,
     logCount: countExportedLogs(filter, { logIndex, timeZone }),
     exportLogs: () => submit((onProgress) => actions.exportLogs(format, filter, onProgress)),
   };

@@ -2,7 +2,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState } from 'react';
 
 import { findNewerDate, type HistoryDay, listHistoryDays } from '../../domain/historyPages';
-import { findLatestLog } from '../../domain/logIndex';
 import type { TimelineEntry } from '../../domain/timeline';
 import { useAppState } from '../../hooks/useAppStore';
 import { useSlotContext } from '../../hooks/useSlotContext';
@@ -32,7 +31,7 @@ export function useHistoryList() {
   const context = useSlotContext();
   const schedules = useAppState((state) => state.schedules);
   const compounds = useAppState((state) => state.compounds).filter(
-    ({ id, archivedAt }) => !archivedAt || findLatestLog(context.logIndex.byCompoundId, id),
+    ({ id, archivedAt }) => !archivedAt || context.logIndex.byCompoundId.has(id),
   );
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const [selectedCompoundId, setSelectedCompoundId] = useState<string | null>(null);

@@ -11,7 +11,7 @@ import {
   parseNote,
   toLogInput,
 } from '../../domain/logDraft';
-import { findLogById, removeFromLogIndex } from '../../domain/logIndex';
+import { removeFromLogIndex } from '../../domain/logIndex';
 import { useAppState, useServices } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -28,10 +28,7 @@ import { useVialSelection } from './useVialSelection';
 function useContextWithoutLog(logId: string) {
   const context = useSlotContext();
   const { logIndex } = context;
-  const otherLogs = useMemo(() => {
-    const log = findLogById(logIndex, logId);
-    return log ? removeFromLogIndex(logIndex, log) : logIndex;
-  }, [logIndex, logId]);
+  const otherLogs = useMemo(() => removeFromLogIndex(logIndex, logId), [logIndex, logId]);
   return useMemo(() => ({ ...context, logIndex: otherLogs }), [context, otherLogs]);
 }
 

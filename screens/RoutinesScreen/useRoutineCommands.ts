@@ -1,3 +1,4 @@
+import { countLogs } from '../../domain/logGroup';
 import { getLogGroup } from '../../domain/logIndex';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -41,7 +42,7 @@ export function useRoutineCommands() {
   }
 
   async function deleteRoutine(compound: Compound) {
-    const count = getLogGroup(state.getState().logIndex.byCompoundId, compound.id).length;
+    const count = countLogs(getLogGroup(state.getState().logIndex.byCompoundId, compound.id));
     const isConfirmed = await confirmDeletion(
       t('routines.deleteRoutine.title', { name: formatCompoundName(compound) }),
       count > 0

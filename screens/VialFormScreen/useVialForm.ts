@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { TextFieldHandle } from '../../components/TextField';
-import { findLatestLog } from '../../domain/logIndex';
 import {
   createVialDraft,
   getDefaultVialUnit,
@@ -53,7 +52,7 @@ export function useVialForm({ editedVial, initialCompound, returnsToLogForm }: V
   const [isSaveAttempted, setIsSaveAttempted] = useState(false);
   const { allowLeaving } = useDiscardGuard(!isEqual(draft, initialDraft));
   const { submit, isBusy, errorMessage } = useSubmit();
-  const hasLogs = useAppState(({ logIndex }) => findLatestLog(logIndex.byVialId, vialId) !== null);
+  const hasLogs = useAppState(({ logIndex }) => logIndex.byVialId.has(vialId));
   const { total, expiry, lowThreshold, input } = parseVialDraft(vialId, draft, decimalSeparator);
 
   const updateDraft = (fields: Partial<VialDraft>) =>

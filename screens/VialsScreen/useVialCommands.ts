@@ -40,11 +40,13 @@ export function useVialCommands() {
     });
   }
 
-  async function deleteVial({ vial, lastLog }: VialStatus) {
+  async function deleteVial({ vial, lastUsedAt }: VialStatus) {
     const isConfirmed = await confirm({
       title: t('vials.deleteDialog.title'),
-      message: t(lastLog ? 'vials.deleteDialog.messageWithEntries' : 'vials.deleteDialog.message'),
-      confirmLabel: t(lastLog ? 'vials.actions.archive' : 'ui.delete'),
+      message: t(
+        lastUsedAt ? 'vials.deleteDialog.messageWithEntries' : 'vials.deleteDialog.message',
+      ),
+      confirmLabel: t(lastUsedAt ? 'vials.actions.archive' : 'ui.delete'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -9,6 +9,7 @@ import storageDump from '../../tests/fixtures/storage-v1.json';
 import { parseValidBackup, STORED_VALUES } from '../../tests/helpers/backupFixture';
 import { startStore } from '../../tests/helpers/startStore';
 import { RECORD_SCHEMAS } from '../persistence/storedValue';
+import { listLogs } from '../../domain/logGroup';
 
 type Store = Awaited<ReturnType<typeof startStore>>;
 
@@ -29,7 +30,15 @@ const removeFormulaGuard = (cell: string) => cell.replace(/^'/, '');
 
 function getRecords({ getState }: Store) {
   const { compounds, schedules, sites, vials, skippedSlots, snoozedSlots, logIndex } = getState();
-  return { compounds, schedules, sites, vials, skippedSlots, snoozedSlots, logs: logIndex.all };
+  return {
+    compounds,
+    schedules,
+    sites,
+    vials,
+    skippedSlots,
+    snoozedSlots,
+    logs: listLogs(logIndex.all),
+  };
 }
 
 async function shareBackup(store: Store) {

@@ -10,7 +10,7 @@ import type { Backup, BackupResult } from '../../types/backup';
 import type { StorageProblem } from '../../types/storageProblem';
 import { ActionError } from '../actionError';
 import type { AppState } from '../appState';
-import type { RecordChanges } from '../persistence/commitChanges';
+import type { RecordChanges } from '../persistence/keyWrites';
 import { appendLogs } from '../persistence/logPages';
 import { isBlocking } from '../persistence/storageProblems';
 import { type FractionListener, runWithProgress, yieldToUi } from '../runWithProgress';
@@ -48,6 +48,8 @@ export function createBackupActions(
   const { files, storage, telemetry } = services;
 
   async function shareBackup(onProgress?: FractionListener): Promise<void> {
+    // Parsing a long history takes a moment, so the progress is drawn first.
+    await yieldToUi();
     const state = getCurrentState();
     const backup = createBackup(state, state.nowMs);
     const text = await runWithProgress(serializeBackup(backup), onProgress);
@@ -82,7 +84,10 @@ export function createBackupActions(
     await yieldToUi();
     await commit(
       (state) => computeRestoreChanges(state, backup),
-      (writtenCount, totalCount) => onProgress?.(writtenCount / totalCount),
+      (writtenCount, totalCount) => {
+        onProgress?.(writtenCount / totalCount);
+        return yieldToUi();
+      },
     );
     telemetry.track('backup_restored', {});
     if (getActiveCount(getCurrentState()) > previousActiveCount) {

@@ -94,8 +94,8 @@ describe('deleting a compound', () => {
       compounds: [{ name: 'Testosterone cypionate', archivedAt: NOW }],
       schedules: [{ archivedAt: NOW }],
       vials: [{ archivedAt: NOW }],
-      logIndex: { all: [{ id: 'log-1' }] },
     });
+    expect(listLogs(getState().logIndex.all)).toMatchObject([{ id: 'log-1' }]);
   });
 
   test('with logs ends its reminders and warnings', async () => {

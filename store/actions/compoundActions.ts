@@ -1,19 +1,18 @@
 import { toTimestamp } from '../../domain/localTime';
-import { findLatestLog } from '../../domain/logIndex';
 import { applySiteSelection, listRotationSites } from '../../domain/rotation';
 import { archiveSchedule, createSchedule } from '../../domain/scheduleRevision';
 import { findCurrentSchedule } from '../../domain/timing';
 import type { Compound, CompoundInput } from '../../types/compound';
 import type { Timing } from '../../types/schedule';
 import type { AppState } from '../appState';
-import type { RecordChanges } from '../persistence/commitChanges';
+import type { RecordChanges } from '../persistence/keyWrites';
 import { isCollectionBlocked } from '../persistence/storageProblems';
 import { findById, removeById, updateById, upsertById } from '../recordLists';
 import { selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
 
 const hasLogs = (state: AppState, compoundId: string): boolean =>
-  findLatestLog(state.logIndex.byCompoundId, compoundId) !== null;
+  state.logIndex.byCompoundId.has(compoundId);
 
 function computeSaveChanges(
   state: AppState,

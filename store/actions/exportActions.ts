@@ -25,8 +25,6 @@ export function createExportActions(context: StoreContext, lockActions: LockActi
   }
 
   async function sharePdf(filter: ExportFilter, onProgress?: FractionListener) {
-    // Counting the planned slots of a long period takes a moment, so the progress is drawn first.
-    await yieldToUi();
     const state = context.getCurrentState();
     const report = createReport(filter, state, selectSlotContext(state));
     const task = createReportHtml(report, state, context.getFormatter(), {
@@ -42,6 +40,8 @@ export function createExportActions(context: StoreContext, lockActions: LockActi
     filter: ExportFilter,
     onProgress?: FractionListener,
   ): Promise<void> {
+    // Reading the logs of a long period takes a moment, so the progress is drawn first.
+    await yieldToUi();
     await (format === 'csv' ? shareCsv : sharePdf)(filter, onProgress);
     telemetry.track('export_created', { format });
   }

@@ -3,8 +3,9 @@ import { getSiteLastUsedAt } from '../../domain/rotation';
 import { getVialStatus } from '../../domain/vials';
 import { buildSlotLog } from '../../tests/helpers/slotFixtures';
 import { findFireTime, startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
+import { listLogs } from '../../domain/logGroup';
 
-const listLogs = (store) => store.getState().logIndex.all;
+const getLogs = (store) => listLogs(store.getState().logIndex.all);
 
 function listRemainders(store) {
   const { vials, logIndex } = store.getState();
@@ -17,7 +18,7 @@ test('a double tap on Save stores one log', async () => {
 
   await Promise.all([store.actions.saveLog(log), store.actions.saveLog(log)]);
 
-  expect(listLogs(await store.restart())).toHaveLength(1);
+  expect(getLogs(await store.restart())).toHaveLength(1);
 });
 
 test('an edit keeps the creation time and sets the update time', async () => {
@@ -25,7 +26,7 @@ test('an edit keeps the creation time and sets the update time', async () => {
 
   await store.actions.saveLog(buildLog({ note: 'Edited' }));
 
-  expect(listLogs(store)).toMatchObject([
+  expect(getLogs(store)).toMatchObject([
     { createdAt: '2027-01-04T07:00:00.000Z', updatedAt: '2027-01-14T06:20:00.000Z' },
   ]);
 });
@@ -53,7 +54,7 @@ test('a stored log stays editable after the clock was set back', async () => {
 
   await store.actions.saveLog({ ...log, note: 'Edited' });
 
-  expect(listLogs(store)).toMatchObject([{ note: 'Edited' }]);
+  expect(getLogs(store)).toMatchObject([{ note: 'Edited' }]);
 });
 
 test('a late log does not move the schedule', async () => {
@@ -81,7 +82,7 @@ test("changing the compound's concentration changes no log", async () => {
 
   await store.actions.updateCompound(buildHormone({ concentrationMgPerMl: 250 }));
 
-  expect(listLogs(store)).toMatchObject([
+  expect(getLogs(store)).toMatchObject([
     { amountMg: 100, concentrationMgPerMl: 200, volumeMl: 0.5 },
   ]);
 });
@@ -142,6 +143,6 @@ describe('a linked vial', () => {
 
     await store.actions.saveLog({ ...log, note: 'Edited' });
 
-    expect(listLogs(store)).toMatchObject([{ note: 'Edited', vialId: 'vial-1' }]);
+    expect(getLogs(store)).toMatchObject([{ note: 'Edited', vialId: 'vial-1' }]);
   });
 });

@@ -1,11 +1,12 @@
 import { toTimestamp } from '../../domain/localTime';
 import { findLogById, findSlotLog } from '../../domain/logIndex';
+import { replaceLog } from '../../domain/logPage';
 import { isTooFarInFuture } from '../../domain/slotMatching';
 import { getVialStatus } from '../../domain/vials';
 import type { InjectionLog, InjectionLogInput } from '../../types/injectionLog';
 import { ActionError } from '../actionError';
 import type { AppState } from '../appState';
-import { appendLogs, replaceLog } from '../persistence/logPages';
+import { appendLogs } from '../persistence/logPages';
 import { findById } from '../recordLists';
 import { selectToday } from '../selectors';
 import type { StoreContext } from '../storeContext';
@@ -42,17 +43,14 @@ export function createLogActions({ commit, services }: StoreContext) {
       const updatedAt = toTimestamp(state.nowMs);
       const log = { ...input, createdAt: storedLog?.createdAt ?? updatedAt, updatedAt };
       return {
-        logPages: storedLog ? replaceLog(state.logPages, storedLog, log) : appendLogs(state, [log]),
+        logPages: storedLog ? replaceLog(state.logPages, log.id, log) : appendLogs(state, [log]),
       };
     });
     services.telemetry.track('log_saved', { isEdit });
   }
 
   const deleteLog = (logId: string) =>
-    commit(({ logIndex, logPages }) => {
-      const log = findLogById(logIndex, logId);
-      return log ? { logPages: replaceLog(logPages, log, null) } : {};
-    });
+    commit(({ logPages }) => ({ logPages: replaceLog(logPages, logId, null) }));
 
   /** Undoes `deleteLog`. Unlike a new log, it may return to a vial that is empty. */
   const restoreLog = (log: InjectionLog) =>

@@ -1,6 +1,7 @@
 import { buildLog, buildTiming, buildVial } from '../../dev/sampleData/recordBuilders';
 import { buildSlotLog, DAILY } from '../../tests/helpers/slotFixtures';
 import { listPendingIds, startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
+import { listLogs } from '../../domain/logGroup';
 
 test('adding a schedule changes no compound, log or vial', async () => {
   const records = { schedules: [], logs: [buildLog()], vials: [buildVial()] };
@@ -48,7 +49,7 @@ test('deleting a schedule keeps its logs', async () => {
 
   await actions.deleteSchedule('schedule-1');
 
-  expect(getState().logIndex.all).toEqual(logs);
+  expect(listLogs(getState().logIndex.all)).toEqual(logs);
 });
 
 test('a deleted schedule cannot be resumed', async () => {

@@ -1,5 +1,4 @@
 import { toTimestamp } from '../../domain/localTime';
-import { findLatestLog } from '../../domain/logIndex';
 import { correctVial } from '../../domain/vials';
 import type { VialInput } from '../../types/vial';
 import type { AppState } from '../appState';
@@ -48,8 +47,7 @@ export function createVialActions({ commit, services, store }: StoreContext) {
     deleteVial: (vialId: string) =>
       commit((state) => {
         const mayHaveLogs =
-          findLatestLog(state.logIndex.byVialId, vialId) !== null ||
-          isCollectionBlocked(state.storageProblems, 'logs');
+          state.logIndex.byVialId.has(vialId) || isCollectionBlocked(state.storageProblems, 'logs');
         return {
           vials: mayHaveLogs ? setArchived(state, vialId, true) : removeById(state.vials, vialId),
         };

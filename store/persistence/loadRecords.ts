@@ -1,10 +1,12 @@
 import { DEFAULT_SETTINGS, RECOVERY_SETTINGS } from '../../constants/defaultSettings';
+import { indexLogPages } from '../../domain/logIndex';
+import { createLogPage, type LogPage } from '../../domain/logPage';
 import { addPlaceholderCompounds } from '../../domain/placeholderCompounds';
 import { addMissingBuiltInSites } from '../../domain/rotation';
 import type { AppServices } from '../../services/appServices';
 import type { CollectionName, StorageProblem } from '../../types/storageProblem';
 import type { AppState, StoredRecords } from '../appState';
-import { indexLogPages } from './logPages';
+import { decodeIntactLogPage } from './logPageValue';
 import {
   getCollectionKey,
   getLogPageKey,
@@ -39,24 +41,40 @@ function createKeyReader({ storage, generateId }: AppServices, knownKeys: string
     await storage.writeValue(problem.storageKey, encodeValue(records)).catch(() => undefined);
   }
 
-  async function readKey<Name extends CollectionName>(
-    collection: Name,
-    storageKey = getCollectionKey(collection),
-  ): Promise<RecordOf<Name>[]> {
-    if (!knownKeys.includes(storageKey)) return [];
+  /** Null where the key is absent or cannot be read. */
+  async function readText(collection: CollectionName, storageKey: string): Promise<string | null> {
+    if (!knownKeys.includes(storageKey)) return null;
     // On iOS a key whose read has failed returns null afterwards, which does not mean empty.
     const text = await storage.readValue(storageKey).catch(() => null);
-    if (text === null) {
-      problems.push({ kind: 'unreadable', collection, storageKey });
-      return [];
-    }
+    if (text === null) problems.push({ kind: 'unreadable', collection, storageKey });
+    return text;
+  }
+
+  async function parseRecords<Name extends CollectionName>(
+    collection: Name,
+    storageKey: string,
+    text: string | null,
+  ): Promise<RecordOf<Name>[]> {
+    if (text === null) return [];
     const { records, problemKind: kind } = decodeValue(collection, text);
     if (kind === 'newerVersion') problems.push({ kind, collection, storageKey });
     else if (kind) await repairKey({ kind, collection, storageKey }, text, records);
     return records;
   }
 
-  return { readKey, problems };
+  async function readKey<Name extends CollectionName>(collection: Name) {
+    const storageKey = getCollectionKey(collection);
+    return parseRecords(collection, storageKey, await readText(collection, storageKey));
+  }
+
+  async function readLogPage(pageNumber: number): Promise<[number, LogPage]> {
+    const storageKey = getLogPageKey(pageNumber);
+    const text = await readText('logs', storageKey);
+    const intactPage = text === null ? null : await decodeIntactLogPage(storage, text);
+    return [pageNumber, intactPage ?? createLogPage(await parseRecords('logs', storageKey, text))];
+  }
+
+  return { readKey, readLogPage, problems };
 }
 
 /**
@@ -69,9 +87,7 @@ export async function loadRecords(
 ): Promise<LoadedRecords> {
   const storedKeys = (await services.storage.listKeys()).filter(isAppKey);
   const knownKeys = [...new Set([...storedKeys, ...blockedKeys])];
-  const { readKey, problems } = createKeyReader(services, knownKeys);
-  const readLogPage = async (pageNumber: number) =>
-    [pageNumber, await readKey('logs', getLogPageKey(pageNumber))] as const;
+  const { readKey, readLogPage, problems } = createKeyReader(services, knownKeys);
 
   const [compounds, schedules, sites, vials, skippedSlots, snoozedSlots, [storedSettings], pages] =
     await Promise.all([

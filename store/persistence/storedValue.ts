@@ -11,7 +11,7 @@ import { SnoozedSlotSchema } from '../../types/snoozedSlot';
 import type { CollectionName, StorageProblem } from '../../types/storageProblem';
 import { VialSchema } from '../../types/vial';
 
-const STORAGE_VERSION = 1;
+export const STORAGE_VERSION = 1;
 
 export const RECORD_SCHEMAS = {
   compounds: CompoundSchema,

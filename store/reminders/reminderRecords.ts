@@ -6,7 +6,7 @@ import { listLowWarningUpdates } from '../../domain/notificationPlan';
 import { createTravelSnoozes } from '../../domain/reminderTime';
 import type { NotificationRequest } from '../../types/notification';
 import type { AppState } from '../appState';
-import type { RecordChanges } from '../persistence/commitChanges';
+import type { RecordChanges } from '../persistence/keyWrites';
 import { isCollectionBlocked } from '../persistence/storageProblems';
 import { upsertById } from '../recordLists';
 import { selectSlotContext, selectToday } from '../selectors';

@@ -3,6 +3,7 @@ import { selectSlotContext } from '../../store/selectors';
 import { listPendingSlots } from '../../domain/slotStatus';
 import { mutateValue, seedEveryKey, STORAGE_KEYS, WRITING_ACTIONS } from '../helpers/faultCases';
 import { startStore } from '../helpers/startStore';
+import { listLogs } from '../../domain/logGroup';
 
 const LOGS_KEY = 'pinwheel:logs:0';
 
@@ -38,7 +39,7 @@ async function attemptEveryAction(store) {
 }
 
 const getProblemKinds = (store) => store.getState().storageProblems.map(({ kind }) => kind);
-const getLogIds = (store) => store.getState().logIndex.all.map(({ id }) => id);
+const getLogIds = (store) => listLogs(store.getState().logIndex.all).map(({ id }) => id);
 
 function getFirstSlotStatus(store) {
   const state = store.getState();

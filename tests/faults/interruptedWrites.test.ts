@@ -3,11 +3,12 @@ import range from 'lodash/range';
 import { isPlaceholderCompound } from '../../domain/placeholderCompounds';
 import { seedEveryKey, WRITING_ACTIONS } from '../helpers/faultCases';
 import { startStore } from '../helpers/startStore';
+import { listLogs } from '../../domain/logGroup';
 
 function getRecords(store) {
   const { compounds, schedules, sites, vials, skippedSlots, snoozedSlots, logIndex, settings } =
     store.getState();
-  const logs = logIndex.all;
+  const logs = listLogs(logIndex.all);
   return { compounds, schedules, sites, vials, skippedSlots, snoozedSlots, logs, settings };
 }
 

@@ -4,6 +4,7 @@ import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { buildHormone, buildLog } from '../../dev/sampleData/recordBuilders';
 import { seedStorage } from '../../dev/sampleData/seedStorage';
 import { startStore } from '../helpers/startStore';
+import { listLogs } from '../../domain/logGroup';
 
 const buildLogs = (logCount, note = '') =>
   range(logCount).map((index) => buildLog({ id: `log-${index}`, note }));
@@ -28,13 +29,13 @@ test('20,000 logs with the longest notes in four-byte characters save and load',
 
   const { logIndex } = (await store.restart()).getState();
 
-  expect(logIndex.all.filter((log) => log.note === note).length).toBe(20_000);
+  expect(listLogs(logIndex.all).filter((log) => log.note === note).length).toBe(20_000);
 }, 60_000);
 
 test('a full key of the longest notes in characters that JSON escapes can be read back', async () => {
   const store = await startWithLogs(buildLogs(250, '\u0001'.repeat(MAX_NOTE_LENGTH)));
 
-  expect(store.getState().logIndex.all.length).toBe(250);
+  expect(listLogs(store.getState().logIndex.all).length).toBe(250);
 });
 
 test('the 251st log goes to a further key', async () => {
@@ -89,5 +90,5 @@ test('logs saved at the same moment are all stored', async () => {
 
   await Promise.all(buildLogs(3).map(store.actions.saveLog));
 
-  expect((await store.restart()).getState().logIndex.all.length).toBe(3);
+  expect(listLogs((await store.restart()).getState().logIndex.all).length).toBe(3);
 });

@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { DAY_MS, HOUR_MS } from '../../constants/time';
 import { buildLog, buildSchedule, buildTiming } from '../../dev/sampleData/recordBuilders';
 import { addDays, getLocalDate, toTimestamp } from '../../domain/localTime';
-import { addToLogIndex } from '../../domain/logIndex';
+import { listLogs } from '../../domain/logGroup';
+import { createLogIndex } from '../../domain/logIndex';
 import { pauseSchedule, reviseSchedule } from '../../domain/scheduleRevision';
 import { findSlot, getSlotId, listSlots, toSlotReference } from '../../domain/slots';
 import { listPendingSlots } from '../../domain/slotStatus';
@@ -74,7 +75,7 @@ function resolveSlot(type, slot, context) {
     return { skippedSlotIds: new Set(context.skippedSlotIds).add(getSlotId(reference)) };
   }
   const log = buildLog({ id: slot.key, ...reference, takenAt: toTimestamp(context.nowMs) });
-  return { logIndex: addToLogIndex(context.logIndex, log) };
+  return { logIndex: createLogIndex([...listLogs(context.logIndex.all), log]) };
 }
 
 /** Returns each edit, pause and resume with the schedule before and after it. */

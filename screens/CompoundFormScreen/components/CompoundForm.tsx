@@ -11,7 +11,6 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StackScreen } from '../../../components/StackScreen';
 import { selectKind } from '../../../domain/compoundDraft';
-import { findLatestLog } from '../../../domain/logIndex';
 import { isPlaceholderCompound } from '../../../domain/placeholderCompounds';
 import { useAppState } from '../../../hooks/useAppStore';
 import { type Compound, CompoundSchema } from '../../../types/compound';
@@ -23,7 +22,7 @@ export function CompoundForm({ compound }: { compound: Compound | undefined }) {
   const { state, isBusy, errorMessage, saveCompound } = useCompoundForm(compound);
   const { draft, updateDraft } = state;
   const hasLogs = useAppState(({ logIndex }) =>
-    Boolean(compound && findLatestLog(logIndex.byCompoundId, compound.id)),
+    Boolean(compound && logIndex.byCompoundId.has(compound.id)),
   );
 
   return (

@@ -19,7 +19,7 @@ import { useVialCommands } from '../useVialCommands';
 type VialActionSheetProps = { status: VialStatus; onClose(): void };
 
 export function VialActionSheet({ status, onClose }: VialActionSheetProps) {
-  const { vial, lastLog } = status;
+  const { vial, lastUsedAt } = status;
   const formatter = useFormatter();
   const { t, formatCompoundName, formatVialRemainder } = formatter;
   const today = useToday();
@@ -52,7 +52,7 @@ export function VialActionSheet({ status, onClose }: VialActionSheetProps) {
         onPress: () => void unarchiveVial(vial),
       },
     // Deleting a vial that has logs only archives it.
-    !(isArchived && lastLog) && {
+    !(isArchived && lastUsedAt) && {
       label: t('vials.actions.delete'),
       icon: Trash2,
       tone: 'danger',
