@@ -98,20 +98,26 @@ export function findDisplacedSlot(
   return isMutual && !isAvailable ? slot : null;
 }
 
+/** Whether `slot` lies less than half an interval after the compound's last log or skip. */
+export function isNearLastInjection(slot: ScheduledSlot, schedule: Schedule, context: SlotContext) {
+  const lastLog = findLatestLog(context.logIndex.byCompoundId, schedule.compoundId);
+  const lastInjectionDay = Math.max(
+    findLastResolvedSlot(schedule, context)?.cadenceDay ?? -Infinity,
+    lastLog ? getLocalEpochDay(Date.parse(lastLog.takenAt), context.timeZone) : -Infinity,
+  );
+  const gapDays = Math.min(getShortestGapDays(schedule), getShortestGapDays(slot.revision));
+  return slot.cadenceDay - lastInjectionDay < gapDays / 2;
+}
+
 /**
  * Whether a slot on a day that the old timing did not plan lies within half an interval of the last
  * injection, and so stands for that injection. Example: Monday is logged and moved to Tuesday.
  */
 function repeatsLastInjection(slot: ScheduledSlot, { schedule, context }: BoundaryInput): boolean {
+  if (!isNearLastInjection(slot, schedule, context)) return false;
+
   const { timeZone, logIndex } = context;
   const lastLog = findLatestLog(logIndex.byCompoundId, schedule.compoundId);
-  const lastInjectionDay = Math.max(
-    findLastResolvedSlot(schedule, context)?.cadenceDay ?? -Infinity,
-    lastLog ? getLocalEpochDay(Date.parse(lastLog.takenAt), timeZone) : -Infinity,
-  );
-  const gapDays = Math.min(getShortestGapDays(schedule), getShortestGapDays(slot.revision));
-  if (slot.cadenceDay - lastInjectionDay >= gapDays / 2) return false;
-
   const wasLoggedWhilePaused = !schedule.active && lastLog?.slotKey === null;
   const plannedSlots = listCadenceSlots({ ...schedule, active: true }, slot.cadenceDay, timeZone);
   return wasLoggedWhilePaused || plannedSlots.length === 0;

@@ -9,11 +9,14 @@ import {
 import { findNextDate, previewSchedule } from './schedulePreview';
 import { pauseSchedule } from './scheduleRevision';
 
+const NEW_TARGET = { compoundId: 'compound-1', schedule: null };
+const WEEKLY_TARGET = { compoundId: 'compound-1', schedule: buildSchedule() };
+
 describe('previewSchedule', () => {
   it('lists the first four slots of a new schedule', () => {
     const { slots } = previewSchedule(
       buildTiming(EVERY_3_5_DAYS),
-      null,
+      NEW_TARGET,
       buildContext('01-04 07:00'),
     );
     expect(slots.map((slot) => describeSlot(slot))).toEqual([
@@ -25,7 +28,7 @@ describe('previewSchedule', () => {
   });
 
   it('starts with the overdue slot of a past first date', () => {
-    const { slots } = previewSchedule(buildTiming(), null, buildContext('01-13 07:00'));
+    const { slots } = previewSchedule(buildTiming(), NEW_TARGET, buildContext('01-13 07:00'));
     expect(slots[0]).toMatchObject({ key: '2027-01-11#0', status: 'overdue' });
   });
 
@@ -35,16 +38,35 @@ describe('previewSchedule', () => {
     });
     const preview = previewSchedule(
       buildTiming({ firstDate: '2027-01-13' }),
-      buildSchedule(),
+      WEEKLY_TARGET,
       context,
     );
     expect(preview.coveredDate).toBe('2027-01-13');
   });
 
+  it("does not ask again for today's injection in a schedule that replaces a deleted one", () => {
+    const context = buildContext('01-13 12:00', { logs: [buildSlotLog('2027-01-13#0')] });
+    const timing = buildTiming({ ...DAILY, firstDate: '2027-01-13', reminderTime: '20:00' });
+    const { slots } = previewSchedule(timing, NEW_TARGET, context);
+    expect(describeSlot(slots[0])).toBe('01-14#0 20:00');
+  });
+
+  it('replaces an overdue slot with the one that a restart plans for later that day', () => {
+    const timing = buildTiming({ firstDate: '2027-01-13', reminderTime: '20:00' });
+    const { slots } = previewSchedule(timing, WEEKLY_TARGET, buildContext('01-13 12:00'));
+    expect(describeSlot(slots[0])).toBe('01-13#0 20:00');
+  });
+
+  it('keeps a slot overdue until the day of a later restart', () => {
+    const timing = buildTiming({ firstDate: '2027-01-15' });
+    const { slots } = previewSchedule(timing, WEEKLY_TARGET, buildContext('01-14 23:00'));
+    expect(slots[0]).toMatchObject({ key: '2027-01-11#0', status: 'overdue' });
+  });
+
   it('reports no covered date where the restart date is planned', () => {
     const timing = buildTiming({ firstDate: '2027-01-15' });
     expect(
-      previewSchedule(timing, buildSchedule(), buildContext('01-13 12:00')).coveredDate,
+      previewSchedule(timing, WEEKLY_TARGET, buildContext('01-13 12:00')).coveredDate,
     ).toBeNull();
   });
 });

@@ -2,13 +2,16 @@ import type { LocalDate } from '../types/fields';
 import type { Schedule, Timing } from '../types/schedule';
 import type { TrackedSlot } from '../types/slot';
 import { getLocalDate } from './localTime';
-import { createSchedule, reviseSchedule } from './scheduleRevision';
+import { createSchedule, reviseSchedule, startSchedule } from './scheduleRevision';
 import { getSlotDate } from './slots';
 import { listPendingSlots, type SlotContext } from './slotStatus';
 import { getAnchorDate } from './timing';
 
 const PREVIEW_SLOT_COUNT = 4;
-const PREVIEW_IDS = { id: 'preview', compoundId: 'preview' };
+const PREVIEW_SCHEDULE_ID = 'preview';
+
+/** A null `schedule` stands for a new one. */
+export type ScheduleTarget = { compoundId: string; schedule: Schedule | null };
 
 export type SchedulePreview = {
   slots: TrackedSlot[];
@@ -22,14 +25,17 @@ const includesDate = (slots: TrackedSlot[], date: LocalDate): boolean =>
 /** The pending slots after saving `timing`, in `schedule` once active or else in a new schedule. */
 export function previewSchedule(
   timing: Timing,
-  schedule: Schedule | null,
+  { compoundId, schedule }: ScheduleTarget,
   context: SlotContext,
 ): SchedulePreview {
   const listSlots = (result: Schedule) => listPendingSlots(result, PREVIEW_SLOT_COUNT, context);
-  const newSlots = listSlots(createSchedule(PREVIEW_IDS, timing, context.nowMs));
-  if (!schedule) return { slots: newSlots, coveredDate: null };
-
-  const slots = listSlots(reviseSchedule(schedule, { timing, active: true }, context));
+  const ids = { id: PREVIEW_SCHEDULE_ID, compoundId };
+  const newSlots = listSlots(createSchedule(ids, timing, context.nowMs));
+  const slots = listSlots(
+    schedule
+      ? reviseSchedule(schedule, { timing, active: true }, context)
+      : startSchedule(ids, timing, context),
+  );
   const anchorDate = getAnchorDate(timing);
   const isCovered =
     anchorDate >= getLocalDate(context.nowMs, context.timeZone) &&
@@ -41,6 +47,7 @@ export function previewSchedule(
 /** The date of the next slot of `schedule` from today on, were it `timing`, active and endless. */
 export function findNextDate(timing: Timing, schedule: Schedule, context: SlotContext): LocalDate {
   const today = getLocalDate(context.nowMs, context.timeZone);
-  const { slots } = previewSchedule({ ...timing, endDate: null }, schedule, context);
+  const target = { compoundId: schedule.compoundId, schedule };
+  const { slots } = previewSchedule({ ...timing, endDate: null }, target, context);
   return slots.map(({ key }) => getSlotDate(key)).find((date) => date >= today) ?? today;
 }

@@ -46,7 +46,7 @@ describe('an edit', () => {
 
     expect(history.listStatuses('01-04', '01-14')).toEqual([
       '01-04#0 08:00 missed',
-      '01-11#0 08:00 overdue',
+      '01-11#0 08:00 missed',
       '01-13#0 08:00 upcoming',
       '01-14#0 08:00 upcoming',
     ]);

@@ -1,7 +1,13 @@
 import type { Revision, Schedule, Timing } from '../types/schedule';
 import { getLocalDate, toTimestamp } from './localTime';
-import { findDisplacedSlot, findFirstNewSlot, findLastSettledSlot } from './revisionBoundary';
-import { getSlotDate, listRevisions, type ScheduledSlot } from './slots';
+import {
+  findDisplacedSlot,
+  findFirstNewSlot,
+  findLastSettledSlot,
+  isNearLastInjection,
+} from './revisionBoundary';
+import { findFirst } from './sequence';
+import { getSlotDate, iterateSlots, listRevisions, type ScheduledSlot } from './slots';
 import type { SlotContext } from './slotStatus';
 import { getScheduleState, getTiming } from './timing';
 
@@ -23,6 +29,21 @@ export function createSchedule(
     createdAt: toTimestamp(nowMs),
     archivedAt: null,
   };
+}
+
+/** A new schedule whose first slot does not repeat an injection that the compound has on record. */
+export function startSchedule(
+  ids: Pick<Schedule, 'id' | 'compoundId'>,
+  timing: Timing,
+  context: SlotContext,
+): Schedule {
+  const schedule = createSchedule(ids, timing, context.nowMs);
+  if (!context.logIndex.byCompoundId.has(ids.compoundId)) return schedule;
+  const firstSlot = findFirst(
+    iterateSlots({ ...schedule, endDate: null }, -Infinity, context.timeZone),
+    (slot) => !isNearLastInjection(slot, schedule, context),
+  );
+  return { ...schedule, firstSlotKey: firstSlot?.key ?? null };
 }
 
 const isAfterEndDate = (slot: ScheduledSlot, { endDate }: Timing): boolean =>

@@ -1,16 +1,19 @@
 import { HOUR_MS } from '../constants/time';
 import type { Schedule } from '../types/schedule';
 import type { SlotReference, SlotStatus, TimeRange, TrackedSlot } from '../types/slot';
+import { resolveLocalTime } from './localTime';
 import { findSlotLog, type LogIndex } from './logIndex';
 import { findFirst, takeWhile } from './sequence';
 import {
   findLatestSlot,
   findSlot,
+  getSlotDate,
   getSlotId,
   iterateSlotsFrom,
   toSlotReference,
   type ScheduledSlot,
 } from './slots';
+import { getShortestGapDays } from './timing';
 
 /** Everything besides the schedule that decides a slot's status. */
 export type SlotContext = {
@@ -25,6 +28,22 @@ export type SlotContext = {
 export const isUnlogged = ({ status }: TrackedSlot): boolean =>
   status !== 'logged' && status !== 'skipped';
 
+/**
+ * When `nextSlot` takes over from an unlogged `slot`: at its due time, or at the start of its day
+ * where a restart brought it forward. Otherwise an injection logged that day for the overdue slot
+ * would be followed by a reminder for a second one.
+ */
+function getHandoverMs(slot: ScheduledSlot, nextSlot: ScheduledSlot, timeZone: string): number {
+  const elapsedDays = nextSlot.cadenceDay - slot.cadenceDay;
+  const isBroughtForward =
+    nextSlot.revision !== slot.revision &&
+    elapsedDays >= 1 &&
+    elapsedDays < getShortestGapDays(slot.revision);
+  return isBroughtForward
+    ? resolveLocalTime(getSlotDate(nextSlot.key), '00:00', timeZone)
+    : nextSlot.dueAtMs;
+}
+
 /** Null for an unlogged slot that was already over when the schedule was created. */
 function trackSlot(
   schedule: Schedule,
@@ -36,7 +55,7 @@ function trackSlot(
   const intervalMs = revision.intervalHours * HOUR_MS;
   const isLast = !nextSlot || (revision.isFollowedByPause && nextSlot.revision !== revision);
   const overdueUntilMs = Math.min(
-    nextSlot?.dueAtMs ?? Infinity,
+    nextSlot ? getHandoverMs(slot, nextSlot, context.timeZone) : Infinity,
     isLast ? dueAtMs + intervalMs : Infinity,
   );
   const log = findSlotLog(context.logIndex, toSlotReference(slot));

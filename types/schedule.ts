@@ -60,7 +60,7 @@ export const ScheduleSchema = v.object({
   id: IdSchema,
   compoundId: IdSchema,
   ...TimingSchema.entries,
-  /** The current timing has no slot before this key. Null until the first revision. */
+  /** The current timing has no slot before this key. Null where it starts at its anchor. */
   firstSlotKey: v.nullish(SlotKeySchema, null),
   active: v.boolean(),
   notificationIds: v.array(v.string()),

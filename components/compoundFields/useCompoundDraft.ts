@@ -18,6 +18,7 @@ export function useCompoundDraft(createDraft: () => CompoundDraft, compoundId?: 
   const { fields, input } = parseCompoundDraft(draft, id, formatter.decimalSeparator);
 
   return {
+    id,
     draft,
     input,
     refusalCount,

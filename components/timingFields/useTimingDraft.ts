@@ -1,19 +1,18 @@
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 
-import { findNextDate, previewSchedule } from '../../domain/schedulePreview';
+import { findNextDate, previewSchedule, type ScheduleTarget } from '../../domain/schedulePreview';
 import { resolveFirstDate, resolveWeekdays, type TimingDraft } from '../../domain/timingDraft';
 import { parseTimingDraft, type TimingErrors } from '../../domain/timingParser';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSlotContext } from '../../hooks/useSlotContext';
 import type { LocalDate } from '../../types/fields';
-import type { Schedule } from '../../types/schedule';
 
 /** A number is incomplete while it is being typed, so its error waits for an attempt to save. */
 const TEXT_FIELDS: (keyof TimingErrors)[] = ['interval', 'onDays', 'offDays'];
 
-/** The state of the timing fields. `schedule` is the one being changed, or null for a new one. */
-export function useTimingDraft(createDraft: () => TimingDraft, schedule: Schedule | null) {
+export function useTimingDraft(createDraft: () => TimingDraft, target: ScheduleTarget) {
+  const { schedule } = target;
   const { t, decimalSeparator } = useFormatter();
   const slotContext = useSlotContext();
   const [initialDraft] = useState(createDraft);
@@ -53,7 +52,7 @@ export function useTimingDraft(createDraft: () => TimingDraft, schedule: Schedul
     refusalCount,
     weekdays: resolveWeekdays(draft, context),
     displayedDate,
-    preview: timing && previewSchedule(timing, schedule, slotContext),
+    preview: timing && previewSchedule(timing, target, slotContext),
     isDirty: !isEqual(draft, initialDraft),
     getError,
     updateDraft,

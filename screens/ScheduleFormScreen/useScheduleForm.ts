@@ -28,7 +28,7 @@ export function useScheduleForm({ mode, compound, schedule }: ScheduleFormProps)
   const showSnackbar = useSnackbar();
   const today = useToday();
   const { submit, isBusy, errorMessage } = useSubmit();
-  const state = useTimingDraft(createDraft, schedule);
+  const state = useTimingDraft(createDraft, { compoundId: compound.id, schedule });
   const { allowLeaving } = useDiscardGuard(state.isDirty);
 
   function createDraft() {

@@ -22,7 +22,10 @@ export function useSetup() {
   const { submit, isBusy, errorMessage } = useSubmit();
   const [question, setQuestion] = useState<Question>('kind');
   const compoundState = useCompoundDraft(() => createCompoundDraft('oil'));
-  const timingState = useTimingDraft(() => NEW_TIMING_DRAFT, null);
+  const timingState = useTimingDraft(() => NEW_TIMING_DRAFT, {
+    compoundId: compoundState.id,
+    schedule: null,
+  });
   // The kind alone is one tap, which is not worth a confirmation.
   const { allowLeaving } = useDiscardGuard(
     timingState.isDirty ||

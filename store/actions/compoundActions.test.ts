@@ -5,6 +5,7 @@ import {
   buildTiming,
   buildVial,
 } from '../../dev/sampleData/recordBuilders';
+import { listLogs } from '../../domain/logGroup';
 import { listPendingIds, startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
 import { getLogPageKey } from '../persistence/storageKeys';
 

@@ -1,9 +1,9 @@
 import { listRetainedSnoozes } from '../../domain/reminderTime';
 import {
   archiveSchedule,
-  createSchedule,
   pauseSchedule,
   reviseSchedule,
+  startSchedule,
 } from '../../domain/scheduleRevision';
 import type { SlotContext } from '../../domain/slotStatus';
 import { findCurrentSchedule } from '../../domain/timing';
@@ -31,10 +31,11 @@ export function createScheduleActions({ commit, services }: StoreContext) {
 
   return {
     addSchedule: (compoundId: string, timing: Timing) =>
-      commit(({ schedules, nowMs }) => {
+      commit((state) => {
+        const { schedules } = state;
         if (findCurrentSchedule(schedules, compoundId)) return {};
         const ids = { id: services.generateId(), compoundId };
-        return { schedules: [...schedules, createSchedule(ids, timing, nowMs)] };
+        return { schedules: [...schedules, startSchedule(ids, timing, selectSlotContext(state))] };
       }),
 
     /** An edit or a restart. A paused schedule stays paused. */
