@@ -25,3 +25,6 @@ jest.mock('expo-font', () => ({
 }));
 
 require('react-native-reanimated').setUpTests();
+
+// A sortable list's auto-scroll needs a view tag, which React Native's ScrollView mock lacks.
+require('react-native').ScrollView.prototype.getScrollableNode.mockReturnValue(1);

@@ -1,14 +1,9 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 
 import { pressSave } from './logForm';
 import { pressButton } from './routines';
 
-export async function openSites(): Promise<void> {
-  // The list's auto-scroll needs a view tag, which React Native's ScrollView mock does not return.
-  jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
-  await userEvent.press(screen.getByRole('tab', { name: 'Sites' }));
-}
+export const openSites = () => userEvent.press(screen.getByRole('tab', { name: 'Sites' }));
 
 export const toggleSite = (name: string) => userEvent.press(screen.getByRole('switch', { name }));
 
