@@ -2,6 +2,7 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n as I18n } from 'i18next';
 
+import { de } from '../assets/locales/de/translation';
 import { en } from '../assets/locales/en/translation';
 
 declare module 'i18next' {
@@ -15,7 +16,7 @@ export function createI18n(): I18n {
   void i18n.init({
     lng: 'en',
     fallbackLng: 'en',
-    resources: { en: { translation: en } },
+    resources: { en: { translation: en }, de: { translation: de } },
     initAsync: false,
     // Text components and notifications show plain text; the PDF report escapes its own values.
     interpolation: { escapeValue: false },
