@@ -1,8 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 
-import { getLocalDate } from '../domain/localTime';
-import { useAppState } from '../hooks/useAppStore';
 import { useFormatter } from '../hooks/useFormatter';
+import { useToday } from '../hooks/useToday';
 import type { LocalDate } from '../types/fields';
 import { type PickerFieldProps, PickerRow } from './PickerRow';
 
@@ -13,7 +12,7 @@ type DateRowProps = PickerFieldProps<LocalDate> & {
 
 export function DateRow({ icon = Calendar, defaultValue, ...rowProps }: DateRowProps) {
   const { formatRelativeDate } = useFormatter();
-  const today = useAppState((state) => getLocalDate(state.nowMs, state.timeZone));
+  const today = useToday();
   const { minimumDate = today } = rowProps;
   return (
     <PickerRow

@@ -26,7 +26,7 @@ export type NotificationSystemState = {
   pendingRequests: NotificationRequest[];
 };
 
-export type FakeNotificationOptions = Partial<NotificationSystemState> & {
+type FakeNotificationOptions = Partial<NotificationSystemState> & {
   platform: PhonePlatform;
   clock: Clock;
   onStateChange?(state: NotificationSystemState): void;

@@ -11,13 +11,13 @@ import type { Site } from '../types/site';
 import type { SlotReference } from '../types/slot';
 import type { PhoneRecords } from './backup';
 import { countActiveSchedules } from './limits';
-import { getLocalDate } from './localTime';
+import { getToday } from './localTime';
 import { listLogs } from './logGroup';
 import { createLogIndex } from './logIndex';
 import { addPlaceholderCompounds, isPlaceholderCompound } from './placeholderCompounds';
 import { applySiteSelection, getNextSiteOrder } from './rotation';
 import { archiveSchedule, pauseSchedule } from './scheduleRevision';
-import { getSlotId } from './slots';
+import { getLogSlot, getSlotId } from './slots';
 import type { SlotContext } from './slotStatus';
 import { findCurrentSchedule, getScheduleState } from './timing';
 
@@ -49,7 +49,7 @@ function listMissingRecords(phone: PhoneRecords, backup: Backup) {
 /** What restoring `backup` would do. */
 export function planRestore(phone: PhoneState, backup: Backup) {
   const missingRecords = listMissingRecords(phone, backup);
-  const today = getLocalDate(phone.nowMs, phone.timeZone);
+  const today = getToday(phone);
   return {
     missingRecords,
     adoptsPreferences: phone.compounds.every(isPlaceholderCompound),
@@ -77,8 +77,10 @@ function mergeSites(phone: PhoneRecords, backup: Backup, plan: RestorePlan): Sit
 
 /** A slot holds one log, so a log whose slot is already filled is added as unscheduled. */
 function detachFromFilledSlots(logs: InjectionLog[], storedLogs: readonly InjectionLog[]) {
-  const findSlotId = ({ scheduleId, slotKey }: InjectionLog) =>
-    scheduleId && slotKey ? getSlotId({ scheduleId, slotKey }) : null;
+  function findSlotId(log: InjectionLog): string | null {
+    const slot = getLogSlot(log);
+    return slot && getSlotId(slot);
+  }
   const filledSlotIds = new Set(storedLogs.map(findSlotId));
   return logs.map((log) => {
     const slotId = findSlotId(log);
@@ -97,7 +99,7 @@ function mergeSchedules(
   compounds: Compound[],
   context: SlotContext,
 ): Schedule[] {
-  const today = getLocalDate(phone.nowMs, phone.timeZone);
+  const today = getToday(phone);
   const schedules = [...phone.schedules];
 
   function adaptSchedule(schedule: Schedule): Schedule {

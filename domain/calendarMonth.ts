@@ -3,13 +3,12 @@ import min from 'lodash/min';
 import range from 'lodash/range';
 import { DateTime } from 'luxon';
 
+import { DAYS_PER_WEEK } from '../constants/time';
 import type { LocalDate } from '../types/fields';
 import type { Schedule, Weekday } from '../types/schedule';
 import { addDays, getLocalDate, toEpochDay, toWeekday } from './localTime';
 import { getFirstTakenAt } from './logGroup';
 import type { SlotContext } from './slotStatus';
-
-const DAYS_PER_WEEK = 7;
 
 /** A month is identified by its first day. */
 export const getMonthStart = (date: LocalDate): LocalDate => `${date.slice(0, 7)}-01`;

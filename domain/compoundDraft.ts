@@ -12,7 +12,7 @@ import type {
   SyringeMl,
 } from '../types/compound';
 import type { Site } from '../types/site';
-import { parseDecimal, type DecimalSeparator } from './decimal';
+import { type DecimalSeparator, formatDecimal, parseDecimal } from './decimal';
 import { parseConcentration, parseName, parseText, type FieldResult } from './fieldValidation';
 import { listRotationSites } from './rotation';
 
@@ -63,7 +63,7 @@ export function toCompoundDraft(
     kind: compound.kind,
     presetKey: compound.presetKey,
     name: compound.presetKey ? '' : compound.name,
-    concentrationText: String(compound.concentrationMgPerMl ?? '').replace('.', separator),
+    concentrationText: formatDecimal(compound.concentrationMgPerMl, separator),
     amountText: compound.defaultAmount,
     peptideUnit: isOil ? '' : compound.defaultUnit,
     route: isOil ? compound.defaultRoute : 'IM',

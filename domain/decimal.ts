@@ -5,8 +5,7 @@ export type DecimalSeparator = '.' | ',';
 export type DecimalErrorCode =
   'empty' | 'negative' | 'exponent' | 'notANumber' | 'ambiguous' | 'zero' | 'tooLarge';
 
-export type DecimalResult =
-  { ok: true; value: number } | { ok: false; errorCode: DecimalErrorCode };
+type DecimalResult = { ok: true; value: number } | { ok: false; errorCode: DecimalErrorCode };
 
 /**
  * Phone keypads in some regions type full-width, Arabic or Persian digits. Only full-width forms go
@@ -45,4 +44,15 @@ export function parseNonNegativeDecimal(
 export function parseDecimal(text: string, decimalSeparator: DecimalSeparator): DecimalResult {
   const result = parseNonNegativeDecimal(text, decimalSeparator);
   return result.ok && result.value === 0 ? { ok: false, errorCode: 'zero' } : result;
+}
+
+/** Without grouping, so that `parseDecimal` reads the result back. Null is an empty field. */
+export function formatDecimal(
+  value: number | null,
+  decimalSeparator: DecimalSeparator,
+  fractionDigitCount?: number,
+): string {
+  if (value === null) return '';
+  const text = fractionDigitCount === undefined ? String(value) : value.toFixed(fractionDigitCount);
+  return text.replace('.', decimalSeparator);
 }

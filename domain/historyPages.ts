@@ -4,7 +4,7 @@ import min from 'lodash/min';
 
 import type { LocalDate } from '../types/fields';
 import type { Schedule } from '../types/schedule';
-import { getDateRange, getLocalDate, getLocalEpochDay } from './localTime';
+import { getDateRange, getLocalDate, getLocalEpochDay, getToday } from './localTime';
 import { findNthLog, getLastTakenAt } from './logGroup';
 import { takeWhile } from './sequence';
 import { iterateSlotsBackward, iterateSlotsFrom } from './slots';
@@ -54,7 +54,7 @@ function findPageStartMs(
 
 /** The end of today, or of the latest log where that is dated later. */
 function getHistoryEndMs(query: HistoryQuery, context: SlotContext): number {
-  const today = getLocalDate(context.nowMs, context.timeZone);
+  const today = getToday(context);
   const { toMs } = getDateRange(today, today, context.timeZone);
   const lastTakenAt = getLastTakenAt(filterLogs(context, query));
   return lastTakenAt ? Math.max(toMs, Date.parse(lastTakenAt) + 1) : toMs;

@@ -59,6 +59,9 @@ export const getLocalEpochDay = (instantMs: number, timeZone: string): number =>
 export const getLocalDate = (instantMs: number, timeZone: string): LocalDate =>
   toLocalDate(getLocalEpochDay(instantMs, timeZone));
 
+export const getToday = (moment: { nowMs: number; timeZone: string }): LocalDate =>
+  getLocalDate(moment.nowMs, moment.timeZone);
+
 export const getLocalTime = (instantMs: number, timeZone: string): LocalTime =>
   toTimestamp(toWallClockMs(instantMs, timeZone)).slice(11, 16);
 

@@ -7,12 +7,12 @@ import type { Compound, InjectionRoute, SyringeMl } from '../types/compound';
 import type { InjectionLog, InjectionLogInput } from '../types/injectionLog';
 import type { Schedule } from '../types/schedule';
 import type { SlotReference } from '../types/slot';
-import { type DecimalSeparator, parseDecimal } from './decimal';
+import { type DecimalSeparator, formatDecimal, parseDecimal } from './decimal';
 import { type FieldResult, parseText } from './fieldValidation';
 import { toTimestamp } from './localTime';
 import { findLatestLog } from './logIndex';
 import { isTooFarInFuture, type SlotMatch } from './slotMatching';
-import { getSlotId, toSlotReference } from './slots';
+import { getLogSlot, isSameSlot, toSlotReference } from './slots';
 import { listPendingSlots, type SlotContext } from './slotStatus';
 import { calculateVolumeMl } from './volume';
 
@@ -73,7 +73,7 @@ export const createLogDraft = (
 export const toLogDraft = (log: InjectionLog, decimalSeparator: DecimalSeparator): LogDraft => ({
   compoundId: log.compoundId,
   amountText:
-    log.amountMg === null ? log.amountText : String(log.amountMg).replace('.', decimalSeparator),
+    log.amountMg === null ? log.amountText : formatDecimal(log.amountMg, decimalSeparator),
   unit: log.unit,
   route: log.route,
   syringeMl: log.syringeMl,
@@ -139,12 +139,6 @@ export const parseNote = (text: string): FieldResult<string> => parseText(text, 
 /** A stored time is never refused, so that a log made under a wrong clock stays editable. */
 export const hasFutureTime = ({ takenAtMs, isTimeEdited }: LogDraft, nowMs: number): boolean =>
   isTimeEdited && takenAtMs !== null && isTooFarInFuture(takenAtMs, nowMs);
-
-export const getLogSlot = ({ scheduleId, slotKey }: InjectionLog): SlotReference | null =>
-  scheduleId && slotKey ? { scheduleId, slotKey } : null;
-
-export const isSameSlot = (first: SlotReference | null, second: SlotReference | null): boolean =>
-  first !== null && second !== null && getSlotId(first) === getSlotId(second);
 
 /** The user's choice while it is still offered, else an edited log's own slot, else the match. */
 export function getSelectedSlot(

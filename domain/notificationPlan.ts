@@ -29,7 +29,7 @@ export type PlannedNotification = { id: string; fireAtMs: number } & (
   | { kind: 'renewal' }
 );
 
-export type NotificationPlan = {
+type NotificationPlan = {
   /** What should be pending, soonest first. */
   upcoming: PlannedNotification[];
   /** Past their time but still valid: neither cancelled if late nor dismissed if delivered. */
@@ -38,7 +38,7 @@ export type NotificationPlan = {
   coveredUntilMs: number | null;
 };
 
-export type PlanRecords = {
+type PlanRecords = {
   schedules: Schedule[];
   snoozedSlots: SnoozedSlot[];
   vials: Vial[];

@@ -4,16 +4,14 @@ import type { Slot } from '../types/slot';
 import type { SnoozedSlot } from '../types/snoozedSlot';
 import { toTimestamp } from './localTime';
 import { takeWhile } from './sequence';
-import { findSlot, toSlotReference } from './slots';
+import { findSlot, isSameSlot, toSlotReference } from './slots';
 import { iteratePendingSlots, type SlotContext } from './slotStatus';
 
 /** No two zones are further apart than this. */
 const MAX_ZONE_DIFFERENCE_MS = 2 * DAY_MS;
 
 const findSnooze = (slot: Slot, snoozedSlots: SnoozedSlot[]): SnoozedSlot | undefined =>
-  snoozedSlots.find(
-    ({ scheduleId, slotKey }) => scheduleId === slot.scheduleId && slotKey === slot.key,
-  );
+  snoozedSlots.find((snooze) => isSameSlot(snooze, toSlotReference(slot)));
 
 export function getReminderTimeMs(slot: Slot, snoozedSlots: SnoozedSlot[]): number {
   const snooze = findSnooze(slot, snoozedSlots);

@@ -18,7 +18,7 @@ import {
 import type { SlotContext } from './slotStatus';
 import { getShortestGapDays } from './timing';
 
-export type BoundaryInput = {
+type BoundaryInput = {
   /** The schedule before the change. */
   schedule: Schedule;
   /** The new timing as a schedule of its own, without a history or an end date. */

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../types/fields';
 import type { Schedule, Timing } from '../types/schedule';
 import type { TrackedSlot } from '../types/slot';
-import { getLocalDate } from './localTime';
+import { getToday } from './localTime';
 import { createSchedule, reviseSchedule, startSchedule } from './scheduleRevision';
 import { getSlotDate } from './slots';
 import { listPendingSlots, type SlotContext } from './slotStatus';
@@ -38,7 +38,7 @@ export function previewSchedule(
   );
   const anchorDate = getAnchorDate(timing);
   const isCovered =
-    anchorDate >= getLocalDate(context.nowMs, context.timeZone) &&
+    anchorDate >= getToday(context) &&
     includesDate(newSlots, anchorDate) &&
     !includesDate(slots, anchorDate);
   return { slots, coveredDate: isCovered ? anchorDate : null };
@@ -46,7 +46,7 @@ export function previewSchedule(
 
 /** The date of the next slot of `schedule` from today on, were it `timing`, active and endless. */
 export function findNextDate(timing: Timing, schedule: Schedule, context: SlotContext): LocalDate {
-  const today = getLocalDate(context.nowMs, context.timeZone);
+  const today = getToday(context);
   const target = { compoundId: schedule.compoundId, schedule };
   const { slots } = previewSchedule({ ...timing, endDate: null }, target, context);
   return slots.map(({ key }) => getSlotDate(key)).find((date) => date >= today) ?? today;

@@ -1,5 +1,5 @@
 import type { Revision, Schedule, Timing } from '../types/schedule';
-import { getLocalDate, toTimestamp } from './localTime';
+import { getToday, toTimestamp } from './localTime';
 import {
   findDisplacedSlot,
   findFirstNewSlot,
@@ -11,7 +11,7 @@ import { getSlotDate, iterateSlots, listRevisions, type ScheduledSlot } from './
 import type { SlotContext } from './slotStatus';
 import { getScheduleState, getTiming } from './timing';
 
-export type ScheduleChange = { timing: Timing; active: boolean };
+type ScheduleChange = { timing: Timing; active: boolean };
 
 export function createSchedule(
   { id, compoundId }: Pick<Schedule, 'id' | 'compoundId'>,
@@ -76,7 +76,7 @@ export function reviseSchedule(
   const lastKeptSlot =
     displacedSlot && !isAfterEndDate(displacedSlot, timing) ? displacedSlot : settledSlot;
 
-  const today = getLocalDate(context.nowMs, context.timeZone);
+  const today = getToday(context);
   const endsInPause = !active || getScheduleState(schedule, today) === 'ended';
   return {
     ...schedule,

@@ -1,6 +1,5 @@
 import difference from 'lodash/difference';
 import partition from 'lodash/partition';
-import union from 'lodash/union';
 
 import type { Compound } from '../types/compound';
 import type { Site } from '../types/site';
@@ -47,14 +46,6 @@ export function groupSites(compound: Compound | null, records: RotationRecords) 
 export function moveSiteId(siteIds: string[], siteId: string, toIndex: number): string[] {
   const otherIds = siteIds.filter((id) => id !== siteId);
   return [...otherIds.slice(0, toIndex), siteId, ...otherIds.slice(toIndex)];
-}
-
-/** The disabled sites that `compound` lists stay listed, so that switching one on returns it there. */
-export function getUpdatedSiteIds(compound: Compound, selectedIds: string[], sites: Site[]) {
-  const disabledIds = listOrderedSites(sites)
-    .filter(({ id, enabled }) => !enabled && compound.siteIds.includes(id))
-    .map(({ id }) => id);
-  return union(selectedIds, disabledIds);
 }
 
 const normalizeName = (name: string): string =>

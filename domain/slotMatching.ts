@@ -10,10 +10,10 @@ import type { Schedule } from '../types/schedule';
 import type { SlotReference, TrackedSlot } from '../types/slot';
 import { removeFromLogIndex } from './logIndex';
 import { findFirst } from './sequence';
-import { getSlotId, toSlotReference } from './slots';
+import { getLogSlot, getSlotId, toSlotReference } from './slots';
 import { findTrackedSlot, iterateCurrentSlots, type SlotContext } from './slotStatus';
 
-export type MatchRequest = {
+type MatchRequest = {
   /** The schedules of the log's compound, archived ones included. */
   schedules: readonly Schedule[];
   takenAtMs: number;
@@ -88,8 +88,7 @@ function createMatchContext({ takenAtMs, editedLog }: MatchRequest, context: Slo
 
 function getInitialReference({ editedLog, isTimeEdited, openedSlot }: MatchRequest) {
   if (!editedLog) return openedSlot;
-  const { scheduleId, slotKey } = editedLog;
-  return !isTimeEdited && scheduleId && slotKey ? { scheduleId, slotKey } : null;
+  return isTimeEdited ? null : getLogSlot(editedLog);
 }
 
 /**

@@ -25,9 +25,6 @@ export type SlotContext = {
   hasLostLogs: boolean;
 };
 
-export const isUnlogged = ({ status }: TrackedSlot): boolean =>
-  status !== 'logged' && status !== 'skipped';
-
 /**
  * When `nextSlot` takes over from an unlogged `slot`: at its due time, or at the start of its day
  * where a restart brought it forward. Otherwise an injection logged that day for the overdue slot

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../types/fields';
+import type { InjectionLogInput } from '../types/injectionLog';
 import type { Revision, Schedule } from '../types/schedule';
 import type { Slot, SlotReference, TimeRange } from '../types/slot';
 import { getLocalEpochDay, resolveWallClock, toEpochDay, toLocalDate } from './localTime';
@@ -22,6 +23,13 @@ export const toSlotReference = (slot: Slot): SlotReference => ({
 
 /** Identifies a slot among those of all schedules. */
 export const getSlotId = (slot: SlotReference): string => `${slot.scheduleId}/${slot.slotKey}`;
+
+export const isSameSlot = (first: SlotReference | null, second: SlotReference | null): boolean =>
+  first !== null && first.scheduleId === second?.scheduleId && first.slotKey === second.slotKey;
+
+/** Null for an unscheduled log. */
+export const getLogSlot = ({ scheduleId, slotKey }: InjectionLogInput): SlotReference | null =>
+  scheduleId && slotKey ? { scheduleId, slotKey } : null;
 
 /** Every timing that has slots, oldest first: the earlier ones, and the current one if active. */
 export function listRevisions(schedule: Schedule): Revision[] {

@@ -17,7 +17,7 @@ export type Occurrence = {
   cadenceDay: number;
 };
 
-export type ScheduleState = 'active' | 'paused' | 'ended' | 'archived';
+type ScheduleState = 'active' | 'paused' | 'ended' | 'archived';
 
 export function getScheduleState(schedule: Schedule, today: LocalDate): ScheduleState {
   if (schedule.archivedAt) return 'archived';

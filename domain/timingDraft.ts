@@ -3,7 +3,7 @@ import range from 'lodash/range';
 
 import type { LocalDate, LocalTime } from '../types/fields';
 import type { Frequency, Timing, Weekday } from '../types/schedule';
-import type { DecimalSeparator } from './decimal';
+import { type DecimalSeparator, formatDecimal } from './decimal';
 import { getLocalDate, getLocalTime, toEpochDay, toLocalDate, toWeekday } from './localTime';
 import { getAnchorDay, getDefaultWeekdayPair, getWeekdays } from './timing';
 
@@ -58,7 +58,7 @@ export const getSecondTime = (draft: TimingDraft): LocalTime | null =>
 export const toTimingDraft = (timing: Timing, separator: DecimalSeparator): TimingDraft => ({
   pattern: timing.cycle ? 'cycle' : timing.frequency,
   intervalDaysText:
-    timing.frequency === 'custom' ? String(timing.intervalHours / 24).replace('.', separator) : '',
+    timing.frequency === 'custom' ? formatDecimal(timing.intervalHours / 24, separator) : '',
   onDaysText: String(timing.cycle?.onDayCount ?? ''),
   offDaysText: String(timing.cycle?.offDayCount ?? ''),
   weekdays: getWeekdays(timing),

@@ -32,8 +32,7 @@ export type TimingErrors = {
 };
 
 /** `timing` is null for "as needed". */
-export type TimingResult =
-  { ok: true; timing: Timing | null } | { ok: false; errors: TimingErrors };
+type TimingResult = { ok: true; timing: Timing | null } | { ok: false; errors: TimingErrors };
 
 /** The fields of a timing that decide which days are planned. */
 type Cadence = Pick<Timing, 'frequency' | 'intervalHours' | 'weekdays' | 'cycle'>;

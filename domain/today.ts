@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../constants/time';
+import { DAY_MS, DAYS_PER_WEEK, HOUR_MS, MINUTE_MS } from '../constants/time';
 import type { Compound } from '../types/compound';
 import type { LocalDate } from '../types/fields';
 import type { InjectionLog } from '../types/injectionLog';
@@ -16,8 +16,6 @@ import { suggestSite } from './rotation';
 import { findNextSlot, listPendingSlots, type SlotContext } from './slotStatus';
 import { findCurrentSchedule } from './timing';
 import { getExpiryWarningDate, listUsableVials, type VialStatus } from './vials';
-
-export const DAYS_PER_WEEK = 7;
 
 /** Most urgent first. `unconfirmed` is a past slot that a lost log may have filled. */
 export const URGENCIES = ['overdue', 'unconfirmed', 'dueToday', 'dueLater'] as const;

@@ -2,7 +2,12 @@ import { DEFAULT_LOW_THRESHOLD } from '../constants/limits';
 import type { Compound } from '../types/compound';
 import type { LocalDate } from '../types/fields';
 import type { Vial, VialInput } from '../types/vial';
-import { type DecimalSeparator, parseDecimal, parseNonNegativeDecimal } from './decimal';
+import {
+  type DecimalSeparator,
+  formatDecimal,
+  parseDecimal,
+  parseNonNegativeDecimal,
+} from './decimal';
 import { type FieldResult, parseWholeNumber } from './fieldValidation';
 import type { VialStatus } from './vials';
 import { toHundredths } from './volume';
@@ -34,7 +39,7 @@ export const createVialDraft = (compound: Compound, today: LocalDate): VialDraft
 export const toVialDraft = (vial: Vial, separator: DecimalSeparator): VialDraft => ({
   compoundId: vial.compoundId,
   unit: vial.totalMl === null ? 'doses' : 'ml',
-  totalText: String(vial.totalMl ?? vial.totalDoses).replace('.', separator),
+  totalText: formatDecimal(vial.totalMl ?? vial.totalDoses, separator),
   openedAt: vial.openedAt,
   expiresAt: vial.expiresAt,
   lowThresholdText: String(vial.lowThreshold),

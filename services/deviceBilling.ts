@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '../constants/time';
 import type { StoreBillingModule, StoreProduct } from '../modules/store-billing/storeBillingModule';
 import { BillingError, type Billing, type BillingStatus, type Plan, type PlanId } from './billing';
 
@@ -11,7 +12,6 @@ const PRODUCT_IDS = Object.values(PRODUCT_ID_BY_PLAN_ID);
 const QUERY_TIMEOUT_MS = 15_000;
 
 const TRIAL_PERIOD_PATTERN = /^P(?:(\d+)Y)?(?:(\d+)M)?(?:(\d+)W)?(?:(\d+)D)?$/;
-const DAYS_PER_WEEK = 7;
 
 /** Play Billing can mix weeks and days: a ten-day trial may be `P1W3D`. */
 function parseTrialPeriod(period: string | null): Plan['trial'] {

@@ -1,4 +1,4 @@
-export type ActionErrorCode =
+type ActionErrorCode =
   | 'writeFailed'
   | 'storageBlocked'
   | 'slotAlreadyLogged'

@@ -1,7 +1,7 @@
 import type { i18n as I18n } from 'i18next';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { getLocalDate } from '../domain/localTime';
+import { getToday } from '../domain/localTime';
 import { getSlotId } from '../domain/slots';
 import type { SlotContext } from '../domain/slotStatus';
 import type { LocalDate } from '../types/fields';
@@ -24,8 +24,7 @@ function createSelector<Input, Output>(
   };
 }
 
-export const selectToday = (state: AppState): LocalDate =>
-  getLocalDate(state.nowMs, state.timeZone);
+export const selectToday = (state: AppState): LocalDate => getToday(state);
 
 const selectSkippedSlotIds = createSelector(
   ({ skippedSlots }) => ({ skippedSlots }),

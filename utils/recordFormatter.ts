@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { formatDecimal } from '../domain/decimal';
 import { getWeekdays } from '../domain/timing';
 import type { VialStatus } from '../domain/vials';
 import type { Compound } from '../types/compound';
@@ -16,12 +17,8 @@ const appendUnit = (amountText: string, unit: string): string =>
   unit === '' || /\p{L}\p{M}*$/u.test(amountText) ? amountText : `${amountText} ${unit}`;
 
 export function createRecordFormatter(t: TFunction, options: DisplayOptions, dates: DateFormatter) {
-  /** Without grouping, so that `parseDecimal` reads the result back. */
   const formatNumber = (value: number, fractionDigitCount?: number): string =>
-    (fractionDigitCount === undefined ? String(value) : value.toFixed(fractionDigitCount)).replace(
-      '.',
-      options.decimalSeparator,
-    );
+    formatDecimal(value, options.decimalSeparator, fractionDigitCount);
 
   /** An injected volume without its unit: "0.50" or "< 0.01". */
   const formatVolume = (volumeMl: number): string =>

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useCompoundDraft } from '../../components/compoundFields/useCompoundDraft';
-import { createCompoundDraft, mergeSiteIds, toCompoundDraft } from '../../domain/compoundDraft';
+import { createCompoundDraft, toCompoundDraft } from '../../domain/compoundDraft';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSubmit } from '../../hooks/useSubmit';
-import type { Compound, CompoundInput } from '../../types/compound';
+import type { Compound } from '../../types/compound';
 
 /** Edits `compound`, or without one adds an as-needed compound. */
 export function useCompoundForm(compound: Compound | undefined) {
@@ -25,18 +25,12 @@ export function useCompoundForm(compound: Compound | undefined) {
   );
   const { allowLeaving } = useDiscardGuard(state.isDirty);
 
-  function storeCompound(input: CompoundInput): Promise<unknown> {
-    if (!compound) return actions.addRoutine(input, null);
-    const siteIds = mergeSiteIds(compound, input.siteIds, records);
-    return actions.updateCompound({ ...input, siteIds }, input.siteIds);
-  }
-
   function saveCompound() {
     const { input } = state;
     if (!input) return state.revealErrors();
     if (compound && !state.isDirty) return navigation.goBack();
     void submit(async () => {
-      await storeCompound(input);
+      await (compound ? actions.updateCompound(input) : actions.addRoutine(input, null));
       allowLeaving();
       navigation.goBack();
       showSnackbar({ message: t('routines.compound.saved') });

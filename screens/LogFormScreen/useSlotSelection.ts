@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { getLogSlot, getSelectedSlot, isSameSlot, type LogDraft } from '../../domain/logDraft';
+import { getSelectedSlot, type LogDraft } from '../../domain/logDraft';
 import { matchLogToSlots } from '../../domain/slotMatching';
-import { toSlotReference } from '../../domain/slots';
+import { getLogSlot, isSameSlot, toSlotReference } from '../../domain/slots';
 import { findNextSlot, findTrackedSlot, type SlotContext } from '../../domain/slotStatus';
 import { useAppState } from '../../hooks/useAppStore';
 import { findById } from '../../store/recordLists';

@@ -1,8 +1,8 @@
 import xor from 'lodash/xor';
 
-import { getUpdatedSiteIds, moveSiteId } from '../../domain/siteList';
+import { moveSiteId } from '../../domain/siteList';
 import { announceMessage } from '../../hooks/useAnnouncement';
-import { useActions, useAppState } from '../../hooks/useAppStore';
+import { useActions } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSubmitWithSnackbar } from '../../hooks/useSubmit';
@@ -17,7 +17,6 @@ export type SiteCommands = ReturnType<typeof useSiteCommands>;
 export function useSiteCommands(compound: Compound | null, rotationIds: string[]) {
   const { t, formatSiteName } = useFormatter();
   const actions = useActions();
-  const sites = useAppState((state) => state.sites);
   const showSnackbar = useSnackbar();
   const { submit } = useSubmitWithSnackbar();
 
@@ -61,15 +60,7 @@ export function useSiteCommands(compound: Compound | null, rotationIds: string[]
     // A compound with no listed site would use all of them.
     if (selectedIds.length === 0)
       return showSnackbar({ message: t('sites.routineSites.noneChosen') });
-    await submit(async () => {
-      const siteIds = getUpdatedSiteIds(compound, selectedIds, sites);
-      await actions.updateCompound({ ...compound, siteIds });
-      // `updateCompound` enables only the sites that the compound did not list before.
-      const reselectedIds = selectedIds.filter(
-        (id) => compound.siteIds.includes(id) && !rotationIds.includes(id),
-      );
-      for (const id of reselectedIds) await actions.setSiteEnabled(id, true);
-    });
+    await submit(() => actions.updateCompound({ ...compound, siteIds: selectedIds }));
   }
 
   const addToRotation = (site: Site) => setRotationSites([...rotationIds, site.id]);

@@ -1,7 +1,7 @@
+import { DAYS_PER_WEEK } from '../../constants/time';
 import { countDaysBetween, getLocalDate } from '../../domain/localTime';
 import {
   type CompoundSummary,
-  DAYS_PER_WEEK,
   type DueItem,
   getCountdownMs,
   getOverdueDurationMs,

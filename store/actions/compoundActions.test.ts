@@ -68,7 +68,9 @@ describe('editing a compound', () => {
     const store = await startStoreWithRecords();
     await store.actions.setSiteEnabled('thigh-R', false);
 
-    await store.actions.updateCompound(buildHormone({ concentrationMgPerMl: 250 }));
+    await store.actions.updateCompound(
+      buildHormone({ concentrationMgPerMl: 250, siteIds: ['thigh-L'] }),
+    );
 
     expect(listEnabledSiteIds(store)).toEqual(['thigh-L']);
   });

@@ -1,3 +1,4 @@
+import { mergeSiteIds } from '../../domain/compoundDraft';
 import { toTimestamp } from '../../domain/localTime';
 import { applySiteSelection, listRotationSites } from '../../domain/rotation';
 import { archiveSchedule, createSchedule } from '../../domain/scheduleRevision';
@@ -14,14 +15,11 @@ import type { StoreContext } from '../storeContext';
 const hasLogs = (state: AppState, compoundId: string): boolean =>
   state.logIndex.byCompoundId.has(compoundId);
 
-function computeSaveChanges(
-  state: AppState,
-  input: CompoundInput,
-  selectedSiteIds?: string[],
-): RecordChanges {
+function computeSaveChanges(state: AppState, input: CompoundInput): RecordChanges {
   const stored = findById(state.compounds, input.id);
   const compounds = upsertById(state.compounds, {
     ...input,
+    siteIds: stored ? mergeSiteIds(stored, input.siteIds, state) : input.siteIds,
     kind: stored && hasLogs(state, stored.id) ? stored.kind : input.kind,
     createdAt: stored?.createdAt ?? toTimestamp(state.nowMs),
     archivedAt: stored?.archivedAt ?? null,
@@ -29,9 +27,7 @@ function computeSaveChanges(
   const previousSites =
     stored && input.siteIds.length ? listRotationSites(stored, state.sites, state.compounds) : [];
   const selection = {
-    selectedSiteIds:
-      selectedSiteIds ??
-      input.siteIds.filter((id) => !stored?.siteIds.includes(id) || findById(previousSites, id)),
+    selectedSiteIds: input.siteIds,
     releasedSiteIds: previousSites.map(({ id }) => id),
   };
   return { sites: applySiteSelection(state.sites, selection, compounds), compounds };
@@ -78,11 +74,11 @@ export function createCompoundActions({ commit, services }: StoreContext) {
   }
 
   /**
-   * Enables `selectedSiteIds`, or without them the newly listed sites. The kind stays as it is once
-   * the compound has logs.
+   * `input.siteIds` are the sites that the user has selected for the rotation, and are enabled. The
+   * kind stays as it is once the compound has logs.
    */
-  const updateCompound = (input: CompoundInput, selectedSiteIds?: string[]) =>
-    commit((state) => computeSaveChanges(state, input, selectedSiteIds));
+  const updateCompound = (input: CompoundInput) =>
+    commit((state) => computeSaveChanges(state, input));
 
   /** A compound that has logs, or may have unread ones, is archived so that History keeps its name. */
   const deleteCompound = (compoundId: string) =>

@@ -2,6 +2,7 @@ import { toTimestamp } from '../../domain/localTime';
 import { findLogById, findSlotLog } from '../../domain/logIndex';
 import { replaceLog } from '../../domain/logPage';
 import { isTooFarInFuture } from '../../domain/slotMatching';
+import { getLogSlot, isSameSlot } from '../../domain/slots';
 import { getVialStatus } from '../../domain/vials';
 import type { InjectionLog, InjectionLogInput } from '../../types/injectionLog';
 import { ActionError } from '../actionError';
@@ -13,17 +14,13 @@ import type { StoreContext } from '../storeContext';
 
 /** Checks only what `input` changes, so that a stored log always stays editable. */
 function assertCanSave(input: InjectionLogInput, storedLog: InjectionLog | null, state: AppState) {
-  const { scheduleId, slotKey, vialId, takenAt } = input;
+  const { vialId, takenAt } = input;
   if (takenAt !== storedLog?.takenAt && isTooFarInFuture(Date.parse(takenAt), state.nowMs)) {
     throw new ActionError('futureTime');
   }
-  const isSameSlot = scheduleId === storedLog?.scheduleId && slotKey === storedLog.slotKey;
-  if (
-    !isSameSlot &&
-    scheduleId &&
-    slotKey &&
-    findSlotLog(state.logIndex, { scheduleId, slotKey })
-  ) {
+  const slot = getLogSlot(input);
+  const keepsSlot = isSameSlot(slot, storedLog && getLogSlot(storedLog));
+  if (slot && !keepsSlot && findSlotLog(state.logIndex, slot)) {
     throw new ActionError('slotAlreadyLogged');
   }
   const newVial = vialId === storedLog?.vialId ? undefined : findById(state.vials, vialId);

@@ -1,6 +1,6 @@
 import { toTimestamp } from '../../domain/localTime';
 import { createSnooze } from '../../domain/reminderTime';
-import { getSlotId } from '../../domain/slots';
+import { isSameSlot } from '../../domain/slots';
 import { findTrackedSlot } from '../../domain/slotStatus';
 import type { SlotReference } from '../../types/slot';
 import { ActionError } from '../actionError';
@@ -9,7 +9,7 @@ import { selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
 
 const omitSlot = <Item extends SlotReference>(items: Item[], slot: SlotReference): Item[] =>
-  items.filter((item) => getSlotId(item) !== getSlotId(slot));
+  items.filter((item) => !isSameSlot(item, slot));
 
 /** Null where the slot no longer exists or is already skipped. */
 function findActionableSlot(state: AppState, reference: SlotReference) {

@@ -3,9 +3,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useShallow } from 'zustand/react/shallow';
 
 import { DayCell } from '../../../components/DayCell';
+import { DAYS_PER_WEEK } from '../../../constants/time';
 import { listDayStatuses } from '../../../domain/dayStatus';
 import { addDays } from '../../../domain/localTime';
-import { DAYS_PER_WEEK, getWeekStartDate } from '../../../domain/today';
+import { getWeekStartDate } from '../../../domain/today';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
