@@ -28,10 +28,7 @@ const createTabOptions = (title: string, Glyph: IconComponent): BottomTabNavigat
 export function TabNavigator() {
   const { t } = useTranslation();
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-    >
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen
         name="Today"
         component={TodayScreen}
