@@ -105,3 +105,21 @@ test('after a lapse every schedule keeps reminding', async () => {
     'reminder/b/2027-01-18#0',
   ]);
 });
+
+test('a user who never had Pro has no date on which it ended', async () => {
+  const store = await startStoreWithRecords();
+
+  await store.actions.refreshBillingStatus();
+
+  expect(getSettings(store).proEndedAt).toBeNull();
+});
+
+test('the date on which Pro ended stays when the status is read again', async () => {
+  const store = await startStoreWithRecords({}, { seed: grantPro });
+  await lapseSubscription(store);
+  await store.setTime('2027-02-01T08:00:00+01:00');
+
+  await store.actions.refreshBillingStatus();
+
+  expect(getSettings(store).proEndedAt).toBe('2027-01-14T06:20:00.000Z');
+});
