@@ -2,8 +2,12 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import { de } from '../assets/locales/de/translation';
+import { loadGerman } from '../assets/locales/de/translation';
 import { en } from '../assets/locales/en/translation';
+import { loadSpanish } from '../assets/locales/es/translation';
+import { loadFrench } from '../assets/locales/fr/translation';
+import { loadPortuguese } from '../assets/locales/pt/translation';
+import type { Language } from '../types/settings';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,12 +15,27 @@ declare module 'i18next' {
   }
 }
 
+/** i18next reads `translation` on the first lookup, so an unused language is never evaluated. */
+const createLazyResource = (loadTranslation: () => typeof en) => ({
+  get translation() {
+    return loadTranslation();
+  },
+});
+
+const RESOURCES: Record<Language, { translation: typeof en }> = {
+  en: { translation: en },
+  de: createLazyResource(loadGerman),
+  es: createLazyResource(loadSpanish),
+  fr: createLazyResource(loadFrench),
+  pt: createLazyResource(loadPortuguese),
+};
+
 export function createI18n(): I18n {
   const i18n = createInstance();
   void i18n.init({
     lng: 'en',
     fallbackLng: 'en',
-    resources: { en: { translation: en }, de: { translation: de } },
+    resources: RESOURCES,
     initAsync: false,
     // Text components and notifications show plain text; the PDF report escapes its own values.
     interpolation: { escapeValue: false },

@@ -1,39 +1,22 @@
-import backup from './backup.json';
-import exportText from './export.json';
-import format from './format.json';
-import history from './history.json';
-import legal from './legal.json';
-import logForm from './logForm.json';
-import notification from './notification.json';
-import paywall from './paywall.json';
-import reminders from './reminders.json';
-import routines from './routines.json';
-import settings from './settings.json';
-import sites from './sites.json';
-import storage from './storage.json';
-import today from './today.json';
-import ui from './ui.json';
-import validation from './validation.json';
-import vials from './vials.json';
-import welcome from './welcome.json';
+import once from 'lodash/once';
 
-export const de = {
-  backup,
-  export: exportText,
-  format,
-  history,
-  legal,
-  logForm,
-  notification,
-  paywall,
-  reminders,
-  routines,
-  settings,
-  sites,
-  storage,
-  today,
-  ui,
-  validation,
-  vials,
-  welcome,
-};
+export const loadGerman = once(() => ({
+  backup: require('./backup.json'),
+  export: require('./export.json'),
+  format: require('./format.json'),
+  history: require('./history.json'),
+  legal: require('./legal.json'),
+  logForm: require('./logForm.json'),
+  notification: require('./notification.json'),
+  paywall: require('./paywall.json'),
+  reminders: require('./reminders.json'),
+  routines: require('./routines.json'),
+  settings: require('./settings.json'),
+  sites: require('./sites.json'),
+  storage: require('./storage.json'),
+  today: require('./today.json'),
+  ui: require('./ui.json'),
+  validation: require('./validation.json'),
+  vials: require('./vials.json'),
+  welcome: require('./welcome.json'),
+}));
