@@ -19,6 +19,7 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
   const { t, timeZone } = formatter;
   const { getCompoundName, getSiteName } = createNameLookups(records, formatter);
   const formatFrequency = memoize(formatter.formatFrequency);
+  const formatUnit = memoize(formatter.formatUnit);
   const routeNames = { IM: t('format.route.IM'), SC: t('format.route.SC') };
   const unknownName = t('export.unknownRecord');
 
@@ -44,7 +45,7 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
     takenAt: (log) => toOffsetTimestamp(log.takenAt, timeZone),
     compoundId: (log) => getCompoundName(log.compoundId),
     amountText: (log) => log.amountText,
-    unit: (log) => log.unit,
+    unit: (log) => formatUnit(log.unit),
     amountMg: (log) => log.amountMg,
     concentrationMgPerMl: (log) => log.concentrationMgPerMl,
     volumeMl: (log) => log.volumeMl,

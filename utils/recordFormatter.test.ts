@@ -33,6 +33,16 @@ test("a hormone amount uses the phone's decimal separator", () => {
   expect(commaFormatter.formatAmount(buildLog({ amountMg: 12.5 }))).toBe('12,5 mg');
 });
 
+test.each([
+  ['IU', '10 IE'],
+  ['units', '10 Einheiten'],
+  ['mcg', '10 mcg'],
+])('the unit "%s" is shown in German as "%s"', (unit, expected) => {
+  const log = buildPeptideLog({ amountText: '10', unit });
+
+  expect(buildFormatter({ language: 'de' }).formatAmount(log)).toBe(expected);
+});
+
 test('a large number has no grouping', () => {
   expect(formatter.formatConcentration(1000)).toBe('1000 mg/ml');
 });

@@ -29,11 +29,15 @@ export function createRecordFormatter(t: TFunction, options: DisplayOptions, dat
   const formatConcentration = (concentrationMgPerMl: number): string =>
     `${formatNumber(concentrationMgPerMl)} mg/ml`;
 
+  /** Metric symbols and units from a restored record read the same in every language. */
+  const formatUnit = (unit: string): string =>
+    unit === 'IU' || unit === 'units' ? t(`format.unit.${unit}`) : unit;
+
   const formatAmount = ({ amountMg, amountText, unit }: InjectionLog): string =>
-    appendUnit(amountMg === null ? amountText : formatNumber(amountMg), unit);
+    appendUnit(amountMg === null ? amountText : formatNumber(amountMg), formatUnit(unit));
 
   const formatPlannedAmount = ({ defaultAmount, defaultUnit }: Compound): string | null =>
-    defaultAmount === '' ? null : appendUnit(defaultAmount, defaultUnit);
+    defaultAmount === '' ? null : appendUnit(defaultAmount, formatUnit(defaultUnit));
 
   /** "2 doses left" or "6.20 ml left" */
   const formatVialRemainder = ({ unit, remainingAmount }: VialStatus): string =>
@@ -81,6 +85,7 @@ export function createRecordFormatter(t: TFunction, options: DisplayOptions, dat
     formatNumber,
     formatVolume,
     formatConcentration,
+    formatUnit,
     formatAmount,
     formatPlannedAmount,
     formatVialRemainder,

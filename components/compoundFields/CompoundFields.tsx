@@ -1,11 +1,11 @@
 import compact from 'lodash/compact';
 import union from 'lodash/union';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MAX_AMOUNT_LENGTH, MAX_NAME_LENGTH } from '../../constants/limits';
 import { HORMONE_UNIT, PEPTIDE_UNITS } from '../../constants/presets';
 import { selectPreset } from '../../domain/compoundDraft';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useRefusalEffect } from '../../hooks/useRefusalEffect';
 import { SelectField } from '../SelectField';
 import { TextField, type TextFieldHandle } from '../TextField';
@@ -14,7 +14,7 @@ import type { CompoundDraftState } from './useCompoundDraft';
 
 /** The name, concentration and planned amount of a compound. */
 export function CompoundFields({ state }: { state: CompoundDraftState }) {
-  const { t } = useTranslation();
+  const { t, formatUnit } = useFormatter();
   const { draft, errors, updateDraft } = state;
   const nameRef = useRef<TextFieldHandle>(null);
   const concentrationRef = useRef<TextFieldHandle>(null);
@@ -80,7 +80,7 @@ export function CompoundFields({ state }: { state: CompoundDraftState }) {
           label={t('routines.compound.unit')}
           options={[
             { value: null, label: t('routines.compound.noUnit') },
-            ...units.map((unit) => ({ value: unit, label: unit })),
+            ...units.map((unit) => ({ value: unit, label: formatUnit(unit) })),
           ]}
           value={draft.peptideUnit || null}
           onChange={(unit) => updateDraft({ peptideUnit: unit ?? '' })}

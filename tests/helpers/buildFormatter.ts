@@ -4,7 +4,7 @@ import { createI18n } from '../../utils/i18n';
 
 /** British English with a 24-hour clock in Berlin, unless `options` differ. */
 export const buildFormatter = (options: Partial<DisplayOptions> = {}) =>
-  createFormatter(createI18n().getFixedT('en'), {
+  createFormatter(createI18n().getFixedT(options.language ?? 'en'), {
     language: 'en',
     languageTag: 'en-GB',
     decimalSeparator: '.',

@@ -1,12 +1,12 @@
 import union from 'lodash/union';
 import { type Ref, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '../../../components/SelectField';
 import { TextField, type TextFieldHandle } from '../../../components/TextField';
 import { MAX_AMOUNT_LENGTH } from '../../../constants/limits';
 import { PEPTIDE_UNITS } from '../../../constants/presets';
 import type { LogDraft } from '../../../domain/logDraft';
+import { useFormatter } from '../../../hooks/useFormatter';
 import type { UpdateLogDraft } from '../useLogDraft';
 
 type PeptideFieldsProps = {
@@ -24,7 +24,7 @@ export function PeptideFields({
   amountRef,
   onChange,
 }: PeptideFieldsProps) {
-  const { t } = useTranslation();
+  const { t, formatUnit } = useFormatter();
   // A restored record may carry a unit outside the list.
   const [units] = useState(() => union<string>(PEPTIDE_UNITS, [draft.unit]).filter(Boolean));
   return (
@@ -47,7 +47,7 @@ export function PeptideFields({
         label={t('logForm.unit')}
         options={[
           { value: null, label: t('logForm.noUnit') },
-          ...units.map((unit) => ({ value: unit, label: unit })),
+          ...units.map((unit) => ({ value: unit, label: formatUnit(unit) })),
         ]}
         value={draft.unit || null}
         onChange={(unit) => onChange({ unit: unit ?? '' })}
