@@ -1,4 +1,7 @@
+import { loadFrench } from '../assets/locales/fr/translation';
 import { createI18n } from './i18n';
+
+jest.mock('../assets/locales/fr/translation', () => ({ loadFrench: jest.fn() }));
 
 const { t } = createI18n();
 
@@ -14,3 +17,9 @@ describe.each(['{{x}}', '{{lastItem}}', '{{items}}', '$t(format.today)', '$&', "
     });
   },
 );
+
+test('a language is loaded only when it is used', async () => {
+  await createI18n().changeLanguage('de');
+
+  expect(loadFrench).not.toHaveBeenCalled();
+});

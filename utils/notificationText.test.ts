@@ -4,10 +4,10 @@ import { toInstantMs } from '../tests/helpers/slotFixtures';
 import { composeRequest, composeTestRequest, getNotificationLabels } from './notificationText';
 
 const KINDS = ['reminder', 'followUp', 'vialLow', 'vialExpiry', 'renewal'];
-const formatter = buildFormatter();
+const englishFormatter = buildFormatter();
 
 /** The slot is due at 08:00 and the notification fires at 09:00. */
-const composeKind = (kind, namedCompounds = []) =>
+const composeKind = (kind, namedCompounds = [], formatter = englishFormatter) =>
   composeRequest(
     {
       id: kind,
@@ -25,7 +25,7 @@ const composeKind = (kind, namedCompounds = []) =>
     formatter,
   );
 
-const joinTexts = (requests) =>
+const joinTexts = (requests, formatter) =>
   [
     ...[...requests, composeTestRequest(0, formatter)].flatMap(({ title, body }) => [title, body]),
     ...Object.values(getNotificationLabels(formatter)),
@@ -35,19 +35,33 @@ test('a reminder names the planned time, whenever it fires', () => {
   expect(composeKind('reminder')).toMatchObject({ title: 'Reminder', body: 'Planned for 08:00' });
 });
 
-test('no default text, channel or action reveals what the app is for', () => {
-  expect(joinTexts(KINDS.map((kind) => composeKind(kind)))).not.toMatch(
-    /inject|dose|vial|testosterone|thigh|\bmg\b|\bml\b/i,
-  );
+test.each([
+  ['en', /inject|dose|vial|testosterone|thigh|\bmg\b|\bml\b/i],
+  ['de', /injekt|injiz|spritz|dosis|dosen|ampulle|präparat|testosteron|\bmg\b|\bml\b/i],
+  ['es', /inyec|jeringa|dosis|vial|compuesto|testosterona|\bmg\b|\bml\b/i],
+  ['fr', /inject|piqûre|seringue|dose|flacon|produit|testostérone|\bmg\b|\bml\b/i],
+  ['pt', /inje|aplicaç|seringa|dose|frasco|composto|testosterona|\bmg\b|\bml\b/i],
+])('no default text, channel or action in %s reveals what the app is for', (language, pattern) => {
+  const formatter = buildFormatter({ language });
+  const requests = KINDS.map((kind) => composeKind(kind, [], formatter));
+
+  expect(joinTexts(requests, formatter)).not.toMatch(pattern);
 });
 
-test('no text says "take", with names shown or not', () => {
+test.each([
+  ['en', /\btak(e|en|ing)\b/i],
+  ['de', /nimm|nehm|nomm|nahme/i],
+  ['es', /\btom[aeo]/i],
+  ['fr', /\b(pren|pris)/i],
+  ['pt', /\btom[aeo]/i],
+])('no text in %s says "take", with names shown or not', (language, pattern) => {
+  const formatter = buildFormatter({ language });
   const requests = KINDS.flatMap((kind) => [
-    composeKind(kind),
-    composeKind(kind, [buildHormone()]),
+    composeKind(kind, [], formatter),
+    composeKind(kind, [buildHormone()], formatter),
   ]);
 
-  expect(joinTexts(requests)).not.toMatch(/\btak(e|en|ing)\b/i);
+  expect(joinTexts(requests, formatter)).not.toMatch(pattern);
 });
 
 test.each([
