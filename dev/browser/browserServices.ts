@@ -11,6 +11,7 @@ import { applyScenarios } from '../scenarios';
 import { BrowserPicker } from './BrowserPicker';
 import { browserClock, forwardLifecycleEvents, getBrowserLocale } from './browserEnvironment';
 import { browserFileTransport } from './browserFileTransport';
+import { getLaunchData } from './launchData';
 import { loadNotificationState, saveNotificationState } from './notificationState';
 
 const MAX_ID_SEED = 0xffffffff;
@@ -32,8 +33,15 @@ export async function createBrowserServices(): Promise<AppServices> {
 }
 
 function createBrowserFakes(): FakeServices {
+  const launchData = getLaunchData();
   const clock = createFakeClock(browserClock);
-  const fakes = createFakeServices({ platform: PLATFORM, clock, locale: getBrowserLocale() });
+  if (launchData) clock.setTime(launchData.time);
+  const fakes = createFakeServices({
+    platform: PLATFORM,
+    clock,
+    locale: getBrowserLocale(),
+    storedValues: launchData?.storedValues,
+  });
   forwardLifecycleEvents(fakes.lifecycle);
   return {
     ...fakes,
