@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../theme/metrics';
 import type { Tone } from '../theme/tones';
@@ -8,6 +8,9 @@ import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
+
+/** In a shorter window the icon would push actions out of view. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 640;
 
 export type SheetAction = {
   label: string;
@@ -27,10 +30,11 @@ type ActionSheetProps = {
 };
 
 export function ActionSheet({ isOpen, onClose, title, subtitle, icon, actions }: ActionSheetProps) {
+  const hasRoomForIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title} isTitleHidden>
       <View style={styles.header}>
-        {icon && <IconTile icon={icon} tone="primary" size="large" />}
+        {icon && hasRoomForIcon && <IconTile icon={icon} tone="primary" size="large" />}
         <View>
           <AppText role="heading" variant="heading" align="center">
             {title}

@@ -2,7 +2,13 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '../theme/colors';
 import { useTheme } from '../theme/themeContext';
-import { FONT_FAMILIES, type FontWeight, type TextVariant, TYPOGRAPHY } from '../theme/typography';
+import {
+  FONT_FAMILIES,
+  type FontWeight,
+  MAX_FONT_SCALES,
+  type TextVariant,
+  TYPOGRAPHY,
+} from '../theme/typography';
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -25,6 +31,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         styles[variant],

@@ -8,7 +8,8 @@ import { Button } from './Button';
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 
-const MAX_TEXT_WIDTH = 320;
+const MAX_TEXT_WIDTH = 280;
+const MIN_ACTION_WIDTH = 160;
 
 type EmptyStateProps = {
   title: string;
@@ -57,8 +58,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.lg,
-    padding: SPACING.xxl,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xxl,
   },
   texts: { maxWidth: MAX_TEXT_WIDTH, gap: SPACING.xs },
-  actions: { maxWidth: '100%', gap: SPACING.xs },
+  actions: { minWidth: MIN_ACTION_WIDTH, maxWidth: '100%', gap: SPACING.xs },
 });

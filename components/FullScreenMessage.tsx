@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { SPACING } from '../theme/metrics';
 import { EmptyState } from './EmptyState';
 
 /** A whole screen that needs no navigator. */
@@ -19,5 +20,5 @@ export function FullScreenMessage(props: ComponentProps<typeof EmptyState>) {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
 }));

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { ColorToken } from '../theme/colors';
 import { RADIUS, SIZES } from '../theme/metrics';
 import { useTheme } from '../theme/themeContext';
 import { type Tone, useToneColors } from '../theme/tones';
@@ -11,17 +12,23 @@ const DIMENSIONS = {
   large: { tileSize: 64, iconSize: 32, borderRadius: RADIUS.card },
 };
 
-type IconTileProps = { icon: IconComponent; tone?: Tone; size?: keyof typeof DIMENSIONS };
+type IconTileProps = {
+  icon: IconComponent;
+  tone?: Tone;
+  /** Replaces the tint of `tone`, on a card that has the same one. */
+  fill?: ColorToken;
+  size?: keyof typeof DIMENSIONS;
+};
 
-export function IconTile({ icon, tone = 'neutral', size = 'medium' }: IconTileProps) {
+export function IconTile({ icon, tone = 'neutral', fill, size = 'medium' }: IconTileProps) {
   const { colors } = useTheme();
-  const { fill, foreground } = useToneColors(tone);
+  const { fill: tint, foreground } = useToneColors(tone);
   const { tileSize, iconSize, borderRadius } = DIMENSIONS[size];
   return (
     <View
       style={[
         styles.tile,
-        { width: tileSize, height: tileSize, borderRadius, backgroundColor: colors[fill] },
+        { width: tileSize, height: tileSize, borderRadius, backgroundColor: colors[fill ?? tint] },
       ]}
     >
       <Icon icon={icon} color={foreground} size={iconSize} />

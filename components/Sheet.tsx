@@ -18,6 +18,9 @@ import { Button } from './Button';
 
 const ANIMATION_CONFIG = { duration: MOTION_MS.long };
 
+/** Aligns the text of rows, which have their own padding, with the title of their sheet. */
+export const SHEET_ROWS_STYLE = { marginHorizontal: -SPACING.md };
+
 type SheetProps = PropsWithChildren<{
   isOpen: boolean;
   onClose(): void;

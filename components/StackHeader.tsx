@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../theme/metrics';
+import { COLUMN_MAX_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -44,7 +45,12 @@ export function StackHeader({
       <View style={styles.center}>
         {headerCenter}
         {title ? (
-          <AppText role="heading" variant="heading" align="center">
+          <AppText
+            role="heading"
+            variant="heading"
+            align="center"
+            maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
         ) : null}

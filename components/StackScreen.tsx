@@ -11,6 +11,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { SPACING } from '../theme/metrics';
 import { NeutralFillContext } from '../theme/tones';
 import { ScreenBody } from './ScreenBody';
+import { ScreenFrame } from './ScreenFrame';
 import { Snackbar } from './Snackbar';
 import { StackHeader, type StackHeaderProps } from './StackHeader';
 
@@ -40,11 +41,17 @@ export function StackScreen({
   const insets = useSafeAreaInsets();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isContentBeneathFooter = Math.round(contentHeight - bodyHeight) > SPACING.lg;
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <ScreenFrame>
       <StackHeader {...headerProps} />
-      <View style={[styles.body, { marginBottom: footerHeight }]}>
+      <View
+        onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
+        style={[styles.body, { marginBottom: footerHeight }]}
+      >
         <ScreenBody
           headerContent={headerContent}
           isScrollable={isScrollable}
@@ -54,6 +61,7 @@ export function StackScreen({
               {...props}
               ref={scrollRef}
               bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
               keyboardShouldPersistTaps="handled"
               // A screen of text alone has no control through which a keyboard could scroll it.
               tabIndex={0}
@@ -74,18 +82,21 @@ export function StackScreen({
         {footer ? (
           <View
             onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
+            style={[
+              styles.footer,
+              isContentBeneathFooter && styles.dividedFooter,
+              { paddingBottom: insets.bottom + SPACING.md },
+            ]}
           >
             <NeutralFillContext value="card">{footer}</NeutralFillContext>
           </View>
         ) : null}
       </KeyboardStickyView>
-    </View>
+    </ScreenFrame>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   overlay: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   snackbar: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm, pointerEvents: 'box-none' },
@@ -93,6 +104,9 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.panel,
     backgroundColor: colors.panel,
   },
+  dividedFooter: { borderTopColor: colors.divider },
 }));

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { type AnimatedRef } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '../theme/createThemedStyles';
 import { SIZES, SPACING } from '../theme/metrics';
 import { ScreenBody } from './ScreenBody';
+import { ScreenFrame } from './ScreenFrame';
 import { ScreenTitle } from './ScreenTitle';
 import { Snackbar } from './Snackbar';
 
-const HEADER_MIN_HEIGHT = 70;
+/** That of a header with an eyebrow, so that the panel stays in place between tabs. */
+const HEADER_MIN_HEIGHT = 74;
 
 type TabScreenProps = {
   title: string;
@@ -34,10 +34,8 @@ export function TabScreen({
   scrollRef,
   children,
 }: TabScreenProps) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <ScreenFrame>
       <View style={styles.header}>
         <View style={styles.title}>
           <ScreenTitle title={title} eyebrow={eyebrow} />
@@ -56,12 +54,11 @@ export function TabScreen({
         <Snackbar />
         {floatingButton}
       </View>
-    </View>
+    </ScreenFrame>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+const styles = StyleSheet.create({
   header: {
     minHeight: HEADER_MIN_HEIGHT,
     flexDirection: 'row',
@@ -80,4 +77,4 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     pointerEvents: 'box-none',
   },
-}));
+});

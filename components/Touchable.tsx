@@ -14,7 +14,7 @@ import { useTheme } from '../theme/themeContext';
 type TouchableProps = Omit<PressableProps, 'style' | 'children'> & {
   fill?: ColorToken;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 /** The base of every control. A press tints the surface beneath the text, which never fades. */

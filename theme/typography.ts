@@ -21,8 +21,18 @@ export const TYPOGRAPHY = {
   badge: { fontFamily: medium, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
+/** For an amount that is too long for its tile in display type. */
+export const LONG_AMOUNT_FONT_SIZE = 24;
+
 /** The limit for text in a row of fixed columns, such as the tabs and the days of a week. */
 export const COLUMN_MAX_FONT_SCALE = 1.3;
+
+/** Large type grows less than body text, as in both systems, so that its words fit a line. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.4,
+  heading: 1.8,
+};
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 export type FontWeight = keyof typeof FONT_FAMILIES;

@@ -2,9 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
@@ -16,6 +14,7 @@ import { useLimitedNavigation } from '../../hooks/useLimitedNavigation';
 import { useToday } from '../../hooks/useToday';
 import type { TabRouteProps } from '../../navigation/routes';
 import { findById } from '../../store/recordLists';
+import { AddCompoundRow } from './components/AddCompoundRow';
 import { RoutineCard } from './components/RoutineCard';
 import { RoutineSheet } from './components/RoutineSheet';
 
@@ -29,14 +28,7 @@ export function RoutinesScreen({ navigation }: TabRouteProps<'Routines'>) {
   const selectedCompound = findById(compounds, selectedId);
 
   const addRoutine = () => navigateWithinLimits({ name: 'Setup' });
-  const addCompoundButton = (
-    <Button
-      label={t('routines.addCompound')}
-      variant="text"
-      isCompact
-      onPress={() => navigation.navigate('CompoundForm')}
-    />
-  );
+  const addCompound = () => navigation.navigate('CompoundForm');
 
   if (compounds.length === 0) {
     return (
@@ -47,7 +39,7 @@ export function RoutinesScreen({ navigation }: TabRouteProps<'Routines'>) {
           message={t('routines.empty.message')}
           action={{ label: t('routines.addRoutine'), icon: Plus, onPress: addRoutine }}
         >
-          {addCompoundButton}
+          <Button label={t('routines.addCompound')} variant="text" onPress={addCompound} />
         </EmptyState>
       </TabScreen>
     );
@@ -67,12 +59,7 @@ export function RoutinesScreen({ navigation }: TabRouteProps<'Routines'>) {
           onPress={setSelectedId}
         />
       ))}
-      <View>
-        {addCompoundButton}
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('routines.addCompoundHint')}
-        </AppText>
-      </View>
+      <AddCompoundRow onPress={addCompound} />
       {selectedCompound && (
         <RoutineSheet
           compound={selectedCompound}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { RadioRowGroup } from '../../../components/RadioRowGroup';
-import { Sheet } from '../../../components/Sheet';
+import { Sheet, SHEET_ROWS_STYLE } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
 import { findLatestLog, type LogIndex } from '../../../domain/logIndex';
 import { useAppState } from '../../../hooks/useAppStore';
@@ -84,16 +84,18 @@ export const CompoundHeader = memo(function CompoundHeader({
         onClose={() => setIsPicking(false)}
         title={t('logForm.compound.label')}
       >
-        <RadioRowGroup
-          accessibilityLabel={t('logForm.compound.label')}
-          options={options.map((option) => ({
-            value: option.id,
-            label: formatCompoundName(option),
-            caption: formatLastLogged(option),
-          }))}
-          value={compound.id}
-          onChange={chooseCompound}
-        />
+        <View style={SHEET_ROWS_STYLE}>
+          <RadioRowGroup
+            accessibilityLabel={t('logForm.compound.label')}
+            options={options.map((option) => ({
+              value: option.id,
+              label: formatCompoundName(option),
+              caption: formatLastLogged(option),
+            }))}
+            value={compound.id}
+            onChange={chooseCompound}
+          />
+        </View>
       </Sheet>
     </>
   );

@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { RadioRow } from '../../../components/RadioRow';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
-import { Sheet } from '../../../components/Sheet';
+import { Sheet, SHEET_ROWS_STYLE } from '../../../components/Sheet';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { formatVialDates } from '../../../utils/vialText';
@@ -45,7 +45,7 @@ export const VialRow = memo(function VialRow({ compoundId, selection, onChange }
         onPress={() => setIsPicking(true)}
       />
       <Sheet isOpen={isPicking} onClose={() => setIsPicking(false)} title={t('logForm.vial.label')}>
-        <View role="radiogroup" aria-label={t('logForm.vial.label')}>
+        <View role="radiogroup" aria-label={t('logForm.vial.label')} style={SHEET_ROWS_STYLE}>
           <RowGroup>
             {linkableVials.map((status) => {
               const { opened, expiry } = formatVialDates(status, today, formatter);

@@ -5,11 +5,11 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SIZES, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/themeContext';
 import { useToneColors } from '../../../theme/tones';
+import { LONG_AMOUNT_FONT_SIZE } from '../../../theme/typography';
 import { usePairedFieldStyle } from './FieldPair';
 
 /** A longer volume, such as "< 0.01", does not fit the tile of a small phone in display type. */
 const MAX_LARGE_TEXT_LENGTH = 4;
-const LONG_VOLUME_FONT_SIZE = 24;
 
 type VolumeTileProps = {
   volumeMl: number | null;
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + SIZES.selectedBorder,
     borderRadius: RADIUS.field,
   },
-  longVolume: { fontSize: LONG_VOLUME_FONT_SIZE },
+  longVolume: { fontSize: LONG_AMOUNT_FONT_SIZE },
   // A nested line height would replace that of the whole line on a phone.
   unit: { lineHeight: undefined, letterSpacing: 0 },
 });

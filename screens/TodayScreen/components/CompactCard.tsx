@@ -1,22 +1,22 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
+import { Touchable } from '../../../components/Touchable';
 import type { CompoundSummary, DueItem } from '../../../domain/today';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { SIZES, SPACING } from '../../../theme/metrics';
+import { RADIUS, SPACING } from '../../../theme/metrics';
 import { useCardText } from '../useCardText';
 import { useIsNarrowLayout } from '../useIsNarrowLayout';
 import { SnoozeNote } from './SnoozeNote';
 
 type CompactCardProps = { item: DueItem | CompoundSummary; onLog(): void; onOpenMenu?(): void };
 
+/** A tap beside the button opens the menu. Its target lies beneath the text, which passes taps on. */
 export function CompactCard({ item, onLog, onOpenMenu }: CompactCardProps) {
   const { t, formatCompoundName, formatSiteName } = useFormatter();
   const cardText = useCardText();
@@ -25,62 +25,80 @@ export function CompactCard({ item, onLog, onOpenMenu }: CompactCardProps) {
   const isOverdue = dueItem?.urgency === 'overdue';
   const name = formatCompoundName(item.compound);
 
+  const logButton = (
+    <Button
+      label={t('today.card.logNow')}
+      accessibilityLabel={t('today.card.logNowFor', { name })}
+      variant={isOverdue ? 'danger' : 'tinted'}
+      isCompact
+      onPress={onLog}
+    />
+  );
+
   return (
-    <Card fill={isOverdue ? 'dangerTint' : 'card'} style={[styles.card, !isNarrow && styles.row]}>
-      <View style={[styles.summary, isNarrow ? styles.stackedSummary : styles.fill]}>
-        <IconTile
-          icon={isOverdue ? CircleAlert : Syringe}
-          tone={isOverdue ? 'danger' : 'neutral'}
-        />
-        <View accessible style={styles.fill}>
-          <AppText variant="cardTitle">{name}</AppText>
-          {dueItem && (
-            <AppText
-              variant="caption"
-              color={isOverdue ? 'danger' : 'textSecondary'}
-              weight={isOverdue ? 'semibold' : 'regular'}
-            >
-              {cardText.formatCompactTiming(dueItem)}
-            </AppText>
-          )}
-          {item.nextSite && (
-            <AppText variant="caption" color="textSecondary">
-              {formatSiteName(item.nextSite)}
-            </AppText>
-          )}
-          <AppText variant="caption" color="textSecondary">
-            {cardText.formatLastLogSentence(item)}
-          </AppText>
-          <SnoozeNote text={dueItem && cardText.formatSnooze(dueItem)} />
-        </View>
-      </View>
-      <Button
-        label={t('today.card.logNow')}
-        accessibilityLabel={t('today.card.logNowFor', { name })}
-        variant={isOverdue ? 'danger' : 'tinted'}
-        isCompact
-        onPress={onLog}
-        style={!isNarrow && onOpenMenu && styles.buttonBelowMenu}
-      />
+    <Card fill={isOverdue ? 'dangerTint' : 'card'} style={styles.card}>
       {onOpenMenu && (
-        <IconButton
-          icon={Ellipsis}
-          accessibilityLabel={t('today.card.moreActions', { name })}
-          isPlain
+        <Touchable
+          aria-label={t('today.card.moreActions', { name })}
           onPress={onOpenMenu}
-          style={styles.menuButton}
+          style={styles.menuTarget}
         />
       )}
+      <View style={styles.row}>
+        <View style={styles.passive}>
+          <IconTile
+            icon={isOverdue ? CircleAlert : Syringe}
+            tone={isOverdue ? 'danger' : 'neutral'}
+            fill={isOverdue ? 'card' : undefined}
+          />
+        </View>
+        <View style={styles.content}>
+          <View style={styles.row}>
+            <View accessible style={[styles.title, styles.passive]}>
+              <AppText variant="cardTitle">{name}</AppText>
+              {dueItem && (
+                <AppText
+                  variant="caption"
+                  color={isOverdue ? 'danger' : 'textSecondary'}
+                  weight={isOverdue ? 'semibold' : 'regular'}
+                >
+                  {cardText.formatCompactTiming(dueItem)}
+                </AppText>
+              )}
+            </View>
+            {!isNarrow && logButton}
+          </View>
+          <View accessible style={styles.passive}>
+            <View style={styles.details}>
+              {item.nextSite && (
+                <AppText variant="caption" color="textSecondary">
+                  {formatSiteName(item.nextSite)}
+                </AppText>
+              )}
+              <AppText variant="caption" color="textSecondary">
+                {cardText.formatLastLogSentence(item)}
+              </AppText>
+            </View>
+            <SnoozeNote text={dueItem && cardText.formatSnooze(dueItem)} />
+          </View>
+        </View>
+      </View>
+      {isNarrow && logButton}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, padding: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  fill: { flex: 1 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  stackedSummary: { marginRight: SIZES.touchTarget - SPACING.md },
-  buttonBelowMenu: { alignSelf: 'flex-end', marginTop: SIZES.touchTarget - SPACING.md },
-  menuButton: { position: 'absolute', top: 0, right: SPACING.xs },
+  card: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm + 2 },
+  menuTarget: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.card },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, pointerEvents: 'box-none' },
+  content: { flex: 1, gap: 2, pointerEvents: 'box-none' },
+  title: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  passive: { pointerEvents: 'none' },
 });
