@@ -9,6 +9,7 @@ const runningServerUrl = process.env.PINWHEEL_BASE_URL;
 export default defineConfig({
   testDir: 'tests/e2e',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
@@ -21,6 +22,7 @@ export default defineConfig({
     isMobile: true,
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
   webServer: runningServerUrl

@@ -1,17 +1,12 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import type { FakeServices } from '../../dev/fakeServices';
 import { openApp } from './helpers/openApp';
-
-type BrowserGlobals = typeof globalThis & { pinwheelFakes: FakeServices };
 
 async function lockOverLogForm(page: Page): Promise<void> {
   await openApp(page, { scenario: 'hormone,locked' });
   await page.getByRole('button', { name: /^Log now/ }).tap();
   await page.getByRole('textbox', { name: 'Amount' }).fill('80');
-  await page.evaluate(() =>
-    (globalThis as BrowserGlobals).pinwheelFakes.lifecycle.emitState('background'),
-  );
+  await page.evaluate(() => pinwheelFakes.lifecycle.emitState('background'));
   await expect(page.getByText('Pinwheel is locked')).toBeVisible();
 }
 

@@ -1,6 +1,5 @@
 import { expect, test } from '@playwright/test';
 
-import type { FakeServices } from '../../dev/fakeServices';
 import { openApp } from './helpers/openApp';
 
 test('a new user sets up a routine, logs an injection and finds it after a reload', async ({
@@ -9,8 +8,7 @@ test('a new user sets up a routine, logs an injection and finds it after a reloa
   const tapButton = (name: string) => page.getByRole('button', { name }).last().tap();
   const countPendingReminders = () =>
     page.evaluate(() => {
-      const fakes: FakeServices = Reflect.get(globalThis, 'pinwheelFakes');
-      const requests = fakes.notifications.getPendingRequests();
+      const requests = pinwheelFakes.notifications.getPendingRequests();
       return requests.filter(({ target }) => target.type === 'slot').length;
     });
 

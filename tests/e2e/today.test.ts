@@ -1,10 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import type { FakeServices } from '../../dev/fakeServices';
 import { openApp } from './helpers/openApp';
 import { swipeLeft } from './helpers/touch';
-
-type BrowserGlobals = typeof globalThis & { pinwheelFakes: FakeServices };
 
 test('a swipe on the week strip shows the next week', async ({ page }) => {
   await openApp(page, { scenario: 'hormone' });
@@ -20,7 +17,7 @@ test('a tap on a reminder closes an open sheet', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Restart schedule from…' })).toBeInViewport();
 
   await page.evaluate(() =>
-    (globalThis as BrowserGlobals).pinwheelFakes.notifications.emitResponse({
+    pinwheelFakes.notifications.emitResponse({
       action: 'open',
       target: { type: 'slot', scheduleId: 'testosterone-schedule', slotKey: '2027-01-14#0' },
     }),

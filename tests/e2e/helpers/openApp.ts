@@ -11,5 +11,5 @@ export async function openApp(
   await page.routeWebSocket(/.*/, () => {});
   await page.clock.install({ time });
   await page.goto(scenario ? `/?scenario=${scenario}` : '/');
-  await expect(page.locator('#root')).not.toBeEmpty();
+  await expect(page.getByRole('button').first()).toBeVisible();
 }

@@ -3,25 +3,23 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { FakeServices } from '../../../dev/fakeServices';
+import { tapButton, waitForText } from '../helpers/steps';
 import type { View } from './view';
 
-type BrowserGlobals = typeof globalThis & { pinwheelFakes: FakeServices };
+const BACKUP = JSON.parse(readFileSync('tests/fixtures/backup-v1.json', 'utf8'));
 
-const BACKUP_TEXT = readFileSync('tests/fixtures/backup-v1.json', 'utf8');
+/** A restore applies the preferences, which must not replace the theme of the run. */
+const BACKUP_TEXT = JSON.stringify({
+  ...BACKUP,
+  preferences: { ...BACKUP.preferences, colorScheme: 'system' },
+});
 
-const tapButton = (page: Page, name: string) => page.getByRole('button', { name }).last().tap();
-
-const waitForText = (page: Page, text: string) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
-
-const failFileCalls = (page: Page) =>
-  page.evaluate(() => (globalThis as BrowserGlobals).pinwheelFakes.files.setFailing(true));
+const failFileCalls = (page: Page) => page.evaluate(() => pinwheelFakes.files.setFailing(true));
 
 /** Leaves the share sheet open for good, so that the progress stays on screen. */
 const suspendSharing = (page: Page) =>
   page.evaluate(() => {
-    (globalThis as BrowserGlobals).pinwheelFakes.files.shareTextFile = () => new Promise(() => {});
+    pinwheelFakes.files.shareTextFile = () => new Promise(() => {});
   });
 
 async function openBackup(page: Page, t: TFunction): Promise<void> {
@@ -31,10 +29,10 @@ async function openBackup(page: Page, t: TFunction): Promise<void> {
 }
 
 async function pickFile(page: Page, t: TFunction, text: string): Promise<void> {
-  await page.evaluate(
-    (file) => (globalThis as BrowserGlobals).pinwheelFakes.files.setNextPickedFile(file),
-    { name: 'backup.json', text },
-  );
+  await page.evaluate((file) => pinwheelFakes.files.setNextPickedFile(file), {
+    name: 'backup.json',
+    text,
+  });
   await tapButton(page, t('backup.restore.action'));
 }
 
@@ -170,9 +168,7 @@ const STORAGE_NOTICE_VIEWS: View[] = [
     scenario: 'mixed,unreadableLogs',
     async open(page, t) {
       await openStorageNotice(page, t);
-      await page.evaluate(() =>
-        (globalThis as BrowserGlobals).pinwheelFakes.storage.clearFailures(),
-      );
+      await page.evaluate(() => pinwheelFakes.storage.clearFailures());
       await tapButton(page, t('ui.tryAgain'));
       await waitForText(page, t('storage.resolved.title'));
     },

@@ -1,13 +1,15 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { tapTab } from '../helpers/steps';
 import { swipeLeft } from '../helpers/touch';
 import type { View } from './view';
 
-const tapButton = (page: Page, name: string) => page.getByRole('button', { name }).first().tap();
+const tapFirstButton = (page: Page, name: string) =>
+  page.getByRole('button', { name }).first().tap();
 
 async function openHistory(page: Page, t: TFunction) {
-  await page.getByRole('tab', { name: t('ui.tabs.history') }).tap();
+  await tapTab(page, t('ui.tabs.history'));
   await page.getByRole('button', { name: t('history.calendar.label'), exact: true }).waitFor();
 }
 
@@ -25,7 +27,7 @@ async function selectDay(
   status: 'missed' | 'upcoming',
 ) {
   await openCalendar(page, t);
-  await tapButton(page, t(`history.calendar.${month}`));
+  await tapFirstButton(page, t(`history.calendar.${month}`));
   await page
     .getByRole('radio', { name: t(`ui.dayStatus.${status}`) })
     .first()
@@ -53,7 +55,7 @@ export const HISTORY_VIEWS: View[] = [
     scenario: 'mixed',
     async open(page, t) {
       await openCalendar(page, t);
-      await tapButton(page, t('history.calendar.chooseMonth'));
+      await tapFirstButton(page, t('history.calendar.chooseMonth'));
       await page.getByRole('dialog').waitFor();
     },
   },
@@ -82,7 +84,7 @@ export const HISTORY_VIEWS: View[] = [
     async open(page, t) {
       await openHistory(page, t);
       await page.getByRole('radio', { name: t('format.preset.ev') }).tap();
-      await tapButton(page, t('ui.dayStatus.skipped'));
+      await tapFirstButton(page, t('ui.dayStatus.skipped'));
       await page.getByRole('dialog').waitFor();
     },
   },

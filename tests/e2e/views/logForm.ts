@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { HOUR_MS } from '../../../constants/time';
+import { tapTab } from '../helpers/steps';
 import type { View } from './view';
 
 const getButton = (page: Page, label: string) =>
@@ -106,7 +107,7 @@ export const LOG_FORM_VIEWS: View[] = [
     name: 'log-form-edit',
     scenario: 'hormone',
     async open(page, t) {
-      await page.getByRole('tab', { name: t('ui.tabs.history') }).tap();
+      await tapTab(page, t('ui.tabs.history'));
       await page.getByRole('button', { name: '100 mg' }).first().tap();
       await page.getByText(t('logForm.editTitle')).waitFor();
     },

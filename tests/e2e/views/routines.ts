@@ -1,25 +1,22 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { tapExactButton, tapTab } from '../helpers/steps';
 import type { View } from './view';
-
-const tapButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).last().tap();
 
 const tapRadio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).tap();
 
 async function openSetup(page: Page, t: TFunction, questionNumber: number) {
-  await tapButton(page, t('welcome.accept'));
+  await tapExactButton(page, t('welcome.accept'));
   for (let number = 1; number < questionNumber; number++) {
-    await tapButton(page, t('routines.setup.continue'));
+    await tapExactButton(page, t('routines.setup.continue'));
   }
   await page
     .getByText(t('routines.setup.progress', { number: questionNumber, total: 3 }))
     .waitFor();
 }
 
-const openRoutines = (page: Page, t: TFunction) =>
-  page.getByRole('tab', { name: t('ui.tabs.routines') }).tap();
+const openRoutines = (page: Page, t: TFunction) => tapTab(page, t('ui.tabs.routines'));
 
 async function openSheet(page: Page, t: TFunction, name: string = t('format.preset.cyp')) {
   await openRoutines(page, t);
@@ -30,9 +27,9 @@ async function openSheet(page: Page, t: TFunction, name: string = t('format.pres
   await page.getByRole('dialog').waitFor();
 }
 
-async function chooseAction(page: Page, t: TFunction, label: string, name?: string) {
+export async function chooseRoutineAction(page: Page, t: TFunction, label: string, name?: string) {
   await openSheet(page, t, name);
-  await tapButton(page, label);
+  await tapExactButton(page, label);
   await page
     .getByRole('button', { name: t('routines.sheet.log'), exact: true })
     .waitFor({ state: 'hidden' });
@@ -47,8 +44,8 @@ export const ROUTINE_VIEWS: View[] = [
     async open(page, t) {
       await openSetup(page, t, 1);
       await tapRadio(page, t('format.kind.peptide'));
-      await tapButton(page, t('routines.setup.continue'));
-      await tapButton(page, t('routines.setup.continue'));
+      await tapExactButton(page, t('routines.setup.continue'));
+      await tapExactButton(page, t('routines.setup.continue'));
     },
   },
   { name: 'setup-timing', open: (page, t) => openSetup(page, t, 3) },
@@ -56,7 +53,7 @@ export const ROUTINE_VIEWS: View[] = [
     name: 'setup-weekdays',
     async open(page, t) {
       await openSetup(page, t, 3);
-      await tapButton(page, t('routines.timing.moreOptions'));
+      await tapExactButton(page, t('routines.timing.moreOptions'));
       await tapRadio(page, t('routines.timing.weekdays'));
     },
   },
@@ -64,16 +61,16 @@ export const ROUTINE_VIEWS: View[] = [
     name: 'setup-cycle-error',
     async open(page, t) {
       await openSetup(page, t, 3);
-      await tapButton(page, t('routines.timing.moreOptions'));
+      await tapExactButton(page, t('routines.timing.moreOptions'));
       await tapRadio(page, t('routines.timing.cycle'));
-      await tapButton(page, t('routines.setup.finish'));
+      await tapExactButton(page, t('routines.setup.finish'));
     },
   },
   {
     name: 'setup-as-needed',
     async open(page, t) {
       await openSetup(page, t, 3);
-      await tapButton(page, t('routines.timing.moreOptions'));
+      await tapExactButton(page, t('routines.timing.moreOptions'));
       await tapRadio(page, t('format.frequency.asNeeded'));
     },
   },
@@ -81,7 +78,7 @@ export const ROUTINE_VIEWS: View[] = [
     name: 'setup-sites',
     async open(page, t) {
       await openSetup(page, t, 3);
-      await tapButton(page, t('routines.sites.all'));
+      await tapExactButton(page, t('routines.sites.all'));
       await page.getByRole('dialog').waitFor();
     },
   },
@@ -92,47 +89,48 @@ export const ROUTINE_VIEWS: View[] = [
   {
     name: 'routines-paused',
     scenario: 'mixed',
-    open: (page, t) => chooseAction(page, t, t('routines.sheet.pause'), 'BPC-157'),
+    open: (page, t) => chooseRoutineAction(page, t, t('routines.sheet.pause'), 'BPC-157'),
   },
   {
     name: 'routines-delete',
     scenario: 'mixed',
-    open: (page, t) => chooseAction(page, t, t('routines.sheet.deleteRoutine')),
+    open: (page, t) => chooseRoutineAction(page, t, t('routines.sheet.deleteRoutine')),
   },
   {
     name: 'compound-add',
     scenario: 'empty',
     async open(page, t) {
       await openRoutines(page, t);
-      await tapButton(page, t('routines.addCompound'));
+      await tapExactButton(page, t('routines.addCompound'));
     },
   },
   {
     name: 'compound-edit',
     scenario: 'mixed',
-    open: (page, t) => chooseAction(page, t, t('routines.sheet.editDetails'), 'BPC-157'),
+    open: (page, t) => chooseRoutineAction(page, t, t('routines.sheet.editDetails'), 'BPC-157'),
   },
   {
     name: 'schedule-add',
     scenario: 'peptides,pro',
-    open: (page, t) => chooseAction(page, t, t('routines.sheet.addSchedule'), 'PT-141'),
+    open: (page, t) => chooseRoutineAction(page, t, t('routines.sheet.addSchedule'), 'PT-141'),
   },
   {
     name: 'schedule-edit',
     scenario: 'mixed',
-    open: (page, t) => chooseAction(page, t, t('routines.sheet.editSchedule')),
+    open: (page, t) => chooseRoutineAction(page, t, t('routines.sheet.editSchedule')),
   },
   {
     name: 'schedule-restart',
     scenario: 'overdue',
-    open: (page, t) => chooseAction(page, t, t('routines.sheet.restart'), t('format.preset.ev')),
+    open: (page, t) =>
+      chooseRoutineAction(page, t, t('routines.sheet.restart'), t('format.preset.ev')),
   },
   {
     name: 'schedule-resume',
     scenario: 'hormone',
     async open(page, t) {
-      await chooseAction(page, t, t('routines.sheet.pause'));
-      await chooseAction(page, t, t('routines.sheet.resume'));
+      await chooseRoutineAction(page, t, t('routines.sheet.pause'));
+      await chooseRoutineAction(page, t, t('routines.sheet.resume'));
     },
   },
 ];

@@ -1,15 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { FakeServices } from '../../../dev/fakeServices';
+import { tapButton, waitForText } from '../helpers/steps';
 import type { View } from './view';
-
-type BrowserGlobals = typeof globalThis & { pinwheelFakes: FakeServices };
-
-const tapButton = (page: Page, name: string) => page.getByRole('button', { name }).tap();
-
-const waitForText = (page: Page, text: string) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
 
 async function openSettings(page: Page, t: TFunction): Promise<void> {
   await tapButton(page, t('today.settings'));
@@ -146,9 +139,7 @@ export const SETTINGS_VIEWS: View[] = [
     scenario: 'empty',
     async open(page, t) {
       await openSettings(page, t);
-      await page.evaluate(() =>
-        (globalThis as BrowserGlobals).pinwheelFakes.billing.grantSubscription('yearly'),
-      );
+      await page.evaluate(() => pinwheelFakes.billing.grantSubscription('yearly'));
       await tapButton(page, t('settings.plan.seePro'));
       await waitForText(page, t('paywall.alreadyPro.title'));
     },

@@ -1,14 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { tapButton, tapTab } from '../helpers/steps';
 import type { View } from './view';
 
 const OWN_SITE_NAME = 'Oberschenkelaußenseite, eine Handbreit über dem Knie';
 
-const tapButton = (page: Page, name: string) => page.getByRole('button', { name }).first().tap();
-
 async function openSites(page: Page, t: TFunction) {
-  await page.getByRole('tab', { name: t('ui.tabs.sites') }).tap();
+  await tapTab(page, t('ui.tabs.sites'));
   await page.getByRole('button', { name: t('sites.add') }).waitFor();
 }
 
@@ -60,7 +59,10 @@ export const SITES_VIEWS: View[] = [
     scenario: 'mixed',
     async open(page, t) {
       await openSites(page, t);
-      await tapButton(page, t('sites.routineSites.label'));
+      await page
+        .getByRole('button', { name: t('sites.routineSites.label') })
+        .first()
+        .tap();
       await page.getByRole('dialog').waitFor();
     },
   },

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { tapExactButton, tapTab } from '../helpers/steps';
 import type { View } from './view';
 
-const tapButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).last().tap();
-
-const openVials = (page: Page, t: TFunction) =>
-  page.getByRole('tab', { name: t('ui.tabs.vials') }).tap();
+const openVials = (page: Page, t: TFunction) => tapTab(page, t('ui.tabs.vials'));
 
 async function openSheet(page: Page, t: TFunction) {
   await openVials(page, t);
@@ -18,9 +15,9 @@ async function openSheet(page: Page, t: TFunction) {
   await page.getByRole('dialog').waitFor();
 }
 
-async function chooseAction(page: Page, t: TFunction, label: string) {
+async function chooseVialAction(page: Page, t: TFunction, label: string) {
   await openSheet(page, t);
-  await tapButton(page, label);
+  await tapExactButton(page, label);
   await page
     .getByRole('button', { name: t('vials.actions.correct'), exact: true })
     .waitFor({ state: 'hidden' });
@@ -28,7 +25,7 @@ async function chooseAction(page: Page, t: TFunction, label: string) {
 
 async function openNewVialForm(page: Page, t: TFunction) {
   await openVials(page, t);
-  await tapButton(page, t('vials.add'));
+  await tapExactButton(page, t('vials.add'));
   await page.getByText(t('vials.form.contents')).waitFor();
 }
 
@@ -42,7 +39,7 @@ export const VIAL_VIEWS: View[] = [
   {
     name: 'vials-delete-dialog',
     scenario: 'mixed',
-    open: (page, t) => chooseAction(page, t, t('vials.actions.delete')),
+    open: (page, t) => chooseVialAction(page, t, t('vials.actions.delete')),
   },
   { name: 'vial-form', scenario: 'mixed,pro', open: openNewVialForm },
   {
@@ -51,18 +48,18 @@ export const VIAL_VIEWS: View[] = [
     async open(page, t) {
       await openNewVialForm(page, t);
       await page.getByRole('textbox', { name: t('vials.form.totalMl') }).fill('0');
-      await tapButton(page, t('ui.save'));
+      await tapExactButton(page, t('ui.save'));
       await page.getByText(t('validation.zero')).waitFor();
     },
   },
   {
     name: 'vial-form-edit',
     scenario: 'mixed',
-    open: (page, t) => chooseAction(page, t, t('vials.actions.edit')),
+    open: (page, t) => chooseVialAction(page, t, t('vials.actions.edit')),
   },
   {
     name: 'vial-correction',
     scenario: 'mixed',
-    open: (page, t) => chooseAction(page, t, t('vials.actions.correct')),
+    open: (page, t) => chooseVialAction(page, t, t('vials.actions.correct')),
   },
 ];

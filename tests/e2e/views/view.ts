@@ -7,6 +7,8 @@ export type View = {
   name: string;
   /** Comma-separated names from dev/scenarios.ts. Without one the app is a fresh install. */
   scenario?: string;
+  /** An arrow function that runs in the page before the app starts. */
+  initScript?: () => void;
   /** Resolves once the view shows. `t` translates into the language of the run. */
   open?(page: Page, t: TFunction): Promise<void>;
 };

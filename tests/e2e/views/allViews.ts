@@ -1,0 +1,23 @@
+import { DATA_FILE_VIEWS } from './dataFiles';
+import { HISTORY_VIEWS } from './history';
+import { LOG_FORM_VIEWS } from './logForm';
+import { MISSING_DATA_VIEWS } from './missingData';
+import { REMINDERS_VIEWS } from './reminders';
+import { ROUTINE_VIEWS } from './routines';
+import { SETTINGS_VIEWS } from './settings';
+import { SITES_VIEWS } from './sites';
+import { TODAY_VIEWS } from './today';
+import { VIAL_VIEWS } from './vials';
+
+export const ALL_VIEWS = [
+  ...TODAY_VIEWS,
+  ...LOG_FORM_VIEWS,
+  ...HISTORY_VIEWS,
+  ...SITES_VIEWS,
+  ...ROUTINE_VIEWS,
+  ...VIAL_VIEWS,
+  ...SETTINGS_VIEWS,
+  ...REMINDERS_VIEWS,
+  ...DATA_FILE_VIEWS,
+  ...MISSING_DATA_VIEWS,
+];
