@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
@@ -5,7 +6,7 @@ import { AppText } from './AppText';
 
 type SectionLabelProps = { label: string; hint?: string };
 
-export function SectionLabel({ label, hint }: SectionLabelProps) {
+export const SectionLabel = memo(function SectionLabel({ label, hint }: SectionLabelProps) {
   return (
     <View style={styles.line}>
       <AppText role="heading" variant="label" color="textSecondary" style={styles.text}>
@@ -18,7 +19,7 @@ export function SectionLabel({ label, hint }: SectionLabelProps) {
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {

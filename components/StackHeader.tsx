@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +22,7 @@ export type StackHeaderProps = {
   headerTrailing?: ReactNode;
 };
 
-export function StackHeader({
+export const StackHeader = memo(function StackHeader({
   title,
   leadingButton = 'back',
   onLeadingPress,
@@ -58,7 +58,7 @@ export function StackHeader({
       <View style={styles.side}>{headerTrailing}</View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

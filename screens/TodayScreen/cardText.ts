@@ -100,13 +100,24 @@ export function createCardText(formatter: Formatter, nowMs: number) {
     return t('today.card.lastLoggedAt', { when });
   }
 
-  return {
-    formatHeadline,
-    formatDueTime,
-    formatCompactTiming,
-    formatScheduleDetails,
-    formatSnooze,
-    formatLastLog,
-    formatLastLogSentence,
-  };
+  const getHeroText = (item: DueItem) => ({
+    dueTime: formatDueTime(item),
+    headline: formatHeadline(item),
+    scheduleDetails: formatScheduleDetails(item),
+    snooze: formatSnooze(item),
+    lastLog: formatLastLog(item),
+  });
+
+  const getCompactText = (item: DueItem | CompoundSummary) => ({
+    timing: 'slot' in item ? formatCompactTiming(item) : null,
+    snooze: 'slot' in item ? formatSnooze(item) : null,
+    lastLog: formatLastLogSentence(item),
+  });
+
+  return { formatDueTime, getHeroText, getCompactText };
 }
+
+type CardText = ReturnType<typeof createCardText>;
+
+export type HeroText = ReturnType<CardText['getHeroText']>;
+export type CompactText = ReturnType<CardText['getCompactText']>;

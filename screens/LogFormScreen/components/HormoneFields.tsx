@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { memo, type Ref } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { FieldError } from '../../../components/FieldError';
@@ -38,7 +38,6 @@ export function HormoneFields({
 }: HormoneFieldsProps) {
   const { t, formatVolume } = useFormatter();
   const fieldStyle = usePairedFieldStyle();
-  const selectStyle = usePairedFieldStyle(MIN_SELECT_WIDTH);
   const capacityWarning =
     volumeMl !== null && syringeMl !== null && volumeMl > syringeMl
       ? t('logForm.exceedsSyringe', { volume: formatVolume(volumeMl), size: syringeMl })
@@ -74,28 +73,38 @@ export function HormoneFields({
       {concentrationMgPerMl !== null && syringeMl !== null && (
         <SyringeDrawing volumeMl={volumeMl ?? 0} syringeMl={syringeMl} />
       )}
-      <FieldPair>
-        <SelectField
-          label={t('logForm.route')}
-          options={RouteSchema.options.map((value) => ({
-            value,
-            label: t(`format.route.${value}`),
-          }))}
-          value={route}
-          onChange={(value) => onChange({ route: value })}
-          style={selectStyle}
-        />
-        <SelectField
-          label={t('logForm.syringe')}
-          options={SyringeMlSchema.options.map((value) => ({
-            value,
-            label: t('logForm.milliliters', { volume: value }),
-          }))}
-          value={syringeMl}
-          onChange={(value) => onChange({ syringeMl: value })}
-          style={selectStyle}
-        />
-      </FieldPair>
+      <MethodFields route={route} syringeMl={syringeMl} onChange={onChange} />
     </>
   );
 }
+
+type MethodFieldsProps = Pick<LogDraft, 'route' | 'syringeMl'> & { onChange: UpdateLogDraft };
+
+const MethodFields = memo(function MethodFields({ route, syringeMl, onChange }: MethodFieldsProps) {
+  const { t } = useFormatter();
+  const selectStyle = usePairedFieldStyle(MIN_SELECT_WIDTH);
+  return (
+    <FieldPair>
+      <SelectField
+        label={t('logForm.route')}
+        options={RouteSchema.options.map((value) => ({
+          value,
+          label: t(`format.route.${value}`),
+        }))}
+        value={route}
+        onChange={(value) => onChange({ route: value })}
+        style={selectStyle}
+      />
+      <SelectField
+        label={t('logForm.syringe')}
+        options={SyringeMlSchema.options.map((value) => ({
+          value,
+          label: t('logForm.milliliters', { volume: value }),
+        }))}
+        value={syringeMl}
+        onChange={(value) => onChange({ syringeMl: value })}
+        style={selectStyle}
+      />
+    </FieldPair>
+  );
+});

@@ -1,5 +1,5 @@
 import union from 'lodash/union';
-import { type Ref, useState } from 'react';
+import { memo, type Ref, useState } from 'react';
 
 import { SelectField } from '../../../components/SelectField';
 import { TextField, type TextFieldHandle } from '../../../components/TextField';
@@ -24,9 +24,7 @@ export function PeptideFields({
   amountRef,
   onChange,
 }: PeptideFieldsProps) {
-  const { t, formatUnit } = useFormatter();
-  // A restored record may carry a unit outside the list.
-  const [units] = useState(() => union<string>(PEPTIDE_UNITS, [draft.unit]).filter(Boolean));
+  const { t } = useFormatter();
   return (
     <>
       <TextField
@@ -43,15 +41,26 @@ export function PeptideFields({
         isLarge
         error={error}
       />
-      <SelectField
-        label={t('logForm.unit')}
-        options={[
-          { value: null, label: t('logForm.noUnit') },
-          ...units.map((unit) => ({ value: unit, label: formatUnit(unit) })),
-        ]}
-        value={draft.unit || null}
-        onChange={(unit) => onChange({ unit: unit ?? '' })}
-      />
+      <UnitField unit={draft.unit} onChange={onChange} />
     </>
   );
 }
+
+type UnitFieldProps = Pick<LogDraft, 'unit'> & { onChange: UpdateLogDraft };
+
+const UnitField = memo(function UnitField({ unit, onChange }: UnitFieldProps) {
+  const { t, formatUnit } = useFormatter();
+  // A restored record may carry a unit outside the list.
+  const [units] = useState(() => union<string>(PEPTIDE_UNITS, [unit]).filter(Boolean));
+  return (
+    <SelectField
+      label={t('logForm.unit')}
+      options={[
+        { value: null, label: t('logForm.noUnit') },
+        ...units.map((value) => ({ value, label: formatUnit(value) })),
+      ]}
+      value={unit || null}
+      onChange={(value) => onChange({ unit: value ?? '' })}
+    />
+  );
+});

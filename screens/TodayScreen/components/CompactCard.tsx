@@ -1,5 +1,7 @@
+import isEqual from 'lodash/isEqual';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Syringe from 'lucide-react-native/icons/syringe';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -10,16 +12,25 @@ import { Touchable } from '../../../components/Touchable';
 import type { CompoundSummary, DueItem } from '../../../domain/today';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SPACING } from '../../../theme/metrics';
-import { useCardText } from '../useCardText';
+import type { CompactText } from '../cardText';
 import { useIsNarrowLayout } from '../useIsNarrowLayout';
 import { SnoozeNote } from './SnoozeNote';
 
-type CompactCardProps = { item: DueItem | CompoundSummary; onLog(): void; onOpenMenu?(): void };
+type CompactCardProps = {
+  item: DueItem | CompoundSummary;
+  text: CompactText;
+  onLog(item: DueItem | CompoundSummary): void;
+  onOpenMenu(item: DueItem): void;
+};
 
 /** A tap beside the button opens the menu. Its target lies beneath the text, which passes taps on. */
-export function CompactCard({ item, onLog, onOpenMenu }: CompactCardProps) {
+export const CompactCard = memo(function CompactCard({
+  item,
+  text,
+  onLog,
+  onOpenMenu,
+}: CompactCardProps) {
   const { t, formatCompoundName, formatSiteName } = useFormatter();
-  const cardText = useCardText();
   const isNarrow = useIsNarrowLayout();
   const dueItem = 'slot' in item ? item : null;
   const isOverdue = dueItem?.urgency === 'overdue';
@@ -31,16 +42,16 @@ export function CompactCard({ item, onLog, onOpenMenu }: CompactCardProps) {
       accessibilityLabel={t('today.card.logNowFor', { name })}
       variant={isOverdue ? 'danger' : 'tinted'}
       isCompact
-      onPress={onLog}
+      onPress={() => onLog(item)}
     />
   );
 
   return (
     <Card fill={isOverdue ? 'dangerTint' : 'card'} style={styles.card}>
-      {onOpenMenu && (
+      {dueItem && (
         <Touchable
           aria-label={t('today.card.moreActions', { name })}
-          onPress={onOpenMenu}
+          onPress={() => onOpenMenu(dueItem)}
           style={styles.menuTarget}
         />
       )}
@@ -62,7 +73,7 @@ export function CompactCard({ item, onLog, onOpenMenu }: CompactCardProps) {
                   color={isOverdue ? 'danger' : 'textSecondary'}
                   weight={isOverdue ? 'semibold' : 'regular'}
                 >
-                  {cardText.formatCompactTiming(dueItem)}
+                  {text.timing}
                 </AppText>
               )}
             </View>
@@ -76,17 +87,17 @@ export function CompactCard({ item, onLog, onOpenMenu }: CompactCardProps) {
                 </AppText>
               )}
               <AppText variant="caption" color="textSecondary">
-                {cardText.formatLastLogSentence(item)}
+                {text.lastLog}
               </AppText>
             </View>
-            <SnoozeNote text={dueItem && cardText.formatSnooze(dueItem)} />
+            <SnoozeNote text={text.snooze} />
           </View>
         </View>
       </View>
       {isNarrow && logButton}
     </Card>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm + 2 },

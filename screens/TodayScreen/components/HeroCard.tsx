@@ -1,7 +1,9 @@
+import isEqual from 'lodash/isEqual';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -12,7 +14,7 @@ import { IconButton } from '../../../components/IconButton';
 import type { DueItem } from '../../../domain/today';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SIZES, SPACING } from '../../../theme/metrics';
-import { useCardText } from '../useCardText';
+import type { HeroText } from '../cardText';
 import { SiteSummary } from './SiteSummary';
 import { SnoozeNote } from './SnoozeNote';
 
@@ -25,11 +27,16 @@ const APPEARANCES = {
   dueLater: QUIET_APPEARANCE,
 } as const;
 
-type HeroCardProps = { item: DueItem; onLog(): void; onOpenMenu(): void };
+type HeroCardProps = {
+  item: DueItem;
+  text: HeroText;
+  onLog(item: DueItem): void;
+  onOpenMenu(item: DueItem): void;
+};
 
-export function HeroCard({ item, onLog, onOpenMenu }: HeroCardProps) {
+/** Compares its props by value, because every minute tick rebuilds them. */
+export const HeroCard = memo(function HeroCard({ item, text, onLog, onOpenMenu }: HeroCardProps) {
   const { t, formatCompoundName } = useFormatter();
-  const cardText = useCardText();
   const { accent, headline, button } = APPEARANCES[item.urgency];
   const isOverdue = item.urgency === 'overdue';
   const name = formatCompoundName(item.compound);
@@ -40,42 +47,38 @@ export function HeroCard({ item, onLog, onOpenMenu }: HeroCardProps) {
         <View style={styles.dueLine}>
           <Icon icon={isOverdue ? CircleAlert : Clock} color={accent} size={SIZES.smallIcon} />
           <AppText variant="label" color={accent} style={styles.dueTime}>
-            {cardText.formatDueTime(item)}
+            {text.dueTime}
           </AppText>
         </View>
         <AppText variant={headline} color={isOverdue ? 'danger' : 'text'} style={styles.headline}>
-          {cardText.formatHeadline(item)}
+          {text.headline}
         </AppText>
         <AppText role="heading" variant="cardTitle">
           {name}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {cardText.formatScheduleDetails(item)}
+          {text.scheduleDetails}
         </AppText>
-        <SnoozeNote text={cardText.formatSnooze(item)} />
+        <SnoozeNote text={text.snooze} />
       </View>
-      <SiteSummary
-        nextSite={item.nextSite}
-        lastLogText={cardText.formatLastLog(item)}
-        isOverdue={isOverdue}
-      />
+      <SiteSummary nextSite={item.nextSite} lastLogText={text.lastLog} isOverdue={isOverdue} />
       <Button
         label={t('today.card.logNow')}
         accessibilityLabel={t('today.card.logNowFor', { name })}
         icon={Check}
         variant={button}
-        onPress={onLog}
+        onPress={() => onLog(item)}
       />
       <IconButton
         icon={Ellipsis}
         accessibilityLabel={t('today.card.moreActions', { name })}
         isPlain
-        onPress={onOpenMenu}
+        onPress={() => onOpenMenu(item)}
         style={styles.menuButton}
       />
     </Card>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pause from 'lucide-react-native/icons/pause';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
@@ -9,7 +11,7 @@ import type { TodayPlan } from '../../../domain/today';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
 
 /** Replaces the hero card. It is empty for a user whose routines are all "as needed". */
-export function NoPlanState({ plan }: { plan: TodayPlan }) {
+export const NoPlanState = memo(function NoPlanState({ plan }: { plan: TodayPlan }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openLimitedRoute = useLimitedNavigation();
@@ -40,4 +42,4 @@ export function NoPlanState({ plan }: { plan: TodayPlan }) {
       }}
     />
   );
-}
+}, isEqual);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -8,26 +9,34 @@ import { RADIUS, SPACING } from '../../../theme/metrics';
 import type { Site } from '../../../types/site';
 import { useIsNarrowLayout } from '../useIsNarrowLayout';
 
+/** The characters of both facts that fit side by side without a line break. */
+const MAX_SIDE_BY_SIDE_LENGTH = 33;
+
 type SiteSummaryProps = { nextSite: Site | null; lastLogText: string; isOverdue: boolean };
 
-export function SiteSummary({ nextSite, lastLogText, isOverdue }: SiteSummaryProps) {
+export const SiteSummary = memo(function SiteSummary({
+  nextSite,
+  lastLogText,
+  isOverdue,
+}: SiteSummaryProps) {
   const { t, formatSiteName } = useFormatter();
   const styles = useStyles();
-  const isNarrow = useIsNarrowLayout();
-  const lastLogAlignment = isNarrow ? undefined : 'right';
+  const siteName = nextSite ? formatSiteName(nextSite) : t('today.card.noSite');
+  const isStacked = useIsNarrowLayout() || siteName.length + lastLogText.length > MAX_SIDE_BY_SIDE_LENGTH;
+  const lastLogAlignment = isStacked ? undefined : 'right';
   return (
     <View style={[styles.summary, isOverdue && styles.overdueSummary]}>
       <SiteThumbnail site={nextSite} />
-      <View style={[styles.facts, !isNarrow && styles.factColumns]}>
-        <View accessible style={!isNarrow && styles.nextSiteColumn}>
+      <View style={[styles.facts, !isStacked && styles.factColumns]}>
+        <View accessible style={!isStacked && styles.nextSiteColumn}>
           <AppText variant="caption" color="textSecondary">
             {t('today.card.nextSite')}
           </AppText>
           <AppText weight="semibold">
-            {nextSite ? formatSiteName(nextSite) : t('today.card.noSite')}
+            {siteName}
           </AppText>
         </View>
-        <View accessible style={!isNarrow && styles.lastLogColumn}>
+        <View accessible style={!isStacked && styles.lastLogColumn}>
           <AppText variant="caption" color="textSecondary" align={lastLogAlignment}>
             {t('today.card.lastLogged')}
           </AppText>
@@ -38,7 +47,7 @@ export function SiteSummary({ nextSite, lastLogText, isOverdue }: SiteSummaryPro
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   summary: {

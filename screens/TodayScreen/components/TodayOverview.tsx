@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { Children, type PropsWithChildren, useState } from 'react';
+import { Children, type PropsWithChildren, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { SectionLabel } from '../../../components/SectionLabel';
 import { TimelineRow } from '../../../components/TimelineRow';
 import { toSlotReference } from '../../../domain/slots';
-import { type DueItem, URGENCIES } from '../../../domain/today';
+import { type CompoundSummary, type DueItem, URGENCIES } from '../../../domain/today';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
 import { selectNotices } from '../selectNotices';
+import { useCardText } from '../useCardText';
 import { useDayEntries } from '../useDayEntries';
 import { useTodayPlan } from '../useTodayPlan';
 import { CardMenu, type MenuState } from './CardMenu';
@@ -24,6 +25,7 @@ export function TodayOverview() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const plan = useTodayPlan();
+  const { getHeroText, getCompactText } = useCardText();
   const [firstNotice, ...otherNotices] = useAppState(useShallow(selectNotices));
   const [menu, setMenu] = useState<MenuState | null>(null);
   const [heroItem, ...compactItems] = plan.dueItems;
@@ -31,16 +33,26 @@ export function TodayOverview() {
     ({ status }) => status !== 'upcoming' && status !== 'overdue',
   );
 
-  const getCardProps = (item: DueItem) => ({
-    item,
-    onOpenMenu: () => setMenu({ item, page: 'actions' }),
-    // The form matches an early log itself, since it may be an extra one.
-    onLog: () =>
+  const openMenu = useCallback((item: DueItem) => setMenu({ item, page: 'actions' }), []);
+  const openLogForm = useCallback(
+    (item: DueItem | CompoundSummary) =>
       navigation.navigate('LogForm', {
         compoundId: item.compound.id,
-        ...(item.urgency === 'overdue' && { slot: toSlotReference(item.slot) }),
+        // The form matches an early log itself, since it may be an extra one.
+        ...('slot' in item && item.urgency === 'overdue' && { slot: toSlotReference(item.slot) }),
       }),
-  });
+    [navigation],
+  );
+  const cardCallbacks = { onLog: openLogForm, onOpenMenu: openMenu };
+
+  const renderCompactCard = (item: DueItem | CompoundSummary) => (
+    <CompactCard
+      key={item.compound.id}
+      item={item}
+      text={getCompactText(item)}
+      {...cardCallbacks}
+    />
+  );
 
   return (
     <>
@@ -50,28 +62,18 @@ export function TodayOverview() {
           label={t(`today.section.${settledEntries.length ? 'nothingMoreDue' : 'nothingDue'}`)}
         />
       )}
-      {heroItem && <HeroCard {...getCardProps(heroItem)} />}
+      {heroItem && <HeroCard item={heroItem} text={getHeroText(heroItem)} {...cardCallbacks} />}
       {otherNotices.map((notice) => (
         <NoticeBanner key={notice} notice={notice} />
       ))}
       {!heroItem && <NoPlanState plan={plan} />}
       {URGENCIES.map((urgency) => (
         <Section key={urgency} label={t(`today.section.${urgency}`)}>
-          {compactItems
-            .filter((item) => item.urgency === urgency)
-            .map((item) => (
-              <CompactCard key={item.schedule.id} {...getCardProps(item)} />
-            ))}
+          {compactItems.filter((item) => item.urgency === urgency).map(renderCompactCard)}
         </Section>
       ))}
       <Section label={t('today.section.asNeeded')}>
-        {plan.asNeededItems.map((item) => (
-          <CompactCard
-            key={item.compound.id}
-            item={item}
-            onLog={() => navigation.navigate('LogForm', { compoundId: item.compound.id })}
-          />
-        ))}
+        {plan.asNeededItems.map(renderCompactCard)}
       </Section>
       <VialWarnings />
       <Section label={t('today.section.soFar')}>
