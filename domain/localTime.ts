@@ -6,15 +6,15 @@ import type { Weekday } from '../types/schedule';
 import type { TimeRange } from '../types/slot';
 
 const WEEK_MS = 7 * DAY_MS;
-const weekOffsetsByZone = new Map<string, Map<number, number>>();
+const offsetsByZone = new Map<string, Map<number, number>>();
 
-const readOffsetMs = (instantMs: number, timeZone: string): number =>
-  Math.round(IANAZone.create(timeZone).offset(instantMs) * MINUTE_MS);
+function readOffsetMs(instantMs: number, timeZone: string): number {
+  const offsets = offsetsByZone.get(timeZone) ?? new Map<number, number>();
+  const cachedOffsetMs = offsets.get(instantMs);
+  if (cachedOffsetMs !== undefined) return cachedOffsetMs;
 
-function getWeekStartOffsetMs(weekIndex: number, timeZone: string): number {
-  const weekOffsets = weekOffsetsByZone.get(timeZone) ?? new Map<number, number>();
-  const offsetMs = weekOffsets.get(weekIndex) ?? readOffsetMs(weekIndex * WEEK_MS, timeZone);
-  weekOffsetsByZone.set(timeZone, weekOffsets.set(weekIndex, offsetMs));
+  const offsetMs = Math.round(IANAZone.create(timeZone).offset(instantMs) * MINUTE_MS);
+  offsetsByZone.set(timeZone, offsets.set(instantMs, offsetMs));
   return offsetMs;
 }
 
@@ -23,9 +23,9 @@ function getWeekStartOffsetMs(weekIndex: number, timeZone: string): number {
  * week, so only a week whose two ends differ needs a lookup for the instant itself.
  */
 export function getUtcOffsetMs(instantMs: number, timeZone: string): number {
-  const weekIndex = Math.floor(instantMs / WEEK_MS);
-  const offsetMs = getWeekStartOffsetMs(weekIndex, timeZone);
-  const isConstant = offsetMs === getWeekStartOffsetMs(weekIndex + 1, timeZone);
+  const weekStartMs = Math.floor(instantMs / WEEK_MS) * WEEK_MS;
+  const offsetMs = readOffsetMs(weekStartMs, timeZone);
+  const isConstant = offsetMs === readOffsetMs(weekStartMs + WEEK_MS, timeZone);
   return isConstant ? offsetMs : readOffsetMs(instantMs, timeZone);
 }
 
