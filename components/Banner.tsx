@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIZES, SPACING } from '../theme/metrics';
 import { useToneColors } from '../theme/tones';
@@ -11,6 +11,9 @@ import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
 
 const DEFAULT_ICONS = { warning: TriangleAlert, danger: CircleAlert, info: Info };
+
+/** The action goes below the text where it would leave less than this. */
+const MIN_TEXT_WIDTH = 160;
 
 type BannerProps = {
   title: string;
@@ -24,6 +27,7 @@ type BannerProps = {
 
 export function Banner({ title, text, tone = 'warning', icon, onPress, actionLabel }: BannerProps) {
   const { fill, foreground } = useToneColors(tone === 'info' ? 'primary' : tone);
+  const { fontScale } = useWindowDimensions();
   return (
     <Card
       fill={fill}
@@ -32,21 +36,23 @@ export function Banner({ title, text, tone = 'warning', icon, onPress, actionLab
       style={styles.banner}
     >
       <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
-      <View style={styles.texts}>
-        <AppText variant="label" color={foreground}>
-          {title}
-        </AppText>
-        {text ? (
-          <AppText variant="caption" color="textSecondary">
-            {text}
+      <View style={styles.content}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText variant="label" color={foreground}>
+            {title}
+          </AppText>
+          {text ? (
+            <AppText variant="caption" color="textSecondary">
+              {text}
+            </AppText>
+          ) : null}
+        </View>
+        {onPress && actionLabel ? (
+          <AppText variant="label" color={foreground} style={styles.action}>
+            {actionLabel}
           </AppText>
         ) : null}
       </View>
-      {onPress && actionLabel ? (
-        <AppText variant="label" color={foreground} align="right" style={styles.action}>
-          {actionLabel}
-        </AppText>
-      ) : null}
       {onPress && !actionLabel && <Icon icon={ChevronRight} color={foreground} />}
     </Card>
   );
@@ -60,6 +66,14 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  texts: { flex: 1 },
-  action: { maxWidth: '35%' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  action: { flexShrink: 1 },
 });

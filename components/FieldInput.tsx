@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -14,6 +14,7 @@ import { AppText } from './AppText';
 
 const MULTILINE_MIN_HEIGHT = 72;
 const CARET_CLEARANCE = 4;
+const ZERO_WIDTH_SPACE = '\u200b';
 /** More digits than this do not fit half of a small phone in display type, beside their unit. */
 const MAX_DISPLAY_DIGIT_COUNT = 3;
 
@@ -33,7 +34,8 @@ export function FieldInput({
 }: FieldInputProps & { ref: Ref<TextInput> }) {
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
-  const { value, placeholder, multiline } = inputProps;
+  const [suffixWidth, setSuffixWidth] = useState(0);
+  const { value, multiline } = inputProps;
   const isLongAmount =
     Boolean(suffix) && value.replace(/[.,]/, '').length > MAX_DISPLAY_DIGIT_COUNT;
   const textStyle = [styles.text, isLarge && styles.large, isLarge && isLongAmount && styles.long];
@@ -48,28 +50,36 @@ export function FieldInput({
       autoComplete="off"
       maxFontSizeMultiplier={maxFontScale}
       {...inputProps}
-      style={[textStyle, styles.input, multiline && styles.multiline, !!suffix && styles.overlay]}
+      style={[
+        textStyle,
+        styles.input,
+        multiline && styles.multiline,
+        suffix ? [styles.overlay, { paddingRight: suffixWidth }] : null,
+      ]}
     />
   );
   if (!suffix) return input;
 
   return (
     <View style={styles.line}>
-      <View style={styles.value}>
-        {/* An invisible copy of the value gives the input its size. */}
-        <AppText
-          aria-hidden
-          numberOfLines={1}
-          variant={isLarge ? 'display' : 'cardTitle'}
-          style={[textStyle, styles.copy]}
-        >
-          {value || placeholder || '0'}
-        </AppText>
-        {input}
-      </View>
-      <AppText weight="medium" color="textSecondary">
+      {/* An invisible copy of the value positions the suffix. The input lies over the whole line. */}
+      <AppText
+        aria-hidden
+        numberOfLines={1}
+        variant={isLarge ? 'display' : 'cardTitle'}
+        style={[textStyle, styles.copy]}
+      >
+        {value || ZERO_WIDTH_SPACE}
+      </AppText>
+      <AppText
+        weight="medium"
+        color="textSecondary"
+        onLayout={(event) => setSuffixWidth(event.nativeEvent.layout.width)}
+        style={styles.suffix}
+      >
         {suffix}
       </AppText>
+      {input}
     </View>
   );
 }
@@ -96,8 +106,8 @@ const useStyles = createThemedStyles((colors) => ({
     textAlignVertical: 'top',
   },
   // The negative margin lends the box's right padding to a long amount.
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: 2, marginRight: -SPACING.sm },
-  value: { flexShrink: 1 },
-  copy: { paddingRight: CARET_CLEARANCE, opacity: 0 },
+  line: { flexDirection: 'row', alignItems: 'baseline', marginRight: -SPACING.sm },
+  copy: { flexShrink: 1, paddingRight: CARET_CLEARANCE, opacity: 0 },
+  suffix: { paddingLeft: 2 },
   overlay: { ...StyleSheet.absoluteFill, width: '100%', paddingVertical: 0 },
 }));

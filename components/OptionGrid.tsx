@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SIZES, SPACING } from '../theme/metrics';
@@ -6,6 +6,9 @@ import { useNeutralFill, useToneColors } from '../theme/tones';
 import { AppText } from './AppText';
 import type { SingleChoiceProps } from './option';
 import { Touchable } from './Touchable';
+
+/** With less room for its text size, the grid has one column instead of two. */
+const MIN_TWO_COLUMN_WIDTH = 300;
 
 type OptionGridProps<Value> = SingleChoiceProps<Value> & {
   /** A last tile that shows or hides further options. */
@@ -21,6 +24,11 @@ export function OptionGrid<Value extends string | number>({
 }: OptionGridProps<Value>) {
   const styles = useStyles();
   const neutralFill = useNeutralFill();
+  const { width, fontScale } = useWindowDimensions();
+  const tileStyle = [
+    styles.option,
+    width / fontScale >= MIN_TWO_COLUMN_WIDTH ? styles.halfWidth : styles.fullWidth,
+  ];
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.grid}>
       {options.map((option) => (
@@ -29,6 +37,7 @@ export function OptionGrid<Value extends string | number>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          style={tileStyle}
         />
       ))}
       {disclosure && (
@@ -36,7 +45,7 @@ export function OptionGrid<Value extends string | number>({
           aria-expanded={disclosure.isExpanded}
           onPress={() => disclosure.onPress()}
           fill={neutralFill}
-          style={styles.option}
+          style={tileStyle}
         >
           <AppText weight="semibold" color="primary" align="center">
             {disclosure.label}
@@ -47,9 +56,14 @@ export function OptionGrid<Value extends string | number>({
   );
 }
 
-type OptionButtonProps = { label: string; isSelected: boolean; onPress(): void };
+type OptionButtonProps = {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+  style: StyleProp<ViewStyle>;
+};
 
-function OptionButton({ label, isSelected, onPress }: OptionButtonProps) {
+function OptionButton({ label, isSelected, onPress, style }: OptionButtonProps) {
   const styles = useStyles();
   const { fill, foreground } = useToneColors(isSelected ? 'primary' : 'neutral');
   return (
@@ -58,7 +72,7 @@ function OptionButton({ label, isSelected, onPress }: OptionButtonProps) {
       aria-checked={isSelected}
       onPress={onPress}
       fill={fill}
-      style={[styles.option, isSelected && styles.selected]}
+      style={[style, isSelected && styles.selected]}
     >
       <AppText weight="semibold" color={foreground} align="center">
         {label}
@@ -70,7 +84,6 @@ function OptionButton({ label, isSelected, onPress }: OptionButtonProps) {
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: {
-    flexBasis: '40%',
     flexGrow: 1,
     minHeight: SIZES.control,
     justifyContent: 'center',
@@ -79,5 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: SIZES.selectedBorder,
     borderColor: colors.transparent,
   },
+  halfWidth: { flexBasis: '40%' },
+  fullWidth: { flexBasis: '100%' },
   selected: { borderColor: colors.primary },
 }));

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { MAX_FONT_SCALES } from '../theme/typography';
 import { AppText } from './AppText';
 
 type ScreenTitleProps = { title: string; eyebrow?: string };
@@ -8,7 +9,12 @@ export function ScreenTitle({ title, eyebrow }: ScreenTitleProps) {
   return (
     <View>
       {eyebrow ? (
-        <AppText variant="label" weight="medium" color="textSecondary">
+        <AppText
+          variant="label"
+          weight="medium"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.title}
+        >
           {eyebrow}
         </AppText>
       ) : null}

@@ -4,6 +4,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SIZES, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/themeContext';
 import { useNeutralFill } from '../theme/tones';
+import { COLUMN_MAX_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import type { SingleChoiceProps } from './option';
 import { Touchable } from './Touchable';
@@ -43,6 +44,7 @@ export function SegmentedControl<Value extends string | number>({
               variant="label"
               color={isSelected ? 'primary' : 'textSecondary'}
               align="center"
+              maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}
             >
               {option.label}
             </AppText>

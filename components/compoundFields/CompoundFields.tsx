@@ -9,11 +9,14 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useRefusalEffect } from '../../hooks/useRefusalEffect';
 import { SelectField } from '../SelectField';
 import { TextField, type TextFieldHandle } from '../TextField';
+import { HormoneDefaults } from './HormoneDefaults';
 import { PresetField } from './PresetField';
 import type { CompoundDraftState } from './useCompoundDraft';
 
-/** The name, concentration and planned amount of a compound. */
-export function CompoundFields({ state }: { state: CompoundDraftState }) {
+type CompoundFieldsProps = { state: CompoundDraftState; isPresetFixed?: boolean };
+
+/** The name, concentration, planned amount and defaults of a compound. */
+export function CompoundFields({ state, isPresetFixed }: CompoundFieldsProps) {
   const { t, formatUnit } = useFormatter();
   const { draft, errors, updateDraft } = state;
   const nameRef = useRef<TextFieldHandle>(null);
@@ -30,7 +33,7 @@ export function CompoundFields({ state }: { state: CompoundDraftState }) {
 
   return (
     <>
-      {isOil && (
+      {isOil && !isPresetFixed && (
         <PresetField
           presetKey={draft.presetKey}
           onChange={(presetKey) => updateDraft(selectPreset(draft, presetKey))}
@@ -75,6 +78,7 @@ export function CompoundFields({ state }: { state: CompoundDraftState }) {
         autoCapitalize="none"
         autoCorrect={false}
       />
+      {isOil && <HormoneDefaults state={state} />}
       {!isOil && (
         <SelectField
           label={t('routines.compound.unit')}

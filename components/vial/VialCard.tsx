@@ -9,6 +9,8 @@ import type { ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import type { Tone } from '../../theme/tones';
 import { TYPOGRAPHY } from '../../theme/typography';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatOwnConcentration } from '../../utils/vialText';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
@@ -28,11 +30,15 @@ type VialCardProps = { status: VialStatus; details?: VialDetail[]; onPress?(): v
 
 export function VialCard({ status, details = [], onPress }: VialCardProps) {
   const { vial, state, unit, totalAmount, remainingAmount } = status;
-  const { t, formatCompoundName, formatNumber, formatVialRemainder } = useFormatter();
+  const formatter = useFormatter();
+  const { t, formatCompoundName, formatNumber, formatVialRemainder } = formatter;
   const compound = useAppState(({ compounds }) => findById(compounds, vial.compoundId));
   const { badgeTone, liquidColor } = STATE_COLORS[state];
   const remaining = formatNumber(remainingAmount, unit === 'ml' ? 2 : 0);
-  const name = formatCompoundName(compound);
+  const name = joinDetails([
+    formatCompoundName(compound),
+    formatOwnConcentration(status, formatter),
+  ]);
   const badge = state === 'active' ? null : t(`vials.state.${state}`);
   const spokenParts = [
     name,

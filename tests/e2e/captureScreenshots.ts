@@ -14,12 +14,14 @@ import { ALL_VIEWS } from './views/allViews';
 /** History scrolls through months of entries. */
 const MAX_FULL_HEIGHT = 2000;
 
-/** The greatest height that a scroll view of the current screen has out of view. */
+/** The greatest height that a scroll view of the current screen, sheet or dialog has out of view. */
 function measureHiddenHeight(page: Page): Promise<number> {
   return page.evaluate(() => {
+    const dialog = document.querySelector('[role="dialog"], [role="alertdialog"]');
     const hiddenHeights = [...document.querySelectorAll('div')]
       .filter((element) => getComputedStyle(element).overflowY === 'auto')
       .filter((element) => !element.closest('[aria-hidden="true"]'))
+      .filter((element) => !dialog || element.contains(dialog) || dialog.contains(element))
       .map((element) => element.scrollHeight - element.clientHeight);
     return Math.max(0, ...hiddenHeights);
   });

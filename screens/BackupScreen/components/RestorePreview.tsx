@@ -20,7 +20,7 @@ import { BackupContents } from './BackupContents';
 type RestorePreviewProps = { backup: Backup; onCancel(): void };
 
 export function RestorePreview({ backup, onCancel }: RestorePreviewProps) {
-  const { t, formatRelativeDateTime } = useFormatter();
+  const { t, formatCompoundName, formatRelativeDateTime } = useFormatter();
   const today = useToday();
   const { plan, hasChanges, restoreBackup, isBusy, fraction, errorMessage } = useRestore(backup);
   const dateTime = formatRelativeDateTime(Date.parse(backup.createdAt), today, { isInline: true });
@@ -75,6 +75,13 @@ export function RestorePreview({ backup, onCancel }: RestorePreviewProps) {
           text={t('backup.preview.pausedText')}
         />
       )}
+      {plan.namesakeCompounds.map((compound) => (
+        <Banner
+          key={compound.id}
+          title={t('backup.preview.namesakeTitle', { name: formatCompoundName(compound) })}
+          text={t('backup.preview.namesakeText')}
+        />
+      ))}
       <SectionLabel label={t('backup.preview.contents')} />
       <BackupContents records={backup} missingRecords={plan.missingRecords} />
       {addsActiveSchedules && !plan.pausesSchedules && (

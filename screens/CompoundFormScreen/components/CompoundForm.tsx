@@ -15,12 +15,12 @@ import { isPlaceholderCompound } from '../../../domain/placeholderCompounds';
 import { useAppState } from '../../../hooks/useAppStore';
 import { type Compound, CompoundSchema } from '../../../types/compound';
 import { useCompoundForm } from '../useCompoundForm';
-import { HormoneDefaults } from './HormoneDefaults';
 
 export function CompoundForm({ compound }: { compound: Compound | undefined }) {
   const { t } = useTranslation();
   const { state, isBusy, errorMessage, saveCompound } = useCompoundForm(compound);
   const { draft, updateDraft } = state;
+  const isPlaceholder = compound !== undefined && isPlaceholderCompound(compound);
   const hasLogs = useAppState(({ logIndex }) =>
     Boolean(compound && logIndex.byCompoundId.has(compound.id)),
   );
@@ -36,7 +36,7 @@ export function CompoundForm({ compound }: { compound: Compound | undefined }) {
         </>
       }
     >
-      {compound && isPlaceholderCompound(compound) && (
+      {isPlaceholder && (
         <Banner
           title={t('routines.compound.incompleteTitle')}
           text={t('routines.compound.incompleteText')}
@@ -45,8 +45,11 @@ export function CompoundForm({ compound }: { compound: Compound | undefined }) {
       {hasLogs ? (
         <RowGroup>
           <Row
-            label={t('routines.compound.kind')}
-            value={t(`format.kind.${draft.kind}`)}
+            label={
+              compound?.presetKey
+                ? t(`format.preset.${compound.presetKey}`)
+                : t(`format.kind.${draft.kind}`)
+            }
             caption={t('routines.compound.fixedKind')}
           />
         </RowGroup>
@@ -61,8 +64,7 @@ export function CompoundForm({ compound }: { compound: Compound | undefined }) {
           onChange={(kind) => updateDraft(selectKind(draft, kind))}
         />
       )}
-      <CompoundFields state={state} />
-      {draft.kind === 'oil' && <HormoneDefaults state={state} />}
+      <CompoundFields state={state} isPresetFixed={hasLogs && !isPlaceholder} />
       <SitesField
         kind={draft.kind}
         siteIds={draft.siteIds}

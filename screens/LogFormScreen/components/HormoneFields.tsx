@@ -2,6 +2,7 @@ import { memo, type Ref } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { FieldError } from '../../../components/FieldError';
+import { FieldPair, MIN_SELECT_WIDTH, usePairedFieldStyle } from '../../../components/FieldPair';
 import { SelectField } from '../../../components/SelectField';
 import { TextField, type TextFieldHandle } from '../../../components/TextField';
 import { HORMONE_UNIT } from '../../../constants/presets';
@@ -10,12 +11,8 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { RouteSchema, SyringeMlSchema } from '../../../types/compound';
 import type { UpdateLogDraft } from '../useLogDraft';
-import { FieldPair, usePairedFieldStyle } from './FieldPair';
 import { SyringeDrawing } from './SyringeDrawing';
 import { VolumeTile } from './VolumeTile';
-
-/** Fits "Intramuscular" on one line. */
-const MIN_SELECT_WIDTH = 140;
 
 type HormoneFieldsProps = {
   draft: LogDraft;
@@ -70,6 +67,7 @@ export function HormoneFields({
       </FieldPair>
       <FieldError message={error} />
       {capacityWarning && <Banner title={capacityWarning} text={t('logForm.checkAmount')} />}
+      {volumeMl === 0 && <Banner title={t('logForm.amountInMg')} text={t('logForm.checkAmount')} />}
       {concentrationMgPerMl !== null && syringeMl !== null && (
         <SyringeDrawing volumeMl={volumeMl ?? 0} syringeMl={syringeMl} />
       )}

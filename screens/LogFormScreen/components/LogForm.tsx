@@ -15,6 +15,7 @@ import type { InjectionLog } from '../../../types/injectionLog';
 import type { LogFormStart } from '../logFormStart';
 import { useLogForm } from '../useLogForm';
 import { CompoundHeader } from './CompoundHeader';
+import { ConcentrationBanner } from './ConcentrationBanner';
 import { CountsForRow } from './CountsForRow';
 import { HormoneFields } from './HormoneFields';
 import { NoteRow } from './NoteRow';
@@ -72,6 +73,12 @@ export function LogForm({ start, newVialId }: LogFormProps) {
       }
     >
       <AlreadyLoggedBanner selection={slotSelection} />
+      {isNewLog && (
+        <ConcentrationBanner
+          compound={compound}
+          concentrationMgPerMl={form.amountRules.concentrationMgPerMl}
+        />
+      )}
       <Card style={styles.amountCard}>
         <CompoundHeader
           compound={compound}

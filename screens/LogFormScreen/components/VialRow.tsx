@@ -10,7 +10,8 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Sheet, SHEET_ROWS_STYLE } from '../../../components/Sheet';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
-import { formatVialDates } from '../../../utils/vialText';
+import { joinDetails } from '../../../utils/joinDetails';
+import { formatOwnConcentration, formatVialDates } from '../../../utils/vialText';
 import { useAddVial } from '../useAddVial';
 import type { UpdateLogDraft } from '../useLogDraft';
 import type { VialSelection } from '../useVialSelection';
@@ -54,7 +55,7 @@ export const VialRow = memo(function VialRow({ compoundId, selection, onChange }
                   key={status.vial.id}
                   label={formatVialRemainder(status)}
                   value={status.state === 'active' ? undefined : t(`vials.state.${status.state}`)}
-                  caption={[opened, expiry].filter(Boolean).join(' · ')}
+                  caption={joinDetails([formatOwnConcentration(status, formatter), opened, expiry])}
                   isSelected={status.vial.id === vialId}
                   onPress={() => chooseVial(status.vial.id)}
                 />

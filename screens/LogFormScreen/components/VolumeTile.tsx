@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { usePairedFieldStyle } from '../../../components/FieldPair';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SIZES, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/themeContext';
 import { useToneColors } from '../../../theme/tones';
 import { LONG_AMOUNT_FONT_SIZE } from '../../../theme/typography';
-import { usePairedFieldStyle } from './FieldPair';
 
 /** A longer volume, such as "< 0.01", does not fit the tile of a small phone in display type. */
 const MAX_LARGE_TEXT_LENGTH = 4;

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppLogo } from '../../../components/AppLogo';
 import { AppText } from '../../../components/AppText';
@@ -18,10 +18,11 @@ type PlanCardProps = {
 };
 
 export function PlanCard({ title, caption, note, action }: PlanCardProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card style={styles.card}>
       <View style={styles.line}>
-        <View style={styles.summary}>
+        <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
           <AppLogo size={SIZES.iconTile} />
           <View accessible style={styles.texts}>
             <AppText variant="cardTitle">{title}</AppText>
@@ -47,7 +48,7 @@ const styles = StyleSheet.create({
   // The summary takes nearly all spare width, and the button fills a line only after wrapping.
   summary: {
     flexGrow: 100,
-    flexBasis: MIN_SUMMARY_WIDTH,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

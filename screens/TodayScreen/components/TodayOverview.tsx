@@ -18,6 +18,7 @@ import { CompactCard } from './CompactCard';
 import { HeroCard } from './HeroCard';
 import { NoPlanState } from './NoPlanState';
 import { NoticeBanner } from './NoticeBanner';
+import { VialReplacements } from './VialReplacements';
 import { VialWarnings } from './VialWarnings';
 
 /** Only the first notice precedes the hero card, so that several cannot push it off the screen. */
@@ -76,6 +77,7 @@ export function TodayOverview() {
         {plan.asNeededItems.map(renderCompactCard)}
       </Section>
       <VialWarnings />
+      <VialReplacements />
       <Section label={t('today.section.soFar')}>
         {settledEntries.map((entry) => (
           <TimelineRow key={entry.id} entry={entry} />

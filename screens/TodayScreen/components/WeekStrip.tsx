@@ -1,18 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useShallow } from 'zustand/react/shallow';
 
 import { DayCell } from '../../../components/DayCell';
 import { DAYS_PER_WEEK } from '../../../constants/time';
-import { listDayStatuses } from '../../../domain/dayStatus';
 import { addDays } from '../../../domain/localTime';
 import { getWeekStartDate } from '../../../domain/today';
-import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
-import { selectSlotContext } from '../../../store/selectors';
 import { SPACING } from '../../../theme/metrics';
 import type { LocalDate } from '../../../types/fields';
+import { useWeekStatuses } from '../useWeekStatuses';
 
 const SWIPE_SLOP = 16;
 const MIN_SWIPE_DISTANCE = 48;
@@ -23,13 +20,7 @@ export function WeekStrip({ selectedDate, onSelectDate }: WeekStripProps) {
   const { t, firstWeekday, formatDate } = useFormatter();
   const today = useToday();
   const firstDate = getWeekStartDate(selectedDate, firstWeekday);
-  const week = { firstDate, lastDate: addDays(firstDate, DAYS_PER_WEEK - 1) };
-  // Selecting the statuses alone keeps a minute tick that changes none of them from rendering.
-  const statuses = useAppState(
-    useShallow((state) =>
-      listDayStatuses(state.schedules, week, selectSlotContext(state)).map(({ status }) => status),
-    ),
-  );
+  const statuses = useWeekStatuses(firstDate);
 
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)

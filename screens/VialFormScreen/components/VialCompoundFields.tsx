@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Syringe from 'lucide-react-native/icons/syringe';
 
 import { Row } from '../../../components/Row';
@@ -7,8 +5,10 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SelectField } from '../../../components/SelectField';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { Compound } from '../../../types/compound';
+import { ConcentrationRow } from './ConcentrationRow';
 
 type VialCompoundFieldsProps = {
+  vialId: string;
   compound: Compound;
   options: Compound[];
   isFixed: boolean;
@@ -18,15 +18,14 @@ type VialCompoundFieldsProps = {
 
 /** The compound and, for a hormone, its concentration to check against the label. */
 export function VialCompoundFields({
+  vialId,
   compound,
   options,
   isFixed,
   fixedCaption,
   onChange,
 }: VialCompoundFieldsProps) {
-  const { t, formatCompoundName, formatConcentration } = useFormatter();
-  const navigation = useNavigation();
-  const { concentrationMgPerMl } = compound;
+  const { t, formatCompoundName } = useFormatter();
   const isSelectable = !isFixed && options.length > 1;
   const hasConcentrationRow = compound.kind === 'oil' && !compound.archivedAt;
   return (
@@ -47,19 +46,7 @@ export function VialCompoundFields({
           {!isSelectable && (
             <Row icon={Syringe} label={formatCompoundName(compound)} caption={fixedCaption} />
           )}
-          {hasConcentrationRow && (
-            <Row
-              icon={FlaskConical}
-              label={t('vials.form.concentration')}
-              value={
-                concentrationMgPerMl === null
-                  ? t('ui.notSet')
-                  : formatConcentration(concentrationMgPerMl)
-              }
-              caption={t('vials.form.checkLabel')}
-              onPress={() => navigation.navigate('CompoundForm', { compoundId: compound.id })}
-            />
-          )}
+          {hasConcentrationRow && <ConcentrationRow compound={compound} vialId={vialId} />}
         </RowGroup>
       )}
     </>

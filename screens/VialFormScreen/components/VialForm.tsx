@@ -33,6 +33,7 @@ export function VialForm(options: VialFormOptions) {
       }
     >
       <VialCompoundFields
+        vialId={form.vialId}
         compound={compound}
         options={form.compoundOptions}
         isFixed={hasLogs || options.returnsToLogForm}

@@ -1,9 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '../../../theme/metrics';
+import { SPACING } from '../theme/metrics';
 
 const MIN_FIELD_WIDTH = 120;
+/** Fits "Intramuscular" on one line. */
+export const MIN_SELECT_WIDTH = 140;
 
 /** The style of a field in a `FieldPair`. Its basis grows with the text size, so the pair wraps. */
 export function usePairedFieldStyle(minWidth = MIN_FIELD_WIDTH) {
