@@ -39,7 +39,11 @@ const listActiveCompoundIds = ({ schedules }: ReturnType<typeof mergeBackup>) =>
 
 describe('on a phone without compounds', () => {
   test('takes the preferences of the file', () => {
-    expect(mergeIntoPhone({}).settings).toEqual({ ...DEFAULT_SETTINGS, ...BACKUP.preferences });
+    const backup = { ...BACKUP, schedules: [] };
+    expect(mergeIntoPhone({}, backup).settings).toEqual({
+      ...DEFAULT_SETTINGS,
+      ...BACKUP.preferences,
+    });
   });
 
   test('takes the sites of the file', () => {
@@ -163,4 +167,19 @@ describe('a slot holds one log', () => {
     const { addedLogs } = mergeIntoPhone({}, { ...BACKUP, logs: [...BACKUP.logs, slotLog] });
     expect(addedLogs.at(-1)).toMatchObject({ id: 'other-log', scheduleId: null, slotKey: null });
   });
+});
+
+test('a backup with more active schedules than the free plan allows counts as an ended Pro', () => {
+  const backup = { ...BACKUP, schedules: [buildSchedule(), OTHER_SCHEDULE] };
+
+  expect(mergeIntoPhone({}, backup).settings).toMatchObject({
+    isPro: false,
+    proEndedAt: BACKUP.createdAt,
+  });
+});
+
+test('a backup with one active schedule does not count as an ended Pro', () => {
+  const backup = { ...BACKUP, schedules: [buildSchedule()] };
+
+  expect(mergeIntoPhone({}, backup).settings.proEndedAt).toBeNull();
 });

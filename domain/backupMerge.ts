@@ -3,15 +3,18 @@ import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
+import { FREE_SCHEDULE_LIMIT } from '../constants/limits';
 import type { Backup } from '../types/backup';
 import type { Compound } from '../types/compound';
 import type { InjectionLog } from '../types/injectionLog';
 import type { Schedule } from '../types/schedule';
+import type { Settings } from '../types/settings';
 import type { Site } from '../types/site';
 import type { SlotReference } from '../types/slot';
 import type { PhoneRecords } from './backup';
+import { isDuplicateName } from './fieldValidation';
 import { countActiveSchedules } from './limits';
-import { getToday } from './localTime';
+import { getLocalDate, getToday } from './localTime';
 import { listLogs } from './logGroup';
 import { createLogIndex } from './logIndex';
 import { addPlaceholderCompounds, isPlaceholderCompound } from './placeholderCompounds';
@@ -54,6 +57,14 @@ export function planRestore(phone: PhoneState, backup: Backup) {
     missingRecords,
     adoptsPreferences: phone.compounds.every(isPlaceholderCompound),
     pausesSchedules: countActiveSchedules(phone.schedules, today) > 0,
+    /** Typically a routine that was set up again on a new phone before the restore. */
+    namesakeCompounds: missingRecords.compounds.filter(
+      (compound) =>
+        !compound.archivedAt &&
+        phone.compounds.some(
+          ({ name, archivedAt }) => !archivedAt && isDuplicateName(name, [compound.name]),
+        ),
+    ),
   };
 }
 
@@ -118,6 +129,14 @@ function mergeSchedules(
   return schedules;
 }
 
+/** More active schedules than the free plan allows mean that Pro once existed and locks none of them. */
+function adoptSettings({ settings, timeZone }: PhoneState, backup: Backup): Settings {
+  const backupDate = getLocalDate(Date.parse(backup.createdAt), timeZone);
+  const hadPro = countActiveSchedules(backup.schedules, backupDate) > FREE_SCHEDULE_LIMIT;
+  const proEndedAt = settings.proEndedAt ?? (hadPro ? backup.createdAt : null);
+  return { ...settings, ...backup.preferences, proEndedAt };
+}
+
 const keepIfEqual = <Value>(storedValue: Value, value: Value): Value =>
   isEqual(storedValue, value) ? storedValue : value;
 
@@ -145,7 +164,7 @@ export function mergeBackup(phone: PhoneState, backup: Backup) {
 
   return {
     settings: plan.adoptsPreferences
-      ? keepIfEqual(phone.settings, { ...phone.settings, ...backup.preferences })
+      ? keepIfEqual(phone.settings, adoptSettings(phone, backup))
       : phone.settings,
     sites: keepIfEqual(phone.sites, mergeSites(phone, backup, plan)),
     compounds: addPlaceholderCompounds({ compounds, schedules, vials, logIndex }, phone.nowMs),

@@ -4,7 +4,7 @@ import { serializeCsv, toOffsetTimestamp } from './csv';
 import { runToCompletion } from './steppedTask';
 
 const serializeNotes = (notes: string[]) =>
-  runToCompletion(serializeCsv([{ header: 'Note', getCell: (note: string) => note }], notes));
+  runToCompletion(serializeCsv([{ header: 'Note', getCell: (note: string) => note }], notes, '.'));
 
 const readNoteBack = (note: string) =>
   parse<string[]>(serializeNotes([note]), { delimiter: ',', newline: '\r\n' }).data[1]?.[0];
@@ -42,4 +42,12 @@ test.each([
   ['2027-01-04T01:00:00.000Z', 'UTC', '2027-01-04T01:00:00+00:00'],
 ])('writes %s in %s as %s', (timestamp, timeZone, expected) => {
   expect(toOffsetTimestamp(timestamp, timeZone)).toBe(expected);
+});
+
+test('with the decimal comma, cells are separated by semicolons', () => {
+  const columns = ['mg', 'ml'].map((header) => ({ header, getCell: (log) => log[header] }));
+
+  expect(runToCompletion(serializeCsv(columns, [{ mg: 100, ml: 0.5 }], ','))).toBe(
+    '\uFEFFmg;ml\r\n100;"0,5"\r\n',
+  );
 });

@@ -1,5 +1,6 @@
 import { unparse } from 'papaparse';
 
+import { type DecimalSeparator, formatDecimal } from './decimal';
 import { getUtcOffsetMs, toTimestamp } from './localTime';
 import { mapChunks, type SteppedTask } from './steppedTask';
 
@@ -11,27 +12,42 @@ const LINE_BREAK = '\r\n';
  */
 const FORMULA_PATTERN = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
 /** Spreadsheets may also split an unquoted cell at these, and run the rest as a formula. */
-const OTHER_DELIMITER_PATTERN = /[;\t]/;
+const OTHER_DELIMITER_PATTERN = /[,;\t]/;
 
 export type CsvCell = string | number | null;
 type CsvColumn<Item> = { header: string; getCell(item: Item): CsvCell };
 
-const serializeRows = (rows: CsvCell[][]): string =>
-  unparse(rows, {
-    escapeFormulae: FORMULA_PATTERN,
-    quotes: (cell) => OTHER_DELIMITER_PATTERN.test(String(cell)),
-    newline: LINE_BREAK,
-  }) + LINE_BREAK;
+/** A spreadsheet that uses the decimal comma expects semicolons, and reads `3.5` as a date. */
+const serializeRows = (rows: CsvCell[][], separator: DecimalSeparator): string =>
+  unparse(
+    rows.map((row) =>
+      row.map((cell) => (typeof cell === 'number' ? formatDecimal(cell, separator) : cell)),
+    ),
+    {
+      delimiter: separator === ',' ? ';' : ',',
+      escapeFormulae: FORMULA_PATTERN,
+      quotes: (cell) => OTHER_DELIMITER_PATTERN.test(String(cell)),
+      newline: LINE_BREAK,
+    },
+  ) + LINE_BREAK;
 
 /** The byte order mark makes Excel read the file as UTF-8. */
 export function* serializeCsv<Item>(
   columns: CsvColumn<Item>[],
   items: readonly Item[],
+  separator: DecimalSeparator,
 ): SteppedTask<string> {
   const chunks = yield* mapChunks(items, (chunk) =>
-    serializeRows(chunk.map((item) => columns.map((column) => column.getCell(item)))),
+    serializeRows(
+      chunk.map((item) => columns.map((column) => column.getCell(item))),
+      separator,
+    ),
   );
-  return BYTE_ORDER_MARK + serializeRows([columns.map(({ header }) => header)]) + chunks.join('');
+  return (
+    BYTE_ORDER_MARK +
+    serializeRows([columns.map(({ header }) => header)], separator) +
+    chunks.join('')
+  );
 }
 
 /** `2027-01-04T08:00:00+01:00` */

@@ -55,3 +55,10 @@ export function parseWholeNumber(
     ? { ok: false, errorCode: 'notWhole' }
     : result;
 }
+
+const normalizeName = (name: string): string =>
+  name.normalize().trim().replace(/\s+/g, ' ').toLowerCase();
+
+/** Ignores case and spacing. */
+export const isDuplicateName = (name: string, existingNames: string[]): boolean =>
+  existingNames.map(normalizeName).includes(normalizeName(name));

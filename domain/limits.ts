@@ -4,7 +4,7 @@ import type { Schedule } from '../types/schedule';
 import type { Settings } from '../types/settings';
 import type { Vial } from '../types/vial';
 import type { LogIndex } from './logIndex';
-import { getScheduleState } from './timing';
+import { getScheduleState, type ScheduleStateFields } from './timing';
 import { listUsableVials } from './vials';
 
 export type LimitRecords = {
@@ -14,7 +14,7 @@ export type LimitRecords = {
   settings: Pick<Settings, 'isPro' | 'proEndedAt'>;
 };
 
-export const countActiveSchedules = (schedules: Schedule[], today: LocalDate): number =>
+export const countActiveSchedules = (schedules: ScheduleStateFields[], today: LocalDate): number =>
   schedules.filter((schedule) => getScheduleState(schedule, today) === 'active').length;
 
 export const canAddSchedule = ({ schedules, settings }: LimitRecords, today: LocalDate): boolean =>

@@ -7,6 +7,7 @@ import type { Compound, InjectionRoute, SyringeMl } from '../types/compound';
 import type { InjectionLog, InjectionLogInput } from '../types/injectionLog';
 import type { Schedule } from '../types/schedule';
 import type { SlotReference } from '../types/slot';
+import type { Vial } from '../types/vial';
 import { type DecimalSeparator, formatDecimal, parseDecimal } from './decimal';
 import { type FieldResult, parseText } from './fieldValidation';
 import { toTimestamp } from './localTime';
@@ -34,7 +35,10 @@ export type LogDraft = {
   note: string;
 };
 
-/** How the amount is read. An edited log keeps the kind and concentration it was made with. */
+/**
+ * How the amount is read. An edited log keeps the kind and concentration it was made with, and a
+ * new one uses that of its vial.
+ */
 type AmountRules = {
   isHormone: boolean;
   concentrationMgPerMl: number | null;
@@ -109,9 +113,12 @@ export const getAmountRules = (
   compound: Compound,
   editedLog: InjectionLog | null,
   decimalSeparator: DecimalSeparator,
+  vial?: Vial,
 ): AmountRules => ({
   isHormone: editedLog ? editedLog.amountMg !== null : compound.kind === 'oil',
-  concentrationMgPerMl: (editedLog ?? compound).concentrationMgPerMl,
+  concentrationMgPerMl: editedLog
+    ? editedLog.concentrationMgPerMl
+    : (vial?.concentrationMgPerMl ?? compound.concentrationMgPerMl),
   decimalSeparator,
 });
 

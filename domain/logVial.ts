@@ -21,10 +21,15 @@ export function listLinkableVials(statuses: VialStatus[], linkedVialId: string |
 export const findVialForNewLog = (statuses: VialStatus[], logDate: LocalDate): VialStatus | null =>
   findPreselectedVial(statuses.filter(({ vial }) => vial.openedAt <= logDate));
 
-/** The state of the newest vial where none is usable. Archiving a vial ends the offer. */
-export function findReplacementReason(statuses: VialStatus[]): 'empty' | 'expired' | null {
+/** The newest vial, where none is usable. Archiving it ends the offer of a new one. */
+export function findVialToReplace(statuses: VialStatus[]): VialStatus | null {
   if (statuses.some(isUsable)) return null;
-  const state = maxBy(statuses, ({ vial }) => `${vial.openedAt} ${vial.createdAt}`)?.state;
+  const newestVial = maxBy(statuses, ({ vial }) => `${vial.openedAt} ${vial.createdAt}`);
+  return newestVial && newestVial.state !== 'archived' ? newestVial : null;
+}
+
+export function findReplacementReason(statuses: VialStatus[]): 'empty' | 'expired' | null {
+  const state = findVialToReplace(statuses)?.state;
   return state === 'empty' || state === 'expired' ? state : null;
 }
 

@@ -1,7 +1,8 @@
 import { buildHormone, buildLog, buildPeptide } from '../dev/sampleData/recordBuilders';
+import { isDuplicateName } from './fieldValidation';
 import { createLogIndex } from './logIndex';
 import { addMissingBuiltInSites } from './rotation';
-import { groupSites, isDuplicateName, moveSiteId } from './siteList';
+import { groupSites, moveSiteId } from './siteList';
 
 const HORMONE = buildHormone();
 const COMPOUNDS = [HORMONE, buildPeptide({ id: 'peptide' })];

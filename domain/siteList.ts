@@ -47,10 +47,3 @@ export function moveSiteId(siteIds: string[], siteId: string, toIndex: number): 
   const otherIds = siteIds.filter((id) => id !== siteId);
   return [...otherIds.slice(0, toIndex), siteId, ...otherIds.slice(toIndex)];
 }
-
-const normalizeName = (name: string): string =>
-  name.normalize().trim().replace(/\s+/g, ' ').toLowerCase();
-
-/** Ignores case and spacing. */
-export const isDuplicateName = (name: string, existingNames: string[]): boolean =>
-  existingNames.map(normalizeName).includes(normalizeName(name));

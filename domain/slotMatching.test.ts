@@ -207,3 +207,20 @@ test.each([
 ])('at 08:00, %s is too far in the future: %s', (takenAt, expected) => {
   expect(isTooFarInFuture(toInstantMs(takenAt), toInstantMs('01-04 08:00'))).toBe(expected);
 });
+
+describe('after last night’s injection was logged this morning', () => {
+  const lateLog = buildSlotLog('2027-01-04#1', '01-05 07:45');
+  const options = {
+    schedules: [buildSchedule(TWICE_DAILY)],
+    logs: [lateLog],
+    openedKey: '2027-01-05#0',
+  };
+
+  test('the morning’s overdue slot reports that log', () => {
+    expect(matchLog('01-05 08:01', options).conflictingLog).toBe(lateLog);
+  });
+
+  test('that log is no longer reported half a gap later', () => {
+    expect(matchLog('01-05 13:45', options).conflictingLog).toBeNull();
+  });
+});

@@ -32,7 +32,7 @@ export type SlotMatch = {
   allowsUnscheduled: boolean;
   /** The nearest slot and the overdue or opened slot differ, so the form unfolds the choices. */
   isAmbiguous: boolean;
-  /** The log that already fills the nearest slot. */
+  /** The log that already fills the nearest slot, or one taken so near that this may repeat it. */
   conflictingLog: InjectionLog | null;
 };
 
@@ -106,6 +106,16 @@ function findRetainedSlot(
   return !request.isTimeEdited || slot.key === previousSlot?.key ? slot : null;
 }
 
+/** A late log for the previous slot, where it was taken nearer to this log than half the gap. */
+function findRecentLog(slot: TrackedSlot, schedules: readonly Schedule[], context: SlotContext) {
+  const earlierContext = { ...context, nowMs: slot.dueAtMs - 1 };
+  const { previousSlot } = findAdjacentSlots(schedules, earlierContext);
+  if (!previousSlot?.log) return null;
+  const gapMs = Math.min(slot.dueAtMs - previousSlot.dueAtMs, slot.intervalMs);
+  const distanceMs = Math.abs(context.nowMs - Date.parse(previousSlot.log.takenAt));
+  return distanceMs < gapMs / 2 ? previousSlot.log : null;
+}
+
 const isOverdue = (slot: TrackedSlot, schedules: readonly Schedule[], context: SlotContext) =>
   findTrackedSlot(schedules, toSlotReference(slot), context)?.status === 'overdue';
 
@@ -143,6 +153,7 @@ export function matchLogToSlots(request: MatchRequest, currentContext: SlotConte
     allowsUnscheduled: matchedSlot === null || !hasOverdueSlot,
     isAmbiguous:
       !keepsStoredMatch && listUnfilledSlots([retainedSlot, overdueSlot, nearestSlot]).length > 1,
-    conflictingLog,
+    conflictingLog:
+      conflictingLog ?? (matchedSlot && findRecentLog(matchedSlot, schedules, context)),
   };
 }

@@ -19,7 +19,9 @@ export type Occurrence = {
 
 type ScheduleState = 'active' | 'paused' | 'ended' | 'archived';
 
-export function getScheduleState(schedule: Schedule, today: LocalDate): ScheduleState {
+export type ScheduleStateFields = Pick<Schedule, 'active' | 'archivedAt' | 'endDate'>;
+
+export function getScheduleState(schedule: ScheduleStateFields, today: LocalDate): ScheduleState {
   if (schedule.archivedAt) return 'archived';
   if (!schedule.active) return 'paused';
   return schedule.endDate && schedule.endDate < today ? 'ended' : 'active';

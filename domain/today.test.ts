@@ -22,6 +22,7 @@ import {
   getOverdueDurationMs,
   getTodayPlan,
   getWeekStartDate,
+  listVialsToReplace,
   listVialWarnings,
 } from './today';
 
@@ -144,6 +145,26 @@ test.each([
   [7, '2027-01-17'],
 ] as const)('with first weekday %d the week of Sunday 17 January starts on %s', (weekday, date) => {
   expect(getWeekStartDate('2027-01-17', weekday)).toBe(date);
+});
+
+describe('listVialsToReplace', () => {
+  const EXPIRED_VIAL = buildVial({ expiresAt: '2027-01-13' });
+  const listStates = (vials, schedule = buildSchedule()) =>
+    listVialsToReplace({ vials, schedules: [schedule] }, createLogIndex([]), '2027-01-14').map(
+      ({ state }) => state,
+    );
+
+  test("a compound's only vial is listed once it has expired", () => {
+    expect(listStates([EXPIRED_VIAL])).toEqual(['expired']);
+  });
+
+  test('a vial is not listed beside a usable one', () => {
+    expect(listStates([EXPIRED_VIAL, buildVial({ id: 'vial-2' })])).toEqual([]);
+  });
+
+  test('the vial of a paused schedule is not listed', () => {
+    expect(listStates([EXPIRED_VIAL], buildSchedule({}, { active: false }))).toEqual([]);
+  });
 });
 
 describe('listVialWarnings', () => {

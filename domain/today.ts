@@ -11,11 +11,12 @@ import type { SnoozedSlot } from '../types/snoozedSlot';
 import type { Vial } from '../types/vial';
 import { addDays, getLocalDate, toEpochDay, toWeekday } from './localTime';
 import { findLatestLog, type LogIndex } from './logIndex';
+import { findVialToReplace } from './logVial';
 import { getReminderTimeMs } from './reminderTime';
 import { suggestSite } from './rotation';
 import { findNextSlot, listPendingSlots, type SlotContext } from './slotStatus';
-import { findCurrentSchedule } from './timing';
-import { getExpiryWarningDate, listUsableVials, type VialStatus } from './vials';
+import { findCurrentSchedule, getScheduleState } from './timing';
+import { getExpiryWarningDate, listUsableVials, listVialStatuses, type VialStatus } from './vials';
 
 /** Most urgent first. `unconfirmed` is a past slot that a lost log may have filled. */
 export const URGENCIES = ['overdue', 'unconfirmed', 'dueToday', 'dueLater'] as const;
@@ -142,4 +143,20 @@ export function listVialWarnings(
     const isLow = status.state === 'low';
     return isLow || expiryDate ? { status, isLow, expiryDate } : [];
   });
+}
+
+/** The newest vial of each scheduled compound that has no usable one, where it is empty or expired. */
+export function listVialsToReplace(
+  { vials, schedules }: { vials: Vial[]; schedules: Schedule[] },
+  logIndex: LogIndex,
+  today: LocalDate,
+): VialStatus[] {
+  const stockedIds = listUsableVials(vials, logIndex, today).map(({ vial }) => vial.compoundId);
+  return schedules
+    .filter((schedule) => getScheduleState(schedule, today) === 'active')
+    .filter(({ compoundId }) => !stockedIds.includes(compoundId))
+    .flatMap(({ compoundId }) => {
+      const compoundVials = vials.filter((vial) => vial.compoundId === compoundId);
+      return findVialToReplace(listVialStatuses(compoundVials, logIndex, today)) ?? [];
+    });
 }

@@ -3,6 +3,7 @@ import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 
 import { EXPIRY_WARNING_DAY_COUNT } from '../constants/limits';
+import type { Compound } from '../types/compound';
 import type { LocalDate } from '../types/fields';
 import type { Schedule } from '../types/schedule';
 import type { Vial } from '../types/vial';
@@ -93,6 +94,13 @@ export function correctVial(vial: Vial, remainingAmount: number, logIndex: LogIn
     toHundredths(remainingAmount) - countUncorrectedHundredths(vial, logs);
   return { ...vial, correctionAmount: correctionHundredths / 100 };
 }
+
+export const followsCompound = (vial: Vial, compoundId: string): boolean =>
+  vial.compoundId === compoundId && vial.concentrationMgPerMl === null;
+
+/** Makes the compound's vials keep its present concentration through a change. */
+export const keepVialConcentrations = (vials: Vial[], { id, concentrationMgPerMl }: Compound) =>
+  vials.map((vial) => (followsCompound(vial, id) ? { ...vial, concentrationMgPerMl } : vial));
 
 export const getExpiryWarningDate = (vial: Vial): LocalDate | null =>
   vial.expiresAt && addDays(vial.expiresAt, -EXPIRY_WARNING_DAY_COUNT);

@@ -14,6 +14,8 @@ export const VialSchema = v.pipe(
     compoundId: IdSchema,
     totalDoses: v.nullable(v.pipe(CountSchema, v.minValue(1))),
     totalMl: v.nullable(PositiveNumberSchema),
+    /** Set when the compound's concentration changes and this vial keeps the earlier one. */
+    concentrationMgPerMl: v.nullable(PositiveNumberSchema),
     /** The sum of the user's corrections, in the unit of the total. */
     correctionAmount: v.pipe(v.number(), v.finite()),
     /** Calendar dates, so that travel does not move them. */
@@ -32,5 +34,5 @@ export const VialSchema = v.pipe(
 export type Vial = v.InferOutput<typeof VialSchema>;
 export type VialInput = Omit<
   Vial,
-  'correctionAmount' | 'lowWarningAt' | 'createdAt' | 'archivedAt'
+  'concentrationMgPerMl' | 'correctionAmount' | 'lowWarningAt' | 'createdAt' | 'archivedAt'
 >;

@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize';
 
 import { type CsvCell, serializeCsv, toOffsetTimestamp } from '../domain/csv';
+import { formatDecimal } from '../domain/decimal';
 import type { ExportRecords } from '../domain/logExport';
 import { getSlotDate } from '../domain/slots';
 import type { SteppedTask } from '../domain/steppedTask';
@@ -28,7 +29,10 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
     const vial = vialsById.get(vialId);
     if (!vial) return unknownName;
     return vial.totalDoses === null
-      ? t('export.mlVial', { volume: vial.totalMl, date: vial.openedAt })
+      ? t('export.mlVial', {
+          volume: formatDecimal(vial.totalMl, formatter.decimalSeparator),
+          date: vial.openedAt,
+        })
       : t('export.doseVial', { count: vial.totalDoses, date: vial.openedAt });
   });
 
@@ -72,5 +76,5 @@ export function createLogCsv(
     header: formatter.t(`export.csvColumn.${field}`),
     getCell: cellGetters[field],
   }));
-  return serializeCsv(columns, logs);
+  return serializeCsv(columns, logs, formatter.decimalSeparator);
 }

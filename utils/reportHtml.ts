@@ -7,12 +7,10 @@ import type { LocalDate } from '../types/fields';
 import type { InjectionLog } from '../types/injectionLog';
 import { createNameLookups } from './exportNames';
 import type { Formatter } from './formatter';
+import { joinDetails } from './joinDetails';
 import { type Cell, renderDocument, renderParagraph, renderRow, renderTable } from './reportMarkup';
 
 type ReportContext = Formatter & ReturnType<typeof createNameLookups> & { today: LocalDate };
-
-const joinDetails = (...details: (string | null | false)[]): string =>
-  details.filter(Boolean).join(' · ');
 
 function describeSchedule({ compound, schedule }: ReportRoutine, context: ReportContext): Cell {
   const { t, formatFrequency, formatList, formatTime, today } = context;
@@ -21,10 +19,10 @@ function describeSchedule({ compound, schedule }: ReportRoutine, context: Report
   const { reminderTime, secondReminderTime } = schedule;
   const state = getScheduleState(schedule, today);
   // A frequency such as "Mon and Thu" does not say that each of those days has two injections.
-  const details = joinDetails(
+  const details = joinDetails([
     secondReminderTime && formatList([reminderTime, secondReminderTime].sort().map(formatTime)),
     (state === 'paused' || state === 'ended') && t(`export.report.state.${state}`),
-  );
+  ]);
   return [formatFrequency(schedule), details];
 }
 
@@ -33,10 +31,10 @@ function renderRoutines({ routines }: Report, context: ReportContext): string {
   const renderRoutine = (routine: ReportRoutine): string => {
     const { compound, logCount, loggedCount, plannedCount } = routine;
     const { concentrationMgPerMl, defaultRoute } = compound;
-    const details = joinDetails(
+    const details = joinDetails([
       concentrationMgPerMl !== null && context.formatConcentration(concentrationMgPerMl),
       defaultRoute && t(`format.route.${defaultRoute}`),
-    );
+    ]);
     return renderRow([
       [context.getCompoundName(compound.id), details],
       describeSchedule(routine, context),
@@ -85,10 +83,10 @@ function* renderLogs({ logs }: Report, context: ReportContext): SteppedTask<stri
     const takenAtMs = Date.parse(log.takenAt);
     const date = getLocalDate(takenAtMs, timeZone);
     const weekday = context.formatWeekday(toWeekday(toEpochDay(date)), 'short');
-    const volumeDetails = joinDetails(
+    const volumeDetails = joinDetails([
       log.volumeMl !== null && `${context.formatVolume(log.volumeMl)} ml`,
       log.concentrationMgPerMl !== null && context.formatConcentration(log.concentrationMgPerMl),
-    );
+    ]);
     const cells: Cell[] = [
       [date, `${weekday} ${context.formatTimeOf(takenAtMs)}`],
       [context.getCompoundName(log.compoundId), log.slotKey === null ? unscheduledLabel : ''],
@@ -120,11 +118,11 @@ export function* createReportHtml(
   const { t, language, timeZone } = formatter;
   const { firstDate, lastDate, compoundId } = report.filter;
   const formatDate = (date: LocalDate) => formatter.formatDate(date, 'dayMonthYear');
-  const subtitle = joinDetails(
+  const subtitle = joinDetails([
     t('export.report.period', { firstDate: formatDate(firstDate), lastDate: formatDate(lastDate) }),
     compoundId === null ? t('export.allCompounds') : context.getCompoundName(compoundId),
     t('export.logCount', { count: report.logs.length }),
-  );
+  ]);
   const notes = [t('export.report.source', { date: formatDate(today), timeZone })];
   if (hasMissingRecords) notes.push(t('export.report.missingRecords'));
 

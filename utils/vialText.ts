@@ -18,3 +18,7 @@ export function formatVialDates(
     lastUsed: lastUsedAt && formatLine('lastUsed', getLocalDate(Date.parse(lastUsedAt), timeZone)),
   };
 }
+
+/** Null where the vial follows its compound's concentration. */
+export const formatOwnConcentration = ({ vial }: VialStatus, { formatConcentration }: Formatter) =>
+  vial.concentrationMgPerMl === null ? null : formatConcentration(vial.concentrationMgPerMl);

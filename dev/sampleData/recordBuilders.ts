@@ -108,6 +108,7 @@ export const buildVial = (fields: Partial<Vial> = {}): Vial => ({
   compoundId: 'compound-1',
   totalDoses: fields.totalMl ? null : 10,
   totalMl: null,
+  concentrationMgPerMl: null,
   correctionAmount: 0,
   openedAt: '2027-01-01',
   expiresAt: null,

@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
@@ -46,7 +47,10 @@ export function AppearanceScreen() {
         accessibilityLabel={t('settings.appearance.firstWeekday')}
         options={[
           systemOption,
-          ...FIRST_WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, 'long') })),
+          ...FIRST_WEEKDAYS.map((value) => ({
+            value,
+            label: upperFirst(formatWeekday(value, 'long')),
+          })),
         ]}
         value={firstWeekday}
         onChange={saveFirstWeekday}

@@ -9,6 +9,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { Compound } from '../../types/compound';
+import { useVialConcentrationDialog } from './useVialConcentrationDialog';
 
 /** Edits `compound`, or without one adds an as-needed compound. */
 export function useCompoundForm(compound: Compound | undefined) {
@@ -17,6 +18,7 @@ export function useCompoundForm(compound: Compound | undefined) {
   const actions = useActions();
   const showSnackbar = useSnackbar();
   const { submit, isBusy, errorMessage } = useSubmit();
+  const askAboutVials = useVialConcentrationDialog();
   const records = useAppState(useShallow(({ sites, compounds }) => ({ sites, compounds })));
   const state = useCompoundDraft(
     () =>
@@ -25,12 +27,14 @@ export function useCompoundForm(compound: Compound | undefined) {
   );
   const { allowLeaving } = useDiscardGuard(state.isDirty);
 
-  function saveCompound() {
+  async function saveCompound() {
     const { input } = state;
     if (!input) return state.revealErrors();
     if (compound && !state.isDirty) return navigation.goBack();
-    void submit(async () => {
-      await (compound ? actions.updateCompound(input) : actions.addRoutine(input, null));
+    const options = compound ? await askAboutVials(compound, input) : {};
+    if (!options) return;
+    await submit(async () => {
+      await (compound ? actions.updateCompound(input, options) : actions.addRoutine(input, null));
       allowLeaving();
       navigation.goBack();
       showSnackbar({ message: t('routines.compound.saved') });

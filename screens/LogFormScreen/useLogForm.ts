@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -26,10 +26,12 @@ import { useVialSelection } from './useVialSelection';
 
 /** The form's own log must count neither as a conflict nor as the last use of anything. */
 function useContextWithoutLog(logId: string) {
-  const context = useSlotContext();
+  // Deferred, so that the form does not work through its own saved log just before it closes.
+  const context = useDeferredValue(useSlotContext());
   const { logIndex } = context;
   const otherLogs = useMemo(() => removeFromLogIndex(logIndex, logId), [logIndex, logId]);
-  return useMemo(() => ({ ...context, logIndex: otherLogs }), [context, otherLogs]);
+  const otherContext = useMemo(() => ({ ...context, logIndex: otherLogs }), [context, otherLogs]);
+  return { context: otherContext, logIndex };
 }
 
 export function useLogForm(start: LogFormStart, newVialId: string | undefined) {
@@ -47,14 +49,15 @@ export function useLogForm(start: LogFormStart, newVialId: string | undefined) {
   const compound =
     useAppState((state) => findById(state.compounds, draft.compoundId)) ?? start.compound;
 
-  const context = useContextWithoutLog(logId);
+  const { context, logIndex } = useContextWithoutLog(logId);
   const otherLogs = context.logIndex;
   const takenAtMs = draft.takenAtMs ?? context.nowMs;
   const logDate = getLocalDate(takenAtMs, context.timeZone);
   const slotSelection = useSlotSelection(draft, start, context);
-  const vialSelection = useVialSelection(draft, { editedLog, logDate, otherLogs });
+  const vialSelection = useVialSelection(draft, { editedLog, logDate, logIndex, otherLogs });
 
-  const amountRules = getAmountRules(compound, editedLog, formatter.decimalSeparator);
+  const vial = vialSelection.statusWithoutLog?.vial;
+  const amountRules = getAmountRules(compound, editedLog, formatter.decimalSeparator, vial);
   const amount = parseAmount(draft.amountText, amountRules);
   const note = parseNote(draft.note);
   const isTimeInFuture = hasFutureTime(draft, context.nowMs);

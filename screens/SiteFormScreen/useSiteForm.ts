@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { parseName } from '../../domain/fieldValidation';
+import { isDuplicateName, parseName } from '../../domain/fieldValidation';
 import { listOrderedSites } from '../../domain/rotation';
-import { isDuplicateName } from '../../domain/siteList';
 import { useActions, useAppState, useServices } from '../../hooks/useAppStore';
 import { useDeleteSite } from '../../hooks/useDeleteSite';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';

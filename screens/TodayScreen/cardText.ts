@@ -9,11 +9,10 @@ import {
 import type { LocalDate } from '../../types/fields';
 import { formatNearbyTime } from '../../utils/formatNearbyTime';
 import type { Formatter } from '../../utils/formatter';
+import { joinDetails } from '../../utils/joinDetails';
 
 const INLINE = { isInline: true };
 const NO_BREAK_SPACE = '\u00a0';
-
-const joinDetails = (details: (string | null)[]): string => details.filter(Boolean).join(' · ');
 
 /** The text of the cards on Today at the instant `nowMs`. */
 export function createCardText(formatter: Formatter, nowMs: number) {

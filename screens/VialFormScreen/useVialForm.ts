@@ -89,6 +89,7 @@ export function useVialForm({ editedVial, initialCompound, returnsToLogForm }: V
   }
 
   return {
+    vialId,
     draft,
     compound: findById(compounds, draft.compoundId) ?? initialCompound,
     compoundOptions: compounds.filter(

@@ -128,3 +128,13 @@ describe('deleting a compound', () => {
     expect(listEnabledSiteIds(store)).toEqual(['thigh-R']);
   });
 });
+
+test('a hormone with logs keeps its preset', async () => {
+  const { actions, getState } = await startStoreWithRecords({ logs: [buildLog()] });
+
+  await actions.updateCompound(buildHormone({ presetKey: 'ev' }));
+
+  expect(getState().compounds).toMatchObject([
+    { presetKey: 'cyp', name: 'Testosterone cypionate' },
+  ]);
+});

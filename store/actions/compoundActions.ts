@@ -1,8 +1,10 @@
 import { mergeSiteIds } from '../../domain/compoundDraft';
 import { toTimestamp } from '../../domain/localTime';
+import { isPlaceholderCompound } from '../../domain/placeholderCompounds';
 import { applySiteSelection, listRotationSites } from '../../domain/rotation';
 import { archiveSchedule, createSchedule } from '../../domain/scheduleRevision';
 import { findCurrentSchedule } from '../../domain/timing';
+import { keepVialConcentrations } from '../../domain/vials';
 import type { Compound, CompoundInput } from '../../types/compound';
 import type { Timing } from '../../types/schedule';
 import type { AppState } from '../appState';
@@ -15,12 +17,19 @@ import type { StoreContext } from '../storeContext';
 const hasLogs = (state: AppState, compoundId: string): boolean =>
   state.logIndex.byCompoundId.has(compoundId);
 
+/** What a compound's logs record an injection of. A typed name can still be corrected. */
+function getFixedFields(compound: Compound): Partial<Compound> {
+  const { kind, presetKey, name } = compound;
+  if (isPlaceholderCompound(compound)) return { kind };
+  return presetKey ? { kind, presetKey, name } : { kind, presetKey };
+}
+
 function computeSaveChanges(state: AppState, input: CompoundInput): RecordChanges {
   const stored = findById(state.compounds, input.id);
   const compounds = upsertById(state.compounds, {
     ...input,
     siteIds: stored ? mergeSiteIds(stored, input.siteIds, state) : input.siteIds,
-    kind: stored && hasLogs(state, stored.id) ? stored.kind : input.kind,
+    ...(stored && hasLogs(state, stored.id) && getFixedFields(stored)),
     createdAt: stored?.createdAt ?? toTimestamp(state.nowMs),
     archivedAt: stored?.archivedAt ?? null,
   });
@@ -74,11 +83,19 @@ export function createCompoundActions({ commit, services }: StoreContext) {
   }
 
   /**
-   * `input.siteIds` are the sites that the user has selected for the rotation, and are enabled. The
-   * kind stays as it is once the compound has logs.
+   * `input.siteIds` are the sites that the user has selected for the rotation, and are enabled.
+   * Existing vials keep the earlier concentration unless the change `appliesToVials`.
    */
-  const updateCompound = (input: CompoundInput) =>
-    commit((state) => computeSaveChanges(state, input));
+  const updateCompound = (input: CompoundInput, { appliesToVials = false } = {}) =>
+    commit((state) => {
+      const stored = findById(state.compounds, input.id);
+      const keepsVials =
+        stored && !appliesToVials && stored.concentrationMgPerMl !== input.concentrationMgPerMl;
+      return {
+        vials: keepsVials ? keepVialConcentrations(state.vials, stored) : state.vials,
+        ...computeSaveChanges(state, input),
+      };
+    });
 
   /** A compound that has logs, or may have unread ones, is archived so that History keeps its name. */
   const deleteCompound = (compoundId: string) =>

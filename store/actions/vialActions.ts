@@ -22,6 +22,8 @@ export function createVialActions({ commit, services, store }: StoreContext) {
       return {
         vials: upsertById(vials, {
           ...input,
+          concentrationMgPerMl:
+            stored?.compoundId === input.compoundId ? stored.concentrationMgPerMl : null,
           correctionAmount: stored && hasSameUnit ? stored.correctionAmount : 0,
           lowWarningAt: stored?.lowWarningAt ?? null,
           createdAt: stored?.createdAt ?? toTimestamp(nowMs),
@@ -38,6 +40,12 @@ export function createVialActions({ commit, services, store }: StoreContext) {
     correctVial: (vialId: string, remainingAmount: number) =>
       commit(({ vials, logIndex }) => ({
         vials: updateById(vials, vialId, (vial) => correctVial(vial, remainingAmount, logIndex)),
+      })),
+
+    /** Makes the vial follow its compound's concentration again. */
+    resetVialConcentration: (vialId: string) =>
+      commit(({ vials }) => ({
+        vials: updateById(vials, vialId, (vial) => ({ ...vial, concentrationMgPerMl: null })),
       })),
 
     setVialArchived: (vialId: string, isArchived: boolean) =>

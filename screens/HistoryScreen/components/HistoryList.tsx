@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import upperFirst from 'lodash/upperFirst';
 import { memo, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -61,7 +62,9 @@ function renderItem({ item }: { item: HistoryItem }) {
 
 const DayHeading = memo(function DayHeading({ date }: { date: LocalDate }) {
   const { formatRelativeDate } = useFormatter();
-  return <SectionLabel label={formatRelativeDate(date, useToday(), { style: 'long' })} />;
+  return (
+    <SectionLabel label={upperFirst(formatRelativeDate(date, useToday(), { style: 'long' }))} />
+  );
 });
 
 function EmptyDayCard({ date }: { date: LocalDate }) {

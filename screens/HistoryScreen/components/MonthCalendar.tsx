@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -55,7 +56,7 @@ export function MonthCalendar({ compoundId, selectedDate, onSelectDate }: MonthC
   const lastDate = getMonthEnd(firstDate);
   const range = getDateRange(firstDate, lastDate, context.timeZone);
   const counts = countLoggedSlots(schedules, range, context, { compoundId });
-  const title = formatDate(firstDate, 'monthYear');
+  const title = upperFirst(formatDate(firstDate, 'monthYear'));
   const summary = counts.plannedCount > 0 ? t('history.calendar.count', counts) : '';
 
   return (

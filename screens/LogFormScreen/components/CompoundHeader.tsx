@@ -14,6 +14,7 @@ import { useToday } from '../../../hooks/useToday';
 import { findById } from '../../../store/recordLists';
 import { RADIUS, SIZES, SPACING } from '../../../theme/metrics';
 import type { Compound } from '../../../types/compound';
+import { joinDetails } from '../../../utils/joinDetails';
 
 type CompoundHeaderProps = {
   compound: Compound;
@@ -46,7 +47,7 @@ export const CompoundHeader = memo(function CompoundHeader({
     const amount = formatPlannedAmount(compound);
     if (!isNewLog) return amount && t('logForm.compound.planAlone', { amount });
     const plan = amount && t('logForm.compound.plan', { amount });
-    return [formatLastLogged(compound), plan].filter(Boolean).join(' · ');
+    return joinDetails([formatLastLogged(compound), plan]);
   }
 
   function chooseCompound(compoundId: string) {

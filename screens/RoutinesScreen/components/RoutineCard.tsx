@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { memo } from 'react';
@@ -17,6 +16,7 @@ import { SPACING } from '../../../theme/metrics';
 import type { Compound } from '../../../types/compound';
 import type { Schedule } from '../../../types/schedule';
 import type { Formatter } from '../../../utils/formatter';
+import { joinDetails } from '../../../utils/joinDetails';
 import { formatSchedule } from '../../../utils/scheduleText';
 
 type RoutineCardProps = {
@@ -30,11 +30,11 @@ function formatDetails(compound: Compound, { t, formatConcentration }: Formatter
   if (isPlaceholderCompound(compound)) return t('routines.card.incomplete');
   if (compound.kind === 'peptide') return t('format.kind.peptide');
   const { concentrationMgPerMl, defaultRoute, defaultSyringeMl } = compound;
-  return compact([
+  return joinDetails([
     concentrationMgPerMl && formatConcentration(concentrationMgPerMl),
     defaultRoute && t(`format.routeShort.${defaultRoute}`),
     defaultSyringeMl && t('routines.card.syringe', { volume: defaultSyringeMl }),
-  ]).join(' · ');
+  ]);
 }
 
 export const RoutineCard = memo(function RoutineCard({
@@ -49,18 +49,18 @@ export const RoutineCard = memo(function RoutineCard({
   const name = formatter.formatCompoundName(compound);
   const badge = state === 'paused' || state === 'ended' ? t(`routines.card.${state}`) : null;
   const times = formatSchedule(schedule, formatter);
-  const details = compact([
+  const details = joinDetails([
     formatDetails(compound, formatter),
     schedule?.endDate &&
       t('routines.card.endsOn', {
         date: formatter.formatNearbyDate(schedule.endDate, today, 'dayMonth'),
       }),
-  ]).join(' · ');
+  ]);
 
   return (
     <Card
       onPress={() => onPress(compound.id)}
-      accessibilityLabel={compact([name, badge, times, details]).join(', ')}
+      accessibilityLabel={joinDetails([name, badge, times, details]).join(', ')}
       style={styles.card}
     >
       <IconTile icon={Syringe} />

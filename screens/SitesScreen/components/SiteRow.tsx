@@ -9,6 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import type { SiteSummary } from '../../../domain/siteList';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SPACING } from '../../../theme/metrics';
+import { joinDetails } from '../../../utils/joinDetails';
 import { useLastUseText } from '../useLastUseText';
 import type { SiteCommands } from '../useSiteCommands';
 
@@ -55,7 +56,7 @@ export function SiteRow({ summary, dragHandle, commands, onSelectSite }: SiteRow
           {isLastUsed && <Badge label={t('sites.badge.lastUsed')} />}
         </View>
         <AppText variant="caption" color="textSecondary">
-          {[side, when ? upperFirst(when) : t('sites.notUsed')].filter(Boolean).join(' · ')}
+          {joinDetails([side, when ? upperFirst(when) : t('sites.notUsed')])}
         </AppText>
       </Touchable>
       <Switch
