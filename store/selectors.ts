@@ -11,15 +11,19 @@ import type { AppState } from './appState';
 import { hasUnacknowledgedLogLoss } from './persistence/storageProblems';
 
 /** Returns the previous result for as long as `selectInput` returns a shallowly equal value. */
-function createSelector<Input, Output>(
+export function createSelector<Input, Output>(
   selectInput: (state: AppState) => Input,
   computeOutput: (input: Input) => Output,
 ): (state: AppState) => Output {
-  let previous: { input: Input; output: Output } | null = null;
+  let previous: { state: AppState; input: Input; output: Output } | null = null;
   return (state) => {
+    // Every mounted component calls this with the same state.
+    if (previous?.state === state) return previous.output;
     const input = selectInput(state);
-    if (!previous || !shallow(previous.input, input))
-      previous = { input, output: computeOutput(input) };
+    previous =
+      previous && shallow(previous.input, input)
+        ? { ...previous, state }
+        : { state, input, output: computeOutput(input) };
     return previous.output;
   };
 }

@@ -2,10 +2,11 @@ import random from 'lodash/random';
 
 import type { AppServices } from '../../services/appServices';
 import { createDeviceStorage } from '../../services/storage';
+import { yieldToUi } from '../../store/runWithProgress';
 import { createFakeClock } from '../fakeClock';
 import { createFakeFiles } from '../fakeFiles';
 import { createIdGenerator } from '../fakeIds';
-import { createFakeNotifications } from '../fakeNotifications';
+import { createFakeNotifications, type FakeNotifications } from '../fakeNotifications';
 import { createFakeServices, type FakeServices } from '../fakeServices';
 import { applyScenarios } from '../scenarios';
 import { BrowserPicker } from './BrowserPicker';
@@ -46,10 +47,19 @@ function createBrowserFakes(): FakeServices {
   return {
     ...fakes,
     storage: { ...fakes.storage, computeChecksum: createDeviceStorage().computeChecksum },
+    notifications: deferPermissionReply(fakes.notifications),
     files: createFakeFiles(browserFileTransport),
     dateTimePicker: { presentation: 'inline', Picker: BrowserPicker },
     generateId: createIdGenerator(random(MAX_ID_SEED)),
   };
+}
+
+/**
+ * A native module replies in a later task, so on a phone a reminder sync, which asks for the
+ * permission first, never delays the screen that confirms a save.
+ */
+function deferPermissionReply(notifications: FakeNotifications): FakeNotifications {
+  return { ...notifications, getPermission: () => yieldToUi().then(notifications.getPermission) };
 }
 
 function addPersistence(fakes: FakeServices): AppServices {

@@ -12,15 +12,19 @@ import type { InjectionLog } from '../../types/injectionLog';
 
 export type VialSelection = ReturnType<typeof useVialSelection>;
 
-type Options = { editedLog: InjectionLog | null; logDate: LocalDate; otherLogs: LogIndex };
+type Options = {
+  editedLog: InjectionLog | null;
+  logDate: LocalDate;
+  logIndex: LogIndex;
+  otherLogs: LogIndex;
+};
 
 /** The vials that the log may link, and the one that it does link. */
 export function useVialSelection(
   { compoundId, chosenVialId }: LogDraft,
-  { editedLog, logDate, otherLogs }: Options,
+  { editedLog, logDate, logIndex, otherLogs }: Options,
 ) {
   const vials = useAppState((state) => state.vials);
-  const logIndex = useAppState((state) => state.logIndex);
   const today = useToday();
 
   return useMemo(() => {

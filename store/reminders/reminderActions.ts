@@ -1,5 +1,6 @@
 import memoize from 'lodash/memoize';
 import pLimit from 'p-limit';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { planNotifications, type PlannedNotification } from '../../domain/notificationPlan';
 import type { Formatter } from '../../utils/formatter';
@@ -30,8 +31,11 @@ export function createReminderActions(context: StoreContext, { runWithSystemUi }
   /** The exact-alarm status under which every request was last submitted. Null after a launch. */
   let submittedWithExactAlarms: boolean | null = null;
 
-  const updateStatus = (changes: Partial<ReminderStatus>) =>
-    store.setState(({ reminderStatus }) => ({ reminderStatus: { ...reminderStatus, ...changes } }));
+  function updateStatus(changes: Partial<ReminderStatus>): void {
+    const previousStatus = store.getState().reminderStatus;
+    const reminderStatus = { ...previousStatus, ...changes };
+    if (!shallow(reminderStatus, previousStatus)) store.setState({ reminderStatus });
+  }
 
   async function configureNotifications(): Promise<void> {
     const formatter = context.getFormatter();
