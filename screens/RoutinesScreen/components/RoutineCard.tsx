@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { memo } from 'react';
@@ -31,7 +32,7 @@ function formatDetails(compound: Compound, { t, formatConcentration }: Formatter
   if (compound.kind === 'peptide') return t('format.kind.peptide');
   const { concentrationMgPerMl, defaultRoute, defaultSyringeMl } = compound;
   return joinDetails([
-    concentrationMgPerMl && formatConcentration(concentrationMgPerMl),
+    concentrationMgPerMl !== null && formatConcentration(concentrationMgPerMl),
     defaultRoute && t(`format.routeShort.${defaultRoute}`),
     defaultSyringeMl && t('routines.card.syringe', { volume: defaultSyringeMl }),
   ]);
@@ -60,7 +61,7 @@ export const RoutineCard = memo(function RoutineCard({
   return (
     <Card
       onPress={() => onPress(compound.id)}
-      accessibilityLabel={joinDetails([name, badge, times, details]).join(', ')}
+      accessibilityLabel={compact([name, badge, times, details]).join(', ')}
       style={styles.card}
     >
       <IconTile icon={Syringe} />
