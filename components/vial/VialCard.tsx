@@ -9,7 +9,6 @@ import type { ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import type { Tone } from '../../theme/tones';
 import { TYPOGRAPHY } from '../../theme/typography';
-import { joinDetails } from '../../utils/joinDetails';
 import { formatOwnConcentration } from '../../utils/vialText';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -35,17 +34,11 @@ export function VialCard({ status, details = [], onPress }: VialCardProps) {
   const compound = useAppState(({ compounds }) => findById(compounds, vial.compoundId));
   const { badgeTone, liquidColor } = STATE_COLORS[state];
   const remaining = formatNumber(remainingAmount, unit === 'ml' ? 2 : 0);
-  const name = joinDetails([
-    formatCompoundName(compound),
-    formatOwnConcentration(status, formatter),
-  ]);
+  const name = formatCompoundName(compound);
+  const concentration = formatOwnConcentration(status, formatter);
+  const lines: VialDetail[] = concentration ? [{ text: concentration }, ...details] : details;
   const badge = state === 'active' ? null : t(`vials.state.${state}`);
-  const spokenParts = [
-    name,
-    badge,
-    formatVialRemainder(status),
-    ...details.map(({ text }) => text),
-  ];
+  const spokenParts = [name, badge, formatVialRemainder(status), ...lines.map(({ text }) => text)];
 
   return (
     <Card
@@ -70,7 +63,7 @@ export function VialCard({ status, details = [], onPress }: VialCardProps) {
           />
         </AppText>
         <View>
-          {details.map(({ text, isWarning }) => (
+          {lines.map(({ text, isWarning }) => (
             <AppText
               key={text}
               variant="caption"

@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { renderApp } from '../helpers/renderApp';
-import { pressButton } from '../helpers/userSteps/routines';
+import { pressButton } from '../helpers/userSteps/controls';
 import { openSettings, openSettingsRow } from '../helpers/userSteps/settings';
 
 type App = Awaited<ReturnType<typeof renderApp>>;

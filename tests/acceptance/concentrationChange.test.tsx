@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildLog, buildVial } from '../../dev/sampleData/recordBuilders';
 import { renderAppWithRecords } from '../helpers/renderAppWithRecords';
+import { pressButton } from '../helpers/userSteps/controls';
 import { enterAmount, openLogForm, pressSave } from '../helpers/userSteps/logForm';
-import { chooseRoutineAction, openRoutines, pressButton } from '../helpers/userSteps/routines';
+import { chooseRoutineAction, openRoutines } from '../helpers/userSteps/routines';
 import { chooseVialAction, openVials } from '../helpers/userSteps/vials';
 
 const RECORDS = { vials: [buildVial({ totalMl: 10 })], logs: [buildLog({ vialId: 'vial-1' })] };
@@ -59,7 +60,7 @@ test('a corrected concentration applies to the vial in use', async () => {
 test('a vial can take the routine’s concentration later', async () => {
   await changeConcentration('Still 200 mg/ml');
   openVials();
-  await chooseVialAction(/^Testosterone cypionate · 200 mg\/ml/, 'Edit vial');
+  await chooseVialAction(/^Testosterone cypionate, .*200 mg\/ml/, 'Edit vial');
 
   await pressButton(/^Concentration, 200 mg\/ml/);
   await pressButton('Yes, change it');

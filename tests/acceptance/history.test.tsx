@@ -10,9 +10,9 @@ import {
 import { type SampleRecords, seedStorage } from '../../dev/sampleData/seedStorage';
 import { renderApp } from '../helpers/renderApp';
 import { buildSlotLog, toBerlinTimestamp } from '../helpers/slotFixtures';
+import { chooseOption, pressButton } from '../helpers/userSteps/controls';
 import { listEntryNames, openHistory, requestEntryDeletion } from '../helpers/userSteps/history';
 import { saveAmount } from '../helpers/userSteps/logForm';
-import { chooseOption, pressButton } from '../helpers/userSteps/routines';
 
 const HORMONE_LOG = { ...buildSlotLog('2027-01-11#0'), siteId: 'thigh-L', note: 'Sore' };
 const PEPTIDE_LOG = buildPeptideLog({

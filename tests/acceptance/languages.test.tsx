@@ -1,8 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { renderApp } from '../helpers/renderApp';
+import { pressButton } from '../helpers/userSteps/controls';
 import { pressFileButton } from '../helpers/userSteps/dataFiles';
-import { pressButton } from '../helpers/userSteps/routines';
 import { openSettingsRow } from '../helpers/userSteps/settings';
 
 const renderAppInLocale = (languageTag: string, scenario = 'hormone') =>

@@ -1,13 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../helpers/renderApp';
+import { pressButton, setPickerRow } from '../helpers/userSteps/controls';
 import { pressSave, saveAmount } from '../helpers/userSteps/logForm';
-import {
-  chooseRoutineAction,
-  openRoutines,
-  pressButton,
-  setPickerRow,
-} from '../helpers/userSteps/routines';
+import { chooseRoutineAction, openRoutines } from '../helpers/userSteps/routines';
 import { openSettingsRow } from '../helpers/userSteps/settings';
 
 /** The user has three active schedules and three vials in use. */

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildHormone, buildLog, buildPeptide } from '../../dev/sampleData/recordBuilders';
 import { renderApp } from '../helpers/renderApp';
 import { renderAppWithRecords } from '../helpers/renderAppWithRecords';
+import { pressButton } from '../helpers/userSteps/controls';
 import {
   enterAmount,
   openLatestEntry,
@@ -11,7 +12,6 @@ import {
   pressSave,
   saveAmount,
 } from '../helpers/userSteps/logForm';
-import { pressButton } from '../helpers/userSteps/routines';
 
 describe('a new entry', () => {
   test('shows the plan as a label beside an empty amount', async () => {

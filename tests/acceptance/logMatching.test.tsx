@@ -4,8 +4,8 @@ import { buildSchedule, buildVial } from '../../dev/sampleData/recordBuilders';
 import type { SampleRecords } from '../../dev/sampleData/seedStorage';
 import { renderAppWithRecords } from '../helpers/renderAppWithRecords';
 import { buildSlotLog } from '../helpers/slotFixtures';
+import { pressButton } from '../helpers/userSteps/controls';
 import { openLogForm, pickLogTime, saveAmount } from '../helpers/userSteps/logForm';
-import { pressButton } from '../helpers/userSteps/routines';
 
 const LAST_MONDAY = '2027-01-04#0';
 const NEXT_MONDAY = '2027-01-11#0';

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildLog, buildVial } from '../../dev/sampleData/recordBuilders';
 import { renderAppWithRecords } from '../helpers/renderAppWithRecords';
+import { pressButton } from '../helpers/userSteps/controls';
 import { enterAmount, openLatestEntry, openLogForm, pressSave } from '../helpers/userSteps/logForm';
-import { pressButton } from '../helpers/userSteps/routines';
 import { openVials } from '../helpers/userSteps/vials';
 
 const PURCHASE_DURATION_MS = 500;

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { getCollectionKey } from '../../store/persistence/storageKeys';
 import type { NotificationTarget } from '../../types/notification';
 import { renderApp } from '../helpers/renderApp';
+import { pressButton } from '../helpers/userSteps/controls';
 import { enterAmount, saveAmount } from '../helpers/userSteps/logForm';
-import { pressButton } from '../helpers/userSteps/routines';
 import { pressLogNow } from '../helpers/userSteps/today';
 
 const createSlotTarget = (slotKey: string): NotificationTarget => ({

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderApp } from '../helpers/renderApp';
-import { pressButton } from '../helpers/userSteps/routines';
+import { pressButton } from '../helpers/userSteps/controls';
 import { openSettings, openSettingsRow } from '../helpers/userSteps/settings';
 
 const TRANSACTION_MS = 500;

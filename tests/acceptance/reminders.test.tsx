@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { renderApp } from '../helpers/renderApp';
-import { chooseOption, pressButton } from '../helpers/userSteps/routines';
+import { chooseOption, pressButton } from '../helpers/userSteps/controls';
 import { openSettingsRow } from '../helpers/userSteps/settings';
 
 // The store logs each simulated failure.

@@ -5,12 +5,8 @@ import { type SampleRecords, seedStorage } from '../../dev/sampleData/seedStorag
 import { addMissingBuiltInSites } from '../../domain/rotation';
 import { renderApp } from '../helpers/renderApp';
 import { buildSlotLog, EVERY_3_5_DAYS } from '../helpers/slotFixtures';
-import {
-  chooseOption,
-  chooseRoutineAction,
-  pressButton,
-  setPickerRow,
-} from '../helpers/userSteps/routines';
+import { chooseOption, pressButton, setPickerRow } from '../helpers/userSteps/controls';
+import { chooseRoutineAction } from '../helpers/userSteps/routines';
 
 const NAME = 'Testosterone cypionate';
 

@@ -3,8 +3,9 @@ import uniq from 'lodash/uniq';
 
 import { installDeviceTelemetry } from '../helpers/installDeviceTelemetry';
 import { renderApp } from '../helpers/renderApp';
+import { chooseOption, pressButton } from '../helpers/userSteps/controls';
 import { pressSave } from '../helpers/userSteps/logForm';
-import { chooseOption, chooseRoutineAction, pressButton } from '../helpers/userSteps/routines';
+import { chooseRoutineAction } from '../helpers/userSteps/routines';
 import { deleteAllData, openSettingsRow } from '../helpers/userSteps/settings';
 
 type App = Awaited<ReturnType<typeof renderApp>>;

@@ -2,7 +2,7 @@ import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { seedStorage } from '../../dev/sampleData/seedStorage';
 import { renderApp } from '../helpers/renderApp';
-import { pressButton } from '../helpers/userSteps/routines';
+import { pressButton } from '../helpers/userSteps/controls';
 import { deleteAllData, openSettings, openSettingsRow } from '../helpers/userSteps/settings';
 
 const toggleSwitch = (name: string) => userEvent.press(screen.getByRole('switch', { name }));

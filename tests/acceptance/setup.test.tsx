@@ -2,13 +2,8 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { BackHandler, Platform } from 'react-native';
 
 import { renderApp } from '../helpers/renderApp';
-import {
-  chooseOption,
-  openRoutines,
-  openTimingQuestion,
-  pressButton,
-  setPickerRow,
-} from '../helpers/userSteps/routines';
+import { chooseOption, pressButton, setPickerRow } from '../helpers/userSteps/controls';
+import { openRoutines, openTimingQuestion } from '../helpers/userSteps/routines';
 
 describe('Welcome', () => {
   test('sends nothing when the user switches analytics off before accepting', async () => {

@@ -7,8 +7,8 @@ import { type SampleRecords, seedStorage } from '../../dev/sampleData/seedStorag
 import type { Site } from '../../types/site';
 import { renderApp } from '../helpers/renderApp';
 import { toBerlinTimestamp } from '../helpers/slotFixtures';
+import { chooseOption, pressButton } from '../helpers/userSteps/controls';
 import { openHistory } from '../helpers/userSteps/history';
-import { chooseOption, pressButton } from '../helpers/userSteps/routines';
 import {
   addOwnSite,
   listRotation,

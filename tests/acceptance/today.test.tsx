@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../constants/time';
 import { renderApp } from '../helpers/renderApp';
+import { chooseOption, pressButton } from '../helpers/userSteps/controls';
 import { saveAmount } from '../helpers/userSteps/logForm';
-import { chooseOption, pressButton } from '../helpers/userSteps/routines';
 import { chooseCardAction, pressLogNow } from '../helpers/userSteps/today';
 
 const TESTOSTERONE = 'Testosterone cypionate';

@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildLog, buildSchedule, buildVial } from '../../dev/sampleData/recordBuilders';
 import { renderApp } from '../helpers/renderApp';
 import { renderAppWithRecords } from '../helpers/renderAppWithRecords';
+import { pressButton, setPickerRow } from '../helpers/userSteps/controls';
 import { pressSave } from '../helpers/userSteps/logForm';
-import { pressButton, setPickerRow } from '../helpers/userSteps/routines';
 import { chooseVialAction, openVials } from '../helpers/userSteps/vials';
 
 const VIAL_CARD = /^Testosterone cypionate, /;

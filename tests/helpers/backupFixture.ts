@@ -1,4 +1,6 @@
+import cloneDeep from 'lodash/cloneDeep';
 import mapValues from 'lodash/mapValues';
+import set from 'lodash/set';
 
 import { parseBackup } from '../../domain/backup';
 import type { Backup } from '../../types/backup';
@@ -15,3 +17,7 @@ export function parseValidBackup(text = BACKUP_TEXT): Backup {
 
 /** The stored values from which the backup fixture was made, as the storage holds them. */
 export const STORED_VALUES = mapValues(storageDump, (value) => JSON.stringify(value));
+
+/** Parses the backup fixture with the value at `path` replaced. */
+export const parseWithValue = (path: string, value: unknown) =>
+  parseBackup(JSON.stringify(set(cloneDeep(backupFile), path, value)));

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../helpers/renderApp';
-import { chooseOption, pressButton } from '../../helpers/userSteps/routines';
+import { chooseOption, pressButton } from '../../helpers/userSteps/controls';
 
 test('after Setup on a fresh install, Today shows the next due time and the first site', async () => {
   await renderApp();

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildHormone, buildSchedule } from '../../../dev/sampleData/recordBuilders';
 import { seedStorage } from '../../../dev/sampleData/seedStorage';
 import { renderApp } from '../../helpers/renderApp';
+import { pressButton } from '../../helpers/userSteps/controls';
 import { saveAmount } from '../../helpers/userSteps/logForm';
-import { pressButton } from '../../helpers/userSteps/routines';
 import { openSites, toggleSite } from '../../helpers/userSteps/sites';
 
 async function logAtFirstOfThreeSites() {

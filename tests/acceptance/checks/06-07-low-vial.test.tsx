@@ -3,6 +3,7 @@ import range from 'lodash/range';
 
 import { buildPeptide, buildPeptideLog, buildVial } from '../../../dev/sampleData/recordBuilders';
 import { renderAppWithRecords } from '../../helpers/renderAppWithRecords';
+import { pressButton } from '../../helpers/userSteps/controls';
 import {
   deleteOpenEntry,
   openLatestEntry,
@@ -10,7 +11,6 @@ import {
   pressSave,
   saveAmount,
 } from '../../helpers/userSteps/logForm';
-import { pressButton } from '../../helpers/userSteps/routines';
 import { openVials } from '../../helpers/userSteps/vials';
 
 test('eight doses from a vial of ten make it low and schedule a warning', async () => {

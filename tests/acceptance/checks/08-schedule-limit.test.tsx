@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../helpers/renderApp';
-import {
-  chooseOption,
-  chooseRoutineAction,
-  openRoutines,
-  pressButton,
-} from '../../helpers/userSteps/routines';
+import { chooseOption, pressButton } from '../../helpers/userSteps/controls';
+import { chooseRoutineAction, openRoutines } from '../../helpers/userSteps/routines';
 
 test('a free user with one schedule who taps Add routine sees the Paywall', async () => {
   await renderApp({ scenario: 'hormone' });

@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { pickDateTime } from '../../helpers/pickDateTime';
 import { renderApp } from '../../helpers/renderApp';
-import { chooseOption, pressButton } from '../../helpers/userSteps/routines';
+import { chooseOption, pressButton } from '../../helpers/userSteps/controls';
 import { type App, logNextReminders } from './journeySteps';
 
 const openTab = (name: string) => userEvent.press(screen.getByRole('tab', { name }));

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { renderApp } from '../../helpers/renderApp';
+import { pressButton } from '../../helpers/userSteps/controls';
 import { pressSave } from '../../helpers/userSteps/logForm';
-import { pressButton } from '../../helpers/userSteps/routines';
 import { openVials } from '../../helpers/userSteps/vials';
 
 export type App = Awaited<ReturnType<typeof renderApp>>;

@@ -1,15 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../helpers/renderApp';
+import { chooseOption, pressButton, setPickerRow } from '../../helpers/userSteps/controls';
 import { listEntryNames, openHistory } from '../../helpers/userSteps/history';
 import { saveAmount } from '../../helpers/userSteps/logForm';
-import {
-  chooseOption,
-  chooseRoutineAction,
-  openRoutines,
-  pressButton,
-  setPickerRow,
-} from '../../helpers/userSteps/routines';
+import { chooseRoutineAction, openRoutines } from '../../helpers/userSteps/routines';
 import { pressLogNow } from '../../helpers/userSteps/today';
 import { type App, listReminderTimes, logNextReminders, openToday } from './journeySteps';
 

@@ -1,15 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../helpers/renderApp';
+import { chooseOption, pressButton } from '../../helpers/userSteps/controls';
 import { pressFileButton, restoreBackupFile } from '../../helpers/userSteps/dataFiles';
 import { listEntryNames, openHistory } from '../../helpers/userSteps/history';
 import { pressSave, saveAmount } from '../../helpers/userSteps/logForm';
-import {
-  chooseOption,
-  chooseRoutineAction,
-  openTimingQuestion,
-  pressButton,
-} from '../../helpers/userSteps/routines';
+import { chooseRoutineAction, openTimingQuestion } from '../../helpers/userSteps/routines';
 import { openSettingsRow } from '../../helpers/userSteps/settings';
 import { chooseCardAction, pressLogNow } from '../../helpers/userSteps/today';
 import { chooseVialAction, openVials } from '../../helpers/userSteps/vials';

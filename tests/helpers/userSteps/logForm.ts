@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pickDateTime } from '../pickDateTime';
-import { pressButton } from './routines';
+import { pressButton } from './controls';
 
 export function openLogForm(): void {
   fireEvent.press(screen.getByRole('tab', { name: 'Today' }));

@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from './controls';
 import { pressSave } from './logForm';
-import { pressButton } from './routines';
 
 export const openSites = () => userEvent.press(screen.getByRole('tab', { name: 'Sites' }));
 

@@ -1,4 +1,4 @@
-import { pressButton } from './routines';
+import { pressButton } from './controls';
 
 export const pressLogNow = (compoundName: string) => pressButton(`Log now: ${compoundName}`);
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from './routines';
+import { pressButton } from './controls';
 
 export function openVials(): void {
   fireEvent.press(screen.getByRole('tab', { name: 'Vials' }));
