@@ -1,4 +1,3 @@
-import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 
@@ -42,7 +41,10 @@ export function countLogs(group: LogGroup, range?: TimeRange): number {
 
 /** The segment that ends last. Of two that end together, the one written later. */
 export const findLastSegment = (group: LogGroup): LogSegment | null =>
-  maxBy([...group].reverse(), 'lastKey') ?? null;
+  group.reduce<LogSegment | null>(
+    (last, segment) => (last && last.lastKey > segment.lastKey ? last : segment),
+    null,
+  );
 
 export const getFirstTakenAt = (group: LogGroup): string | null =>
   minBy(group, 'firstKey')?.firstKey ?? null;
