@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { unparse } from 'papaparse';
 
 import { type DecimalSeparator, formatDecimal } from './decimal';
@@ -50,10 +51,13 @@ export function* serializeCsv<Item>(
   );
 }
 
+const formatOffset = memoize(
+  (offsetMs: number) => (offsetMs < 0 ? '-' : '+') + toTimestamp(Math.abs(offsetMs)).slice(11, 16),
+);
+
 /** `2027-01-04T08:00:00+01:00` */
 export function toOffsetTimestamp(timestamp: string, timeZone: string): string {
   const instantMs = Date.parse(timestamp);
   const offsetMs = getUtcOffsetMs(instantMs, timeZone);
-  const offset = toTimestamp(Math.abs(offsetMs)).slice(11, 16);
-  return `${toTimestamp(instantMs + offsetMs).slice(0, 19)}${offsetMs < 0 ? '-' : '+'}${offset}`;
+  return toTimestamp(instantMs + offsetMs).slice(0, 19) + formatOffset(offsetMs);
 }

@@ -1,3 +1,4 @@
+import floor from 'lodash/floor';
 import { useState } from 'react';
 
 import type { FractionListener } from '../store/runWithProgress';
@@ -11,7 +12,8 @@ export function useProgressSubmit() {
   const submitWithProgress = (task: (onProgress: FractionListener) => Promise<unknown>) =>
     submit(() => {
       setFraction(0);
-      return task(setFraction);
+      // Each change renders the screen, which costs about as much as a step of the task.
+      return task((exactFraction) => setFraction(floor(exactFraction, 1)));
     });
 
   return { ...status, fraction, submit: submitWithProgress };
