@@ -26,3 +26,12 @@ test('a tap on a reminder closes an open sheet', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Amount' })).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('a tap on the text of a compact card opens its menu', async ({ page }) => {
+  await openApp(page, { scenario: 'mixed' });
+
+  // The text passes the tap to the button beneath it, which Playwright would report as intercepted.
+  await page.getByText('BPC-157', { exact: true }).tap({ force: true });
+
+  await expect(page.getByRole('dialog', { name: 'BPC-157' })).toBeVisible();
+});

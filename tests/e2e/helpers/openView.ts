@@ -3,6 +3,7 @@ import type { Page, ViewportSize } from '@playwright/test';
 import { createI18n } from '../../../utils/i18n';
 import type { View } from '../views/view';
 import { openApp } from './openApp';
+import { extendSnackbarTimeout } from './snackbar';
 
 export const STANDARD_VIEWPORT = { width: 390, height: 844 };
 export const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -13,7 +14,7 @@ export async function openView(page: Page, view: View): Promise<void> {
   if (view.initScript) await page.addInitScript(view.initScript);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(page, { scenario: view.scenario });
-  await page.evaluate(extendLongTimeouts);
+  await extendSnackbarTimeout(page);
   const languageTag = await page.evaluate(() => navigator.language);
   await view.open?.(page, createI18n().getFixedT(languageTag));
   await waitForStableLayout(page);
@@ -27,21 +28,6 @@ export async function setViewport(page: Page, viewport: ViewportSize): Promise<v
 export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
   await page.emulateMedia({ colorScheme });
   await waitForStableLayout(page);
-}
-
-/** Keeps a snackbar on screen for as long as the view is inspected. */
-function extendLongTimeouts(): void {
-  const MIN_EXTENDED_TIMEOUT_MS = 5000;
-  const EXTENSION_MS = 600_000;
-  const setOriginalTimeout = window.setTimeout;
-  Object.assign(window, {
-    setTimeout: (handler: TimerHandler, timeoutMs = 0, ...parameters: unknown[]) =>
-      setOriginalTimeout(
-        handler,
-        timeoutMs < MIN_EXTENDED_TIMEOUT_MS ? timeoutMs : timeoutMs + EXTENSION_MS,
-        ...parameters,
-      ),
-  });
 }
 
 /** Counts frames, not time, so that it holds on a slow machine. */

@@ -1,3 +1,4 @@
+import { CONCENTRATION_VIEWS } from './concentration';
 import { DATA_FILE_VIEWS } from './dataFiles';
 import { HISTORY_VIEWS } from './history';
 import { LOG_FORM_VIEWS } from './logForm';
@@ -16,6 +17,7 @@ export const ALL_VIEWS = [
   ...SITES_VIEWS,
   ...ROUTINE_VIEWS,
   ...VIAL_VIEWS,
+  ...CONCENTRATION_VIEWS,
   ...SETTINGS_VIEWS,
   ...REMINDERS_VIEWS,
   ...DATA_FILE_VIEWS,

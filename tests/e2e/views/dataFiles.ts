@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { expireSnackbar } from '../helpers/snackbar';
 import { tapButton, waitForText } from '../helpers/steps';
 import type { View } from './view';
 
@@ -94,6 +95,7 @@ const BACKUP_VIEWS: View[] = [
       await openPreview(page, t);
       await tapButton(page, t('backup.preview.action'));
       await waitForText(page, t('backup.preview.restored'));
+      await expireSnackbar(page);
       await openPreview(page, t);
     },
   },

@@ -58,6 +58,15 @@ export const LOG_FORM_VIEWS: View[] = [
     },
   },
   {
+    name: 'log-form-discard-dialog',
+    scenario: 'hormone',
+    async open(page, t) {
+      await openForm(page, t, '100');
+      await getButton(page, t('ui.close')).tap();
+      await page.getByText(t('ui.discard.title')).waitFor();
+    },
+  },
+  {
     name: 'log-form-already-logged',
     scenario: 'hormone',
     async open(page, t) {

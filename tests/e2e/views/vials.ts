@@ -15,7 +15,7 @@ async function openSheet(page: Page, t: TFunction) {
   await page.getByRole('dialog').waitFor();
 }
 
-async function chooseVialAction(page: Page, t: TFunction, label: string) {
+export async function chooseVialAction(page: Page, t: TFunction, label: string) {
   await openSheet(page, t);
   await tapExactButton(page, label);
   await page
@@ -56,6 +56,17 @@ export const VIAL_VIEWS: View[] = [
     name: 'vial-form-edit',
     scenario: 'mixed',
     open: (page, t) => chooseVialAction(page, t, t('vials.actions.edit')),
+  },
+  {
+    name: 'vials-replacement-on-today',
+    scenario: 'hormone,notificationsGranted',
+    async open(page, t) {
+      await chooseVialAction(page, t, t('vials.actions.correct'));
+      await page.getByRole('textbox', { name: t('vials.correction.remainingMl') }).fill('0');
+      await tapExactButton(page, t('ui.save'));
+      await tapTab(page, t('ui.tabs.today'));
+      await page.getByRole('button', { name: t('logForm.vial.add') }).waitFor();
+    },
   },
   {
     name: 'vial-correction',
