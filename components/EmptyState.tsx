@@ -8,7 +8,7 @@ import { Button } from './Button';
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 
-const MAX_TEXT_WIDTH = 280;
+const MAX_TEXT_WIDTH = 300;
 const MIN_ACTION_WIDTH = 160;
 
 type EmptyStateProps = {
