@@ -41,6 +41,8 @@ const createPhoneProject = (platform) => ({
 module.exports = {
   // With an empty cache, the first render in a run includes transforming React Native.
   testTimeout: 180_000,
+  // Each file that renders the app leaves memory behind, so a worker is restarted before it runs out.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       displayName: 'unit',
