@@ -224,3 +224,9 @@ describe('after last night’s injection was logged this morning', () => {
     expect(matchLog('01-05 13:45', options).conflictingLog).toBeNull();
   });
 });
+
+test('an unscheduled log shortly before a slot is reported for that slot', () => {
+  const log = buildLog({ takenAt: toBerlinTimestamp('01-04 07:45') });
+
+  expect(matchLog('01-04 08:01', { logs: [log], openedKey: MONDAY }).conflictingLog).toBe(log);
+});

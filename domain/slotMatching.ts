@@ -8,7 +8,8 @@ import { MINUTE_MS } from '../constants/time';
 import type { InjectionLog } from '../types/injectionLog';
 import type { Schedule } from '../types/schedule';
 import type { SlotReference, TrackedSlot } from '../types/slot';
-import { removeFromLogIndex } from './logIndex';
+import { listLogs } from './logGroup';
+import { getLogGroup, removeFromLogIndex } from './logIndex';
 import { findFirst } from './sequence';
 import { getLogSlot, getSlotId, toSlotReference } from './slots';
 import { findTrackedSlot, iterateCurrentSlots, type SlotContext } from './slotStatus';
@@ -106,14 +107,13 @@ function findRetainedSlot(
   return !request.isTimeEdited || slot.key === previousSlot?.key ? slot : null;
 }
 
-/** A late log for the previous slot, where it was taken nearer to this log than half the gap. */
+/** The compound's latest log, late or unscheduled, within half the gap that precedes `slot`. */
 function findRecentLog(slot: TrackedSlot, schedules: readonly Schedule[], context: SlotContext) {
-  const earlierContext = { ...context, nowMs: slot.dueAtMs - 1 };
-  const { previousSlot } = findAdjacentSlots(schedules, earlierContext);
-  if (!previousSlot?.log) return null;
-  const gapMs = Math.min(slot.dueAtMs - previousSlot.dueAtMs, slot.intervalMs);
-  const distanceMs = Math.abs(context.nowMs - Date.parse(previousSlot.log.takenAt));
-  return distanceMs < gapMs / 2 ? previousSlot.log : null;
+  const { nowMs, logIndex } = context;
+  const { previousSlot } = findAdjacentSlots(schedules, { ...context, nowMs: slot.dueAtMs - 1 });
+  const gapMs = Math.min(slot.dueAtMs - (previousSlot?.dueAtMs ?? -Infinity), slot.intervalMs);
+  const range = { fromMs: nowMs - gapMs / 2 + 1, toMs: nowMs + 1 };
+  return listLogs(getLogGroup(logIndex.byCompoundId, slot.compoundId), range).at(-1) ?? null;
 }
 
 const isOverdue = (slot: TrackedSlot, schedules: readonly Schedule[], context: SlotContext) =>
@@ -133,6 +133,8 @@ export function matchLogToSlots(request: MatchRequest, currentContext: SlotConte
   const conflictingLog = retainedSlot ? null : (nearestSlot?.log ?? null);
   const matchedSlot =
     staysUnscheduled || conflictingLog ? null : (retainedSlot ?? nearestSlot ?? overdueSlot);
+  const closestSlot = matchedSlot ?? nearestSlot;
+  const recentLog = closestSlot && findRecentLog(closestSlot, schedules, context);
 
   // An unscheduled log must not leave a slot overdue, at the time of the injection or now.
   const hasOverdueSlot =
@@ -153,7 +155,6 @@ export function matchLogToSlots(request: MatchRequest, currentContext: SlotConte
     allowsUnscheduled: matchedSlot === null || !hasOverdueSlot,
     isAmbiguous:
       !keepsStoredMatch && listUnfilledSlots([retainedSlot, overdueSlot, nearestSlot]).length > 1,
-    conflictingLog:
-      conflictingLog ?? (matchedSlot && findRecentLog(matchedSlot, schedules, context)),
+    conflictingLog: recentLog ?? conflictingLog,
   };
 }
