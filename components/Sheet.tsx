@@ -15,6 +15,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { MOTION_MS, RADIUS, SIZES, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { useOpenSheetRegistration } from './SheetProvider';
 
 const ANIMATION_CONFIG = { duration: MOTION_MS.long };
 
@@ -57,6 +58,7 @@ function OpenSheet({
   const modalRef = useRef<BottomSheetModal>(null);
 
   useAndroidBack(onClose);
+  useOpenSheetRegistration();
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();

@@ -6,6 +6,7 @@ import { AppStoreContext } from '../hooks/useAppStore';
 import { createAppStore } from '../store/createAppStore';
 import { TextInputPicker } from '../tests/helpers/TextInputPicker';
 import { SelectField } from './SelectField';
+import { SheetProvider } from './SheetProvider';
 import { TextField } from './TextField';
 import { TimeRow } from './TimeRow';
 
@@ -16,7 +17,9 @@ function renderField(field, presentation = 'inline') {
   });
   const Providers = ({ children }) => (
     <AppStoreContext value={appStore}>
-      <I18nextProvider i18n={appStore.i18n}>{children}</I18nextProvider>
+      <I18nextProvider i18n={appStore.i18n}>
+        <SheetProvider>{children}</SheetProvider>
+      </I18nextProvider>
     </AppStoreContext>
   );
   render(field, { wrapper: Providers });

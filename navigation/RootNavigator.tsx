@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   type InitialState,
@@ -8,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { SheetProvider } from '../components/SheetProvider';
 import { useAppState } from '../hooks/useAppStore';
 import { COLORS, type ColorScheme } from '../theme/colors';
 import { useTheme } from '../theme/themeContext';
@@ -55,10 +55,10 @@ export function RootNavigator() {
       theme={NAVIGATION_THEMES[colorScheme]}
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootStack isDisclaimerAccepted={isDisclaimerAccepted} />
         {isNavigationReady && <NotificationResponseHandler navigation={navigationRef} />}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

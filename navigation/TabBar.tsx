@@ -56,6 +56,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                   weight={isFocused ? 'bold' : 'medium'}
                   color={color}
                   align="center"
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
                   maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}
                 >
                   {options?.title}
