@@ -22,7 +22,8 @@ export const SiteSummary = memo(function SiteSummary({
   const { t, formatSiteName } = useFormatter();
   const styles = useStyles();
   const siteName = nextSite ? formatSiteName(nextSite) : t('today.card.noSite');
-  const isStacked = useIsNarrowLayout() || siteName.length + lastLogText.length > MAX_SIDE_BY_SIDE_LENGTH;
+  const isStacked =
+    useIsNarrowLayout() || siteName.length + lastLogText.length > MAX_SIDE_BY_SIDE_LENGTH;
   const lastLogAlignment = isStacked ? undefined : 'right';
   return (
     <View style={[styles.summary, isOverdue && styles.overdueSummary]}>
@@ -32,9 +33,7 @@ export const SiteSummary = memo(function SiteSummary({
           <AppText variant="caption" color="textSecondary">
             {t('today.card.nextSite')}
           </AppText>
-          <AppText weight="semibold">
-            {siteName}
-          </AppText>
+          <AppText weight="semibold">{siteName}</AppText>
         </View>
         <View accessible style={!isStacked && styles.lastLogColumn}>
           <AppText variant="caption" color="textSecondary" align={lastLogAlignment}>
