@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { CardHeader } from '../../../components/CardHeader';
 import { FieldError } from '../../../components/FieldError';
+import { IconHeading } from '../../../components/IconHeading';
 import { TaskProgress } from '../../../components/TaskProgress';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
 import { useConfirm } from '../../../hooks/useConfirm';
@@ -47,7 +47,7 @@ export function BackupCard({ isPrimary }: { isPrimary: boolean }) {
 
   return (
     <Card isHero style={styles.card}>
-      <CardHeader icon={Archive} title={t('backup.create.title')} caption={caption} />
+      <IconHeading icon={Archive} title={t('backup.create.title')} caption={caption} />
       <NoteLine icon={Smartphone} text={t('backup.create.newPhoneNote')} />
       <NoteLine icon={LockOpen} text={t('backup.create.privacyNote')} />
       <FieldError message={errorMessage} />

@@ -8,8 +8,8 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { CardHeader } from '../../../components/CardHeader';
 import { FieldError } from '../../../components/FieldError';
+import { IconHeading } from '../../../components/IconHeading';
 import { TaskProgress } from '../../../components/TaskProgress';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
 import { useProgressSubmit } from '../../../hooks/useProgressSubmit';
@@ -38,7 +38,7 @@ export function RestoreCard({ isPrimary, onPick }: RestoreCardProps) {
 
   return (
     <Card isHero style={styles.card}>
-      <CardHeader
+      <IconHeading
         icon={ArchiveRestore}
         title={t('backup.restore.title')}
         caption={t('backup.restore.caption')}

@@ -5,8 +5,8 @@ import Pause from 'lucide-react-native/icons/pause';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { CardHeader } from '../../../components/CardHeader';
 import { FieldError } from '../../../components/FieldError';
+import { IconHeading } from '../../../components/IconHeading';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { StackScreen } from '../../../components/StackScreen';
 import { TaskProgress } from '../../../components/TaskProgress';
@@ -50,7 +50,7 @@ export function RestorePreview({ backup, onCancel }: RestorePreviewProps) {
       footer={footer}
     >
       <Card>
-        <CardHeader
+        <IconHeading
           icon={ArchiveRestore}
           title={t('backup.preview.createdAt', { dateTime })}
           caption={

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppLogo } from '../../../components/AppLogo';
 import { AppText } from '../../../components/AppText';
-import { FeatureRow } from '../../../components/FeatureRow';
+import { IconHeading } from '../../../components/IconHeading';
 import { SPACING } from '../../../theme/metrics';
 
 const LOGO_SIZE = 64;
@@ -28,7 +28,7 @@ export function OfferHeader({ reason }: { reason: string }) {
         <AppText color="textSecondary">{reason}</AppText>
       </View>
       {FEATURES.map(({ key, icon }) => (
-        <FeatureRow
+        <IconHeading
           key={key}
           icon={icon}
           title={t(`paywall.features.${key}.title`)}

@@ -4,8 +4,8 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { FeatureRow } from '../../../components/FeatureRow';
 import { FieldError } from '../../../components/FieldError';
+import { IconHeading } from '../../../components/IconHeading';
 import { Note } from '../../../components/Note';
 import { StackScreen } from '../../../components/StackScreen';
 import { TimingFields } from '../../../components/timingFields/TimingFields';
@@ -37,7 +37,7 @@ export function ScheduleForm(props: ScheduleFormProps) {
       }
     >
       <Card>
-        <FeatureRow
+        <IconHeading
           icon={Syringe}
           title={formatter.formatCompoundName(compound)}
           caption={t('routines.schedule.current', {

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { CardHeader } from '../../../components/CardHeader';
+import { IconHeading } from '../../../components/IconHeading';
 import { isBlocking } from '../../../store/persistence/storageProblems';
 import { SPACING } from '../../../theme/metrics';
 import type { ProblemGroup } from '../problemGroups';
@@ -25,7 +25,7 @@ export function ProblemCard({ group }: { group: ProblemGroup }) {
   const { kind, collection, problems } = group;
   return (
     <Card style={styles.card}>
-      <CardHeader
+      <IconHeading
         icon={ICONS[kind]}
         tone="warning"
         title={t(`storage.collection.${collection}`)}

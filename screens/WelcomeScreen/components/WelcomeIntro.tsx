@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppLogo } from '../../../components/AppLogo';
 import { AppText } from '../../../components/AppText';
-import { FeatureRow } from '../../../components/FeatureRow';
+import { IconHeading } from '../../../components/IconHeading';
 import { SPACING } from '../../../theme/metrics';
 
 const LOGO_SIZE = 76;
@@ -25,7 +25,7 @@ export function WelcomeIntro() {
         {t('welcome.headline')}
       </AppText>
       {FEATURES.map(({ key, icon }) => (
-        <FeatureRow
+        <IconHeading
           key={key}
           icon={icon}
           title={t(`welcome.${key}.title`)}

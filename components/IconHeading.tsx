@@ -6,9 +6,9 @@ import { AppText } from './AppText';
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 
-type CardHeaderProps = { icon: IconComponent; tone?: Tone; title: string; caption: string };
+type IconHeadingProps = { icon: IconComponent; tone?: Tone; title: string; caption: string };
 
-export function CardHeader({ icon, tone = 'primary', title, caption }: CardHeaderProps) {
+export function IconHeading({ icon, tone = 'primary', title, caption }: IconHeadingProps) {
   return (
     <View style={styles.header}>
       <IconTile icon={icon} tone={tone} />
