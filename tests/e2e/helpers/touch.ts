@@ -1,6 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
 const STEP_COUNT = 12;
+/** Lifting a moving finger starts a fling, and Chromium sends no click for the tap that ends one. */
+const RELEASE_DELAY_MS = 150;
 
 type Point = { x: number; y: number };
 
@@ -31,8 +33,13 @@ export async function startTouch(page: Page, start: Point) {
     }
   }
 
+  async function releaseTouch() {
+    await page.waitForTimeout(RELEASE_DELAY_MS);
+    await dispatchTouch('touchEnd', []);
+  }
+
   await dispatchTouch('touchStart', [start]);
-  return { moveBy, release: () => dispatchTouch('touchEnd', []) };
+  return { moveBy, release: releaseTouch };
 }
 
 export async function swipeLeft(page: Page, locator: Locator): Promise<void> {
