@@ -1,15 +1,14 @@
-import { memo, type Ref } from 'react';
+import { type Ref } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { FieldError } from '../../../components/FieldError';
-import { FieldPair, MIN_SELECT_WIDTH, usePairedFieldStyle } from '../../../components/FieldPair';
-import { SelectField } from '../../../components/SelectField';
+import { FieldPair, usePairedFieldStyle } from '../../../components/FieldPair';
+import { MethodFields } from '../../../components/MethodFields';
 import { TextField, type TextFieldHandle } from '../../../components/TextField';
 import { HORMONE_UNIT } from '../../../constants/presets';
 import type { LogDraft } from '../../../domain/logDraft';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { RouteSchema, SyringeMlSchema } from '../../../types/compound';
 import type { UpdateLogDraft } from '../useLogDraft';
 import { SyringeDrawing } from './SyringeDrawing';
 import { VolumeTile } from './VolumeTile';
@@ -75,34 +74,3 @@ export function HormoneFields({
     </>
   );
 }
-
-type MethodFieldsProps = Pick<LogDraft, 'route' | 'syringeMl'> & { onChange: UpdateLogDraft };
-
-const MethodFields = memo(function MethodFields({ route, syringeMl, onChange }: MethodFieldsProps) {
-  const { t } = useFormatter();
-  const selectStyle = usePairedFieldStyle(MIN_SELECT_WIDTH);
-  return (
-    <FieldPair>
-      <SelectField
-        label={t('logForm.route')}
-        options={RouteSchema.options.map((value) => ({
-          value,
-          label: t(`format.route.${value}`),
-        }))}
-        value={route}
-        onChange={(value) => onChange({ route: value })}
-        style={selectStyle}
-      />
-      <SelectField
-        label={t('logForm.syringe')}
-        options={SyringeMlSchema.options.map((value) => ({
-          value,
-          label: t('logForm.milliliters', { volume: value }),
-        }))}
-        value={syringeMl}
-        onChange={(value) => onChange({ syringeMl: value })}
-        style={selectStyle}
-      />
-    </FieldPair>
-  );
-});
