@@ -6,10 +6,10 @@ import { useAppState } from '../hooks/useAppStore';
 import { FONT_SOURCES } from '../theme/fonts';
 import { LoadFailure } from './LoadFailure';
 
-// This must run before the first render, or the splash screen may already have hidden itself.
-void SplashScreen.preventAutoHideAsync();
-
-/** Keeps the splash screen until the fonts and the records, which load in parallel, have settled. */
+/**
+ * Hides the splash screen, which the entry point keeps open, once the fonts and the records have
+ * settled. They load in parallel.
+ */
 export function StartupGate({ children }: PropsWithChildren) {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const loadStatus = useAppState((state) => state.loadStatus);

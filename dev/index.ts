@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -26,5 +27,6 @@ function registerApp(services: AppServices): void {
 if (Platform.OS === 'web') {
   createBrowserServices().then(registerApp, showStartupError);
 } else {
+  void preventAutoHideAsync();
   registerApp(createPhoneServices());
 }

@@ -26,6 +26,7 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** `getComponent` defers a screen's modules until it first opens, as Metro inlines the imports. */
 export function RootStack({ isDisclaimerAccepted }: { isDisclaimerAccepted: boolean }) {
   const isMotionReduced = useReducedMotion();
   return (
@@ -39,33 +40,33 @@ export function RootStack({ isDisclaimerAccepted }: { isDisclaimerAccepted: bool
       {isDisclaimerAccepted ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Reminders" component={RemindersScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Appearance" component={AppearanceScreen} />
-          <Stack.Screen name="Language" component={LanguageScreen} />
-          <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
-          <Stack.Screen name="Terms" component={TermsScreen} />
-          <Stack.Screen name="Export" component={ExportScreen} />
-          <Stack.Screen name="Backup" component={BackupScreen} />
-          <Stack.Screen name="StorageNotice" component={StorageNoticeScreen} />
+          <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
+          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+          <Stack.Screen name="Appearance" getComponent={() => AppearanceScreen} />
+          <Stack.Screen name="Language" getComponent={() => LanguageScreen} />
+          <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
+          <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
+          <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+          <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+          <Stack.Screen name="StorageNotice" getComponent={() => StorageNoticeScreen} />
           {/* Forms are cards, because sheets would render beneath a native modal. */}
           <Stack.Group
             screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
           >
-            <Stack.Screen name="Setup" component={SetupScreen} />
-            <Stack.Screen name="LogForm" component={LogFormScreen} />
-            <Stack.Screen name="CompoundForm" component={CompoundFormScreen} />
-            <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
-            <Stack.Screen name="SiteForm" component={SiteFormScreen} />
-            <Stack.Screen name="VialForm" component={VialFormScreen} />
-            <Stack.Screen name="VialCorrection" component={VialCorrectionScreen} />
-            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
+            <Stack.Screen name="LogForm" getComponent={() => LogFormScreen} />
+            <Stack.Screen name="CompoundForm" getComponent={() => CompoundFormScreen} />
+            <Stack.Screen name="ScheduleForm" getComponent={() => ScheduleFormScreen} />
+            <Stack.Screen name="SiteForm" getComponent={() => SiteFormScreen} />
+            <Stack.Screen name="VialForm" getComponent={() => VialFormScreen} />
+            <Stack.Screen name="VialCorrection" getComponent={() => VialCorrectionScreen} />
+            <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
           </Stack.Group>
         </>
       ) : (
-        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
       )}
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
     </Stack.Navigator>
   );
 }
