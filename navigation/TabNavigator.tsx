@@ -17,6 +17,7 @@ import { TodayScreen } from '../screens/TodayScreen';
 import { VialsScreen } from '../screens/VialsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
+import { TabStoreProvider } from './TabStoreProvider';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -28,30 +29,34 @@ const createTabOptions = (title: string, Glyph: IconComponent): BottomTabNavigat
 export function TabNavigator() {
   const { t } = useTranslation();
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabStoreProvider>{children}</TabStoreProvider>}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen
         name="Today"
-        component={TodayScreen}
+        getComponent={() => TodayScreen}
         options={createTabOptions(t('ui.tabs.today'), House)}
       />
       <Tab.Screen
         name="History"
-        component={HistoryScreen}
+        getComponent={() => HistoryScreen}
         options={createTabOptions(t('ui.tabs.history'), CalendarDays)}
       />
       <Tab.Screen
         name="Sites"
-        component={SitesScreen}
+        getComponent={() => SitesScreen}
         options={createTabOptions(t('ui.tabs.sites'), PersonStanding)}
       />
       <Tab.Screen
         name="Routines"
-        component={RoutinesScreen}
+        getComponent={() => RoutinesScreen}
         options={createTabOptions(t('ui.tabs.routines'), Repeat)}
       />
       <Tab.Screen
         name="Vials"
-        component={VialsScreen}
+        getComponent={() => VialsScreen}
         options={createTabOptions(t('ui.tabs.vials'), PillBottle)}
       />
     </Tab.Navigator>
