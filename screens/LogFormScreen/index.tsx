@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Syringe from 'lucide-react-native/icons/syringe';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
 import { MissingRecord } from '../../components/MissingRecord';
@@ -8,6 +8,7 @@ import { StackScreen } from '../../components/StackScreen';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useHasCompound } from '../../hooks/useHasCompound';
+import { useSlotContext } from '../../hooks/useSlotContext';
 import type { RootScreenProps } from '../../navigation/routes';
 import { LogForm } from './components/LogForm';
 import { getLogFormStart } from './logFormStart';
@@ -25,8 +26,11 @@ function LogFormContent({ route: { params = {} }, navigation }: LogFormScreenPro
   const { t, decimalSeparator } = useFormatter();
   const { state } = useAppStore();
   const [start] = useState(() => getLogFormStart(params, state.getState(), decimalSeparator));
+  // Deferred, so that the form does not render its own saved log just before it closes.
+  const slotContext = useDeferredValue(useSlotContext());
 
-  if (start) return <LogForm start={start} newVialId={params.newVialId} />;
+  if (start)
+    return <LogForm start={start} newVialId={params.newVialId} slotContext={slotContext} />;
   if (params.logId) {
     return (
       <MissingRecord

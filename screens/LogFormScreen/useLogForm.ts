@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -12,44 +12,47 @@ import {
   toLogInput,
 } from '../../domain/logDraft';
 import { removeFromLogIndex } from '../../domain/logIndex';
+import type { SlotContext } from '../../domain/slotStatus';
 import { useAppState, useServices } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useSlotContext } from '../../hooks/useSlotContext';
 import { findById } from '../../store/recordLists';
+import type { InjectionLogInput } from '../../types/injectionLog';
 import { formatFieldError } from '../../utils/fieldError';
 import type { LogFormStart } from './logFormStart';
 import { useLogDraft } from './useLogDraft';
-import { useSaveLog } from './useSaveLog';
 import { useSlotSelection } from './useSlotSelection';
 import { useVialSelection } from './useVialSelection';
 
 /** The form's own log must count neither as a conflict nor as the last use of anything. */
-function useContextWithoutLog(logId: string) {
-  // Deferred, so that the form does not work through its own saved log just before it closes.
-  const context = useDeferredValue(useSlotContext());
+function useContextWithoutLog(context: SlotContext, logId: string) {
   const { logIndex } = context;
   const otherLogs = useMemo(() => removeFromLogIndex(logIndex, logId), [logIndex, logId]);
-  const otherContext = useMemo(() => ({ ...context, logIndex: otherLogs }), [context, otherLogs]);
-  return { context: otherContext, logIndex };
+  return useMemo(() => ({ ...context, logIndex: otherLogs }), [context, otherLogs]);
 }
 
-export function useLogForm(start: LogFormStart, newVialId: string | undefined) {
+export type LogFormProps = {
+  start: LogFormStart;
+  newVialId: string | undefined;
+  slotContext: SlotContext;
+};
+
+export function useLogForm({ start, newVialId, slotContext }: LogFormProps) {
   const { editedLog } = start;
   const services = useServices();
   const formatter = useFormatter();
   const [logId] = useState(() => editedLog?.id ?? services.generateId());
-  const [isSaveAttempted, setIsSaveAttempted] = useState(false);
+  const [isSaveRefused, setIsSaveRefused] = useState(false);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const amountRef = useRef<TextFieldHandle>(null);
 
   const { draft, isDirty, ...draftActions } = useLogDraft(start.draft, newVialId);
   const { allowLeaving } = useDiscardGuard(isDirty);
-  const { saveLog, isBusy, errorMessage } = useSaveLog(editedLog, allowLeaving);
   const compound =
     useAppState((state) => findById(state.compounds, draft.compoundId)) ?? start.compound;
 
-  const { context, logIndex } = useContextWithoutLog(logId);
+  const context = useContextWithoutLog(slotContext, logId);
+  const { logIndex } = slotContext;
   const otherLogs = context.logIndex;
   const takenAtMs = draft.takenAtMs ?? context.nowMs;
   const logDate = getLocalDate(takenAtMs, context.timeZone);
@@ -62,26 +65,26 @@ export function useLogForm(start: LogFormStart, newVialId: string | undefined) {
   const note = parseNote(draft.note);
   const isTimeInFuture = hasFutureTime(draft, context.nowMs);
 
-  function handleSave() {
-    setIsSaveAttempted(true);
-    if (!amount.ok) {
-      scrollRef.current?.scrollTo({ y: 0 });
-      amountRef.current?.focus();
-    } else if (isTimeInFuture || !note.ok) {
+  function validateDraft(): InjectionLogInput | null {
+    if (amount.ok && note.ok && !isTimeInFuture) {
+      return toLogInput(draft, {
+        id: logId,
+        amount: amount.value,
+        note: note.value,
+        slot: slotSelection.selectedReference,
+        vialId: vialSelection.vialId,
+        nowMs: services.clock.getNowMs(),
+      });
+    }
+    setIsSaveRefused(true);
+    if (amount.ok) {
       Keyboard.dismiss();
       scrollRef.current?.scrollToEnd();
     } else {
-      void saveLog(
-        toLogInput(draft, {
-          id: logId,
-          amount: amount.value,
-          note: note.value,
-          slot: slotSelection.selectedReference,
-          vialId: vialSelection.vialId,
-          nowMs: services.clock.getNowMs(),
-        }),
-      );
+      scrollRef.current?.scrollTo({ y: 0 });
+      amountRef.current?.focus();
     }
+    return null;
   }
 
   return {
@@ -96,15 +99,13 @@ export function useLogForm(start: LogFormStart, newVialId: string | undefined) {
     slotSelection,
     vialSelection,
     errors: {
-      amount: isSaveAttempted ? formatFieldError(amount, formatter) : undefined,
+      amount: isSaveRefused ? formatFieldError(amount, formatter) : undefined,
       time: isTimeInFuture ? formatter.t('ui.errors.futureTime') : undefined,
       note: formatFieldError(note, formatter),
-      save: errorMessage,
     },
     scrollRef,
     amountRef,
-    isBusy,
     allowLeaving,
-    handleSave,
+    validateDraft,
   };
 }

@@ -1,40 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { FieldError } from '../../../components/FieldError';
 import { IconButton } from '../../../components/IconButton';
 import { RowGroup } from '../../../components/RowGroup';
 import { StackScreen } from '../../../components/StackScreen';
 import { useDeleteLog } from '../../../hooks/useDeleteLog';
 import { SPACING } from '../../../theme/metrics';
 import type { InjectionLog } from '../../../types/injectionLog';
-import type { LogFormStart } from '../logFormStart';
-import { useLogForm } from '../useLogForm';
+import { type LogFormProps, useLogForm } from '../useLogForm';
 import { CompoundHeader } from './CompoundHeader';
 import { ConcentrationBanner } from './ConcentrationBanner';
 import { CountsForRow } from './CountsForRow';
 import { HormoneFields } from './HormoneFields';
 import { NoteRow } from './NoteRow';
 import { PeptideFields } from './PeptideFields';
+import { SaveFooter } from './SaveFooter';
 import { SiteCard } from './SiteCard';
-import { AlreadyLoggedBanner, SlotSummary } from './SlotNotices';
+import { AlreadyLoggedBanner } from './SlotNotices';
 import { VialBanners } from './VialBanners';
 import { VialRow } from './VialRow';
 import { WhenRow } from './WhenRow';
 
-type LogFormProps = { start: LogFormStart; newVialId: string | undefined };
-
-export function LogForm({ start, newVialId }: LogFormProps) {
+export const LogForm = memo(function LogForm(props: LogFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteLog = useDeleteLog();
-  const { scrollRef, amountRef, ...form } = useLogForm(start, newVialId);
+  const { scrollRef, amountRef, ...form } = useLogForm(props);
   const { draft, compound, otherLogs, errors, slotSelection, vialSelection, updateDraft } = form;
-  const { editedLog } = start;
+  const { editedLog } = props.start;
   const isNewLog = editedLog === null;
   const amountProps = {
     draft,
@@ -65,11 +62,12 @@ export function LogForm({ start, newVialId }: LogFormProps) {
       }
       scrollRef={scrollRef}
       footer={
-        <>
-          <FieldError message={errors.save} />
-          <SlotSummary selection={slotSelection} />
-          <Button label={t('ui.save')} isBusy={form.isBusy} onPress={form.handleSave} />
-        </>
+        <SaveFooter
+          editedLog={editedLog}
+          selection={slotSelection}
+          validateDraft={form.validateDraft}
+          allowLeaving={form.allowLeaving}
+        />
       }
     >
       <AlreadyLoggedBanner selection={slotSelection} />
@@ -119,7 +117,7 @@ export function LogForm({ start, newVialId }: LogFormProps) {
       </RowGroup>
     </StackScreen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   amountCard: { gap: SPACING.md },
