@@ -27,12 +27,10 @@ const createPhoneProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: createTestPatterns(PHONE_DIRECTORIES),
   transform: createTransform({ platform }),
-  // Both packages point the `react-native` export condition at files that Jest cannot load.
+  // The package points the `react-native` export condition at files that Jest cannot load.
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/helpers/setup/mockLibraries.js'],

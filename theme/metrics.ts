@@ -19,6 +19,8 @@ export const SIZES = {
   icon: 20,
   smallIcon: 16,
   selectedBorder: 2,
+  /** The distance after which a touch counts as a swipe or a scroll. */
+  swipeSlop: 16,
   /** The space that a list leaves below its last item for a floating button. */
   floatingButtonClearance: 84,
 } as const;

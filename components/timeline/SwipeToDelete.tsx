@@ -1,15 +1,19 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { MOTION_MS, RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { Icon } from '../Icon';
 
 const ACTION_WIDTH = 72;
+const OPEN_OFFSET = -(ACTION_WIDTH + SPACING.sm);
+/** A release counts as if the finger had moved on for this long, so that a flick opens the row. */
+const VELOCITY_PROJECTION_SECONDS = 0.05;
+const TIMING_CONFIG = { duration: MOTION_MS.medium };
 
 type SwipeToDeleteProps = {
   /** A list recycles this component for other items, which must start closed. */
@@ -19,41 +23,56 @@ type SwipeToDeleteProps = {
   children: ReactNode;
 };
 
+/** Uses one gesture and one shared value, because a `ReanimatedSwipeable` in each row slows a list. */
 export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps) {
   const styles = useStyles();
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const offsetX = useSharedValue(0);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
-  useEffect(() => swipeableRef.current?.reset(), [itemId]);
+  useEffect(() => offsetX.set(0), [itemId, offsetX]);
 
-  async function handleOpen() {
+  async function requestDeletion() {
     await onDelete();
-    swipeableRef.current?.close();
+    offsetX.set(withTiming(0, TIMING_CONFIG));
   }
 
+  const swipeGesture = Gesture.Pan()
+    .activeOffsetX(-SIZES.swipeSlop)
+    .failOffsetY([-SIZES.swipeSlop, SIZES.swipeSlop])
+    .onUpdate(({ translationX }) => offsetX.set(Math.min(translationX, 0)))
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
+      const projectedX = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
+      const isOpen = isCompleted && projectedX < -ACTION_WIDTH;
+      offsetX.set(withTiming(isOpen ? OPEN_OFFSET : 0, TIMING_CONFIG));
+      if (isOpen) scheduleOnRN(requestDeletion);
+    });
+
   return (
-    <ReanimatedSwipeable
-      ref={swipeableRef}
-      rightThreshold={ACTION_WIDTH}
-      onSwipeableWillOpen={handleOpen}
-      containerStyle={styles.container}
-      renderRightActions={() => (
-        <View style={styles.action}>
-          <Icon icon={Trash} color="onDanger" />
-        </View>
-      )}
-    >
-      {children}
-    </ReanimatedSwipeable>
+    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+      <View style={styles.container}>
+        <Animated.View style={offsetStyle}>
+          {children}
+          <View style={styles.action}>
+            <Icon icon={Trash} color="onDanger" />
+          </View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { borderRadius: RADIUS.card },
+  container: { overflow: 'hidden', borderRadius: RADIUS.card },
+  // As wide as the row, so that it fills the gap of a longer swipe.
   action: {
-    width: ACTION_WIDTH,
-    alignItems: 'center',
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '100%',
+    width: '100%',
     justifyContent: 'center',
     marginLeft: SPACING.sm,
+    paddingLeft: (ACTION_WIDTH - SIZES.icon) / 2,
     borderRadius: RADIUS.card,
     backgroundColor: colors.danger,
   },

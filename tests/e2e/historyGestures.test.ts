@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { openApp } from './helpers/openApp';
-import { getCenter, swipeLeft } from './helpers/touch';
+import { getCenter, startTouch, swipeLeft } from './helpers/touch';
 
 const getEntries = (page: Page) => page.getByRole('button', { name: /, Logged, / });
 
@@ -35,6 +35,31 @@ test('a cancelled swipe closes the row', async ({ page }) => {
   await page.getByRole('button', { name: 'Cancel' }).tap();
 
   await expect.poll(async () => (await getCenter(entry)).x).toBeCloseTo(closedCenter.x, 0);
+});
+
+test('a short swipe closes the row without a question', async ({ page }) => {
+  await openHistory(page, 'hormone');
+  const entry = getEntries(page).first();
+  const closedCenter = await getCenter(entry);
+  const touch = await startTouch(page, closedCenter);
+  await touch.moveBy({ x: -48 });
+
+  await touch.release();
+
+  await expect.poll(async () => (await getCenter(entry)).x).toBeCloseTo(closedCenter.x, 0);
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+});
+
+test('a vertical drag on an entry scrolls the list', async ({ page }) => {
+  await openHistory(page, 'hormone');
+  const entry = getEntries(page).nth(2);
+  const startCenter = await getCenter(entry);
+  const touch = await startTouch(page, startCenter);
+
+  await touch.moveBy({ y: -120 });
+  await touch.release();
+
+  expect((await getCenter(entry)).y).toBeLessThan(startCenter.y - 60);
 });
 
 test('scrolling continues past the first page to the oldest entry', async ({ page }) => {

@@ -7,11 +7,10 @@ import { addDays } from '../../../domain/localTime';
 import { getWeekStartDate } from '../../../domain/today';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
-import { SPACING } from '../../../theme/metrics';
+import { SIZES, SPACING } from '../../../theme/metrics';
 import type { LocalDate } from '../../../types/fields';
 import { useWeekStatuses } from '../useWeekStatuses';
 
-const SWIPE_SLOP = 16;
 const MIN_SWIPE_DISTANCE = 48;
 
 type WeekStripProps = { selectedDate: LocalDate; onSelectDate(date: LocalDate): void };
@@ -24,8 +23,8 @@ export function WeekStrip({ selectedDate, onSelectDate }: WeekStripProps) {
 
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
-    .activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
-    .failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
+    .activeOffsetX([-SIZES.swipeSlop, SIZES.swipeSlop])
+    .failOffsetY([-SIZES.swipeSlop, SIZES.swipeSlop])
     .onEnd(({ translationX }, isCompleted) => {
       if (!isCompleted || Math.abs(translationX) < MIN_SWIPE_DISTANCE) return;
       onSelectDate(addDays(selectedDate, translationX < 0 ? DAYS_PER_WEEK : -DAYS_PER_WEEK));
