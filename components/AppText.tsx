@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '../theme/colors';
@@ -19,7 +20,7 @@ type AppTextProps = TextProps & {
   isTabular?: boolean;
 };
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   weight,
@@ -43,7 +44,7 @@ export function AppText({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,

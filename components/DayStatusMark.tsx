@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -18,7 +19,10 @@ const MARKS: Record<SlotStatus, { path: string; color: ColorToken; strokeWidth: 
 type DayStatusMarkProps = { status: SlotStatus | null; size?: number };
 
 /** Decorative: name the status with `ui.dayStatus.*`. A null `status` keeps the space empty. */
-export function DayStatusMark({ status, size = VIEW_BOX_SIZE }: DayStatusMarkProps) {
+export const DayStatusMark = memo(function DayStatusMark({
+  status,
+  size = VIEW_BOX_SIZE,
+}: DayStatusMarkProps) {
   const { colors } = useTheme();
   const mark = status && MARKS[status];
   return (
@@ -37,4 +41,4 @@ export function DayStatusMark({ status, size = VIEW_BOX_SIZE }: DayStatusMarkPro
       )}
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken } from '../theme/colors';
@@ -10,7 +11,7 @@ export type IconComponent = LucideIcon;
 type IconProps = { icon: IconComponent; color?: ColorToken; size?: number; strokeWidth?: number };
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = SIZES.icon,
@@ -22,4 +23,4 @@ export function Icon({
       <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

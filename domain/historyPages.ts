@@ -20,7 +20,7 @@ import {
 /** Precedes every record. */
 const EARLIEST_INSTANT_MS = Date.UTC(1900, 0);
 
-type HistoryQuery = CompoundFilter & {
+export type HistoryQuery = CompoundFilter & {
   /** The first day of the list. Null starts at the latest entry. */
   selectedDate: LocalDate | null;
   entryCount: number;

@@ -1,30 +1,36 @@
 import type { i18n as I18n } from 'i18next';
+import isEqual from 'lodash/isEqual';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { getToday } from '../domain/localTime';
 import { getSlotId } from '../domain/slots';
 import type { SlotContext } from '../domain/slotStatus';
 import type { LocalDate } from '../types/fields';
+import type { Schedule } from '../types/schedule';
 import { resolveDisplayOptions } from '../utils/displayOptions';
 import { createFormatter, type Formatter } from '../utils/formatter';
 import type { AppState } from './appState';
 import { hasUnacknowledgedLogLoss } from './persistence/storageProblems';
 
-/** Returns the previous result for as long as `selectInput` returns a shallowly equal value. */
-export function createSelector<Input, Output>(
+/**
+ * Returns the previous result for as long as `selectInput` returns a shallowly equal value, or
+ * `isSameOutput` accepts the new result as equal.
+ */
+function createSelector<Input, Output>(
   selectInput: (state: AppState) => Input,
   computeOutput: (input: Input) => Output,
+  isSameOutput: (previous: Output, next: Output) => boolean = Object.is,
 ): (state: AppState) => Output {
   let previous: { state: AppState; input: Input; output: Output } | null = null;
   return (state) => {
     // Every mounted component calls this with the same state.
     if (previous?.state === state) return previous.output;
     const input = selectInput(state);
-    previous =
-      previous && shallow(previous.input, input)
-        ? { ...previous, state }
-        : { state, input, output: computeOutput(input) };
-    return previous.output;
+    let output =
+      previous && shallow(previous.input, input) ? previous.output : computeOutput(input);
+    if (previous && isSameOutput(previous.output, output)) output = previous.output;
+    previous = { state, input, output };
+    return output;
   };
 }
 
@@ -46,6 +52,16 @@ export const selectSlotContext = createSelector(
   }),
   (context) => context,
 );
+
+/** For a view of the slots. Its result stays the same object through a tick that changes nothing. */
+export const createSlotSelector = <Output>(
+  computeOutput: (schedules: Schedule[], context: SlotContext) => Output,
+) =>
+  createSelector(
+    (state) => ({ schedules: state.schedules, context: selectSlotContext(state) }),
+    ({ schedules, context }) => computeOutput(schedules, context),
+    isEqual,
+  );
 
 export type FormatterSelector = (state: AppState) => Formatter;
 

@@ -1,11 +1,18 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import { findNewerDate, type HistoryDay, listHistoryDays } from '../../domain/historyPages';
+import {
+  findNewerDate,
+  type HistoryDay,
+  type HistoryQuery,
+  listHistoryDays,
+} from '../../domain/historyPages';
 import type { TimelineEntry } from '../../domain/timeline';
-import { useAppState } from '../../hooks/useAppStore';
-import { useSlotContext } from '../../hooks/useSlotContext';
+import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import type { AppState } from '../../store/appState';
 import { findById } from '../../store/recordLists';
+import { createSlotSelector, selectSlotContext } from '../../store/selectors';
 import type { LocalDate } from '../../types/fields';
 
 const PAGE_SIZE = 30;
@@ -27,12 +34,18 @@ function toItems({ date, entries }: HistoryDay): HistoryItem[] {
   return [heading, ...rows];
 }
 
+const selectFilterCompounds = ({ compounds, logIndex }: AppState) =>
+  compounds.filter(({ id, archivedAt }) => !archivedAt || logIndex.byCompoundId.has(id));
+
+const createPageSelector = (query: HistoryQuery) =>
+  createSlotSelector((schedules, context) => {
+    const { days, hasOlderEntries } = listHistoryDays(schedules, query, context);
+    return { items: days.flatMap(toItems), hasOlderEntries };
+  });
+
 export function useHistoryList() {
-  const context = useSlotContext();
-  const schedules = useAppState((state) => state.schedules);
-  const compounds = useAppState((state) => state.compounds).filter(
-    ({ id, archivedAt }) => !archivedAt || context.logIndex.byCompoundId.has(id),
-  );
+  const { state } = useAppStore();
+  const compounds = useAppState(useShallow(selectFilterCompounds));
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const [selectedCompoundId, setSelectedCompoundId] = useState<string | null>(null);
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
@@ -42,10 +55,11 @@ export function useHistoryList() {
   const compound = compounds.length > 1 ? findById(compounds, selectedCompoundId) : undefined;
   const compoundId = compound?.id;
 
-  const { items, hasOlderEntries } = useMemo(() => {
-    const page = listHistoryDays(schedules, { compoundId, selectedDate, entryCount }, context);
-    return { items: page.days.flatMap(toItems), hasOlderEntries: page.hasOlderEntries };
-  }, [schedules, compoundId, selectedDate, entryCount, context]);
+  const selectPage = useMemo(
+    () => createPageSelector({ compoundId, selectedDate, entryCount }),
+    [compoundId, selectedDate, entryCount],
+  );
+  const { items, hasOlderEntries } = useAppState(selectPage);
 
   const selectDate = useCallback(
     (date: LocalDate | null) => {
@@ -64,7 +78,8 @@ export function useHistoryList() {
   function showNewerEntries() {
     if (!selectedDate) return;
     const query = { compoundId, selectedDate, entryCount: NEWER_STEP_ENTRY_COUNT };
-    selectDate(findNewerDate(schedules, query, context));
+    const currentState = state.getState();
+    selectDate(findNewerDate(currentState.schedules, query, selectSlotContext(currentState)));
   }
 
   function showOlderEntries() {

@@ -1,24 +1,21 @@
 import { useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { DAYS_PER_WEEK } from '../../constants/time';
 import { listDayStatuses } from '../../domain/dayStatus';
 import { addDays } from '../../domain/localTime';
 import { useAppState } from '../../hooks/useAppStore';
-import { createSelector, selectSlotContext } from '../../store/selectors';
+import { createSlotSelector } from '../../store/selectors';
 import type { LocalDate } from '../../types/fields';
 
 function createStatusSelector(firstDate: LocalDate) {
   const week = { firstDate, lastDate: addDays(firstDate, DAYS_PER_WEEK - 1) };
-  return createSelector(
-    (state) => ({ schedules: state.schedules, context: selectSlotContext(state) }),
-    ({ schedules, context }) =>
-      listDayStatuses(schedules, week, context).map(({ status }) => status),
+  return createSlotSelector((schedules, context) =>
+    listDayStatuses(schedules, week, context).map(({ status }) => status),
   );
 }
 
 /** A minute tick that changes no status does not render the calling component. */
 export function useWeekStatuses(firstDate: LocalDate) {
   const selectStatuses = useMemo(() => createStatusSelector(firstDate), [firstDate]);
-  return useAppState(useShallow(selectStatuses));
+  return useAppState(selectStatuses);
 }

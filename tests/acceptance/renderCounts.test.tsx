@@ -1,14 +1,17 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import intersection from 'lodash/intersection';
 import isString from 'lodash/isString';
 
 import { AppText } from '../../components/AppText';
 import { MINUTE_MS } from '../../constants/time';
 import { renderApp } from '../helpers/renderApp';
-import { enterAmount, openLogForm } from '../helpers/userSteps/logForm';
+import { openHistory } from '../helpers/userSteps/history';
+import { enterAmount, openLogForm, pressSave } from '../helpers/userSteps/logForm';
 
-jest.mock('../../components/AppText', () => ({
-  AppText: jest.fn(jest.requireActual('../../components/AppText').AppText),
-}));
+jest.mock('../../components/AppText', () => {
+  const { AppText: ActualText } = jest.requireActual('../../components/AppText');
+  return { AppText: jest.fn((props) => <ActualText {...props} />) };
+});
 
 /** Every text of the app is an `AppText`, so its renders show which parts of a screen rendered. */
 async function listRenderedTexts(runAction) {
@@ -62,4 +65,35 @@ test('a minute tick that changes no text renders nothing on Today', async () => 
   const texts = await listRenderedTexts(() => app.advanceTime(MINUTE_MS));
 
   expect(texts).toEqual([]);
+});
+
+test('a minute tick that changes no entry renders nothing on History', async () => {
+  const app = await renderApp({ scenario: 'peptides', permission: 'granted' });
+  await openHistory();
+  await app.runTimers(1000);
+
+  const texts = await listRenderedTexts(() => app.advanceTime(MINUTE_MS));
+
+  expect(texts).toEqual([]);
+});
+
+test('saving a log renders no field of its form', async () => {
+  await openFormWithAmount('peptides');
+
+  const texts = await listRenderedTexts(pressSave);
+
+  expect(intersection(texts, ['Injection logged', 'Amount', 'When'])).toEqual(['Injection logged']);
+});
+
+test('saving a log renders no hidden tab', async () => {
+  const app = await renderApp({ scenario: 'peptides', permission: 'granted' });
+  const hiddenTitles = ['History', 'Sites', 'Routines', 'Vials'];
+  for (const name of hiddenTitles) fireEvent.press(screen.getByRole('tab', { name }));
+  openLogForm();
+  enterAmount('1');
+  await app.runTimers(1000);
+
+  const texts = await listRenderedTexts(pressSave);
+
+  expect(intersection(texts, hiddenTitles)).toEqual([]);
 });
