@@ -6,6 +6,7 @@ import { toTimestamp, toWeekday } from '../domain/localTime';
 import { getAnchorDay, getWeekdays, listOccurrences } from '../domain/timing';
 import type { Timing } from '../types/schedule';
 import type { Formatter } from './formatter';
+import { joinDetails } from './joinDetails';
 
 const WEEK_HOURS = 168;
 
@@ -36,11 +37,11 @@ export function formatSchedule(timing: Timing | null, formatter: Formatter): str
         }),
       ),
     );
-    return intervalHours === WEEK_HOURS ? `${frequency} · ${weekdayTimes}` : weekdayTimes;
+    return intervalHours === WEEK_HOURS ? joinDetails([frequency, weekdayTimes]) : weekdayTimes;
   }
 
   // A week beyond one interval holds every weekday and both times of a half-day interval.
   const occurrences = listFirstOccurrences(timing, Math.ceil(intervalHours / 24) + 7);
   const times = uniq(occurrences.map(({ time }) => time)).map((time) => formatTime(time));
-  return `${frequency} · ${formatList(times)}`;
+  return joinDetails([frequency, formatList(times)]);
 }

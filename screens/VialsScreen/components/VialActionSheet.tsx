@@ -13,6 +13,7 @@ import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { findById } from '../../../store/recordLists';
+import { joinDetails } from '../../../utils/joinDetails';
 import { formatVialDates } from '../../../utils/vialText';
 import { useVialCommands } from '../useVialCommands';
 
@@ -66,10 +67,10 @@ export function VialActionSheet({ status, onClose }: VialActionSheetProps) {
       onClose={onClose}
       icon={PillBottle}
       title={formatCompoundName(compound)}
-      subtitle={[
+      subtitle={joinDetails([
         formatVialRemainder(status),
         formatVialDates(status, today, formatter).opened,
-      ].join(' · ')}
+      ])}
       actions={actions}
     />
   );
