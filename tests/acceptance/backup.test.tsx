@@ -53,6 +53,12 @@ test('the preview shows what is new and writes nothing', async () => {
   expect(app.services.storage.values).toEqual(storedValues);
 });
 
+test('the preview names a compound that the phone has under another id', async () => {
+  const app = await openBackup({ scenario: 'hormone' });
+  await chooseBackupFile(app, BACKUP_TEXT.replaceAll('"testosterone"', '"other-id"'));
+  expect(screen.getByText('You’ll have Testosterone cypionate twice')).toBeOnTheScreen();
+});
+
 test('a backup that the phone already holds offers nothing to restore', async () => {
   const app = await openBackup({ storedValues: STORED_VALUES });
   await chooseBackupFile(app, BACKUP_TEXT);

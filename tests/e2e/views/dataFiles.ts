@@ -89,6 +89,15 @@ const BACKUP_VIEWS: View[] = [
   { name: 'restore-preview', scenario: 'empty', open: openPreview },
   { name: 'restore-preview-paused', scenario: 'hormone', open: openPreview },
   {
+    name: 'restore-preview-same-name',
+    scenario: 'hormone',
+    async open(page, t) {
+      await openBackup(page, t);
+      await pickFile(page, t, BACKUP_TEXT.replaceAll('"testosterone"', '"other-id"'));
+      await waitForText(page, t('backup.preview.namesakeText'));
+    },
+  },
+  {
     name: 'restore-nothing-new',
     scenario: 'empty',
     async open(page, t) {
