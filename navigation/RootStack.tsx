@@ -26,7 +26,7 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** `getComponent` defers a screen's modules until it first opens, as Metro inlines the imports. */
+/** `getComponent` defers a screen's modules until it first opens, as Metro inlines named imports. */
 export function RootStack({ isDisclaimerAccepted }: { isDisclaimerAccepted: boolean }) {
   const isMotionReduced = useReducedMotion();
   return (
