@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { TimelineEntry } from '../domain/timeline';
+import type { TimelineEntry } from '../domain/history/timeline';
 import { useFormatter } from '../hooks/useFormatter';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../theme/metrics';

@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 
-import { canAddSchedule, canAddVial, canResumeSchedule } from '../domain/limits';
-import { findCurrentSchedule, getScheduleState } from '../domain/timing';
+import { canAddSchedule, canAddVial, canResumeSchedule } from '../domain/subscription/limits';
+import { findCurrentSchedule, getScheduleState } from '../domain/schedules/timing';
 import type { LimitedRoute } from '../navigation/routes';
 import type { AppState } from '../store/appState';
 import { selectToday } from '../store/selectors';

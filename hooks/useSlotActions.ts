@@ -1,5 +1,5 @@
-import { getReminderTimeMs } from '../domain/reminderTime';
-import { toSlotReference } from '../domain/slots';
+import { getReminderTimeMs } from '../domain/reminders/reminderTime';
+import { toSlotReference } from '../domain/schedules/slots';
 import { findById } from '../store/recordLists';
 import { selectToday } from '../store/selectors';
 import type { TrackedSlot } from '../types/slot';

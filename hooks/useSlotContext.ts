@@ -1,4 +1,4 @@
-import type { SlotContext } from '../domain/slotStatus';
+import type { SlotContext } from '../domain/schedules/slotStatus';
 import { selectSlotContext } from '../store/selectors';
 import { useAppState } from './useAppStore';
 

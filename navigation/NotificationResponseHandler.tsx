@@ -3,9 +3,9 @@ import { type NavigationContainerRef, StackActions } from '@react-navigation/nat
 import isEqual from 'lodash/isEqual';
 import { useEffect, useEffectEvent } from 'react';
 
-import { getLocalDate } from '../domain/localTime';
-import { resolveNotificationResponse } from '../domain/notificationResponse';
-import { toSlotReference } from '../domain/slots';
+import { getLocalDate } from '../domain/time/localTime';
+import { resolveNotificationResponse } from '../domain/reminders/notificationResponse';
+import { toSlotReference } from '../domain/schedules/slots';
 import { useAppState, useAppStore } from '../hooks/useAppStore';
 import { useFormatter } from '../hooks/useFormatter';
 import { useSlotActions } from '../hooks/useSlotActions';

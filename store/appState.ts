@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { LogIndex } from '../domain/logIndex';
-import type { LogPages } from '../domain/logPage';
+import type { LogIndex } from '../domain/logs/logIndex';
+import type { LogPages } from '../domain/logs/logPage';
 import type { DeviceLocale } from '../services/locale';
 import type { Compound } from '../types/compound';
 import type {

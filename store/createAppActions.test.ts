@@ -4,7 +4,7 @@ import {
   listPendingIds,
   startStoreWithRecords,
 } from '../tests/helpers/startStoreWithRecords';
-import { listLogs } from '../domain/logGroup';
+import { listLogs } from '../domain/logs/logGroup';
 import { getCollectionKey } from './persistence/storageKeys';
 
 describe('Delete all data', () => {

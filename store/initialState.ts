@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS } from '../constants/defaultSettings';
-import { createLogIndex } from '../domain/logIndex';
-import { addMissingBuiltInSites } from '../domain/rotation';
+import { createLogIndex } from '../domain/logs/logIndex';
+import { addMissingBuiltInSites } from '../domain/sites/rotation';
 import type { AppServices } from '../services/appServices';
 import type { AppState } from './appState';
 

@@ -1,4 +1,4 @@
-import type { SteppedTask } from '../domain/steppedTask';
+import type { SteppedTask } from '../domain/records/steppedTask';
 
 /** Receives the completed fraction of a task, from 0 to 1. */
 export type FractionListener = (fraction: number) => void;

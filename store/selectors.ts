@@ -2,9 +2,9 @@ import type { i18n as I18n } from 'i18next';
 import isEqual from 'lodash/isEqual';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { getToday } from '../domain/localTime';
-import { getSlotId } from '../domain/slots';
-import type { SlotContext } from '../domain/slotStatus';
+import { getToday } from '../domain/time/localTime';
+import { getSlotId } from '../domain/schedules/slots';
+import type { SlotContext } from '../domain/schedules/slotStatus';
 import type { LocalDate } from '../types/fields';
 import type { Schedule } from '../types/schedule';
 import { resolveDisplayOptions } from '../utils/displayOptions';

@@ -3,7 +3,7 @@ import memoize from 'lodash/memoize';
 import { DateTime } from 'luxon';
 
 import { MINUTE_MS, MINUTES_PER_DAY } from '../constants/time';
-import { addDays, countDaysBetween, getLocalDate, getLocalTime } from '../domain/localTime';
+import { addDays, countDaysBetween, getLocalDate, getLocalTime } from '../domain/time/localTime';
 import type { LocalDate, LocalTime } from '../types/fields';
 import type { Weekday } from '../types/schedule';
 import type { DisplayOptions } from './displayOptions';

@@ -1,4 +1,4 @@
-import type { DecimalSeparator } from '../domain/decimal';
+import type { DecimalSeparator } from '../domain/input/decimal';
 import type { DeviceLocale } from '../services/locale';
 import type { Weekday } from '../types/schedule';
 import { LANGUAGES, type Language, type Preferences } from '../types/settings';

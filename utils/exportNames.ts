@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 
-import type { ExportRecords } from '../domain/logExport';
+import type { ExportRecords } from '../domain/export/logExport';
 import type { Formatter } from './formatter';
 
 /** Names by id. Each is translated once, however many logs refer to it. */

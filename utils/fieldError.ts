@@ -1,4 +1,4 @@
-import type { FieldResult } from '../domain/fieldValidation';
+import type { FieldResult } from '../domain/input/fieldValidation';
 import type { Formatter } from './formatter';
 
 /** The message to show under a field, or undefined where its value is accepted. */

@@ -1,4 +1,4 @@
-import { getLocalDate } from '../domain/localTime';
+import { getLocalDate } from '../domain/time/localTime';
 import type { LocalDate } from '../types/fields';
 import type { Formatter } from './formatter';
 

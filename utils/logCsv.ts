@@ -1,10 +1,10 @@
 import memoize from 'lodash/memoize';
 
-import { type CsvCell, serializeCsv, toOffsetTimestamp } from '../domain/csv';
-import { formatDecimal } from '../domain/decimal';
-import type { ExportRecords } from '../domain/logExport';
-import { getSlotDate } from '../domain/slots';
-import type { SteppedTask } from '../domain/steppedTask';
+import { type CsvCell, serializeCsv, toOffsetTimestamp } from '../domain/export/csv';
+import { formatDecimal } from '../domain/input/decimal';
+import type { ExportRecords } from '../domain/export/logExport';
+import { getSlotDate } from '../domain/schedules/slots';
+import type { SteppedTask } from '../domain/records/steppedTask';
 import type { InjectionLog } from '../types/injectionLog';
 import { createNameLookups } from './exportNames';
 import type { Formatter } from './formatter';

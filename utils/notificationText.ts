@@ -1,5 +1,8 @@
-import { TEST_NOTIFICATION_ID, type PlannedNotification } from '../domain/notificationPlan';
-import { toSlotReference } from '../domain/slots';
+import {
+  TEST_NOTIFICATION_ID,
+  type PlannedNotification,
+} from '../domain/reminders/notificationPlan';
+import { toSlotReference } from '../domain/schedules/slots';
 import type { NotificationLabels } from '../services/notifications';
 import type { Compound } from '../types/compound';
 import type { NotificationRequest } from '../types/notification';

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import { formatDecimal } from '../domain/decimal';
-import { getWeekdays } from '../domain/timing';
-import type { VialStatus } from '../domain/vials';
+import { formatDecimal } from '../domain/input/decimal';
+import { getWeekdays } from '../domain/schedules/timing';
+import type { VialStatus } from '../domain/supplies/vials';
 import type { Compound } from '../types/compound';
 import type { InjectionLog } from '../types/injectionLog';
 import type { Timing } from '../types/schedule';

@@ -1,8 +1,8 @@
-import { getLocalDate, toEpochDay, toWeekday } from '../domain/localTime';
-import type { ExportRecords } from '../domain/logExport';
-import type { Report, ReportRoutine } from '../domain/report';
-import { mapChunks, type SteppedTask } from '../domain/steppedTask';
-import { getScheduleState } from '../domain/timing';
+import { getLocalDate, toEpochDay, toWeekday } from '../domain/time/localTime';
+import type { ExportRecords } from '../domain/export/logExport';
+import type { Report, ReportRoutine } from '../domain/export/report';
+import { mapChunks, type SteppedTask } from '../domain/records/steppedTask';
+import { getScheduleState } from '../domain/schedules/timing';
 import type { LocalDate } from '../types/fields';
 import type { InjectionLog } from '../types/injectionLog';
 import { createNameLookups } from './exportNames';

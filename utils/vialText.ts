@@ -1,5 +1,5 @@
-import { getLocalDate } from '../domain/localTime';
-import type { VialStatus } from '../domain/vials';
+import { getLocalDate } from '../domain/time/localTime';
+import type { VialStatus } from '../domain/supplies/vials';
 import type { LocalDate } from '../types/fields';
 import type { Formatter } from './formatter';
 

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 
 import { MAX_AMOUNT_LENGTH, MAX_NAME_LENGTH } from '../../constants/limits';
 import { HORMONE_UNIT, PEPTIDE_UNITS } from '../../constants/presets';
-import { selectPreset } from '../../domain/compoundDraft';
+import { selectPreset } from '../../domain/compounds/compoundDraft';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRefusalEffect } from '../../hooks/useRefusalEffect';
 import { SelectField } from '../SelectField';

@@ -2,7 +2,7 @@ import union from 'lodash/union';
 import { useState } from 'react';
 
 import { COMMON_SITE_IDS } from '../../constants/siteCatalog';
-import { listOrderedSites } from '../../domain/rotation';
+import { listOrderedSites } from '../../domain/sites/rotation';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { CompoundKind } from '../../types/compound';

@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import { useState } from 'react';
 
-import { type CompoundDraft, parseCompoundDraft } from '../../domain/compoundDraft';
+import { type CompoundDraft, parseCompoundDraft } from '../../domain/compounds/compoundDraft';
 import { useServices } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatFieldError } from '../../utils/fieldError';

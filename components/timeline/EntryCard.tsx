@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
-import type { TimelineEntry } from '../../domain/timeline';
+import type { TimelineEntry } from '../../domain/history/timeline';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findById } from '../../store/recordLists';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import type { LogEntry } from '../../domain/timeline';
+import type { LogEntry } from '../../domain/history/timeline';
 import { useAppState } from '../../hooks/useAppStore';
 import { useDeleteLog } from '../../hooks/useDeleteLog';
 import { useFormatter } from '../../hooks/useFormatter';

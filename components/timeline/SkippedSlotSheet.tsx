@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
-import type { SlotEntry } from '../../domain/timeline';
+import type { SlotEntry } from '../../domain/history/timeline';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSnackbar } from '../../hooks/useSnackbar';

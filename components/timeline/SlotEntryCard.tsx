@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SlotEntry } from '../../domain/timeline';
+import type { SlotEntry } from '../../domain/history/timeline';
 import { useServices } from '../../hooks/useAppStore';
 import { AppText } from '../AppText';
 import { EntryCard } from './EntryCard';

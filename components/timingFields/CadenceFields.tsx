@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasWeekdays } from '../../domain/timingDraft';
+import { hasWeekdays } from '../../domain/schedules/timingDraft';
 import { useRefusalEffect } from '../../hooks/useRefusalEffect';
 import { SPACING } from '../../theme/metrics';
 import { TextField, type TextFieldHandle } from '../TextField';

@@ -1,4 +1,4 @@
-import type { TimingPattern } from '../../domain/timingDraft';
+import type { TimingPattern } from '../../domain/schedules/timingDraft';
 import { useFormatter } from '../../hooks/useFormatter';
 import { OptionGrid } from '../OptionGrid';
 

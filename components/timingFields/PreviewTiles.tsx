@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { countDaysBetween, getLocalDate } from '../../domain/localTime';
+import { countDaysBetween, getLocalDate } from '../../domain/time/localTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { createThemedStyles } from '../../theme/createThemedStyles';

@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { allowsSecondTime } from '../../domain/timingDraft';
+import { allowsSecondTime } from '../../domain/schedules/timingDraft';
 import { useRefusalEffect } from '../../hooks/useRefusalEffect';
 import { Banner } from '../Banner';
 import { DateRow } from '../DateRow';

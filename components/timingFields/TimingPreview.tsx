@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { SchedulePreview } from '../../domain/schedulePreview';
+import type { SchedulePreview } from '../../domain/schedules/schedulePreview';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../theme/metrics';

@@ -1,9 +1,17 @@
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 
-import { findNextDate, previewSchedule, type ScheduleTarget } from '../../domain/schedulePreview';
-import { resolveFirstDate, resolveWeekdays, type TimingDraft } from '../../domain/timingDraft';
-import { parseTimingDraft, type TimingErrors } from '../../domain/timingParser';
+import {
+  findNextDate,
+  previewSchedule,
+  type ScheduleTarget,
+} from '../../domain/schedules/schedulePreview';
+import {
+  resolveFirstDate,
+  resolveWeekdays,
+  type TimingDraft,
+} from '../../domain/schedules/timingDraft';
+import { parseTimingDraft, type TimingErrors } from '../../domain/schedules/timingParser';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSlotContext } from '../../hooks/useSlotContext';
 import type { LocalDate } from '../../types/fields';

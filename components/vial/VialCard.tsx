@@ -1,7 +1,7 @@
 import { Trans } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { VialState, VialStatus } from '../../domain/vials';
+import type { VialState, VialStatus } from '../../domain/supplies/vials';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findById } from '../../store/recordLists';

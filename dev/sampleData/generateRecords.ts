@@ -2,9 +2,9 @@ import chunk from 'lodash/chunk';
 import sortBy from 'lodash/sortBy';
 
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
-import { addDays, getLocalDate, toTimestamp } from '../../domain/localTime';
-import { listSlots, toSlotReference } from '../../domain/slots';
-import { calculateVolumeMl } from '../../domain/volume';
+import { addDays, getLocalDate, toTimestamp } from '../../domain/time/localTime';
+import { listSlots, toSlotReference } from '../../domain/schedules/slots';
+import { calculateVolumeMl } from '../../domain/logs/volume';
 import type { Clock } from '../../services/clock';
 import type { Compound } from '../../types/compound';
 import type { InjectionLog } from '../../types/injectionLog';

@@ -1,6 +1,6 @@
 import { PRESETS } from '../../constants/presets';
-import { resolveLocalTime, toTimestamp } from '../../domain/localTime';
-import { createSchedule } from '../../domain/scheduleRevision';
+import { resolveLocalTime, toTimestamp } from '../../domain/time/localTime';
+import { createSchedule } from '../../domain/schedules/scheduleRevision';
 import type { Compound } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';

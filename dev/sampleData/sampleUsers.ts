@@ -1,4 +1,4 @@
-import { addDays, getLocalDate, toTimestamp } from '../../domain/localTime';
+import { addDays, getLocalDate, toTimestamp } from '../../domain/time/localTime';
 import type { Clock } from '../../services/clock';
 import type { Vial } from '../../types/vial';
 import { generateRecords, type SampleRoutine } from './generateRecords';

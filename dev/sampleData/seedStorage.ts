@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '../../constants/defaultSettings';
-import { addMissingBuiltInSites } from '../../domain/rotation';
+import { addMissingBuiltInSites } from '../../domain/sites/rotation';
 import type { KeyValueStorage } from '../../services/storage';
 import type { StoredRecords } from '../../store/appState';
 import { appendLogs } from '../../store/persistence/logPages';

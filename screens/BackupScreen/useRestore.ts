@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { planRestore } from '../../domain/backupMerge';
+import { planRestore } from '../../domain/backup/backupMerge';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useProgressSubmit } from '../../hooks/useProgressSubmit';
 import { useSnackbar } from '../../hooks/useSnackbar';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useCompoundDraft } from '../../components/compoundFields/useCompoundDraft';
-import { createCompoundDraft, toCompoundDraft } from '../../domain/compoundDraft';
+import { createCompoundDraft, toCompoundDraft } from '../../domain/compounds/compoundDraft';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';

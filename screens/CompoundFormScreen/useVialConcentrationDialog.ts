@@ -1,4 +1,4 @@
-import { followsCompound, listUsableVials } from '../../domain/vials';
+import { followsCompound, listUsableVials } from '../../domain/supplies/vials';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDialog } from '../../hooks/useConfirm';
 import { useFormatter } from '../../hooks/useFormatter';

@@ -6,9 +6,9 @@ import {
   type ExportPeriod,
   type ExportPreset,
   getPresetPeriod,
-} from '../../domain/logExport';
-import { countLogs } from '../../domain/logGroup';
-import { filterLogs } from '../../domain/timeline';
+} from '../../domain/export/logExport';
+import { countLogs } from '../../domain/logs/logGroup';
+import { filterLogs } from '../../domain/history/timeline';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useProgressSubmit } from '../../hooks/useProgressSubmit';
 import { useToday } from '../../hooks/useToday';

@@ -7,8 +7,8 @@ import {
   type HistoryDay,
   type HistoryQuery,
   listHistoryDays,
-} from '../../domain/historyPages';
-import type { TimelineEntry } from '../../domain/timeline';
+} from '../../domain/history/historyPages';
+import type { TimelineEntry } from '../../domain/history/timeline';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import type { AppState } from '../../store/appState';
 import { findById } from '../../store/recordLists';

@@ -1,12 +1,12 @@
-import type { DecimalSeparator } from '../../domain/decimal';
+import type { DecimalSeparator } from '../../domain/input/decimal';
 import {
   createLogDraft,
   findLikelyCompound,
   type LogDraft,
   toLogDraft,
-} from '../../domain/logDraft';
-import { findLogById } from '../../domain/logIndex';
-import { suggestSite } from '../../domain/rotation';
+} from '../../domain/logs/logDraft';
+import { findLogById } from '../../domain/logs/logIndex';
+import { suggestSite } from '../../domain/sites/rotation';
 import type { RootStackParamList } from '../../navigation/routes';
 import type { AppState } from '../../store/appState';
 import { findById } from '../../store/recordLists';

@@ -1,8 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import { useCallback, useState } from 'react';
 
-import { getCompoundFields, type LogDraft } from '../../domain/logDraft';
-import { suggestSite } from '../../domain/rotation';
+import { getCompoundFields, type LogDraft } from '../../domain/logs/logDraft';
+import { suggestSite } from '../../domain/sites/rotation';
 import { useAppStore } from '../../hooks/useAppStore';
 import type { Compound } from '../../types/compound';
 

@@ -3,16 +3,16 @@ import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { TextFieldHandle } from '../../components/TextField';
-import { getLocalDate } from '../../domain/localTime';
+import { getLocalDate } from '../../domain/time/localTime';
 import {
   getAmountRules,
   hasFutureTime,
   parseAmount,
   parseNote,
   toLogInput,
-} from '../../domain/logDraft';
-import { removeFromLogIndex } from '../../domain/logIndex';
-import type { SlotContext } from '../../domain/slotStatus';
+} from '../../domain/logs/logDraft';
+import { removeFromLogIndex } from '../../domain/logs/logIndex';
+import type { SlotContext } from '../../domain/schedules/slotStatus';
 import { useAppState, useServices } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';

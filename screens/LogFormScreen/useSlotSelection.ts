@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { getSelectedSlot, type LogDraft } from '../../domain/logDraft';
-import { matchLogToSlots } from '../../domain/slotMatching';
-import { getLogSlot, isSameSlot, toSlotReference } from '../../domain/slots';
-import { findNextSlot, findTrackedSlot, type SlotContext } from '../../domain/slotStatus';
+import { getSelectedSlot, type LogDraft } from '../../domain/logs/logDraft';
+import { matchLogToSlots } from '../../domain/schedules/slotMatching';
+import { getLogSlot, isSameSlot, toSlotReference } from '../../domain/schedules/slots';
+import { findNextSlot, findTrackedSlot, type SlotContext } from '../../domain/schedules/slotStatus';
 import { useAppState } from '../../hooks/useAppStore';
 import { findById } from '../../store/recordLists';
 import type { LogFormStart } from './logFormStart';

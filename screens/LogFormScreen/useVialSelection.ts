@@ -1,9 +1,13 @@
 import { useMemo } from 'react';
 
-import type { LogDraft } from '../../domain/logDraft';
-import type { LogIndex } from '../../domain/logIndex';
-import { findReplacementReason, findVialForNewLog, listLinkableVials } from '../../domain/logVial';
-import { getVialStatus, listVialStatuses } from '../../domain/vials';
+import type { LogDraft } from '../../domain/logs/logDraft';
+import type { LogIndex } from '../../domain/logs/logIndex';
+import {
+  findReplacementReason,
+  findVialForNewLog,
+  listLinkableVials,
+} from '../../domain/logs/logVial';
+import { getVialStatus, listVialStatuses } from '../../domain/supplies/vials';
 import { useAppState } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useToday';
 import { findById } from '../../store/recordLists';

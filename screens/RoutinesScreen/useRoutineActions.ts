@@ -12,7 +12,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '../../components/ActionSheet';
-import { getScheduleState } from '../../domain/timing';
+import { getScheduleState } from '../../domain/schedules/timing';
 import { useLimitedNavigation } from '../../hooks/useLimitedNavigation';
 import { useToday } from '../../hooks/useToday';
 import type { RootStackParamList } from '../../navigation/routes';

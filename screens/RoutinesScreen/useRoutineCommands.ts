@@ -1,5 +1,5 @@
-import { countLogs } from '../../domain/logGroup';
-import { getLogGroup } from '../../domain/logIndex';
+import { countLogs } from '../../domain/logs/logGroup';
+import { getLogGroup } from '../../domain/logs/logIndex';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormatter } from '../../hooks/useFormatter';

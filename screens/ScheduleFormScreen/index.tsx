@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { MissingRecord } from '../../components/MissingRecord';
-import { findCurrentSchedule } from '../../domain/timing';
+import { findCurrentSchedule } from '../../domain/schedules/timing';
 import { useAppState } from '../../hooks/useAppStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { findById } from '../../store/recordLists';

@@ -2,8 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 
 import { useTimingDraft } from '../../components/timingFields/useTimingDraft';
-import { getTiming } from '../../domain/timing';
-import { NEW_TIMING_DRAFT, toRestartDraft, toTimingDraft } from '../../domain/timingDraft';
+import { getTiming } from '../../domain/schedules/timing';
+import {
+  NEW_TIMING_DRAFT,
+  toRestartDraft,
+  toTimingDraft,
+} from '../../domain/schedules/timingDraft';
 import { useActions } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';

@@ -13,7 +13,7 @@ import { IconButton } from '../../components/IconButton';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { StackScreen } from '../../components/StackScreen';
 import { TimingFields } from '../../components/timingFields/TimingFields';
-import { selectKind } from '../../domain/compoundDraft';
+import { selectKind } from '../../domain/compounds/compoundDraft';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { RootScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';

@@ -5,8 +5,8 @@ import { Keyboard } from 'react-native';
 
 import { useCompoundDraft } from '../../components/compoundFields/useCompoundDraft';
 import { useTimingDraft } from '../../components/timingFields/useTimingDraft';
-import { createCompoundDraft } from '../../domain/compoundDraft';
-import { NEW_TIMING_DRAFT } from '../../domain/timingDraft';
+import { createCompoundDraft } from '../../domain/compounds/compoundDraft';
+import { NEW_TIMING_DRAFT } from '../../domain/schedules/timingDraft';
 import { useActions } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSubmit } from '../../hooks/useSubmit';

@@ -11,7 +11,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackScreen } from '../../components/StackScreen';
 import { TextField } from '../../components/TextField';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
-import { listOrderedSites } from '../../domain/rotation';
+import { listOrderedSites } from '../../domain/sites/rotation';
 import { useAppState } from '../../hooks/useAppStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { findById } from '../../store/recordLists';

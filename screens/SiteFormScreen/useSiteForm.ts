@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { isDuplicateName, parseName } from '../../domain/fieldValidation';
-import { listOrderedSites } from '../../domain/rotation';
+import { isDuplicateName, parseName } from '../../domain/input/fieldValidation';
+import { listOrderedSites } from '../../domain/sites/rotation';
 import { useActions, useAppState, useServices } from '../../hooks/useAppStore';
 import { useDeleteSite } from '../../hooks/useDeleteSite';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';

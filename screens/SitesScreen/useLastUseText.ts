@@ -1,4 +1,4 @@
-import { countDaysBetween, getLocalDate } from '../../domain/localTime';
+import { countDaysBetween, getLocalDate } from '../../domain/time/localTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 

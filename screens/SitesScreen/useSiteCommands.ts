@@ -1,6 +1,6 @@
 import xor from 'lodash/xor';
 
-import { moveSiteId } from '../../domain/siteList';
+import { moveSiteId } from '../../domain/sites/siteList';
 import { announceMessage } from '../../hooks/useAnnouncement';
 import { useActions } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { type BodyView, SITE_POSITIONS } from '../../components/body/bodyGeometry';
 import type { BodyMarker } from '../../components/body/SiteMarker';
-import { groupSites, type SiteSummary } from '../../domain/siteList';
+import { groupSites, type SiteSummary } from '../../domain/sites/siteList';
 import { useAppState } from '../../hooks/useAppStore';
 import { findById } from '../../store/recordLists';
 

@@ -1,11 +1,11 @@
 import { DAYS_PER_WEEK } from '../../constants/time';
-import { countDaysBetween, getLocalDate } from '../../domain/localTime';
+import { countDaysBetween, getLocalDate } from '../../domain/time/localTime';
 import {
   type CompoundSummary,
   type DueItem,
   getCountdownMs,
   getOverdueDurationMs,
-} from '../../domain/today';
+} from '../../domain/history/today';
 import type { LocalDate } from '../../types/fields';
 import { formatNearbyTime } from '../../utils/formatNearbyTime';
 import type { Formatter } from '../../utils/formatter';

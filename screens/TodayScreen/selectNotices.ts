@@ -1,4 +1,4 @@
-import { countActiveSchedules } from '../../domain/limits';
+import { countActiveSchedules } from '../../domain/subscription/limits';
 import type { AppState } from '../../store/appState';
 import { isBlocking } from '../../store/persistence/storageProblems';
 import { selectToday } from '../../store/selectors';

@@ -1,5 +1,5 @@
-import { getDateRange } from '../../domain/localTime';
-import { listTimelineEntries, type TimelineEntry } from '../../domain/timeline';
+import { getDateRange } from '../../domain/time/localTime';
+import { listTimelineEntries, type TimelineEntry } from '../../domain/history/timeline';
 import { useAppState } from '../../hooks/useAppStore';
 import { useSlotContext } from '../../hooks/useSlotContext';
 import type { LocalDate } from '../../types/fields';

@@ -1,6 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { getTodayPlan, type TodayPlan } from '../../domain/today';
+import { getTodayPlan, type TodayPlan } from '../../domain/history/today';
 import { useAppState } from '../../hooks/useAppStore';
 import { useSlotContext } from '../../hooks/useSlotContext';
 

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { DAYS_PER_WEEK } from '../../constants/time';
-import { listDayStatuses } from '../../domain/dayStatus';
-import { addDays } from '../../domain/localTime';
+import { listDayStatuses } from '../../domain/history/dayStatus';
+import { addDays } from '../../domain/time/localTime';
 import { useAppState } from '../../hooks/useAppStore';
 import { createSlotSelector } from '../../store/selectors';
 import type { LocalDate } from '../../types/fields';

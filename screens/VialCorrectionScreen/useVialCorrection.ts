@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { parseRemainingAmount } from '../../domain/vialDraft';
-import { correctVial, getVialStatus } from '../../domain/vials';
+import { parseRemainingAmount } from '../../domain/supplies/vialDraft';
+import { correctVial, getVialStatus } from '../../domain/supplies/vials';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';

@@ -11,7 +11,7 @@ import {
   parseVialDraft,
   toVialDraft,
   type VialDraft,
-} from '../../domain/vialDraft';
+} from '../../domain/supplies/vialDraft';
 import { useActions, useAppState, useServices } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';

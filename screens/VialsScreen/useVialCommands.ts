@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { canUnarchiveVial } from '../../domain/vialList';
-import type { VialStatus } from '../../domain/vials';
+import { canUnarchiveVial } from '../../domain/supplies/vialList';
+import type { VialStatus } from '../../domain/supplies/vials';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useSnackbar } from '../../hooks/useSnackbar';

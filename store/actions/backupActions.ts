@@ -3,9 +3,9 @@ import {
   MAX_BACKUP_SIZE_BYTES,
   parseBackupInSteps,
   serializeBackup,
-} from '../../domain/backup';
-import { mergeBackup } from '../../domain/backupMerge';
-import { countActiveSchedules } from '../../domain/limits';
+} from '../../domain/backup/backup';
+import { mergeBackup } from '../../domain/backup/backupMerge';
+import { countActiveSchedules } from '../../domain/subscription/limits';
 import type { Backup, BackupResult } from '../../types/backup';
 import type { StorageProblem } from '../../types/storageProblem';
 import { ActionError } from '../actionError';

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
-import { toTimestamp } from '../../domain/localTime';
+import { toTimestamp } from '../../domain/time/localTime';
 import type { BillingStatus, PlanId } from '../../services/billing';
 import type { Settings } from '../../types/settings';
 import type { AppState } from '../appState';

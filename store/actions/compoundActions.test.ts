@@ -5,7 +5,7 @@ import {
   buildTiming,
   buildVial,
 } from '../../dev/sampleData/recordBuilders';
-import { listLogs } from '../../domain/logGroup';
+import { listLogs } from '../../domain/logs/logGroup';
 import { listPendingIds, startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
 import { getLogPageKey } from '../persistence/storageKeys';
 

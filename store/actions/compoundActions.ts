@@ -1,10 +1,10 @@
-import { mergeSiteIds } from '../../domain/compoundDraft';
-import { toTimestamp } from '../../domain/localTime';
-import { isPlaceholderCompound } from '../../domain/placeholderCompounds';
-import { applySiteSelection, listRotationSites } from '../../domain/rotation';
-import { archiveSchedule, createSchedule } from '../../domain/scheduleRevision';
-import { findCurrentSchedule } from '../../domain/timing';
-import { keepVialConcentrations } from '../../domain/vials';
+import { mergeSiteIds } from '../../domain/compounds/compoundDraft';
+import { toTimestamp } from '../../domain/time/localTime';
+import { isPlaceholderCompound } from '../../domain/compounds/placeholderCompounds';
+import { applySiteSelection, listRotationSites } from '../../domain/sites/rotation';
+import { archiveSchedule, createSchedule } from '../../domain/schedules/scheduleRevision';
+import { findCurrentSchedule } from '../../domain/schedules/timing';
+import { keepVialConcentrations } from '../../domain/supplies/vials';
 import type { Compound, CompoundInput } from '../../types/compound';
 import type { Timing } from '../../types/schedule';
 import type { AppState } from '../appState';

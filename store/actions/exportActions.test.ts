@@ -2,7 +2,7 @@ import { parse } from 'papaparse';
 
 import { buildLog, buildPeptide, buildPeptideLog } from '../../dev/sampleData/recordBuilders';
 import { type SampleRecords, seedStorage } from '../../dev/sampleData/seedStorage';
-import type { ExportFilter, ExportFormat } from '../../domain/logExport';
+import type { ExportFilter, ExportFormat } from '../../domain/export/logExport';
 import { STORED_VALUES } from '../../tests/helpers/backupFixture';
 import type { PrepareOptions } from '../../tests/helpers/prepareServices';
 import { startStore } from '../../tests/helpers/startStore';

@@ -1,5 +1,9 @@
-import { type ExportFilter, type ExportFormat, listExportedLogs } from '../../domain/logExport';
-import { createReport } from '../../domain/report';
+import {
+  type ExportFilter,
+  type ExportFormat,
+  listExportedLogs,
+} from '../../domain/export/logExport';
+import { createReport } from '../../domain/export/report';
 import { createLogCsv } from '../../utils/logCsv';
 import { createReportHtml } from '../../utils/reportHtml';
 import { isBlocking } from '../persistence/storageProblems';

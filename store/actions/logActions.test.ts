@@ -1,9 +1,9 @@
 import { buildHormone, buildLog, buildVial } from '../../dev/sampleData/recordBuilders';
-import { getSiteLastUsedAt } from '../../domain/rotation';
-import { getVialStatus } from '../../domain/vials';
+import { getSiteLastUsedAt } from '../../domain/sites/rotation';
+import { getVialStatus } from '../../domain/supplies/vials';
 import { buildSlotLog } from '../../tests/helpers/slotFixtures';
 import { findFireTime, startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
-import { listLogs } from '../../domain/logGroup';
+import { listLogs } from '../../domain/logs/logGroup';
 
 const getLogs = (store) => listLogs(store.getState().logIndex.all);
 

@@ -1,9 +1,9 @@
-import { toTimestamp } from '../../domain/localTime';
-import { findLogById, findSlotLog } from '../../domain/logIndex';
-import { replaceLog } from '../../domain/logPage';
-import { isTooFarInFuture } from '../../domain/slotMatching';
-import { getLogSlot, isSameSlot } from '../../domain/slots';
-import { getVialStatus } from '../../domain/vials';
+import { toTimestamp } from '../../domain/time/localTime';
+import { findLogById, findSlotLog } from '../../domain/logs/logIndex';
+import { replaceLog } from '../../domain/logs/logPage';
+import { isTooFarInFuture } from '../../domain/schedules/slotMatching';
+import { getLogSlot, isSameSlot } from '../../domain/schedules/slots';
+import { getVialStatus } from '../../domain/supplies/vials';
 import type { InjectionLog, InjectionLogInput } from '../../types/injectionLog';
 import { ActionError } from '../actionError';
 import type { AppState } from '../appState';

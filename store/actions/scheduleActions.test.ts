@@ -1,7 +1,7 @@
 import { buildLog, buildTiming, buildVial } from '../../dev/sampleData/recordBuilders';
 import { buildSlotLog, DAILY } from '../../tests/helpers/slotFixtures';
 import { listPendingIds, startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
-import { listLogs } from '../../domain/logGroup';
+import { listLogs } from '../../domain/logs/logGroup';
 
 test('adding a schedule changes no compound, log or vial', async () => {
   const records = { schedules: [], logs: [buildLog()], vials: [buildVial()] };

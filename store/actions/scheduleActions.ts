@@ -1,12 +1,12 @@
-import { listRetainedSnoozes } from '../../domain/reminderTime';
+import { listRetainedSnoozes } from '../../domain/reminders/reminderTime';
 import {
   archiveSchedule,
   pauseSchedule,
   reviseSchedule,
   startSchedule,
-} from '../../domain/scheduleRevision';
-import type { SlotContext } from '../../domain/slotStatus';
-import { findCurrentSchedule } from '../../domain/timing';
+} from '../../domain/schedules/scheduleRevision';
+import type { SlotContext } from '../../domain/schedules/slotStatus';
+import { findCurrentSchedule } from '../../domain/schedules/timing';
 import type { Schedule, Timing } from '../../types/schedule';
 import { findById, upsertById } from '../recordLists';
 import { selectSlotContext } from '../selectors';

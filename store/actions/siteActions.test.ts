@@ -1,4 +1,4 @@
-import { listOrderedSites, listRotationSites } from '../../domain/rotation';
+import { listOrderedSites, listRotationSites } from '../../domain/sites/rotation';
 import { startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
 
 const OWN_SITE = { id: 'own', name: 'Left calf', side: null };

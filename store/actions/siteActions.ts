@@ -1,5 +1,5 @@
-import { toTimestamp } from '../../domain/localTime';
-import { getNextSiteOrder, reorderSites } from '../../domain/rotation';
+import { toTimestamp } from '../../domain/time/localTime';
+import { getNextSiteOrder, reorderSites } from '../../domain/sites/rotation';
 import type { Site } from '../../types/site';
 import { findById, updateById, upsertById } from '../recordLists';
 import type { StoreContext } from '../storeContext';

@@ -1,7 +1,7 @@
-import { toTimestamp } from '../../domain/localTime';
-import { createSnooze } from '../../domain/reminderTime';
-import { isSameSlot } from '../../domain/slots';
-import { findTrackedSlot } from '../../domain/slotStatus';
+import { toTimestamp } from '../../domain/time/localTime';
+import { createSnooze } from '../../domain/reminders/reminderTime';
+import { isSameSlot } from '../../domain/schedules/slots';
+import { findTrackedSlot } from '../../domain/schedules/slotStatus';
 import type { SlotReference } from '../../types/slot';
 import { ActionError } from '../actionError';
 import type { AppState } from '../appState';

@@ -1,5 +1,5 @@
-import { toTimestamp } from '../../domain/localTime';
-import { correctVial } from '../../domain/vials';
+import { toTimestamp } from '../../domain/time/localTime';
+import { correctVial } from '../../domain/supplies/vials';
 import type { VialInput } from '../../types/vial';
 import type { AppState } from '../appState';
 import { isCollectionBlocked } from '../persistence/storageProblems';

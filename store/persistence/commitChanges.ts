@@ -1,4 +1,4 @@
-import { indexLogPages } from '../../domain/logIndex';
+import { indexLogPages } from '../../domain/logs/logIndex';
 import type { KeyValueStorage } from '../../services/storage';
 import { ActionError } from '../actionError';
 import type { AppStateStore } from '../appState';

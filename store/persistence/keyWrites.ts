@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { createLogPage, type LogPages } from '../../domain/logPage';
+import { createLogPage, type LogPages } from '../../domain/logs/logPage';
 import type { KeyValueStorage } from '../../services/storage';
 import type { CollectionName } from '../../types/storageProblem';
 import type { StoredRecords } from '../appState';

@@ -1,8 +1,8 @@
 import { DEFAULT_SETTINGS, RECOVERY_SETTINGS } from '../../constants/defaultSettings';
-import { indexLogPages } from '../../domain/logIndex';
-import { createLogPage, type LogPage } from '../../domain/logPage';
-import { addPlaceholderCompounds } from '../../domain/placeholderCompounds';
-import { addMissingBuiltInSites } from '../../domain/rotation';
+import { indexLogPages } from '../../domain/logs/logIndex';
+import { createLogPage, type LogPage } from '../../domain/logs/logPage';
+import { addPlaceholderCompounds } from '../../domain/compounds/placeholderCompounds';
+import { addMissingBuiltInSites } from '../../domain/sites/rotation';
 import type { AppServices } from '../../services/appServices';
 import type { CollectionName, StorageProblem } from '../../types/storageProblem';
 import type { AppState, StoredRecords } from '../appState';

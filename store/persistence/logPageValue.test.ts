@@ -1,6 +1,6 @@
 import { createFakeStorage } from '../../dev/fakeStorage';
 import { buildLog } from '../../dev/sampleData/recordBuilders';
-import { createLogPage } from '../../domain/logPage';
+import { createLogPage } from '../../domain/logs/logPage';
 import { decodeIntactLogPage, encodeLogPage } from './logPageValue';
 import { decodeValue } from './storedValue';
 

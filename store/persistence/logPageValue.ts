@@ -1,4 +1,4 @@
-import { createLazyLogPage, type LogPage, type LogPageSummary } from '../../domain/logPage';
+import { createLazyLogPage, type LogPage, type LogPageSummary } from '../../domain/logs/logPage';
 import type { KeyValueStorage } from '../../services/storage';
 import type { InjectionLog } from '../../types/injectionLog';
 import { STORAGE_VERSION } from './storedValue';

@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 
 import { LOGS_PER_PAGE } from '../../constants/limits';
-import { createLogPage, type LogPages } from '../../domain/logPage';
+import { createLogPage, type LogPages } from '../../domain/logs/logPage';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { AppState } from '../appState';
 import { listLogPageNumbers } from './storageKeys';

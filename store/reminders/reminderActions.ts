@@ -2,7 +2,10 @@ import memoize from 'lodash/memoize';
 import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { planNotifications, type PlannedNotification } from '../../domain/notificationPlan';
+import {
+  planNotifications,
+  type PlannedNotification,
+} from '../../domain/reminders/notificationPlan';
 import type { Formatter } from '../../utils/formatter';
 import {
   composeRequest,

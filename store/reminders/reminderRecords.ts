@@ -1,9 +1,9 @@
 import isEqual from 'lodash/isEqual';
 
-import { getUtcOffsetMs, toTimestamp } from '../../domain/localTime';
-import { countActiveSchedules } from '../../domain/limits';
-import { listLowWarningUpdates } from '../../domain/notificationPlan';
-import { createTravelSnoozes } from '../../domain/reminderTime';
+import { getUtcOffsetMs, toTimestamp } from '../../domain/time/localTime';
+import { countActiveSchedules } from '../../domain/subscription/limits';
+import { listLowWarningUpdates } from '../../domain/reminders/notificationPlan';
+import { createTravelSnoozes } from '../../domain/reminders/reminderTime';
 import type { NotificationRequest } from '../../types/notification';
 import type { AppState } from '../appState';
 import type { RecordChanges } from '../persistence/keyWrites';

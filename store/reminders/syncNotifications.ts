@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
-import { TEST_NOTIFICATION_ID } from '../../domain/notificationPlan';
+import { TEST_NOTIFICATION_ID } from '../../domain/reminders/notificationPlan';
 import type { AppServices } from '../../services/appServices';
 import type { NotificationRequest } from '../../types/notification';
 

@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildHormone, buildLog, buildSchedule } from '../../dev/sampleData/recordBuilders';
 import { type SampleRecords, seedStorage } from '../../dev/sampleData/seedStorage';
-import { addMissingBuiltInSites } from '../../domain/rotation';
+import { addMissingBuiltInSites } from '../../domain/sites/rotation';
 import { renderApp } from '../helpers/renderApp';
 import { buildSlotLog, EVERY_3_5_DAYS } from '../helpers/slotFixtures';
 import { chooseOption, pressButton, setPickerRow } from '../helpers/userSteps/controls';

@@ -1,9 +1,9 @@
 import { buildLog, buildPeptide } from '../../dev/sampleData/recordBuilders';
 import { selectSlotContext } from '../../store/selectors';
-import { listPendingSlots } from '../../domain/slotStatus';
+import { listPendingSlots } from '../../domain/schedules/slotStatus';
 import { mutateValue, seedEveryKey, STORAGE_KEYS, WRITING_ACTIONS } from '../helpers/faultCases';
 import { startStore } from '../helpers/startStore';
-import { listLogs } from '../../domain/logGroup';
+import { listLogs } from '../../domain/logs/logGroup';
 
 const LOGS_KEY = 'pinwheel:logs:0';
 

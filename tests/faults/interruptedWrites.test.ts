@@ -1,9 +1,9 @@
 import range from 'lodash/range';
 
-import { isPlaceholderCompound } from '../../domain/placeholderCompounds';
+import { isPlaceholderCompound } from '../../domain/compounds/placeholderCompounds';
 import { seedEveryKey, WRITING_ACTIONS } from '../helpers/faultCases';
 import { startStore } from '../helpers/startStore';
-import { listLogs } from '../../domain/logGroup';
+import { listLogs } from '../../domain/logs/logGroup';
 
 function getRecords(store) {
   const { compounds, schedules, sites, vials, skippedSlots, snoozedSlots, logIndex, settings } =

@@ -4,7 +4,7 @@ import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { buildHormone, buildLog } from '../../dev/sampleData/recordBuilders';
 import { seedStorage } from '../../dev/sampleData/seedStorage';
 import { startStore } from '../helpers/startStore';
-import { listLogs } from '../../domain/logGroup';
+import { listLogs } from '../../domain/logs/logGroup';
 
 const buildLogs = (logCount, note = '') =>
   range(logCount).map((index) => buildLog({ id: `log-${index}`, note }));

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseBackup } from '../../domain/backup';
+import { parseBackup } from '../../domain/backup/backup';
 import backupFile from '../fixtures/backup-v1.json';
 import { BACKUP_TEXT, parseWithValue } from '../helpers/backupFixture';
 

@@ -2,7 +2,7 @@ import cloneDeep from 'lodash/cloneDeep';
 import mapValues from 'lodash/mapValues';
 import set from 'lodash/set';
 
-import { parseBackup } from '../../domain/backup';
+import { parseBackup } from '../../domain/backup/backup';
 import type { Backup } from '../../types/backup';
 import backupFile from '../fixtures/backup-v1.json';
 import storageDump from '../fixtures/storage-v1.json';

@@ -1,4 +1,4 @@
-import { listLogs } from '../../domain/logGroup';
+import { listLogs } from '../../domain/logs/logGroup';
 import { parseValidBackup } from './backupFixture';
 import type { startStore } from './startStore';
 

@@ -1,6 +1,10 @@
 import { buildLog, buildSchedule, buildTiming } from '../../dev/sampleData/recordBuilders';
-import { archiveSchedule, pauseSchedule, reviseSchedule } from '../../domain/scheduleRevision';
-import { listPendingSlots, listTrackedSlots } from '../../domain/slotStatus';
+import {
+  archiveSchedule,
+  pauseSchedule,
+  reviseSchedule,
+} from '../../domain/schedules/scheduleRevision';
+import { listPendingSlots, listTrackedSlots } from '../../domain/schedules/slotStatus';
 import {
   BERLIN,
   buildContext,

@@ -1,8 +1,8 @@
 import { buildLog, type TimingOptions } from '../../dev/sampleData/recordBuilders';
-import { getLocalTime, resolveLocalTime, toTimestamp } from '../../domain/localTime';
-import { createLogIndex } from '../../domain/logIndex';
-import { listSlots } from '../../domain/slots';
-import type { SlotContext } from '../../domain/slotStatus';
+import { getLocalTime, resolveLocalTime, toTimestamp } from '../../domain/time/localTime';
+import { createLogIndex } from '../../domain/logs/logIndex';
+import { listSlots } from '../../domain/schedules/slots';
+import type { SlotContext } from '../../domain/schedules/slotStatus';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';
 import type { Slot } from '../../types/slot';

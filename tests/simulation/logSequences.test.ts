@@ -7,8 +7,8 @@ import {
   buildPeptide,
   buildVial,
 } from '../../dev/sampleData/recordBuilders';
-import { suggestSite } from '../../domain/rotation';
-import { getVialStatus } from '../../domain/vials';
+import { suggestSite } from '../../domain/sites/rotation';
+import { getVialStatus } from '../../domain/supplies/vials';
 import { startStoreWithRecords } from '../helpers/startStoreWithRecords';
 import { getRunCount } from './runCount';
 

@@ -2,13 +2,13 @@ import fc from 'fast-check';
 
 import { DAY_MS, HOUR_MS } from '../../constants/time';
 import { buildLog, buildSchedule, buildTiming } from '../../dev/sampleData/recordBuilders';
-import { addDays, getLocalDate, toTimestamp } from '../../domain/localTime';
-import { listLogs } from '../../domain/logGroup';
-import { createLogIndex } from '../../domain/logIndex';
-import { pauseSchedule, reviseSchedule } from '../../domain/scheduleRevision';
-import { findSlot, getSlotId, listSlots, toSlotReference } from '../../domain/slots';
-import { listPendingSlots } from '../../domain/slotStatus';
-import { getAnchorDate } from '../../domain/timing';
+import { addDays, getLocalDate, toTimestamp } from '../../domain/time/localTime';
+import { listLogs } from '../../domain/logs/logGroup';
+import { createLogIndex } from '../../domain/logs/logIndex';
+import { pauseSchedule, reviseSchedule } from '../../domain/schedules/scheduleRevision';
+import { findSlot, getSlotId, listSlots, toSlotReference } from '../../domain/schedules/slots';
+import { listPendingSlots } from '../../domain/schedules/slotStatus';
+import { getAnchorDate } from '../../domain/schedules/timing';
 import { BERLIN, buildContext, DAILY, EVERY_3_5_DAYS, TWICE_WEEKLY } from '../helpers/slotFixtures';
 import { getRunCount } from './runCount';
 

@@ -1,9 +1,9 @@
 import type { Random } from '../../dev/sampleData/random';
 import { buildLog, buildTiming } from '../../dev/sampleData/recordBuilders';
-import { addDays, toTimestamp } from '../../domain/localTime';
-import { toSlotReference } from '../../domain/slots';
-import { listPendingSlots } from '../../domain/slotStatus';
-import { getAnchorDate, getTiming } from '../../domain/timing';
+import { addDays, toTimestamp } from '../../domain/time/localTime';
+import { toSlotReference } from '../../domain/schedules/slots';
+import { listPendingSlots } from '../../domain/schedules/slotStatus';
+import { getAnchorDate, getTiming } from '../../domain/schedules/timing';
 import { selectSlotContext, selectToday } from '../../store/selectors';
 import { DAILY, EVERY_3_5_DAYS, TWICE_DAILY, TWICE_WEEKLY } from '../helpers/slotFixtures';
 import type { TestStore } from '../helpers/startStoreWithRecords';

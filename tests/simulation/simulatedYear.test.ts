@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/time';
 import { createRandom } from '../../dev/sampleData/random';
 import { buildHormone, buildSchedule } from '../../dev/sampleData/recordBuilders';
-import { getSlotId, toSlotReference } from '../../domain/slots';
-import { listTrackedSlots } from '../../domain/slotStatus';
+import { getSlotId, toSlotReference } from '../../domain/schedules/slots';
+import { listTrackedSlots } from '../../domain/schedules/slotStatus';
 import { selectSlotContext } from '../../store/selectors';
 import { startStoreWithRecords } from '../helpers/startStoreWithRecords';
 import { getRunCount } from './runCount';

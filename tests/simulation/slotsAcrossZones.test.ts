@@ -1,5 +1,5 @@
 import { buildSchedule } from '../../dev/sampleData/recordBuilders';
-import { listSlots } from '../../domain/slots';
+import { listSlots } from '../../domain/schedules/slots';
 import { listOffsetPeriods, listReferenceSlots, type ReferenceTiming } from './referenceSlots';
 
 const TIME_ZONES = [

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { RadioRow } from '../../../components/RadioRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionLabel } from '../../../components/SectionLabel';
-import type { ExportFormat } from '../../../domain/logExport';
+import type { ExportFormat } from '../../../domain/export/logExport';
 
 const FORMATS = [
   { format: 'csv', icon: FileSpreadsheet },

@@ -9,7 +9,7 @@ import {
   type ExportPeriod,
   type ExportPreset,
   movePeriodEnd,
-} from '../../../domain/logExport';
+} from '../../../domain/export/logExport';
 import { useToday } from '../../../hooks/useToday';
 
 const PERIOD_ENDS = ['firstDate', 'lastDate'] as const;

@@ -15,9 +15,9 @@ import {
   getMonthEnd,
   getMonthStart,
   listRecordYears,
-} from '../../../domain/calendarMonth';
-import { countLoggedSlots, listDayStatuses } from '../../../domain/dayStatus';
-import { getDateRange } from '../../../domain/localTime';
+} from '../../../domain/time/calendarMonth';
+import { countLoggedSlots, listDayStatuses } from '../../../domain/history/dayStatus';
+import { getDateRange } from '../../../domain/time/localTime';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSlotContext } from '../../../hooks/useSlotContext';

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { DayCell } from '../../../components/DayCell';
-import { groupIntoWeeks, listWeekdays } from '../../../domain/calendarMonth';
-import type { DayStatus } from '../../../domain/dayStatus';
+import { groupIntoWeeks, listWeekdays } from '../../../domain/time/calendarMonth';
+import type { DayStatus } from '../../../domain/history/dayStatus';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';

@@ -7,7 +7,7 @@ import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { Divider } from '../../../components/Divider';
 import { Sheet } from '../../../components/Sheet';
-import { getYear, listMonthStarts } from '../../../domain/calendarMonth';
+import { getYear, listMonthStarts } from '../../../domain/time/calendarMonth';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';
 import type { LocalDate } from '../../../types/fields';

@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { RadioRowGroup } from '../../../components/RadioRowGroup';
 import { Sheet, SHEET_ROWS_STYLE } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
-import { findLatestLog, type LogIndex } from '../../../domain/logIndex';
+import { findLatestLog, type LogIndex } from '../../../domain/logs/logIndex';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';

@@ -9,7 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { RadioRow } from '../../../components/RadioRow';
 import { describeRow, RowContent } from '../../../components/RowContent';
 import { Touchable } from '../../../components/Touchable';
-import { getSlotDate, getSlotId, toSlotReference } from '../../../domain/slots';
+import { getSlotDate, getSlotId, toSlotReference } from '../../../domain/schedules/slots';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { createThemedStyles } from '../../../theme/createThemedStyles';

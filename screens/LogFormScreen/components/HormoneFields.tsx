@@ -6,7 +6,7 @@ import { FieldPair, usePairedFieldStyle } from '../../../components/FieldPair';
 import { MethodFields } from '../../../components/MethodFields';
 import { TextField, type TextFieldHandle } from '../../../components/TextField';
 import { HORMONE_UNIT } from '../../../constants/presets';
-import type { LogDraft } from '../../../domain/logDraft';
+import type { LogDraft } from '../../../domain/logs/logDraft';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { UpdateLogDraft } from '../useLogDraft';

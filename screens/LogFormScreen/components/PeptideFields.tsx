@@ -5,7 +5,7 @@ import { SelectField } from '../../../components/SelectField';
 import { TextField, type TextFieldHandle } from '../../../components/TextField';
 import { MAX_AMOUNT_LENGTH } from '../../../constants/limits';
 import { PEPTIDE_UNITS } from '../../../constants/presets';
-import type { LogDraft } from '../../../domain/logDraft';
+import type { LogDraft } from '../../../domain/logs/logDraft';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { UpdateLogDraft } from '../useLogDraft';
 

@@ -1,6 +1,6 @@
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
-import { countDaysBetween, getLocalDate } from '../../../domain/localTime';
+import { countDaysBetween, getLocalDate } from '../../../domain/time/localTime';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import type { SlotSelection } from '../useSlotSelection';

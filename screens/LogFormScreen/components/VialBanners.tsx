@@ -1,5 +1,5 @@
 import { Banner } from '../../../components/Banner';
-import { listLinkWarnings } from '../../../domain/logVial';
+import { listLinkWarnings } from '../../../domain/logs/logVial';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import type { LocalDate } from '../../../types/fields';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { DateTimePickerPrompt } from '../../../components/DateTimePickerPrompt';
 import { FieldError } from '../../../components/FieldError';
 import { Row } from '../../../components/Row';
-import { getLocalDate, getLocalTime, resolveLocalTime } from '../../../domain/localTime';
+import { getLocalDate, getLocalTime, resolveLocalTime } from '../../../domain/time/localTime';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';

@@ -4,8 +4,11 @@ import { AppText } from '../../../components/AppText';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { getLocalDate } from '../../../domain/localTime';
-import { findLastCoveredReminder, listNextReminders } from '../../../domain/pendingReminders';
+import { getLocalDate } from '../../../domain/time/localTime';
+import {
+  findLastCoveredReminder,
+  listNextReminders,
+} from '../../../domain/reminders/pendingReminders';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';

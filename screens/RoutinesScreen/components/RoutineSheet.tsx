@@ -1,8 +1,8 @@
 import Syringe from 'lucide-react-native/icons/syringe';
 
 import { ActionSheet } from '../../../components/ActionSheet';
-import { listPendingSlots } from '../../../domain/slotStatus';
-import { getScheduleState } from '../../../domain/timing';
+import { listPendingSlots } from '../../../domain/schedules/slotStatus';
+import { getScheduleState } from '../../../domain/schedules/timing';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSlotContext } from '../../../hooks/useSlotContext';
 import { useToday } from '../../../hooks/useToday';

@@ -6,7 +6,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
-import { getLocalDate } from '../../../domain/localTime';
+import { getLocalDate } from '../../../domain/time/localTime';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { FREE_SCHEDULE_LIMIT, FREE_VIAL_LIMIT } from '../../../constants/limits';
-import { countActiveSchedules } from '../../../domain/limits';
-import { listUsableVials } from '../../../domain/vials';
+import { countActiveSchedules } from '../../../domain/subscription/limits';
+import { listUsableVials } from '../../../domain/supplies/vials';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
 import { PlanCard } from './PlanCard';

@@ -1,4 +1,4 @@
-import { getLocalDate } from '../../../domain/localTime';
+import { getLocalDate } from '../../../domain/time/localTime';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSubscriptionManagement } from '../../../hooks/useSubscriptionManagement';

@@ -10,7 +10,7 @@ import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { Icon } from '../../../components/Icon';
 import { SectionLabel } from '../../../components/SectionLabel';
-import type { SiteSummary } from '../../../domain/siteList';
+import type { SiteSummary } from '../../../domain/sites/siteList';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { MOTION_MS, RADIUS, SIZES, SPACING } from '../../../theme/metrics';
 import { SiteRow, type SiteRowCallbacks } from './SiteRow';

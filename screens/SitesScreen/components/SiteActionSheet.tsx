@@ -9,7 +9,7 @@ import PowerOff from 'lucide-react-native/icons/power-off';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
-import type { SiteSummary } from '../../../domain/siteList';
+import type { SiteSummary } from '../../../domain/sites/siteList';
 import { useDeleteSite } from '../../../hooks/useDeleteSite';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { Compound } from '../../../types/compound';

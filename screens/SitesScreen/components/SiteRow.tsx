@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Switch } from '../../../components/Switch';
 import { Touchable } from '../../../components/Touchable';
-import type { SiteSummary } from '../../../domain/siteList';
+import type { SiteSummary } from '../../../domain/sites/siteList';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { joinDetails } from '../../../utils/joinDetails';

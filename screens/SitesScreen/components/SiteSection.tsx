@@ -1,6 +1,6 @@
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionLabel } from '../../../components/SectionLabel';
-import type { SiteSummary } from '../../../domain/siteList';
+import type { SiteSummary } from '../../../domain/sites/siteList';
 import { SiteRow, type SiteRowCallbacks } from './SiteRow';
 
 type SiteSectionProps = SiteRowCallbacks & { label: string; summaries: SiteSummary[] };

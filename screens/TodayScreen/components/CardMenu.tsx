@@ -4,7 +4,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Syringe from 'lucide-react-native/icons/syringe';
 
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
-import type { DueItem } from '../../../domain/today';
+import type { DueItem } from '../../../domain/history/today';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
 import { useSlotActions } from '../../../hooks/useSlotActions';

@@ -9,7 +9,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { Touchable } from '../../../components/Touchable';
-import type { CompoundSummary, DueItem } from '../../../domain/today';
+import type { CompoundSummary, DueItem } from '../../../domain/history/today';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import type { CompactText } from '../cardText';

@@ -11,7 +11,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import type { DueItem } from '../../../domain/today';
+import type { DueItem } from '../../../domain/history/today';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SIZES, SPACING } from '../../../theme/metrics';
 import type { HeroText } from '../cardText';

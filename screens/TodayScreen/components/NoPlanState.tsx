@@ -7,7 +7,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
-import type { TodayPlan } from '../../../domain/today';
+import type { TodayPlan } from '../../../domain/history/today';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
 
 /** Replaces the hero card. It is empty for a user whose routines are all "as needed". */

@@ -5,8 +5,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { SectionLabel } from '../../../components/SectionLabel';
 import { TimelineRow } from '../../../components/TimelineRow';
-import { toSlotReference } from '../../../domain/slots';
-import { type CompoundSummary, type DueItem, URGENCIES } from '../../../domain/today';
+import { toSlotReference } from '../../../domain/schedules/slots';
+import { type CompoundSummary, type DueItem, URGENCIES } from '../../../domain/history/today';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
 import { selectNotices } from '../selectNotices';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import { Banner } from '../../../components/Banner';
-import { listVialsToReplace } from '../../../domain/today';
+import { listVialsToReplace } from '../../../domain/history/today';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';

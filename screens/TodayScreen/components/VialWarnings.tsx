@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import { Banner } from '../../../components/Banner';
-import { listVialWarnings, type VialWarning } from '../../../domain/today';
+import { listVialWarnings, type VialWarning } from '../../../domain/history/today';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';

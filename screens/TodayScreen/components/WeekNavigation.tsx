@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { DAYS_PER_WEEK } from '../../../constants/time';
-import { addDays } from '../../../domain/localTime';
+import { addDays } from '../../../domain/time/localTime';
 import { useToday } from '../../../hooks/useToday';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import type { LocalDate } from '../../../types/fields';

@@ -3,8 +3,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { DayCell } from '../../../components/DayCell';
 import { DAYS_PER_WEEK } from '../../../constants/time';
-import { addDays } from '../../../domain/localTime';
-import { getWeekStartDate } from '../../../domain/today';
+import { addDays } from '../../../domain/time/localTime';
+import { getWeekStartDate } from '../../../domain/history/today';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { SIZES, SPACING } from '../../../theme/metrics';

@@ -8,7 +8,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import compact from 'lodash/compact';
 
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
-import type { VialStatus } from '../../../domain/vials';
+import type { VialStatus } from '../../../domain/supplies/vials';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';

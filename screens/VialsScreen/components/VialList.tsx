@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionLabel } from '../../../components/SectionLabel';
-import type { VialStatus } from '../../../domain/vials';
+import type { VialStatus } from '../../../domain/supplies/vials';
 import { SIZES, SPACING } from '../../../theme/metrics';
 import { VialListItem } from './VialListItem';
 

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 
 import { VialCard, type VialDetail } from '../../../components/vial/VialCard';
-import { findCurrentSchedule } from '../../../domain/timing';
+import { findCurrentSchedule } from '../../../domain/schedules/timing';
 import {
   getExpiryWarningDate,
   isUsable,
   projectDepletionDate,
   type VialStatus,
-} from '../../../domain/vials';
+} from '../../../domain/supplies/vials';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';

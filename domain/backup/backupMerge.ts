@@ -1,0 +1,177 @@
+import differenceBy from 'lodash/differenceBy';
+import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+
+import { FREE_SCHEDULE_LIMIT } from '../../constants/limits';
+import type { Backup } from '../../types/backup';
+import type { Compound } from '../../types/compound';
+import type { InjectionLog } from '../../types/injectionLog';
+import type { Schedule } from '../../types/schedule';
+import type { Settings } from '../../types/settings';
+import type { Site } from '../../types/site';
+import type { SlotReference } from '../../types/slot';
+import type { PhoneRecords } from './backup';
+import { isDuplicateName } from '../input/fieldValidation';
+import { countActiveSchedules } from '../subscription/limits';
+import { getLocalDate, getToday } from '../time/localTime';
+import { listLogs } from '../logs/logGroup';
+import { createLogIndex } from '../logs/logIndex';
+import { addPlaceholderCompounds, isPlaceholderCompound } from '../compounds/placeholderCompounds';
+import { applySiteSelection, getNextSiteOrder } from '../sites/rotation';
+import { archiveSchedule, pauseSchedule } from '../schedules/scheduleRevision';
+import { getLogSlot, getSlotId } from '../schedules/slots';
+import type { SlotContext } from '../schedules/slotStatus';
+import { findCurrentSchedule, getScheduleState } from '../schedules/timing';
+
+type PhoneState = PhoneRecords & { nowMs: number; timeZone: string };
+
+/** The records of `backup` that the phone lacks, as the file has them. */
+function listMissingRecords(phone: PhoneRecords, backup: Backup) {
+  const isCompoundMissing = (compound: Compound) => {
+    const stored = phone.compounds.find(({ id }) => id === compound.id);
+    return !stored || (isPlaceholderCompound(stored) && !isPlaceholderCompound(compound));
+  };
+  const listMissingSlots = <Item extends SlotReference>(items: Item[], storedItems: Item[]) =>
+    differenceBy(uniqBy(items, getSlotId), storedItems, getSlotId);
+  const schedules = differenceBy(backup.schedules, phone.schedules, 'id');
+  return {
+    compounds: backup.compounds.filter(isCompoundMissing),
+    schedules,
+    sites: differenceBy(backup.sites, phone.sites, 'id'),
+    vials: differenceBy(backup.vials, phone.vials, 'id'),
+    skippedSlots: listMissingSlots(backup.skippedSlots, phone.skippedSlots),
+    // An old snooze must not move a reminder of a schedule that the phone has kept up to date.
+    snoozedSlots: listMissingSlots(backup.snoozedSlots, phone.snoozedSlots).filter((snooze) =>
+      schedules.some(({ id }) => id === snooze.scheduleId),
+    ),
+    logs: differenceBy(backup.logs, listLogs(phone.logIndex.all), 'id'),
+  };
+}
+
+/** What restoring `backup` would do. */
+export function planRestore(phone: PhoneState, backup: Backup) {
+  const missingRecords = listMissingRecords(phone, backup);
+  const today = getToday(phone);
+  return {
+    missingRecords,
+    adoptsPreferences: phone.compounds.every(isPlaceholderCompound),
+    pausesSchedules: countActiveSchedules(phone.schedules, today) > 0,
+    /** Typically a routine that was set up again on a new phone before the restore. */
+    namesakeCompounds: missingRecords.compounds.filter(
+      (compound) =>
+        !compound.archivedAt &&
+        phone.compounds.some(
+          ({ name, archivedAt }) => !archivedAt && isDuplicateName(name, [compound.name]),
+        ),
+    ),
+  };
+}
+
+type RestorePlan = ReturnType<typeof planRestore>;
+
+/** Puts the sites of `otherSites` that `sites` lacks at the end of the rotation. */
+function appendSites(sites: Site[], otherSites: Site[]): Site[] {
+  const firstOrder = getNextSiteOrder(sites);
+  const addedSites = sortBy(differenceBy(otherSites, sites, 'id'), 'order');
+  return [...sites, ...addedSites.map((site, index) => ({ ...site, order: firstOrder + index }))];
+}
+
+function mergeSites(phone: PhoneRecords, backup: Backup, plan: RestorePlan): Site[] {
+  if (plan.adoptsPreferences) return appendSites(backup.sites, phone.sites);
+  const selectedSiteIds = plan.missingRecords.compounds
+    .flatMap((compound) => (compound.archivedAt ? [] : compound.siteIds))
+    .filter((siteId) => backup.sites.some(({ id, enabled }) => id === siteId && enabled));
+  const sites = appendSites(phone.sites, backup.sites);
+  return applySiteSelection(sites, { selectedSiteIds, releasedSiteIds: [] }, []);
+}
+
+/** A slot holds one log, so a log whose slot is already filled is added as unscheduled. */
+function detachFromFilledSlots(logs: InjectionLog[], storedLogs: readonly InjectionLog[]) {
+  function findSlotId(log: InjectionLog): string | null {
+    const slot = getLogSlot(log);
+    return slot && getSlotId(slot);
+  }
+  const filledSlotIds = new Set(storedLogs.map(findSlotId));
+  return logs.map((log) => {
+    const slotId = findSlotId(log);
+    if (slotId && filledSlotIds.has(slotId)) return { ...log, scheduleId: null, slotKey: null };
+    filledSlotIds.add(slotId);
+    return log;
+  });
+}
+
+const isCompoundArchived = (compounds: Compound[], compoundId: string): boolean =>
+  compounds.some(({ id, archivedAt }) => id === compoundId && archivedAt !== null);
+
+function mergeSchedules(
+  phone: PhoneState,
+  plan: RestorePlan,
+  compounds: Compound[],
+  context: SlotContext,
+): Schedule[] {
+  const today = getToday(phone);
+  const schedules = [...phone.schedules];
+
+  function adaptSchedule(schedule: Schedule): Schedule {
+    const { compoundId, archivedAt } = schedule;
+    if (archivedAt) return schedule;
+    if (findCurrentSchedule(schedules, compoundId) || isCompoundArchived(compounds, compoundId)) {
+      return archiveSchedule(schedule, context);
+    }
+    const needsPause = plan.pausesSchedules && getScheduleState(schedule, today) === 'active';
+    return needsPause ? pauseSchedule(schedule, context) : schedule;
+  }
+
+  for (const schedule of plan.missingRecords.schedules) {
+    schedules.push(adaptSchedule({ ...schedule, notificationIds: [] }));
+  }
+  return schedules;
+}
+
+/** More active schedules than the free plan allows mean that Pro once existed and locks none of them. */
+function adoptSettings({ settings, timeZone }: PhoneState, backup: Backup): Settings {
+  const backupDate = getLocalDate(Date.parse(backup.createdAt), timeZone);
+  const hadPro = countActiveSchedules(backup.schedules, backupDate) > FREE_SCHEDULE_LIMIT;
+  const proEndedAt = settings.proEndedAt ?? (hadPro ? backup.createdAt : null);
+  return { ...settings, ...backup.preferences, proEndedAt };
+}
+
+const keepIfEqual = <Value>(storedValue: Value, value: Value): Value =>
+  isEqual(storedValue, value) ? storedValue : value;
+
+/** The phone's collections with the missing records of `backup` added, and the logs to append. */
+export function mergeBackup(phone: PhoneState, backup: Backup) {
+  const plan = planRestore(phone, backup);
+  const { missingRecords } = plan;
+  const compounds = [
+    ...differenceBy(phone.compounds, missingRecords.compounds, 'id'),
+    ...missingRecords.compounds,
+  ];
+  const storedLogs = listLogs(phone.logIndex.all);
+  const addedLogs = detachFromFilledSlots(missingRecords.logs, storedLogs);
+  const logIndex = createLogIndex([...storedLogs, ...addedLogs]);
+  const skippedSlots = [...phone.skippedSlots, ...missingRecords.skippedSlots];
+  const vials = [...phone.vials, ...missingRecords.vials];
+  const schedules = mergeSchedules(phone, plan, compounds, {
+    // The file says nothing about the days since it was made, so a pause starts there.
+    nowMs: Math.min(phone.nowMs, Date.parse(backup.createdAt)),
+    timeZone: phone.timeZone,
+    logIndex,
+    skippedSlotIds: new Set(skippedSlots.map(getSlotId)),
+    hasLostLogs: false,
+  });
+
+  return {
+    settings: plan.adoptsPreferences
+      ? keepIfEqual(phone.settings, adoptSettings(phone, backup))
+      : phone.settings,
+    sites: keepIfEqual(phone.sites, mergeSites(phone, backup, plan)),
+    compounds: addPlaceholderCompounds({ compounds, schedules, vials, logIndex }, phone.nowMs),
+    addedLogs,
+    skippedSlots,
+    snoozedSlots: [...phone.snoozedSlots, ...missingRecords.snoozedSlots],
+    vials,
+    schedules,
+  };
+}

@@ -1,0 +1,140 @@
+import { buildHormone, buildPeptide } from '../../dev/sampleData/recordBuilders';
+import type { Compound } from '../../types/compound';
+import {
+  type CompoundDraft,
+  createCompoundDraft,
+  mergeSiteIds,
+  parseCompoundDraft,
+  selectKind,
+  selectPreset,
+  toCompoundDraft,
+} from './compoundDraft';
+import { addMissingBuiltInSites } from '../sites/rotation';
+
+const HORMONE_DRAFT = createCompoundDraft('oil');
+const PEPTIDE_DRAFT = { ...createCompoundDraft('peptide'), name: 'BPC-157' };
+
+const parseDraft = (draft: CompoundDraft) => parseCompoundDraft(draft, 'compound-1', '.');
+
+const buildRecords = (compound: Compound, enabledSiteIds = compound.siteIds) => ({
+  compounds: [compound],
+  sites: addMissingBuiltInSites([], []).map((site) => ({
+    ...site,
+    enabled: enabledSiteIds.includes(site.id),
+  })),
+});
+
+describe('parseCompoundDraft', () => {
+  it('gives a new hormone IM, a 1 ml syringe, both thighs and no amount', () => {
+    expect(parseDraft(HORMONE_DRAFT).input).toEqual({
+      id: 'compound-1',
+      kind: 'oil',
+      name: 'Testosterone cypionate',
+      presetKey: 'cyp',
+      concentrationMgPerMl: 200,
+      defaultAmount: '',
+      defaultUnit: 'mg',
+      defaultRoute: 'IM',
+      defaultSyringeMl: 1,
+      siteIds: ['thigh-L', 'thigh-R'],
+    });
+  });
+
+  it('gives a peptide no hormone field', () => {
+    expect(parseDraft(PEPTIDE_DRAFT).input).toMatchObject({
+      presetKey: null,
+      concentrationMgPerMl: null,
+      defaultRoute: null,
+      defaultSyringeMl: null,
+    });
+  });
+
+  it('only trims the planned amount of a peptide', () => {
+    const { input } = parseDraft({ ...PEPTIDE_DRAFT, amountText: ' 1/2 vial ' });
+    expect(input?.defaultAmount).toBe('1/2 vial');
+  });
+
+  it('reads a concentration with a decimal comma', () => {
+    const { input } = parseDraft({ ...HORMONE_DRAFT, concentrationText: '12,5' });
+    expect(input?.concentrationMgPerMl).toBe(12.5);
+  });
+
+  it.each([
+    ['name', { presetKey: null, name: '  ' }, 'nameRequired'],
+    ['name', { presetKey: null, name: 'x'.repeat(81) }, 'tooLong'],
+    ['concentration', { concentrationText: '0.06' }, 'concentrationRange'],
+    ['concentration', { concentrationText: '1001' }, 'concentrationRange'],
+    ['amount', { amountText: 'half' }, 'notANumber'],
+  ])('refuses a hormone %s of %j', (field, changes, errorCode) => {
+    expect(parseDraft({ ...HORMONE_DRAFT, ...changes })).toMatchObject({
+      input: null,
+      fields: { [field]: { errorCode } },
+    });
+  });
+});
+
+describe('selectPreset', () => {
+  it('replaces the concentration of the previous preset', () => {
+    expect(selectPreset(HORMONE_DRAFT, 'ev').concentrationText).toBe('40');
+  });
+
+  it('keeps a typed concentration', () => {
+    const draft = { ...HORMONE_DRAFT, concentrationText: '100' };
+    expect(selectPreset(draft, 'enan').concentrationText).toBe('100');
+  });
+
+  it('guesses no concentration for a custom hormone', () => {
+    expect(selectPreset(HORMONE_DRAFT, null).concentrationText).toBe('');
+  });
+});
+
+describe('selectKind', () => {
+  it('moves default sites to the lower belly for a peptide', () => {
+    expect(selectKind(HORMONE_DRAFT, 'peptide').siteIds).toEqual([
+      'lowerAbdomen-L',
+      'lowerAbdomen-R',
+    ]);
+  });
+
+  it('keeps chosen sites', () => {
+    expect(selectKind({ ...HORMONE_DRAFT, siteIds: ['hip-L'] }, 'peptide').siteIds).toEqual([
+      'hip-L',
+    ]);
+  });
+});
+
+describe('toCompoundDraft', () => {
+  it('writes the concentration with the given separator', () => {
+    const compound = buildHormone({ concentrationMgPerMl: 12.5 });
+    expect(toCompoundDraft(compound, buildRecords(compound), ',').concentrationText).toBe('12,5');
+  });
+
+  it('selects the effective rotation', () => {
+    const compound = buildHormone();
+    const records = buildRecords(compound, ['thigh-L', 'hip-L']);
+    expect(toCompoundDraft(compound, records, '.').siteIds).toEqual(['thigh-L', 'hip-L']);
+  });
+
+  it('gives a peptide that becomes a hormone IM and a 1 ml syringe', () => {
+    const compound = buildPeptide();
+    const draft = selectKind(toCompoundDraft(compound, buildRecords(compound), '.'), 'oil');
+    expect(draft).toMatchObject({ route: 'IM', syringeMl: 1 });
+  });
+});
+
+describe('mergeSiteIds', () => {
+  const compound = buildHormone();
+  const records = buildRecords(compound, ['thigh-L', 'hip-L']);
+
+  it('keeps the stored list for an unchanged selection', () => {
+    expect(mergeSiteIds(compound, ['hip-L', 'thigh-L'], records)).toEqual(['thigh-L', 'thigh-R']);
+  });
+
+  it('keeps a listed site that is disabled', () => {
+    expect(mergeSiteIds(compound, ['hip-R'], records)).toEqual(['hip-R', 'thigh-R']);
+  });
+
+  it('lists nothing for an empty selection', () => {
+    expect(mergeSiteIds(compound, [], records)).toEqual([]);
+  });
+});

@@ -1,0 +1,149 @@
+import xor from 'lodash/xor';
+
+import { MAX_AMOUNT_LENGTH } from '../../constants/limits';
+import { HORMONE_UNIT, PRESETS } from '../../constants/presets';
+import { DEFAULT_SITE_IDS } from '../../constants/siteCatalog';
+import type {
+  Compound,
+  CompoundInput,
+  CompoundKind,
+  InjectionRoute,
+  PresetKey,
+  SyringeMl,
+} from '../../types/compound';
+import type { Site } from '../../types/site';
+import { type DecimalSeparator, formatDecimal, parseDecimal } from '../input/decimal';
+import {
+  parseConcentration,
+  parseName,
+  parseText,
+  type FieldResult,
+} from '../input/fieldValidation';
+import { listRotationSites } from '../sites/rotation';
+
+/** A compound as typed. Fields that its `kind` does not use are kept, and ignored when parsing. */
+export type CompoundDraft = {
+  kind: CompoundKind;
+  presetKey: PresetKey | null;
+  name: string;
+  concentrationText: string;
+  amountText: string;
+  peptideUnit: string;
+  route: InjectionRoute | null;
+  syringeMl: SyringeMl | null;
+  siteIds: string[];
+};
+
+type SiteRecords = { sites: Site[]; compounds: Compound[] };
+
+const getPresetConcentrationText = (presetKey: PresetKey | null): string =>
+  presetKey ? String(PRESETS[presetKey].concentrationMgPerMl) : '';
+
+const hasSameIds = (first: readonly string[], second: readonly string[]): boolean =>
+  xor(first, second).length === 0;
+
+const listRotationSiteIds = (compound: Compound, { sites, compounds }: SiteRecords): string[] =>
+  listRotationSites(compound, sites, compounds).map(({ id }) => id);
+
+export const createCompoundDraft = (kind: CompoundKind): CompoundDraft => ({
+  kind,
+  presetKey: 'cyp',
+  name: '',
+  concentrationText: getPresetConcentrationText('cyp'),
+  amountText: '',
+  peptideUnit: '',
+  route: 'IM',
+  syringeMl: 1,
+  siteIds: [...DEFAULT_SITE_IDS[kind]],
+});
+
+/** The draft's sites are the compound's effective rotation, not its stored `siteIds`. */
+export function toCompoundDraft(
+  compound: Compound,
+  records: SiteRecords,
+  separator: DecimalSeparator,
+): CompoundDraft {
+  const isOil = compound.kind === 'oil';
+  return {
+    kind: compound.kind,
+    presetKey: compound.presetKey,
+    name: compound.presetKey ? '' : compound.name,
+    concentrationText: formatDecimal(compound.concentrationMgPerMl, separator),
+    amountText: compound.defaultAmount,
+    peptideUnit: isOil ? '' : compound.defaultUnit,
+    route: isOil ? compound.defaultRoute : 'IM',
+    syringeMl: isOil ? compound.defaultSyringeMl : 1,
+    siteIds: listRotationSiteIds(compound, records),
+  };
+}
+
+/** Sites that are still the default of the previous kind become the default of `kind`. */
+export function selectKind(draft: CompoundDraft, kind: CompoundKind): CompoundDraft {
+  const hasDefaultSites = hasSameIds(draft.siteIds, DEFAULT_SITE_IDS[draft.kind]);
+  return { ...draft, kind, siteIds: hasDefaultSites ? [...DEFAULT_SITE_IDS[kind]] : draft.siteIds };
+}
+
+/** A typed concentration is kept. Only an empty one or the previous preset's is replaced. */
+export function selectPreset(draft: CompoundDraft, presetKey: PresetKey | null): CompoundDraft {
+  const isTyped = !['', getPresetConcentrationText(draft.presetKey)].includes(
+    draft.concentrationText,
+  );
+  const concentrationText = isTyped
+    ? draft.concentrationText
+    : getPresetConcentrationText(presetKey);
+  return { ...draft, presetKey, concentrationText };
+}
+
+/** A hormone's planned amount must be a number of mg. A peptide's is any text. */
+function parsePlannedAmount(
+  { kind, amountText }: CompoundDraft,
+  separator: DecimalSeparator,
+): FieldResult<string> {
+  const text = parseText(amountText, MAX_AMOUNT_LENGTH);
+  if (!text.ok || text.value === '' || kind === 'peptide') return text;
+  const amountMg = parseDecimal(text.value, separator);
+  return amountMg.ok ? text : amountMg;
+}
+
+/** `input` is null where any of `fields` is refused. */
+export function parseCompoundDraft(draft: CompoundDraft, id: string, separator: DecimalSeparator) {
+  const isOil = draft.kind === 'oil';
+  const presetKey = isOil ? draft.presetKey : null;
+  const name = parseName(presetKey ? PRESETS[presetKey].name : draft.name);
+  const concentration: FieldResult<number | null> = isOil
+    ? parseConcentration(draft.concentrationText, separator)
+    : { ok: true, value: null };
+  const amount = parsePlannedAmount(draft, separator);
+  const fields = { name, concentration, amount };
+  if (!name.ok || !concentration.ok || !amount.ok) return { fields, input: null };
+
+  const input: CompoundInput = {
+    id,
+    kind: draft.kind,
+    name: name.value,
+    presetKey,
+    concentrationMgPerMl: concentration.value,
+    defaultAmount: amount.value,
+    defaultUnit: isOil ? HORMONE_UNIT : draft.peptideUnit,
+    defaultRoute: isOil ? draft.route : null,
+    defaultSyringeMl: isOil ? draft.syringeMl : null,
+    siteIds: draft.siteIds,
+  };
+  return { fields, input };
+}
+
+/**
+ * The `siteIds` to store for an edited compound. An unchanged selection keeps the stored list, so
+ * that a site shared by every rotation stays shared. Listed sites that are disabled stay listed.
+ */
+export function mergeSiteIds(
+  compound: Compound,
+  selectedSiteIds: string[],
+  records: SiteRecords,
+): string[] {
+  const rotationSiteIds = listRotationSiteIds(compound, records);
+  if (hasSameIds(selectedSiteIds, rotationSiteIds)) return compound.siteIds;
+  if (selectedSiteIds.length === 0) return [];
+  const disabledSiteIds = compound.siteIds.filter((id) => !rotationSiteIds.includes(id));
+  return [...new Set([...selectedSiteIds, ...disabledSiteIds])];
+}

@@ -1,0 +1,63 @@
+import memoize from 'lodash/memoize';
+import { unparse } from 'papaparse';
+
+import { type DecimalSeparator, formatDecimal } from '../input/decimal';
+import { getUtcOffsetMs, toTimestamp } from '../time/localTime';
+import { mapChunks, type SteppedTask } from '../records/steppedTask';
+
+const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_BREAK = '\r\n';
+/**
+ * Papa Parse's own pattern misses multi-line cells and leading white space. Spreadsheets in East
+ * Asian locales also run the full-width signs.
+ */
+const FORMULA_PATTERN = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+/** Spreadsheets may also split an unquoted cell at these, and run the rest as a formula. */
+const OTHER_DELIMITER_PATTERN = /[,;\t]/;
+
+export type CsvCell = string | number | null;
+type CsvColumn<Item> = { header: string; getCell(item: Item): CsvCell };
+
+/** A spreadsheet that uses the decimal comma expects semicolons, and reads `3.5` as a date. */
+const serializeRows = (rows: CsvCell[][], separator: DecimalSeparator): string =>
+  unparse(
+    rows.map((row) =>
+      row.map((cell) => (typeof cell === 'number' ? formatDecimal(cell, separator) : cell)),
+    ),
+    {
+      delimiter: separator === ',' ? ';' : ',',
+      escapeFormulae: FORMULA_PATTERN,
+      quotes: (cell) => OTHER_DELIMITER_PATTERN.test(String(cell)),
+      newline: LINE_BREAK,
+    },
+  ) + LINE_BREAK;
+
+/** The byte order mark makes Excel read the file as UTF-8. */
+export function* serializeCsv<Item>(
+  columns: CsvColumn<Item>[],
+  items: readonly Item[],
+  separator: DecimalSeparator,
+): SteppedTask<string> {
+  const chunks = yield* mapChunks(items, (chunk) =>
+    serializeRows(
+      chunk.map((item) => columns.map((column) => column.getCell(item))),
+      separator,
+    ),
+  );
+  return (
+    BYTE_ORDER_MARK +
+    serializeRows([columns.map(({ header }) => header)], separator) +
+    chunks.join('')
+  );
+}
+
+const formatOffset = memoize(
+  (offsetMs: number) => (offsetMs < 0 ? '-' : '+') + toTimestamp(Math.abs(offsetMs)).slice(11, 16),
+);
+
+/** `2027-01-04T08:00:00+01:00` */
+export function toOffsetTimestamp(timestamp: string, timeZone: string): string {
+  const instantMs = Date.parse(timestamp);
+  const offsetMs = getUtcOffsetMs(instantMs, timeZone);
+  return toTimestamp(instantMs + offsetMs).slice(0, 19) + formatOffset(offsetMs);
+}

@@ -1,0 +1,47 @@
+import groupBy from 'lodash/groupBy';
+import times from 'lodash/times';
+
+import type { LocalDate } from '../../types/fields';
+import type { Schedule } from '../../types/schedule';
+import type { SlotStatus, TimeRange } from '../../types/slot';
+import { addDays, countDaysBetween, getDateRange, getLocalDate } from '../time/localTime';
+import { listTrackedSlots, type SlotContext } from '../schedules/slotStatus';
+import { type CompoundFilter, filterSchedules, listTimelineEntries } from './timeline';
+
+/** A day is marked as logged only when nothing on it is overdue, missed or still planned. */
+const STATUS_PRECEDENCE: SlotStatus[] = ['overdue', 'missed', 'upcoming', 'logged', 'skipped'];
+
+export type DayStatus = { date: LocalDate; status: SlotStatus | null };
+
+/** One status for each day from `firstDate` through `lastDate`. A log marks the day it was taken. */
+export function listDayStatuses(
+  schedules: readonly Schedule[],
+  { firstDate, lastDate }: { firstDate: LocalDate; lastDate: LocalDate },
+  context: SlotContext,
+  filter: CompoundFilter = {},
+): DayStatus[] {
+  const range = getDateRange(firstDate, lastDate, context.timeZone);
+  const entriesByDate = groupBy(
+    listTimelineEntries(schedules, range, context, { ...filter, includesUpcoming: true }),
+    ({ instantMs }) => getLocalDate(instantMs, context.timeZone),
+  );
+  return times(countDaysBetween(firstDate, lastDate) + 1, (index) => {
+    const date = addDays(firstDate, index);
+    const statuses = (entriesByDate[date] ?? []).map(({ status }) => status);
+    return { date, status: STATUS_PRECEDENCE.find((status) => statuses.includes(status)) ?? null };
+  });
+}
+
+/** Counts the slots in `range`. Upcoming slots and logs without a slot are in neither count. */
+export function countLoggedSlots(
+  schedules: readonly Schedule[],
+  range: TimeRange,
+  context: SlotContext,
+  filter: CompoundFilter = {},
+): { loggedCount: number; plannedCount: number } {
+  const slots = listTrackedSlots(filterSchedules(schedules, filter), range, context);
+  return {
+    loggedCount: slots.filter(({ status }) => status === 'logged').length,
+    plannedCount: slots.filter(({ status }) => status !== 'upcoming').length,
+  };
+}

@@ -1,0 +1,62 @@
+import sortBy from 'lodash/sortBy';
+
+import type { InjectionLog } from '../../types/injectionLog';
+import type { Schedule } from '../../types/schedule';
+import type { SlotReference, SlotStatus, TimeRange, TrackedSlot } from '../../types/slot';
+import { listLogs } from '../logs/logGroup';
+import { getLogGroup } from '../logs/logIndex';
+import { getSlotId, toSlotReference } from '../schedules/slots';
+import { listTrackedSlots, type SlotContext } from '../schedules/slotStatus';
+
+type EntryFields = { id: string; compoundId: string; instantMs: number };
+
+export type LogEntry = EntryFields & { status: 'logged'; log: InjectionLog };
+
+export type SlotEntry = EntryFields & {
+  status: Exclude<SlotStatus, 'logged'>;
+  slot: SlotReference;
+};
+
+/** A log at the time it was taken, or a slot without a log at the time it is due. */
+export type TimelineEntry = LogEntry | SlotEntry;
+
+/** Without a `compoundId`, every compound is included. */
+export type CompoundFilter = { compoundId?: string | null };
+
+export const filterSchedules = (schedules: readonly Schedule[], { compoundId }: CompoundFilter) =>
+  schedules.filter((schedule) => !compoundId || schedule.compoundId === compoundId);
+
+export const filterLogs = (
+  { logIndex }: Pick<SlotContext, 'logIndex'>,
+  { compoundId }: CompoundFilter,
+) => (compoundId ? getLogGroup(logIndex.byCompoundId, compoundId) : logIndex.all);
+
+const toLogEntry = (log: InjectionLog): LogEntry => ({
+  id: log.id,
+  compoundId: log.compoundId,
+  instantMs: Date.parse(log.takenAt),
+  status: 'logged',
+  log,
+});
+
+/** Null for a logged slot, which its log represents. */
+function toSlotEntry(trackedSlot: TrackedSlot): SlotEntry | null {
+  const { compoundId, dueAtMs, status } = trackedSlot;
+  if (status === 'logged') return null;
+  const slot = toSlotReference(trackedSlot);
+  return { id: getSlotId(slot), compoundId, instantMs: dueAtMs, status, slot };
+}
+
+/** The entries in `range`, earliest first. */
+export function listTimelineEntries(
+  schedules: readonly Schedule[],
+  range: TimeRange,
+  context: SlotContext,
+  options: CompoundFilter & { includesUpcoming?: boolean } = {},
+): TimelineEntry[] {
+  const logEntries = listLogs(filterLogs(context, options), range).map(toLogEntry);
+  const slotEntries = listTrackedSlots(filterSchedules(schedules, options), range, context)
+    .flatMap((slot) => toSlotEntry(slot) ?? [])
+    .filter(({ status }) => options.includesUpcoming || status !== 'upcoming');
+  return sortBy([...slotEntries, ...logEntries], 'instantMs');
+}

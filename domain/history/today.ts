@@ -1,0 +1,167 @@
+import sortBy from 'lodash/sortBy';
+
+import { DAY_MS, DAYS_PER_WEEK, HOUR_MS, MINUTE_MS } from '../../constants/time';
+import type { Compound } from '../../types/compound';
+import type { LocalDate } from '../../types/fields';
+import type { InjectionLog } from '../../types/injectionLog';
+import type { Schedule, Weekday } from '../../types/schedule';
+import type { Site } from '../../types/site';
+import type { TrackedSlot } from '../../types/slot';
+import type { SnoozedSlot } from '../../types/snoozedSlot';
+import type { Vial } from '../../types/vial';
+import { addDays, getLocalDate, toEpochDay, toWeekday } from '../time/localTime';
+import { findLatestLog, type LogIndex } from '../logs/logIndex';
+import { findVialToReplace } from '../logs/logVial';
+import { getReminderTimeMs } from '../reminders/reminderTime';
+import { suggestSite } from '../sites/rotation';
+import { findNextSlot, listPendingSlots, type SlotContext } from '../schedules/slotStatus';
+import { findCurrentSchedule, getScheduleState } from '../schedules/timing';
+import {
+  getExpiryWarningDate,
+  listUsableVials,
+  listVialStatuses,
+  type VialStatus,
+} from '../supplies/vials';
+
+/** Most urgent first. `unconfirmed` is a past slot that a lost log may have filled. */
+export const URGENCIES = ['overdue', 'unconfirmed', 'dueToday', 'dueLater'] as const;
+
+type Urgency = (typeof URGENCIES)[number];
+
+export type CompoundSummary = {
+  compound: Compound;
+  nextSite: Site | null;
+  lastLog: InjectionLog | null;
+  lastSite: Site | null;
+};
+
+export type DueItem = CompoundSummary & {
+  schedule: Schedule;
+  /** The schedule's first pending slot. */
+  slot: TrackedSlot;
+  urgency: Urgency;
+  /** The slot after a `slot` whose time has passed. */
+  followingSlot: TrackedSlot | null;
+  /** The time of a reminder that is still to come and differs from the due time. */
+  snoozedUntilMs: number | null;
+};
+
+type TodayRecords = {
+  compounds: Compound[];
+  schedules: Schedule[];
+  sites: Site[];
+  snoozedSlots: SnoozedSlot[];
+};
+
+export type TodayPlan = {
+  /** One for each schedule with a pending slot, most urgent first. */
+  dueItems: DueItem[];
+  asNeededItems: CompoundSummary[];
+  /** A schedule is paused or has no slot left. */
+  hasInactiveSchedule: boolean;
+};
+
+export type VialWarning = {
+  status: VialStatus;
+  isLow: boolean;
+  /** Null until the expiry warning is due. */
+  expiryDate: LocalDate | null;
+};
+
+function summarizeCompound(compound: Compound, records: TodayRecords, logIndex: LogIndex) {
+  const { sites, compounds } = records;
+  const lastLog = findLatestLog(logIndex.byCompoundId, compound.id);
+  return {
+    compound,
+    nextSite: suggestSite(compound, { sites, compounds, logIndex }),
+    lastLog,
+    lastSite: sites.find(({ id }) => id === lastLog?.siteId) ?? null,
+  };
+}
+
+function getUrgency(slot: TrackedSlot, { nowMs, timeZone }: SlotContext): Urgency {
+  if (slot.status === 'overdue') return 'overdue';
+  if (slot.dueAtMs <= nowMs) return 'unconfirmed';
+  const isToday = getLocalDate(slot.dueAtMs, timeZone) === getLocalDate(nowMs, timeZone);
+  return isToday ? 'dueToday' : 'dueLater';
+}
+
+function findDueSlot(schedule: Schedule, snoozedSlots: SnoozedSlot[], context: SlotContext) {
+  const [slot] = listPendingSlots(schedule, 1, context);
+  if (!slot) return null;
+  const reminderTimeMs = getReminderTimeMs(slot, snoozedSlots);
+  const isSnoozed = reminderTimeMs !== slot.dueAtMs && reminderTimeMs > context.nowMs;
+  return {
+    schedule,
+    slot,
+    urgency: getUrgency(slot, context),
+    followingSlot: slot.dueAtMs <= context.nowMs ? findNextSlot(schedule, context) : null,
+    snoozedUntilMs: isSnoozed ? reminderTimeMs : null,
+  };
+}
+
+export function getTodayPlan(records: TodayRecords, context: SlotContext): TodayPlan {
+  const dueItems: DueItem[] = [];
+  const asNeededItems: CompoundSummary[] = [];
+  let hasInactiveSchedule = false;
+
+  for (const compound of records.compounds.filter(({ archivedAt }) => !archivedAt)) {
+    const summary = summarizeCompound(compound, records, context.logIndex);
+    const schedule = findCurrentSchedule(records.schedules, compound.id);
+    const dueSlot = schedule && findDueSlot(schedule, records.snoozedSlots, context);
+    if (dueSlot) dueItems.push({ ...summary, ...dueSlot });
+    else if (schedule) hasInactiveSchedule = true;
+    else asNeededItems.push(summary);
+  }
+  return {
+    dueItems: sortBy(dueItems, ({ slot }) => slot.dueAtMs),
+    asNeededItems,
+    hasInactiveSchedule,
+  };
+}
+
+/** Rounds up, so that the countdown never reads zero before the due time. */
+export const getCountdownMs = (dueAtMs: number, nowMs: number): number =>
+  Math.ceil((dueAtMs - nowMs) / MINUTE_MS) * MINUTE_MS;
+
+/** Rounds down to the largest unit that has elapsed: minutes, hours or days. */
+export function getOverdueDurationMs(dueAtMs: number, nowMs: number): number {
+  const elapsedMs = nowMs - dueAtMs;
+  const unitMs = [DAY_MS, HOUR_MS].find((candidateMs) => candidateMs <= elapsedMs) ?? MINUTE_MS;
+  return elapsedMs - (elapsedMs % unitMs);
+}
+
+/** The first date of the week that contains `date`. */
+export function getWeekStartDate(date: LocalDate, firstWeekday: Weekday): LocalDate {
+  const dayIndex = (toWeekday(toEpochDay(date)) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return addDays(date, -dayIndex);
+}
+
+export function listVialWarnings(
+  vials: Vial[],
+  logIndex: LogIndex,
+  today: LocalDate,
+): VialWarning[] {
+  return listUsableVials(vials, logIndex, today).flatMap((status) => {
+    const warningDate = getExpiryWarningDate(status.vial);
+    const expiryDate = warningDate && warningDate <= today ? status.vial.expiresAt : null;
+    const isLow = status.state === 'low';
+    return isLow || expiryDate ? { status, isLow, expiryDate } : [];
+  });
+}
+
+/** The newest vial of each scheduled compound that has no usable one, where it is empty or expired. */
+export function listVialsToReplace(
+  { vials, schedules }: { vials: Vial[]; schedules: Schedule[] },
+  logIndex: LogIndex,
+  today: LocalDate,
+): VialStatus[] {
+  const stockedIds = listUsableVials(vials, logIndex, today).map(({ vial }) => vial.compoundId);
+  return schedules
+    .filter((schedule) => getScheduleState(schedule, today) === 'active')
+    .filter(({ compoundId }) => !stockedIds.includes(compoundId))
+    .flatMap(({ compoundId }) => {
+      const compoundVials = vials.filter((vial) => vial.compoundId === compoundId);
+      return findVialToReplace(listVialStatuses(compoundVials, logIndex, today)) ?? [];
+    });
+}

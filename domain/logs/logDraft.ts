@@ -1,0 +1,185 @@
+import maxBy from 'lodash/maxBy';
+import minBy from 'lodash/minBy';
+
+import { MAX_AMOUNT_LENGTH, MAX_NOTE_LENGTH } from '../../constants/limits';
+import { HORMONE_UNIT } from '../../constants/presets';
+import type { Compound, InjectionRoute, SyringeMl } from '../../types/compound';
+import type { InjectionLog, InjectionLogInput } from '../../types/injectionLog';
+import type { Schedule } from '../../types/schedule';
+import type { SlotReference } from '../../types/slot';
+import type { Vial } from '../../types/vial';
+import { type DecimalSeparator, formatDecimal, parseDecimal } from '../input/decimal';
+import { type FieldResult, parseText } from '../input/fieldValidation';
+import { toTimestamp } from '../time/localTime';
+import { findLatestLog } from './logIndex';
+import { isTooFarInFuture, type SlotMatch } from '../schedules/slotMatching';
+import { getLogSlot, isSameSlot, toSlotReference } from '../schedules/slots';
+import { listPendingSlots, type SlotContext } from '../schedules/slotStatus';
+import { calculateVolumeMl } from './volume';
+
+/** The state of the log form. */
+export type LogDraft = {
+  compoundId: string;
+  amountText: string;
+  unit: string;
+  route: InjectionRoute | null;
+  syringeMl: SyringeMl | null;
+  siteId: string | null;
+  /** Null is the moment of saving. */
+  takenAtMs: number | null;
+  isTimeEdited: boolean;
+  /** Undefined until the user chooses. Null is an unscheduled log. */
+  chosenSlot: SlotReference | null | undefined;
+  /** Undefined until the user chooses. Null is no vial. */
+  chosenVialId: string | null | undefined;
+  note: string;
+};
+
+/**
+ * How the amount is read. An edited log keeps the kind and concentration it was made with, and a
+ * new one uses that of its vial.
+ */
+type AmountRules = {
+  isHormone: boolean;
+  concentrationMgPerMl: number | null;
+  decimalSeparator: DecimalSeparator;
+};
+
+type Amount = Pick<InjectionLog, 'amountText' | 'amountMg' | 'concentrationMgPerMl' | 'volumeMl'>;
+
+/** The fields that start again when the compound changes. */
+export function getCompoundFields(compound: Compound, suggestedSiteId: string | null) {
+  const isHormone = compound.kind === 'oil';
+  return {
+    compoundId: compound.id,
+    unit: isHormone ? HORMONE_UNIT : compound.defaultUnit,
+    route: isHormone ? compound.defaultRoute : null,
+    syringeMl: isHormone ? compound.defaultSyringeMl : null,
+    siteId: suggestedSiteId,
+    chosenSlot: undefined,
+    chosenVialId: undefined,
+  };
+}
+
+export const createLogDraft = (
+  compound: Compound,
+  suggestedSiteId: string | null,
+  takenAtMs: number | null,
+): LogDraft => ({
+  ...getCompoundFields(compound, suggestedSiteId),
+  amountText: '',
+  takenAtMs,
+  isTimeEdited: false,
+  note: '',
+});
+
+/** A hormone amount is written anew, because `amountText` may use another decimal separator. */
+export const toLogDraft = (log: InjectionLog, decimalSeparator: DecimalSeparator): LogDraft => ({
+  compoundId: log.compoundId,
+  amountText:
+    log.amountMg === null ? log.amountText : formatDecimal(log.amountMg, decimalSeparator),
+  unit: log.unit,
+  route: log.route,
+  syringeMl: log.syringeMl,
+  siteId: log.siteId,
+  takenAtMs: Date.parse(log.takenAt),
+  isTimeEdited: false,
+  chosenSlot: undefined,
+  chosenVialId: log.vialId,
+  note: log.note,
+});
+
+/** The compound that is due first, else the one logged last, else the first. */
+export function findLikelyCompound(
+  compounds: Compound[],
+  schedules: Schedule[],
+  context: SlotContext,
+): Compound | null {
+  const currentCompounds = compounds.filter((compound) => !compound.archivedAt);
+  const pendingSlots = schedules.flatMap((schedule) => listPendingSlots(schedule, 1, context));
+  const firstSlot = minBy(pendingSlots, 'dueAtMs');
+  return (
+    currentCompounds.find(({ id }) => id === firstSlot?.compoundId) ??
+    maxBy(
+      currentCompounds,
+      ({ id }) => findLatestLog(context.logIndex.byCompoundId, id)?.takenAt,
+    ) ??
+    currentCompounds[0] ??
+    null
+  );
+}
+
+export const getAmountRules = (
+  compound: Compound,
+  editedLog: InjectionLog | null,
+  decimalSeparator: DecimalSeparator,
+  vial?: Vial,
+): AmountRules => ({
+  isHormone: editedLog ? editedLog.amountMg !== null : compound.kind === 'oil',
+  concentrationMgPerMl: editedLog
+    ? editedLog.concentrationMgPerMl
+    : (vial?.concentrationMgPerMl ?? compound.concentrationMgPerMl),
+  decimalSeparator,
+});
+
+export function parseAmount(text: string, rules: AmountRules): FieldResult<Amount> {
+  const trimmedText = parseText(text, MAX_AMOUNT_LENGTH);
+  if (!trimmedText.ok) return trimmedText;
+  const amountText = trimmedText.value;
+  if (amountText === '') return { ok: false, errorCode: 'amountRequired' };
+  if (!rules.isHormone) {
+    const value = { amountText, amountMg: null, concentrationMgPerMl: null, volumeMl: null };
+    return { ok: true, value };
+  }
+
+  const decimal = parseDecimal(amountText, rules.decimalSeparator);
+  if (!decimal.ok) return decimal;
+  const { concentrationMgPerMl } = rules;
+  const amountMg = decimal.value;
+  const volumeMl =
+    concentrationMgPerMl === null ? null : calculateVolumeMl(amountMg, concentrationMgPerMl);
+  return { ok: true, value: { amountText, amountMg, concentrationMgPerMl, volumeMl } };
+}
+
+export const parseNote = (text: string): FieldResult<string> => parseText(text, MAX_NOTE_LENGTH);
+
+/** A stored time is never refused, so that a log made under a wrong clock stays editable. */
+export const hasFutureTime = ({ takenAtMs, isTimeEdited }: LogDraft, nowMs: number): boolean =>
+  isTimeEdited && takenAtMs !== null && isTooFarInFuture(takenAtMs, nowMs);
+
+/** The user's choice while it is still offered, else an edited log's own slot, else the match. */
+export function getSelectedSlot(
+  { chosenSlot, isTimeEdited }: Pick<LogDraft, 'chosenSlot' | 'isTimeEdited'>,
+  match: SlotMatch,
+  editedLog: InjectionLog | null,
+): SlotReference | null {
+  if (chosenSlot === null && match.allowsUnscheduled) return null;
+  const candidates = match.candidateSlots.map(toSlotReference);
+  if (chosenSlot && candidates.some((slot) => isSameSlot(slot, chosenSlot))) return chosenSlot;
+  if (editedLog && !isTimeEdited) return getLogSlot(editedLog);
+  return match.matchedSlot && toSlotReference(match.matchedSlot);
+}
+
+type ResolvedFields = {
+  id: string;
+  amount: Amount;
+  note: string;
+  slot: SlotReference | null;
+  vialId: string | null;
+  nowMs: number;
+};
+
+export const toLogInput = (draft: LogDraft, fields: ResolvedFields): InjectionLogInput => ({
+  ...fields.amount,
+  id: fields.id,
+  compoundId: draft.compoundId,
+  scheduleId: fields.slot?.scheduleId ?? null,
+  slotKey: fields.slot?.slotKey ?? null,
+  vialId: fields.vialId,
+  takenAt: toTimestamp(draft.takenAtMs ?? fields.nowMs),
+  unit: draft.unit,
+  route: draft.route,
+  syringeMl: draft.syringeMl,
+  siteId: draft.siteId,
+  note: fields.note,
+});

@@ -1,0 +1,142 @@
+import minBy from 'lodash/minBy';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+
+import { MINUTE_MS } from '../../constants/time';
+import type { Schedule } from '../../types/schedule';
+import type { Settings } from '../../types/settings';
+import type { TrackedSlot } from '../../types/slot';
+import type { SnoozedSlot } from '../../types/snoozedSlot';
+import type { Vial } from '../../types/vial';
+import { getLocalDate, resolveLocalTime, toTimestamp } from '../time/localTime';
+import { getReminderTimeMs } from './reminderTime';
+import { getSlotId, toSlotReference } from '../schedules/slots';
+import { iteratePendingSlots, type SlotContext } from '../schedules/slotStatus';
+import { getExpiryWarningDate, listUsableVials, type VialStatus } from '../supplies/vials';
+
+export const TEST_NOTIFICATION_ID = 'test';
+
+const REMINDERS_PER_SCHEDULE = 30;
+const FOLLOW_UPS_PER_SCHEDULE = 2;
+const EXPIRY_WARNING_TIME = '09:00';
+const LOW_WARNING_DELAY_MS = MINUTE_MS;
+/** Held back from the platform's cap: the renewal notice and the test reminder. */
+const RESERVED_REQUEST_COUNT = 2;
+
+export type PlannedNotification = { id: string; fireAtMs: number } & (
+  | { kind: 'reminder' | 'followUp'; slot: TrackedSlot }
+  | { kind: 'vialLow' | 'vialExpiry'; vialStatus: VialStatus }
+  | { kind: 'renewal' }
+);
+
+type NotificationPlan = {
+  /** What should be pending, soonest first. */
+  upcoming: PlannedNotification[];
+  /** Past their time but still valid: neither cancelled if late nor dismissed if delivered. */
+  elapsed: PlannedNotification[];
+  /** The time of the first notification that the plan leaves out. */
+  coveredUntilMs: number | null;
+};
+
+type PlanRecords = {
+  schedules: Schedule[];
+  snoozedSlots: SnoozedSlot[];
+  vials: Vial[];
+  settings: Pick<Settings, 'followUpMinutes'>;
+};
+
+function planSchedule(schedule: Schedule, records: PlanRecords, context: SlotContext) {
+  const { followUpMinutes } = records.settings;
+  const notifications: PlannedNotification[] = [];
+  let reminderCount = 0;
+  let followUpCount = 0;
+
+  for (const slot of iteratePendingSlots(schedule, context)) {
+    const slotId = getSlotId(toSlotReference(slot));
+    const fireAtMs = getReminderTimeMs(slot, records.snoozedSlots);
+    if (reminderCount === REMINDERS_PER_SCHEDULE) return { notifications, omittedAtMs: fireAtMs };
+
+    notifications.push({ id: `reminder/${slotId}`, fireAtMs, kind: 'reminder', slot });
+    if (fireAtMs > context.nowMs) reminderCount++;
+
+    if (followUpMinutes === null || followUpCount === FOLLOW_UPS_PER_SCHEDULE) continue;
+    const followUpAtMs = fireAtMs + followUpMinutes * MINUTE_MS;
+    notifications.push({
+      id: `followUp/${slotId}`,
+      fireAtMs: followUpAtMs,
+      kind: 'followUp',
+      slot,
+    });
+    if (followUpAtMs > context.nowMs) followUpCount++;
+  }
+  return { notifications, omittedAtMs: Infinity };
+}
+
+function planVial(vialStatus: VialStatus, timeZone: string): PlannedNotification[] {
+  const { vial, state } = vialStatus;
+  const warnings: PlannedNotification[] = [];
+  if (state === 'low' && vial.lowWarningAt) {
+    const fireAtMs = Date.parse(vial.lowWarningAt);
+    warnings.push({ id: `vialLow/${vial.id}`, fireAtMs, kind: 'vialLow', vialStatus });
+  }
+  const warningDate = getExpiryWarningDate(vial);
+  if (warningDate) {
+    const fireAtMs = resolveLocalTime(warningDate, EXPIRY_WARNING_TIME, timeZone);
+    warnings.push({ id: `vialExpiry/${vial.id}`, fireAtMs, kind: 'vialExpiry', vialStatus });
+  }
+  return warnings;
+}
+
+const listContextVials = (vials: Vial[], { logIndex, nowMs, timeZone }: SlotContext) =>
+  listUsableVials(vials, logIndex, getLocalDate(nowMs, timeZone));
+
+/** The vials whose `lowWarningAt` changes: set on turning low, cleared above the threshold. */
+export function listLowWarningUpdates(vials: Vial[], context: SlotContext): Vial[] {
+  return listContextVials(vials, context)
+    .filter(({ vial, state }) => (state === 'low') !== (vial.lowWarningAt !== null))
+    .map(({ vial, state }) => ({
+      ...vial,
+      lowWarningAt: state === 'low' ? toTimestamp(context.nowMs + LOW_WARNING_DELAY_MS) : null,
+    }));
+}
+
+/** Over the cap, each schedule keeps its next reminder and the soonest of the rest follow. */
+export function planNotifications(
+  records: PlanRecords,
+  context: SlotContext,
+  maxPendingCount: number,
+): NotificationPlan {
+  const isUpcoming = ({ fireAtMs }: PlannedNotification) => fireAtMs > context.nowMs;
+  const schedulePlans = records.schedules.map((schedule) =>
+    planSchedule(schedule, records, context),
+  );
+  const [candidates, elapsed] = partition(
+    [
+      ...schedulePlans.flatMap(({ notifications }) => notifications),
+      ...listContextVials(records.vials, context).flatMap((vial) =>
+        planVial(vial, context.timeZone),
+      ),
+    ],
+    isUpcoming,
+  );
+
+  const nextReminders = new Set(
+    schedulePlans.map(({ notifications }) =>
+      minBy(
+        notifications.filter((item) => item.kind === 'reminder' && isUpcoming(item)),
+        'fireAtMs',
+      ),
+    ),
+  );
+  const ranking = sortBy(candidates, (item) => !nextReminders.has(item), 'fireAtMs');
+  const capacity = maxPendingCount - RESERVED_REQUEST_COUNT;
+  const upcoming = ranking.slice(0, capacity);
+
+  const omittedAtMs = Math.min(
+    ...schedulePlans.map((plan) => plan.omittedAtMs),
+    ...ranking.slice(capacity).map(({ fireAtMs }) => fireAtMs),
+  );
+  const coveredUntilMs = Number.isFinite(omittedAtMs) ? omittedAtMs : null;
+  if (coveredUntilMs) upcoming.push({ id: 'renewal', fireAtMs: coveredUntilMs, kind: 'renewal' });
+  return { upcoming: sortBy(upcoming, 'fireAtMs'), elapsed, coveredUntilMs };
+}
