@@ -4,12 +4,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AppLock } from './components/appLock/AppLock';
-import { DialogProvider } from './components/DialogProvider';
-import { ErrorBoundary } from './components/ErrorBoundary';
-import { SnackbarProvider } from './components/SnackbarProvider';
-import { StartupGate } from './components/StartupGate';
-import { ThemeProvider } from './components/ThemeProvider';
+import { AppLock } from './components/app/appLock/AppLock';
+import { DialogProvider } from './components/app/DialogProvider';
+import { ErrorBoundary } from './components/app/ErrorBoundary';
+import { SnackbarProvider } from './components/app/SnackbarProvider';
+import { StartupGate } from './components/app/StartupGate';
+import { ThemeProvider } from './components/app/ThemeProvider';
 import { AppStoreContext } from './hooks/useAppStore';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppServices } from './services/appServices';

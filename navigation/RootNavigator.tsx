@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { SheetProvider } from '../components/SheetProvider';
+import { SheetProvider } from '../components/app/SheetProvider';
 import { useAppState } from '../hooks/useAppStore';
 import { COLORS, type ColorScheme } from '../theme/colors';
 import { useTheme } from '../theme/themeContext';

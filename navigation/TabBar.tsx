@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Pressable, View } from 'react-native';
 
-import { AppText } from '../components/AppText';
+import { AppText } from '../components/content/AppText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SIZES, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/themeContext';

@@ -9,7 +9,7 @@ import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 
-import type { IconComponent } from '../components/Icon';
+import type { IconComponent } from '../components/content/Icon';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { RoutinesScreen } from '../screens/RoutinesScreen';
 import { SitesScreen } from '../screens/SitesScreen';

@@ -7,7 +7,7 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/themeContext';
 import { COLUMN_MAX_FONT_SCALE } from '../../theme/typography';
-import { AppText } from '../AppText';
+import { AppText } from '../content/AppText';
 import {
   type BodyView,
   FIGURE_HEIGHT,

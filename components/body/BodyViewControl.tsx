@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedControl } from '../SegmentedControl';
+import { SegmentedControl } from '../controls/SegmentedControl';
 import type { BodyView } from './bodyGeometry';
 
 const BODY_VIEWS: BodyView[] = ['front', 'back'];

@@ -7,7 +7,7 @@ import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
 import type { Site } from '../../types/site';
-import { Chip } from '../Chip';
+import { Chip } from '../controls/Chip';
 import { BodyDiagram } from './BodyDiagram';
 import { type BodyView, SITE_POSITIONS } from './bodyGeometry';
 import { BodyViewControl } from './BodyViewControl';

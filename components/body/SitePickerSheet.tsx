@@ -1,6 +1,6 @@
 import xor from 'lodash/xor';
 
-import { Sheet } from '../Sheet';
+import { Sheet } from '../overlays/Sheet';
 import { SitePicker } from './SitePicker';
 
 type CommonProps = { isOpen: boolean; onClose(): void; title: string };

@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/themeContext';
 import type { Site } from '../../types/site';
-import { Icon } from '../Icon';
+import { Icon } from '../content/Icon';
 import { FIGURE_VIEW_BOX, SITE_POSITIONS } from './bodyGeometry';
 import { OUTLINE_PATH } from './bodyPaths';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { MethodFields } from '../MethodFields';
-import { SectionLabel } from '../SectionLabel';
+import { MethodFields } from './MethodFields';
+import { SectionLabel } from '../layout/SectionLabel';
 import type { CompoundDraftState } from './useCompoundDraft';
 
 export function HormoneDefaults({ state }: { state: CompoundDraftState }) {

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { PRESET_KEYS } from '../../constants/presets';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { PresetKey } from '../../types/compound';
-import { RadioRow } from '../RadioRow';
-import { RowGroup } from '../RowGroup';
+import { RadioRow } from '../rows/RadioRow';
+import { RowGroup } from '../rows/RowGroup';
 
 type PresetFieldProps = {
   presetKey: PresetKey | null;

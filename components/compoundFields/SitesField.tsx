@@ -7,10 +7,10 @@ import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { CompoundKind } from '../../types/compound';
 import { MultiSitePickerSheet } from '../body/SitePickerSheet';
-import { Chip } from '../Chip';
-import { MultiChipGroup } from '../ChipGroup';
-import { Note } from '../Note';
-import { SectionLabel } from '../SectionLabel';
+import { Chip } from '../controls/Chip';
+import { MultiChipGroup } from '../controls/ChipGroup';
+import { Note } from '../content/Note';
+import { SectionLabel } from '../layout/SectionLabel';
 
 type SitesFieldProps = {
   kind: CompoundKind;

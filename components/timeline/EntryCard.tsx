@@ -10,10 +10,10 @@ import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/themeContext';
 import { NeutralFillContext } from '../../theme/tones';
 import type { SlotStatus } from '../../types/slot';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { DayStatusMark } from '../DayStatusMark';
-import { Touchable } from '../Touchable';
+import { AppText } from '../content/AppText';
+import { Badge } from '../content/Badge';
+import { DayStatusMark } from '../calendar/DayStatusMark';
+import { Touchable } from '../controls/Touchable';
 
 const MARK_CIRCLE_SIZE = 30;
 const MARK_SIZE = 18;

@@ -7,7 +7,7 @@ import { useDeleteLog } from '../../hooks/useDeleteLog';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findById } from '../../store/recordLists';
 import { SPACING } from '../../theme/metrics';
-import { AppText } from '../AppText';
+import { AppText } from '../content/AppText';
 import { EntryCard } from './EntryCard';
 import { SwipeToDelete } from './SwipeToDelete';
 

@@ -8,7 +8,7 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSubmitWithSnackbar } from '../../hooks/useSubmit';
 import { useToday } from '../../hooks/useToday';
 import { findById } from '../../store/recordLists';
-import { ActionSheet } from '../ActionSheet';
+import { ActionSheet } from '../overlays/ActionSheet';
 
 type SkippedSlotSheetProps = { entry: SlotEntry; onLog(): void; onClose(): void };
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SlotEntry } from '../../domain/history/timeline';
 import { useServices } from '../../hooks/useAppStore';
-import { AppText } from '../AppText';
+import { AppText } from '../content/AppText';
 import { EntryCard } from './EntryCard';
 import { SkippedSlotSheet } from './SkippedSlotSheet';
 

@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MOTION_MS, RADIUS, SIZES, SPACING } from '../../theme/metrics';
-import { Icon } from '../Icon';
+import { Icon } from '../content/Icon';
 
 const ACTION_WIDTH = 72;
 const OPEN_OFFSET = -(ACTION_WIDTH + SPACING.sm);

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { hasWeekdays } from '../../domain/schedules/timingDraft';
 import { useRefusalEffect } from '../../hooks/useRefusalEffect';
 import { SPACING } from '../../theme/metrics';
-import { TextField, type TextFieldHandle } from '../TextField';
+import { TextField, type TextFieldHandle } from '../fields/TextField';
 import type { TimingDraftState } from './useTimingDraft';
 import { WeekdaysField } from './WeekdaysField';
 

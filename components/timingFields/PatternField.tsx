@@ -1,6 +1,6 @@
 import type { TimingPattern } from '../../domain/schedules/timingDraft';
 import { useFormatter } from '../../hooks/useFormatter';
-import { OptionGrid } from '../OptionGrid';
+import { OptionGrid } from '../controls/OptionGrid';
 
 const COMMON_PATTERNS: TimingPattern[] = ['weekly', 'twiceWeekly', 'every3_5', 'daily', 'custom'];
 const FURTHER_PATTERNS: TimingPattern[] = ['weekdays', 'cycle', 'asNeeded'];

@@ -6,7 +6,7 @@ import { useToday } from '../../hooks/useToday';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import type { TrackedSlot } from '../../types/slot';
-import { AppText } from '../AppText';
+import { AppText } from '../content/AppText';
 
 const MIN_TILE_WIDTH = 68;
 /** Four tiles need this window width at the default text size; below it they form two rows. */

@@ -7,10 +7,10 @@ import { View } from 'react-native';
 
 import { allowsSecondTime } from '../../domain/schedules/timingDraft';
 import { useRefusalEffect } from '../../hooks/useRefusalEffect';
-import { Banner } from '../Banner';
-import { DateRow } from '../DateRow';
-import { RowGroup } from '../RowGroup';
-import { TimeRow } from '../TimeRow';
+import { Banner } from '../feedback/Banner';
+import { DateRow } from '../rows/DateRow';
+import { RowGroup } from '../rows/RowGroup';
+import { TimeRow } from '../rows/TimeRow';
 import { CadenceFields } from './CadenceFields';
 import { PatternField } from './PatternField';
 import { TimingPreview } from './TimingPreview';

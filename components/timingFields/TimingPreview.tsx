@@ -4,7 +4,7 @@ import type { SchedulePreview } from '../../domain/schedules/schedulePreview';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../theme/metrics';
-import { AppText } from '../AppText';
+import { AppText } from '../content/AppText';
 import { PreviewTiles } from './PreviewTiles';
 
 type TimingPreviewProps = {

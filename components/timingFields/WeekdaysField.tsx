@@ -6,10 +6,10 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { COLUMN_MAX_FONT_SCALE } from '../../theme/typography';
 import type { Weekday } from '../../types/schedule';
-import { AppText } from '../AppText';
-import { FieldError } from '../FieldError';
-import { SectionLabel } from '../SectionLabel';
-import { Touchable } from '../Touchable';
+import { AppText } from '../content/AppText';
+import { FieldError } from '../fields/FieldError';
+import { SectionLabel } from '../layout/SectionLabel';
+import { Touchable } from '../controls/Touchable';
 
 const DAY_GAP = 3;
 /** Seven touch targets need this window width; below it they form two rows. */

@@ -10,9 +10,9 @@ import { SPACING } from '../../theme/metrics';
 import type { Tone } from '../../theme/tones';
 import { TYPOGRAPHY } from '../../theme/typography';
 import { formatOwnConcentration } from '../../utils/vialText';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
+import { AppText } from '../content/AppText';
+import { Badge } from '../content/Badge';
+import { Card } from '../layout/Card';
 import { VialDrawing } from './VialDrawing';
 
 const STATE_COLORS: Record<VialState, { badgeTone: Tone; liquidColor: ColorToken }> = {

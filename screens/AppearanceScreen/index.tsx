@@ -3,9 +3,9 @@ import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
 
-import { RadioRowGroup } from '../../components/RadioRowGroup';
-import { SectionLabel } from '../../components/SectionLabel';
-import { StackScreen } from '../../components/StackScreen';
+import { RadioRowGroup } from '../../components/rows/RadioRowGroup';
+import { SectionLabel } from '../../components/layout/SectionLabel';
+import { StackScreen } from '../../components/layout/StackScreen';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSetting } from '../../hooks/useSetting';
 

@@ -3,9 +3,9 @@ import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { StackScreen } from '../../components/StackScreen';
+import { Row } from '../../components/rows/Row';
+import { RowGroup } from '../../components/rows/RowGroup';
+import { StackScreen } from '../../components/layout/StackScreen';
 import { useAppState } from '../../hooks/useAppStore';
 import type { Backup } from '../../types/backup';
 import { BackupCard } from './components/BackupCard';

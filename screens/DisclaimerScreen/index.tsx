@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
-import { LegalDocument } from '../../components/LegalDocument';
+import { LegalDocument } from '../../components/layout/LegalDocument';
 
 const SECTION_KEYS = ['amounts', 'reminders', 'help'] as const;
 

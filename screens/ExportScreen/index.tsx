@@ -1,14 +1,14 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import Share from 'lucide-react-native/icons/share';
 
-import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { FieldError } from '../../components/FieldError';
-import { SelectField } from '../../components/SelectField';
-import { StackScreen } from '../../components/StackScreen';
-import { TaskProgress } from '../../components/TaskProgress';
+import { AppText } from '../../components/content/AppText';
+import { Banner } from '../../components/feedback/Banner';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { FieldError } from '../../components/fields/FieldError';
+import { SelectField } from '../../components/fields/SelectField';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { TaskProgress } from '../../components/feedback/TaskProgress';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { RootScreenProps } from '../../navigation/routes';

@@ -5,8 +5,8 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
-import { TabScreen } from '../../components/TabScreen';
+import { IconButton } from '../../components/controls/IconButton';
+import { TabScreen } from '../../components/layout/TabScreen';
 import type { LocalDate } from '../../types/fields';
 import { HistoryEmptyState } from './components/HistoryEmptyState';
 import { HistoryFilters } from './components/HistoryFilters';

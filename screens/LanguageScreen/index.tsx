@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
-import { RadioRowGroup } from '../../components/RadioRowGroup';
-import { StackScreen } from '../../components/StackScreen';
+import { Banner } from '../../components/feedback/Banner';
+import { RadioRowGroup } from '../../components/rows/RadioRowGroup';
+import { StackScreen } from '../../components/layout/StackScreen';
 import { LANGUAGE_NAMES } from '../../constants/languageNames';
 import { useSetting } from '../../hooks/useSetting';
 import { LANGUAGES } from '../../types/settings';

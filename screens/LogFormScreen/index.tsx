@@ -2,9 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { useDeferredValue, useState } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
-import { MissingRecord } from '../../components/MissingRecord';
-import { StackScreen } from '../../components/StackScreen';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { MissingRecord } from '../../components/feedback/MissingRecord';
+import { StackScreen } from '../../components/layout/StackScreen';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useHasCompound } from '../../hooks/useHasCompound';

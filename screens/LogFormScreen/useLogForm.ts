@@ -2,7 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import type { TextFieldHandle } from '../../components/TextField';
+import type { TextFieldHandle } from '../../components/fields/TextField';
 import { getLocalDate } from '../../domain/time/localTime';
 import {
   getAmountRules,

@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { LegalDocument } from '../../components/LegalDocument';
+import { LegalDocument } from '../../components/layout/LegalDocument';
 
 const SECTION_KEYS = [
   'stored',

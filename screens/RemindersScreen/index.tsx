@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '../../components/StackScreen';
+import { StackScreen } from '../../components/layout/StackScreen';
 import { FollowUpSetting } from './components/FollowUpSetting';
 import { NextReminders } from './components/NextReminders';
 import { ProblemCard } from './components/ProblemCard';

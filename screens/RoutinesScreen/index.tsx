@@ -3,10 +3,10 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { FloatingButton } from '../../components/FloatingButton';
-import { TabScreen } from '../../components/TabScreen';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { FloatingButton } from '../../components/controls/FloatingButton';
+import { TabScreen } from '../../components/layout/TabScreen';
 import { countActiveSchedules } from '../../domain/subscription/limits';
 import { findCurrentSchedule } from '../../domain/schedules/timing';
 import { useAppState } from '../../hooks/useAppStore';

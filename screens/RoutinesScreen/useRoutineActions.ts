@@ -11,7 +11,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
-import type { SheetAction } from '../../components/ActionSheet';
+import type { SheetAction } from '../../components/overlays/ActionSheet';
 import { getScheduleState } from '../../domain/schedules/timing';
 import { useLimitedNavigation } from '../../hooks/useLimitedNavigation';
 import { useToday } from '../../hooks/useToday';

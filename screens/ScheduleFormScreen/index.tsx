@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { MissingRecord } from '../../components/MissingRecord';
+import { MissingRecord } from '../../components/feedback/MissingRecord';
 import { findCurrentSchedule } from '../../domain/schedules/timing';
 import { useAppState } from '../../hooks/useAppStore';
 import type { RootScreenProps } from '../../navigation/routes';

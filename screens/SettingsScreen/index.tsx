@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
-import { SectionLabel } from '../../components/SectionLabel';
-import { StackScreen } from '../../components/StackScreen';
+import { AppText } from '../../components/content/AppText';
+import { SectionLabel } from '../../components/layout/SectionLabel';
+import { StackScreen } from '../../components/layout/StackScreen';
 import { useAppState, useServices } from '../../hooks/useAppStore';
 import { AboutRows } from './components/AboutRows';
 import { AppRows } from './components/AppRows';

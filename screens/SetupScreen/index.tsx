@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { CompoundFields } from '../../components/compoundFields/CompoundFields';
 import { SitesField } from '../../components/compoundFields/SitesField';
-import { FieldError } from '../../components/FieldError';
-import { IconButton } from '../../components/IconButton';
-import { ScreenTitle } from '../../components/ScreenTitle';
-import { StackScreen } from '../../components/StackScreen';
+import { FieldError } from '../../components/fields/FieldError';
+import { IconButton } from '../../components/controls/IconButton';
+import { ScreenTitle } from '../../components/layout/ScreenTitle';
+import { StackScreen } from '../../components/layout/StackScreen';
 import { TimingFields } from '../../components/timingFields/TimingFields';
 import { selectKind } from '../../domain/compounds/compoundDraft';
 import { useAnnouncement } from '../../hooks/useAnnouncement';

@@ -3,12 +3,12 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { StackScreen } from '../../components/StackScreen';
+import { Banner } from '../../components/feedback/Banner';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Row } from '../../components/rows/Row';
+import { RowGroup } from '../../components/rows/RowGroup';
+import { StackScreen } from '../../components/layout/StackScreen';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useSubmitWithSnackbar } from '../../hooks/useSubmit';
 import type { RootScreenProps } from '../../navigation/routes';

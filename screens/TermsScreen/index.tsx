@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 
-import { LegalDocument } from '../../components/LegalDocument';
+import { LegalDocument } from '../../components/layout/LegalDocument';
 
 const SECTION_KEYS = [
   'use',

@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import { useEffect } from 'react';
 
-import { TabScreen } from '../../components/TabScreen';
+import { TabScreen } from '../../components/layout/TabScreen';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import type { TabRouteProps } from '../../navigation/routes';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { FieldError } from '../../components/FieldError';
-import { MissingRecord } from '../../components/MissingRecord';
-import { StackScreen } from '../../components/StackScreen';
-import { TextField } from '../../components/TextField';
+import { Button } from '../../components/controls/Button';
+import { FieldError } from '../../components/fields/FieldError';
+import { MissingRecord } from '../../components/feedback/MissingRecord';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { TextField } from '../../components/fields/TextField';
 import { VialCard } from '../../components/vial/VialCard';
 import { useAppState } from '../../hooks/useAppStore';
 import type { RootScreenProps } from '../../navigation/routes';

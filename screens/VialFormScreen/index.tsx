@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { MissingRecord } from '../../components/MissingRecord';
-import { StackScreen } from '../../components/StackScreen';
+import { MissingRecord } from '../../components/feedback/MissingRecord';
+import { StackScreen } from '../../components/layout/StackScreen';
 import { NoCompoundsState } from '../../components/vial/NoCompoundsState';
 import { useAppState } from '../../hooks/useAppStore';
 import type { RootScreenProps } from '../../navigation/routes';

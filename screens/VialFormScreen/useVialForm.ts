@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import type { TextFieldHandle } from '../../components/TextField';
+import type { TextFieldHandle } from '../../components/fields/TextField';
 import {
   createVialDraft,
   getDefaultVialUnit,

@@ -2,9 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
-import { FloatingButton } from '../../components/FloatingButton';
-import { TabScreen } from '../../components/TabScreen';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { FloatingButton } from '../../components/controls/FloatingButton';
+import { TabScreen } from '../../components/layout/TabScreen';
 import { NoCompoundsState } from '../../components/vial/NoCompoundsState';
 import { VialDrawing } from '../../components/vial/VialDrawing';
 import { groupVials } from '../../domain/supplies/vialList';

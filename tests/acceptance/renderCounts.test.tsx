@@ -2,14 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import intersection from 'lodash/intersection';
 import isString from 'lodash/isString';
 
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/content/AppText';
 import { MINUTE_MS } from '../../constants/time';
 import { renderApp } from '../helpers/renderApp';
 import { openHistory } from '../helpers/userSteps/history';
 import { enterAmount, openLogForm, pressSave } from '../helpers/userSteps/logForm';
 
-jest.mock('../../components/AppText', () => {
-  const { AppText: ActualText } = jest.requireActual('../../components/AppText');
+jest.mock('../../components/content/AppText', () => {
+  const { AppText: ActualText } = jest.requireActual('../../components/content/AppText');
   return { AppText: jest.fn((props) => <ActualText {...props} />) };
 });
 

@@ -4,11 +4,11 @@ import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { FieldError } from '../../../components/FieldError';
-import { IconHeading } from '../../../components/IconHeading';
-import { TaskProgress } from '../../../components/TaskProgress';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
+import { FieldError } from '../../../components/fields/FieldError';
+import { IconHeading } from '../../../components/content/IconHeading';
+import { TaskProgress } from '../../../components/feedback/TaskProgress';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useFormatter } from '../../../hooks/useFormatter';

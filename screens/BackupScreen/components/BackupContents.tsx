@@ -6,9 +6,9 @@ import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../../components/Badge';
-import { Row } from '../../../components/Row';
-import { RowGroup } from '../../../components/RowGroup';
+import { Badge } from '../../../components/content/Badge';
+import { Row } from '../../../components/rows/Row';
+import { RowGroup } from '../../../components/rows/RowGroup';
 import type { BackupRecords } from '../../../types/backup';
 
 const ROWS = [

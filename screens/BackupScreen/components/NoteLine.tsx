@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Icon, type IconComponent } from '../../../components/Icon';
+import { AppText } from '../../../components/content/AppText';
+import { Icon, type IconComponent } from '../../../components/content/Icon';
 import { SPACING } from '../../../theme/metrics';
 
 export function NoteLine({ icon, text }: { icon: IconComponent; text: string }) {

@@ -5,12 +5,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { FieldError } from '../../../components/FieldError';
-import { IconHeading } from '../../../components/IconHeading';
-import { TaskProgress } from '../../../components/TaskProgress';
+import { Banner } from '../../../components/feedback/Banner';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
+import { FieldError } from '../../../components/fields/FieldError';
+import { IconHeading } from '../../../components/content/IconHeading';
+import { TaskProgress } from '../../../components/feedback/TaskProgress';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
 import { useProgressSubmit } from '../../../hooks/useProgressSubmit';
 import { isBlocking } from '../../../store/persistence/storageProblems';

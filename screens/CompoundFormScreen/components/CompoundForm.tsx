@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
+import { Banner } from '../../../components/feedback/Banner';
+import { Button } from '../../../components/controls/Button';
 import { CompoundFields } from '../../../components/compoundFields/CompoundFields';
 import { SitesField } from '../../../components/compoundFields/SitesField';
-import { FieldError } from '../../../components/FieldError';
-import { Note } from '../../../components/Note';
-import { Row } from '../../../components/Row';
-import { RowGroup } from '../../../components/RowGroup';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { StackScreen } from '../../../components/StackScreen';
+import { FieldError } from '../../../components/fields/FieldError';
+import { Note } from '../../../components/content/Note';
+import { Row } from '../../../components/rows/Row';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
+import { StackScreen } from '../../../components/layout/StackScreen';
 import { selectKind } from '../../../domain/compounds/compoundDraft';
 import { isPlaceholderCompound } from '../../../domain/compounds/placeholderCompounds';
 import { useAppState } from '../../../hooks/useAppStore';

@@ -3,9 +3,9 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RadioRow } from '../../../components/RadioRow';
-import { RowGroup } from '../../../components/RowGroup';
-import { SectionLabel } from '../../../components/SectionLabel';
+import { RadioRow } from '../../../components/rows/RadioRow';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { SectionLabel } from '../../../components/layout/SectionLabel';
 import type { ExportFormat } from '../../../domain/export/logExport';
 
 const FORMATS = [

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup } from '../../../components/ChipGroup';
-import { DateRow } from '../../../components/DateRow';
-import { RowGroup } from '../../../components/RowGroup';
-import { SectionLabel } from '../../../components/SectionLabel';
+import { ChipGroup } from '../../../components/controls/ChipGroup';
+import { DateRow } from '../../../components/rows/DateRow';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { SectionLabel } from '../../../components/layout/SectionLabel';
 import {
   EXPORT_PRESETS,
   type ExportPeriod,

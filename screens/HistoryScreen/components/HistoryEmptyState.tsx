@@ -2,8 +2,8 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { Button } from '../../../components/controls/Button';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
 import type { Compound } from '../../../types/compound';

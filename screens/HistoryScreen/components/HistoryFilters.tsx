@@ -2,8 +2,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { ChipGroup } from '../../../components/ChipGroup';
+import { Button } from '../../../components/controls/Button';
+import { ChipGroup } from '../../../components/controls/ChipGroup';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';

@@ -4,10 +4,10 @@ import upperFirst from 'lodash/upperFirst';
 import { memo, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { SectionLabel } from '../../../components/SectionLabel';
-import { TimelineRow } from '../../../components/TimelineRow';
+import { AppText } from '../../../components/content/AppText';
+import { Card } from '../../../components/layout/Card';
+import { SectionLabel } from '../../../components/layout/SectionLabel';
+import { TimelineRow } from '../../../components/timeline/TimelineRow';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';

@@ -6,10 +6,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
-import { Touchable } from '../../../components/Touchable';
+import { AppText } from '../../../components/content/AppText';
+import { Icon } from '../../../components/content/Icon';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Touchable } from '../../../components/controls/Touchable';
 import {
   addMonths,
   getMonthEnd,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { DayCell } from '../../../components/DayCell';
+import { AppText } from '../../../components/content/AppText';
+import { DayCell } from '../../../components/calendar/DayCell';
 import { groupIntoWeeks, listWeekdays } from '../../../domain/time/calendarMonth';
 import type { DayStatus } from '../../../domain/history/dayStatus';
 import { useFormatter } from '../../../hooks/useFormatter';

@@ -3,10 +3,10 @@ import union from 'lodash/union';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '../../../components/Chip';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { Divider } from '../../../components/Divider';
-import { Sheet } from '../../../components/Sheet';
+import { Chip } from '../../../components/controls/Chip';
+import { ChipGroup } from '../../../components/controls/ChipGroup';
+import { Divider } from '../../../components/layout/Divider';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { getYear, listMonthStarts } from '../../../domain/time/calendarMonth';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';

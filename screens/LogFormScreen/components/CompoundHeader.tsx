@@ -2,11 +2,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { RadioRowGroup } from '../../../components/RadioRowGroup';
-import { Sheet, SHEET_ROWS_STYLE } from '../../../components/Sheet';
-import { Touchable } from '../../../components/Touchable';
+import { AppText } from '../../../components/content/AppText';
+import { Icon } from '../../../components/content/Icon';
+import { RadioRowGroup } from '../../../components/rows/RadioRowGroup';
+import { Sheet, SHEET_ROWS_STYLE } from '../../../components/overlays/Sheet';
+import { Touchable } from '../../../components/controls/Touchable';
 import { findLatestLog, type LogIndex } from '../../../domain/logs/logIndex';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';

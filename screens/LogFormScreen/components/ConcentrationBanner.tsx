@@ -1,4 +1,4 @@
-import { Banner } from '../../../components/Banner';
+import { Banner } from '../../../components/feedback/Banner';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { Compound } from '../../../types/compound';
 

@@ -4,11 +4,11 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { RadioRow } from '../../../components/RadioRow';
-import { describeRow, RowContent } from '../../../components/RowContent';
-import { Touchable } from '../../../components/Touchable';
+import { AppText } from '../../../components/content/AppText';
+import { Icon } from '../../../components/content/Icon';
+import { RadioRow } from '../../../components/rows/RadioRow';
+import { describeRow, RowContent } from '../../../components/rows/RowContent';
+import { Touchable } from '../../../components/controls/Touchable';
 import { getSlotDate, getSlotId, toSlotReference } from '../../../domain/schedules/slots';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';

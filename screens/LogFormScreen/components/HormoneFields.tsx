@@ -1,10 +1,10 @@
 import { type Ref } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { FieldError } from '../../../components/FieldError';
-import { FieldPair, usePairedFieldStyle } from '../../../components/FieldPair';
-import { MethodFields } from '../../../components/MethodFields';
-import { TextField, type TextFieldHandle } from '../../../components/TextField';
+import { Banner } from '../../../components/feedback/Banner';
+import { FieldError } from '../../../components/fields/FieldError';
+import { FieldPair, usePairedFieldStyle } from '../../../components/fields/FieldPair';
+import { MethodFields } from '../../../components/compoundFields/MethodFields';
+import { TextField, type TextFieldHandle } from '../../../components/fields/TextField';
 import { HORMONE_UNIT } from '../../../constants/presets';
 import type { LogDraft } from '../../../domain/logs/logDraft';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';

@@ -4,10 +4,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
-import { RowGroup } from '../../../components/RowGroup';
-import { StackScreen } from '../../../components/StackScreen';
+import { Card } from '../../../components/layout/Card';
+import { IconButton } from '../../../components/controls/IconButton';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { StackScreen } from '../../../components/layout/StackScreen';
 import { useDeleteLog } from '../../../hooks/useDeleteLog';
 import { SPACING } from '../../../theme/metrics';
 import type { InjectionLog } from '../../../types/injectionLog';

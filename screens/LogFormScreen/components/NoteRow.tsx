@@ -3,8 +3,8 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Row } from '../../../components/Row';
-import { TextField } from '../../../components/TextField';
+import { Row } from '../../../components/rows/Row';
+import { TextField } from '../../../components/fields/TextField';
 import { MAX_NOTE_LENGTH } from '../../../constants/limits';
 import { SPACING } from '../../../theme/metrics';
 import type { UpdateLogDraft } from '../useLogDraft';

@@ -1,8 +1,8 @@
 import union from 'lodash/union';
 import { memo, type Ref, useState } from 'react';
 
-import { SelectField } from '../../../components/SelectField';
-import { TextField, type TextFieldHandle } from '../../../components/TextField';
+import { SelectField } from '../../../components/fields/SelectField';
+import { TextField, type TextFieldHandle } from '../../../components/fields/TextField';
 import { MAX_AMOUNT_LENGTH } from '../../../constants/limits';
 import { PEPTIDE_UNITS } from '../../../constants/presets';
 import type { LogDraft } from '../../../domain/logs/logDraft';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { FieldError } from '../../../components/FieldError';
+import { Button } from '../../../components/controls/Button';
+import { FieldError } from '../../../components/fields/FieldError';
 import type { InjectionLog, InjectionLogInput } from '../../../types/injectionLog';
 import { useSaveLog } from '../useSaveLog';
 import type { SlotSelection } from '../useSlotSelection';

@@ -2,11 +2,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText } from '../../../components/content/AppText';
 import { SitePickerSheet } from '../../../components/body/SitePickerSheet';
 import { SiteThumbnail } from '../../../components/body/SiteThumbnail';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
+import { Card } from '../../../components/layout/Card';
+import { Icon } from '../../../components/content/Icon';
 import type { LogIndex } from '../../../domain/logs/logIndex';
 import { getSiteLastUsedAt, suggestSite } from '../../../domain/sites/rotation';
 import { useAppState } from '../../../hooks/useAppStore';

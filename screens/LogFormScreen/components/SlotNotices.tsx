@@ -1,5 +1,5 @@
-import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
+import { AppText } from '../../../components/content/AppText';
+import { Banner } from '../../../components/feedback/Banner';
 import { countDaysBetween, getLocalDate } from '../../../domain/time/localTime';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';

@@ -2,7 +2,7 @@ import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Line, Rect } from 'react-native-svg';
 
-import { AppText } from '../../../components/AppText';
+import { AppText } from '../../../components/content/AppText';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useTheme } from '../../../theme/themeContext';
 import { COLUMN_MAX_FONT_SCALE } from '../../../theme/typography';

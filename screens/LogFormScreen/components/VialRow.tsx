@@ -3,11 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { RadioRow } from '../../../components/RadioRow';
-import { Row } from '../../../components/Row';
-import { RowGroup } from '../../../components/RowGroup';
-import { Sheet, SHEET_ROWS_STYLE } from '../../../components/Sheet';
+import { Button } from '../../../components/controls/Button';
+import { RadioRow } from '../../../components/rows/RadioRow';
+import { Row } from '../../../components/rows/Row';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { Sheet, SHEET_ROWS_STYLE } from '../../../components/overlays/Sheet';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../utils/joinDetails';

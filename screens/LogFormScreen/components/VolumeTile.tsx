@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { usePairedFieldStyle } from '../../../components/FieldPair';
+import { AppText } from '../../../components/content/AppText';
+import { usePairedFieldStyle } from '../../../components/fields/FieldPair';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SIZES, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/themeContext';

@@ -2,9 +2,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DateTimePickerPrompt } from '../../../components/DateTimePickerPrompt';
-import { FieldError } from '../../../components/FieldError';
-import { Row } from '../../../components/Row';
+import { DateTimePickerPrompt } from '../../../components/fields/DateTimePickerPrompt';
+import { FieldError } from '../../../components/fields/FieldError';
+import { Row } from '../../../components/rows/Row';
 import { getLocalDate, getLocalTime, resolveLocalTime } from '../../../domain/time/localTime';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';

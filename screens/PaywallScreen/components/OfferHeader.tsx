@@ -4,9 +4,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppLogo } from '../../../components/AppLogo';
-import { AppText } from '../../../components/AppText';
-import { IconHeading } from '../../../components/IconHeading';
+import { AppLogo } from '../../../components/content/AppLogo';
+import { AppText } from '../../../components/content/AppText';
+import { IconHeading } from '../../../components/content/IconHeading';
 import { SPACING } from '../../../theme/metrics';
 
 const LOGO_SIZE = 64;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 
 type OfferLinksProps = { isRestoring: boolean; isDisabled: boolean; onRestore(): void };
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner } from '../../../components/Banner';
+import { Banner } from '../../../components/feedback/Banner';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { TransactionOutcome } from '../useTransaction';
 

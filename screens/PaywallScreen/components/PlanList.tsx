@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText } from '../../../components/content/AppText';
 import type { Plan, PlanId } from '../../../services/billing';
 import { SPACING } from '../../../theme/metrics';
 import { formatRenewalTerms } from '../planText';

@@ -3,10 +3,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
+import { AppText } from '../../../components/content/AppText';
+import { Badge } from '../../../components/content/Badge';
+import { Icon } from '../../../components/content/Icon';
+import { Touchable } from '../../../components/controls/Touchable';
 import type { Plan } from '../../../services/billing';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RADIUS, SIZES, SPACING } from '../../../theme/metrics';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AppLogo } from '../../../components/AppLogo';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { StackScreen } from '../../../components/StackScreen';
+import { AppLogo } from '../../../components/content/AppLogo';
+import { Button } from '../../../components/controls/Button';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { StackScreen } from '../../../components/layout/StackScreen';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useSubscriptionManagement } from '../../../hooks/useSubscriptionManagement';
 

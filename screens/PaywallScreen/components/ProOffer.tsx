@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { StackScreen } from '../../../components/StackScreen';
+import { Banner } from '../../../components/feedback/Banner';
+import { Button } from '../../../components/controls/Button';
+import { StackScreen } from '../../../components/layout/StackScreen';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { RootStackParamList } from '../../../navigation/routes';
 import type { PlanId } from '../../../services/billing';

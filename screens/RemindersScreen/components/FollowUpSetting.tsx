@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { SectionLabel } from '../../../components/SectionLabel';
+import { AppText } from '../../../components/content/AppText';
+import { Card } from '../../../components/layout/Card';
+import { ChipGroup } from '../../../components/controls/ChipGroup';
+import { SectionLabel } from '../../../components/layout/SectionLabel';
 import { MINUTE_MS } from '../../../constants/time';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';

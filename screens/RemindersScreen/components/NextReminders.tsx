@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Row } from '../../../components/Row';
-import { RowGroup } from '../../../components/RowGroup';
-import { SectionLabel } from '../../../components/SectionLabel';
+import { AppText } from '../../../components/content/AppText';
+import { Row } from '../../../components/rows/Row';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { SectionLabel } from '../../../components/layout/SectionLabel';
 import { getLocalDate } from '../../../domain/time/localTime';
 import {
   findLastCoveredReminder,

@@ -5,10 +5,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { IconTile } from '../../../components/IconTile';
+import { AppText } from '../../../components/content/AppText';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
+import { IconTile } from '../../../components/content/IconTile';
 import { useAppState, useAppStore } from '../../../hooks/useAppStore';
 import { useSnackbar } from '../../../hooks/useSnackbar';
 import { useSubmitWithSnackbar } from '../../../hooks/useSubmit';

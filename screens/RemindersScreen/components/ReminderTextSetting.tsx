@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { AppLogo } from '../../../components/AppLogo';
-import { AppText } from '../../../components/AppText';
-import { RowGroup } from '../../../components/RowGroup';
-import { SectionLabel } from '../../../components/SectionLabel';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { AppLogo } from '../../../components/content/AppLogo';
+import { AppText } from '../../../components/content/AppText';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { SectionLabel } from '../../../components/layout/SectionLabel';
+import { SwitchRow } from '../../../components/rows/SwitchRow';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSubmitWithSnackbar } from '../../../hooks/useSubmit';

@@ -5,8 +5,8 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { Row } from '../../../components/Row';
-import { RowGroup } from '../../../components/RowGroup';
+import { Row } from '../../../components/rows/Row';
+import { RowGroup } from '../../../components/rows/RowGroup';
 import { useActions, useAppState, useServices } from '../../../hooks/useAppStore';
 import { useSnackbar } from '../../../hooks/useSnackbar';
 import { useSubmitWithSnackbar } from '../../../hooks/useSubmit';

@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { RowContent } from '../../../components/RowContent';
-import { RowGroup } from '../../../components/RowGroup';
-import { Touchable } from '../../../components/Touchable';
+import { RowContent } from '../../../components/rows/RowContent';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { Touchable } from '../../../components/controls/Touchable';
 
 export function AddCompoundRow({ onPress }: { onPress(): void }) {
   const { t } = useTranslation();

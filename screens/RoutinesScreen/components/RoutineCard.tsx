@@ -4,11 +4,11 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { IconTile } from '../../../components/IconTile';
+import { AppText } from '../../../components/content/AppText';
+import { Badge } from '../../../components/content/Badge';
+import { Card } from '../../../components/layout/Card';
+import { Icon } from '../../../components/content/Icon';
+import { IconTile } from '../../../components/content/IconTile';
 import { isPlaceholderCompound } from '../../../domain/compounds/placeholderCompounds';
 import { getScheduleState } from '../../../domain/schedules/timing';
 import { useFormatter } from '../../../hooks/useFormatter';

@@ -1,6 +1,6 @@
 import Syringe from 'lucide-react-native/icons/syringe';
 
-import { ActionSheet } from '../../../components/ActionSheet';
+import { ActionSheet } from '../../../components/overlays/ActionSheet';
 import { listPendingSlots } from '../../../domain/schedules/slotStatus';
 import { getScheduleState } from '../../../domain/schedules/timing';
 import { useFormatter } from '../../../hooks/useFormatter';

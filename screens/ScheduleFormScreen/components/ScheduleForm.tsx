@@ -2,12 +2,12 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import { useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { FieldError } from '../../../components/FieldError';
-import { IconHeading } from '../../../components/IconHeading';
-import { Note } from '../../../components/Note';
-import { StackScreen } from '../../../components/StackScreen';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
+import { FieldError } from '../../../components/fields/FieldError';
+import { IconHeading } from '../../../components/content/IconHeading';
+import { Note } from '../../../components/content/Note';
+import { StackScreen } from '../../../components/layout/StackScreen';
 import { TimingFields } from '../../../components/timingFields/TimingFields';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { formatSchedule } from '../../../utils/scheduleText';

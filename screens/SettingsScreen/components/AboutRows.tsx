@@ -4,8 +4,8 @@ import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '../../../components/Row';
-import { RowGroup } from '../../../components/RowGroup';
+import { Row } from '../../../components/rows/Row';
+import { RowGroup } from '../../../components/rows/RowGroup';
 
 export function AboutRows() {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { SwitchRow } from '../../../components/SwitchRow';
+import { SwitchRow } from '../../../components/rows/SwitchRow';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
 import { useSnackbar } from '../../../hooks/useSnackbar';
 import { useSubmitWithSnackbar } from '../../../hooks/useSubmit';

@@ -3,8 +3,8 @@ import Languages from 'lucide-react-native/icons/languages';
 import Palette from 'lucide-react-native/icons/palette';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '../../../components/Row';
-import { RowGroup } from '../../../components/RowGroup';
+import { Row } from '../../../components/rows/Row';
+import { RowGroup } from '../../../components/rows/RowGroup';
 import { LANGUAGE_NAMES } from '../../../constants/languageNames';
 import { useAppState } from '../../../hooks/useAppStore';
 

@@ -4,8 +4,8 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { ActivityIndicator } from 'react-native';
 
-import { Row } from '../../../components/Row';
-import { RowGroup } from '../../../components/RowGroup';
+import { Row } from '../../../components/rows/Row';
+import { RowGroup } from '../../../components/rows/RowGroup';
 import { getLocalDate } from '../../../domain/time/localTime';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';

@@ -1,10 +1,10 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppLogo } from '../../../components/AppLogo';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
+import { AppLogo } from '../../../components/content/AppLogo';
+import { AppText } from '../../../components/content/AppText';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
 import { SIZES, SPACING } from '../../../theme/metrics';
 
 /** Below this width the button wraps onto a line of its own. */

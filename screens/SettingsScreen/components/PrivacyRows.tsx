@@ -4,9 +4,9 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '../../../components/Row';
-import { RowGroup } from '../../../components/RowGroup';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { Row } from '../../../components/rows/Row';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { SwitchRow } from '../../../components/rows/SwitchRow';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useSetting } from '../../../hooks/useSetting';
 import type { AppState } from '../../../store/appState';

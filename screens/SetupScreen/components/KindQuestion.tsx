@@ -5,10 +5,10 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { IconTile } from '../../../components/IconTile';
-import { Touchable } from '../../../components/Touchable';
+import { AppText } from '../../../components/content/AppText';
+import { Icon } from '../../../components/content/Icon';
+import { IconTile } from '../../../components/content/IconTile';
+import { Touchable } from '../../../components/controls/Touchable';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RADIUS, SIZES, SPACING } from '../../../theme/metrics';
 import type { CompoundKind } from '../../../types/compound';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { useAppState } from '../../../hooks/useAppStore';
 
 /** Shows only on a phone without compounds. */

@@ -6,10 +6,10 @@ import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
-import { Card } from '../../../components/Card';
-import { Divider } from '../../../components/Divider';
-import { Icon } from '../../../components/Icon';
-import { SectionLabel } from '../../../components/SectionLabel';
+import { Card } from '../../../components/layout/Card';
+import { Divider } from '../../../components/layout/Divider';
+import { Icon } from '../../../components/content/Icon';
+import { SectionLabel } from '../../../components/layout/SectionLabel';
 import type { SiteSummary } from '../../../domain/sites/siteList';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { MOTION_MS, RADIUS, SIZES, SPACING } from '../../../theme/metrics';

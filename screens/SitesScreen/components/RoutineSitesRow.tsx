@@ -2,7 +2,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 
 import { MultiSitePickerSheet } from '../../../components/body/SitePickerSheet';
-import { Row } from '../../../components/Row';
+import { Row } from '../../../components/rows/Row';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { Compound } from '../../../types/compound';
 

@@ -8,7 +8,7 @@ import Power from 'lucide-react-native/icons/power';
 import PowerOff from 'lucide-react-native/icons/power-off';
 import Trash from 'lucide-react-native/icons/trash';
 
-import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
+import { ActionSheet, type SheetAction } from '../../../components/overlays/ActionSheet';
 import type { SiteSummary } from '../../../domain/sites/siteList';
 import { useDeleteSite } from '../../../hooks/useDeleteSite';
 import { useFormatter } from '../../../hooks/useFormatter';

@@ -2,10 +2,10 @@ import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
-import { Switch } from '../../../components/Switch';
-import { Touchable } from '../../../components/Touchable';
+import { AppText } from '../../../components/content/AppText';
+import { Badge } from '../../../components/content/Badge';
+import { Switch } from '../../../components/controls/Switch';
+import { Touchable } from '../../../components/controls/Touchable';
 import type { SiteSummary } from '../../../domain/sites/siteList';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SPACING } from '../../../theme/metrics';

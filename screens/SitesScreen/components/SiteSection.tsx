@@ -1,5 +1,5 @@
-import { RowGroup } from '../../../components/RowGroup';
-import { SectionLabel } from '../../../components/SectionLabel';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { SectionLabel } from '../../../components/layout/SectionLabel';
 import type { SiteSummary } from '../../../domain/sites/siteList';
 import { SiteRow, type SiteRowCallbacks } from './SiteRow';
 

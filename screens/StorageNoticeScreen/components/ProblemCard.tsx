@@ -4,9 +4,9 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { IconHeading } from '../../../components/IconHeading';
+import { AppText } from '../../../components/content/AppText';
+import { Card } from '../../../components/layout/Card';
+import { IconHeading } from '../../../components/content/IconHeading';
 import { isBlocking } from '../../../store/persistence/storageProblems';
 import { SPACING } from '../../../theme/metrics';
 import type { ProblemGroup } from '../problemGroups';

@@ -1,8 +1,8 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { FieldError } from '../../../components/FieldError';
+import { Button } from '../../../components/controls/Button';
+import { FieldError } from '../../../components/fields/FieldError';
 import { useActions } from '../../../hooks/useAppStore';
 import { useSubmit } from '../../../hooks/useSubmit';
 import type { ProblemGroup } from '../problemGroups';

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { FieldError } from '../../../components/FieldError';
+import { Button } from '../../../components/controls/Button';
+import { FieldError } from '../../../components/fields/FieldError';
 import { useActions } from '../../../hooks/useAppStore';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useSubmit } from '../../../hooks/useSubmit';

@@ -3,7 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Syringe from 'lucide-react-native/icons/syringe';
 
-import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
+import { ActionSheet, type SheetAction } from '../../../components/overlays/ActionSheet';
 import type { DueItem } from '../../../domain/history/today';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';

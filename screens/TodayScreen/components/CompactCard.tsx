@@ -4,11 +4,11 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { IconTile } from '../../../components/IconTile';
-import { Touchable } from '../../../components/Touchable';
+import { AppText } from '../../../components/content/AppText';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
+import { IconTile } from '../../../components/content/IconTile';
+import { Touchable } from '../../../components/controls/Touchable';
 import type { CompoundSummary, DueItem } from '../../../domain/history/today';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SPACING } from '../../../theme/metrics';

@@ -1,8 +1,8 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../components/EmptyState';
-import { TimelineRow } from '../../../components/TimelineRow';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { TimelineRow } from '../../../components/timeline/TimelineRow';
 import { useToday } from '../../../hooks/useToday';
 import type { LocalDate } from '../../../types/fields';
 import { useDayEntries } from '../useDayEntries';

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '../../../components/controls/IconButton';
 import { useHasCompound } from '../../../hooks/useHasCompound';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
 

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import type { TodayPlan } from '../../../domain/history/today';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
 

@@ -5,7 +5,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import { type ComponentProps, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../../components/Banner';
+import { Banner } from '../../../components/feedback/Banner';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
 import { useSubmitWithSnackbar } from '../../../hooks/useSubmit';
 import type { Notice } from '../selectNotices';

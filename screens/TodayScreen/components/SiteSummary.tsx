@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText } from '../../../components/content/AppText';
 import { SiteThumbnail } from '../../../components/body/SiteThumbnail';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { createThemedStyles } from '../../../theme/createThemedStyles';

@@ -1,8 +1,8 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { AppText } from '../../../components/content/AppText';
+import { Icon } from '../../../components/content/Icon';
 import { SIZES, SPACING } from '../../../theme/metrics';
 
 export function SnoozeNote({ text }: { text: string | null | undefined }) {

@@ -3,8 +3,8 @@ import { Children, type PropsWithChildren, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import { SectionLabel } from '../../../components/SectionLabel';
-import { TimelineRow } from '../../../components/TimelineRow';
+import { SectionLabel } from '../../../components/layout/SectionLabel';
+import { TimelineRow } from '../../../components/timeline/TimelineRow';
 import { toSlotReference } from '../../../domain/schedules/slots';
 import { type CompoundSummary, type DueItem, URGENCIES } from '../../../domain/history/today';
 import { useAppState } from '../../../hooks/useAppStore';

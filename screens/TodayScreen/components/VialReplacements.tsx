@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { Banner } from '../../../components/Banner';
+import { Banner } from '../../../components/feedback/Banner';
 import { listVialsToReplace } from '../../../domain/history/today';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';

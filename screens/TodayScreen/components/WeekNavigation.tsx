@@ -3,8 +3,8 @@ import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
+import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
 import { DAYS_PER_WEEK } from '../../../constants/time';
 import { addDays } from '../../../domain/time/localTime';
 import { useToday } from '../../../hooks/useToday';

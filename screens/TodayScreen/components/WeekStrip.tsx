@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { DayCell } from '../../../components/DayCell';
+import { DayCell } from '../../../components/calendar/DayCell';
 import { DAYS_PER_WEEK } from '../../../constants/time';
 import { addDays } from '../../../domain/time/localTime';
 import { getWeekStartDate } from '../../../domain/history/today';

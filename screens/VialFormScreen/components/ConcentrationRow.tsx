@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 
-import { Row } from '../../../components/Row';
+import { Row } from '../../../components/rows/Row';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useFormatter } from '../../../hooks/useFormatter';

@@ -1,8 +1,8 @@
 import Syringe from 'lucide-react-native/icons/syringe';
 
-import { Row } from '../../../components/Row';
-import { RowGroup } from '../../../components/RowGroup';
-import { SelectField } from '../../../components/SelectField';
+import { Row } from '../../../components/rows/Row';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { SelectField } from '../../../components/fields/SelectField';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { Compound } from '../../../types/compound';
 import { ConcentrationRow } from './ConcentrationRow';

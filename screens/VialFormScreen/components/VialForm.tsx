@@ -1,14 +1,14 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { DateRow } from '../../../components/DateRow';
-import { FieldError } from '../../../components/FieldError';
-import { RowGroup } from '../../../components/RowGroup';
-import { SectionLabel } from '../../../components/SectionLabel';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { StackScreen } from '../../../components/StackScreen';
-import { TextField } from '../../../components/TextField';
+import { Button } from '../../../components/controls/Button';
+import { DateRow } from '../../../components/rows/DateRow';
+import { FieldError } from '../../../components/fields/FieldError';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { SectionLabel } from '../../../components/layout/SectionLabel';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
+import { StackScreen } from '../../../components/layout/StackScreen';
+import { TextField } from '../../../components/fields/TextField';
 import { useToday } from '../../../hooks/useToday';
 import { useVialForm, type VialFormOptions } from '../useVialForm';
 import { VialCompoundFields } from './VialCompoundFields';

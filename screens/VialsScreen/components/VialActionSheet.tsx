@@ -7,7 +7,7 @@ import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import compact from 'lodash/compact';
 
-import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
+import { ActionSheet, type SheetAction } from '../../../components/overlays/ActionSheet';
 import type { VialStatus } from '../../../domain/supplies/vials';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionLabel } from '../../../components/SectionLabel';
+import { SectionLabel } from '../../../components/layout/SectionLabel';
 import type { VialStatus } from '../../../domain/supplies/vials';
 import { SIZES, SPACING } from '../../../theme/metrics';
 import { VialListItem } from './VialListItem';

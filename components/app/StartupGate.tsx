@@ -1,0 +1,24 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { type PropsWithChildren, useEffect } from 'react';
+
+import { useAppState } from '../../hooks/useAppStore';
+import { FONT_SOURCES } from '../../theme/fonts';
+import { LoadFailure } from './LoadFailure';
+
+/**
+ * Hides the splash screen, which the entry point keeps open, once the fonts and the records have
+ * settled. They load in parallel.
+ */
+export function StartupGate({ children }: PropsWithChildren) {
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const loadStatus = useAppState((state) => state.loadStatus);
+  const hasSettled = (areFontsLoaded || fontError !== null) && loadStatus !== 'loading';
+
+  useEffect(() => {
+    if (hasSettled) void SplashScreen.hideAsync();
+  }, [hasSettled]);
+
+  if (!hasSettled) return null;
+  return loadStatus === 'failed' ? <LoadFailure /> : children;
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import type { ColorToken } from '../../theme/colors';
+import { useTheme } from '../../theme/themeContext';
+
+type TouchableProps = Omit<PressableProps, 'style' | 'children'> & {
+  fill?: ColorToken;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+};
+
+/** The base of every control. A press tints the surface beneath the text, which never fades. */
+export function Touchable({
+  role = 'button',
+  fill = 'transparent',
+  style,
+  children,
+  ...pressableProps
+}: TouchableProps) {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      {...pressableProps}
+      role={role}
+      style={[styles.surface, { backgroundColor: colors[fill] }, style]}
+    >
+      {({ pressed }) => (
+        <>
+          {pressed && <View style={[styles.overlay, { backgroundColor: colors.pressedOverlay }]} />}
+          {children}
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { overflow: 'hidden' },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

@@ -1,0 +1,129 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useTranslation } from 'react-i18next';
+import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import PickerSelect from 'react-native-picker-select';
+
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/themeContext';
+import { useNeutralFill } from '../../theme/tones';
+import { AppText } from '../content/AppText';
+import { FieldError } from './FieldError';
+import { Icon } from '../content/Icon';
+import type { SingleChoiceProps } from '../controls/option';
+
+type SelectFieldProps<Value> = Omit<SingleChoiceProps<Value>, 'accessibilityLabel'> & {
+  label: string;
+  /** Shown while no option has `value`. */
+  placeholder?: string;
+  error?: string | null;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Draws the field itself and lays the phone's picker over it as a transparent touch target. */
+export function SelectField<Value extends string | number | null>({
+  label,
+  options,
+  value,
+  onChange,
+  placeholder,
+  error,
+  style,
+}: SelectFieldProps<Value>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const pickerStyles = usePickerStyles();
+  const { colors, colorScheme } = useTheme();
+  const fill = useNeutralFill();
+  const selectedOption = options.find((option) => option.value === value);
+  const valueLabel = selectedOption?.label ?? placeholder ?? t('ui.choose');
+
+  // The library also calls this when `value` or `items` change, which is no choice of the user's.
+  function handleValueChange(itemValue: string) {
+    const option = options.find((candidate) => String(candidate.value) === itemValue);
+    if (option && option.value !== value) onChange(option.value);
+  }
+
+  return (
+    <View style={[styles.field, style]}>
+      <View style={[styles.box, { backgroundColor: colors[fill] }, error ? styles.invalid : null]}>
+        <View aria-hidden style={styles.texts}>
+          <AppText variant="caption" color="textSecondary">
+            {label}
+          </AppText>
+          <AppText weight="semibold" color={selectedOption ? 'text' : 'textSecondary'}>
+            {valueLabel}
+          </AppText>
+        </View>
+        <Icon icon={ChevronDown} color="textSecondary" size={SIZES.smallIcon} />
+        <PickerSelect
+          items={options.map((option) => ({
+            key: String(option.value),
+            value: String(option.value),
+            label: option.label,
+          }))}
+          value={selectedOption ? String(selectedOption.value) : ''}
+          placeholder={selectedOption ? {} : { label: valueLabel, value: '' }}
+          onValueChange={handleValueChange}
+          doneText={t('ui.done')}
+          darkTheme={colorScheme === 'dark'}
+          fixAndroidTouchableBug
+          touchableWrapperProps={{
+            style: StyleSheet.absoluteFill,
+            ...describeIosTarget(label, valueLabel),
+          }}
+          pickerProps={{ accessibilityLabel: label, prompt: label }}
+          style={pickerStyles}
+        >
+          <View />
+        </PickerSelect>
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+/** On iOS a wrapper opens the picker. On Android the picker itself is the control. */
+const describeIosTarget = (label: string, valueLabel: string) =>
+  Platform.select({
+    ios: {
+      role: 'button',
+      accessibilityLabel: label,
+      accessibilityValue: { text: valueLabel },
+    } as const,
+  });
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: SPACING.xs },
+  box: {
+    flexGrow: 1,
+    minHeight: SIZES.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg - SIZES.selectedBorder,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.field,
+    borderWidth: SIZES.selectedBorder,
+    borderColor: colors.transparent,
+  },
+  invalid: { borderColor: colors.danger },
+  texts: { flex: 1 },
+}));
+
+const usePickerStyles = createThemedStyles((colors) => ({
+  viewContainer: { ...StyleSheet.absoluteFill },
+  // Without this, the container swallows the tap on iOS.
+  inputIOSContainer: { pointerEvents: 'none' },
+  headlessAndroidContainer: { flex: 1 },
+  // TalkBack skips a view whose opacity is 0.
+  headlessAndroidPicker: { opacity: 0.01 },
+  inputWeb: { flex: 1, opacity: 0 },
+  chevronContainer: { opacity: 0 },
+  modalViewMiddle: { backgroundColor: colors.panel, borderTopColor: colors.divider },
+  modalViewMiddleDark: { backgroundColor: colors.panel, borderTopColor: colors.divider },
+  modalViewBottom: { backgroundColor: colors.card },
+  modalViewBottomDark: { backgroundColor: colors.card },
+  done: { color: colors.primary },
+  doneDark: { color: colors.primary },
+}));

@@ -1,0 +1,12 @@
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { createThemedStyles } from '../../theme/createThemedStyles';
+
+export function Divider({ style }: { style?: StyleProp<ViewStyle> }) {
+  const styles = useStyles();
+  return <View style={[styles.divider, style]} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  divider: { height: 1, backgroundColor: colors.divider },
+}));

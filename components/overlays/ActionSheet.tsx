@@ -1,0 +1,87 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { RADIUS, SPACING } from '../../theme/metrics';
+import type { Tone } from '../../theme/tones';
+import { AppText } from '../content/AppText';
+import { Divider } from '../layout/Divider';
+import type { IconComponent } from '../content/Icon';
+import { IconTile } from '../content/IconTile';
+import { Sheet } from './Sheet';
+import { Touchable } from '../controls/Touchable';
+
+/** In a shorter window the icon would push actions out of view. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 640;
+
+export type SheetAction = {
+  label: string;
+  icon: IconComponent;
+  tone?: Tone;
+  onPress(): void;
+};
+
+type ActionSheetProps = {
+  isOpen: boolean;
+  /** Also called before the `onPress` of an action. */
+  onClose(): void;
+  title: string;
+  subtitle?: string;
+  icon?: IconComponent;
+  actions: readonly SheetAction[];
+};
+
+export function ActionSheet({ isOpen, onClose, title, subtitle, icon, actions }: ActionSheetProps) {
+  const hasRoomForIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} isTitleHidden>
+      <View style={styles.header}>
+        {icon && hasRoomForIcon && <IconTile icon={icon} tone="primary" size="large" />}
+        <View>
+          <AppText role="heading" variant="heading" align="center">
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="textSecondary" align="center">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+      </View>
+      <Divider style={styles.divider} />
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <Touchable
+            key={action.label}
+            onPress={() => {
+              onClose();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <IconTile icon={action.icon} tone={action.tone ?? 'primary'} size="small" />
+            <AppText
+              variant="cardTitle"
+              color={action.tone === 'danger' ? 'danger' : 'text'}
+              style={styles.label}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: SPACING.md, paddingBottom: SPACING.xs },
+  divider: { marginHorizontal: SPACING.sm },
+  actions: { gap: SPACING.xs },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.card,
+  },
+  label: { flex: 1 },
+});
