@@ -3,7 +3,7 @@ import { toSlotReference } from '../domain/schedules/slots';
 import { findById } from '../store/recordLists';
 import { selectToday } from '../store/selectors';
 import type { TrackedSlot } from '../types/slot';
-import { formatNearbyTime } from '../utils/formatNearbyTime';
+import { formatNearbyTime } from '../utils/format/formatNearbyTime';
 import { useAppStore } from './useAppStore';
 import { useFormatter } from './useFormatter';
 import { useSnackbar } from './useSnackbar';

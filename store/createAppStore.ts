@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { AppServices } from '../services/appServices';
-import { createI18n } from '../utils/i18n';
+import { createI18n } from '../utils/i18n/i18n';
 import type { AppState } from './appState';
 import { createAppActions } from './createAppActions';
 import { createInitialState } from './initialState';

@@ -7,8 +7,8 @@ import { getSlotId } from '../domain/schedules/slots';
 import type { SlotContext } from '../domain/schedules/slotStatus';
 import type { LocalDate } from '../types/fields';
 import type { Schedule } from '../types/schedule';
-import { resolveDisplayOptions } from '../utils/displayOptions';
-import { createFormatter, type Formatter } from '../utils/formatter';
+import { resolveDisplayOptions } from '../utils/i18n/displayOptions';
+import { createFormatter, type Formatter } from '../utils/format/formatter';
 import type { AppState } from './appState';
 import { hasUnacknowledgedLogLoss } from './persistence/storageProblems';
 

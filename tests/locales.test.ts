@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 
 import { LANGUAGES } from '../types/settings';
-import { createI18n } from '../utils/i18n';
+import { createI18n } from '../utils/i18n/i18n';
 
 const MAX_TAB_LABEL_LENGTH = 9;
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { type CompoundDraft, parseCompoundDraft } from '../../domain/compounds/compoundDraft';
 import { useServices } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatFieldError } from '../../utils/fieldError';
+import { formatFieldError } from '../../utils/i18n/fieldError';
 
 /** The state of the compound fields. A new compound gets one id for the life of the form. */
 export function useCompoundDraft(createDraft: () => CompoundDraft, compoundId?: string) {

@@ -9,7 +9,7 @@ import type { ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import type { Tone } from '../../theme/tones';
 import { TYPOGRAPHY } from '../../theme/typography';
-import { formatOwnConcentration } from '../../utils/vialText';
+import { formatOwnConcentration } from '../../utils/format/vialText';
 import { AppText } from '../content/AppText';
 import { Badge } from '../content/Badge';
 import { Card } from '../layout/Card';

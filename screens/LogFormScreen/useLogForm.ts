@@ -18,7 +18,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findById } from '../../store/recordLists';
 import type { InjectionLogInput } from '../../types/injectionLog';
-import { formatFieldError } from '../../utils/fieldError';
+import { formatFieldError } from '../../utils/i18n/fieldError';
 import type { LogFormStart } from './logFormStart';
 import { useLogDraft } from './useLogDraft';
 import { useSlotSelection } from './useSlotSelection';

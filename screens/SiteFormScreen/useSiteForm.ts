@@ -10,7 +10,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { Site } from '../../types/site';
-import { formatFieldError } from '../../utils/fieldError';
+import { formatFieldError } from '../../utils/i18n/fieldError';
 
 /** Without `site`, the form adds one. */
 export function useSiteForm(site: Site | undefined) {

@@ -7,9 +7,9 @@ import {
   getOverdueDurationMs,
 } from '../../domain/history/today';
 import type { LocalDate } from '../../types/fields';
-import { formatNearbyTime } from '../../utils/formatNearbyTime';
-import type { Formatter } from '../../utils/formatter';
-import { joinDetails } from '../../utils/joinDetails';
+import { formatNearbyTime } from '../../utils/format/formatNearbyTime';
+import type { Formatter } from '../../utils/format/formatter';
+import { joinDetails } from '../../utils/format/joinDetails';
 
 const INLINE = { isInline: true };
 const NO_BREAK_SPACE = '\u00a0';

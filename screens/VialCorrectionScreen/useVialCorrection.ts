@@ -10,7 +10,7 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToday } from '../../hooks/useToday';
 import type { Vial } from '../../types/vial';
-import { formatFieldError } from '../../utils/fieldError';
+import { formatFieldError } from '../../utils/i18n/fieldError';
 
 export function useVialCorrection(vial: Vial) {
   const formatter = useFormatter();

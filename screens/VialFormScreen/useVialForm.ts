@@ -21,7 +21,7 @@ import { useToday } from '../../hooks/useToday';
 import { findById } from '../../store/recordLists';
 import type { Compound } from '../../types/compound';
 import type { Vial, VialInput } from '../../types/vial';
-import { formatFieldError } from '../../utils/fieldError';
+import { formatFieldError } from '../../utils/i18n/fieldError';
 
 export type VialFormOptions = {
   editedVial: Vial | undefined;

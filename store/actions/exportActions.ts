@@ -4,8 +4,8 @@ import {
   listExportedLogs,
 } from '../../domain/export/logExport';
 import { createReport } from '../../domain/export/report';
-import { createLogCsv } from '../../utils/logCsv';
-import { createReportHtml } from '../../utils/reportHtml';
+import { createLogCsv } from '../../utils/export/logCsv';
+import { createReportHtml } from '../../utils/export/reportHtml';
 import { isBlocking } from '../persistence/storageProblems';
 import { type FractionListener, runWithProgress, yieldToUi } from '../runWithProgress';
 import { selectSlotContext, selectToday } from '../selectors';

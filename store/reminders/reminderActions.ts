@@ -6,12 +6,12 @@ import {
   planNotifications,
   type PlannedNotification,
 } from '../../domain/reminders/notificationPlan';
-import type { Formatter } from '../../utils/formatter';
+import type { Formatter } from '../../utils/format/formatter';
 import {
   composeRequest,
   composeTestRequest,
   getNotificationLabels,
-} from '../../utils/notificationText';
+} from '../../utils/format/notificationText';
 import type { LockActions } from '../actions/lockActions';
 import type { ReminderStatus } from '../appState';
 import { isReminderSyncBlocked } from '../persistence/storageProblems';

@@ -1,6 +1,6 @@
-import type { DisplayOptions } from '../../utils/displayOptions';
-import { createFormatter } from '../../utils/formatter';
-import { createI18n } from '../../utils/i18n';
+import type { DisplayOptions } from '../../utils/i18n/displayOptions';
+import { createFormatter } from '../../utils/format/formatter';
+import { createI18n } from '../../utils/i18n/i18n';
 
 /** British English with a 24-hour clock in Berlin, unless `options` differ. */
 export const buildFormatter = (options: Partial<DisplayOptions> = {}) =>

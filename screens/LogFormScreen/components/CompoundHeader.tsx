@@ -14,7 +14,7 @@ import { useToday } from '../../../hooks/useToday';
 import { findById } from '../../../store/recordLists';
 import { RADIUS, SIZES, SPACING } from '../../../theme/metrics';
 import type { Compound } from '../../../types/compound';
-import { joinDetails } from '../../../utils/joinDetails';
+import { joinDetails } from '../../../utils/format/joinDetails';
 
 type CompoundHeaderProps = {
   compound: Compound;

@@ -16,9 +16,9 @@ import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';
 import type { Compound } from '../../../types/compound';
 import type { Schedule } from '../../../types/schedule';
-import type { Formatter } from '../../../utils/formatter';
-import { joinDetails } from '../../../utils/joinDetails';
-import { formatSchedule } from '../../../utils/scheduleText';
+import type { Formatter } from '../../../utils/format/formatter';
+import { joinDetails } from '../../../utils/format/joinDetails';
+import { formatSchedule } from '../../../utils/format/scheduleText';
 
 type RoutineCardProps = {
   compound: Compound;

@@ -10,7 +10,7 @@ import { Note } from '../../../components/content/Note';
 import { StackScreen } from '../../../components/layout/StackScreen';
 import { TimingFields } from '../../../components/timingFields/TimingFields';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { formatSchedule } from '../../../utils/scheduleText';
+import { formatSchedule } from '../../../utils/format/scheduleText';
 import { type ScheduleFormProps, useScheduleForm } from '../useScheduleForm';
 
 export function ScheduleForm(props: ScheduleFormProps) {

@@ -9,7 +9,7 @@ import { Touchable } from '../../../components/controls/Touchable';
 import type { SiteSummary } from '../../../domain/sites/siteList';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SPACING } from '../../../theme/metrics';
-import { joinDetails } from '../../../utils/joinDetails';
+import { joinDetails } from '../../../utils/format/joinDetails';
 import { useLastUseText } from '../useLastUseText';
 import type { SiteCommands } from '../useSiteCommands';
 

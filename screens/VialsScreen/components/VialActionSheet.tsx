@@ -13,8 +13,8 @@ import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { findById } from '../../../store/recordLists';
-import { joinDetails } from '../../../utils/joinDetails';
-import { formatVialDates } from '../../../utils/vialText';
+import { joinDetails } from '../../../utils/format/joinDetails';
+import { formatVialDates } from '../../../utils/format/vialText';
 import { useVialCommands } from '../useVialCommands';
 
 type VialActionSheetProps = { status: VialStatus; onClose(): void };

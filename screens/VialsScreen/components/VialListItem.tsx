@@ -13,7 +13,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { selectSlotContext } from '../../../store/selectors';
 import type { LocalDate } from '../../../types/fields';
-import { formatVialDates } from '../../../utils/vialText';
+import { formatVialDates } from '../../../utils/format/vialText';
 
 type VialListItemProps = { status: VialStatus; onPress(vialId: string): void };
 

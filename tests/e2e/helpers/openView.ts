@@ -1,6 +1,6 @@
 import type { Page, ViewportSize } from '@playwright/test';
 
-import { createI18n } from '../../../utils/i18n';
+import { createI18n } from '../../../utils/i18n/i18n';
 import type { View } from '../views/view';
 import { openApp } from './openApp';
 import { extendSnackbarTimeout } from './snackbar';

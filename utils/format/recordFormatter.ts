@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 
-import { formatDecimal } from '../domain/input/decimal';
-import { getWeekdays } from '../domain/schedules/timing';
-import type { VialStatus } from '../domain/supplies/vials';
-import type { Compound } from '../types/compound';
-import type { InjectionLog } from '../types/injectionLog';
-import type { Timing } from '../types/schedule';
-import type { Site } from '../types/site';
+import { formatDecimal } from '../../domain/input/decimal';
+import { getWeekdays } from '../../domain/schedules/timing';
+import type { VialStatus } from '../../domain/supplies/vials';
+import type { Compound } from '../../types/compound';
+import type { InjectionLog } from '../../types/injectionLog';
+import type { Timing } from '../../types/schedule';
+import type { Site } from '../../types/site';
 import type { DateFormatter } from './dateFormatter';
-import type { DisplayOptions } from './displayOptions';
+import type { DisplayOptions } from '../i18n/displayOptions';
 
 const SMALLEST_VOLUME_ML = 0.01;
 

@@ -2,12 +2,12 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import { loadGerman } from '../assets/locales/de/translation';
-import { en } from '../assets/locales/en/translation';
-import { loadSpanish } from '../assets/locales/es/translation';
-import { loadFrench } from '../assets/locales/fr/translation';
-import { loadPortuguese } from '../assets/locales/pt/translation';
-import type { Language } from '../types/settings';
+import { loadGerman } from '../../assets/locales/de/translation';
+import { en } from '../../assets/locales/en/translation';
+import { loadSpanish } from '../../assets/locales/es/translation';
+import { loadFrench } from '../../assets/locales/fr/translation';
+import { loadPortuguese } from '../../assets/locales/pt/translation';
+import type { Language } from '../../types/settings';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 
-import type { ExportRecords } from '../domain/export/logExport';
-import type { Formatter } from './formatter';
+import type { ExportRecords } from '../../domain/export/logExport';
+import type { Formatter } from '../format/formatter';
 
 /** Names by id. Each is translated once, however many logs refer to it. */
 export function createNameLookups({ compounds, sites }: ExportRecords, formatter: Formatter) {

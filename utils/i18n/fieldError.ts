@@ -1,5 +1,5 @@
-import type { FieldResult } from '../domain/input/fieldValidation';
-import type { Formatter } from './formatter';
+import type { FieldResult } from '../../domain/input/fieldValidation';
+import type { Formatter } from '../format/formatter';
 
 /** The message to show under a field, or undefined where its value is accepted. */
 export function formatFieldError(

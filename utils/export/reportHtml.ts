@@ -1,13 +1,13 @@
-import { getLocalDate, toEpochDay, toWeekday } from '../domain/time/localTime';
-import type { ExportRecords } from '../domain/export/logExport';
-import type { Report, ReportRoutine } from '../domain/export/report';
-import { mapChunks, type SteppedTask } from '../domain/records/steppedTask';
-import { getScheduleState } from '../domain/schedules/timing';
-import type { LocalDate } from '../types/fields';
-import type { InjectionLog } from '../types/injectionLog';
+import { getLocalDate, toEpochDay, toWeekday } from '../../domain/time/localTime';
+import type { ExportRecords } from '../../domain/export/logExport';
+import type { Report, ReportRoutine } from '../../domain/export/report';
+import { mapChunks, type SteppedTask } from '../../domain/records/steppedTask';
+import { getScheduleState } from '../../domain/schedules/timing';
+import type { LocalDate } from '../../types/fields';
+import type { InjectionLog } from '../../types/injectionLog';
 import { createNameLookups } from './exportNames';
-import type { Formatter } from './formatter';
-import { joinDetails } from './joinDetails';
+import type { Formatter } from '../format/formatter';
+import { joinDetails } from '../format/joinDetails';
 import { type Cell, renderDocument, renderParagraph, renderRow, renderTable } from './reportMarkup';
 
 type ReportContext = Formatter & ReturnType<typeof createNameLookups> & { today: LocalDate };

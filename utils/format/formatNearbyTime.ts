@@ -1,5 +1,5 @@
-import { getLocalDate } from '../domain/time/localTime';
-import type { LocalDate } from '../types/fields';
+import { getLocalDate } from '../../domain/time/localTime';
+import type { LocalDate } from '../../types/fields';
 import type { Formatter } from './formatter';
 
 /** For the middle of a sentence: "08:30" today, otherwise "tomorrow, 08:30". */

@@ -1,13 +1,13 @@
 import memoize from 'lodash/memoize';
 
-import { type CsvCell, serializeCsv, toOffsetTimestamp } from '../domain/export/csv';
-import { formatDecimal } from '../domain/input/decimal';
-import type { ExportRecords } from '../domain/export/logExport';
-import { getSlotDate } from '../domain/schedules/slots';
-import type { SteppedTask } from '../domain/records/steppedTask';
-import type { InjectionLog } from '../types/injectionLog';
+import { type CsvCell, serializeCsv, toOffsetTimestamp } from '../../domain/export/csv';
+import { formatDecimal } from '../../domain/input/decimal';
+import type { ExportRecords } from '../../domain/export/logExport';
+import { getSlotDate } from '../../domain/schedules/slots';
+import type { SteppedTask } from '../../domain/records/steppedTask';
+import type { InjectionLog } from '../../types/injectionLog';
 import { createNameLookups } from './exportNames';
-import type { Formatter } from './formatter';
+import type { Formatter } from '../format/formatter';
 
 /** The second slot of a day is written `2027-01-04 (2)`. */
 function formatSlotKey(slotKey: string): string {

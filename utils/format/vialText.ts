@@ -1,6 +1,6 @@
-import { getLocalDate } from '../domain/time/localTime';
-import type { VialStatus } from '../domain/supplies/vials';
-import type { LocalDate } from '../types/fields';
+import { getLocalDate } from '../../domain/time/localTime';
+import type { VialStatus } from '../../domain/supplies/vials';
+import type { LocalDate } from '../../types/fields';
 import type { Formatter } from './formatter';
 
 /** "Opened 6 Dec", "Expires 27 Jan" and "Last used 25 Dec"; null where the vial has no such date. */

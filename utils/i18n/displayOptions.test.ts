@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '../constants/defaultSettings';
+import { DEFAULT_SETTINGS } from '../../constants/defaultSettings';
 import { resolveDisplayOptions } from './displayOptions';
 
 const US_LOCALE = {

@@ -1,6 +1,6 @@
 import escape from 'lodash/escape';
 
-import { COLORS } from '../theme/colors';
+import { COLORS } from '../../theme/colors';
 
 const { text, textSecondary, primary, divider, panel } = COLORS.light;
 

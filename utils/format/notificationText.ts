@@ -1,11 +1,11 @@
 import {
   TEST_NOTIFICATION_ID,
   type PlannedNotification,
-} from '../domain/reminders/notificationPlan';
-import { toSlotReference } from '../domain/schedules/slots';
-import type { NotificationLabels } from '../services/notifications';
-import type { Compound } from '../types/compound';
-import type { NotificationRequest } from '../types/notification';
+} from '../../domain/reminders/notificationPlan';
+import { toSlotReference } from '../../domain/schedules/slots';
+import type { NotificationLabels } from '../../services/notifications';
+import type { Compound } from '../../types/compound';
+import type { NotificationRequest } from '../../types/notification';
 import type { Formatter } from './formatter';
 
 export const getNotificationLabels = ({ t }: Formatter): NotificationLabels => ({

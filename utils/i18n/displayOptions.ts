@@ -1,7 +1,7 @@
-import type { DecimalSeparator } from '../domain/input/decimal';
-import type { DeviceLocale } from '../services/locale';
-import type { Weekday } from '../types/schedule';
-import { LANGUAGES, type Language, type Preferences } from '../types/settings';
+import type { DecimalSeparator } from '../../domain/input/decimal';
+import type { DeviceLocale } from '../../services/locale';
+import type { Weekday } from '../../types/schedule';
+import { LANGUAGES, type Language, type Preferences } from '../../types/settings';
 
 export type DisplayOptions = {
   language: Language;

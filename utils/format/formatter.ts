@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { createDateFormatter } from './dateFormatter';
-import type { DisplayOptions } from './displayOptions';
+import type { DisplayOptions } from '../i18n/displayOptions';
 import { createRecordFormatter } from './recordFormatter';
 
 /** All display formatting for one language, zone and set of preferences. */

@@ -1,10 +1,10 @@
 import range from 'lodash/range';
 import uniq from 'lodash/uniq';
 
-import { MINUTE_MS } from '../constants/time';
-import { toTimestamp, toWeekday } from '../domain/time/localTime';
-import { getAnchorDay, getWeekdays, listOccurrences } from '../domain/schedules/timing';
-import type { Timing } from '../types/schedule';
+import { MINUTE_MS } from '../../constants/time';
+import { toTimestamp, toWeekday } from '../../domain/time/localTime';
+import { getAnchorDay, getWeekdays, listOccurrences } from '../../domain/schedules/timing';
+import type { Timing } from '../../types/schedule';
 import type { Formatter } from './formatter';
 import { joinDetails } from './joinDetails';
 

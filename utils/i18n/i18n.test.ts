@@ -1,7 +1,7 @@
-import { loadFrench } from '../assets/locales/fr/translation';
+import { loadFrench } from '../../assets/locales/fr/translation';
 import { createI18n } from './i18n';
 
-jest.mock('../assets/locales/fr/translation', () => ({ loadFrench: jest.fn() }));
+jest.mock('../../assets/locales/fr/translation', () => ({ loadFrench: jest.fn() }));
 
 const { t } = createI18n();
 

@@ -4,9 +4,9 @@ import {
   buildPeptide,
   buildPeptideLog,
   buildTiming,
-} from '../dev/sampleData/recordBuilders';
-import { buildFormatter } from '../tests/helpers/buildFormatter';
-import { DAILY, EVERY_3_5_DAYS, TWICE_DAILY, TWICE_WEEKLY } from '../tests/helpers/slotFixtures';
+} from '../../dev/sampleData/recordBuilders';
+import { buildFormatter } from '../../tests/helpers/buildFormatter';
+import { DAILY, EVERY_3_5_DAYS, TWICE_DAILY, TWICE_WEEKLY } from '../../tests/helpers/slotFixtures';
 
 const formatter = buildFormatter();
 const commaFormatter = buildFormatter({ decimalSeparator: ',' });

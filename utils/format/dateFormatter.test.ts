@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '../constants/time';
-import { buildFormatter } from '../tests/helpers/buildFormatter';
-import { toInstantMs } from '../tests/helpers/slotFixtures';
+import { MINUTE_MS } from '../../constants/time';
+import { buildFormatter } from '../../tests/helpers/buildFormatter';
+import { toInstantMs } from '../../tests/helpers/slotFixtures';
 
 const TODAY = '2027-01-14';
 const formatter = buildFormatter();

@@ -1,7 +1,12 @@
-import { buildTiming, type TimingOptions } from '../dev/sampleData/recordBuilders';
-import { BERLIN, EVERY_3_5_DAYS, TWICE_DAILY, TWICE_WEEKLY } from '../tests/helpers/slotFixtures';
+import { buildTiming, type TimingOptions } from '../../dev/sampleData/recordBuilders';
+import {
+  BERLIN,
+  EVERY_3_5_DAYS,
+  TWICE_DAILY,
+  TWICE_WEEKLY,
+} from '../../tests/helpers/slotFixtures';
 import { createFormatter } from './formatter';
-import { createI18n } from './i18n';
+import { createI18n } from '../i18n/i18n';
 import { formatSchedule } from './scheduleText';
 
 const formatter = createFormatter(createI18n().getFixedT('en'), {

@@ -1,6 +1,6 @@
-import { buildHormone, buildPeptide, buildVial } from '../dev/sampleData/recordBuilders';
-import { buildFormatter } from '../tests/helpers/buildFormatter';
-import { toInstantMs } from '../tests/helpers/slotFixtures';
+import { buildHormone, buildPeptide, buildVial } from '../../dev/sampleData/recordBuilders';
+import { buildFormatter } from '../../tests/helpers/buildFormatter';
+import { toInstantMs } from '../../tests/helpers/slotFixtures';
 import { composeRequest, composeTestRequest, getNotificationLabels } from './notificationText';
 
 const KINDS = ['reminder', 'followUp', 'vialLow', 'vialExpiry', 'renewal'];

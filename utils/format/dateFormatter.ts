@@ -2,11 +2,11 @@ import type { TFunction } from 'i18next';
 import memoize from 'lodash/memoize';
 import { DateTime } from 'luxon';
 
-import { MINUTE_MS, MINUTES_PER_DAY } from '../constants/time';
-import { addDays, countDaysBetween, getLocalDate, getLocalTime } from '../domain/time/localTime';
-import type { LocalDate, LocalTime } from '../types/fields';
-import type { Weekday } from '../types/schedule';
-import type { DisplayOptions } from './displayOptions';
+import { MINUTE_MS, MINUTES_PER_DAY } from '../../constants/time';
+import { addDays, countDaysBetween, getLocalDate, getLocalTime } from '../../domain/time/localTime';
+import type { LocalDate, LocalTime } from '../../types/fields';
+import type { Weekday } from '../../types/schedule';
+import type { DisplayOptions } from '../i18n/displayOptions';
 
 const SUNDAY_DATE = '2024-01-07';
 
