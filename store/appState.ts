@@ -45,7 +45,8 @@ export type AppState = StoredRecords & {
   storageProblems: StorageProblem[];
   /** Advances once a minute, on every foreground and with every saved change. */
   nowMs: number;
-  timeZone: string;
+  /** The phone's zone. `selectScheduleTimeZone` gives the zone of the schedules. */
+  displayTimeZone: string;
   deviceLocale: DeviceLocale;
   reminderStatus: ReminderStatus;
   /** The user must authenticate before any record is shown. */

@@ -22,7 +22,7 @@ export const createInitialState = ({ clock, locale }: AppServices): AppState => 
   ...createEmptyRecords(),
   loadStatus: 'loading',
   nowMs: clock.getNowMs(),
-  timeZone: clock.getTimeZone(),
+  displayTimeZone: clock.getTimeZone(),
   deviceLocale: locale.getDeviceLocale(),
   reminderStatus: {
     permission: null,

@@ -36,6 +36,9 @@ function createSelector<Input, Output>(
 
 export const selectToday = (state: AppState): LocalDate => getToday(state);
 
+/** Schedules follow the phone's zone. */
+export const selectScheduleTimeZone = (state: AppState): string => state.displayTimeZone;
+
 const selectSkippedSlotIds = createSelector(
   ({ skippedSlots }) => ({ skippedSlots }),
   ({ skippedSlots }) => new Set(skippedSlots.map(getSlotId)),
@@ -45,7 +48,8 @@ const selectSkippedSlotIds = createSelector(
 export const selectSlotContext = createSelector(
   (state): SlotContext => ({
     nowMs: state.nowMs,
-    timeZone: state.timeZone,
+    scheduleTimeZone: selectScheduleTimeZone(state),
+    displayTimeZone: state.displayTimeZone,
     logIndex: state.logIndex,
     skippedSlotIds: selectSkippedSlotIds(state),
     hasLostLogs: hasUnacknowledgedLogLoss(state.storageProblems),
@@ -67,6 +71,6 @@ export type FormatterSelector = (state: AppState) => Formatter;
 
 export const createFormatterSelector = (i18n: I18n): FormatterSelector =>
   createSelector(
-    (state) => resolveDisplayOptions(state.settings, state.deviceLocale, state.timeZone),
+    (state) => resolveDisplayOptions(state.settings, state.deviceLocale, state.displayTimeZone),
     (options) => createFormatter(i18n.getFixedT(options.language), options),
   );

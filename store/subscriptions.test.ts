@@ -24,7 +24,7 @@ describe('the device', () => {
 
     expect(store.getState()).toMatchObject({
       nowMs: Date.parse('2027-01-20T12:00:00Z'),
-      timeZone: 'Asia/Tokyo',
+      displayTimeZone: 'Asia/Tokyo',
       deviceLocale: { uses24HourClock: false },
       reminderStatus: { permission: 'denied' },
     });

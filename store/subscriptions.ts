@@ -20,7 +20,7 @@ const selectPlanInputs = ({ settings, ...state }: AppState) => [
   state.snoozedSlots,
   state.logIndex,
   state.storageProblems,
-  state.timeZone,
+  state.displayTimeZone,
   settings.disclaimerAccepted,
   settings.showNamesInNotifications,
   settings.followUpMinutes,
@@ -64,7 +64,7 @@ export function subscribeToDevice({ store, services }: StoreContext, actions: Ap
     clearTimeout(tickTimer);
     tickTimer = setTimeout(
       () => {
-        store.setState({ nowMs: clock.getNowMs(), timeZone: clock.getTimeZone() });
+        store.setState({ nowMs: clock.getNowMs(), displayTimeZone: clock.getTimeZone() });
         scheduleTick();
       },
       MINUTE_MS - (clock.getNowMs() % MINUTE_MS),
@@ -75,7 +75,7 @@ export function subscribeToDevice({ store, services }: StoreContext, actions: Ap
     store.setState({
       isForeground: true,
       nowMs: clock.getNowMs(),
-      timeZone: clock.getTimeZone(),
+      displayTimeZone: clock.getTimeZone(),
       deviceLocale: locale.getDeviceLocale(),
     });
     scheduleTick();

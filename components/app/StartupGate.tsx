@@ -8,17 +8,17 @@ import { LoadFailure } from './LoadFailure';
 
 /**
  * Hides the splash screen, which the entry point keeps open, once the fonts and the records have
- * settled. They load in parallel.
+ * loaded or failed. They load in parallel.
  */
 export function StartupGate({ children }: PropsWithChildren) {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const loadStatus = useAppState((state) => state.loadStatus);
-  const hasSettled = (areFontsLoaded || fontError !== null) && loadStatus !== 'loading';
+  const isStartupComplete = (areFontsLoaded || fontError !== null) && loadStatus !== 'loading';
 
   useEffect(() => {
-    if (hasSettled) void SplashScreen.hideAsync();
-  }, [hasSettled]);
+    if (isStartupComplete) void SplashScreen.hideAsync();
+  }, [isStartupComplete]);
 
-  if (!hasSettled) return null;
+  if (!isStartupComplete) return null;
   return loadStatus === 'failed' ? <LoadFailure /> : children;
 }

@@ -6,7 +6,7 @@ import { MAX_AMOUNT_LENGTH, MAX_NAME_LENGTH } from '../../constants/limits';
 import { HORMONE_UNIT, PEPTIDE_UNITS } from '../../constants/presets';
 import { selectPreset } from '../../domain/compounds/compoundDraft';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useRefusalEffect } from '../../hooks/useRefusalEffect';
+import { useInvalidSubmitEffect } from '../../hooks/useInvalidSubmitEffect';
 import { SelectField } from '../fields/SelectField';
 import { TextField, type TextFieldHandle } from '../fields/TextField';
 import { HormoneDefaults } from './HormoneDefaults';
@@ -25,7 +25,7 @@ export function CompoundFields({ state, isPresetFixed }: CompoundFieldsProps) {
   const isOil = draft.kind === 'oil';
   const units = union(PEPTIDE_UNITS, compact([draft.peptideUnit]));
 
-  useRefusalEffect(state.refusalCount, () => {
+  useInvalidSubmitEffect(state.invalidSubmitCount, () => {
     if (errors.name) nameRef.current?.focus();
     else if (errors.concentration) concentrationRef.current?.focus();
     else amountRef.current?.focus();

@@ -14,23 +14,23 @@ export function useCompoundDraft(createDraft: () => CompoundDraft, compoundId?: 
   const [id] = useState(() => compoundId ?? generateId());
   const [initialDraft] = useState(createDraft);
   const [draft, setDraft] = useState(initialDraft);
-  const [refusalCount, setRefusalCount] = useState(0);
+  const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
   const { fields, input } = parseCompoundDraft(draft, id, formatter.decimalSeparator);
 
   return {
     id,
     draft,
     input,
-    refusalCount,
+    invalidSubmitCount,
     errors: mapValues(fields, (field) =>
-      refusalCount > 0 ? formatFieldError(field, formatter) : undefined,
+      invalidSubmitCount > 0 ? formatFieldError(field, formatter) : undefined,
     ),
     isDirty: !isEqual(draft, initialDraft),
     updateDraft: (changes: Partial<CompoundDraft>) =>
       setDraft((current) => ({ ...current, ...changes })),
     /** Shows the errors and focuses the first refused field. */
-    revealErrors: () => setRefusalCount((count) => count + 1),
-    hideErrors: () => setRefusalCount(0),
+    revealErrors: () => setInvalidSubmitCount((count) => count + 1),
+    hideErrors: () => setInvalidSubmitCount(0),
   };
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { hasWeekdays } from '../../domain/schedules/timingDraft';
-import { useRefusalEffect } from '../../hooks/useRefusalEffect';
+import { useInvalidSubmitEffect } from '../../hooks/useInvalidSubmitEffect';
 import { SPACING } from '../../theme/metrics';
 import { TextField, type TextFieldHandle } from '../fields/TextField';
 import type { TimingDraftState } from './useTimingDraft';
@@ -17,7 +17,7 @@ export function CadenceFields({ state }: { state: TimingDraftState }) {
   const onDaysRef = useRef<TextFieldHandle>(null);
   const offDaysRef = useRef<TextFieldHandle>(null);
 
-  useRefusalEffect(state.refusalCount, () => {
+  useInvalidSubmitEffect(state.invalidSubmitCount, () => {
     if (getError('interval')) intervalRef.current?.focus();
     else if (getError('onDays')) onDaysRef.current?.focus();
     else if (getError('offDays')) offDaysRef.current?.focus();

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { allowsSecondTime } from '../../domain/schedules/timingDraft';
-import { useRefusalEffect } from '../../hooks/useRefusalEffect';
+import { useInvalidSubmitEffect } from '../../hooks/useInvalidSubmitEffect';
 import { Banner } from '../feedback/Banner';
 import { DateRow } from '../rows/DateRow';
 import { RowGroup } from '../rows/RowGroup';
@@ -40,7 +40,7 @@ export function TimingFields({
   const cadenceOffsetRef = useRef(0);
   const rowsOffsetRef = useRef(0);
 
-  useRefusalEffect(state.refusalCount, () => {
+  useInvalidSubmitEffect(state.invalidSubmitCount, () => {
     if (getError('weekdays')) onScrollRequest(cadenceOffsetRef.current);
     else if (getError('secondTime') ?? getError('endDate')) onScrollRequest(rowsOffsetRef.current);
   });

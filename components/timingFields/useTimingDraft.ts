@@ -25,7 +25,7 @@ export function useTimingDraft(createDraft: () => TimingDraft, target: ScheduleT
   const slotContext = useSlotContext();
   const [initialDraft] = useState(createDraft);
   const [draft, setDraft] = useState(initialDraft);
-  const [refusalCount, setRefusalCount] = useState(0);
+  const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
 
   const previous = schedule && {
     timing: schedule,
@@ -49,7 +49,7 @@ export function useTimingDraft(createDraft: () => TimingDraft, target: ScheduleT
   }
 
   function getError(field: keyof TimingErrors): string | undefined {
-    if (result.ok || (refusalCount === 0 && TEXT_FIELDS.includes(field))) return undefined;
+    if (result.ok || (invalidSubmitCount === 0 && TEXT_FIELDS.includes(field))) return undefined;
     const errorCode = result.errors[field];
     return errorCode && t(`routines.timing.errors.${errorCode}`);
   }
@@ -57,7 +57,7 @@ export function useTimingDraft(createDraft: () => TimingDraft, target: ScheduleT
   return {
     draft,
     result,
-    refusalCount,
+    invalidSubmitCount,
     weekdays: resolveWeekdays(draft, context),
     displayedDate,
     preview: timing && previewSchedule(timing, target, slotContext),
@@ -66,7 +66,7 @@ export function useTimingDraft(createDraft: () => TimingDraft, target: ScheduleT
     updateDraft,
     selectDate,
     /** Shows the errors and brings the first into view. */
-    revealErrors: () => setRefusalCount((count) => count + 1),
+    revealErrors: () => setInvalidSubmitCount((count) => count + 1),
   };
 }
 

@@ -35,13 +35,13 @@ const SectionsSchema = v.object({
 });
 
 /** What the phone holds. */
-export type PhoneRecords = Omit<BackupRecords, 'schedules' | 'logs'> & {
+export type LocalRecords = Omit<BackupRecords, 'schedules' | 'logs'> & {
   schedules: Schedule[];
   logIndex: LogIndex;
   settings: Settings;
 };
 
-export const createBackup = (records: PhoneRecords, nowMs: number): Backup => ({
+export const createBackup = (records: LocalRecords, nowMs: number): Backup => ({
   createdAt: toTimestamp(nowMs),
   // Parsing drops every setting that is not a preference.
   preferences: v.parse(PreferencesSchema, records.settings),

@@ -6,7 +6,7 @@ import {
   buildSchedule,
 } from '../../dev/sampleData/recordBuilders';
 import { parseValidBackup } from '../../tests/helpers/backupFixture';
-import type { PhoneRecords } from './backup';
+import type { LocalRecords } from './backup';
 import { mergeBackup } from './backupMerge';
 import { createLogIndex } from '../logs/logIndex';
 import { addMissingBuiltInSites, listRotationSites } from '../sites/rotation';
@@ -17,7 +17,7 @@ const TESTOSTERONE_SCHEDULE_ID = '00000000-0000-4000-8000-000000000001';
 const OTHER_COMPOUND = buildPeptide({ id: 'other', siteIds: ['flank-L'] });
 const OTHER_SCHEDULE = buildSchedule({}, { id: 'other-schedule', compoundId: 'other' });
 
-function mergeIntoPhone(records: Partial<PhoneRecords>, backup = BACKUP) {
+function mergeIntoPhone(records: Partial<LocalRecords>, backup = BACKUP) {
   const phone = {
     compounds: [],
     schedules: [],
@@ -28,7 +28,7 @@ function mergeIntoPhone(records: Partial<PhoneRecords>, backup = BACKUP) {
     settings: DEFAULT_SETTINGS,
     logIndex: createLogIndex([]),
     nowMs: Date.parse('2027-02-01T12:00:00Z'),
-    timeZone: 'Europe/Berlin',
+    displayTimeZone: 'Europe/Berlin',
     ...records,
   };
   return mergeBackup(phone, backup);

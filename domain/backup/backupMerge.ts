@@ -11,7 +11,7 @@ import type { Schedule } from '../../types/schedule';
 import type { Settings } from '../../types/settings';
 import type { Site } from '../../types/site';
 import type { SlotReference } from '../../types/slot';
-import type { PhoneRecords } from './backup';
+import type { LocalRecords } from './backup';
 import { isDuplicateName } from '../input/fieldValidation';
 import { countActiveSchedules } from '../subscription/limits';
 import { getLocalDate, getToday } from '../time/localTime';
@@ -24,44 +24,44 @@ import { getLogSlot, getSlotId } from '../schedules/slots';
 import type { SlotContext } from '../schedules/slotStatus';
 import { findCurrentSchedule, getScheduleState } from '../schedules/timing';
 
-type PhoneState = PhoneRecords & { nowMs: number; timeZone: string };
+type LocalState = LocalRecords & { nowMs: number; displayTimeZone: string };
 
 /** The records of `backup` that the phone lacks, as the file has them. */
-function listMissingRecords(phone: PhoneRecords, backup: Backup) {
+function listMissingRecords(local: LocalRecords, backup: Backup) {
   const isCompoundMissing = (compound: Compound) => {
-    const stored = phone.compounds.find(({ id }) => id === compound.id);
+    const stored = local.compounds.find(({ id }) => id === compound.id);
     return !stored || (isPlaceholderCompound(stored) && !isPlaceholderCompound(compound));
   };
   const listMissingSlots = <Item extends SlotReference>(items: Item[], storedItems: Item[]) =>
     differenceBy(uniqBy(items, getSlotId), storedItems, getSlotId);
-  const schedules = differenceBy(backup.schedules, phone.schedules, 'id');
+  const schedules = differenceBy(backup.schedules, local.schedules, 'id');
   return {
     compounds: backup.compounds.filter(isCompoundMissing),
     schedules,
-    sites: differenceBy(backup.sites, phone.sites, 'id'),
-    vials: differenceBy(backup.vials, phone.vials, 'id'),
-    skippedSlots: listMissingSlots(backup.skippedSlots, phone.skippedSlots),
+    sites: differenceBy(backup.sites, local.sites, 'id'),
+    vials: differenceBy(backup.vials, local.vials, 'id'),
+    skippedSlots: listMissingSlots(backup.skippedSlots, local.skippedSlots),
     // An old snooze must not move a reminder of a schedule that the phone has kept up to date.
-    snoozedSlots: listMissingSlots(backup.snoozedSlots, phone.snoozedSlots).filter((snooze) =>
+    snoozedSlots: listMissingSlots(backup.snoozedSlots, local.snoozedSlots).filter((snooze) =>
       schedules.some(({ id }) => id === snooze.scheduleId),
     ),
-    logs: differenceBy(backup.logs, listLogs(phone.logIndex.all), 'id'),
+    logs: differenceBy(backup.logs, listLogs(local.logIndex.all), 'id'),
   };
 }
 
 /** What restoring `backup` would do. */
-export function planRestore(phone: PhoneState, backup: Backup) {
-  const missingRecords = listMissingRecords(phone, backup);
-  const today = getToday(phone);
+export function planRestore(local: LocalState, backup: Backup) {
+  const missingRecords = listMissingRecords(local, backup);
+  const today = getToday(local);
   return {
     missingRecords,
-    adoptsPreferences: phone.compounds.every(isPlaceholderCompound),
-    pausesSchedules: countActiveSchedules(phone.schedules, today) > 0,
+    adoptsPreferences: local.compounds.every(isPlaceholderCompound),
+    pausesSchedules: countActiveSchedules(local.schedules, today) > 0,
     /** Typically a routine that was set up again on a new phone before the restore. */
-    namesakeCompounds: missingRecords.compounds.filter(
+    duplicateNameCompounds: missingRecords.compounds.filter(
       (compound) =>
         !compound.archivedAt &&
-        phone.compounds.some(
+        local.compounds.some(
           ({ name, archivedAt }) => !archivedAt && isDuplicateName(name, [compound.name]),
         ),
     ),
@@ -77,12 +77,12 @@ function appendSites(sites: Site[], otherSites: Site[]): Site[] {
   return [...sites, ...addedSites.map((site, index) => ({ ...site, order: firstOrder + index }))];
 }
 
-function mergeSites(phone: PhoneRecords, backup: Backup, plan: RestorePlan): Site[] {
-  if (plan.adoptsPreferences) return appendSites(backup.sites, phone.sites);
+function mergeSites(local: LocalRecords, backup: Backup, plan: RestorePlan): Site[] {
+  if (plan.adoptsPreferences) return appendSites(backup.sites, local.sites);
   const selectedSiteIds = plan.missingRecords.compounds
     .flatMap((compound) => (compound.archivedAt ? [] : compound.siteIds))
     .filter((siteId) => backup.sites.some(({ id, enabled }) => id === siteId && enabled));
-  const sites = appendSites(phone.sites, backup.sites);
+  const sites = appendSites(local.sites, backup.sites);
   return applySiteSelection(sites, { selectedSiteIds, releasedSiteIds: [] }, []);
 }
 
@@ -105,13 +105,13 @@ const isCompoundArchived = (compounds: Compound[], compoundId: string): boolean 
   compounds.some(({ id, archivedAt }) => id === compoundId && archivedAt !== null);
 
 function mergeSchedules(
-  phone: PhoneState,
+  local: LocalState,
   plan: RestorePlan,
   compounds: Compound[],
   context: SlotContext,
 ): Schedule[] {
-  const today = getToday(phone);
-  const schedules = [...phone.schedules];
+  const today = getToday(local);
+  const schedules = [...local.schedules];
 
   function adaptSchedule(schedule: Schedule): Schedule {
     const { compoundId, archivedAt } = schedule;
@@ -130,8 +130,8 @@ function mergeSchedules(
 }
 
 /** More active schedules than the free plan allows mean that Pro once existed and locks none of them. */
-function adoptSettings({ settings, timeZone }: PhoneState, backup: Backup): Settings {
-  const backupDate = getLocalDate(Date.parse(backup.createdAt), timeZone);
+function adoptSettings({ settings, displayTimeZone }: LocalState, backup: Backup): Settings {
+  const backupDate = getLocalDate(Date.parse(backup.createdAt), displayTimeZone);
   const hadPro = countActiveSchedules(backup.schedules, backupDate) > FREE_SCHEDULE_LIMIT;
   const proEndedAt = settings.proEndedAt ?? (hadPro ? backup.createdAt : null);
   return { ...settings, ...backup.preferences, proEndedAt };
@@ -141,22 +141,23 @@ const keepIfEqual = <Value>(storedValue: Value, value: Value): Value =>
   isEqual(storedValue, value) ? storedValue : value;
 
 /** The phone's collections with the missing records of `backup` added, and the logs to append. */
-export function mergeBackup(phone: PhoneState, backup: Backup) {
-  const plan = planRestore(phone, backup);
+export function mergeBackup(local: LocalState, backup: Backup) {
+  const plan = planRestore(local, backup);
   const { missingRecords } = plan;
   const compounds = [
-    ...differenceBy(phone.compounds, missingRecords.compounds, 'id'),
+    ...differenceBy(local.compounds, missingRecords.compounds, 'id'),
     ...missingRecords.compounds,
   ];
-  const storedLogs = listLogs(phone.logIndex.all);
+  const storedLogs = listLogs(local.logIndex.all);
   const addedLogs = detachFromFilledSlots(missingRecords.logs, storedLogs);
   const logIndex = createLogIndex([...storedLogs, ...addedLogs]);
-  const skippedSlots = [...phone.skippedSlots, ...missingRecords.skippedSlots];
-  const vials = [...phone.vials, ...missingRecords.vials];
-  const schedules = mergeSchedules(phone, plan, compounds, {
+  const skippedSlots = [...local.skippedSlots, ...missingRecords.skippedSlots];
+  const vials = [...local.vials, ...missingRecords.vials];
+  const schedules = mergeSchedules(local, plan, compounds, {
     // The file says nothing about the days since it was made, so a pause starts there.
-    nowMs: Math.min(phone.nowMs, Date.parse(backup.createdAt)),
-    timeZone: phone.timeZone,
+    nowMs: Math.min(local.nowMs, Date.parse(backup.createdAt)),
+    scheduleTimeZone: local.displayTimeZone,
+    displayTimeZone: local.displayTimeZone,
     logIndex,
     skippedSlotIds: new Set(skippedSlots.map(getSlotId)),
     hasLostLogs: false,
@@ -164,13 +165,13 @@ export function mergeBackup(phone: PhoneState, backup: Backup) {
 
   return {
     settings: plan.adoptsPreferences
-      ? keepIfEqual(phone.settings, adoptSettings(phone, backup))
-      : phone.settings,
-    sites: keepIfEqual(phone.sites, mergeSites(phone, backup, plan)),
-    compounds: addPlaceholderCompounds({ compounds, schedules, vials, logIndex }, phone.nowMs),
+      ? keepIfEqual(local.settings, adoptSettings(local, backup))
+      : local.settings,
+    sites: keepIfEqual(local.sites, mergeSites(local, backup, plan)),
+    compounds: addPlaceholderCompounds({ compounds, schedules, vials, logIndex }, local.nowMs),
     addedLogs,
     skippedSlots,
-    snoozedSlots: [...phone.snoozedSlots, ...missingRecords.snoozedSlots],
+    snoozedSlots: [...local.snoozedSlots, ...missingRecords.snoozedSlots],
     vials,
     schedules,
   };

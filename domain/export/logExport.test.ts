@@ -39,6 +39,6 @@ test('a period covers its local days from midnight to midnight', () => {
     ),
   );
   const filter = { firstDate: '2027-01-04', lastDate: '2027-01-04', compoundId: null };
-  const logs = listExportedLogs(filter, { logIndex, timeZone: TIME_ZONE });
+  const logs = listExportedLogs(filter, { logIndex, displayTimeZone: TIME_ZONE });
   expect(logs.map(({ id }) => id)).toEqual(['log-1', 'log-2']);
 });

@@ -30,20 +30,20 @@ export type ExportRecords = {
   vials: Vial[];
 };
 
-type LogSource = { logIndex: LogIndex; timeZone: string };
+type LogSource = { logIndex: LogIndex; displayTimeZone: string };
 
 /** After travel, the latest of `logs` can lie past `today`. */
 export function getPresetPeriod(
   preset: ExportPreset,
   logs: LogGroup,
   today: LocalDate,
-  timeZone: string,
+  displayTimeZone: string,
 ): ExportPeriod {
   if (preset !== 'allTime') {
     return { firstDate: addDays(today, 1 - PRESET_DAY_COUNTS[preset]), lastDate: today };
   }
   const getLogDate = (takenAt: string | null) =>
-    takenAt ? getLocalDate(Date.parse(takenAt), timeZone) : today;
+    takenAt ? getLocalDate(Date.parse(takenAt), displayTimeZone) : today;
   const lastLogDate = getLogDate(getLastTakenAt(logs));
   return {
     firstDate: getLogDate(getFirstTakenAt(logs)),
@@ -59,8 +59,8 @@ export function movePeriodEnd(period: ExportPeriod, end: keyof ExportPeriod, dat
     : { firstDate: date, lastDate: date };
 }
 
-const getPeriodRange = ({ firstDate, lastDate }: ExportPeriod, { timeZone }: LogSource) =>
-  getDateRange(firstDate, lastDate, timeZone);
+const getPeriodRange = ({ firstDate, lastDate }: ExportPeriod, { displayTimeZone }: LogSource) =>
+  getDateRange(firstDate, lastDate, displayTimeZone);
 
 export const countExportedLogs = (filter: ExportFilter, source: LogSource): number =>
   countLogs(filterLogs(source, filter), getPeriodRange(filter, source));

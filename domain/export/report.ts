@@ -47,7 +47,7 @@ export function createReport(
   { compounds, schedules }: ExportRecords,
   context: SlotContext,
 ): Report {
-  const range = getDateRange(filter.firstDate, filter.lastDate, context.timeZone);
+  const range = getDateRange(filter.firstDate, filter.lastDate, context.displayTimeZone);
   const logs = listExportedLogs(filter, context);
   const routines = compounds
     .filter(({ id }) => filter.compoundId === null || id === filter.compoundId)

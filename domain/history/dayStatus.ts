@@ -20,10 +20,10 @@ export function listDayStatuses(
   context: SlotContext,
   filter: CompoundFilter = {},
 ): DayStatus[] {
-  const range = getDateRange(firstDate, lastDate, context.timeZone);
+  const range = getDateRange(firstDate, lastDate, context.displayTimeZone);
   const entriesByDate = groupBy(
     listTimelineEntries(schedules, range, context, { ...filter, includesUpcoming: true }),
-    ({ instantMs }) => getLocalDate(instantMs, context.timeZone),
+    ({ instantMs }) => getLocalDate(instantMs, context.displayTimeZone),
   );
   return times(countDaysBetween(firstDate, lastDate) + 1, (index) => {
     const date = addDays(firstDate, index);

@@ -41,11 +41,11 @@ function findPageStartMs(
 ): number | undefined {
   const { entryCount } = query;
   const log = findNthLog(filterLogs(context, query), entryCount, 'before', toMs);
-  const lastDay = getLocalEpochDay(Math.min(toMs - 1, context.nowMs), context.timeZone);
+  const lastDay = getLocalEpochDay(Math.min(toMs - 1, context.nowMs), context.scheduleTimeZone);
   const slots = filterSchedules(schedules, query).map(
     (schedule) =>
       takeWhile(
-        iterateSlotsBackward(schedule, lastDay, context.timeZone),
+        iterateSlotsBackward(schedule, lastDay, context.scheduleTimeZone),
         (slot, index) => index < entryCount && slot.dueAtMs >= Date.parse(schedule.createdAt),
       )[entryCount - 1],
   );
@@ -55,7 +55,7 @@ function findPageStartMs(
 /** The end of today, or of the latest log where that is dated later. */
 function getHistoryEndMs(query: HistoryQuery, context: SlotContext): number {
   const today = getToday(context);
-  const { toMs } = getDateRange(today, today, context.timeZone);
+  const { toMs } = getDateRange(today, today, context.displayTimeZone);
   const lastTakenAt = getLastTakenAt(filterLogs(context, query));
   return lastTakenAt ? Math.max(toMs, Date.parse(lastTakenAt) + 1) : toMs;
 }
@@ -74,7 +74,7 @@ export function listHistoryDays(
   let toMs = getHistoryEndMs(query, context);
 
   if (selectedDate) {
-    const range = getDateRange(selectedDate, selectedDate, context.timeZone);
+    const range = getDateRange(selectedDate, selectedDate, context.displayTimeZone);
     const options = { compoundId, includesUpcoming: true };
     const entries = listTimelineEntries(schedules, range, context, options).reverse();
     days.push({ date: selectedDate, entries });
@@ -85,7 +85,7 @@ export function listHistoryDays(
   const range = { fromMs: pageStartMs ?? EARLIEST_INSTANT_MS, toMs };
   const entriesByDate = groupBy(
     listTimelineEntries(schedules, range, context, { compoundId }).reverse(),
-    ({ instantMs }) => getLocalDate(instantMs, context.timeZone),
+    ({ instantMs }) => getLocalDate(instantMs, context.displayTimeZone),
   );
   return {
     days: [...days, ...Object.entries(entriesByDate).map(([date, entries]) => ({ date, entries }))],
@@ -100,17 +100,21 @@ export function findNewerDate(
   context: SlotContext,
 ): LocalDate | null {
   const { selectedDate, entryCount } = query;
-  const { nowMs, timeZone } = context;
-  const fromMs = getDateRange(selectedDate, selectedDate, timeZone).toMs;
+  const { nowMs, displayTimeZone, scheduleTimeZone } = context;
+  const fromMs = getDateRange(selectedDate, selectedDate, displayTimeZone).toMs;
   const log = findNthLog(filterLogs(context, query), entryCount, 'from', fromMs);
   const slots = filterSchedules(schedules, query).map(
     (schedule) =>
       takeWhile(
-        iterateSlotsFrom(schedule, Math.max(fromMs, Date.parse(schedule.createdAt)), timeZone),
+        iterateSlotsFrom(
+          schedule,
+          Math.max(fromMs, Date.parse(schedule.createdAt)),
+          scheduleTimeZone,
+        ),
         (_slot, index) => index < entryCount,
       )[entryCount - 1],
   );
   const instantMs = min([log && Date.parse(log.takenAt), ...slots.map((slot) => slot?.dueAtMs)]);
-  const date = getLocalDate(instantMs ?? nowMs, timeZone);
-  return date < getLocalDate(nowMs, timeZone) ? date : null;
+  const date = getLocalDate(instantMs ?? nowMs, displayTimeZone);
+  return date < getLocalDate(nowMs, displayTimeZone) ? date : null;
 }

@@ -79,10 +79,11 @@ function summarizeCompound(compound: Compound, records: TodayRecords, logIndex: 
   };
 }
 
-function getUrgency(slot: TrackedSlot, { nowMs, timeZone }: SlotContext): Urgency {
+function getUrgency(slot: TrackedSlot, { nowMs, displayTimeZone }: SlotContext): Urgency {
   if (slot.status === 'overdue') return 'overdue';
   if (slot.dueAtMs <= nowMs) return 'unconfirmed';
-  const isToday = getLocalDate(slot.dueAtMs, timeZone) === getLocalDate(nowMs, timeZone);
+  const isToday =
+    getLocalDate(slot.dueAtMs, displayTimeZone) === getLocalDate(nowMs, displayTimeZone);
   return isToday ? 'dueToday' : 'dueLater';
 }
 
@@ -156,10 +157,12 @@ export function listVialsToReplace(
   logIndex: LogIndex,
   today: LocalDate,
 ): VialStatus[] {
-  const stockedIds = listUsableVials(vials, logIndex, today).map(({ vial }) => vial.compoundId);
+  const compoundIdsWithUsableVial = listUsableVials(vials, logIndex, today).map(
+    ({ vial }) => vial.compoundId,
+  );
   return schedules
     .filter((schedule) => getScheduleState(schedule, today) === 'active')
-    .filter(({ compoundId }) => !stockedIds.includes(compoundId))
+    .filter(({ compoundId }) => !compoundIdsWithUsableVial.includes(compoundId))
     .flatMap(({ compoundId }) => {
       const compoundVials = vials.filter((vial) => vial.compoundId === compoundId);
       return findVialToReplace(listVialStatuses(compoundVials, logIndex, today)) ?? [];

@@ -72,7 +72,7 @@ function planSchedule(schedule: Schedule, records: PlanRecords, context: SlotCon
   return { notifications, omittedAtMs: Infinity };
 }
 
-function planVial(vialStatus: VialStatus, timeZone: string): PlannedNotification[] {
+function planVial(vialStatus: VialStatus, displayTimeZone: string): PlannedNotification[] {
   const { vial, state } = vialStatus;
   const warnings: PlannedNotification[] = [];
   if (state === 'low' && vial.lowWarningAt) {
@@ -81,14 +81,14 @@ function planVial(vialStatus: VialStatus, timeZone: string): PlannedNotification
   }
   const warningDate = getExpiryWarningDate(vial);
   if (warningDate) {
-    const fireAtMs = resolveLocalTime(warningDate, EXPIRY_WARNING_TIME, timeZone);
+    const fireAtMs = resolveLocalTime(warningDate, EXPIRY_WARNING_TIME, displayTimeZone);
     warnings.push({ id: `vialExpiry/${vial.id}`, fireAtMs, kind: 'vialExpiry', vialStatus });
   }
   return warnings;
 }
 
-const listContextVials = (vials: Vial[], { logIndex, nowMs, timeZone }: SlotContext) =>
-  listUsableVials(vials, logIndex, getLocalDate(nowMs, timeZone));
+const listContextVials = (vials: Vial[], { logIndex, nowMs, displayTimeZone }: SlotContext) =>
+  listUsableVials(vials, logIndex, getLocalDate(nowMs, displayTimeZone));
 
 /** The vials whose `lowWarningAt` changes: set on turning low, cleared above the threshold. */
 export function listLowWarningUpdates(vials: Vial[], context: SlotContext): Vial[] {
@@ -114,7 +114,7 @@ export function planNotifications(
     [
       ...schedulePlans.flatMap(({ notifications }) => notifications),
       ...listContextVials(records.vials, context).flatMap((vial) =>
-        planVial(vial, context.timeZone),
+        planVial(vial, context.displayTimeZone),
       ),
     ],
     isUpcoming,

@@ -33,8 +33,8 @@ function isAfterSlot(slot: ScheduledSlot, other: ScheduledSlot | null): boolean 
   return slot.key > other.key && (!isSameDay || slot.minuteOfDay > other.minuteOfDay);
 }
 
-function listCadenceSlots(schedule: Schedule, cadenceDay: number, timeZone: string) {
-  const slots = iterateSlots(schedule, Math.floor(cadenceDay), timeZone);
+function listCadenceSlots(schedule: Schedule, cadenceDay: number, scheduleTimeZone: string) {
+  const slots = iterateSlots(schedule, Math.floor(cadenceDay), scheduleTimeZone);
   return takeWhile(slots, (slot) => slot.cadenceDay <= cadenceDay).filter(
     (slot) => slot.cadenceDay === cadenceDay,
   );
@@ -48,10 +48,10 @@ function findCounterpart(
   slot: ScheduledSlot,
   source: Schedule,
   target: Schedule,
-  timeZone: string,
+  scheduleTimeZone: string,
 ): ScheduledSlot | null {
-  const sourceSlots = listCadenceSlots(source, slot.cadenceDay, timeZone);
-  const targetSlots = listCadenceSlots(target, slot.cadenceDay, timeZone);
+  const sourceSlots = listCadenceSlots(source, slot.cadenceDay, scheduleTimeZone);
+  const targetSlots = listCadenceSlots(target, slot.cadenceDay, scheduleTimeZone);
   const counterpart =
     sourceSlots.length === targetSlots.length
       ? targetSlots[sourceSlots.findIndex(({ key }) => key === slot.key)]
@@ -67,34 +67,39 @@ function findLastResolvedSlot(schedule: Schedule, context: SlotContext): Schedul
     .map((slotId) => slotId.slice(idPrefix.length));
   const loggedKey = findLatestLog(context.logIndex.byScheduleId, schedule.id)?.slotKey;
   const lastKey = maxBy([loggedKey, ...skippedKeys], (key) => key);
-  return lastKey ? findSlot(schedule, lastKey, context.timeZone) : null;
+  return lastKey ? findSlot(schedule, lastKey, context.scheduleTimeZone) : null;
 }
 
 /** The last slot that no change may touch: of an earlier day, or logged or skipped. */
-export function findLastSettledSlot(schedule: Schedule, context: SlotContext) {
-  const yesterday = getLocalEpochDay(context.nowMs, context.timeZone) - 1;
+export function findLastImmutableSlot(schedule: Schedule, context: SlotContext) {
+  const yesterday = getLocalEpochDay(context.nowMs, context.scheduleTimeZone) - 1;
   // A clock change can swap the two slots of a day, so the highest key is one of the latest two.
-  const [latestSlot, precedingSlot] = iterateSlotsBackward(schedule, yesterday, context.timeZone);
+  const [latestSlot, precedingSlot] = iterateSlotsBackward(
+    schedule,
+    yesterday,
+    context.scheduleTimeZone,
+  );
   return maxBy([latestSlot, precedingSlot, findLastResolvedSlot(schedule, context)], 'key') ?? null;
 }
 
 /**
  * The next slot of the old timing where the new timing would lose it, because its counterpart falls
- * on an earlier day or does not follow `settledSlot`. Example: of 08:00 and 20:00 the first is logged
+ * on an earlier day or does not follow `immutableSlot`. Example: of 08:00 and 20:00 the first is logged
  * and then removed, so that 20:00 would take over the logged key.
  */
 export function findDisplacedSlot(
-  { schedule, proposal, context: { nowMs, timeZone } }: BoundaryInput,
-  settledSlot: ScheduledSlot | null,
+  { schedule, proposal, context: { nowMs, scheduleTimeZone } }: BoundaryInput,
+  immutableSlot: ScheduledSlot | null,
 ): ScheduledSlot | null {
-  const today = getLocalDate(nowMs, timeZone);
-  const slots = iterateSlots(schedule, toEpochDay(today), timeZone);
-  const slot = findFirst(slots, (candidate) => isAfterSlot(candidate, settledSlot));
-  const counterpart = slot && findCounterpart(slot, schedule, proposal, timeZone);
+  const today = getLocalDate(nowMs, scheduleTimeZone);
+  const slots = iterateSlots(schedule, toEpochDay(today), scheduleTimeZone);
+  const slot = findFirst(slots, (candidate) => isAfterSlot(candidate, immutableSlot));
+  const counterpart = slot && findCounterpart(slot, schedule, proposal, scheduleTimeZone);
   if (!counterpart) return null;
   const isAvailable =
-    getSlotDate(counterpart.key) >= today && isAfterSlot(counterpart, settledSlot);
-  const isMutual = findCounterpart(counterpart, proposal, schedule, timeZone)?.key === slot.key;
+    getSlotDate(counterpart.key) >= today && isAfterSlot(counterpart, immutableSlot);
+  const isMutual =
+    findCounterpart(counterpart, proposal, schedule, scheduleTimeZone)?.key === slot.key;
   return isMutual && !isAvailable ? slot : null;
 }
 
@@ -103,7 +108,7 @@ export function isNearLastInjection(slot: ScheduledSlot, schedule: Schedule, con
   const lastLog = findLatestLog(context.logIndex.byCompoundId, schedule.compoundId);
   const lastInjectionDay = Math.max(
     findLastResolvedSlot(schedule, context)?.cadenceDay ?? -Infinity,
-    lastLog ? getLocalEpochDay(Date.parse(lastLog.takenAt), context.timeZone) : -Infinity,
+    lastLog ? getLocalEpochDay(Date.parse(lastLog.takenAt), context.scheduleTimeZone) : -Infinity,
   );
   const gapDays = Math.min(getShortestGapDays(schedule), getShortestGapDays(slot.revision));
   return slot.cadenceDay - lastInjectionDay < gapDays / 2;
@@ -116,20 +121,25 @@ export function isNearLastInjection(slot: ScheduledSlot, schedule: Schedule, con
 function repeatsLastInjection(slot: ScheduledSlot, { schedule, context }: BoundaryInput): boolean {
   if (!isNearLastInjection(slot, schedule, context)) return false;
 
-  const { timeZone, logIndex } = context;
+  const { scheduleTimeZone, logIndex } = context;
   const lastLog = findLatestLog(logIndex.byCompoundId, schedule.compoundId);
   const wasLoggedWhilePaused = !schedule.active && lastLog?.slotKey === null;
-  const plannedSlots = listCadenceSlots({ ...schedule, active: true }, slot.cadenceDay, timeZone);
+  const plannedSlots = listCadenceSlots(
+    { ...schedule, active: true },
+    slot.cadenceDay,
+    scheduleTimeZone,
+  );
   return wasLoggedWhilePaused || plannedSlots.length === 0;
 }
 
 /** The first slot of the new timing, from today on, that stands for no kept or taken injection. */
 export function findFirstNewSlot(input: BoundaryInput, lastKeptSlot: ScheduledSlot | null) {
   const { schedule, proposal } = input;
-  const { nowMs, timeZone } = input.context;
-  const counterpart = lastKeptSlot && findCounterpart(lastKeptSlot, schedule, proposal, timeZone);
+  const { nowMs, scheduleTimeZone } = input.context;
+  const counterpart =
+    lastKeptSlot && findCounterpart(lastKeptSlot, schedule, proposal, scheduleTimeZone);
   return findFirst(
-    iterateSlots(proposal, getLocalEpochDay(nowMs, timeZone), timeZone),
+    iterateSlots(proposal, getLocalEpochDay(nowMs, scheduleTimeZone), scheduleTimeZone),
     (slot) =>
       isAfterSlot(slot, lastKeptSlot) &&
       isAfterSlot(slot, counterpart) &&

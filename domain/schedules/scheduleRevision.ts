@@ -3,7 +3,7 @@ import { getToday, toTimestamp } from '../time/localTime';
 import {
   findDisplacedSlot,
   findFirstNewSlot,
-  findLastSettledSlot,
+  findLastImmutableSlot,
   isNearLastInjection,
 } from './revisionBoundary';
 import { findFirst } from './sequence';
@@ -40,7 +40,7 @@ export function startSchedule(
   const schedule = createSchedule(ids, timing, context.nowMs);
   if (!context.logIndex.byCompoundId.has(ids.compoundId)) return schedule;
   const firstSlot = findFirst(
-    iterateSlots({ ...schedule, endDate: null }, -Infinity, context.timeZone),
+    iterateSlots({ ...schedule, endDate: null }, -Infinity, context.scheduleTimeZone),
     (slot) => !isNearLastInjection(slot, schedule, context),
   );
   return { ...schedule, firstSlotKey: firstSlot?.key ?? null };
@@ -71,10 +71,10 @@ export function reviseSchedule(
 ): Schedule {
   const proposal = createSchedule(schedule, { ...timing, endDate: null }, context.nowMs);
   const input = { schedule, proposal, context };
-  const settledSlot = findLastSettledSlot(schedule, context);
-  const displacedSlot = active ? findDisplacedSlot(input, settledSlot) : null;
+  const immutableSlot = findLastImmutableSlot(schedule, context);
+  const displacedSlot = active ? findDisplacedSlot(input, immutableSlot) : null;
   const lastKeptSlot =
-    displacedSlot && !isAfterEndDate(displacedSlot, timing) ? displacedSlot : settledSlot;
+    displacedSlot && !isAfterEndDate(displacedSlot, timing) ? displacedSlot : immutableSlot;
 
   const today = getToday(context);
   const endsInPause = !active || getScheduleState(schedule, today) === 'ended';

@@ -18,7 +18,10 @@ import { getShortestGapDays } from './timing';
 /** Everything besides the schedule that decides a slot's status. */
 export type SlotContext = {
   nowMs: number;
-  timeZone: string;
+  /** The zone in which a schedule's dates and times of day resolve to instants. */
+  scheduleTimeZone: string;
+  /** The phone's zone, in which instants are shown and grouped into days. */
+  displayTimeZone: string;
   logIndex: LogIndex;
   skippedSlotIds: ReadonlySet<string>;
   /** A lost log may have filled any slot, so an overdue slot is reported as upcoming. */
@@ -30,14 +33,18 @@ export type SlotContext = {
  * where a restart brought it forward. Otherwise an injection logged that day for the overdue slot
  * would be followed by a reminder for a second one.
  */
-function getHandoverMs(slot: ScheduledSlot, nextSlot: ScheduledSlot, timeZone: string): number {
+function getSupersededAtMs(
+  slot: ScheduledSlot,
+  nextSlot: ScheduledSlot,
+  scheduleTimeZone: string,
+): number {
   const elapsedDays = nextSlot.cadenceDay - slot.cadenceDay;
   const isBroughtForward =
     nextSlot.revision !== slot.revision &&
     elapsedDays >= 1 &&
     elapsedDays < getShortestGapDays(slot.revision);
   return isBroughtForward
-    ? resolveLocalTime(getSlotDate(nextSlot.key), '00:00', timeZone)
+    ? resolveLocalTime(getSlotDate(nextSlot.key), '00:00', scheduleTimeZone)
     : nextSlot.dueAtMs;
 }
 
@@ -52,7 +59,7 @@ function trackSlot(
   const intervalMs = revision.intervalHours * HOUR_MS;
   const isLast = !nextSlot || (revision.isFollowedByPause && nextSlot.revision !== revision);
   const overdueUntilMs = Math.min(
-    nextSlot ? getHandoverMs(slot, nextSlot, context.timeZone) : Infinity,
+    nextSlot ? getSupersededAtMs(slot, nextSlot, context.scheduleTimeZone) : Infinity,
     isLast ? dueAtMs + intervalMs : Infinity,
   );
   const log = findSlotLog(context.logIndex, toSlotReference(slot));
@@ -73,7 +80,7 @@ function trackSlot(
 }
 
 function* iterateTrackedSlots(schedule: Schedule, fromMs: number, context: SlotContext) {
-  const slots = iterateSlotsFrom(schedule, fromMs, context.timeZone);
+  const slots = iterateSlotsFrom(schedule, fromMs, context.scheduleTimeZone);
   let slot = slots.next().value ?? null;
   while (slot) {
     const nextSlot = slots.next().value ?? null;
@@ -105,7 +112,7 @@ export function findTrackedSlot(
   context: SlotContext,
 ): TrackedSlot | null {
   const schedule = schedules.find(({ id }) => id === scheduleId);
-  const slot = schedule && findSlot(schedule, slotKey, context.timeZone);
+  const slot = schedule && findSlot(schedule, slotKey, context.scheduleTimeZone);
   if (!slot) return null;
   const range = { fromMs: slot.dueAtMs, toMs: slot.dueAtMs + 1 };
   return listTrackedSlots([schedule], range, context).find(({ key }) => key === slotKey) ?? null;
@@ -113,7 +120,7 @@ export function findTrackedSlot(
 
 /** The latest slot that is due by `context.nowMs`, and every slot after it. */
 export function iterateCurrentSlots(schedule: Schedule, context: SlotContext) {
-  const latestSlot = findLatestSlot(schedule, context.nowMs, context.timeZone);
+  const latestSlot = findLatestSlot(schedule, context.nowMs, context.scheduleTimeZone);
   return iterateTrackedSlots(schedule, latestSlot?.dueAtMs ?? context.nowMs, context);
 }
 

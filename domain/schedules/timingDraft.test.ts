@@ -15,7 +15,7 @@ const buildDraft = (fields: Partial<TimingDraft> = {}) => ({ ...NEW_TIMING_DRAFT
 /** 12 January 2027 is a Tuesday. */
 const buildDraftContext = (time = '07:00'): TimingDraftContext => ({
   nowMs: toInstantMs(`01-12 ${time}`),
-  timeZone: BERLIN,
+  scheduleTimeZone: BERLIN,
   decimalSeparator: '.',
   previous: null,
 });

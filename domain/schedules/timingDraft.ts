@@ -28,7 +28,7 @@ export type TimingDraft = {
 
 export type TimingDraftContext = {
   nowMs: number;
-  timeZone: string;
+  scheduleTimeZone: string;
   decimalSeparator: DecimalSeparator;
   /** The timing that the draft replaces, and the date of its next slot. */
   previous: { timing: Timing; nextDate: LocalDate } | null;
@@ -95,11 +95,11 @@ export function resolveFirstDate(draft: TimingDraft, context: TimingDraftContext
   const fixedDate = getFixedDate(draft, context);
   if (fixedDate) return fixedDate;
 
-  const { nowMs, timeZone } = context;
+  const { nowMs, scheduleTimeZone } = context;
   const hasTimePassed = [draft.reminderTime, getSecondTime(draft)].some(
-    (time) => time !== null && time <= getLocalTime(nowMs, timeZone),
+    (time) => time !== null && time <= getLocalTime(nowMs, scheduleTimeZone),
   );
-  const earliestDay = toEpochDay(getLocalDate(nowMs, timeZone)) + (hasTimePassed ? 1 : 0);
+  const earliestDay = toEpochDay(getLocalDate(nowMs, scheduleTimeZone)) + (hasTimePassed ? 1 : 0);
   const weekdays = hasWeekdays(draft.pattern) ? resolveWeekdays(draft, context) : [];
   const firstDay = range(earliestDay, earliestDay + 7).find((epochDay) =>
     weekdays.includes(toWeekday(epochDay)),

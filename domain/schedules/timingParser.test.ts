@@ -17,7 +17,7 @@ import { parseTimingDraft } from './timingParser';
 
 const CONTEXT: TimingDraftContext = {
   nowMs: toInstantMs('01-12 07:00'),
-  timeZone: BERLIN,
+  scheduleTimeZone: BERLIN,
   decimalSeparator: '.',
   previous: null,
 };

@@ -121,7 +121,7 @@ function hasSamePhase(cadence: Cadence, timing: Timing): boolean {
 export function parseTimingDraft(draft: TimingDraft, context: TimingDraftContext): TimingResult {
   if (draft.pattern === 'asNeeded') return { ok: true, timing: null };
 
-  const { nowMs, timeZone, previous } = context;
+  const { nowMs, scheduleTimeZone, previous } = context;
   const { reminderTime, endDate } = draft;
   const { cadence, errors: cadenceErrors } = parseCadence(draft, context);
   const firstDate = resolveFirstDate(draft, context);
@@ -131,15 +131,15 @@ export function parseTimingDraft(draft: TimingDraft, context: TimingDraftContext
 
   const errors: TimingErrors = { ...cadenceErrors };
   if (secondReminderTime === reminderTime) errors.secondTime = 'sameTime';
-  if (endDate && endDate < getLocalDate(nowMs, timeZone)) errors.endDate = 'endPassed';
+  if (endDate && endDate < getLocalDate(nowMs, scheduleTimeZone)) errors.endDate = 'endPassed';
   else if (endDate && endDate < firstDate && !keepsAnchor) errors.endDate = 'endBeforeStart';
   if (!cadence || errors.secondTime || errors.endDate) return { ok: false, errors };
 
   const anchor = keepsAnchor
     ? { anchorAt: previous.timing.anchorAt, anchorTimeZone: previous.timing.anchorTimeZone }
     : {
-        anchorAt: toTimestamp(resolveLocalTime(firstDate, reminderTime, timeZone)),
-        anchorTimeZone: timeZone,
+        anchorAt: toTimestamp(resolveLocalTime(firstDate, reminderTime, scheduleTimeZone)),
+        anchorTimeZone: scheduleTimeZone,
       };
   return { ok: true, timing: { ...cadence, ...anchor, reminderTime, secondReminderTime, endDate } };
 }

@@ -46,13 +46,13 @@ export function groupIntoWeeks<Day extends { date: LocalDate }>(
 
 /** The years from that of the first log or schedule through the current one, newest first. */
 export function listRecordYears(schedules: readonly Schedule[], context: SlotContext): number[] {
-  const { logIndex, nowMs, timeZone } = context;
+  const { logIndex, nowMs, displayTimeZone } = context;
   const timestamps = [
     getFirstTakenAt(logIndex.all),
     ...schedules.map(({ createdAt }) => createdAt),
   ];
   const firstTimestamp = min(timestamps);
   const firstMs = firstTimestamp ? Math.min(Date.parse(firstTimestamp), nowMs) : nowMs;
-  const firstYear = getYear(getLocalDate(firstMs, timeZone));
-  return range(getYear(getLocalDate(nowMs, timeZone)), firstYear - 1, -1);
+  const firstYear = getYear(getLocalDate(firstMs, displayTimeZone));
+  return range(getYear(getLocalDate(nowMs, displayTimeZone)), firstYear - 1, -1);
 }

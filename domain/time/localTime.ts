@@ -59,8 +59,8 @@ export const getLocalEpochDay = (instantMs: number, timeZone: string): number =>
 export const getLocalDate = (instantMs: number, timeZone: string): LocalDate =>
   toLocalDate(getLocalEpochDay(instantMs, timeZone));
 
-export const getToday = (moment: { nowMs: number; timeZone: string }): LocalDate =>
-  getLocalDate(moment.nowMs, moment.timeZone);
+export const getToday = (moment: { nowMs: number; displayTimeZone: string }): LocalDate =>
+  getLocalDate(moment.nowMs, moment.displayTimeZone);
 
 export const getLocalTime = (instantMs: number, timeZone: string): LocalTime =>
   toTimestamp(toWallClockMs(instantMs, timeZone)).slice(11, 16);

@@ -19,7 +19,7 @@ export function useExportForm(initialCompoundId: string | undefined) {
   const today = useToday();
   const compounds = useAppState((state) => state.compounds);
   const logIndex = useAppState((state) => state.logIndex);
-  const timeZone = useAppState((state) => state.timeZone);
+  const displayTimeZone = useAppState((state) => state.displayTimeZone);
   const { submit, ...status } = useProgressSubmit();
   const [format, setFormat] = useState<ExportFormat>('csv');
   const [periodChoice, setPeriodChoice] = useState<ExportPreset | ExportPeriod>('allTime');
@@ -28,7 +28,7 @@ export function useExportForm(initialCompoundId: string | undefined) {
   const isPreset = typeof periodChoice === 'string';
   const compoundLogs = filterLogs({ logIndex }, { compoundId });
   const period = isPreset
-    ? getPresetPeriod(periodChoice, compoundLogs, today, timeZone)
+    ? getPresetPeriod(periodChoice, compoundLogs, today, displayTimeZone)
     : periodChoice;
   const filter = { ...period, compoundId };
 
@@ -44,7 +44,7 @@ export function useExportForm(initialCompoundId: string | undefined) {
     setCompoundId,
     hasLogs: countLogs(logIndex.all) > 0,
     hasCompoundLogs: countLogs(compoundLogs) > 0,
-    logCount: countExportedLogs(filter, { logIndex, timeZone }),
+    logCount: countExportedLogs(filter, { logIndex, displayTimeZone }),
     exportLogs: () => submit((onProgress) => actions.exportLogs(format, filter, onProgress)),
   };
 }

@@ -55,7 +55,7 @@ export function useLogForm({ start, newVialId, slotContext }: LogFormProps) {
   const { logIndex } = slotContext;
   const otherLogs = context.logIndex;
   const takenAtMs = draft.takenAtMs ?? context.nowMs;
-  const logDate = getLocalDate(takenAtMs, context.timeZone);
+  const logDate = getLocalDate(takenAtMs, context.displayTimeZone);
   const slotSelection = useSlotSelection(draft, start, context);
   const vialSelection = useVialSelection(draft, { editedLog, logDate, logIndex, otherLogs });
 

@@ -8,6 +8,6 @@ import type { LocalDate } from '../../types/fields';
 export function useDayEntries(date: LocalDate): TimelineEntry[] {
   const context = useSlotContext();
   const schedules = useAppState((state) => state.schedules);
-  const range = getDateRange(date, date, context.timeZone);
+  const range = getDateRange(date, date, context.displayTimeZone);
   return listTimelineEntries(schedules, range, context, { includesUpcoming: true });
 }

@@ -19,22 +19,22 @@ function applyStatus({ settings, nowMs }: AppState, { isPro, expiresAt }: Billin
 
 export function createBillingActions(context: StoreContext, { runWithSystemUi }: LockActions) {
   const { billing, telemetry } = context.services;
-  let latestAnswerNumber = 0;
+  let statusVersion = 0;
 
   /** The stored status is only a cache, so the app store's answer holds even if the write fails. */
   async function saveStatus(status: BillingStatus): Promise<BillingStatus> {
-    latestAnswerNumber++;
+    statusVersion++;
     await context
       .commit((state) => ({ settings: applyStatus(state, status) }))
       .catch(() => context.store.setState((state) => ({ settings: applyStatus(state, status) })));
     return status;
   }
 
-  /** An error keeps the last known status, and so does an answer that a purchase has overtaken. */
+  /** Keeps the stored status on an error, or if `statusVersion` changed during the request. */
   async function refreshBillingStatus(): Promise<void> {
-    const answerNumber = latestAnswerNumber;
+    const versionAtRequest = statusVersion;
     const status = await billing.getStatus().catch(() => null);
-    if (status && answerNumber === latestAnswerNumber) await saveStatus(status);
+    if (status && versionAtRequest === statusVersion) await saveStatus(status);
   }
 
   async function purchasePlan(planId: PlanId): Promise<BillingStatus> {

@@ -9,7 +9,7 @@ import type { SlotContext } from '../../domain/schedules/slotStatus';
 import { findCurrentSchedule } from '../../domain/schedules/timing';
 import type { Schedule, Timing } from '../../types/schedule';
 import { findById, upsertById } from '../recordLists';
-import { selectSlotContext } from '../selectors';
+import { selectScheduleTimeZone, selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
 
 export function createScheduleActions({ commit, services }: StoreContext) {
@@ -24,7 +24,11 @@ export function createScheduleActions({ commit, services }: StoreContext) {
       const schedule = computeSchedule(stored, selectSlotContext(state));
       const change = { before: stored, after: schedule };
       return {
-        snoozedSlots: listRetainedSnoozes(state.snoozedSlots, change, state.timeZone),
+        snoozedSlots: listRetainedSnoozes(
+          state.snoozedSlots,
+          change,
+          selectScheduleTimeZone(state),
+        ),
         schedules: upsertById(state.schedules, schedule),
       };
     });

@@ -9,13 +9,14 @@ import type { AppState } from '../appState';
 import type { RecordChanges } from '../persistence/keyWrites';
 import { isCollectionBlocked } from '../persistence/storageProblems';
 import { upsertById } from '../recordLists';
-import { selectSlotContext, selectToday } from '../selectors';
+import { selectScheduleTimeZone, selectSlotContext, selectToday } from '../selectors';
 
 const canRecordInSettings = ({ settings, storageProblems }: AppState): boolean =>
   settings.disclaimerAccepted && !isCollectionBlocked(storageProblems, 'settings');
 
 export function computeTimeZoneChanges(state: AppState): RecordChanges {
-  const { settings, timeZone, nowMs } = state;
+  const { settings, nowMs } = state;
+  const timeZone = selectScheduleTimeZone(state);
   const previousZone = settings.reminderTimeZone;
   if (previousZone === timeZone || !canRecordInSettings(state)) return {};
 

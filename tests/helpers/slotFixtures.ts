@@ -45,7 +45,8 @@ export function buildContext(dateTime: string, options: ContextOptions = {}): Sl
   const { logs = [], skippedKeys = [], timeZone = BERLIN, hasLostLogs = false } = options;
   return {
     nowMs: toInstantMs(dateTime, timeZone),
-    timeZone,
+    scheduleTimeZone: timeZone,
+    displayTimeZone: timeZone,
     logIndex: createLogIndex(logs),
     skippedSlotIds: new Set(skippedKeys.map((key) => `schedule-1/${key}`)),
     hasLostLogs,

@@ -90,7 +90,11 @@ function runCommands(initialFields, commands) {
     if (type === 'wait') {
       context = { ...context, nowMs: context.nowMs + command.hourCount * HOUR_MS };
     } else if (type === 'travel') {
-      context = { ...context, timeZone: command.timeZone };
+      context = {
+        ...context,
+        scheduleTimeZone: command.timeZone,
+        displayTimeZone: command.timeZone,
+      };
     } else if (type === 'log' || type === 'skip') {
       const slot = listPendingSlots(schedule, 2, context)[command.slotIndex];
       if (!slot) continue;
@@ -98,7 +102,7 @@ function runCommands(initialFields, commands) {
       resolvedKeys = [...resolvedKeys, slot.key];
     } else {
       const before = schedule;
-      const today = getLocalDate(context.nowMs, context.timeZone);
+      const today = getLocalDate(context.nowMs, context.scheduleTimeZone);
       const active = type === 'resume' || before.active;
       schedule =
         type === 'pause'
@@ -114,8 +118,8 @@ function runCommands(initialFields, commands) {
   return changes;
 }
 
-const listAllSlots = (schedule, { nowMs, timeZone }) =>
-  listSlots(schedule, { fromMs: 0, toMs: nowMs + 12 * DAY_MS }, timeZone);
+const listAllSlots = (schedule, { nowMs, scheduleTimeZone }) =>
+  listSlots(schedule, { fromMs: 0, toMs: nowMs + 12 * DAY_MS }, scheduleTimeZone);
 
 function assertForEachChange(assertChange) {
   const commandsArbitrary = fc.array(commandArbitrary, { maxLength: 25, size: 'max' });
@@ -147,7 +151,7 @@ test('no change repeats a slot key', () => {
 test('a logged or skipped slot keeps its key and its due time', () => {
   assertForEachChange(({ before, after, context, resolvedKeys }) => {
     const listDueTimes = (schedule) =>
-      resolvedKeys.map((key) => findSlot(schedule, key, context.timeZone)?.dueAtMs);
+      resolvedKeys.map((key) => findSlot(schedule, key, context.scheduleTimeZone)?.dueAtMs);
 
     expect(listDueTimes(after)).toEqual(listDueTimes(before));
   });
@@ -156,7 +160,7 @@ test('a logged or skipped slot keeps its key and its due time', () => {
 test('no change opens a slot at or before a logged or skipped one', () => {
   assertForEachChange(({ before, after, context, resolvedKeys }) => {
     // UTC has no clock change that could reorder two times of one day.
-    const utcContext = { ...context, timeZone: 'UTC' };
+    const utcContext = { ...context, scheduleTimeZone: 'UTC', displayTimeZone: 'UTC' };
     const lastResolvedMs = Math.max(
       ...resolvedKeys.map((key) => findSlot(before, key, 'UTC').dueAtMs),
     );

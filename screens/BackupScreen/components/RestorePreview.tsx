@@ -75,11 +75,11 @@ export function RestorePreview({ backup, onCancel }: RestorePreviewProps) {
           text={t('backup.preview.pausedText')}
         />
       )}
-      {plan.namesakeCompounds.map((compound) => (
+      {plan.duplicateNameCompounds.map((compound) => (
         <Banner
           key={compound.id}
-          title={t('backup.preview.namesakeTitle', { name: formatCompoundName(compound) })}
-          text={t('backup.preview.namesakeText')}
+          title={t('backup.preview.duplicateNameTitle', { name: formatCompoundName(compound) })}
+          text={t('backup.preview.duplicateNameText')}
         />
       ))}
       <SectionLabel label={t('backup.preview.contents')} />

@@ -54,7 +54,7 @@ export function MonthCalendar({ compoundId, selectedDate, onSelectDate }: MonthC
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const lastDate = getMonthEnd(firstDate);
-  const range = getDateRange(firstDate, lastDate, context.timeZone);
+  const range = getDateRange(firstDate, lastDate, context.displayTimeZone);
   const counts = countLoggedSlots(schedules, range, context, { compoundId });
   const title = upperFirst(formatDate(firstDate, 'monthYear'));
   const summary = counts.plannedCount > 0 ? t('history.calendar.count', counts) : '';

@@ -30,7 +30,7 @@ export function TodayOverview() {
   const [firstNotice, ...otherNotices] = useAppState(useShallow(selectNotices));
   const [menu, setMenu] = useState<MenuState | null>(null);
   const [heroItem, ...compactItems] = plan.dueItems;
-  const settledEntries = useDayEntries(useToday()).filter(
+  const loggedOrSkippedEntries = useDayEntries(useToday()).filter(
     ({ status }) => status !== 'upcoming' && status !== 'overdue',
   );
 
@@ -60,7 +60,9 @@ export function TodayOverview() {
       {firstNotice && <NoticeBanner notice={firstNotice} />}
       {heroItem?.urgency === 'dueLater' && (
         <SectionLabel
-          label={t(`today.section.${settledEntries.length ? 'nothingMoreDue' : 'nothingDue'}`)}
+          label={t(
+            `today.section.${loggedOrSkippedEntries.length ? 'nothingMoreDue' : 'nothingDue'}`,
+          )}
         />
       )}
       {heroItem && <HeroCard item={heroItem} text={getHeroText(heroItem)} {...cardCallbacks} />}
@@ -79,7 +81,7 @@ export function TodayOverview() {
       <VialWarnings />
       <VialReplacements />
       <Section label={t('today.section.soFar')}>
-        {settledEntries.map((entry) => (
+        {loggedOrSkippedEntries.map((entry) => (
           <TimelineRow key={entry.id} entry={entry} />
         ))}
       </Section>

@@ -94,7 +94,7 @@ const BACKUP_VIEWS: View[] = [
     async open(page, t) {
       await openBackup(page, t);
       await pickFile(page, t, BACKUP_TEXT.replaceAll('"testosterone"', '"other-id"'));
-      await waitForText(page, t('backup.preview.namesakeText'));
+      await waitForText(page, t('backup.preview.duplicateNameText'));
     },
   },
   {
