@@ -5,12 +5,20 @@ export type Slot = { scheduleId: string; key: string; dueAtMs: number };
 
 export type SlotReference = { scheduleId: string; slotKey: string };
 
-export type SlotStatus = 'upcoming' | 'overdue' | 'missed' | 'logged' | 'skipped';
+/**
+ * An unlogged slot is `upcoming`, then `due` ("Due now"), then `overdue`, then `missed`. It is
+ * `moved` where a schedule change gave its injection a later slot.
+ */
+export type SlotStatus = 'upcoming' | 'due' | 'overdue' | 'missed' | 'moved' | 'logged' | 'skipped';
 
 export type TrackedSlot = Slot & {
   compoundId: string;
   status: SlotStatus;
   log: InjectionLog | null;
+  /** The shorter distance to a neighbouring slot, ignoring breaks. Seven days where it has none. */
+  gapMs: number;
+  /** When the slot is missed unless it is logged or skipped. No reminder fires from then on. */
+  closesAtMs: number;
   /** The nominal interval of the timing that the slot belongs to. */
   intervalMs: number;
   /** The schedule ends or pauses after this slot. */

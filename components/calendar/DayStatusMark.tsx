@@ -11,6 +11,8 @@ const VIEW_BOX_SIZE = 14;
 const MARKS: Record<SlotStatus, { path: string; color: ColorToken; strokeWidth: number }> = {
   logged: { path: 'M3 7.2l2.7 2.7L11 4.4', color: 'primary', strokeWidth: 2 },
   upcoming: { path: 'M4 7a3 3 0 1 0 6 0a3 3 0 1 0 -6 0', color: 'primary', strokeWidth: 1.3 },
+  due: { path: 'M5.5 7a1.5 1.5 0 1 0 3 0a1.5 1.5 0 1 0 -3 0', color: 'primary', strokeWidth: 4 },
+  moved: { path: 'M3 7h8M8 4l3 3l-3 3', color: 'textSecondary', strokeWidth: 1.6 },
   overdue: { path: 'M7 2.5v5M7 11v.2', color: 'danger', strokeWidth: 2 },
   missed: { path: 'M4 4l6 6M10 4l-6 6', color: 'danger', strokeWidth: 2 },
   skipped: { path: 'M3.5 7h7', color: 'textSecondary', strokeWidth: 1.8 },

@@ -20,9 +20,11 @@ const MARK_SIZE = 18;
 
 const MARK_FILLS: Record<SlotStatus, ColorToken> = {
   logged: 'primaryTint',
+  due: 'primaryTint',
   upcoming: 'panel',
   overdue: 'dangerTint',
   missed: 'dangerTint',
+  moved: 'panel',
   skipped: 'panel',
 };
 

@@ -22,7 +22,9 @@ export function SlotEntryCard({ entry }: { entry: SlotEntry }) {
 
   const pressHandlers = {
     missed: openLogForm,
+    due: openLogForm,
     overdue: openLogForm,
+    moved: undefined,
     skipped: () => setIsSheetOpen(true),
     upcoming: undefined,
   };

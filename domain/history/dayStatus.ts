@@ -9,7 +9,15 @@ import { listTrackedSlots, type SlotContext } from '../schedules/slotStatus';
 import { type CompoundFilter, filterSchedules, listTimelineEntries } from './timeline';
 
 /** A day is marked as logged only when nothing on it is overdue, missed or still planned. */
-const STATUS_PRECEDENCE: SlotStatus[] = ['overdue', 'missed', 'upcoming', 'logged', 'skipped'];
+const STATUS_PRECEDENCE: SlotStatus[] = [
+  'overdue',
+  'missed',
+  'due',
+  'upcoming',
+  'logged',
+  'skipped',
+  'moved',
+];
 
 export type DayStatus = { date: LocalDate; status: SlotStatus | null };
 
@@ -32,7 +40,7 @@ export function listDayStatuses(
   });
 }
 
-/** Counts the slots in `range`. Upcoming slots and logs without a slot are in neither count. */
+/** Counts the slots in `range`. Upcoming and moved slots and logs without a slot are in neither count. */
 export function countLoggedSlots(
   schedules: readonly Schedule[],
   range: TimeRange,
@@ -42,6 +50,6 @@ export function countLoggedSlots(
   const slots = listTrackedSlots(filterSchedules(schedules, filter), range, context);
   return {
     loggedCount: slots.filter(({ status }) => status === 'logged').length,
-    plannedCount: slots.filter(({ status }) => status !== 'upcoming').length,
+    plannedCount: slots.filter(({ status }) => status !== 'upcoming' && status !== 'moved').length,
   };
 }

@@ -14,7 +14,7 @@ import { findLatestLog, type LogIndex } from '../logs/logIndex';
 import { findVialToReplace } from '../logs/logVial';
 import { getReminderTimeMs } from '../reminders/reminderTime';
 import { suggestSite } from '../sites/rotation';
-import { findNextSlot, listPendingSlots, type SlotContext } from '../schedules/slotStatus';
+import { findNextSlot, isOpen, listPendingSlots, type SlotContext } from '../schedules/slotStatus';
 import { findCurrentSchedule, getScheduleState } from '../schedules/timing';
 import {
   getExpiryWarningDate,
@@ -80,7 +80,7 @@ function summarizeCompound(compound: Compound, records: TodayRecords, logIndex: 
 }
 
 function getUrgency(slot: TrackedSlot, { nowMs, displayTimeZone }: SlotContext): Urgency {
-  if (slot.status === 'overdue') return 'overdue';
+  if (isOpen(slot)) return 'overdue';
   if (slot.dueAtMs <= nowMs) return 'unconfirmed';
   const isToday =
     getLocalDate(slot.dueAtMs, displayTimeZone) === getLocalDate(nowMs, displayTimeZone);

@@ -12,7 +12,7 @@ import { listLogs } from '../logs/logGroup';
 import { getLogGroup, removeFromLogIndex } from '../logs/logIndex';
 import { findFirst } from './sequence';
 import { getLogSlot, getSlotId, toSlotReference } from './slots';
-import { findTrackedSlot, iterateCurrentSlots, type SlotContext } from './slotStatus';
+import { findTrackedSlot, isOpen, iterateCurrentSlots, type SlotContext } from './slotStatus';
 
 type MatchRequest = {
   /** The schedules of the log's compound, archived ones included. */
@@ -117,7 +117,7 @@ function findRecentLog(slot: TrackedSlot, schedules: readonly Schedule[], contex
 }
 
 const isOverdue = (slot: TrackedSlot, schedules: readonly Schedule[], context: SlotContext) =>
-  findTrackedSlot(schedules, toSlotReference(slot), context)?.status === 'overdue';
+  isOpen(findTrackedSlot(schedules, toSlotReference(slot), context) ?? slot);
 
 export function matchLogToSlots(request: MatchRequest, currentContext: SlotContext): SlotMatch {
   const { schedules, takenAtMs, isTimeEdited, editedLog } = request;
@@ -126,7 +126,7 @@ export function matchLogToSlots(request: MatchRequest, currentContext: SlotConte
 
   const retainedSlot = findRetainedSlot(request, previousSlot, context);
   const nearestSlot = findNearestSlot(previousSlot, nextSlot, takenAtMs);
-  const overdueSlot = previousSlot?.status === 'overdue' ? previousSlot : null;
+  const overdueSlot = previousSlot && isOpen(previousSlot) ? previousSlot : null;
 
   const keepsStoredMatch = editedLog !== null && !isTimeEdited;
   const staysUnscheduled = keepsStoredMatch && editedLog.slotKey === null;

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../constants/time';
+import { DAY_MS, HOUR_MS } from '../../constants/time';
 import type { Schedule } from '../../types/schedule';
 import type { SlotReference, SlotStatus, TimeRange, TrackedSlot } from '../../types/slot';
 import { resolveLocalTime } from '../time/localTime';
@@ -14,6 +14,16 @@ import {
   type ScheduledSlot,
 } from './slots';
 import { getShortestGapDays } from './timing';
+
+const DEFAULT_GAP_MS = 7 * DAY_MS;
+const MAX_DUE_DURATION_MS = 2 * HOUR_MS;
+
+/** The slot's time has come, and it still awaits its injection. */
+export const isOpen = ({ status }: { status: SlotStatus }): boolean =>
+  status === 'due' || status === 'overdue';
+
+export const isPending = (slot: { status: SlotStatus }): boolean =>
+  slot.status === 'upcoming' || isOpen(slot);
 
 /** Everything besides the schedule that decides a slot's status. */
 export type SlotContext = {
@@ -58,25 +68,44 @@ function trackSlot(
   const { scheduleId, key, dueAtMs, revision } = slot;
   const intervalMs = revision.intervalHours * HOUR_MS;
   const isLast = !nextSlot || (revision.isFollowedByPause && nextSlot.revision !== revision);
-  const overdueUntilMs = Math.min(
+  const closesAtMs = Math.min(
     nextSlot ? getSupersededAtMs(slot, nextSlot, context.scheduleTimeZone) : Infinity,
     isLast ? dueAtMs + intervalMs : Infinity,
   );
+  const previousSlot = findLatestSlot(schedule, dueAtMs - 1, context.scheduleTimeZone);
+  const distancesMs = [previousSlot, nextSlot].flatMap((other) =>
+    other ? Math.abs(other.dueAtMs - dueAtMs) : [],
+  );
+  const gapMs = distancesMs.length > 0 ? Math.min(...distancesMs) : DEFAULT_GAP_MS;
   const log = findSlotLog(context.logIndex, toSlotReference(slot));
 
   const getStatus = (): SlotStatus | null => {
     if (log) return 'logged';
     if (context.skippedSlotIds.has(getSlotId(toSlotReference(slot)))) return 'skipped';
-    if (overdueUntilMs <= Date.parse(schedule.createdAt)) return null;
+    if (closesAtMs <= Date.parse(schedule.createdAt)) return null;
     if (context.nowMs < dueAtMs) return 'upcoming';
-    if (context.nowMs >= overdueUntilMs) return 'missed';
+    if (context.nowMs >= closesAtMs) return 'missed';
     if (nextSlot && findSlotLog(context.logIndex, toSlotReference(nextSlot))) return 'missed';
-    return context.hasLostLogs ? 'upcoming' : 'overdue';
+    if (context.hasLostLogs) return 'upcoming';
+    return context.nowMs < dueAtMs + Math.min(MAX_DUE_DURATION_MS, gapMs / 4) ? 'due' : 'overdue';
   };
 
   const status = getStatus();
   const { compoundId } = schedule;
-  return status && { scheduleId, key, dueAtMs, compoundId, status, log, intervalMs, isLast };
+  return (
+    status && {
+      scheduleId,
+      key,
+      dueAtMs,
+      compoundId,
+      status,
+      log,
+      gapMs,
+      closesAtMs,
+      intervalMs,
+      isLast,
+    }
+  );
 }
 
 function* iterateTrackedSlots(schedule: Schedule, fromMs: number, context: SlotContext) {
@@ -128,7 +157,7 @@ export function iterateCurrentSlots(schedule: Schedule, context: SlotContext) {
 export function* iteratePendingSlots(schedule: Schedule, context: SlotContext) {
   if (!schedule.active || schedule.archivedAt) return;
   for (const slot of iterateCurrentSlots(schedule, context)) {
-    if (slot.status === 'overdue' || slot.status === 'upcoming') yield slot;
+    if (isPending(slot)) yield slot;
   }
 }
 

@@ -1,7 +1,7 @@
 import { toTimestamp } from '../../domain/time/localTime';
 import { createSnooze } from '../../domain/reminders/reminderTime';
 import { isSameSlot } from '../../domain/schedules/slots';
-import { findTrackedSlot } from '../../domain/schedules/slotStatus';
+import { findTrackedSlot, isPending } from '../../domain/schedules/slotStatus';
 import type { SlotReference } from '../../types/slot';
 import { ActionError } from '../actionError';
 import type { AppState } from '../appState';
@@ -37,7 +37,7 @@ export function createSlotActions({ commit }: StoreContext) {
         if (!slot) return {};
         const pendingSnoozes = omitSlot(state.snoozedSlots, reference).filter((snooze) => {
           const status = findTrackedSlot(state.schedules, snooze, selectSlotContext(state))?.status;
-          return status === 'overdue' || status === 'upcoming';
+          return status !== undefined && isPending({ status });
         });
         return { snoozedSlots: [...pendingSnoozes, createSnooze(slot, minutes, state.nowMs)] };
       }),

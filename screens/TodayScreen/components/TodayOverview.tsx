@@ -31,7 +31,7 @@ export function TodayOverview() {
   const [menu, setMenu] = useState<MenuState | null>(null);
   const [heroItem, ...compactItems] = plan.dueItems;
   const loggedOrSkippedEntries = useDayEntries(useToday()).filter(
-    ({ status }) => status !== 'upcoming' && status !== 'overdue',
+    ({ status }) => status !== 'upcoming' && status !== 'due' && status !== 'overdue',
   );
 
   const openMenu = useCallback((item: DueItem) => setMenu({ item, page: 'actions' }), []);
