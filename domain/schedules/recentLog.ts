@@ -1,0 +1,34 @@
+import { MAX_FUTURE_LOG_MINUTES } from '../../constants/limits';
+import { DAY_MS, MINUTE_MS } from '../../constants/time';
+import type { InjectionLog } from '../../types/injectionLog';
+import { listLogs } from '../logs/logGroup';
+import { findLatestLog, getLogGroup, type LogIndex } from '../logs/logIndex';
+
+const FUTURE_TOLERANCE_MS = MAX_FUTURE_LOG_MINUTES * MINUTE_MS;
+
+/** The compound's latest log that precedes `instantMs` by less than `durationMs`. */
+export function findLogWithin(
+  compoundId: string,
+  logIndex: LogIndex,
+  { instantMs, durationMs }: { instantMs: number; durationMs: number },
+): InjectionLog | null {
+  const range = { fromMs: instantMs - durationMs + 1, toMs: instantMs + FUTURE_TOLERANCE_MS + 1 };
+  return listLogs(getLogGroup(logIndex.byCompoundId, compoundId), range).at(-1) ?? null;
+}
+
+/** The log after which nothing may urge an injection at `instantMs`: for half a gap, at most a day. */
+export const findRecentLog = (
+  { compoundId, gapMs }: { compoundId: string; gapMs: number },
+  logIndex: LogIndex,
+  instantMs: number,
+): InjectionLog | null =>
+  findLogWithin(compoundId, logIndex, { instantMs, durationMs: Math.min(gapMs / 2, DAY_MS) });
+
+/** The compound's latest log, where a wrong clock has dated it after `nowMs`. */
+export function findFutureLog(
+  compoundId: string,
+  { logIndex, nowMs }: { logIndex: LogIndex; nowMs: number },
+): InjectionLog | null {
+  const log = findLatestLog(logIndex.byCompoundId, compoundId);
+  return log && Date.parse(log.takenAt) > nowMs + FUTURE_TOLERANCE_MS ? log : null;
+}
