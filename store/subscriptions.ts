@@ -65,6 +65,7 @@ export function subscribeToDevice({ store, services }: StoreContext, actions: Ap
     tickTimer = setTimeout(
       () => {
         store.setState({ nowMs: clock.getNowMs(), displayTimeZone: clock.getTimeZone() });
+        actions.lockAppIfDue();
         scheduleTick();
       },
       MINUTE_MS - (clock.getNowMs() % MINUTE_MS),
@@ -72,6 +73,7 @@ export function subscribeToDevice({ store, services }: StoreContext, actions: Ap
   }
 
   function handleForeground(): void {
+    actions.handleBackgroundExit();
     store.setState({
       isForeground: true,
       nowMs: clock.getNowMs(),
@@ -89,7 +91,7 @@ export function subscribeToDevice({ store, services }: StoreContext, actions: Ap
     if (lifecycleState === 'active') return handleForeground();
     store.setState({ isForeground: false });
     // Face ID and the notification centre make the app inactive without the user leaving it.
-    if (lifecycleState === 'background') actions.lockAppIfEnabled();
+    if (lifecycleState === 'background') actions.handleBackgroundEntry();
   });
 
   return () => {

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../constants/time';
 import { startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
 
 const startLockedStore = () => startStoreWithRecords({ settings: { appLockEnabled: true } });
@@ -71,6 +72,57 @@ test('the background locks again after a system dialog has failed', async () => 
   await store.moveToBackground();
 
   expect(isLocked(store)).toBe(true);
+});
+
+describe('with a pending call', () => {
+  const neverSettle = () => new Promise(() => {});
+
+  async function returnAfter(store, durationMs) {
+    await store.moveToBackground();
+    store.services.clock.advanceTime(durationMs);
+    await store.moveToForeground();
+  }
+
+  test('a restore of purchases that ends in the background locks 8 hours later', async () => {
+    const store = await startUnlockedStore();
+    void store.actions.restorePurchases();
+    await store.moveToBackground();
+    await store.runTimers(1000);
+
+    await returnAfter(store, 8 * HOUR_MS);
+
+    expect(isLocked(store)).toBe(true);
+  });
+
+  test('a purchase that never answers leaves later backgrounds locking', async () => {
+    const store = await startUnlockedStore();
+    store.services.billing.purchase = neverSettle;
+    void store.actions.purchasePlan('yearly');
+    await store.advanceTime(61_000);
+
+    await returnAfter(store, 1000);
+
+    expect(isLocked(store)).toBe(true);
+  });
+
+  test('a sheet that stays open for 8 hours locks without a return', async () => {
+    const store = await startUnlockedStore();
+    void store.actions.runWithSystemUi(neverSettle);
+    await store.moveToBackground();
+
+    await store.advanceTime(8 * HOUR_MS);
+
+    expect(isLocked(store)).toBe(true);
+  });
+
+  test('setting the clock back locks', async () => {
+    const store = await startUnlockedStore();
+    void store.actions.runWithSystemUi(neverSettle);
+
+    await returnAfter(store, -HOUR_MS);
+
+    expect(isLocked(store)).toBe(true);
+  });
 });
 
 test('turning the lock on hides the app in the app switcher', async () => {

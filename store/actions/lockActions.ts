@@ -2,41 +2,66 @@ import { MINUTE_MS } from '../../constants/time';
 import type { AuthenticationResult } from '../../services/authentication';
 import type { StoreContext } from '../storeContext';
 
-/** After longer than this behind a system dialog, the user may have left the phone. */
-const SYSTEM_UI_TIMEOUT_MS = MINUTE_MS;
+/** How long after a system sheet opens the app can return from the background without locking. */
+const GRACE_PERIOD_MS = MINUTE_MS;
 
+type SystemUiCall = { startedAtMs: number };
+
+/**
+ * The background locks the app. The exception is a background behind a sheet that the app opened,
+ * because Android reports a share sheet, picker or prompt as one. It ends `GRACE_PERIOD_MS` after
+ * the sheet opened, whenever and however the call ends.
+ */
 export function createLockActions({ store, services, commit, getFormatter }: StoreContext) {
-  let systemUiCount = 0;
-  let lockDeferredAtMs: number | null = null;
+  let pendingCall: SystemUiCall | null = null;
+  /** Null in the foreground. `call` was pending when the app entered the background. */
+  let background: { call: SystemUiCall | null } | null = null;
+  let lockCount = 0;
 
-  function lockAppIfEnabled(): void {
+  function isInGracePeriod(call: SystemUiCall | null): boolean {
+    if (call === null) return false;
+    // `elapsedMs` is negative after the phone's clock was set back.
+    const elapsedMs = services.clock.getNowMs() - call.startedAtMs;
+    return elapsedMs >= 0 && elapsedMs <= GRACE_PERIOD_MS;
+  }
+
+  function lockAppIfDue(): void {
     if (!store.getState().settings.appLockEnabled) return;
-    if (systemUiCount === 0) store.setState({ isLocked: true });
-    else lockDeferredAtMs ??= services.clock.getNowMs();
+    if (background === null || isInGracePeriod(background.call)) return;
+    lockCount++;
+    store.setState({ isLocked: true });
   }
 
-  function applyDeferredLock(): void {
-    if (lockDeferredAtMs === null) return;
-    const elapsedMs = services.clock.getNowMs() - lockDeferredAtMs;
-    lockDeferredAtMs = null;
-    if (elapsedMs > SYSTEM_UI_TIMEOUT_MS) lockAppIfEnabled();
+  function handleBackgroundEntry(): void {
+    background ??= { call: pendingCall };
+    lockAppIfDue();
   }
 
-  /** Android sends the app to the background while a system dialog or share sheet is open. */
+  function handleBackgroundExit(): void {
+    lockAppIfDue();
+    background = null;
+  }
+
+  /** `task` must do nothing but show the sheet: the grace period starts with it. */
   async function runWithSystemUi<Result>(task: () => Promise<Result>): Promise<Result> {
-    systemUiCount++;
+    const call = { startedAtMs: services.clock.getNowMs() };
+    pendingCall = call;
     try {
       return await task();
     } finally {
-      systemUiCount--;
-      if (systemUiCount === 0) applyDeferredLock();
+      if (pendingCall === call) pendingCall = null;
+      lockAppIfDue();
     }
   }
 
-  const authenticateUser = (promptMessage: string): Promise<AuthenticationResult> =>
-    runWithSystemUi(() =>
+  /** A prompt's result is void if the app locked while the prompt was pending. */
+  async function authenticateUser(promptMessage: string): Promise<AuthenticationResult> {
+    const lockCountAtPrompt = lockCount;
+    const result = await runWithSystemUi(() =>
       services.authentication.authenticate(promptMessage, getFormatter().t('ui.cancel')),
     );
+    return lockCount === lockCountAtPrompt ? result : 'failure';
+  }
 
   /** A phone without a screen lock cannot authenticate, and its user must not be locked out. */
   async function unlockApp(promptMessage: string): Promise<AuthenticationResult> {
@@ -56,7 +81,14 @@ export function createLockActions({ store, services, commit, getFormatter }: Sto
     return 'success';
   }
 
-  return { runWithSystemUi, unlockApp, setAppLockEnabled, lockAppIfEnabled };
+  return {
+    runWithSystemUi,
+    unlockApp,
+    setAppLockEnabled,
+    lockAppIfDue,
+    handleBackgroundEntry,
+    handleBackgroundExit,
+  };
 }
 
 export type LockActions = ReturnType<typeof createLockActions>;
