@@ -53,6 +53,16 @@ test("enables the platform's app switcher protection", async () => {
   );
 });
 
+if (Platform.OS === 'android') {
+  test("releases the library's key before it sets FLAG_SECURE on a recreated activity", async () => {
+    const calls = [];
+    ScreenCapture.allowScreenCaptureAsync.mockImplementationOnce(() => calls.push('allow'));
+    ScreenCapture.preventScreenCaptureAsync.mockImplementationOnce(() => calls.push('prevent'));
+    await authentication.setAppSwitcherProtection(true);
+    expect(calls).toEqual(['allow', 'prevent']);
+  });
+}
+
 test("disables the platform's app switcher protection", async () => {
   await authentication.setAppSwitcherProtection(false);
   const disableProtection = Platform.select({

@@ -29,10 +29,10 @@ function setAppSwitcherBlur(isEnabled: boolean): Promise<void> {
 }
 
 /** Android blanks the app switcher through FLAG_SECURE, which also blocks screenshots. */
-function setSecureWindowFlag(isEnabled: boolean): Promise<void> {
-  return isEnabled
-    ? ScreenCapture.preventScreenCaptureAsync()
-    : ScreenCapture.allowScreenCaptureAsync();
+async function setSecureWindowFlag(isEnabled: boolean): Promise<void> {
+  // A recreated activity has lost the flag, but the library ignores a repeated prevent call.
+  await ScreenCapture.allowScreenCaptureAsync();
+  if (isEnabled) await ScreenCapture.preventScreenCaptureAsync();
 }
 
 export function createDeviceAuthentication(): Authentication {
