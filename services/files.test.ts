@@ -1,3 +1,4 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -5,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { createDeviceFiles } from './files';
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -21,7 +23,10 @@ const getSharedFile = () => new File(shareAsync.mock.lastCall[0]);
 
 function stubPickedFile(text) {
   const file = writeFile(new Directory(Paths.document, 'Inbox'), 'backup.json', text);
-  jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: file, canceled: false });
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ name: 'backup.json', uri: file.uri }],
+  });
   return file;
 }
 
@@ -94,8 +99,13 @@ describe('pickFile', () => {
   });
 
   test('returns null when the user cancels', async () => {
-    jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: null, canceled: true });
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
     expect(await files.pickFile()).toBeNull();
+  });
+
+  test('rejects when the picker fails', async () => {
+    getDocumentAsync.mockRejectedValue(new Error('Failed to read the selected document'));
+    await expect(files.pickFile()).rejects.toThrow('Failed to read the selected document');
   });
 });
 

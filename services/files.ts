@@ -1,3 +1,4 @@
+import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -11,7 +12,7 @@ export type TextFileType = 'csv' | 'json' | 'txt';
 export interface FileService {
   shareTextFile(file: { baseName: string; type: TextFileType; text: string }): Promise<void>;
   sharePdf(file: { baseName: string; html: string }): Promise<void>;
-  /** Resolves to null when the user cancels. */
+  /** Resolves to null when the user cancels, and rejects when the picker fails. */
   pickFile(): Promise<PickedFile | null>;
   deleteExportedFiles(): Promise<void>;
 }
@@ -55,9 +56,12 @@ export function createDeviceFiles(): FileService {
 
     async pickFile() {
       // No type filter: mail and cloud apps give a JSON file a variety of MIME types.
-      const { result: file } = await File.pickFileAsync();
-      if (file === null) return null;
-      const { name, size } = file;
+      // `File.pickFileAsync` is not used, because it reports every error as a cancel.
+      const result = await getDocumentAsync({ copyToCacheDirectory: false });
+      if (result.canceled) return null;
+      const [{ name, uri }] = result.assets as [DocumentPickerAsset];
+      const file = new File(uri);
+      const { size } = file;
       // iOS returns a temporary copy, which is moved to where `deleteExportedFiles` finds it.
       // Android returns the user's own file, which must stay where it is.
       if (Platform.OS === 'ios') {
