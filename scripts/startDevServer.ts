@@ -13,11 +13,16 @@ const { values } = parseArgs({
   options: {
     port: { type: 'string', default: process.env.PORT ?? '8081' },
     clear: { type: 'boolean', default: false },
+    // Expo Go on an iPhone requires the CLI's Expo account, which offline mode never loads.
+    online: { type: 'boolean', default: false },
   },
 });
 
 // Without a terminal, Expo prints neither address.
 console.log(`Browser preview:  http://localhost:${values.port}`);
-console.log(`Phone (Expo Go):  exp://${findLanAddress()}:${values.port}\n`);
+console.log(`Expo Go, SDK 57:  exp://${findLanAddress()}:${values.port}`);
+console.log(values.online ? '' : 'For an iPhone:    npm run dev -- --online\n');
 
-void runExpo(['start', 'dev', '--port', values.port, ...(values.clear ? ['--clear'] : [])]);
+void runExpo(['start', 'dev', '--port', values.port, ...(values.clear ? ['--clear'] : [])], {
+  isOnline: values.online,
+});
