@@ -14,7 +14,7 @@ const TRIAL_DAY_COUNT = 7;
 const PERIOD_DAY_COUNTS: Record<PlanId, number> = { monthly: 30, yearly: 365 };
 const FREE_STATUS: BillingStatus = { isPro: false, expiresAt: null };
 
-type BillingMethod = keyof Billing;
+type BillingMethod = Exclude<keyof Billing, 'subscribeToUpdates'>;
 
 const ALL_METHODS: BillingMethod[] = [
   'getPlans',
@@ -36,7 +36,9 @@ export interface FakeBilling extends Billing {
   setFailure(code: BillingErrorCode, methods?: BillingMethod[]): void;
   clearFailure(): void;
   setTrialEligibility(isEligible: boolean): void;
-  /** Starts a subscription outside the app, as the approval of a pending purchase does. */
+  /** Starts a subscription and reports the update, as the approval of a pending purchase does. */
+  approvePendingPurchase(planId: PlanId): void;
+  /** Starts a subscription without an update, as Play does for a purchase on another phone. */
   grantSubscription(planId: PlanId): void;
   lapseSubscription(): void;
   /** Adds a purchase that `getStatus` reports only after `restore`. */
@@ -48,6 +50,7 @@ const waitForDuration = (durationMs: number) =>
   new Promise((resolve) => setTimeout(resolve, durationMs));
 
 export function createFakeBilling(clock: Clock): FakeBilling {
+  const updateListeners = new Set<() => void>();
   let status = FREE_STATUS;
   let failure: { code: BillingErrorCode; methods: BillingMethod[] } | null = null;
   let isTrialEligible = true;
@@ -98,6 +101,10 @@ export function createFakeBilling(clock: Clock): FakeBilling {
       await throwIfFailing('openSubscriptionManagement');
       managementOpenCount += 1;
     },
+    subscribeToUpdates(listener) {
+      updateListeners.add(listener);
+      return () => updateListeners.delete(listener);
+    },
 
     setFailure(code, methods = DEFAULT_FAILING_METHODS[code]) {
       failure = { code, methods };
@@ -107,6 +114,10 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     },
     setTrialEligibility(isEligible) {
       isTrialEligible = isEligible;
+    },
+    approvePendingPurchase(planId) {
+      startSubscription(PERIOD_DAY_COUNTS[planId]);
+      updateListeners.forEach((listener) => listener());
     },
     grantSubscription: (planId) => startSubscription(PERIOD_DAY_COUNTS[planId]),
     lapseSubscription() {

@@ -17,7 +17,7 @@ const PLATFORM_LIMITS = {
 
 type NotificationMethod = Exclude<
   keyof NotificationService,
-  'maxPendingCount' | 'canScheduleExactAlarms' | 'subscribeToResponses'
+  'maxPendingCount' | 'hasDeliveryRestrictions' | 'canScheduleExactAlarms' | 'subscribeToResponses'
 >;
 
 /** What the operating system keeps while the app is closed. */
@@ -45,6 +45,8 @@ export interface FakeNotifications extends NotificationService {
   setPermission(permission: NotificationPermission): void;
   setPromptAnswer(answer: 'granted' | 'denied'): void;
   setExactAlarmsAllowed(isAllowed: boolean): void;
+  /** Android lists such requests after a force stop or a phone-to-phone transfer. None fires. */
+  addRequestsWithoutAlarms(requests: NotificationRequest[]): void;
   /** Rejects every call of `method` until `clearFailures`. */
   failCalls(method: NotificationMethod): void;
   clearFailures(): void;
@@ -57,6 +59,7 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
   const { platform, clock, onStateChange } = options;
   const { appBudget, systemLimit } = PLATFORM_LIMITS[platform];
   const pending = new Map(options.pendingRequests?.map((request) => [request.id, request]));
+  const idsWithoutAlarm = new Set<string>();
   const delivered = new Map<string, NotificationRequest>();
   const fired: NotificationRequest[] = [];
   const callCounts = new Map<NotificationMethod, number>();
@@ -75,7 +78,7 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
     const dueRequests = [...pending.values()].filter((request) => request.fireAtMs <= nowMs);
     for (const request of sortBy(dueRequests, 'fireAtMs')) {
       pending.delete(request.id);
-      if (permission !== 'granted') continue;
+      if (permission !== 'granted' || idsWithoutAlarm.has(request.id)) continue;
       delivered.set(request.id, request);
       fired.push(request);
     }
@@ -98,6 +101,7 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
       throw new Error(`Request "${request.id}" exceeds the ${platform} limit of ${systemLimit}`);
     }
     pending.set(request.id, request);
+    idsWithoutAlarm.delete(request.id);
   }
 
   function showPrompt(): NotificationPermission {
@@ -108,15 +112,18 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
 
   return {
     maxPendingCount: appBudget,
-    configure: (nextLabels) =>
-      handleCall('configure', () => {
-        labels = nextLabels;
-      }),
+    hasDeliveryRestrictions: platform === 'android',
+    configure(nextLabels) {
+      // One failing native call leaves the other channels in place.
+      labels = nextLabels;
+      return handleCall('configure', () => {});
+    },
     getPermission: () => handleCall('getPermission', () => permission),
     requestPermission: () => handleCall('requestPermission', showPrompt),
     canScheduleExactAlarms: () => platform === 'ios' || areExactAlarmsAllowed,
     openSystemSettings: () => handleCall('openSystemSettings', () => {}),
     openExactAlarmSettings: () => handleCall('openExactAlarmSettings', () => {}),
+    openReminderChannelSettings: () => handleCall('openReminderChannelSettings', () => {}),
     listPending: () => handleCall('listPending', () => [...pending.values()]),
     schedule: (request) => handleCall('schedule', () => addRequest(request)),
     cancel: (id) => handleCall('cancel', () => void pending.delete(id)),
@@ -147,6 +154,12 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
     },
     setExactAlarmsAllowed(isAllowed) {
       areExactAlarmsAllowed = isAllowed;
+    },
+    addRequestsWithoutAlarms(requests) {
+      for (const request of requests) {
+        pending.set(request.id, request);
+        idsWithoutAlarm.add(request.id);
+      }
     },
     failCalls(method) {
       failingMethods.add(method);

@@ -20,11 +20,13 @@ export class BillingError extends Error {
   }
 }
 
-/** Every method rejects with a `BillingError`. */
+/** Every request rejects with a `BillingError`. */
 export interface Billing {
   getPlans(): Promise<Plan[]>;
   purchase(planId: PlanId): Promise<BillingStatus>;
   restore(): Promise<BillingStatus>;
   getStatus(): Promise<BillingStatus>;
   openSubscriptionManagement(): Promise<void>;
+  /** Calls `listener` when the store reports a change, such as an approved pending purchase. */
+  subscribeToUpdates(listener: () => void): () => void;
 }

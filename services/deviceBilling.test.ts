@@ -152,3 +152,18 @@ test.each(METHOD_NAMES)('%s is unavailable without the native module', async (me
   const result = createDeviceBilling(null)[methodName]('yearly');
   await expect(result).rejects.toMatchObject({ name: 'BillingError', code: 'unavailable' });
 });
+
+describe('subscribeToUpdates', () => {
+  test("passes the listener to the module's event", () => {
+    const addListener = jest.fn();
+    const listener = jest.fn();
+    createDeviceBilling({ addListener }).subscribeToUpdates(listener);
+    expect(addListener).toHaveBeenCalledWith('onPurchasesUpdated', listener);
+  });
+
+  test('removes its subscription', () => {
+    const remove = jest.fn();
+    createDeviceBilling({ addListener: () => ({ remove }) }).subscribeToUpdates(jest.fn())();
+    expect(remove).toHaveBeenCalledTimes(1);
+  });
+});

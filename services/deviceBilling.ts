@@ -82,5 +82,10 @@ export function createDeviceBilling(storeModule: StoreBillingModule | null): Bil
     },
 
     openSubscriptionManagement: () => callStore((store) => store.openSubscriptionManagement()),
+
+    subscribeToUpdates(listener) {
+      const subscription = storeModule?.addListener('onPurchasesUpdated', listener);
+      return () => subscription?.remove();
+    },
   };
 }

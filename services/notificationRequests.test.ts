@@ -20,18 +20,24 @@ test('gives a slot request the action buttons and a date trigger on the reminder
       title: 'Reminder',
       body: 'Planned for 08:00',
       sound: true,
+      interruptionLevel: 'timeSensitive',
       data: { fireAtMs: 1_799_049_600_123, target: SLOT_TARGET },
       categoryIdentifier: 'slot',
     },
-    trigger: { type: 'date', date: 1_799_049_600_123, channelId: 'reminders' },
+    trigger: { type: 'date', date: 1_799_049_600_123, channelId: 'reminders-v2' },
   });
 });
 
 test.each([
-  [VIAL_TARGET, 'warnings'],
-  [APP_TARGET, 'reminders'],
+  [VIAL_TARGET, 'warnings-v2'],
+  [APP_TARGET, 'reminders-v2'],
 ])('puts target %j on the %s channel', (target, channelId) => {
   expect(createNativeRequest({ ...REQUEST, target }).trigger.channelId).toBe(channelId);
+});
+
+test('lets a vial warning wait for the end of a Focus', () => {
+  const { content } = createNativeRequest({ ...REQUEST, target: VIAL_TARGET });
+  expect(content.interruptionLevel).toBe('active');
 });
 
 test.each([VIAL_TARGET, APP_TARGET])('gives target $type no action buttons', (target) => {

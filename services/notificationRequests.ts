@@ -2,9 +2,8 @@ import * as Notifications from 'expo-notifications';
 import * as v from 'valibot';
 
 import { NotificationTargetSchema, type NotificationRequest } from '../types/notification';
+import { CHANNELS } from './notificationChannels';
 
-export const REMINDER_CHANNEL_ID = 'reminders';
-export const WARNING_CHANNEL_ID = 'warnings';
 export const SLOT_CATEGORY_ID = 'slot';
 
 /**
@@ -20,19 +19,22 @@ export function createNativeRequest(
   request: NotificationRequest,
 ): Notifications.NotificationRequestInput {
   const { id, fireAtMs, title, body, target } = request;
+  const isWarning = target.type === 'vial';
   return {
     identifier: id,
     content: {
       title,
       body,
       sound: true,
+      // Only a time-sensitive notification passes iOS's Focus.
+      interruptionLevel: isWarning ? 'active' : 'timeSensitive',
       data: { fireAtMs, target },
       ...(target.type === 'slot' && { categoryIdentifier: SLOT_CATEGORY_ID }),
     },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: fireAtMs,
-      channelId: target.type === 'vial' ? WARNING_CHANNEL_ID : REMINDER_CHANNEL_ID,
+      channelId: isWarning ? CHANNELS.warning.id : CHANNELS.reminder.id,
     },
   };
 }

@@ -1,17 +1,19 @@
-import { openSettings } from 'expo-linking';
+import { openSettings, sendIntent } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import * as exactAlarm from '../modules/exact-alarm/exactAlarmModule';
 import { createDeviceNotifications } from './notifications';
 
-jest.mock('expo-linking');
+jest.mock('expo-constants', () => ({ expoConfig: require('../app.json').expo }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(), sendIntent: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { NONE: 2, DEFAULT: 5, HIGH: 6 },
   IosAuthorizationStatus: { PROVISIONAL: 3 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   cancelAllScheduledNotificationsAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
+  deleteNotificationChannelAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
@@ -43,6 +45,7 @@ let notifications;
 
 beforeEach(() => {
   jest.resetAllMocks();
+  Notifications.getNotificationChannelAsync.mockResolvedValue(null);
   notifications = createDeviceNotifications();
 });
 
@@ -72,19 +75,76 @@ describe('configure', () => {
     ]);
   });
 
-  test('creates both channels on Android only', async () => {
+  test('creates both channels with vibration, on Android only', async () => {
     await notifications.configure(LABELS);
     expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(
       Platform.select({
         ios: [],
         android: [
-          ['reminders', { name: 'Reminders', importance: AndroidImportance.HIGH }],
-          ['warnings', { name: 'Warnings', importance: AndroidImportance.DEFAULT }],
+          [
+            'reminders-v2',
+            { name: 'Reminders', importance: AndroidImportance.HIGH, enableVibrate: true },
+          ],
+          [
+            'warnings-v2',
+            { name: 'Warnings', importance: AndroidImportance.DEFAULT, enableVibrate: true },
+          ],
         ],
       }),
     );
   });
 });
+
+if (Platform.OS === 'android') {
+  describe("an installed app's channel without vibration", () => {
+    beforeEach(() => {
+      Notifications.getNotificationChannelAsync.mockImplementation(async (id) =>
+        id === 'warnings' ? { importance: AndroidImportance.NONE } : null,
+      );
+    });
+
+    test('is deleted', async () => {
+      await notifications.configure(LABELS);
+      expect(Notifications.deleteNotificationChannelAsync.mock.calls).toEqual([['warnings']]);
+    });
+
+    test('stays off if the user had turned it off', async () => {
+      await notifications.configure(LABELS);
+      expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
+        'warnings-v2',
+        expect.objectContaining({ importance: AndroidImportance.NONE }),
+      );
+    });
+  });
+
+  test('a failing channel call stops neither the other channel nor the buttons', async () => {
+    Notifications.setNotificationChannelAsync.mockRejectedValueOnce(new Error('No channel'));
+    await expect(notifications.configure(LABELS)).rejects.toThrow('No channel');
+    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(2);
+    expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalled();
+  });
+
+  test('an unreadable channel leaves the permission granted', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue(GRANTED);
+    Notifications.getNotificationChannelAsync.mockRejectedValue(new Error('No channel'));
+    expect(await notifications.getPermission()).toBe('granted');
+  });
+
+  test("opens the reminder channel's settings", async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(26);
+    await notifications.openReminderChannelSettings();
+    expect(sendIntent).toHaveBeenCalledWith('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [
+      { key: 'android.provider.extra.APP_PACKAGE', value: 'app.pinwheel.tracker' },
+      { key: 'android.provider.extra.CHANNEL_ID', value: 'reminders-v2' },
+    ]);
+  });
+
+  test("opens the app's settings on Android 7, which has no channels", async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(25);
+    await notifications.openReminderChannelSettings();
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+}
 
 describe('permission', () => {
   const provisional = { status: IosAuthorizationStatus.PROVISIONAL };
@@ -104,7 +164,7 @@ describe('permission', () => {
   test('reads a disabled reminder channel as denied on Android only', async () => {
     Notifications.getPermissionsAsync.mockResolvedValue(GRANTED);
     Notifications.getNotificationChannelAsync.mockImplementation(async (id) => ({
-      importance: id === 'reminders' ? AndroidImportance.NONE : AndroidImportance.DEFAULT,
+      importance: id === 'reminders-v2' ? AndroidImportance.NONE : AndroidImportance.DEFAULT,
     }));
     expect(await notifications.getPermission()).toBe(
       Platform.select({ ios: 'granted', android: 'denied' }),

@@ -9,12 +9,12 @@ import type {
   NotificationResponse,
 } from '../types/notification';
 import {
-  createNativeRequest,
-  parseNativeRequest,
-  REMINDER_CHANNEL_ID,
-  SLOT_CATEGORY_ID,
-  WARNING_CHANNEL_ID,
-} from './notificationRequests';
+  CHANNELS,
+  createChannel,
+  isReminderChannelDisabled,
+  openReminderChannelSettings,
+} from './notificationChannels';
+import { createNativeRequest, parseNativeRequest, SLOT_CATEGORY_ID } from './notificationRequests';
 import { BUTTON_ACTIONS, subscribeToResponses } from './notificationResponses';
 
 /** Translated names of the Android channels and of the action buttons. */
@@ -29,7 +29,12 @@ export type NotificationLabels = {
 export interface NotificationService {
   /** The number of pending requests that the app may hold on this platform. */
   readonly maxPendingCount: number;
-  /** Creates or renames the channels and actions. Call it before `requestPermission`. */
+  /** True on Android. Time-sensitive notifications pass iOS's Focus without a setting. */
+  readonly hasDeliveryRestrictions: boolean;
+  /**
+   * Creates or renames the channels and actions. Call it before `requestPermission`. It rejects if
+   * any of them failed, after it has tried all.
+   */
   configure(labels: NotificationLabels): Promise<void>;
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
@@ -37,6 +42,8 @@ export interface NotificationService {
   canScheduleExactAlarms(): boolean;
   openSystemSettings(): Promise<void>;
   openExactAlarmSettings(): Promise<void>;
+  /** The Android page on which reminders can be allowed to override Do Not Disturb. */
+  openReminderChannelSettings(): Promise<void>;
   listPending(): Promise<NotificationRequest[]>;
   /** Replaces a pending request with the same id. */
   schedule(request: NotificationRequest): Promise<void>;
@@ -62,18 +69,8 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldSetBadge: false,
 };
 
-async function configure(labels: NotificationLabels): Promise<void> {
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
-      name: labels.reminderChannel,
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-    await Notifications.setNotificationChannelAsync(WARNING_CHANNEL_ID, {
-      name: labels.warningChannel,
-      importance: Notifications.AndroidImportance.DEFAULT,
-    });
-  }
-  await Notifications.setNotificationCategoryAsync(
+const createSlotCategory = (labels: NotificationLabels) =>
+  Notifications.setNotificationCategoryAsync(
     SLOT_CATEGORY_ID,
     BUTTON_ACTIONS.map((action) => ({
       identifier: action,
@@ -82,12 +79,16 @@ async function configure(labels: NotificationLabels): Promise<void> {
       options: { opensAppToForeground: true },
     })),
   );
-}
 
-async function isReminderChannelDisabled(): Promise<boolean> {
-  if (Platform.OS !== 'android') return false;
-  const channel = await Notifications.getNotificationChannelAsync(REMINDER_CHANNEL_ID);
-  return channel?.importance === Notifications.AndroidImportance.NONE;
+async function configure(labels: NotificationLabels): Promise<void> {
+  const { HIGH, DEFAULT } = Notifications.AndroidImportance;
+  const results = await Promise.allSettled([
+    createChannel(CHANNELS.reminder, labels.reminderChannel, HIGH),
+    createChannel(CHANNELS.warning, labels.warningChannel, DEFAULT),
+    createSlotCategory(labels),
+  ]);
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) throw failure.reason;
 }
 
 async function resolvePermission(
@@ -108,12 +109,14 @@ export function createDeviceNotifications(): NotificationService {
 
   return {
     maxPendingCount: Platform.OS === 'ios' ? IOS_MAX_PENDING_COUNT : ANDROID_MAX_PENDING_COUNT,
+    hasDeliveryRestrictions: Platform.OS === 'android',
     configure,
     getPermission: async () => resolvePermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => resolvePermission(await Notifications.requestPermissionsAsync()),
     canScheduleExactAlarms: () => exactAlarmModule?.canScheduleExactAlarms() ?? true,
     openSystemSettings: () => openSettings(),
     openExactAlarmSettings: async () => exactAlarmModule?.openSettings(),
+    openReminderChannelSettings,
     async listPending() {
       const nativeRequests = await Notifications.getAllScheduledNotificationsAsync();
       return nativeRequests.map(parseNativeRequest);

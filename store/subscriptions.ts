@@ -55,9 +55,9 @@ export function subscribeToState(context: StoreContext, actions: AppActions, i18
   });
 }
 
-/** Follows the phone's time, zone and language: each minute, and on every foreground. */
+/** Follows the phone's time, zone, language and subscription. */
 export function subscribeToDevice({ store, services }: StoreContext, actions: AppActions) {
-  const { clock, locale, lifecycle } = services;
+  const { billing, clock, locale, lifecycle } = services;
   let tickTimer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleTick(): void {
@@ -66,6 +66,7 @@ export function subscribeToDevice({ store, services }: StoreContext, actions: Ap
       () => {
         store.setState({ nowMs: clock.getNowMs(), displayTimeZone: clock.getTimeZone() });
         actions.lockAppIfDue();
+        if (store.getState().reminderStatus.hasSyncFailed) void actions.syncReminders();
         scheduleTick();
       },
       MINUTE_MS - (clock.getNowMs() % MINUTE_MS),
@@ -87,15 +88,19 @@ export function subscribeToDevice({ store, services }: StoreContext, actions: Ap
   }
 
   scheduleTick();
-  const unsubscribe = lifecycle.subscribeToState((lifecycleState) => {
+  const unsubscribeFromLifecycle = lifecycle.subscribeToState((lifecycleState) => {
     if (lifecycleState === 'active') return handleForeground();
     store.setState({ isForeground: false });
     // Face ID and the notification centre make the app inactive without the user leaving it.
     if (lifecycleState === 'background') actions.handleBackgroundEntry();
   });
+  const unsubscribeFromBilling = billing.subscribeToUpdates(() => {
+    if (store.getState().loadStatus === 'ready') void actions.refreshBillingStatus();
+  });
 
   return () => {
     clearTimeout(tickTimer);
-    unsubscribe();
+    unsubscribeFromLifecycle();
+    unsubscribeFromBilling();
   };
 }

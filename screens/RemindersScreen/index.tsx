@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '../../components/layout/StackScreen';
+import { DeliverySettings } from './components/DeliverySettings';
 import { FollowUpSetting } from './components/FollowUpSetting';
 import { NextReminders } from './components/NextReminders';
 import { ProblemCard } from './components/ProblemCard';
@@ -16,6 +17,7 @@ export function RemindersScreen() {
       <FollowUpSetting />
       <ReminderTextSetting />
       <NextReminders />
+      <DeliverySettings />
     </StackScreen>
   );
 }

@@ -123,3 +123,12 @@ test('the date on which Pro ended stays when the status is read again', async ()
 
   expect(getSettings(store).proEndedAt).toBe('2027-01-14T06:20:00.000Z');
 });
+
+test('an approved pending purchase grants Pro while the app is open', async () => {
+  const store = await startStoreWithRecords();
+
+  store.services.billing.approvePendingPurchase('yearly');
+  await store.waitUntilIdle();
+
+  expect(store.getState().settings.isPro).toBe(true);
+});

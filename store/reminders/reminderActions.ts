@@ -40,11 +40,18 @@ export function createReminderActions(context: StoreContext, { runWithSystemUi }
     if (!shallow(reminderStatus, previousStatus)) store.setState({ reminderStatus });
   }
 
-  async function configureNotifications(): Promise<void> {
+  /** Resolves to false on a failure, which stops nothing: Android falls back to a default channel. */
+  async function configureNotifications(): Promise<boolean> {
     const formatter = context.getFormatter();
-    if (configuredLanguage === formatter.language) return;
-    await notifications.configure(getNotificationLabels(formatter));
-    configuredLanguage = formatter.language;
+    if (configuredLanguage === formatter.language) return true;
+    try {
+      await notifications.configure(getNotificationLabels(formatter));
+      configuredLanguage = formatter.language;
+      return true;
+    } catch (error) {
+      reportError(error);
+      return false;
+    }
   }
 
   function planRequests() {
@@ -65,7 +72,7 @@ export function createReminderActions(context: StoreContext, { runWithSystemUi }
   }
 
   async function runSync(): Promise<void> {
-    await configureNotifications();
+    const isConfigured = await configureNotifications();
     const permission = await notifications.getPermission();
     const canScheduleExactAlarms = notifications.canScheduleExactAlarms();
     updateStatus({ permission, canScheduleExactAlarms });
@@ -85,7 +92,11 @@ export function createReminderActions(context: StoreContext, { runWithSystemUi }
     });
     if (errors.length) reportError(errors[0]);
     else submittedWithExactAlarms = isGranted ? canScheduleExactAlarms : null;
-    updateStatus({ hasSyncFailed: errors.length > 0, pendingRequests, coveredUntilMs });
+    updateStatus({
+      hasSyncFailed: !isConfigured || errors.length > 0,
+      pendingRequests,
+      coveredUntilMs,
+    });
 
     await commit((state) => ({
       ...computeNotificationIdChanges(state, pendingRequests),

@@ -105,3 +105,14 @@ if (Platform.OS === 'android') {
     expect(screen.queryByText('Exact alarms')).toBeNull();
   });
 }
+
+if (Platform.OS === 'android') {
+  test.each([
+    [/^Do Not Disturb/, 'openReminderChannelSettings'],
+    [/^Battery restrictions/, 'openSystemSettings'],
+  ] as const)('the row %s calls %s', async (label, method) => {
+    const app = await openReminders();
+    await pressButton(label);
+    expect(app.services.notifications.getCallCount(method)).toBe(1);
+  });
+}
