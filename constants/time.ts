@@ -3,3 +3,5 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const MINUTES_PER_DAY = 1440;
 export const DAYS_PER_WEEK = 7;
+/** The longest time between the ends of the two taps of a double tap. */
+export const DOUBLE_TAP_MS = 400;

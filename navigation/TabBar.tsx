@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Pressable, View } from 'react-native';
+import { type GestureResponderEvent, Pressable, View } from 'react-native';
 
 import { AppText } from '../components/content/AppText';
+import { acceptTap } from '../components/controls/doubleTap';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SIZES, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/themeContext';
@@ -22,7 +23,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         const isFocused = index === state.index;
         const color = isFocused ? 'primary' : 'textSecondary';
 
-        function handlePress() {
+        function handlePress(event: GestureResponderEvent) {
+          if (!acceptTap(route.key, event)) return;
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
           if (!isFocused) navigation.navigate(route.name);
         }

@@ -27,6 +27,9 @@ export const LONG_AMOUNT_FONT_SIZE = 24;
 /** The limit for text in a row of fixed columns, such as the tabs and the days of a week. */
 export const COLUMN_MAX_FONT_SCALE = 1.3;
 
+/** The limit at which "Intramuscular" still fits a field on a 320-point screen. */
+export const LONG_WORD_MAX_FONT_SCALE = 2;
+
 /** Large type grows less than body text, as in both systems, so that its words fit a line. */
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.4,

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import {
@@ -7,7 +8,7 @@ import {
   type SyringeMl,
   SyringeMlSchema,
 } from '../../types/compound';
-import { FieldPair, MIN_SELECT_WIDTH, usePairedFieldStyle } from '../fields/FieldPair';
+import { FieldPair } from '../fields/FieldPair';
 import { SelectField } from '../fields/SelectField';
 
 type Method = { route: InjectionRoute | null; syringeMl: SyringeMl | null };
@@ -21,7 +22,6 @@ export const MethodFields = memo(function MethodFields({
   onChange,
 }: MethodFieldsProps) {
   const { t } = useFormatter();
-  const selectStyle = usePairedFieldStyle(MIN_SELECT_WIDTH);
   return (
     <FieldPair>
       <SelectField
@@ -32,7 +32,7 @@ export const MethodFields = memo(function MethodFields({
         }))}
         value={route}
         onChange={(value) => onChange({ route: value })}
-        style={selectStyle}
+        style={styles.select}
       />
       <SelectField
         label={t('logForm.syringe')}
@@ -42,8 +42,13 @@ export const MethodFields = memo(function MethodFields({
         }))}
         value={syringeMl}
         onChange={(value) => onChange({ syringeMl: value })}
-        style={selectStyle}
+        style={styles.select}
       />
     </FieldPair>
   );
+});
+
+const styles = StyleSheet.create({
+  // Each is as wide as its text, so the pair wraps before a word does.
+  select: { flexGrow: 1, flexShrink: 1 },
 });

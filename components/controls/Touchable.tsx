@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -10,6 +10,7 @@ import {
 
 import type { ColorToken } from '../../theme/colors';
 import { useTheme } from '../../theme/themeContext';
+import { acceptTap } from './doubleTap';
 
 type TouchableProps = Omit<PressableProps, 'style' | 'children'> & {
   fill?: ColorToken;
@@ -23,13 +24,17 @@ export function Touchable({
   fill = 'transparent',
   style,
   children,
+  onPress,
   ...pressableProps
 }: TouchableProps) {
   const { colors } = useTheme();
+  // A control whose label has changed is another one to the user.
+  const controlId = `${useId()} ${pressableProps['aria-label']}`;
   return (
     <Pressable
       {...pressableProps}
       role={role}
+      onPress={(event) => acceptTap(controlId, event) && onPress?.(event)}
       style={[styles.surface, { backgroundColor: colors[fill] }, style]}
     >
       {({ pressed }) => (

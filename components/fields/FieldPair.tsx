@@ -4,13 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 
 const MIN_FIELD_WIDTH = 120;
-/** Fits "Intramuscular" on one line. */
-export const MIN_SELECT_WIDTH = 140;
 
 /** The style of a field in a `FieldPair`. Its basis grows with the text size, so the pair wraps. */
-export function usePairedFieldStyle(minWidth = MIN_FIELD_WIDTH) {
+export function usePairedFieldStyle() {
   const { fontScale } = useWindowDimensions();
-  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale };
+  return { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
 }
 
 export function FieldPair({ children }: PropsWithChildren) {

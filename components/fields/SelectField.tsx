@@ -7,10 +7,14 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/themeContext';
 import { useNeutralFill } from '../../theme/tones';
+import { LONG_WORD_MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../content/AppText';
 import { FieldError } from './FieldError';
 import { Icon } from '../content/Icon';
 import type { SingleChoiceProps } from '../controls/option';
+
+/** Keeps two fields side by side equally wide at the default text size. */
+const MIN_WIDTH = 140;
 
 type SelectFieldProps<Value> = Omit<SingleChoiceProps<Value>, 'accessibilityLabel'> & {
   label: string;
@@ -51,7 +55,11 @@ export function SelectField<Value extends string | number | null>({
           <AppText variant="caption" color="textSecondary">
             {label}
           </AppText>
-          <AppText weight="semibold" color={selectedOption ? 'text' : 'textSecondary'}>
+          <AppText
+            weight="semibold"
+            color={selectedOption ? 'text' : 'textSecondary'}
+            maxFontSizeMultiplier={LONG_WORD_MAX_FONT_SCALE}
+          >
             {valueLabel}
           </AppText>
         </View>
@@ -97,6 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
   field: { gap: SPACING.xs },
   box: {
     flexGrow: 1,
+    minWidth: MIN_WIDTH,
     minHeight: SIZES.control,
     flexDirection: 'row',
     alignItems: 'center',
@@ -108,7 +117,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.transparent,
   },
   invalid: { borderColor: colors.danger },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 }));
 
 const usePickerStyles = createThemedStyles((colors) => ({

@@ -5,6 +5,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
+import type { LocalDate } from '../../types/fields';
 import type { TrackedSlot } from '../../types/slot';
 import { AppText } from '../content/AppText';
 
@@ -16,13 +17,15 @@ const MAX_MONTHLESS_DAY_COUNT = 27;
 
 export function PreviewTiles({ slots }: { slots: TrackedSlot[] }) {
   const styles = useStyles();
-  const { t, timeZone, formatDate, formatTimeOf } = useFormatter();
+  const { t, timeZone, formatNearbyDate, formatWeekdayAndDay, formatTimeOf } = useFormatter();
   const { width, fontScale } = useWindowDimensions();
   const today = useToday();
   const getDate = (slot: TrackedSlot) => getLocalDate(slot.dueAtMs, timeZone);
   const showsMonth = slots.some(
     (slot) => Math.abs(countDaysBetween(today, getDate(slot))) > MAX_MONTHLESS_DAY_COUNT,
   );
+  const formatDay = (date: LocalDate) =>
+    showsMonth ? formatNearbyDate(date, today, 'dayMonth') : formatWeekdayAndDay(date);
   const hasTwoRows = width < SINGLE_ROW_MIN_WIDTH * fontScale;
 
   return (
@@ -37,7 +40,7 @@ export function PreviewTiles({ slots }: { slots: TrackedSlot[] }) {
             style={[styles.tile, hasTwoRows && styles.wideTile, isOverdue && styles.overdueTile]}
           >
             <AppText variant="caption" color="textSecondary" align="center">
-              {formatDate(getDate(slot), showsMonth ? 'dayMonth' : 'weekdayDay')}
+              {formatDay(getDate(slot))}
             </AppText>
             <AppText variant="label" weight="bold" align="center" isTabular>
               {formatTimeOf(slot.dueAtMs)}

@@ -96,6 +96,14 @@ describe('selectKind', () => {
     ]);
   });
 
+  it('clears the planned amount', () => {
+    expect(selectKind({ ...PEPTIDE_DRAFT, amountText: '150' }, 'oil').amountText).toBe('');
+  });
+
+  it('keeps the planned amount where the kind stays', () => {
+    expect(selectKind({ ...PEPTIDE_DRAFT, amountText: '150' }, 'peptide').amountText).toBe('150');
+  });
+
   it('keeps chosen sites', () => {
     expect(selectKind({ ...HORMONE_DRAFT, siteIds: ['hip-L'] }, 'peptide').siteIds).toEqual([
       'hip-L',

@@ -77,10 +77,15 @@ export function toCompoundDraft(
   };
 }
 
-/** Sites that are still the default of the previous kind become the default of `kind`. */
+/**
+ * Clears the planned amount, whose unit would change. Sites that are still the default of the
+ * previous kind become the default of `kind`.
+ */
 export function selectKind(draft: CompoundDraft, kind: CompoundKind): CompoundDraft {
+  if (kind === draft.kind) return draft;
   const hasDefaultSites = hasSameIds(draft.siteIds, DEFAULT_SITE_IDS[draft.kind]);
-  return { ...draft, kind, siteIds: hasDefaultSites ? [...DEFAULT_SITE_IDS[kind]] : draft.siteIds };
+  const siteIds = hasDefaultSites ? [...DEFAULT_SITE_IDS[kind]] : draft.siteIds;
+  return { ...draft, kind, amountText: '', siteIds };
 }
 
 /** A typed concentration is kept. Only an empty one or the previous preset's is replaced. */

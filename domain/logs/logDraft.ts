@@ -52,6 +52,7 @@ export function getCompoundFields(compound: Compound, suggestedSiteId: string | 
   const isHormone = compound.kind === 'oil';
   return {
     compoundId: compound.id,
+    amountText: '',
     unit: isHormone ? HORMONE_UNIT : compound.defaultUnit,
     route: isHormone ? compound.defaultRoute : null,
     syringeMl: isHormone ? compound.defaultSyringeMl : null,
@@ -67,7 +68,6 @@ export const createLogDraft = (
   takenAtMs: number | null,
 ): LogDraft => ({
   ...getCompoundFields(compound, suggestedSiteId),
-  amountText: '',
   takenAtMs,
   isTimeEdited: false,
   note: '',

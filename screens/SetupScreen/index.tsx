@@ -71,6 +71,7 @@ export function SetupScreen({ navigation, route }: RootScreenProps<'Setup'>) {
         <>
           <FieldError message={setup.errorMessage} />
           <Button
+            key={question}
             label={t(question === 'timing' ? 'routines.setup.finish' : 'routines.setup.continue')}
             isBusy={setup.isBusy}
             onPress={setup.submitAnswer}

@@ -70,6 +70,15 @@ describe('a new entry', () => {
     ]);
   });
 
+  test('loses its amount when the compound changes', async () => {
+    await renderAppWithRecords({ compounds: [buildPeptide({ id: 'peptide' }), buildHormone()] });
+    openLogForm();
+    fireEvent.changeText(screen.getByLabelText('Amount'), '150');
+    await pressButton(/^Compound, /);
+    fireEvent.press(screen.getByRole('radio', { name: /^Testosterone/ }));
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+  });
+
   test('is refused without an amount', async () => {
     await renderAppWithRecords();
     openLogForm();

@@ -29,6 +29,15 @@ describe('Setup', () => {
     expect(screen.getByText('No routines yet')).toBeOnTheScreen();
   });
 
+  test('a double tap on Continue answers one question', async () => {
+    await renderApp();
+    await pressButton('I understand');
+    const tap = { nativeEvent: { pageX: 195, pageY: 790 } };
+    fireEvent.press(screen.getByRole('button', { name: 'Continue' }), tap);
+    fireEvent.press(screen.getByRole('button', { name: 'Continue' }), tap);
+    expect(screen.getByText('Question 2 of 3')).toBeOnTheScreen();
+  });
+
   test('Back keeps the answers', async () => {
     await renderApp();
     await pressButton('I understand');

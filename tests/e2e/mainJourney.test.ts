@@ -1,11 +1,11 @@
 import { expect, test } from '@playwright/test';
 
 import { openApp } from './helpers/openApp';
+import { tapButton } from './helpers/steps';
 
 test('a new user sets up a routine, logs an injection and finds it after a reload', async ({
   page,
 }) => {
-  const tapButton = (name: string) => page.getByRole('button', { name }).last().tap();
   const countPendingReminders = () =>
     page.evaluate(() => {
       const requests = pinwheelFakes.notifications.getPendingRequests();
@@ -14,22 +14,22 @@ test('a new user sets up a routine, logs an injection and finds it after a reloa
 
   await test.step('set up testosterone cypionate every 3.5 days at 08:00', async () => {
     await openApp(page);
-    await tapButton('I understand');
+    await tapButton(page, 'I understand');
     await page.getByRole('radio', { name: 'Hormone' }).tap();
-    await tapButton('Continue');
+    await tapButton(page, 'Continue');
     await page.getByRole('radio', { name: 'Testosterone cypionate' }).tap();
-    await tapButton('Continue');
+    await tapButton(page, 'Continue');
     await page.getByRole('radio', { name: 'Every 3.5 days' }).tap();
-    await tapButton('Start my routine');
+    await tapButton(page, 'Start my routine');
     await expect(page.getByText('Today, 08:00', { exact: true })).toBeVisible();
   });
 
   await test.step('log 100 mg in two taps and the amount', async () => {
-    await tapButton('Log now');
+    await tapButton(page, 'Log now');
     await expect(page.getByRole('textbox', { name: 'Amount' })).toBeFocused();
     await page.keyboard.type('100');
     await expect(page.getByText('0.50 ml')).toBeVisible();
-    await tapButton('Save');
+    await tapButton(page, 'Save');
     await expect(page.getByText('Injection logged')).toBeVisible();
   });
 

@@ -69,3 +69,7 @@ test('weekday 1 is Monday and 7 is Sunday', () => {
     'Sunday',
   ]);
 });
+
+test('the weekday precedes the day in US English', () => {
+  expect(buildFormatter({ languageTag: 'en-US' }).formatWeekdayAndDay('2027-01-12')).toBe('Tue 12');
+});

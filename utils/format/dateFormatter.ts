@@ -11,8 +11,6 @@ import type { DisplayOptions } from '../i18n/displayOptions';
 const SUNDAY_DATE = '2024-01-07';
 
 const DATE_STYLES = {
-  /** Thu 14 */
-  weekdayDay: { weekday: 'short', day: 'numeric' },
   /** 14 Jan */
   dayMonth: { day: 'numeric', month: 'short' },
   /** 14 Jan 2027 */
@@ -62,6 +60,13 @@ export function createDateFormatter(t: TFunction, options: DisplayOptions) {
 
   const formatWeekday = (weekday: Weekday, width: 'long' | 'short' | 'narrow') =>
     formatDate(addDays(SUNDAY_DATE, weekday), `${width}Weekday`);
+
+  /** "Thu 14". `Intl` puts the number first in US English. */
+  const formatWeekdayAndDay = (date: LocalDate) =>
+    t('format.weekdayDay', {
+      weekday: formatDate(date, 'shortWeekday'),
+      day: Number(date.slice(8)),
+    });
 
   /** Adds the year where it is not the current one. */
   function formatNearbyDate(date: LocalDate, today: LocalDate, style: YearlessStyle = 'short') {
@@ -117,6 +122,7 @@ export function createDateFormatter(t: TFunction, options: DisplayOptions) {
     formatTime,
     formatTimeOf,
     formatWeekday,
+    formatWeekdayAndDay,
   };
 }
 

@@ -14,7 +14,9 @@ const commaFormatter = buildFormatter({ decimalSeparator: ',' });
 test.each([
   ['250 mcg', 'mcg', '250 mcg'],
   ['250 µg', 'mcg', '250 µg'],
-  ['2x250', 'mcg', '2x250 mcg'],
+  ['2x250', 'mcg', '2x250'],
+  ['10 I.U.', 'mcg', '10 I.U.'],
+  ['250', 'mcg', '250 mcg'],
   ['0,25', '', '0,25'],
   ['0.250', 'mg', '0.250 mg'],
   ['1/2 vial', 'mcg', '1/2 vial'],

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { formatDecimal } from '../../domain/input/decimal';
+import { hasOwnUnit } from '../../domain/logs/amountUnit';
 import { getWeekdays } from '../../domain/schedules/timing';
 import type { VialStatus } from '../../domain/supplies/vials';
 import type { Compound } from '../../types/compound';
@@ -12,9 +13,8 @@ import type { DisplayOptions } from '../i18n/displayOptions';
 
 const SMALLEST_VOLUME_ML = 0.01;
 
-/** The unit follows the amount unless the amount already ends in a letter. */
 const appendUnit = (amountText: string, unit: string): string =>
-  unit === '' || /\p{L}\p{M}*$/u.test(amountText) ? amountText : `${amountText} ${unit}`;
+  unit === '' || hasOwnUnit(amountText) ? amountText : `${amountText} ${unit}`;
 
 export function createRecordFormatter(t: TFunction, options: DisplayOptions, dates: DateFormatter) {
   const formatNumber = (value: number, fractionDigitCount?: number): string =>

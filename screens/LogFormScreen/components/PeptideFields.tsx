@@ -5,6 +5,7 @@ import { SelectField } from '../../../components/fields/SelectField';
 import { TextField, type TextFieldHandle } from '../../../components/fields/TextField';
 import { MAX_AMOUNT_LENGTH } from '../../../constants/limits';
 import { PEPTIDE_UNITS } from '../../../constants/presets';
+import { hasOwnUnit } from '../../../domain/logs/amountUnit';
 import type { LogDraft } from '../../../domain/logs/logDraft';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { UpdateLogDraft } from '../useLogDraft';
@@ -41,7 +42,7 @@ export function PeptideFields({
         isLarge
         error={error}
       />
-      <UnitField unit={draft.unit} onChange={onChange} />
+      {!hasOwnUnit(draft.amountText) && <UnitField unit={draft.unit} onChange={onChange} />}
     </>
   );
 }
