@@ -14,7 +14,7 @@ export const MAX_CYCLE_DAY_COUNT = 365;
 export const MAX_FUTURE_LOG_MINUTES = 5;
 
 /** Android cannot read back a value over 2 MB. 250 logs with the longest notes stay below that. */
-export const LOGS_PER_PAGE = 250;
+export const RECORDS_PER_PAGE = 250;
 
 export const DEFAULT_LOW_THRESHOLD = 2;
 export const EXPIRY_WARNING_DAY_COUNT = 3;

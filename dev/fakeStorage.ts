@@ -19,15 +19,6 @@ export interface FakeStorage extends KeyValueStorage {
   clearFailures(): void;
 }
 
-/** 32-bit FNV-1a, which needs no platform API and so resolves under fake timers. */
-function hashText(text: string): string {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  }
-  return (hash >>> 0).toString(16);
-}
-
 export function createFakeStorage(initialValues: Record<string, string> = {}): FakeStorage {
   const values = new Map(Object.entries(initialValues));
   const writeLog: StorageWrite[] = [];
@@ -72,7 +63,6 @@ export function createFakeStorage(initialValues: Record<string, string> = {}): F
         values.delete(key);
       }
     },
-    computeChecksum: async (text) => hashText(text),
 
     values,
     writeLog,

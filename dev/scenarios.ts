@@ -1,4 +1,4 @@
-import { getLogPageKey } from '../store/persistence/storageKeys';
+import { getPageKey } from '../store/persistence/storageKeys';
 import type { FakeServices } from './fakeServices';
 import {
   createEndedScheduleUser,
@@ -40,9 +40,9 @@ const SCENARIOS: Record<string, Scenario> = {
   timeZoneChanged: ({ storage }) =>
     seedStorage(storage, { settings: { reminderTimeZone: 'Atlantic/Azores' } }),
   corruptLogs: ({ storage }) =>
-    storage.writeValue(getLogPageKey(0), '{"version":1,"records":[{"id'),
-  newerLogs: ({ storage }) => storage.writeValue(getLogPageKey(0), '{"version":2}'),
-  unreadableLogs: ({ storage }) => storage.failReads(getLogPageKey(0)),
+    storage.writeValue(getPageKey('logs'), '{"version":1,"records":[{"id'),
+  newerLogs: ({ storage }) => storage.writeValue(getPageKey('logs'), '{"version":99}'),
+  unreadableLogs: ({ storage }) => storage.failReads(getPageKey('logs')),
   notificationsGranted: ({ notifications }) => notifications.setPermission('granted'),
   notificationsDenied: ({ notifications }) => notifications.setPermission('denied'),
   exactAlarmsOff: ({ notifications }) => notifications.setExactAlarmsAllowed(false),

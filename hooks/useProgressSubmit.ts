@@ -1,7 +1,7 @@
 import floor from 'lodash/floor';
 import { useState } from 'react';
 
-import type { FractionListener } from '../store/runWithProgress';
+import type { FractionListener } from '../domain/records/mapInChunks';
 import { useSubmit } from './useSubmit';
 
 /** `useSubmit` for a long task that reports its completed fraction. */

@@ -1,31 +1,29 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { LogIndex } from '../domain/logs/logIndex';
-import type { LogPages } from '../domain/logs/logPage';
+import type { Collections } from '../domain/records/collections';
 import type { DeviceLocale } from '../services/locale';
-import type { Compound } from '../types/compound';
 import type {
   NotificationPermission,
   NotificationRequest,
   NotificationResponse,
 } from '../types/notification';
-import type { Schedule } from '../types/schedule';
 import type { Settings } from '../types/settings';
-import type { Site } from '../types/site';
-import type { SkippedSlot } from '../types/skippedSlot';
-import type { SnoozedSlot } from '../types/snoozedSlot';
-import type { StorageProblem } from '../types/storageProblem';
-import type { Vial } from '../types/vial';
+import type { Page } from './persistence/pages';
+import type { StorageProblem } from './persistence/storageProblems';
 
-export type StoredRecords = {
-  compounds: Compound[];
-  schedules: Schedule[];
-  sites: Site[];
-  vials: Vial[];
-  skippedSlots: SkippedSlot[];
-  snoozedSlots: SnoozedSlot[];
-  settings: Settings;
-  logPages: LogPages;
+type StoredRecords = Collections & { settings: Settings };
+
+/** The next value of each collection that changes. They are stored together or not at all. */
+export type RecordChanges = Partial<StoredRecords>;
+
+export type LoadedRecords = StoredRecords & {
+  logIndex: LogIndex;
+  /** The records by storage key, each collection's pages in ascending order. */
+  pages: Page[];
+  /** Storage still holds an older format, so the next commit writes every page. */
+  isMigrationPending: boolean;
+  storageProblems: StorageProblem[];
 };
 
 export type ReminderStatus = {
@@ -39,10 +37,8 @@ export type ReminderStatus = {
   coveredUntilMs: number | null;
 };
 
-export type AppState = StoredRecords & {
+export type AppState = LoadedRecords & {
   loadStatus: 'loading' | 'ready' | 'failed';
-  logIndex: LogIndex;
-  storageProblems: StorageProblem[];
   /** Advances once a minute, on every foreground and with every saved change. */
   nowMs: number;
   /** The phone's zone. `selectScheduleTimeZone` gives the zone of the schedules. */

@@ -5,7 +5,7 @@ import {
   startStoreWithRecords,
 } from '../tests/helpers/startStoreWithRecords';
 import { listLogs } from '../domain/logs/logGroup';
-import { getCollectionKey } from './persistence/storageKeys';
+import { getPageKey } from './persistence/storageKeys';
 
 describe('Delete all data', () => {
   const records = { logs: [buildLog()], vials: [buildVial()] };
@@ -29,7 +29,7 @@ describe('Delete all data', () => {
   });
 
   test('leaves no key, not even a recovery copy', async () => {
-    const seed = ({ storage }) => storage.values.set(getCollectionKey('vials'), '{corrupt');
+    const seed = ({ storage }) => storage.values.set(getPageKey('vials'), '{corrupt');
 
     const store = await deleteAllData(await startStoreWithRecords(records, { seed }));
 

@@ -1,22 +1,19 @@
 import { DEFAULT_SETTINGS } from '../constants/defaultSettings';
 import { createLogIndex } from '../domain/logs/logIndex';
+import { mapCollections } from '../domain/records/collections';
 import { addMissingBuiltInSites } from '../domain/sites/rotation';
 import type { AppServices } from '../services/appServices';
-import type { AppState } from './appState';
+import type { AppState, LoadedRecords } from './appState';
 
-export const createEmptyRecords = () =>
-  ({
-    compounds: [],
-    schedules: [],
-    sites: addMissingBuiltInSites([], []),
-    vials: [],
-    skippedSlots: [],
-    snoozedSlots: [],
-    settings: DEFAULT_SETTINGS,
-    logPages: new Map(),
-    logIndex: createLogIndex([]),
-    storageProblems: [],
-  }) satisfies Partial<AppState>;
+export const createEmptyRecords = (): LoadedRecords => ({
+  ...mapCollections(() => []),
+  sites: addMissingBuiltInSites([], []),
+  settings: DEFAULT_SETTINGS,
+  logIndex: createLogIndex([]),
+  pages: [],
+  isMigrationPending: false,
+  storageProblems: [],
+});
 
 export const createInitialState = ({ clock, locale }: AppServices): AppState => ({
   ...createEmptyRecords(),

@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
 
 import type { AppServices } from '../services/appServices';
-import type { AppState, AppStateStore } from './appState';
-import { commitChanges, type ProgressListener } from './persistence/commitChanges';
-import type { RecordChanges } from './persistence/keyWrites';
+import type { AppState, AppStateStore, RecordChanges } from './appState';
+import { createAtomicStorage, type WriteProgressListener } from './persistence/atomicStorage';
+import { commitChanges } from './persistence/commitChanges';
 import type { FormatterSelector } from './selectors';
 
 /** What every group of actions is built from. */
@@ -13,6 +13,7 @@ export function createStoreContext(
   selectFormatter: FormatterSelector,
 ) {
   const runInStorageQueue = pLimit(1);
+  const storage = createAtomicStorage(services.storage);
 
   /** The state with the exact time, where `state.nowMs` can be up to a minute old. */
   const getCurrentState = (): AppState => ({
@@ -23,11 +24,11 @@ export function createStoreContext(
   /** Computes changes from the latest state once all earlier writes have finished, and saves them. */
   const commit = (
     computeChanges: (state: AppState) => RecordChanges,
-    onProgress?: ProgressListener,
+    onProgress?: WriteProgressListener,
   ) =>
     runInStorageQueue(() => {
       const state = getCurrentState();
-      const target = { store, storage: services.storage, nowMs: state.nowMs };
+      const target = { store, storage, nowMs: state.nowMs };
       return commitChanges(target, computeChanges(state), onProgress);
     });
 
@@ -40,6 +41,7 @@ export function createStoreContext(
   return {
     store,
     services,
+    storage,
     getCurrentState,
     getFormatter: () => selectFormatter(store.getState()),
     runInStorageQueue,

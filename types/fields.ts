@@ -4,8 +4,18 @@ const MAX_ID_LENGTH = 64;
 const DATE_PATTERN = '(?:19|2\\d)\\d\\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\\d|3[01])';
 const TIME_PATTERN = '(?:[01]\\d|2[0-3]):[0-5]\\d';
 
-const createPatternSchema = (pattern: string) =>
-  v.pipe(v.string(), v.regex(new RegExp(`^${pattern}$`)));
+/** Whether the `YYYY-MM-DD` that starts `text` exists. `DATE_PATTERN` allows 31 days in any month. */
+export function isCalendarDate(text: string): boolean {
+  const day = Number(text.slice(8, 10));
+  if (day <= 28) return true;
+  const monthIndex = Number(text.slice(5, 7)) - 1;
+  return new Date(Date.UTC(Number(text.slice(0, 4)), monthIndex, day)).getUTCDate() === day;
+}
+
+const createPattern = (pattern: string) => new RegExp(`^${pattern}$`);
+
+const createDatedSchema = (pattern: RegExp) =>
+  v.pipe(v.string(), v.regex(pattern), v.check(isCalendarDate));
 
 /** Counts code points, so that an emoji is one character. */
 export const countCharacters = (text: string): number => [...text].length;
@@ -19,12 +29,13 @@ export const createTextSchema = (maxLength: number) =>
 export const IdSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_ID_LENGTH));
 
 /** The format of `Date.prototype.toISOString`, so that string order is chronological order. */
-export const TimestampSchema = createPatternSchema(
+export const TIMESTAMP_PATTERN = createPattern(
   `${DATE_PATTERN}T${TIME_PATTERN}:[0-5]\\d\\.\\d{3}Z`,
 );
-export const LocalDateSchema = createPatternSchema(DATE_PATTERN);
-export const LocalTimeSchema = createPatternSchema(TIME_PATTERN);
-export const SlotKeySchema = createPatternSchema(`${DATE_PATTERN}#[01]`);
+export const TimestampSchema = createDatedSchema(TIMESTAMP_PATTERN);
+export const LocalDateSchema = createDatedSchema(createPattern(DATE_PATTERN));
+export const LocalTimeSchema = v.pipe(v.string(), v.regex(createPattern(TIME_PATTERN)));
+export const SlotKeySchema = createDatedSchema(createPattern(`${DATE_PATTERN}#[01]`));
 
 export const NonNegativeNumberSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 export const PositiveNumberSchema = v.pipe(v.number(), v.finite(), v.gtValue(0));

@@ -2,7 +2,7 @@ import random from 'lodash/random';
 
 import type { AppServices } from '../../services/appServices';
 import { createDeviceStorage } from '../../services/storage';
-import { yieldToUi } from '../../store/runWithProgress';
+import { yieldToUi } from '../../domain/records/mapInChunks';
 import { createFakeClock } from '../fakeClock';
 import { createFakeFiles } from '../fakeFiles';
 import { createIdGenerator } from '../fakeIds';
@@ -46,7 +46,6 @@ function createBrowserFakes(): FakeServices {
   forwardLifecycleEvents(fakes.lifecycle);
   return {
     ...fakes,
-    storage: { ...fakes.storage, computeChecksum: createDeviceStorage().computeChecksum },
     notifications: deferPermissionReply(fakes.notifications),
     files: createFakeFiles(browserFileTransport),
     dateTimePicker: { presentation: 'inline', Picker: BrowserPicker },

@@ -2,14 +2,18 @@ import times from 'lodash/times';
 
 import { buildLog } from '../../dev/sampleData/recordBuilders';
 import backupFile from '../../tests/fixtures/backup-v1.json';
-import { BACKUP_TEXT, parseValidBackup, parseWithValue } from '../../tests/helpers/backupFixture';
-import { parseBackup, serializeBackup } from './backup';
-import { runToCompletion } from '../records/steppedTask';
+import {
+  BACKUP,
+  BACKUP_TEXT,
+  parseBackupText,
+  parseValidBackup,
+  parseWithValue,
+} from '../../tests/helpers/backupFixture';
+import { serializeBackup } from './backup';
 
 describe('parseBackup', () => {
-  test('opens the version 1 fixture whole', () => {
-    const { format, version, ...contents } = backupFile;
-    expect(parseBackup(BACKUP_TEXT)).toEqual({ ok: true, backup: contents });
+  test('migrates the format 1 fixture', async () => {
+    expect(await parseBackupText(BACKUP_TEXT)).toEqual({ ok: true, backup: BACKUP });
   });
 
   test.each([
@@ -17,8 +21,8 @@ describe('parseBackup', () => {
     ['CRLF line breaks', JSON.stringify(backupFile, null, 2).replaceAll('\n', '\r\n')],
     ['tab indentation', JSON.stringify(backupFile, null, '\t')],
     ['reordered keys', JSON.stringify(Object.fromEntries(Object.entries(backupFile).reverse()))],
-  ])('reads a file that was saved again with %s', (_change, text) => {
-    expect(parseValidBackup(text)).toEqual(parseValidBackup());
+  ])('reads a file that was saved again with %s', async (_change, text) => {
+    expect(await parseValidBackup(text)).toEqual(BACKUP);
   });
 
   test.each([
@@ -29,25 +33,25 @@ describe('parseBackup', () => {
     ['a CSV export', 'foreign', 'Date and time,Compound\r\n'],
     ['the JSON of another app', 'foreign', '{"version":2,"medications":[]}'],
     ['null', 'foreign', 'null'],
-    ['a newer version', 'newerVersion', '{"format":"pinwheel-backup","version":2}'],
-  ])('reports %s as %s', (_content, errorCode, text) => {
-    expect(parseBackup(text)).toEqual({ ok: false, errorCode });
+    ['a newer version', 'newerVersion', '{"format":"pinwheel-backup","version":99}'],
+  ])('reports %s as %s', async (_content, errorCode, text) => {
+    expect(await parseBackupText(text)).toEqual({ ok: false, errorCode });
   });
 
   test.each([
     ['vials', undefined],
     ['preferences.colorScheme', 'blue'],
     ['createdAt', '2027-02-30T00:00:00.000Z'],
-  ])('names the invalid section %s', (fieldPath, value) => {
-    expect(parseWithValue(fieldPath, value)).toEqual({
+  ])('names the invalid section %s', async (fieldPath, value) => {
+    expect(await parseWithValue(fieldPath, value)).toEqual({
       ok: false,
       errorCode: 'invalidSection',
       fieldPath,
     });
   });
 
-  test('names the record and the field that is invalid', () => {
-    expect(parseWithValue('logs.2.amountMg', -1)).toEqual({
+  test('names the record and the field that is invalid', async () => {
+    expect(await parseWithValue('logs.2.amountMg', -1)).toEqual({
       ok: false,
       errorCode: 'invalidRecord',
       collection: 'logs',
@@ -56,8 +60,8 @@ describe('parseBackup', () => {
     });
   });
 
-  test('names the second of two records with one id', () => {
-    expect(parseWithValue('logs.4.id', 'log-1')).toMatchObject({
+  test('names the second of two records with one id', async () => {
+    expect(await parseWithValue('logs.4.id', 'log-1')).toMatchObject({
       errorCode: 'duplicateId',
       collection: 'logs',
       recordIndex: 4,
@@ -69,25 +73,25 @@ describe('parseBackup', () => {
     ['vials.0.expiresAt', '2027-02-29'],
     ['skippedSlots.0.slotKey', '2027-04-31#0'],
     ['schedules.0.revisions.0.lastSlotKey', '2027-02-30#0'],
-  ])('refuses an impossible date in %s', (path, value) => {
-    expect(parseWithValue(path, value)).toMatchObject({ errorCode: 'impossibleDate' });
+  ])('refuses an impossible date in %s', async (path, value) => {
+    expect(await parseWithValue(path, value)).toMatchObject({ errorCode: 'impossibleDate' });
   });
 
-  test('accepts 29 February of a leap year', () => {
-    expect(parseWithValue('vials.0.expiresAt', '2028-02-29').ok).toBe(true);
+  test('accepts 29 February of a leap year', async () => {
+    expect(await parseWithValue('vials.0.expiresAt', '2028-02-29')).toMatchObject({ ok: true });
   });
 
-  test('ignores a Pro status that was written into the file', () => {
-    expect(parseWithValue('preferences.isPro', true)).not.toHaveProperty(
+  test('ignores a Pro status that was written into the file', async () => {
+    expect(await parseWithValue('preferences.isPro', true)).not.toHaveProperty(
       'backup.preferences.isPro',
     );
   });
 });
 
 describe('serializeBackup', () => {
-  test.each([0, 1, 500, 1001])('writes %i logs so that they read back', (logCount) => {
+  test.each([0, 1, 500, 1001])('writes %i logs so that they read back', async (logCount) => {
     const logs = times(logCount, (index) => buildLog({ id: `log-${index}` }));
-    const backup = { ...parseValidBackup(), logs };
-    expect(parseValidBackup(runToCompletion(serializeBackup(backup)))).toEqual(backup);
+    const backup = { ...BACKUP, logs };
+    expect(await parseValidBackup(serializeBackup(backup))).toEqual(backup);
   });
 });

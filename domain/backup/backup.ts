@@ -2,64 +2,50 @@ import attempt from 'lodash/attempt';
 import isError from 'lodash/isError';
 import * as v from 'valibot';
 
-import type { Backup, BackupRecords, BackupResult } from '../../types/backup';
 import { TimestampSchema } from '../../types/fields';
-import type { Schedule } from '../../types/schedule';
 import { PreferencesSchema, type Settings } from '../../types/settings';
-import { InvalidRecordError, isCalendarDate, parseRecords } from './backupRecords';
+import {
+  COLLECTION_NAMES,
+  COLLECTIONS,
+  type Collections,
+  mapCollections,
+} from '../records/collections';
+import { KnownVersionSchema, NewerFormatSchema, RecordListSchema } from '../records/formatVersion';
+import type { FractionListener } from '../records/mapInChunks';
+import { FORMAT_VERSION, migrateCollections } from '../records/migrations/migrations';
 import { toTimestamp } from '../time/localTime';
-import { listLogs } from '../logs/logGroup';
-import type { LogIndex } from '../logs/logIndex';
-import { mapChunks, runToCompletion, type SteppedTask } from '../records/steppedTask';
+import { InvalidBackupError, parseCollections } from './backupRecords';
+import type { Backup, BackupResult } from './backupTypes';
 
 export const MAX_BACKUP_SIZE_BYTES = 100_000_000;
 
 const BACKUP_FORMAT = 'pinwheel-backup';
-const BACKUP_VERSION = 1;
 const FILE_SIGNATURE = `{"format":"${BACKUP_FORMAT}"`;
 
 const FormatSchema = v.looseObject({ format: v.literal(BACKUP_FORMAT) });
-const NewerVersionSchema = v.object({ version: v.pipe(v.number(), v.gtValue(BACKUP_VERSION)) });
-const RecordListSchema = v.custom<unknown[]>(Array.isArray);
-const SectionsSchema = v.object({
-  version: v.literal(BACKUP_VERSION),
-  createdAt: v.pipe(TimestampSchema, v.check(isCalendarDate)),
-  preferences: PreferencesSchema,
-  compounds: RecordListSchema,
-  schedules: RecordListSchema,
-  sites: RecordListSchema,
-  vials: RecordListSchema,
-  skippedSlots: RecordListSchema,
-  snoozedSlots: RecordListSchema,
-  logs: RecordListSchema,
+const HeaderSchema = v.object({
+  version: KnownVersionSchema,
+  createdAt: TimestampSchema,
+  preferences: v.unknown(),
 });
 
-/** What the phone holds. */
-export type LocalRecords = Omit<BackupRecords, 'schedules' | 'logs'> & {
-  schedules: Schedule[];
-  logIndex: LogIndex;
-  settings: Settings;
-};
+export type LocalRecords = Collections & { settings: Settings };
 
 export const createBackup = (records: LocalRecords, nowMs: number): Backup => ({
   createdAt: toTimestamp(nowMs),
   // Parsing drops every setting that is not a preference.
   preferences: v.parse(PreferencesSchema, records.settings),
-  compounds: records.compounds,
-  schedules: records.schedules.map(({ notificationIds, ...schedule }) => schedule),
-  sites: records.sites,
-  vials: records.vials,
-  skippedSlots: records.skippedSlots,
-  snoozedSlots: records.snoozedSlots,
-  logs: listLogs(records.logIndex.all),
+  ...mapCollections((name) => {
+    const { localFields } = COLLECTIONS[name];
+    const collections: Collections = records;
+    return collections[name].map((record) =>
+      localFields ? { ...record, ...localFields } : record,
+    );
+  }),
 });
 
-/** The logs, which are the only long section, come last and are serialized in chunks. */
-export function* serializeBackup({ logs, ...sections }: Backup): SteppedTask<string> {
-  const head = JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...sections });
-  const logChunks = yield* mapChunks(logs, (chunk) => JSON.stringify(chunk).slice(1, -1));
-  return `${head.slice(0, -1)},"logs":[${logChunks.join(',')}]}\n`;
-}
+export const serializeBackup = (backup: Backup): string =>
+  JSON.stringify({ format: BACKUP_FORMAT, version: FORMAT_VERSION, ...backup });
 
 /** Tells a cut-off or damaged backup from another file that is not JSON. */
 function isBackupFragment(text: string): boolean {
@@ -67,22 +53,34 @@ function isBackupFragment(text: string): boolean {
   return FILE_SIGNATURE.startsWith(start) || text.includes(`"${BACKUP_FORMAT}"`);
 }
 
-function* parseSections(sections: v.InferOutput<typeof SectionsSchema>): SteppedTask<Backup> {
+function parseSections<Schema extends v.GenericSchema>(schema: Schema, value: unknown) {
+  const result = v.safeParse(schema, value);
+  if (result.success) return result.output;
+  const fieldPath = v.getDotPath(result.issues[0]) ?? '';
+  throw new InvalidBackupError({ errorCode: 'invalidSection', fieldPath });
+}
+
+type ParseOptions = { timeZone: string; onProgress?: FractionListener };
+
+async function parseContents(file: unknown, options: ParseOptions): Promise<Backup> {
+  const { version, createdAt, preferences } = parseSections(HeaderSchema, file);
+  const names = COLLECTION_NAMES.filter((name) => COLLECTIONS[name].firstVersion <= version);
+  const sections = parseSections(v.object(v.entriesFromList(names, RecordListSchema)), file);
+  const migrated = migrateCollections({ ...sections, settings: [preferences] }, version, {
+    timestamp: createdAt,
+    timeZone: options.timeZone,
+  });
   return {
-    createdAt: sections.createdAt,
-    preferences: sections.preferences,
-    compounds: runToCompletion(parseRecords('compounds', sections.compounds)),
-    schedules: runToCompletion(parseRecords('schedules', sections.schedules)),
-    sites: runToCompletion(parseRecords('sites', sections.sites)),
-    vials: runToCompletion(parseRecords('vials', sections.vials)),
-    skippedSlots: runToCompletion(parseRecords('skippedSlots', sections.skippedSlots)),
-    snoozedSlots: runToCompletion(parseRecords('snoozedSlots', sections.snoozedSlots)),
-    logs: yield* parseRecords('logs', sections.logs),
+    createdAt,
+    ...parseSections(v.object({ preferences: PreferencesSchema }), {
+      preferences: migrated.settings?.[0],
+    }),
+    ...(await parseCollections(migrated, options.onProgress)),
   };
 }
 
-/** Validates the whole file. The result names the first fault; no text makes it throw. */
-export function* parseBackupInSteps(text: string): SteppedTask<BackupResult> {
+/** Migrates and validates the whole file. The result names the first fault; no text makes it reject. */
+export async function parseBackup(text: string, options: ParseOptions): Promise<BackupResult> {
   // `trim` also removes a byte order mark.
   const json = text.trim();
   if (json === '') return { ok: false, errorCode: 'empty' };
@@ -92,20 +90,12 @@ export function* parseBackupInSteps(text: string): SteppedTask<BackupResult> {
     return { ok: false, errorCode: isBackupFragment(json) ? 'truncated' : 'foreign' };
   }
   if (!v.is(FormatSchema, value)) return { ok: false, errorCode: 'foreign' };
-  if (v.is(NewerVersionSchema, value)) return { ok: false, errorCode: 'newerVersion' };
+  if (v.is(NewerFormatSchema, value)) return { ok: false, errorCode: 'newerVersion' };
 
-  const sections = v.safeParse(SectionsSchema, value);
-  if (!sections.success) {
-    const fieldPath = v.getDotPath(sections.issues[0]) ?? '';
-    return { ok: false, errorCode: 'invalidSection', fieldPath };
-  }
   try {
-    return { ok: true, backup: yield* parseSections(sections.output) };
+    return { ok: true, backup: await parseContents(value, options) };
   } catch (error) {
-    if (error instanceof InvalidRecordError) return { ok: false, ...error.details };
+    if (error instanceof InvalidBackupError) return { ok: false, ...error.details };
     throw error;
   }
 }
-
-export const parseBackup = (text: string): BackupResult =>
-  runToCompletion(parseBackupInSteps(text));

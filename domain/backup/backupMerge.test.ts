@@ -5,28 +5,22 @@ import {
   buildPeptide,
   buildSchedule,
 } from '../../dev/sampleData/recordBuilders';
-import { parseValidBackup } from '../../tests/helpers/backupFixture';
+import { BACKUP } from '../../tests/helpers/backupFixture';
 import type { LocalRecords } from './backup';
 import { mergeBackup } from './backupMerge';
-import { createLogIndex } from '../logs/logIndex';
+import { mapCollections } from '../records/collections';
 import { addMissingBuiltInSites, listRotationSites } from '../sites/rotation';
 import { listSlots } from '../schedules/slots';
 
-const BACKUP = parseValidBackup();
 const TESTOSTERONE_SCHEDULE_ID = '00000000-0000-4000-8000-000000000001';
 const OTHER_COMPOUND = buildPeptide({ id: 'other', siteIds: ['flank-L'] });
 const OTHER_SCHEDULE = buildSchedule({}, { id: 'other-schedule', compoundId: 'other' });
 
 function mergeIntoPhone(records: Partial<LocalRecords>, backup = BACKUP) {
   const phone = {
-    compounds: [],
-    schedules: [],
+    ...mapCollections(() => []),
     sites: addMissingBuiltInSites([], records.compounds ?? []),
-    vials: [],
-    skippedSlots: [],
-    snoozedSlots: [],
     settings: DEFAULT_SETTINGS,
-    logIndex: createLogIndex([]),
     nowMs: Date.parse('2027-02-01T12:00:00Z'),
     displayTimeZone: 'Europe/Berlin',
     ...records,
@@ -159,13 +153,13 @@ describe('a slot holds one log', () => {
   });
 
   test('adds a log as unscheduled where the phone has filled its slot', () => {
-    const { addedLogs } = mergeIntoPhone({ logIndex: createLogIndex([slotLog]) });
-    expect(addedLogs[0]).toMatchObject({ id: 'log-1', scheduleId: null, slotKey: null });
+    const { logs } = mergeIntoPhone({ logs: [slotLog] });
+    expect(logs[1]).toMatchObject({ id: 'log-1', scheduleId: null, slotKey: null });
   });
 
   test('adds a log as unscheduled where an earlier log of the file fills its slot', () => {
-    const { addedLogs } = mergeIntoPhone({}, { ...BACKUP, logs: [...BACKUP.logs, slotLog] });
-    expect(addedLogs.at(-1)).toMatchObject({ id: 'other-log', scheduleId: null, slotKey: null });
+    const { logs } = mergeIntoPhone({}, { ...BACKUP, logs: [...BACKUP.logs, slotLog] });
+    expect(logs.at(-1)).toMatchObject({ id: 'other-log', scheduleId: null, slotKey: null });
   });
 });
 

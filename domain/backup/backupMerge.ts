@@ -1,22 +1,20 @@
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
 
 import { FREE_SCHEDULE_LIMIT } from '../../constants/limits';
-import type { Backup } from '../../types/backup';
+import type { Backup } from './backupTypes';
 import type { Compound } from '../../types/compound';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';
 import type { Settings } from '../../types/settings';
 import type { Site } from '../../types/site';
-import type { SlotReference } from '../../types/slot';
 import type { LocalRecords } from './backup';
 import { isDuplicateName } from '../input/fieldValidation';
 import { countActiveSchedules } from '../subscription/limits';
 import { getLocalDate, getToday } from '../time/localTime';
-import { listLogs } from '../logs/logGroup';
 import { createLogIndex } from '../logs/logIndex';
+import { COLLECTIONS, type Collections, mapCollections } from '../records/collections';
 import { addPlaceholderCompounds, isPlaceholderCompound } from '../compounds/placeholderCompounds';
 import { applySiteSelection, getNextSiteOrder } from '../sites/rotation';
 import { archiveSchedule, pauseSchedule } from '../schedules/scheduleRevision';
@@ -27,25 +25,23 @@ import { findCurrentSchedule, getScheduleState } from '../schedules/timing';
 type LocalState = LocalRecords & { nowMs: number; displayTimeZone: string };
 
 /** The records of `backup` that the phone lacks, as the file has them. */
-function listMissingRecords(local: LocalRecords, backup: Backup) {
+function listMissingRecords(local: LocalRecords, backup: Backup): Collections {
   const isCompoundMissing = (compound: Compound) => {
     const stored = local.compounds.find(({ id }) => id === compound.id);
     return !stored || (isPlaceholderCompound(stored) && !isPlaceholderCompound(compound));
   };
-  const listMissingSlots = <Item extends SlotReference>(items: Item[], storedItems: Item[]) =>
-    differenceBy(uniqBy(items, getSlotId), storedItems, getSlotId);
-  const schedules = differenceBy(backup.schedules, local.schedules, 'id');
+  const localCollections: Collections = local;
+  const backupCollections: Collections = backup;
+  const missingRecords = mapCollections((name) =>
+    differenceBy(backupCollections[name], localCollections[name], COLLECTIONS[name].getId),
+  );
   return {
+    ...missingRecords,
     compounds: backup.compounds.filter(isCompoundMissing),
-    schedules,
-    sites: differenceBy(backup.sites, local.sites, 'id'),
-    vials: differenceBy(backup.vials, local.vials, 'id'),
-    skippedSlots: listMissingSlots(backup.skippedSlots, local.skippedSlots),
     // An old snooze must not move a reminder of a schedule that the phone has kept up to date.
-    snoozedSlots: listMissingSlots(backup.snoozedSlots, local.snoozedSlots).filter((snooze) =>
-      schedules.some(({ id }) => id === snooze.scheduleId),
+    snoozedSlots: missingRecords.snoozedSlots.filter((snooze) =>
+      missingRecords.schedules.some(({ id }) => id === snooze.scheduleId),
     ),
-    logs: differenceBy(backup.logs, listLogs(local.logIndex.all), 'id'),
   };
 }
 
@@ -124,7 +120,7 @@ function mergeSchedules(
   }
 
   for (const schedule of plan.missingRecords.schedules) {
-    schedules.push(adaptSchedule({ ...schedule, notificationIds: [] }));
+    schedules.push(adaptSchedule(schedule));
   }
   return schedules;
 }
@@ -140,7 +136,7 @@ function adoptSettings({ settings, displayTimeZone }: LocalState, backup: Backup
 const keepIfEqual = <Value>(storedValue: Value, value: Value): Value =>
   isEqual(storedValue, value) ? storedValue : value;
 
-/** The phone's collections with the missing records of `backup` added, and the logs to append. */
+/** The phone's collections with the missing records of `backup` added. */
 export function mergeBackup(local: LocalState, backup: Backup) {
   const plan = planRestore(local, backup);
   const { missingRecords } = plan;
@@ -148,11 +144,11 @@ export function mergeBackup(local: LocalState, backup: Backup) {
     ...differenceBy(local.compounds, missingRecords.compounds, 'id'),
     ...missingRecords.compounds,
   ];
-  const storedLogs = listLogs(local.logIndex.all);
-  const addedLogs = detachFromFilledSlots(missingRecords.logs, storedLogs);
-  const logIndex = createLogIndex([...storedLogs, ...addedLogs]);
-  const skippedSlots = [...local.skippedSlots, ...missingRecords.skippedSlots];
-  const vials = [...local.vials, ...missingRecords.vials];
+  const localCollections: Collections = local;
+  const merged = mapCollections((name) => localCollections[name].concat(missingRecords[name]));
+  const { skippedSlots, vials } = merged;
+  const logs = [...local.logs, ...detachFromFilledSlots(missingRecords.logs, local.logs)];
+  const logIndex = createLogIndex(logs);
   const schedules = mergeSchedules(local, plan, compounds, {
     // The file says nothing about the days since it was made, so a pause starts there.
     nowMs: Math.min(local.nowMs, Date.parse(backup.createdAt)),
@@ -164,15 +160,13 @@ export function mergeBackup(local: LocalState, backup: Backup) {
   });
 
   return {
+    ...merged,
     settings: plan.adoptsPreferences
       ? keepIfEqual(local.settings, adoptSettings(local, backup))
       : local.settings,
     sites: keepIfEqual(local.sites, mergeSites(local, backup, plan)),
     compounds: addPlaceholderCompounds({ compounds, schedules, vials, logIndex }, local.nowMs),
-    addedLogs,
-    skippedSlots,
-    snoozedSlots: [...local.snoozedSlots, ...missingRecords.snoozedSlots],
-    vials,
+    logs,
     schedules,
   };
 }

@@ -1,38 +1,37 @@
 import { parse } from 'papaparse';
 
 import { serializeCsv, toOffsetTimestamp } from './csv';
-import { runToCompletion } from '../records/steppedTask';
 
 const serializeNotes = (notes: string[]) =>
-  runToCompletion(serializeCsv([{ header: 'Note', getCell: (note: string) => note }], notes, '.'));
+  serializeCsv([{ header: 'Note', getCell: (note: string) => note }], notes, '.');
 
-const readNoteBack = (note: string) =>
-  parse<string[]>(serializeNotes([note]), { delimiter: ',', newline: '\r\n' }).data[1]?.[0];
+const readNoteBack = async (note: string) =>
+  parse<string[]>(await serializeNotes([note]), { delimiter: ',', newline: '\r\n' }).data[1]?.[0];
 
-test('starts with a byte order mark and ends each row with CRLF', () => {
-  expect(serializeNotes(['a', 'b'])).toBe('\uFEFFNote\r\na\r\nb\r\n');
+test('starts with a byte order mark and ends each row with CRLF', async () => {
+  expect(await serializeNotes(['a', 'b'])).toBe('\uFEFFNote\r\na\r\nb\r\n');
 });
 
-test('writes one row per item across chunks', () => {
-  expect(serializeNotes(Array(1001).fill('a'))).toBe(`\uFEFFNote\r\n${'a\r\n'.repeat(1001)}`);
+test('writes one row per item across chunks', async () => {
+  expect(await serializeNotes(Array(1001).fill('a'))).toBe(`\uFEFFNote\r\n${'a\r\n'.repeat(1001)}`);
 });
 
 test.each(['=1+1', '+1', '-1', '@SUM(A1)', '\tx', '\rx', '  =1', '\n=1', '=1\nsecond line', '＝1'])(
   'guards the formula %j with an apostrophe',
-  (note) => {
-    expect(readNoteBack(note)).toBe(`'${note}`);
+  async (note) => {
+    expect(await readNoteBack(note)).toBe(`'${note}`);
   },
 );
 
 test.each(['1-2', 'a=b', ' padded ', '0,25', '"quoted"', 'first\r\nsecond', "'text"])(
   'keeps %j exactly',
-  (note) => {
-    expect(readNoteBack(note)).toBe(note);
+  async (note) => {
+    expect(await readNoteBack(note)).toBe(note);
   },
 );
 
-test.each(['a;=1', 'a\t=1'])('quotes %j, so that no spreadsheet splits it', (note) => {
-  expect(serializeNotes([note])).toContain(`"${note}"`);
+test.each(['a;=1', 'a\t=1'])('quotes %j, so that no spreadsheet splits it', async (note) => {
+  expect(await serializeNotes([note])).toContain(`"${note}"`);
 });
 
 test.each([
@@ -44,10 +43,10 @@ test.each([
   expect(toOffsetTimestamp(timestamp, timeZone)).toBe(expected);
 });
 
-test('with the decimal comma, cells are separated by semicolons', () => {
+test('with the decimal comma, cells are separated by semicolons', async () => {
   const columns = ['mg', 'ml'].map((header) => ({ header, getCell: (log) => log[header] }));
 
-  expect(runToCompletion(serializeCsv(columns, [{ mg: 100, ml: 0.5 }], ','))).toBe(
+  expect(await serializeCsv(columns, [{ mg: 100, ml: 0.5 }], ',')).toBe(
     '\uFEFFmg;ml\r\n100;"0,5"\r\n',
   );
 });

@@ -3,7 +3,7 @@ import { unparse } from 'papaparse';
 
 import { type DecimalSeparator, formatDecimal } from '../input/decimal';
 import { getUtcOffsetMs, toTimestamp } from '../time/localTime';
-import { mapChunks, type SteppedTask } from '../records/steppedTask';
+import { type FractionListener, mapInChunks } from '../records/mapInChunks';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_BREAK = '\r\n';
@@ -19,36 +19,32 @@ export type CsvCell = string | number | null;
 type CsvColumn<Item> = { header: string; getCell(item: Item): CsvCell };
 
 /** A spreadsheet that uses the decimal comma expects semicolons, and reads `3.5` as a date. */
-const serializeRows = (rows: CsvCell[][], separator: DecimalSeparator): string =>
-  unparse(
-    rows.map((row) =>
-      row.map((cell) => (typeof cell === 'number' ? formatDecimal(cell, separator) : cell)),
-    ),
-    {
-      delimiter: separator === ',' ? ';' : ',',
-      escapeFormulae: FORMULA_PATTERN,
-      quotes: (cell) => OTHER_DELIMITER_PATTERN.test(String(cell)),
-      newline: LINE_BREAK,
-    },
-  ) + LINE_BREAK;
+const serializeRow = (row: CsvCell[], separator: DecimalSeparator): string =>
+  unparse([row.map((cell) => (typeof cell === 'number' ? formatDecimal(cell, separator) : cell))], {
+    delimiter: separator === ',' ? ';' : ',',
+    escapeFormulae: FORMULA_PATTERN,
+    quotes: (cell) => OTHER_DELIMITER_PATTERN.test(String(cell)),
+    newline: LINE_BREAK,
+  }) + LINE_BREAK;
 
 /** The byte order mark makes Excel read the file as UTF-8. */
-export function* serializeCsv<Item>(
+export async function serializeCsv<Item>(
   columns: CsvColumn<Item>[],
   items: readonly Item[],
   separator: DecimalSeparator,
-): SteppedTask<string> {
-  const chunks = yield* mapChunks(items, (chunk) =>
-    serializeRows(
-      chunk.map((item) => columns.map((column) => column.getCell(item))),
+  onProgress?: FractionListener,
+): Promise<string> {
+  const serializeItem = (item: Item) =>
+    serializeRow(
+      columns.map((column) => column.getCell(item)),
       separator,
-    ),
+    );
+  const lines = await mapInChunks(items, serializeItem, onProgress);
+  const headerLine = serializeRow(
+    columns.map(({ header }) => header),
+    separator,
   );
-  return (
-    BYTE_ORDER_MARK +
-    serializeRows([columns.map(({ header }) => header)], separator) +
-    chunks.join('')
-  );
+  return BYTE_ORDER_MARK + headerLine + lines.join('');
 }
 
 const formatOffset = memoize(

@@ -5,10 +5,10 @@ import {
   findLatestLog,
   findLogById,
   findSlotLog,
-  indexLogPages,
+  createLogIndex,
+  updateLogIndex,
   removeFromLogIndex,
 } from './logIndex';
-import { createLogPage, replaceLog } from './logPage';
 
 const FIRST = buildSlotLog('2027-01-04#0');
 const SECOND = buildSlotLog('2027-01-11#0');
@@ -16,7 +16,7 @@ const THIRD = buildSlotLog('2027-01-18#0');
 const SECOND_WEEK = { fromMs: toInstantMs('01-11 08:00'), toMs: toInstantMs('01-18 08:00') };
 
 /** Each argument is the logs of one page. */
-const buildIndex = (...pages) => indexLogPages(new Map(pages.map(createLogPage).entries()));
+const buildIndex = (...pages) => createLogIndex(pages.flat());
 
 test('logs of several pages are listed by the time they were taken', () => {
   expect(listLogs(buildIndex([THIRD, FIRST], [SECOND]).all)).toEqual([FIRST, SECOND, THIRD]);
@@ -30,9 +30,20 @@ test('an edit does not reorder two logs with the same time', () => {
   const earlier = buildLog({ id: 'z', createdAt: '2027-01-04T07:00:00.000Z' });
   const later = buildLog({ id: 'a', createdAt: '2027-01-04T07:01:00.000Z' });
 
-  const pages = replaceLog(buildIndex([later, earlier]).pages, 'z', { ...earlier, note: 'Edited' });
+  const edited = { ...earlier, note: 'Edited' };
+  const diff = { removed: [earlier], added: [edited] };
 
-  expect(listLogs(indexLogPages(pages).all).map(({ id }) => id)).toEqual(['z', 'a']);
+  const index = updateLogIndex(buildIndex([later, earlier]), [later, edited], diff);
+
+  expect(listLogs(index.all).map(({ id }) => id)).toEqual(['z', 'a']);
+});
+
+test('a backdated log is indexed as a new index would', () => {
+  const logs = [FIRST, THIRD, SECOND];
+
+  const index = updateLogIndex(buildIndex([FIRST, THIRD]), logs, { removed: [], added: [SECOND] });
+
+  expect(index).toEqual(createLogIndex(logs));
 });
 
 test('removing the only log leaves no group', () => {

@@ -5,10 +5,11 @@ import sumBy from 'lodash/sumBy';
 import { EXPIRY_WARNING_DAY_COUNT } from '../../constants/limits';
 import type { Compound } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
+import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';
 import type { Vial } from '../../types/vial';
 import { addDays } from '../time/localTime';
-import { countLogs, findLastSegment, type LogGroup } from '../logs/logGroup';
+import { type LogGroup } from '../logs/logGroup';
 import { getLogGroup, type LogIndex } from '../logs/logIndex';
 import { getSlotDate } from '../schedules/slots';
 import { listPendingSlots, type SlotContext } from '../schedules/slotStatus';
@@ -34,21 +35,24 @@ export type VialStatus = {
 
 const getTotalAmount = (vial: Vial): number => vial.totalMl ?? vial.totalDoses ?? 0;
 
+/** A log's `volumeMl` is already a whole number of hundredths. */
+const getVolumeHundredths = (log?: InjectionLog): number => Math.round((log?.volumeMl ?? 0) * 100);
+
 /** What remains without the user's corrections, in hundredths. It may be negative. */
 function countUncorrectedHundredths(vial: Vial, logs: LogGroup): number {
   const usedHundredths =
-    vial.totalMl === null ? countLogs(logs) * 100 : sumBy(logs, 'volumeHundredths');
+    vial.totalMl === null ? logs.length * 100 : sumBy(logs, getVolumeHundredths);
   return toHundredths(getTotalAmount(vial)) - usedHundredths;
 }
 
 export function getVialStatus(vial: Vial, logIndex: LogIndex, today: LocalDate): VialStatus {
   const logs = getLogGroup(logIndex.byVialId, vial.id);
-  const lastSegment = findLastSegment(logs);
+  const lastLog = logs.at(-1);
   const remainingHundredths = Math.max(
     0,
     countUncorrectedHundredths(vial, logs) + toHundredths(vial.correctionAmount),
   );
-  const doseHundredths = vial.totalMl === null ? 100 : (lastSegment?.lastVolumeHundredths ?? 0);
+  const doseHundredths = vial.totalMl === null ? 100 : getVolumeHundredths(lastLog);
 
   const getState = (): VialState => {
     if (vial.archivedAt) return 'archived';
@@ -64,7 +68,7 @@ export function getVialStatus(vial: Vial, logIndex: LogIndex, today: LocalDate):
     totalAmount: getTotalAmount(vial),
     remainingAmount: remainingHundredths / 100,
     remainingDoseCount: doseHundredths ? Math.floor(remainingHundredths / doseHundredths) : null,
-    lastUsedAt: lastSegment?.lastKey ?? null,
+    lastUsedAt: lastLog?.takenAt ?? null,
   };
 }
 

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { BackupError } from '../../types/backup';
+import type { BackupError } from '../../domain/backup/backupTypes';
 
 export function describeBackupError(error: BackupError, t: TFunction): string {
   if (error.errorCode === 'invalidSection') {

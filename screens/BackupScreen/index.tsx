@@ -7,7 +7,7 @@ import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { useAppState } from '../../hooks/useAppStore';
-import type { Backup } from '../../types/backup';
+import type { Backup } from '../../domain/backup/backupTypes';
 import { BackupCard } from './components/BackupCard';
 import { RestoreCard } from './components/RestoreCard';
 import { RestorePreview } from './components/RestorePreview';

@@ -6,7 +6,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useProgressSubmit } from '../../hooks/useProgressSubmit';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import type { RootScreenProps } from '../../navigation/routes';
-import type { Backup } from '../../types/backup';
+import type { Backup } from '../../domain/backup/backupTypes';
 
 export function useRestore(backup: Backup) {
   const { state, actions, i18n } = useAppStore();

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 
-import type { StorageProblem } from '../../types/storageProblem';
+import type { StorageProblem } from '../../store/persistence/storageProblems';
 
 /** Logs span many keys, and the user sees those with the same fault as one problem. */
 export type ProblemGroup = Pick<StorageProblem, 'kind' | 'collection'> & {

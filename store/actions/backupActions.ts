@@ -1,43 +1,25 @@
 import {
   createBackup,
   MAX_BACKUP_SIZE_BYTES,
-  parseBackupInSteps,
+  parseBackup,
   serializeBackup,
 } from '../../domain/backup/backup';
 import { mergeBackup } from '../../domain/backup/backupMerge';
 import { countActiveSchedules } from '../../domain/subscription/limits';
-import type { Backup, BackupResult } from '../../types/backup';
-import type { StorageProblem } from '../../types/storageProblem';
+import type { Backup, BackupResult } from '../../domain/backup/backupTypes';
 import { ActionError } from '../actionError';
-import type { AppState } from '../appState';
-import type { RecordChanges } from '../persistence/keyWrites';
-import { appendLogs } from '../persistence/logPages';
-import { isBlocking } from '../persistence/storageProblems';
-import { type FractionListener, runWithProgress, yieldToUi } from '../runWithProgress';
+import type { AppState, RecordChanges } from '../appState';
+import { isBlocking, type StorageProblem } from '../persistence/storageProblems';
+import { type FractionListener, yieldToUi } from '../../domain/records/mapInChunks';
 import { selectToday } from '../selectors';
 import type { StoreContext } from '../storeContext';
 import type { LockActions } from './lockActions';
 import { shareFile } from './shareFile';
 
-/**
- * The order lets a repeated restore finish an interrupted one. Settings and sites are adopted only
- * while the phone has no compounds, so they precede the compounds. Vials and schedules follow the
- * logs, so that no warning or reminder is planned from half of a history.
- */
 function computeRestoreChanges(state: AppState, backup: Backup): RecordChanges {
   // A blocked key may hold the file's records already, and they would be added a second time.
   if (state.storageProblems.some(isBlocking)) throw new ActionError('storageBlocked');
-  const merged = mergeBackup(state, backup);
-  return {
-    settings: merged.settings,
-    sites: merged.sites,
-    compounds: merged.compounds,
-    logPages: appendLogs(state, merged.addedLogs),
-    skippedSlots: merged.skippedSlots,
-    snoozedSlots: merged.snoozedSlots,
-    vials: merged.vials,
-    schedules: merged.schedules,
-  };
+  return mergeBackup(state, backup);
 }
 
 export function createBackupActions(
@@ -48,11 +30,12 @@ export function createBackupActions(
   const { files, storage, telemetry } = services;
 
   async function shareBackup(onProgress?: FractionListener): Promise<void> {
-    // Parsing a long history takes a moment, so the progress is drawn first.
+    // Serializing a long history takes a moment, so the progress is drawn first.
     await yieldToUi();
     const state = getCurrentState();
     const backup = createBackup(state, state.nowMs);
-    const text = await runWithProgress(serializeBackup(backup), onProgress);
+    const text = serializeBackup(backup);
+    onProgress?.(1);
     const baseName = `pinwheel-backup-${selectToday(state)}`;
     await shareFile(lockActions, () => files.shareTextFile({ baseName, type: 'json', text }));
     telemetry.track('backup_created', {});
@@ -73,7 +56,7 @@ export function createBackupActions(
     } catch {
       return { ok: false, errorCode: 'unreadable' };
     }
-    return runWithProgress(parseBackupInSteps(text), onProgress);
+    return parseBackup(text, { timeZone: getCurrentState().displayTimeZone, onProgress });
   }
 
   /** Adds the records of `backup` that the phone lacks. */
@@ -84,8 +67,8 @@ export function createBackupActions(
     await yieldToUi();
     await commit(
       (state) => computeRestoreChanges(state, backup),
-      (writtenCount, totalCount) => {
-        onProgress?.(writtenCount / totalCount);
+      (fraction) => {
+        onProgress?.(fraction);
         return yieldToUi();
       },
     );

@@ -7,7 +7,7 @@ import {
 } from '../../dev/sampleData/recordBuilders';
 import { listLogs } from '../../domain/logs/logGroup';
 import { listPendingIds, startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
-import { getLogPageKey } from '../persistence/storageKeys';
+import { getPageKey } from '../persistence/storageKeys';
 
 const NOW = '2027-01-14T06:20:00.000Z';
 const NO_ROUTINES = { compounds: [], schedules: [] };
@@ -111,7 +111,7 @@ describe('deleting a compound', () => {
   });
 
   test('archives it while logs are unreadable', async () => {
-    const seed = ({ storage }) => storage.failReads(getLogPageKey(0));
+    const seed = ({ storage }) => storage.failReads(getPageKey('logs'));
     const { actions, getState } = await startStoreWithRecords({ logs: [buildLog()] }, { seed });
 
     await actions.deleteCompound('compound-1');

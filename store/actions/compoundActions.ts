@@ -1,16 +1,16 @@
 import { mergeSiteIds } from '../../domain/compounds/compoundDraft';
 import { toTimestamp } from '../../domain/time/localTime';
 import { isPlaceholderCompound } from '../../domain/compounds/placeholderCompounds';
+import { removeCompoundRecords } from '../../domain/records/collections';
 import { applySiteSelection, listRotationSites } from '../../domain/sites/rotation';
 import { archiveSchedule, createSchedule } from '../../domain/schedules/scheduleRevision';
 import { findCurrentSchedule } from '../../domain/schedules/timing';
 import { keepVialConcentrations } from '../../domain/supplies/vials';
 import type { Compound, CompoundInput } from '../../types/compound';
 import type { Timing } from '../../types/schedule';
-import type { AppState } from '../appState';
-import type { RecordChanges } from '../persistence/keyWrites';
+import type { AppState, RecordChanges } from '../appState';
 import { isCollectionBlocked } from '../persistence/storageProblems';
-import { findById, removeById, updateById, upsertById } from '../recordLists';
+import { findById, updateById, upsertById } from '../recordLists';
 import { selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
 
@@ -55,18 +55,6 @@ function computeArchiveChanges(state: AppState, { id }: Compound) {
   };
 }
 
-function computeRemovalChanges(state: AppState, { id }: Compound) {
-  const isUnrelated = ({ scheduleId }: { scheduleId: string }) =>
-    findById(state.schedules, scheduleId)?.compoundId !== id;
-  return {
-    schedules: state.schedules.filter(({ compoundId }) => compoundId !== id),
-    skippedSlots: state.skippedSlots.filter(isUnrelated),
-    snoozedSlots: state.snoozedSlots.filter(isUnrelated),
-    vials: state.vials.filter(({ compoundId }) => compoundId !== id),
-    compounds: removeById(state.compounds, id),
-  };
-}
-
 export function createCompoundActions({ commit, services }: StoreContext) {
   /** Adds a compound with its schedule. A null `timing` makes it "as needed". */
   async function addRoutine(input: CompoundInput, timing: Timing | null): Promise<void> {
@@ -105,7 +93,7 @@ export function createCompoundActions({ commit, services }: StoreContext) {
       const changes =
         hasLogs(state, compoundId) || isCollectionBlocked(state.storageProblems, 'logs')
           ? computeArchiveChanges(state, compound)
-          : computeRemovalChanges(state, compound);
+          : removeCompoundRecords(state, compoundId);
       const selection = { selectedSiteIds: [], releasedSiteIds: compound.siteIds };
       return { ...changes, sites: applySiteSelection(state.sites, selection, changes.compounds) };
     });

@@ -7,7 +7,7 @@ import { createReport } from '../../domain/export/report';
 import { createLogCsv } from '../../utils/export/logCsv';
 import { createReportHtml } from '../../utils/export/reportHtml';
 import { isBlocking } from '../persistence/storageProblems';
-import { type FractionListener, runWithProgress, yieldToUi } from '../runWithProgress';
+import { type FractionListener, yieldToUi } from '../../domain/records/mapInChunks';
 import { selectSlotContext, selectToday } from '../selectors';
 import type { StoreContext } from '../storeContext';
 import type { LockActions } from './lockActions';
@@ -22,8 +22,8 @@ export function createExportActions(context: StoreContext, lockActions: LockActi
 
   async function shareCsv(filter: ExportFilter, onProgress?: FractionListener) {
     const state = context.getCurrentState();
-    const task = createLogCsv(listExportedLogs(filter, state), state, context.getFormatter());
-    const text = await runWithProgress(task, onProgress);
+    const logs = listExportedLogs(filter, state);
+    const text = await createLogCsv(logs, state, context.getFormatter(), onProgress);
     const baseName = getBaseName(filter);
     await shareFile(lockActions, () => files.shareTextFile({ baseName, type: 'csv', text }));
   }
@@ -31,11 +31,11 @@ export function createExportActions(context: StoreContext, lockActions: LockActi
   async function sharePdf(filter: ExportFilter, onProgress?: FractionListener) {
     const state = context.getCurrentState();
     const report = createReport(filter, state, selectSlotContext(state));
-    const task = createReportHtml(report, state, context.getFormatter(), {
+    const html = await createReportHtml(report, state, context.getFormatter(), {
       today: selectToday(state),
       hasMissingRecords: state.storageProblems.some(isBlocking),
+      onProgress,
     });
-    const html = await runWithProgress(task, onProgress);
     await shareFile(lockActions, () => files.sharePdf({ baseName: getBaseName(filter), html }));
   }
 

@@ -1,14 +1,12 @@
 import { toTimestamp } from '../../domain/time/localTime';
 import { findLogById, findSlotLog } from '../../domain/logs/logIndex';
-import { replaceLog } from '../../domain/logs/logPage';
 import { isTooFarInFuture } from '../../domain/schedules/slotMatching';
 import { getLogSlot, isSameSlot } from '../../domain/schedules/slots';
 import { getVialStatus } from '../../domain/supplies/vials';
 import type { InjectionLog, InjectionLogInput } from '../../types/injectionLog';
 import { ActionError } from '../actionError';
 import type { AppState } from '../appState';
-import { appendLogs } from '../persistence/logPages';
-import { findById } from '../recordLists';
+import { findById, removeById, updateById } from '../recordLists';
 import { selectToday } from '../selectors';
 import type { StoreContext } from '../storeContext';
 
@@ -40,21 +38,20 @@ export function createLogActions({ commit, services }: StoreContext) {
       const updatedAt = toTimestamp(state.nowMs);
       const log = { ...input, createdAt: storedLog?.createdAt ?? updatedAt, updatedAt };
       return {
-        logPages: storedLog ? replaceLog(state.logPages, log.id, log) : appendLogs(state, [log]),
+        logs: storedLog ? updateById(state.logs, log.id, () => log) : state.logs.concat(log),
       };
     });
     services.telemetry.track('log_saved', { isEdit });
   }
 
-  const deleteLog = (logId: string) =>
-    commit(({ logPages }) => ({ logPages: replaceLog(logPages, logId, null) }));
+  const deleteLog = (logId: string) => commit(({ logs }) => ({ logs: removeById(logs, logId) }));
 
   /** Undoes `deleteLog`. Unlike a new log, it may return to a vial that is empty. */
   const restoreLog = (log: InjectionLog) =>
     commit((state) => {
       if (findLogById(state.logIndex, log.id)) return {};
       assertCanSave(log, { ...log, scheduleId: null, slotKey: null }, state);
-      return { logPages: appendLogs(state, [log]) };
+      return { logs: state.logs.concat(log) };
     });
 
   return { saveLog, deleteLog, restoreLog };

@@ -6,11 +6,11 @@ import { listLogs } from '../../domain/logs/logGroup';
 test('adding a schedule changes no compound, log or vial', async () => {
   const records = { schedules: [], logs: [buildLog()], vials: [buildVial()] };
   const { actions, getState } = await startStoreWithRecords(records);
-  const { compounds, logPages, vials } = getState();
+  const { compounds, logs, vials } = getState();
 
   await actions.addSchedule('compound-1', buildTiming());
 
-  expect(getState()).toMatchObject({ compounds, logPages, vials, schedules: [{ active: true }] });
+  expect(getState()).toMatchObject({ compounds, logs, vials, schedules: [{ active: true }] });
 });
 
 test('a compound gets no second schedule', async () => {

@@ -1,38 +1,64 @@
 import partition from 'lodash/partition';
+import * as v from 'valibot';
 
-import type { StorageProblem } from '../../types/storageProblem';
+import { mapInChunks, yieldToUi } from '../../domain/records/mapInChunks';
+import { InjectionLogSchema } from '../../types/injectionLog';
 import { ActionError } from '../actionError';
 import { createEmptyRecords } from '../initialState';
 import { loadRecords } from '../persistence/loadRecords';
-import { getCollectionKey, isAppKey } from '../persistence/storageKeys';
-import { isBlocking, listBlockedKeys } from '../persistence/storageProblems';
+import { getPageKey, isAppKey } from '../persistence/storageKeys';
+import { isBlocking, listBlockedKeys, type StorageProblem } from '../persistence/storageProblems';
 import type { StoreContext } from '../storeContext';
 
 export function createStorageActions(context: StoreContext) {
-  const { store, services, runInStorageQueue } = context;
-  const { storage } = services;
+  const { store, storage, runInStorageQueue, reportError } = context;
+  let deferredValidation: Promise<void> = Promise.resolve();
 
   const runRemoval = (removeKeys: () => Promise<void>) =>
     runInStorageQueue(removeKeys).catch((error: unknown) => {
       throw new ActionError('writeFailed', error);
     });
 
-  /** The first load, and "Try again" after a failed read. */
-  const reloadRecords = () =>
-    runInStorageQueue(async () => {
-      const { loadStatus, storageProblems } = store.getState();
-      const isFirstLoad = loadStatus !== 'ready';
-      try {
-        const records = await loadRecords(services, listBlockedKeys(storageProblems));
-        const isLocked = isFirstLoad ? records.settings.appLockEnabled : store.getState().isLocked;
-        store.setState({ ...records, isLocked, loadStatus: 'ready' });
-      } catch (error) {
-        context.reportError(error);
-        if (isFirstLoad) store.setState({ loadStatus: 'failed' });
-      }
-    });
+  /** Runs after the first frame. An invalid log causes a load that validates and repairs every page. */
+  async function validateOldLogs(logs: object[]): Promise<void> {
+    await yieldToUi();
+    const results = await mapInChunks(logs, (log) => v.is(InjectionLogSchema, log));
+    if (results.includes(false)) await reloadRecords();
+  }
 
-  /** A problem with a recovery copy stays answered; a blocked key is reported again next launch. */
+  async function loadIntoState(): Promise<void> {
+    const { loadStatus, storageProblems } = store.getState();
+    const isFirstLoad = loadStatus !== 'ready';
+    try {
+      const { records, unvalidatedLogs } = await loadRecords(context, {
+        blockedKeys: listBlockedKeys(storageProblems),
+        defersOldLogs: isFirstLoad,
+      });
+      const isLocked = isFirstLoad ? records.settings.appLockEnabled : store.getState().isLocked;
+      store.setState({ ...records, isLocked, loadStatus: 'ready' });
+      if (unvalidatedLogs.length > 0) deferredValidation = validateOldLogs(unvalidatedLogs);
+    } catch (error) {
+      reportError(error);
+      if (isFirstLoad) store.setState({ loadStatus: 'failed' });
+    }
+  }
+
+  /** Stores a pending migration, and finishes a write that the last launch left open. */
+  async function finishPendingWrites(): Promise<void> {
+    await runInStorageQueue(() => storage.finishTransaction());
+    await context.commit(() => ({}));
+  }
+
+  /** The first load, and "Try again" after a failed read. */
+  async function reloadRecords(): Promise<void> {
+    await runInStorageQueue(loadIntoState);
+    if (store.getState().loadStatus === 'ready') await finishPendingWrites().catch(reportError);
+  }
+
+  /**
+   * Hides the notice. The acknowledgement is stored only for problems with a recovery copy, so a
+   * blocked key is reported again at the next launch.
+   */
   async function acknowledgeStorageProblems(): Promise<void> {
     store.setState(({ storageProblems }) => ({
       storageProblems: storageProblems.map((problem) => ({ ...problem, isAcknowledged: true })),
@@ -46,10 +72,10 @@ export function createStorageActions(context: StoreContext) {
           ? { settings: { ...settings, acknowledgedRecoveryKeys } }
           : {};
       })
-      .catch(context.reportError);
+      .catch(reportError);
   }
 
-  /** Gives up an unreadable key, so that it can be written again. Newer data is never given up. */
+  /** Removes an `unreadable` key, so that it can be written again. Ignores a `newerVersion` key. */
   const discardUnreadableKey = ({ kind, storageKey }: StorageProblem) =>
     runRemoval(async () => {
       if (kind !== 'unreadable') return;
@@ -59,17 +85,15 @@ export function createStorageActions(context: StoreContext) {
       }));
     });
 
-  /** Settings go last, so that the app lock protects whatever an interruption leaves behind. */
+  /** Removes the settings key last, so that `appLockEnabled` still covers records after a kill. */
   async function deleteStoredRecords(): Promise<void> {
     try {
       await runRemoval(async () => {
         const keys = (await storage.listKeys()).filter(isAppKey);
-        const [settingsKeys, recordKeys] = partition(
-          keys,
-          (key) => key === getCollectionKey('settings'),
-        );
-        if (recordKeys.length) await storage.removeKeys(recordKeys);
-        if (settingsKeys.length) await storage.removeKeys(settingsKeys);
+        const [settingsKeys, recordKeys] = partition(keys, (key) => key === getPageKey('settings'));
+        await storage.removeKeys(recordKeys);
+        await storage.removeKeys(settingsKeys);
+        await storage.finishTransaction();
         store.setState({ ...createEmptyRecords(), notificationResponse: null });
       });
     } catch (error) {
@@ -78,5 +102,12 @@ export function createStorageActions(context: StoreContext) {
     }
   }
 
-  return { reloadRecords, acknowledgeStorageProblems, discardUnreadableKey, deleteStoredRecords };
+  return {
+    reloadRecords,
+    /** Resolves once every loaded record has been validated. */
+    waitForValidation: () => deferredValidation,
+    acknowledgeStorageProblems,
+    discardUnreadableKey,
+    deleteStoredRecords,
+  };
 }

@@ -1,62 +1,99 @@
-import { indexLogPages } from '../../domain/logs/logIndex';
-import type { KeyValueStorage } from '../../services/storage';
+import difference from 'lodash/difference';
+import * as v from 'valibot';
+
+import { updateLogIndex } from '../../domain/logs/logIndex';
+import { diffRecords } from '../../domain/records/recordDiff';
 import { ActionError } from '../actionError';
-import type { AppStateStore } from '../appState';
-import { type KeyWrite, listKeyWrites, type RecordChanges } from './keyWrites';
-import { listBlockedKeys } from './storageProblems';
+import type { AppState, AppStateStore, RecordChanges } from '../appState';
+import type { AtomicStorage, WriteProgressListener } from './atomicStorage';
+import { applyDiffToPages, getKeyOfPage, listPageRecords, type Page } from './pages';
+import { parsePageKey } from './storageKeys';
+import { isCollectionBlocked, listBlockedKeys } from './storageProblems';
+import {
+  STORED_COLLECTION_NAMES,
+  STORED_COLLECTIONS,
+  type StoredCollectionName,
+} from './storedCollections';
+import { encodeValue } from './storedValue';
 
-/** The next write waits for the returned promise, so that the listener can let the screen draw. */
-export type ProgressListener = (writtenCount: number, totalCount: number) => Promise<void>;
+const toRecordList = (value: object | object[]): object[] =>
+  Array.isArray(value) ? value : [value];
 
-/** Undoes `writes`, latest first, and returns those that could not be undone. */
-async function rollBackWrites(storage: KeyValueStorage, writes: KeyWrite[]): Promise<KeyWrite[]> {
-  const remainingWrites = [...writes];
-  try {
-    for (const write of [...writes].reverse()) {
-      await storage.writeValue(write.storageKey, await write.encodePreviousValue(storage));
-      remainingWrites.pop();
-    }
-    return [];
-  } catch {
-    return remainingWrites;
-  }
+function hasChanged(state: AppState, next: AppState, name: StoredCollectionName): boolean {
+  if (state[name] === next[name]) return false;
+  const previousRecords = toRecordList(state[name]);
+  const records = toRecordList(next[name]);
+  return (
+    records.length !== previousRecords.length ||
+    records.some((record, index) => record !== previousRecords[index])
+  );
 }
 
-function applyWrites(store: AppStateStore, writes: KeyWrite[], nowMs: number): void {
-  if (writes.length === 0) return;
-  store.setState((state) => {
-    const next = writes.reduce((result, write) => ({ ...result, ...write.applyTo(result) }), state);
-    const hasSameLogs = next.logPages === state.logPages;
-    return {
-      ...next,
-      nowMs,
-      logIndex: hasSameLogs ? state.logIndex : indexLogPages(next.logPages),
-    };
-  });
-}
-
-/** Writes `changes`, then updates the state. After a failure, memory and storage are as they were. */
-export async function commitChanges(
-  { store, storage, nowMs }: { store: AppStateStore; storage: KeyValueStorage; nowMs: number },
-  changes: RecordChanges,
-  onProgress?: ProgressListener,
-): Promise<void> {
-  const writes = listKeyWrites(store.getState(), changes);
-  const blockedKeys = listBlockedKeys(store.getState().storageProblems);
-  if (writes.some(({ storageKey }) => blockedKeys.includes(storageKey))) {
+/** New logs continue past a blocked page, so that a user can always log. */
+function getMinNewPageNumber({ storageProblems }: AppState, name: StoredCollectionName): number {
+  if (name !== 'logs' && isCollectionBlocked(storageProblems, name)) {
     throw new ActionError('storageBlocked');
   }
+  const blockedPageNumbers = listBlockedKeys(storageProblems)
+    .map(parsePageKey)
+    .flatMap((page) => (page?.collection === name ? page.pageNumber : []));
+  return Math.max(-1, ...blockedPageNumbers) + 1;
+}
 
-  const completedWrites: KeyWrite[] = [];
-  try {
-    for (const write of writes) {
-      await storage.writeValue(write.storageKey, await write.encodeNextValue(storage));
-      completedWrites.push(write);
-      await onProgress?.(completedWrites.length, writes.length);
+function computePages(state: AppState, next: AppState, names: StoredCollectionName[]): Page[] {
+  return names.reduce((pages, name) => {
+    // The pages, unlike the state, lack the built-in sites and placeholders that were never stored.
+    const diff = diffRecords(listPageRecords(pages, name), toRecordList(next[name]));
+    // A record that the next launch would reject must not be confirmed.
+    for (const record of diff.added) {
+      const result = v.safeParse(STORED_COLLECTIONS[name].schema, record);
+      if (!result.success) throw new ActionError('writeFailed', new v.ValiError(result.issues));
     }
+    return applyDiffToPages(pages, name, diff, getMinNewPageNumber(state, name));
+  }, state.pages);
+}
+
+/** A migration is stored whole, and only once it has read every key. */
+function listPagesToWrite(state: AppState, pages: Page[]): Page[] {
+  const blockedKeys = listBlockedKeys(state.storageProblems);
+  const changedPages = difference(pages, state.pages);
+  const isBlocked = changedPages.some(
+    (page) =>
+      blockedKeys.includes(getKeyOfPage(page)) ||
+      (state.isMigrationPending && blockedKeys.length > 0),
+  );
+  if (isBlocked) throw new ActionError('storageBlocked');
+  return state.isMigrationPending && blockedKeys.length === 0 ? pages : changedPages;
+}
+
+/** Writes all of `changes` or none, and then updates the state. */
+export async function commitChanges(
+  { store, storage, nowMs }: { store: AppStateStore; storage: AtomicStorage; nowMs: number },
+  changes: RecordChanges,
+  onProgress?: WriteProgressListener,
+): Promise<void> {
+  const state = store.getState();
+  const next = { ...state, ...changes };
+  const changedNames = STORED_COLLECTION_NAMES.filter((name) => hasChanged(state, next, name));
+  const pages = computePages(state, next, changedNames);
+  const writes = listPagesToWrite(state, pages).map((page) => ({
+    key: getKeyOfPage(page),
+    getText: () => encodeValue(page.records),
+  }));
+  if (writes.length === 0) return;
+
+  try {
+    await storage.writeValues(writes, onProgress);
   } catch (error) {
-    applyWrites(store, await rollBackWrites(storage, completedWrites), nowMs);
     throw new ActionError('writeFailed', error);
   }
-  applyWrites(store, completedWrites, nowMs);
+  store.setState({
+    ...Object.fromEntries(changedNames.map((name) => [name, next[name]])),
+    logIndex: changedNames.includes('logs')
+      ? updateLogIndex(state.logIndex, next.logs, diffRecords(state.logs, next.logs))
+      : state.logIndex,
+    pages,
+    isMigrationPending: false,
+    nowMs,
+  });
 }

@@ -1,124 +1,99 @@
 import { DEFAULT_SETTINGS, RECOVERY_SETTINGS } from '../../constants/defaultSettings';
-import { indexLogPages } from '../../domain/logs/logIndex';
-import { createLogPage, type LogPage } from '../../domain/logs/logPage';
 import { addPlaceholderCompounds } from '../../domain/compounds/placeholderCompounds';
+import { createLogIndex } from '../../domain/logs/logIndex';
+import { mapCollections, type RecordOf } from '../../domain/records/collections';
+import { FORMAT_VERSION } from '../../domain/records/migrations/migrations';
 import { addMissingBuiltInSites } from '../../domain/sites/rotation';
+import { toTimestamp } from '../../domain/time/localTime';
 import type { AppServices } from '../../services/appServices';
-import type { CollectionName, StorageProblem } from '../../types/storageProblem';
-import type { AppState, StoredRecords } from '../appState';
-import { decodeIntactLogPage } from './logPageValue';
-import {
-  getCollectionKey,
-  getLogPageKey,
-  getRecoveryKey,
-  isAppKey,
-  listLogPageNumbers,
-  parseRecoveryKey,
-} from './storageKeys';
-import { decodeValue, encodeValue, type RecordOf } from './storedValue';
+import type { Settings } from '../../types/settings';
+import type { LoadedRecords } from '../appState';
+import type { AtomicStorage } from './atomicStorage';
+import { migratePages } from './migratePages';
+import { getKeyOfPage, listPageRecords, type Page } from './pages';
+import { type FoundProblem, type RawPage, readPages } from './readPages';
+import { getRecoveryKey, isAppKey, parseRecoveryKey } from './storageKeys';
+import { encodeValue } from './storedValue';
+import { validatePages } from './validatePages';
 
-type LoadedRecords = StoredRecords & Pick<AppState, 'logIndex' | 'storageProblems'>;
-type FoundProblem = Omit<StorageProblem, 'isAcknowledged'>;
+type LoadSource = { storage: AtomicStorage; services: AppServices };
 
-/** Reads keys one by one, because one bad key rejects a whole `multiGet`. */
-function createKeyReader({ storage, generateId }: AppServices, knownKeys: string[]) {
-  const problems = knownKeys.flatMap((storageKey): FoundProblem[] => {
+type LoadOptions = {
+  /** Keys that failed in an earlier load. They stay blocked until a read returns their value. */
+  blockedKeys: string[];
+  defersOldLogs: boolean;
+};
+
+const listRecoveryCopies = (keys: string[]): FoundProblem[] =>
+  keys.flatMap((storageKey) => {
     const parts = parseRecoveryKey(storageKey);
-    return parts ? [{ ...parts, storageKey }] : [];
+    return parts ? { ...parts, storageKey } : [];
   });
 
-  /** Keeps the original text under a recovery key, then leaves only the valid records in place. */
-  async function repairKey(problem: FoundProblem, text: string, records: unknown[]) {
-    const recoveryKey = getRecoveryKey(problem, generateId());
-    try {
-      await storage.writeValue(recoveryKey, text);
-    } catch {
-      problems.push({ ...problem, kind: 'unreadable' });
-      return;
-    }
-    problems.push({ ...problem, storageKey: recoveryKey });
-    // If this write fails, the next launch finds the same text and repairs it again.
-    await storage.writeValue(problem.storageKey, encodeValue(records)).catch(() => undefined);
+/** Keeps the page's text under a recovery key. If that fails, the page's own key is blocked. */
+async function saveRecoveryCopy(source: LoadSource, page: RawPage): Promise<FoundProblem> {
+  const { collection, text, isCorrupt } = page;
+  const kind = isCorrupt ? 'corrupt' : 'invalidRecords';
+  const storageKey = getRecoveryKey({ kind, collection }, source.services.generateId());
+  try {
+    await source.storage.writeValue(storageKey, text);
+    return { kind, collection, storageKey };
+  } catch {
+    return { kind: 'unreadable', collection, storageKey: getKeyOfPage(page) };
   }
-
-  /** Null where the key is absent or cannot be read. */
-  async function readText(collection: CollectionName, storageKey: string): Promise<string | null> {
-    if (!knownKeys.includes(storageKey)) return null;
-    // On iOS a key whose read has failed returns null afterwards, which does not mean empty.
-    const text = await storage.readValue(storageKey).catch(() => null);
-    if (text === null) problems.push({ kind: 'unreadable', collection, storageKey });
-    return text;
-  }
-
-  async function parseRecords<Name extends CollectionName>(
-    collection: Name,
-    storageKey: string,
-    text: string | null,
-  ): Promise<RecordOf<Name>[]> {
-    if (text === null) return [];
-    const { records, problemKind: kind } = decodeValue(collection, text);
-    if (kind === 'newerVersion') problems.push({ kind, collection, storageKey });
-    else if (kind) await repairKey({ kind, collection, storageKey }, text, records);
-    return records;
-  }
-
-  async function readKey<Name extends CollectionName>(collection: Name) {
-    const storageKey = getCollectionKey(collection);
-    return parseRecords(collection, storageKey, await readText(collection, storageKey));
-  }
-
-  async function readLogPage(pageNumber: number): Promise<[number, LogPage]> {
-    const storageKey = getLogPageKey(pageNumber);
-    const text = await readText('logs', storageKey);
-    const intactPage = text === null ? null : await decodeIntactLogPage(storage, text);
-    return [pageNumber, intactPage ?? createLogPage(await parseRecords('logs', storageKey, text))];
-  }
-
-  return { readKey, readLogPage, problems };
 }
 
-/**
- * Rejects only if the keys cannot be listed. `blockedKeys` failed in an earlier load, and stay
- * blocked until a read returns their value.
- */
-export async function loadRecords(
-  services: AppServices,
-  blockedKeys: string[],
-): Promise<LoadedRecords> {
-  const storedKeys = (await services.storage.listKeys()).filter(isAppKey);
-  const knownKeys = [...new Set([...storedKeys, ...blockedKeys])];
-  const { readKey, readLogPage, problems } = createKeyReader(services, knownKeys);
+/** Leaves only the valid records under the key. After a failed write, the next launch repeats it. */
+async function repairPage({ storage }: LoadSource, storageKey: string, pages: Page[]) {
+  const records = pages.find((page) => getKeyOfPage(page) === storageKey)?.records ?? [];
+  await storage.writeValue(storageKey, encodeValue(records)).catch(() => undefined);
+}
 
-  const [compounds, schedules, sites, vials, skippedSlots, snoozedSlots, [storedSettings], pages] =
-    await Promise.all([
-      readKey('compounds'),
-      readKey('schedules'),
-      readKey('sites'),
-      readKey('vials'),
-      readKey('skippedSlots'),
-      readKey('snoozedSlots'),
-      readKey('settings'),
-      Promise.all(listLogPageNumbers(knownKeys).map(readLogPage)),
-    ]);
-
-  // Settings are the first key written and the last removed, so other keys imply that they existed.
-  const settings = storedSettings ?? (knownKeys.length ? RECOVERY_SETTINGS : DEFAULT_SETTINGS);
-  const logPages = new Map(pages);
-  const logIndex = indexLogPages(logPages);
-  const nowMs = services.clock.getNowMs();
+function createRecords(pages: Page[], hasStoredKeys: boolean, nowMs: number) {
+  const collections = mapCollections(
+    (name) => listPageRecords(pages, name) as RecordOf<typeof name>[],
+  );
+  const [storedSettings] = listPageRecords(pages, 'settings') as Settings[];
+  const logIndex = createLogIndex(collections.logs);
   return {
-    compounds: addPlaceholderCompounds({ compounds, schedules, vials, logIndex }, nowMs),
-    schedules,
-    sites: addMissingBuiltInSites(sites, compounds),
-    vials,
-    skippedSlots,
-    snoozedSlots,
-    settings,
-    logPages,
+    ...collections,
+    compounds: addPlaceholderCompounds({ ...collections, logIndex }, nowMs),
+    sites: addMissingBuiltInSites(collections.sites, collections.compounds),
+    // Settings are the first key written and the last removed, so other keys imply that they existed.
+    settings: storedSettings ?? (hasStoredKeys ? RECOVERY_SETTINGS : DEFAULT_SETTINGS),
     logIndex,
-    storageProblems: problems.map((problem) => ({
-      ...problem,
-      isAcknowledged: settings.acknowledgedRecoveryKeys.includes(problem.storageKey),
-    })),
   };
+}
+
+/** Rejects only if the keys cannot be listed. An older format is migrated in memory only. */
+export async function loadRecords(
+  source: LoadSource,
+  { blockedKeys, defersOldLogs }: LoadOptions,
+): Promise<{ records: LoadedRecords; unvalidatedLogs: object[] }> {
+  const { storage, services } = source;
+  const keys = [...new Set([...(await storage.listKeys()).filter(isAppKey), ...blockedKeys])];
+  const { rawPages, blockingProblems } = await readPages(storage, keys);
+
+  const nowMs = services.clock.getNowMs();
+  const context = { timestamp: toTimestamp(nowMs), timeZone: services.clock.getTimeZone() };
+  const isMigrationPending = rawPages.some(({ version }) => version < FORMAT_VERSION);
+  const { pages, damagedPages, unvalidatedLogs } = isMigrationPending
+    ? migratePages(rawPages, context)
+    : validatePages(rawPages, defersOldLogs);
+
+  const problems = [...listRecoveryCopies(keys), ...blockingProblems];
+  for (const damagedPage of damagedPages) {
+    const problem = await saveRecoveryCopy(source, damagedPage);
+    problems.push(problem);
+    if (problem.kind !== 'unreadable' && !isMigrationPending) {
+      await repairPage(source, getKeyOfPage(damagedPage), pages);
+    }
+  }
+
+  const records = createRecords(pages, keys.length > 0, nowMs);
+  const storageProblems = problems.map((problem) => ({
+    ...problem,
+    isAcknowledged: records.settings.acknowledgedRecoveryKeys.includes(problem.storageKey),
+  }));
+  return { records: { ...records, pages, isMigrationPending, storageProblems }, unvalidatedLogs };
 }

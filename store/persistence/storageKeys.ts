@@ -1,22 +1,24 @@
-import type { CollectionName, StorageProblem } from '../../types/storageProblem';
+import { type StoredCollectionName, isStoredCollectionName } from './storedCollections';
+import type { StorageProblem } from './storageProblems';
 
 const KEY_PREFIX = 'pinwheel:';
-const LOG_PAGE_KEY_PATTERN = /^pinwheel:logs:(\d+)$/;
+const PAGE_KEY_PATTERN = /^pinwheel:(\w+)(?::(\d+))?$/;
 const RECOVERY_KEY_PATTERN = /^pinwheel:recovery:(corrupt|invalidRecords):(\w+):/;
+
+export type PageLocation = { collection: StoredCollectionName; pageNumber: number };
 
 export const isAppKey = (key: string): boolean => key.startsWith(KEY_PREFIX);
 
-export const getCollectionKey = (collection: CollectionName): string =>
-  `${KEY_PREFIX}${collection}`;
+/** As in format 1, only the logs name their page 0. */
+export const getPageKey = (collection: StoredCollectionName, pageNumber = 0): string =>
+  pageNumber === 0 && collection !== 'logs'
+    ? `${KEY_PREFIX}${collection}`
+    : `${KEY_PREFIX}${collection}:${pageNumber}`;
 
-export const getLogPageKey = (pageNumber: number): string => `${KEY_PREFIX}logs:${pageNumber}`;
-
-/** The page numbers of the logs keys among `keys`, ascending. */
-export const listLogPageNumbers = (keys: readonly string[]): number[] =>
-  keys
-    .flatMap((key) => LOG_PAGE_KEY_PATTERN.exec(key)?.[1] ?? [])
-    .map(Number)
-    .sort((first, second) => first - second);
+export function parsePageKey(key: string): PageLocation | null {
+  const [, collection = '', pageNumber = 0] = PAGE_KEY_PATTERN.exec(key) ?? [];
+  return isStoredCollectionName(collection) ? { collection, pageNumber: Number(pageNumber) } : null;
+}
 
 type RecoveryKeyParts = Pick<StorageProblem, 'kind' | 'collection'>;
 

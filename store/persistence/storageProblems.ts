@@ -1,6 +1,18 @@
-import type { CollectionName, StorageProblem } from '../../types/storageProblem';
+import type { StoredCollectionName } from './storedCollections';
 
-const SLOT_COLLECTIONS: CollectionName[] = ['schedules', 'logs', 'skippedSlots'];
+export type StorageProblem = {
+  /**
+   * `corrupt` and `invalidRecords` have a recovery copy, and their key is in use again.
+   * `unreadable` and `newerVersion` leave their key untouched and refuse writes to it.
+   */
+  kind: 'corrupt' | 'invalidRecords' | 'unreadable' | 'newerVersion';
+  collection: StoredCollectionName;
+  /** The recovery key where there is a copy, otherwise the key that could not be used. */
+  storageKey: string;
+  isAcknowledged: boolean;
+};
+
+const SLOT_COLLECTIONS: StoredCollectionName[] = ['schedules', 'logs', 'skippedSlots'];
 
 /** The key may hold records that the app has not read, so nothing is written to it. */
 export const isBlocking = ({ kind }: StorageProblem): boolean =>
@@ -9,7 +21,7 @@ export const isBlocking = ({ kind }: StorageProblem): boolean =>
 export const listBlockedKeys = (problems: StorageProblem[]): string[] =>
   problems.filter(isBlocking).map(({ storageKey }) => storageKey);
 
-export const isCollectionBlocked = (problems: StorageProblem[], collection: CollectionName) =>
+export const isCollectionBlocked = (problems: StorageProblem[], collection: StoredCollectionName) =>
   problems.some((problem) => problem.collection === collection && isBlocking(problem));
 
 /** A sync on incomplete records would cancel valid reminders or remind of logged slots. */

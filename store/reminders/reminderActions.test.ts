@@ -7,7 +7,7 @@ import {
   listPendingIds,
   startStoreWithRecords,
 } from '../../tests/helpers/startStoreWithRecords';
-import { getCollectionKey, getLogPageKey } from '../persistence/storageKeys';
+import { getPageKey } from '../persistence/storageKeys';
 
 const TODAY_SLOT = { scheduleId: 'schedule-1', slotKey: '2027-01-14#0' };
 const TODAY_ID = 'reminder/schedule-1/2027-01-14#0';
@@ -57,7 +57,7 @@ describe('a launch', () => {
     expect(settings.lastReminderReschedule).toBe('2027-01-14T06:20:00.000Z');
   });
 
-  test.each([getCollectionKey('schedules'), getCollectionKey('skippedSlots'), getLogPageKey(0)])(
+  test.each([getPageKey('schedules'), getPageKey('skippedSlots'), getPageKey('logs')])(
     'runs no sync while %s is unreadable',
     async (storageKey) => {
       const store = await startStoreWithRecords({

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getCollectionKey } from '../../store/persistence/storageKeys';
+import { getPageKey } from '../../store/persistence/storageKeys';
 import type { NotificationTarget } from '../../types/notification';
 import { renderApp } from '../helpers/renderApp';
 import { pressButton } from '../helpers/userSteps/controls';
@@ -116,7 +116,7 @@ describe('with the app lock', () => {
     await app.moveToBackground();
     await app.respondToNotification({ action: 'skip', target });
     await app.moveToForeground();
-    const storedSkips = app.services.storage.values.get(getCollectionKey('skippedSlots'));
+    const storedSkips = app.services.storage.values.get(getPageKey('skippedSlots'));
     expect(storedSkips).not.toContain('2027-01-14#0');
   });
 

@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 
-import { parseBackup } from '../../domain/backup/backup';
 import backupFile from '../fixtures/backup-v1.json';
-import { BACKUP_TEXT, parseWithValue } from '../helpers/backupFixture';
+import { BACKUP_TEXT, parseBackupText, parseWithValue } from '../helpers/backupFixture';
 
 const listPaths = (value: unknown, path: string[] = []): string[] =>
   typeof value === 'object' && value !== null
@@ -12,23 +11,28 @@ const listPaths = (value: unknown, path: string[] = []): string[] =>
       ])
     : [];
 
-test('parseBackup never throws on a backup with one replaced value', () => {
+test('parseBackup never rejects on a backup with one replaced value', async () => {
   const paths = fc.constantFrom(...listPaths(backupFile));
-  fc.assert(
-    fc.property(paths, fc.jsonValue(), (path, value) => {
-      expect(() => parseWithValue(path, value)).not.toThrow();
+  await fc.assert(
+    fc.asyncProperty(paths, fc.jsonValue(), async (path, value) => {
+      expect(await parseWithValue(path, value)).toHaveProperty('ok');
     }),
     { seed: 1, numRuns: 500 },
   );
 });
 
-test('parseBackup never throws on a backup with a replaced run of characters', () => {
+test('parseBackup never rejects on a backup with a replaced run of characters', async () => {
   const startIndexes = fc.nat(BACKUP_TEXT.length);
-  fc.assert(
-    fc.property(startIndexes, fc.nat(20), fc.string({ unit: 'binary' }), (index, length, run) => {
-      const text = BACKUP_TEXT.slice(0, index) + run + BACKUP_TEXT.slice(index + length);
-      expect(() => parseBackup(text)).not.toThrow();
-    }),
+  await fc.assert(
+    fc.asyncProperty(
+      startIndexes,
+      fc.nat(20),
+      fc.string({ unit: 'binary' }),
+      async (index, length, run) => {
+        const text = BACKUP_TEXT.slice(0, index) + run + BACKUP_TEXT.slice(index + length);
+        expect(await parseBackupText(text)).toHaveProperty('ok');
+      },
+    ),
     { seed: 1, numRuns: 500 },
   );
 });

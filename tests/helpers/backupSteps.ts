@@ -1,24 +1,15 @@
-import { listLogs } from '../../domain/logs/logGroup';
-import { parseValidBackup } from './backupFixture';
+import { mapCollections } from '../../domain/records/collections';
+import { BACKUP, parseValidBackup } from './backupFixture';
 import type { startStore } from './startStore';
 
 type Store = Awaited<ReturnType<typeof startStore>>;
 
-export const BACKUP = parseValidBackup();
+export { BACKUP };
 
 export const getLastFileText = ({ services }: Store) => services.files.sharedFiles.at(-1)!.text;
 
 export function getRecords({ getState }: Store) {
-  const { compounds, schedules, sites, vials, skippedSlots, snoozedSlots, logIndex } = getState();
-  return {
-    compounds,
-    schedules,
-    sites,
-    vials,
-    skippedSlots,
-    snoozedSlots,
-    logs: listLogs(logIndex.all),
-  };
+  return { ...mapCollections((name) => getState()[name]), logs: getState().logIndex.all };
 }
 
 export async function shareBackup(store: Store) {

@@ -8,16 +8,21 @@ import {
   buildVial,
 } from '../../dev/sampleData/recordBuilders';
 import { seedStorage } from '../../dev/sampleData/seedStorage';
+import { mapCollections } from '../../domain/records/collections';
 import type { AppActions } from '../../store/createAppActions';
+import { getPageKey } from '../../store/persistence/storageKeys';
+import { STORED_COLLECTION_NAMES } from '../../store/persistence/storedCollections';
+import { encodeValue } from '../../store/persistence/storedValue';
 
 const OVERDUE_SLOT = { scheduleId: 'schedule-1', slotKey: '2027-01-11#0' };
 const NEXT_SLOT = { scheduleId: 'schedule-1', slotKey: '2027-01-18#0' };
 const SKIPPED_SLOT = { scheduleId: 'schedule-2', slotKey: '2027-01-04#0' };
 const EVENING_TIMING = buildTiming({ reminderTime: '20:00' });
 
-/** At least one record under every key: a logged hormone, a paused peptide and an as-needed one. */
+/** A value under every collection's key: a logged hormone, a paused peptide and an as-needed one. */
 export const seedEveryKey = ({ storage }: FakeServices) =>
   seedStorage(storage, {
+    ...mapCollections(() => []),
     compounds: [
       buildHormone(),
       buildPeptide({ id: 'compound-2' }),
@@ -82,23 +87,14 @@ export const WRITING_ACTIONS: [string, (actions: AppActions) => Promise<unknown>
     updateSettings: (actions) => actions.updateSettings({ colorScheme: 'dark' }),
   });
 
-export const STORAGE_KEYS = [
-  'pinwheel:compounds',
-  'pinwheel:schedules',
-  'pinwheel:sites',
-  'pinwheel:vials',
-  'pinwheel:skippedSlots',
-  'pinwheel:snoozedSlots',
-  'pinwheel:settings',
-  'pinwheel:logs:0',
-];
+export const STORAGE_KEYS = STORED_COLLECTION_NAMES.map((name) => getPageKey(name));
 
 export const VALUE_MUTATIONS: Record<string, (text: string) => string> = {
   'truncated JSON': (text) => text.slice(0, -20),
   null: () => 'null',
   'the wrong type': () => '{"version":1,"records":"text"}',
-  'one invalid record': (text) => text.replace('"records":[', '"records":[{"id":7},'),
-  'a newer version': (text) => text.replace('"version":1', '"version":2'),
+  'one invalid record': (text) => encodeValue([{ id: 7 }, ...JSON.parse(text).records]),
+  'a newer version': (text) => text.replace(/"version":\d+/, '"version":99'),
 };
 
 /** Applies one of `VALUE_MUTATIONS` to a stored value and returns the result. */

@@ -1,6 +1,6 @@
 import { buildHormone } from '../../dev/sampleData/recordBuilders';
 import { type SampleRecords, seedStorage } from '../../dev/sampleData/seedStorage';
-import { getLogPageKey } from '../../store/persistence/storageKeys';
+import { getPageKey } from '../../store/persistence/storageKeys';
 import { decodeValue } from '../../store/persistence/storedValue';
 import { renderApp } from './renderApp';
 
@@ -15,6 +15,6 @@ export async function renderAppWithRecords(records: SampleRecords = {}, time?: s
     seed: ({ storage }) => seedStorage(storage, { compounds: [buildHormone()], ...records }),
   });
   const readStoredLogs = () =>
-    decodeValue('logs', app.services.storage.values.get(getLogPageKey(0)) ?? '').records;
+    decodeValue(app.services.storage.values.get(getPageKey('logs')) ?? '').records ?? [];
   return { ...app, readStoredLogs };
 }

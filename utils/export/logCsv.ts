@@ -4,7 +4,7 @@ import { type CsvCell, serializeCsv, toOffsetTimestamp } from '../../domain/expo
 import { formatDecimal } from '../../domain/input/decimal';
 import type { ExportRecords } from '../../domain/export/logExport';
 import { getSlotDate } from '../../domain/schedules/slots';
-import type { SteppedTask } from '../../domain/records/steppedTask';
+import type { FractionListener } from '../../domain/records/mapInChunks';
 import type { InjectionLog } from '../../types/injectionLog';
 import { createNameLookups } from './exportNames';
 import type { Formatter } from '../format/formatter';
@@ -69,12 +69,13 @@ export function createLogCsv(
   logs: readonly InjectionLog[],
   records: ExportRecords,
   formatter: Formatter,
-): SteppedTask<string> {
+  onProgress?: FractionListener,
+): Promise<string> {
   const cellGetters = createCellGetters(records, formatter);
   const fields = Object.keys(cellGetters) as (keyof typeof cellGetters)[];
   const columns = fields.map((field) => ({
     header: formatter.t(`export.csvColumn.${field}`),
     getCell: cellGetters[field],
   }));
-  return serializeCsv(columns, logs, formatter.decimalSeparator);
+  return serializeCsv(columns, logs, formatter.decimalSeparator, onProgress);
 }

@@ -1,7 +1,7 @@
 import { getLocalDate, toEpochDay, toWeekday } from '../../domain/time/localTime';
 import type { ExportRecords } from '../../domain/export/logExport';
 import type { Report, ReportRoutine } from '../../domain/export/report';
-import { mapChunks, type SteppedTask } from '../../domain/records/steppedTask';
+import { type FractionListener, mapInChunks } from '../../domain/records/mapInChunks';
 import { getScheduleState } from '../../domain/schedules/timing';
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
@@ -73,7 +73,11 @@ function renderSiteUses({ siteUses }: Report, context: ReportContext): string {
   return renderTable(t('export.report.sites'), columns, rows);
 }
 
-function* renderLogs({ logs }: Report, context: ReportContext): SteppedTask<string> {
+async function renderLogs(
+  { logs }: Report,
+  context: ReportContext,
+  onProgress?: FractionListener,
+): Promise<string> {
   const { t, timeZone } = context;
   const routeNames = { IM: t('format.route.IM'), SC: t('format.route.SC') };
   const unscheduledLabel = t('export.report.unscheduled');
@@ -102,18 +106,22 @@ function* renderLogs({ logs }: Report, context: ReportContext): SteppedTask<stri
     { header: t('export.report.column.amount'), widthPercent: 23 },
     { header: t('export.report.column.site'), widthPercent: 24 },
   ];
-  const chunks = yield* mapChunks(logs, (chunk) => chunk.map(renderLog));
-  return renderTable(t('export.report.logs'), columns, chunks.flat());
+  const rows = await mapInChunks(logs, renderLog, onProgress);
+  return renderTable(t('export.report.logs'), columns, rows);
 }
 
-type ReportOptions = { today: LocalDate; hasMissingRecords: boolean };
+type ReportOptions = {
+  today: LocalDate;
+  hasMissingRecords: boolean;
+  onProgress?: FractionListener;
+};
 
-export function* createReportHtml(
+export async function createReportHtml(
   report: Report,
   records: ExportRecords,
   formatter: Formatter,
-  { today, hasMissingRecords }: ReportOptions,
-): SteppedTask<string> {
+  { today, hasMissingRecords, onProgress }: ReportOptions,
+): Promise<string> {
   const context = { ...formatter, ...createNameLookups(records, formatter), today };
   const { t, language, timeZone } = formatter;
   const { firstDate, lastDate, compoundId } = report.filter;
@@ -126,7 +134,7 @@ export function* createReportHtml(
   const notes = [t('export.report.source', { date: formatDate(today), timeZone })];
   if (hasMissingRecords) notes.push(t('export.report.missingRecords'));
 
-  const logsHtml = yield* renderLogs(report, context);
+  const logsHtml = await renderLogs(report, context, onProgress);
   return renderDocument(
     { language, title: t('export.report.title'), subtitle, notes },
     renderRoutines(report, context) + renderSiteUses(report, context) + logsHtml,

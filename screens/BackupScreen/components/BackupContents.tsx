@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/content/Badge';
 import { Row } from '../../../components/rows/Row';
 import { RowGroup } from '../../../components/rows/RowGroup';
-import type { BackupRecords } from '../../../types/backup';
+import type { Collections } from '../../../domain/records/collections';
 
 const ROWS = [
   { collection: 'compounds', icon: Syringe },
@@ -23,12 +23,12 @@ const ROWS = [
 type Collection = (typeof ROWS)[number]['collection'];
 
 /** Every phone has the built-in sites, so only the user's own are counted. */
-const countRecords = (records: BackupRecords, collection: Collection): number =>
+const countRecords = (records: Collections, collection: Collection): number =>
   collection === 'sites'
     ? records.sites.filter(({ locationKey, archivedAt }) => !locationKey && !archivedAt).length
     : records[collection].length;
 
-type BackupContentsProps = { records: BackupRecords; missingRecords: BackupRecords };
+type BackupContentsProps = { records: Collections; missingRecords: Collections };
 
 export function BackupContents({ records, missingRecords }: BackupContentsProps) {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ import { useActions, useAppState } from '../../../hooks/useAppStore';
 import { useProgressSubmit } from '../../../hooks/useProgressSubmit';
 import { isBlocking } from '../../../store/persistence/storageProblems';
 import { SPACING } from '../../../theme/metrics';
-import type { Backup, BackupError } from '../../../types/backup';
+import type { Backup, BackupError } from '../../../domain/backup/backupTypes';
 import { describeBackupError } from '../describeBackupError';
 import { NoteLine } from './NoteLine';
 

@@ -13,7 +13,7 @@ import { TaskProgress } from '../../../components/feedback/TaskProgress';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
-import type { Backup } from '../../../types/backup';
+import type { Backup } from '../../../domain/backup/backupTypes';
 import { useRestore } from '../useRestore';
 import { BackupContents } from './BackupContents';
 

@@ -1,0 +1,25 @@
+import { addNotificationIds } from './format2/addNotificationIds';
+import type { MigrationContext, MigrationStep, RawCollections } from './migrationStep';
+
+export const FIRST_FORMAT_VERSION = 1;
+
+/** The steps from each format to the next, in order. The first list turns format 1 into 2. */
+const MIGRATIONS: MigrationStep[][] = [
+  [
+    // Format 2
+    addNotificationIds,
+  ],
+];
+
+/** The version that storage and backups are written in. */
+export const FORMAT_VERSION = FIRST_FORMAT_VERSION + MIGRATIONS.length;
+
+/** Brings `collections` from `version` to `FORMAT_VERSION`. The result is not yet validated. */
+export const migrateCollections = (
+  collections: RawCollections,
+  version: number,
+  context: MigrationContext,
+): RawCollections =>
+  MIGRATIONS.slice(version - FIRST_FORMAT_VERSION)
+    .flat()
+    .reduce((result, runStep) => ({ ...result, ...runStep(result, context) }), collections);
