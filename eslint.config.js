@@ -93,8 +93,13 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    // No cycle passes through a test file, and the rule would walk the whole app from each one.
+    ignores: ['**/*.test.{ts,tsx}'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   {
     files: ['**/*.{ts,tsx}'],
@@ -121,10 +126,10 @@ module.exports = defineConfig([
     },
   },
   { files: ['dev/**'], rules: { 'no-restricted-syntax': 'off' } },
-  { files: NODE_FILES, languageOptions: { globals: { __dirname: 'readonly' } } },
+  // TypeScript files need no globals, and the import rules parse the app again for each set of them.
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
   {
     files: TEST_FILES,
-    languageOptions: { globals: { jest: 'readonly' } },
     // A `jest.mock` factory cannot use the imports of its file.
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
