@@ -1,3 +1,7 @@
+const { readdirSync, readFileSync } = require('node:fs');
+const { availableParallelism } = require('node:os');
+const path = require('node:path');
+
 const TEST_FILE = '**/*.test.{ts,tsx}';
 const UNIT_DIRECTORIES = ['domain', 'store', 'utils', 'dev', 'tests/faults', 'tests/simulation'];
 const PHONE_DIRECTORIES = [
@@ -8,24 +12,30 @@ const PHONE_DIRECTORIES = [
   'screens',
   'navigation',
 ];
+/** These run under both phone presets, as does any other phone test that reads `Platform`. */
+const BOTH_PLATFORM_DIRECTORIES = ['tests/acceptance/checks', 'services', 'components/fields'];
+/** Each worker holds up to `workerIdleMemoryLimit`. */
+const MAX_WORKER_COUNT = 4;
 
 const createTestPatterns = (directories) =>
   directories.map((directory) => `<rootDir>/${directory}/${TEST_FILE}`);
 
+const listPlatformSpecificTests = () =>
+  PHONE_DIRECTORIES.flatMap((directory) =>
+    readdirSync(path.join(__dirname, directory), { recursive: true })
+      .filter((file) => /\.test\.tsx?$/.test(file))
+      .map((file) => path.join(__dirname, directory, file))
+      .filter((file) => /\bPlatform\./.test(readFileSync(file, 'utf8'))),
+  );
+
 const createTransform = (caller) => ({
-  '\\.[jt]sx?$': [
-    'babel-jest',
-    {
-      presets: ['expo/internal/babel-preset'],
-      caller: { name: 'metro', bundler: 'metro', ...caller },
-    },
-  ],
+  '\\.[jt]sx?$': ['<rootDir>/tests/helpers/setup/babelTransformer.js', caller],
 });
 
-const createPhoneProject = (platform) => ({
+const createPhoneProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: createTestPatterns(PHONE_DIRECTORIES),
+  testMatch,
   transform: createTransform({ platform }),
   // The package points the `react-native` export condition at files that Jest cannot load.
   moduleNameMapper: {
@@ -33,12 +43,17 @@ const createPhoneProject = (platform) => ({
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/tests/helpers/setup/mockLibraries.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/tests/helpers/setup/mockLibraries.js',
+    '<rootDir>/tests/helpers/setup/limitStackTraces.js',
+  ],
 });
 
 module.exports = {
   // With an empty cache, the first render in a run includes transforming React Native.
   testTimeout: 180_000,
+  // Jest's default leaves one core idle, which on two cores doubles the run.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   // Each file that renders the app leaves memory behind, so a worker is restarted before it runs out.
   workerIdleMemoryLimit: '1500MB',
   projects: [
@@ -48,7 +63,10 @@ module.exports = {
       testMatch: [...createTestPatterns(UNIT_DIRECTORIES), '<rootDir>/tests/*.test.ts'],
       transform: createTransform({ platform: 'ios', isServer: true }),
     },
-    createPhoneProject('ios'),
-    createPhoneProject('android'),
+    createPhoneProject('ios', createTestPatterns(PHONE_DIRECTORIES)),
+    createPhoneProject('android', [
+      ...createTestPatterns(BOTH_PLATFORM_DIRECTORIES),
+      ...listPlatformSpecificTests(),
+    ]),
   ],
 };
