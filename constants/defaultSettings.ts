@@ -7,6 +7,7 @@ export const DEFAULT_SETTINGS: Settings = {
   timeFormat: 'system',
   firstWeekday: 'system',
   language: 'system',
+  preferencesUpdatedAt: {},
   disclaimerAccepted: false,
   analyticsEnabled: true,
   appLockEnabled: false,

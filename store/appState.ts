@@ -1,21 +1,17 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { LogIndex } from '../domain/logs/logIndex';
-import type { Collections } from '../domain/records/collections';
+import type { StoredRecords } from '../domain/records/collections';
 import type { DeviceLocale } from '../services/locale';
 import type {
   NotificationPermission,
   NotificationRequest,
   NotificationResponse,
 } from '../types/notification';
-import type { Settings } from '../types/settings';
 import type { Page } from './persistence/pages';
 import type { StorageProblem } from './persistence/storageProblems';
 
-type StoredRecords = Collections & { settings: Settings };
-
-/** The next value of each collection that changes. They are stored together or not at all. */
-export type RecordChanges = Partial<StoredRecords>;
+export type { RecordChanges } from '../domain/records/stampChanges';
 
 export type LoadedRecords = StoredRecords & {
   logIndex: LogIndex;

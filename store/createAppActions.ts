@@ -4,6 +4,7 @@ import { createCompoundActions } from './actions/compoundActions';
 import { createExportActions } from './actions/exportActions';
 import { createLockActions } from './actions/lockActions';
 import { createLogActions } from './actions/logActions';
+import { createRestoreActions } from './actions/restoreActions';
 import { createScheduleActions } from './actions/scheduleActions';
 import { createSettingsActions } from './actions/settingsActions';
 import { createSiteActions } from './actions/siteActions';
@@ -40,7 +41,8 @@ export function createAppActions(context: StoreContext) {
     ...createSiteActions(context),
     ...createVialActions(context),
     ...createSettingsActions(context),
-    ...createBackupActions(context, lockActions, reminderActions.requestNotificationPermission),
+    ...createBackupActions(context, lockActions),
+    ...createRestoreActions(context, lockActions, reminderActions.requestNotificationPermission),
     ...createExportActions(context, lockActions),
     ...lockActions,
     ...billingActions,

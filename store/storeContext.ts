@@ -1,5 +1,7 @@
 import pLimit from 'p-limit';
 
+import type { StoredRecords } from '../domain/records/collections';
+import { stampChanges } from '../domain/records/stampChanges';
 import type { AppServices } from '../services/appServices';
 import type { AppState, AppStateStore, RecordChanges } from './appState';
 import { createAtomicStorage, type WriteProgressListener } from './persistence/atomicStorage';
@@ -21,9 +23,9 @@ export function createStoreContext(
     nowMs: services.clock.getNowMs(),
   });
 
-  /** Computes changes from the latest state once all earlier writes have finished, and saves them. */
-  const commit = (
-    computeChanges: (state: AppState) => RecordChanges,
+  /** Like `commit`, for changes that bring their own `updatedAt` values and tombstones. */
+  const commitStamped = (
+    computeChanges: (state: AppState) => Partial<StoredRecords>,
     onProgress?: WriteProgressListener,
   ) =>
     runInStorageQueue(() => {
@@ -31,6 +33,10 @@ export function createStoreContext(
       const target = { store, storage, nowMs: state.nowMs };
       return commitChanges(target, computeChanges(state), onProgress);
     });
+
+  /** Computes changes from the latest state once all earlier writes have finished, and saves them. */
+  const commit = (computeChanges: (state: AppState) => RecordChanges) =>
+    commitStamped((state) => stampChanges(state, computeChanges(state), state.nowMs));
 
   /** Records a failure of background work, which has no screen to show it on. */
   function reportError(error: unknown): void {
@@ -46,6 +52,7 @@ export function createStoreContext(
     getFormatter: () => selectFormatter(store.getState()),
     runInStorageQueue,
     commit,
+    commitStamped,
     reportError,
   };
 }

@@ -22,10 +22,11 @@ export const CompoundSchema = v.object({
   siteIds: v.array(IdSchema),
   createdAt: TimestampSchema,
   archivedAt: v.nullable(TimestampSchema),
+  updatedAt: TimestampSchema,
 });
 
 export type Compound = v.InferOutput<typeof CompoundSchema>;
-export type CompoundInput = Omit<Compound, 'createdAt' | 'archivedAt'>;
+export type CompoundInput = Omit<Compound, 'createdAt' | 'archivedAt' | 'updatedAt'>;
 export type CompoundKind = Compound['kind'];
 export type PresetKey = NonNullable<Compound['presetKey']>;
 export type InjectionRoute = v.InferOutput<typeof RouteSchema>;

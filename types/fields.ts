@@ -33,6 +33,8 @@ export const TIMESTAMP_PATTERN = createPattern(
   `${DATE_PATTERN}T${TIME_PATTERN}:[0-5]\\d\\.\\d{3}Z`,
 );
 export const TimestampSchema = createDatedSchema(TIMESTAMP_PATTERN);
+/** The `updatedAt` of a record that the user has not changed, or that has not been committed yet. */
+export const ZERO_TIMESTAMP = '1970-01-01T00:00:00.000Z';
 export const LocalDateSchema = createDatedSchema(createPattern(DATE_PATTERN));
 export const LocalTimeSchema = v.pipe(v.string(), v.regex(createPattern(TIME_PATTERN)));
 export const SlotKeySchema = createDatedSchema(createPattern(`${DATE_PATTERN}#[01]`));

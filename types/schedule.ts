@@ -67,6 +67,7 @@ export const ScheduleSchema = v.object({
   revisions: v.array(RevisionSchema),
   createdAt: TimestampSchema,
   archivedAt: v.nullable(TimestampSchema),
+  updatedAt: TimestampSchema,
 });
 
 export type Timing = v.InferOutput<typeof TimingSchema>;

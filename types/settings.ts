@@ -17,8 +17,12 @@ export const PreferencesSchema = v.object({
   language: v.picklist(['system', ...LANGUAGES]),
 });
 
+export const PREFERENCE_NAMES = v.keyof(PreferencesSchema).options;
+
 export const SettingsSchema = v.object({
   ...PreferencesSchema.entries,
+  /** When the user last changed each preference. One that was never changed has no entry. */
+  preferencesUpdatedAt: v.record(v.picklist(PREFERENCE_NAMES), TimestampSchema),
   disclaimerAccepted: v.boolean(),
   analyticsEnabled: v.boolean(),
   appLockEnabled: v.boolean(),

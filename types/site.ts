@@ -13,6 +13,7 @@ export const SiteSchema = v.object({
   order: CountSchema,
   locationKey: v.nullable(v.picklist(SITE_LOCATION_KEYS)),
   archivedAt: v.nullable(TimestampSchema),
+  updatedAt: TimestampSchema,
 });
 
 export type Site = v.InferOutput<typeof SiteSchema>;

@@ -6,6 +6,7 @@ export const SkippedSlotSchema = v.object({
   scheduleId: IdSchema,
   slotKey: SlotKeySchema,
   createdAt: TimestampSchema,
+  updatedAt: TimestampSchema,
 });
 
 export type SkippedSlot = v.InferOutput<typeof SkippedSlotSchema>;

@@ -7,6 +7,7 @@ export const SnoozedSlotSchema = v.object({
   scheduleId: IdSchema,
   slotKey: SlotKeySchema,
   snoozedUntil: TimestampSchema,
+  updatedAt: TimestampSchema,
 });
 
 export type SnoozedSlot = v.InferOutput<typeof SnoozedSlotSchema>;

@@ -27,6 +27,7 @@ export const VialSchema = v.pipe(
     lowWarningAt: v.nullable(TimestampSchema),
     createdAt: TimestampSchema,
     archivedAt: v.nullable(TimestampSchema),
+    updatedAt: TimestampSchema,
   }),
   v.check((vial) => (vial.totalDoses === null) !== (vial.totalMl === null)),
 );
@@ -34,5 +35,10 @@ export const VialSchema = v.pipe(
 export type Vial = v.InferOutput<typeof VialSchema>;
 export type VialInput = Omit<
   Vial,
-  'concentrationMgPerMl' | 'correctionAmount' | 'lowWarningAt' | 'createdAt' | 'archivedAt'
+  | 'concentrationMgPerMl'
+  | 'correctionAmount'
+  | 'lowWarningAt'
+  | 'createdAt'
+  | 'archivedAt'
+  | 'updatedAt'
 >;

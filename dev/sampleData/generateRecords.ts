@@ -58,7 +58,8 @@ function generateHistory(routine: SampleRoutine, schedule: Schedule, clock: Cloc
     const takenAt = toTimestamp(
       Math.min(slot.dueAtMs + random.nextInteger(15) * MINUTE_MS, range.toMs),
     );
-    if (outcome === 0) skippedSlots.push({ ...toSlotReference(slot), createdAt: takenAt });
+    if (outcome === 0)
+      skippedSlots.push({ ...toSlotReference(slot), createdAt: takenAt, updatedAt: takenAt });
     if (outcome === 0 || outcome === 1) return;
     logs.push(
       buildRoutineLog(compound, {

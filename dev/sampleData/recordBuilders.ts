@@ -23,6 +23,7 @@ export const buildHormone = (fields: Partial<Compound> = {}): Compound => ({
   siteIds: ['thigh-L', 'thigh-R'],
   createdAt: CREATED_AT,
   archivedAt: null,
+  updatedAt: CREATED_AT,
   ...fields,
 });
 
@@ -116,5 +117,6 @@ export const buildVial = (fields: Partial<Vial> = {}): Vial => ({
   lowWarningAt: null,
   createdAt: CREATED_AT,
   archivedAt: null,
+  updatedAt: CREATED_AT,
   ...fields,
 });

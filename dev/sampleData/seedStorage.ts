@@ -5,6 +5,7 @@ import type { KeyValueStorage } from '../../services/storage';
 import { createPages, getKeyOfPage } from '../../store/persistence/pages';
 import { getPageKey } from '../../store/persistence/storageKeys';
 import { encodeValue } from '../../store/persistence/storedValue';
+import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { Settings } from '../../types/settings';
 
 export type SampleRecords = Partial<Collections> & { settings?: Partial<Settings> };
@@ -28,7 +29,11 @@ export async function seedStorage(storage: KeyValueStorage, records: SampleRecor
   for (const name of COLLECTION_NAMES) {
     const collection = collections[name];
     if (collection?.length === 0) await storage.writeValue(getPageKey(name), encodeValue([]));
-    for (const page of createPages(name, collection ?? [])) {
+    const datedRecords = collection?.map((record: object) => ({
+      updatedAt: ZERO_TIMESTAMP,
+      ...record,
+    }));
+    for (const page of createPages(name, datedRecords ?? [])) {
       await storage.writeValue(getKeyOfPage(page), encodeValue(page.records));
     }
   }

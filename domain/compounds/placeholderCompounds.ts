@@ -1,4 +1,5 @@
 import type { Compound } from '../../types/compound';
+import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { Schedule } from '../../types/schedule';
 import type { Vial } from '../../types/vial';
 import { toTimestamp } from '../time/localTime';
@@ -33,6 +34,7 @@ function createPlaceholder(id: string, records: ReferencingRecords, nowMs: numbe
     siteIds: [],
     createdAt: toTimestamp(nowMs),
     archivedAt: isInUse ? null : toTimestamp(nowMs),
+    updatedAt: ZERO_TIMESTAMP,
   };
 }
 

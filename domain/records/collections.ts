@@ -3,9 +3,11 @@ import type * as v from 'valibot';
 import { CompoundSchema } from '../../types/compound';
 import { InjectionLogSchema } from '../../types/injectionLog';
 import { ScheduleSchema } from '../../types/schedule';
+import type { Settings } from '../../types/settings';
 import { SiteSchema } from '../../types/site';
 import { SkippedSlotSchema } from '../../types/skippedSlot';
 import { SnoozedSlotSchema } from '../../types/snoozedSlot';
+import { TombstoneSchema } from '../../types/tombstone';
 import { VialSchema } from '../../types/vial';
 import { getSlotId } from '../schedules/slots';
 
@@ -18,9 +20,12 @@ type Collection<Item> = {
   getParentId(record: NoInfer<Item>): string | null;
   /** The values that a backup holds in place of fields with a meaning only on one phone. */
   localFields?: Partial<NoInfer<Item>>;
+  /** Fields that the app maintains. Like `localFields`, they change without a new `updatedAt`. */
+  bookkeepingFields?: (keyof NoInfer<Item> & string)[];
 };
 
-const defineCollection = <Item>(collection: Collection<Item>) => collection;
+const defineCollection = <Item extends { updatedAt: string }>(collection: Collection<Item>) =>
+  collection;
 
 const getId = ({ id }: { id: string }) => id;
 const getCompoundId = ({ compoundId }: { compoundId: string }) => compoundId;
@@ -52,6 +57,7 @@ const COLLECTION_TABLE = {
     firstVersion: 1,
     getId,
     getParentId: getCompoundId,
+    bookkeepingFields: ['lowWarningAt'],
   }),
   skippedSlots: defineCollection({
     schema: SkippedSlotSchema,
@@ -64,6 +70,12 @@ const COLLECTION_TABLE = {
     firstVersion: 1,
     getId: getSlotId,
     getParentId: getScheduleId,
+  }),
+  tombstones: defineCollection({
+    schema: TombstoneSchema,
+    firstVersion: 2,
+    getId,
+    getParentId: getNoParentId,
   }),
   logs: defineCollection({
     schema: InjectionLogSchema,
@@ -82,6 +94,8 @@ type RecordTypes = {
 export type RecordOf<Name extends CollectionName> = RecordTypes[Name];
 
 export type Collections = { [Name in CollectionName]: RecordOf<Name>[] };
+
+export type StoredRecords = Collections & { settings: Settings };
 
 /** Loading, writing, the backup, merging and deletion all follow from this table. */
 export const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>> } =

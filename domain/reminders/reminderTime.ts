@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '../../constants/time';
+import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { Schedule } from '../../types/schedule';
 import type { Slot } from '../../types/slot';
 import type { SnoozedSlot } from '../../types/snoozedSlot';
@@ -22,6 +23,7 @@ export function getReminderTimeMs(slot: Slot, snoozedSlots: SnoozedSlot[]): numb
 export const createSnooze = (slot: Slot, minutes: number, nowMs: number): SnoozedSlot => ({
   ...toSlotReference(slot),
   snoozedUntil: toTimestamp(Math.max(nowMs, slot.dueAtMs) + minutes * MINUTE_MS),
+  updatedAt: ZERO_TIMESTAMP,
 });
 
 /** A snooze outlives a change to its schedule only where the slot keeps its key and due time. */
@@ -57,7 +59,11 @@ export function createTravelSnoozes(
       const wasDue = previousSlot.dueAtMs <= nowMs;
       const isDue = slot.dueAtMs <= nowMs;
       if (wasDue === isDue) return [];
-      return { ...toSlotReference(slot), snoozedUntil: toTimestamp(previousSlot.dueAtMs) };
+      return {
+        ...toSlotReference(slot),
+        snoozedUntil: toTimestamp(previousSlot.dueAtMs),
+        updatedAt: ZERO_TIMESTAMP,
+      };
     }),
   );
 }

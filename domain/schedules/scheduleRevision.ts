@@ -1,3 +1,4 @@
+import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { Revision, Schedule, Timing } from '../../types/schedule';
 import { getToday, toTimestamp } from '../time/localTime';
 import {
@@ -28,6 +29,7 @@ export function createSchedule(
     revisions: [],
     createdAt: toTimestamp(nowMs),
     archivedAt: null,
+    updatedAt: ZERO_TIMESTAMP,
   };
 }
 

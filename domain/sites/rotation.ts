@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import { SITE_LOCATION_KEYS } from '../../constants/siteCatalog';
 import type { Compound } from '../../types/compound';
+import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { Site } from '../../types/site';
 import { getLastTakenAt } from '../logs/logGroup';
 import { findLatestLog, getLogGroup, type LogIndex } from '../logs/logIndex';
@@ -113,6 +114,7 @@ export function addMissingBuiltInSites(sites: Site[], compounds: Compound[]): Si
     order: getNextSiteOrder(sites) + index,
     locationKey,
     archivedAt: null,
+    updatedAt: ZERO_TIMESTAMP,
   }));
   return [...sites, ...missingSites];
 }

@@ -21,7 +21,7 @@ describe('the version 1 storage fixture', () => {
   });
 
   test('opens with every record', async () => {
-    expect(getRecords(await startFixtureStore())).toEqual({
+    expect(getRecords(await startFixtureStore())).toMatchObject({
       compounds: storageDump['pinwheel:compounds'].records,
       schedules: storageDump['pinwheel:schedules'].records,
       sites: storageDump['pinwheel:sites'].records,
@@ -55,6 +55,7 @@ describe('shareBackup', () => {
       'isPro',
       'lastBackupAt',
       'lastReminderReschedule',
+      'preferencesUpdatedAt',
       'proEndedAt',
       'proExpiresAt',
       'reminderTimeZone',

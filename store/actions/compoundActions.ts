@@ -7,6 +7,7 @@ import { archiveSchedule, createSchedule } from '../../domain/schedules/schedule
 import { findCurrentSchedule } from '../../domain/schedules/timing';
 import { keepVialConcentrations } from '../../domain/supplies/vials';
 import type { Compound, CompoundInput } from '../../types/compound';
+import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { Timing } from '../../types/schedule';
 import type { AppState, RecordChanges } from '../appState';
 import { isCollectionBlocked } from '../persistence/storageProblems';
@@ -32,6 +33,7 @@ function computeSaveChanges(state: AppState, input: CompoundInput): RecordChange
     ...(stored && hasLogs(state, stored.id) && getFixedFields(stored)),
     createdAt: stored?.createdAt ?? toTimestamp(state.nowMs),
     archivedAt: stored?.archivedAt ?? null,
+    updatedAt: ZERO_TIMESTAMP,
   });
   const previousSites =
     stored && input.siteIds.length ? listRotationSites(stored, state.sites, state.compounds) : [];

@@ -3,6 +3,7 @@ import { findLogById, findSlotLog } from '../../domain/logs/logIndex';
 import { isTooFarInFuture } from '../../domain/schedules/slotMatching';
 import { getLogSlot, isSameSlot } from '../../domain/schedules/slots';
 import { getVialStatus } from '../../domain/supplies/vials';
+import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { InjectionLog, InjectionLogInput } from '../../types/injectionLog';
 import { ActionError } from '../actionError';
 import type { AppState } from '../appState';
@@ -35,8 +36,8 @@ export function createLogActions({ commit, services }: StoreContext) {
       const storedLog = findLogById(state.logIndex, input.id);
       assertCanSave(input, storedLog, state);
       isEdit = storedLog !== null;
-      const updatedAt = toTimestamp(state.nowMs);
-      const log = { ...input, createdAt: storedLog?.createdAt ?? updatedAt, updatedAt };
+      const createdAt = storedLog?.createdAt ?? toTimestamp(state.nowMs);
+      const log = { ...input, createdAt, updatedAt: ZERO_TIMESTAMP };
       return {
         logs: storedLog ? updateById(state.logs, log.id, () => log) : state.logs.concat(log),
       };

@@ -35,7 +35,9 @@ describe('a skip', () => {
 
     await Promise.all([actions.skipSlot(SLOT), actions.skipSlot(SLOT)]);
 
-    expect(getState().skippedSlots).toEqual([{ ...SLOT, createdAt: '2027-01-14T06:20:00.000Z' }]);
+    expect(getState().skippedSlots).toMatchObject([
+      { ...SLOT, createdAt: '2027-01-14T06:20:00.000Z' },
+    ]);
   });
 
   test('of a slot that no longer exists stores nothing', async () => {

@@ -1,5 +1,6 @@
 import { toTimestamp } from '../../domain/time/localTime';
 import { correctVial } from '../../domain/supplies/vials';
+import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { VialInput } from '../../types/vial';
 import type { AppState } from '../appState';
 import { isCollectionBlocked } from '../persistence/storageProblems';
@@ -28,6 +29,7 @@ export function createVialActions({ commit, services, store }: StoreContext) {
           lowWarningAt: stored?.lowWarningAt ?? null,
           createdAt: stored?.createdAt ?? toTimestamp(nowMs),
           archivedAt: stored?.archivedAt ?? null,
+          updatedAt: ZERO_TIMESTAMP,
         }),
       };
     });

@@ -2,9 +2,10 @@ import difference from 'lodash/difference';
 import * as v from 'valibot';
 
 import { updateLogIndex } from '../../domain/logs/logIndex';
+import type { StoredRecords } from '../../domain/records/collections';
 import { diffRecords } from '../../domain/records/recordDiff';
 import { ActionError } from '../actionError';
-import type { AppState, AppStateStore, RecordChanges } from '../appState';
+import type { AppState, AppStateStore } from '../appState';
 import type { AtomicStorage, WriteProgressListener } from './atomicStorage';
 import { applyDiffToPages, getKeyOfPage, listPageRecords, type Page } from './pages';
 import { parsePageKey } from './storageKeys';
@@ -69,7 +70,7 @@ function listPagesToWrite(state: AppState, pages: Page[]): Page[] {
 /** Writes all of `changes` or none, and then updates the state. */
 export async function commitChanges(
   { store, storage, nowMs }: { store: AppStateStore; storage: AtomicStorage; nowMs: number },
-  changes: RecordChanges,
+  changes: Partial<StoredRecords>,
   onProgress?: WriteProgressListener,
 ): Promise<void> {
   const state = store.getState();

@@ -3,6 +3,7 @@ import range from 'lodash/range';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { buildHormone, buildLog } from '../../dev/sampleData/recordBuilders';
 import { seedStorage } from '../../dev/sampleData/seedStorage';
+import { parsePageKey } from '../../store/persistence/storageKeys';
 import { startStore } from '../helpers/startStore';
 import { listLogs } from '../../domain/logs/logGroup';
 
@@ -58,12 +59,12 @@ test('editing an old log writes only the key that it was first written to', asyn
   expect(keys).toEqual(['pinwheel:logs:1']);
 });
 
-test('deleting an old log writes only its key', async () => {
+test('deleting an old log writes only its key and its tombstone', async () => {
   const store = await startWithLogs(buildLogs(600));
 
   const keys = await listWrittenKeys(store, () => store.actions.deleteLog('log-3'));
 
-  expect(keys).toEqual(['pinwheel:logs:0']);
+  expect(keys.filter(parsePageKey)).toEqual(['pinwheel:logs:0', 'pinwheel:tombstones']);
 });
 
 test('saving a log among 20,000 writes one logs key and the notification ids', async () => {

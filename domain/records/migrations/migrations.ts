@@ -1,4 +1,5 @@
 import { addNotificationIds } from './format2/addNotificationIds';
+import { addUpdateTimes } from './format2/addUpdateTimes';
 import type { MigrationContext, MigrationStep, RawCollections } from './migrationStep';
 
 export const FIRST_FORMAT_VERSION = 1;
@@ -8,6 +9,8 @@ const MIGRATIONS: MigrationStep[][] = [
   [
     // Format 2
     addNotificationIds,
+    // Last, so that it also dates the records that other steps create.
+    addUpdateTimes,
   ],
 ];
 

@@ -1,0 +1,60 @@
+import { MAX_BACKUP_SIZE_BYTES, parseBackup } from '../../domain/backup/backup';
+import { mergeBackup } from '../../domain/backup/backupMerge';
+import type { Backup, BackupResult } from '../../domain/backup/backupTypes';
+import { type FractionListener, yieldToUi } from '../../domain/records/mapInChunks';
+import { countActiveSchedules } from '../../domain/subscription/limits';
+import { ActionError } from '../actionError';
+import type { AppState } from '../appState';
+import { isBlocking } from '../persistence/storageProblems';
+import { selectToday } from '../selectors';
+import type { StoreContext } from '../storeContext';
+import type { LockActions } from './lockActions';
+
+function computeRestoreChanges(state: AppState, backup: Backup) {
+  // A blocked key may hold the file's records already, and they would be added a second time.
+  if (state.storageProblems.some(isBlocking)) throw new ActionError('storageBlocked');
+  return mergeBackup(state, backup);
+}
+
+export function createRestoreActions(
+  { commitStamped, getCurrentState, services }: StoreContext,
+  lockActions: LockActions,
+  requestNotificationPermission: () => Promise<void>,
+) {
+  const { files, telemetry } = services;
+
+  /** Opens the file picker and validates the file. Resolves to null when the user cancels. */
+  async function pickBackup(onProgress?: FractionListener): Promise<BackupResult | null> {
+    let text: string;
+    try {
+      const file = await lockActions.runWithSystemUi(() => files.pickFile());
+      if (!file) return null;
+      if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) return { ok: false, errorCode: 'tooLarge' };
+      text = await file.readText();
+    } catch {
+      return { ok: false, errorCode: 'unreadable' };
+    }
+    return parseBackup(text, { timeZone: getCurrentState().displayTimeZone, onProgress });
+  }
+
+  /** Adds the records of `backup` that the phone lacks. */
+  async function restoreBackup(backup: Backup, onProgress?: FractionListener): Promise<void> {
+    const getActiveCount = (state: AppState) =>
+      countActiveSchedules(state.schedules, selectToday(state));
+    const previousActiveCount = getActiveCount(getCurrentState());
+    await yieldToUi();
+    await commitStamped(
+      (state) => computeRestoreChanges(state, backup),
+      (fraction) => {
+        onProgress?.(fraction);
+        return yieldToUi();
+      },
+    );
+    telemetry.track('backup_restored', {});
+    if (getActiveCount(getCurrentState()) > previousActiveCount) {
+      await requestNotificationPermission();
+    }
+  }
+
+  return { pickBackup, restoreBackup };
+}
