@@ -1,0 +1,9 @@
+appId: app.pinwheel.tracker
+---
+- launchApp:
+    clearState: true
+    permissions:
+      notifications: allow
+- runFlow: fillSetup.yaml
+- tapOn: Start my routine
+- assertVisible: Log now.*
