@@ -9,6 +9,7 @@ import { FieldError } from '../../components/fields/FieldError';
 import { SelectField } from '../../components/fields/SelectField';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { TaskProgress } from '../../components/feedback/TaskProgress';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -21,6 +22,11 @@ export function ExportScreen({ route, navigation }: RootScreenProps<'Export'>) {
   const { t, formatCompoundName } = useFormatter();
   const form = useExportForm(route.params?.compoundId);
   const isIncomplete = useAppState((state) => state.storageProblems.some(isBlocking));
+  const emptyReason = form.hasCompoundLogs ? t('export.emptyPeriod') : t('export.emptyCompound');
+  const countText = form.logCount
+    ? t('export.selectedCount', { count: form.logCount })
+    : emptyReason;
+  useChangeAnnouncement(countText);
 
   const incompleteBanner = isIncomplete && (
     <Banner
@@ -47,20 +53,14 @@ export function ExportScreen({ route, navigation }: RootScreenProps<'Export'>) {
     );
   }
 
-  const emptyReason = form.hasCompoundLogs ? t('export.emptyPeriod') : t('export.emptyCompound');
   const footer = (
     <>
       <FieldError message={form.errorMessage} />
       {form.isBusy ? (
         <TaskProgress label={t('export.progress')} fraction={form.fraction} />
       ) : (
-        <AppText
-          aria-live="polite"
-          variant="label"
-          color={form.logCount ? 'textSecondary' : 'warning'}
-          align="center"
-        >
-          {form.logCount ? t('export.selectedCount', { count: form.logCount }) : emptyReason}
+        <AppText variant="label" color={form.logCount ? 'textSecondary' : 'warning'} align="center">
+          {countText}
         </AppText>
       )}
       <Button

@@ -18,6 +18,7 @@ import {
 } from '../../../domain/time/calendarMonth';
 import { countLoggedSlots, listDayStatuses } from '../../../domain/history/dayStatus';
 import { getDateRange } from '../../../domain/time/localTime';
+import { useChangeAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSlotContext } from '../../../hooks/useSlotContext';
@@ -58,6 +59,7 @@ export function MonthCalendar({ compoundId, selectedDate, onSelectDate }: MonthC
   const counts = countLoggedSlots(schedules, range, context, { compoundId });
   const title = upperFirst(formatDate(firstDate, 'monthYear'));
   const summary = counts.plannedCount > 0 ? t('history.calendar.count', counts) : '';
+  useChangeAnnouncement(title);
 
   return (
     <Animated.View entering={ENTERING} style={styles.calendar}>
@@ -72,7 +74,6 @@ export function MonthCalendar({ compoundId, selectedDate, onSelectDate }: MonthC
           aria-label={[title, summary, t('history.calendar.chooseMonth')]
             .filter(Boolean)
             .join(', ')}
-          aria-live="polite"
           onPress={() => setIsPickerOpen(true)}
           style={styles.monthButton}
         >

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/content/AppText';
 import { usePairedFieldStyle } from '../../../components/fields/FieldPair';
+import { useChangeAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SIZES, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/themeContext';
@@ -24,12 +25,10 @@ export function VolumeTile({ volumeMl, concentrationMgPerMl, isOverCapacity }: V
   const fieldStyle = usePairedFieldStyle();
   const volumeText = volumeMl === null ? '–' : formatVolume(volumeMl);
   const isLong = volumeText.length > MAX_LARGE_TEXT_LENGTH;
+  useChangeAnnouncement(volumeMl === null ? null : `${volumeText} ml`);
+
   return (
-    <View
-      accessible
-      aria-live="polite"
-      style={[styles.tile, fieldStyle, { backgroundColor: colors[fill] }]}
-    >
+    <View accessible style={[styles.tile, fieldStyle, { backgroundColor: colors[fill] }]}>
       <AppText variant="caption" color="textSecondary">
         {t('logForm.atConcentration', { concentration: formatConcentration(concentrationMgPerMl) })}
       </AppText>
