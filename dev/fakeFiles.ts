@@ -18,6 +18,8 @@ export interface FakeFiles extends FileService {
   getCachedFiles(): SharedFile[];
   /** Answers the next `pickFile` call. `sizeBytes` defaults to the size of `text`. */
   setNextPickedFile(file: { name: string; text: string; sizeBytes?: number }): void;
+  /** While true, a share never settles, as when the user leaves its sheet open. */
+  setShareSheetKeptOpen(isKeptOpen: boolean): void;
   /** While true, sharing and picking reject. */
   setFailing(isFailing: boolean): void;
 }
@@ -27,11 +29,13 @@ export function createFakeFiles(transport = NULL_TRANSPORT): FakeFiles {
   let deletedFileCount = 0;
   let nextPickedFile: PickedFile | null = null;
   let shouldFail = false;
+  let isShareSheetKeptOpen = false;
 
   async function shareFile(file: SharedFile): Promise<void> {
     if (shouldFail) throw new Error(`Simulated failure to share "${file.baseName}"`);
     sharedFiles.push(file);
     transport.sendFile(file);
+    if (isShareSheetKeptOpen) await new Promise(() => {});
   }
 
   return {
@@ -51,6 +55,9 @@ export function createFakeFiles(transport = NULL_TRANSPORT): FakeFiles {
     getCachedFiles: () => sharedFiles.slice(deletedFileCount),
     setNextPickedFile({ name, text, sizeBytes = new TextEncoder().encode(text).length }) {
       nextPickedFile = { name, sizeBytes, readText: async () => text };
+    },
+    setShareSheetKeptOpen(isKeptOpen) {
+      isShareSheetKeptOpen = isKeptOpen;
     },
     setFailing(isFailing) {
       shouldFail = isFailing;

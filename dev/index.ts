@@ -7,6 +7,7 @@ import { App } from '../App';
 import type { AppServices } from '../services/appServices';
 import { createDeviceServices } from '../services/deviceServices';
 import { createBrowserServices } from './browser/browserServices';
+import { installPhoneBehavior } from './browser/phoneBehavior';
 import { showStartupError } from './browser/startupError';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeTelemetry } from './fakeTelemetry';
@@ -25,6 +26,7 @@ function registerApp(services: AppServices): void {
 }
 
 if (Platform.OS === 'web') {
+  installPhoneBehavior();
   createBrowserServices().then(registerApp, showStartupError);
 } else {
   void preventAutoHideAsync();

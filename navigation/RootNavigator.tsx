@@ -53,7 +53,6 @@ export function RootNavigator() {
       onReady={() => setIsNavigationReady(true)}
       initialState={isDisclaimerAccepted && hasShownWelcome ? FIRST_RUN_STATE : undefined}
       theme={NAVIGATION_THEMES[colorScheme]}
-      documentTitle={{ enabled: false }}
     >
       <SheetProvider>
         <RootStack isDisclaimerAccepted={isDisclaimerAccepted} />

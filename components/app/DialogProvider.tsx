@@ -1,7 +1,6 @@
 import { type PropsWithChildren, useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { useAppState } from '../../hooks/useAppStore';
 import { type DialogChoice, DialogContext, type DialogOptions } from '../../hooks/useConfirm';
 import { Dialog } from '../overlays/Dialog';
 
@@ -9,8 +8,6 @@ type DialogRequest = { options: DialogOptions; resolve(choice: DialogChoice): vo
 
 export function DialogProvider({ children }: PropsWithChildren) {
   const [request, setRequest] = useState<DialogRequest | null>(null);
-  // A native modal draws above every view, so it would show through the app lock.
-  const isLocked = useAppState((state) => state.isLocked);
 
   const showDialog = useCallback((options: DialogOptions) => {
     Keyboard.dismiss();
@@ -29,8 +26,17 @@ export function DialogProvider({ children }: PropsWithChildren) {
 
   return (
     <DialogContext value={showDialog}>
-      {children}
-      {request && !isLocked && <Dialog {...request.options} onChoose={handleChoice} />}
+      {/* Hides the screens from TalkBack. `collapsable={false}` keeps their native parent. */}
+      <View
+        collapsable={false}
+        importantForAccessibility={request ? 'no-hide-descendants' : 'auto'}
+        style={styles.screens}
+      >
+        {children}
+      </View>
+      {request && <Dialog {...request.options} onChoose={handleChoice} />}
     </DialogContext>
   );
 }
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

@@ -1,30 +1,49 @@
-import { StyleSheet } from 'react-native';
+import { Switch as NativeSwitch, Platform, Pressable, StyleSheet } from 'react-native';
 
-import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
-import { SwitchTrack } from './SwitchTrack';
-import { Touchable } from './Touchable';
+import { SIZES } from '../../theme/metrics';
+import { useTheme } from '../../theme/themeContext';
 
-type SwitchProps = { accessibilityLabel: string; isOn: boolean; onChange(isOn: boolean): void };
+export type SwitchProps = {
+  accessibilityLabel: string;
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+  isDisabled?: boolean;
+};
 
-export function Switch({ accessibilityLabel, isOn, onChange }: SwitchProps) {
+/** The phone's switch is lower than a touch target, so the area around it toggles it too. */
+export function Switch({ accessibilityLabel, isOn, onChange, isDisabled }: SwitchProps) {
+  const { colors } = useTheme();
+  // Android's thumb is larger than its track and carries the colour.
+  const colorProps = Platform.select({
+    android: {
+      trackColor: { true: colors.accent, false: colors.divider },
+      thumbColor: isOn ? colors.primary : colors.outline,
+    },
+    default: {
+      trackColor: { true: colors.primary, false: colors.outline },
+      ios_backgroundColor: colors.outline,
+    },
+  });
+
   return (
-    <Touchable
-      role="switch"
-      aria-label={accessibilityLabel}
-      aria-checked={isOn}
+    <Pressable
+      accessible={false}
+      focusable={false}
+      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
       style={styles.target}
     >
-      <SwitchTrack isOn={isOn} />
-    </Touchable>
+      <NativeSwitch
+        {...colorProps}
+        accessibilityLabel={accessibilityLabel}
+        value={isOn}
+        disabled={isDisabled}
+        onValueChange={onChange}
+      />
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {
-    minHeight: SIZES.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADIUS.pill,
-  },
+  target: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
 });

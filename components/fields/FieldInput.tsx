@@ -99,7 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
     letterSpacing: 0,
   },
   long: { fontSize: LONG_AMOUNT_FONT_SIZE },
-  input: { paddingHorizontal: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  input: { paddingHorizontal: 0 },
   multiline: {
     minHeight: MULTILINE_MIN_HEIGHT,
     fontFamily: FONT_FAMILIES.regular,

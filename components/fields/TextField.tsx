@@ -48,7 +48,7 @@ export function TextField({
     <View style={[styles.field, style]}>
       <Pressable
         accessible={false}
-        tabIndex={-1}
+        focusable={false}
         onPress={focusInput}
         style={[
           styles.box,

@@ -25,6 +25,8 @@ type StackScreenProps = StackHeaderProps & {
   footer?: ReactNode;
   /** False leaves the panel without padding or scrolling, for a list that has its own. */
   isScrollable?: boolean;
+  /** False where the content ends in a button, and places its own `Snackbar` above that. */
+  hasSnackbar?: boolean;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children?: ReactNode;
 };
@@ -33,6 +35,7 @@ export function StackScreen({
   headerContent,
   footer,
   isScrollable = true,
+  hasSnackbar = true,
   scrollRef,
   children,
   ...headerProps
@@ -63,8 +66,6 @@ export function StackScreen({
               bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
               onContentSizeChange={(_width, height) => setContentHeight(height)}
               keyboardShouldPersistTaps="handled"
-              // A screen of text alone has no control through which a keyboard could scroll it.
-              tabIndex={0}
             />
           )}
         >
@@ -77,7 +78,7 @@ export function StackScreen({
         style={styles.overlay}
       >
         <View style={[styles.snackbar, !footer && { marginBottom: insets.bottom + SPACING.lg }]}>
-          <Snackbar />
+          {hasSnackbar && <Snackbar />}
         </View>
         {footer ? (
           <View

@@ -1,18 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { DialogChoice, DialogOptions } from '../../hooks/useConfirm';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { MOTION_MS, RADIUS, SPACING } from '../../theme/metrics';
 import { AppText } from '../content/AppText';
 import { Button } from '../controls/Button';
 
 const MAX_WIDTH = 360;
+const ENTERING_ANIMATION = FadeIn.duration(MOTION_MS.short);
 
 type DialogProps = DialogOptions & { onChoose(choice: DialogChoice): void };
 
+/**
+ * A view, not a native modal. iOS's app switcher blur leaves a modal readable, and iOS refuses to
+ * present a share sheet or picker while one is closing.
+ */
 export function Dialog({
   title,
   message,
@@ -25,55 +32,51 @@ export function Dialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const cancelDialog = () => onChoose('cancel');
+  useAndroidBack(cancelDialog);
+  useAnnouncement(title);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={cancelDialog}
+    <Animated.View
+      accessibilityViewIsModal
+      entering={ENTERING_ANIMATION}
+      style={[styles.scrim, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
-      <View style={[styles.scrim, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <ScrollView contentContainerStyle={styles.scrollContent} alwaysBounceVertical={false}>
-          <View
-            aria-modal
-            role="alertdialog"
-            aria-label={title}
-            onAccessibilityEscape={cancelDialog}
-            style={styles.dialog}
-          >
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
-            <AppText color="textSecondary">{message}</AppText>
-            <View style={styles.actions}>
-              {alternativeLabel ? (
-                <Button
-                  label={alternativeLabel}
-                  variant="tinted"
-                  onPress={() => onChoose('alternative')}
-                />
-              ) : null}
+      <ScrollView contentContainerStyle={styles.scrollContent} alwaysBounceVertical={false}>
+        <View
+          aria-modal
+          role="alertdialog"
+          aria-label={title}
+          onAccessibilityEscape={cancelDialog}
+          style={styles.dialog}
+        >
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          <AppText color="textSecondary">{message}</AppText>
+          <View style={styles.actions}>
+            {alternativeLabel ? (
               <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'danger' : 'primary'}
-                onPress={() => onChoose('confirm')}
+                label={alternativeLabel}
+                variant="tinted"
+                onPress={() => onChoose('alternative')}
               />
-              <Button label={cancelLabel ?? t('ui.cancel')} variant="text" onPress={cancelDialog} />
-            </View>
+            ) : null}
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={() => onChoose('confirm')}
+            />
+            <Button label={cancelLabel ?? t('ui.cancel')} variant="text" onPress={cancelDialog} />
           </View>
-        </ScrollView>
-      </View>
-    </Modal>
+        </View>
+      </ScrollView>
+    </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   scrollContent: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { use } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { SnackbarContext, useSnackbar } from '../../hooks/useSnackbar';
@@ -11,7 +12,7 @@ import { Touchable } from '../controls/Touchable';
 const ENTERING_ANIMATION = FadeIn.duration(MOTION_MS.medium);
 
 /** Each screen layout places one above its own bottom controls. Only the focused one draws. */
-export function Snackbar() {
+export function Snackbar({ style }: { style?: StyleProp<ViewStyle> }) {
   const styles = useStyles();
   const snackbar = use(SnackbarContext);
   const setSnackbar = useSnackbar();
@@ -20,7 +21,7 @@ export function Snackbar() {
 
   const { message, action } = snackbar;
   return (
-    <Animated.View entering={ENTERING_ANIMATION} style={styles.snackbar}>
+    <Animated.View entering={ENTERING_ANIMATION} style={[styles.snackbar, style]}>
       <AppText role="status" weight="medium" color="onInverseSurface" style={styles.message}>
         {message}
       </AppText>

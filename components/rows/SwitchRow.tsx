@@ -1,24 +1,27 @@
-import { RowContent, type RowContentProps } from './RowContent';
-import { SwitchTrack } from '../controls/SwitchTrack';
+import { Switch, type SwitchProps } from '../controls/Switch';
 import { Touchable } from '../controls/Touchable';
+import { RowContent, type RowContentProps } from './RowContent';
 
-type SwitchRowProps = Pick<RowContentProps, 'label' | 'icon' | 'caption'> & {
-  isOn: boolean;
-  onChange(isOn: boolean): void;
-  isDisabled?: boolean;
-};
+type SwitchRowProps = Pick<RowContentProps, 'label' | 'icon' | 'caption'> &
+  Omit<SwitchProps, 'accessibilityLabel'>;
 
-export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowProps) {
+/** A tap anywhere on the row toggles the switch, which is the control for a screen reader. */
+export function SwitchRow({ label, icon, caption, ...switchProps }: SwitchRowProps) {
+  const { isOn, isDisabled, onChange } = switchProps;
   return (
     <Touchable
-      role="switch"
-      aria-label={content.label}
-      accessibilityHint={content.caption}
-      aria-checked={isOn}
+      role="none"
+      accessible={false}
+      focusable={false}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
     >
-      <RowContent {...content} trailing={<SwitchTrack isOn={isOn} />} />
+      <RowContent
+        label={label}
+        icon={icon}
+        caption={caption}
+        trailing={<Switch accessibilityLabel={label} {...switchProps} />}
+      />
     </Touchable>
   );
 }

@@ -48,7 +48,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
     });
 
   return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+    <GestureDetector gesture={swipeGesture}>
       <View style={styles.container}>
         <Animated.View style={offsetStyle}>
           {children}

@@ -1,11 +1,16 @@
 import { MINUTE_MS } from '../../constants/time';
 import type { AuthenticationResult } from '../../services/authentication';
+import type { AppState } from '../appState';
 import type { StoreContext } from '../storeContext';
 
 /** How long after a system sheet opens the app can return from the background without locking. */
 const GRACE_PERIOD_MS = MINUTE_MS;
 
 type SystemUiCall = { startedAtMs: number };
+
+/** Outside the foreground the records are hidden at once, as the lock may fall due unobserved. */
+export const selectIsConcealed = ({ isLocked, isForeground, settings }: AppState): boolean =>
+  isLocked || (settings.appLockEnabled && !isForeground);
 
 /**
  * The background locks the app. The exception is a background behind a sheet that the app opened,

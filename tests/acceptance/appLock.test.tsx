@@ -1,13 +1,12 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
+import { HOUR_MS } from '../../constants/time';
 import { renderApp } from '../helpers/renderApp';
-import { pressButton } from '../helpers/userSteps/controls';
+import { pressButton, toggleSwitch } from '../helpers/userSteps/controls';
 import { openSettings, openSettingsRow } from '../helpers/userSteps/settings';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
-
-const getLockSwitch = () => screen.getByRole('switch', { name: 'App lock' });
 
 async function returnWithFailedUnlock(app: App): Promise<void> {
   app.services.authentication.setResult('failure');
@@ -35,7 +34,7 @@ describe('the setting', () => {
       const app = await renderApp({ scenario });
       await openSettings();
       app.services.authentication.setResult(result);
-      await userEvent.press(getLockSwitch());
+      await toggleSwitch('App lock');
       expect(screen.getByRole('switch', { name: 'App lock', checked: isExpectedOn })).toBeVisible();
     },
   );
@@ -44,14 +43,14 @@ describe('the setting', () => {
     const app = await renderApp({ scenario: 'empty' });
     await openSettings();
     app.services.authentication.setResult('notEnrolled');
-    await userEvent.press(getLockSwitch());
+    await toggleSwitch('App lock');
     expect(await screen.findByText(/^The app lock needs a screen lock/)).toBeOnTheScreen();
   });
 
   test('hides the app in the app switcher', async () => {
     const app = await renderApp({ scenario: 'empty' });
     await openSettings();
-    await userEvent.press(getLockSwitch());
+    await toggleSwitch('App lock');
     expect(app.services.authentication.isAppSwitcherProtected()).toBe(true);
   });
 
@@ -59,7 +58,7 @@ describe('the setting', () => {
     const app = await renderApp({ scenario: 'empty' });
     const authenticate = jest.spyOn(app.services.authentication, 'authenticate');
     await openSettings();
-    await userEvent.press(getLockSwitch());
+    await toggleSwitch('App lock');
     expect(authenticate).toHaveBeenCalledWith('Turn on the app lock', 'Cancel');
   });
 });
@@ -121,11 +120,24 @@ describe('leaving the app', () => {
     expect(dismissKeyboard).toHaveBeenCalled();
   });
 
-  test('removes an open dialog, which is a window of its own', async () => {
+  test('hides an open dialog from the app switcher', async () => {
     const app = await renderApp({ scenario: 'locked' });
     await openSettingsRow('Delete all data');
+    act(() => app.services.lifecycle.emitState('inactive'));
+    expect(screen.getByText('Delete all data?', { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  test('locks behind a share sheet that is still open 8 hours later', async () => {
+    const app = await renderApp({ scenario: 'hormone,locked' });
+    app.services.files.setShareSheetKeptOpen(true);
+    await openSettingsRow('Export log');
+    await pressButton('Export CSV');
+    await app.runTimers(100);
+    app.services.authentication.setResult('failure');
     await app.moveToBackground();
-    expect(screen.queryByText('Delete all data?', { includeHiddenElements: true })).toBeNull();
+    app.services.clock.advanceTime(8 * HOUR_MS);
+    await app.moveToForeground();
+    expect(screen.getByText('Pinwheel is locked')).toBeVisible();
   });
 
   test('keeps the input of a form', async () => {

@@ -1,8 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { renderApp } from '../helpers/renderApp';
-import { chooseOption, pressButton } from '../helpers/userSteps/controls';
+import { chooseOption, pressButton, toggleSwitch } from '../helpers/userSteps/controls';
 import { openSettingsRow } from '../helpers/userSteps/settings';
 
 // The store logs each simulated failure.
@@ -75,7 +75,7 @@ test('a follow-up is scheduled after the chosen delay', async () => {
 
 test('"Show names" puts the name in the reminders', async () => {
   const app = await openReminders();
-  await userEvent.press(screen.getByRole('switch', { name: 'Show names' }));
+  await toggleSwitch('Show names');
   await app.runTimers();
   expect(app.services.notifications.getPendingRequests()[0]?.title).toBe('Testosterone cypionate');
 });

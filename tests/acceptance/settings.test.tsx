@@ -2,10 +2,8 @@ import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { seedStorage } from '../../dev/sampleData/seedStorage';
 import { renderApp } from '../helpers/renderApp';
-import { pressButton } from '../helpers/userSteps/controls';
+import { pressButton, toggleSwitch } from '../helpers/userSteps/controls';
 import { deleteAllData, openSettings, openSettingsRow } from '../helpers/userSteps/settings';
-
-const toggleSwitch = (name: string) => userEvent.press(screen.getByRole('switch', { name }));
 
 describe('the plan card', () => {
   test('shows how much of the free limits is used', async () => {
@@ -86,6 +84,13 @@ test('a switch that cannot be saved keeps its value and says so', async () => {
   await toggleSwitch('Anonymous analytics');
   expect(await screen.findByText(/^That couldn’t be saved/)).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Anonymous analytics' })).toBeChecked();
+});
+
+test("a tap on a switch's label toggles it", async () => {
+  await renderApp({ scenario: 'empty' });
+  await openSettings();
+  await userEvent.press(screen.getByText('Anonymous analytics'));
+  expect(screen.getByRole('switch', { name: 'Anonymous analytics' })).not.toBeChecked();
 });
 
 test('the backup row shows the date of the last backup', async () => {

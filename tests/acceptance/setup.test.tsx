@@ -2,13 +2,18 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { BackHandler, Platform } from 'react-native';
 
 import { renderApp } from '../helpers/renderApp';
-import { chooseOption, pressButton, setPickerRow } from '../helpers/userSteps/controls';
+import {
+  chooseOption,
+  pressButton,
+  setPickerRow,
+  toggleSwitch,
+} from '../helpers/userSteps/controls';
 import { openRoutines, openTimingQuestion } from '../helpers/userSteps/routines';
 
 describe('Welcome', () => {
   test('sends nothing when the user switches analytics off before accepting', async () => {
     const { services } = await renderApp();
-    await userEvent.press(screen.getByRole('switch', { name: /^Share anonymous/ }));
+    await toggleSwitch(/^Share anonymous/);
     await openTimingQuestion();
     await pressButton('Start my routine');
     expect(services.telemetry.events).toEqual([]);

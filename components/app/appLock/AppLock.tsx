@@ -2,6 +2,7 @@ import { type PropsWithChildren, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppState } from '../../../hooks/useAppStore';
+import { selectIsConcealed } from '../../../store/actions/lockActions';
 import { LockOverlay } from './LockOverlay';
 import { LockScreen } from './LockScreen';
 
@@ -11,6 +12,7 @@ import { LockScreen } from './LockScreen';
  */
 export function AppLock({ children }: PropsWithChildren) {
   const isLocked = useAppState((state) => state.isLocked);
+  const isConcealed = useAppState(selectIsConcealed);
   const [hasBeenUnlocked, setHasBeenUnlocked] = useState(!isLocked);
   if (!isLocked && !hasBeenUnlocked) setHasBeenUnlocked(true);
 
@@ -20,7 +22,7 @@ export function AppLock({ children }: PropsWithChildren) {
       <View
         collapsable={false}
         aria-hidden={isLocked}
-        style={[styles.content, isLocked && styles.hidden]}
+        style={[styles.content, isConcealed && styles.hidden]}
       >
         {hasBeenUnlocked && children}
       </View>

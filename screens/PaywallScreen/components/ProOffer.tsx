@@ -6,6 +6,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Banner } from '../../../components/feedback/Banner';
 import { Button } from '../../../components/controls/Button';
 import { StackScreen } from '../../../components/layout/StackScreen';
+import { Snackbar } from '../../../components/overlays/Snackbar';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { RootStackParamList } from '../../../navigation/routes';
 import type { PlanId } from '../../../services/billing';
@@ -38,6 +39,7 @@ export function ProOffer({ trigger, transaction }: ProOfferProps) {
   return (
     <StackScreen
       leadingButton="close"
+      hasSnackbar={false}
       scrollRef={scrollRef}
       headerContent={<OfferHeader reason={t(`paywall.reason.${trigger}`)} />}
     >
@@ -60,6 +62,7 @@ export function ProOffer({ trigger, transaction }: ProOfferProps) {
         <OutcomeNotice outcome={outcome} onLayout={() => scrollRef.current?.scrollToEnd()} />
       )}
       <View style={styles.actions}>
+        <Snackbar style={styles.snackbar} />
         {request.status === 'failed' ? (
           <Button
             label={t('ui.tryAgain')}
@@ -86,4 +89,5 @@ export function ProOffer({ trigger, transaction }: ProOfferProps) {
 
 const styles = StyleSheet.create({
   actions: { marginTop: 'auto', marginBottom: -SPACING.md },
+  snackbar: { marginBottom: SPACING.md },
 });

@@ -31,7 +31,7 @@ export function WeekStrip({ selectedDate, onSelectDate }: WeekStripProps) {
     });
 
   return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+    <GestureDetector gesture={swipeGesture}>
       <View role="radiogroup" aria-label={t('today.week.label')} style={styles.strip}>
         {statuses.map((status, dayIndex) => {
           const date = addDays(firstDate, dayIndex);

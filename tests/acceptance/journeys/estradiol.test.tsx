@@ -2,12 +2,10 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { pickDateTime } from '../../helpers/pickDateTime';
 import { renderApp } from '../../helpers/renderApp';
-import { chooseOption, pressButton } from '../../helpers/userSteps/controls';
+import { chooseOption, pressButton, toggleSwitch } from '../../helpers/userSteps/controls';
 import { type App, logNextReminders } from './journeySteps';
 
 const openTab = (name: string) => userEvent.press(screen.getByRole('tab', { name }));
-
-const toggleSwitch = (name: string) => userEvent.press(screen.getByRole('switch', { name }));
 
 const logInjections = (app: App, count: number) =>
   logNextReminders(app, {

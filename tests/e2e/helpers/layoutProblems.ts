@@ -22,8 +22,8 @@ function listSmallControls(root: Locator): Promise<string[]> {
   return locateVisible(root, CONTROL_SELECTOR).evaluateAll(
     (controls, minSize) =>
       controls.flatMap((control) => {
-        // A tap anywhere in the box around a text input focuses it.
-        const box = control.matches('input, textarea') && control.closest('[tabindex="-1"]');
+        // A tap anywhere in the box around a text input or switch activates it.
+        const box = control.matches('input, textarea') && control.closest('[tabindex]');
         const { width, height } = (box || control).getBoundingClientRect();
         if (Math.round(width) >= minSize && Math.round(height) >= minSize) return [];
         return `Control is ${width} x ${height}: ${control.ariaLabel ?? control.textContent}`;

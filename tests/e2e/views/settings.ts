@@ -86,6 +86,16 @@ export const SETTINGS_VIEWS: View[] = [
     open: (page, t) => openPaywall(page, t, t('paywall.startTrial')),
   },
   {
+    name: 'paywall-snackbar',
+    scenario: 'hormone,authenticationFails',
+    async open(page, t) {
+      await openSettings(page, t);
+      await page.getByRole('switch', { name: t('settings.appLock.label') }).tap();
+      await tapButton(page, t('settings.plan.seePro'));
+      await waitForText(page, t('paywall.startTrial'));
+    },
+  },
+  {
     name: 'paywall-no-trial',
     scenario: 'empty,noTrial',
     open: (page, t) => openPaywall(page, t, t('paywall.yearly.billing')),

@@ -28,3 +28,11 @@ require('react-native-reanimated').setUpTests();
 
 // A sortable list's auto-scroll needs a view tag, which React Native's ScrollView mock lacks.
 require('react-native').ScrollView.prototype.getScrollableNode.mockReturnValue(1);
+
+// Testing Library recognises only iOS's switch, whose state is `value` where Android's is `on`.
+jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent', () => ({
+  __esModule: true,
+  default: ({ on, ...props }) =>
+    require('react').createElement('RCTSwitch', { ...props, value: on }),
+  Commands: { setNativeValue: () => {} },
+}));

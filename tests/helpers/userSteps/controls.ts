@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { pickDateTime } from '../pickDateTime';
 
@@ -6,6 +6,12 @@ export const pressButton = (name: string | RegExp) =>
   userEvent.press(screen.getByRole('button', { name }));
 
 export const chooseOption = (name: string) => userEvent.press(screen.getByRole('radio', { name }));
+
+/** A native switch handles its own touches, and reports only the new value. */
+export async function toggleSwitch(name: string | RegExp): Promise<void> {
+  const isOn = screen.queryByRole('switch', { name, checked: true }) !== null;
+  await act(async () => fireEvent(screen.getByRole('switch', { name }), 'valueChange', !isOn));
+}
 
 /** Sets the date or time row named `label`. */
 export async function setPickerRow(label: string, value: string): Promise<void> {

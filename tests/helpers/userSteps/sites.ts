@@ -1,11 +1,11 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton } from './controls';
+import { pressButton, toggleSwitch } from './controls';
 import { pressSave } from './logForm';
 
 export const openSites = () => userEvent.press(screen.getByRole('tab', { name: 'Sites' }));
 
-export const toggleSite = (name: string) => userEvent.press(screen.getByRole('switch', { name }));
+export const toggleSite = (name: string) => toggleSwitch(name);
 
 /** The rows of the rotation, as "1. Left thigh". */
 export const listRotation = (): string[] =>
