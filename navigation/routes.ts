@@ -35,6 +35,7 @@ declare global {
             compoundId?: string;
             slot?: SlotReference;
             takenAtMs?: number;
+            opensTimePicker?: boolean;
             newVialId?: string;
           }
         | undefined;

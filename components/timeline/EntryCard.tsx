@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
-import type { TimelineEntry } from '../../domain/history/timeline';
+import type { LogEntry, SlotEntry } from '../../domain/history/timeline';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findById } from '../../store/recordLists';
@@ -29,7 +29,7 @@ const MARK_FILLS: Record<SlotStatus, ColorToken> = {
 };
 
 type EntryCardProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
-  entry: TimelineEntry;
+  entry: LogEntry | SlotEntry;
   badge?: string;
   /** What a screen reader says for `children`. */
   spokenDetails?: string[];

@@ -9,9 +9,16 @@ import { RADIUS, SPACING } from '../../theme/metrics';
 import { COLUMN_MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../content/AppText';
 import { LogEntryCard } from './LogEntryCard';
+import { PlannedLogCard } from './PlannedLogCard';
 import { SlotEntryCard } from './SlotEntryCard';
 
 const TIME_COLUMN_WIDTH = 42;
+
+function renderCard(entry: TimelineEntry) {
+  if (entry.status === 'logged') return <LogEntryCard entry={entry} />;
+  if (entry.status === 'loggedOnOtherDay') return <PlannedLogCard entry={entry} />;
+  return <SlotEntryCard entry={entry} />;
+}
 
 /** Compares `entry` by value, so that rebuilding a list on a minute tick renders no row. */
 export const TimelineRow = memo(function TimelineRow({ entry }: { entry: TimelineEntry }) {
@@ -34,13 +41,7 @@ export const TimelineRow = memo(function TimelineRow({ entry }: { entry: Timelin
         </AppText>
         <View style={styles.rail} />
       </View>
-      <View style={styles.card}>
-        {entry.status === 'logged' ? (
-          <LogEntryCard entry={entry} />
-        ) : (
-          <SlotEntryCard entry={entry} />
-        )}
-      </View>
+      <View style={styles.card}>{renderCard(entry)}</View>
     </View>
   );
 }, isEqual);

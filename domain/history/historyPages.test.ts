@@ -33,6 +33,14 @@ describe('listHistoryDays', () => {
     ]);
   });
 
+  test('lists a skipped slot that is still to come', () => {
+    const context = buildContext(NOW, { skippedKeys: ['2027-01-18#0'] });
+
+    const [entry] = listEntries(listHistoryDays([buildSchedule()], FIRST_PAGE, context));
+
+    expect(entry).toMatchObject({ status: 'skipped', slot: { slotKey: '2027-01-18#0' } });
+  });
+
   test.each([200, 20_000])('builds one page of entries from %i logs', (logCount) => {
     const { schedules, context } = createLargeUser(logCount);
 

@@ -7,12 +7,13 @@ import type { Schedule } from '../../types/schedule';
 import { getDateRange, getLocalDate, getLocalEpochDay, getToday } from '../time/localTime';
 import { findNthLog, getLastTakenAt } from '../logs/logGroup';
 import { takeWhile } from '../schedules/sequence';
-import { iterateSlotsBackward, iterateSlotsFrom } from '../schedules/slots';
+import { getSlotDate, iterateSlotsBackward, iterateSlotsFrom } from '../schedules/slots';
 import type { SlotContext } from '../schedules/slotStatus';
 import {
   type CompoundFilter,
   filterLogs,
   filterSchedules,
+  listDayEntries,
   listTimelineEntries,
   type TimelineEntry,
 } from './timeline';
@@ -52,10 +53,17 @@ function findPageStartMs(
   return max([log && Date.parse(log.takenAt), ...slots.map((slot) => slot?.dueAtMs)]);
 }
 
-/** The end of today, or of the latest log where that is dated later. */
+/** The end of today, or of the latest log or skipped slot where that is dated later. */
 function getHistoryEndMs(query: HistoryQuery, context: SlotContext): number {
   const today = getToday(context);
-  const { toMs } = getDateRange(today, today, context.displayTimeZone);
+  const skippedDates = [...context.skippedSlotIds].map((slotId) =>
+    getSlotDate(slotId.slice(slotId.lastIndexOf('/') + 1)),
+  );
+  const { toMs } = getDateRange(
+    today,
+    max([today, ...skippedDates]) ?? today,
+    context.displayTimeZone,
+  );
   const lastTakenAt = getLastTakenAt(filterLogs(context, query));
   return lastTakenAt ? Math.max(toMs, Date.parse(lastTakenAt) + 1) : toMs;
 }
@@ -75,8 +83,7 @@ export function listHistoryDays(
 
   if (selectedDate) {
     const range = getDateRange(selectedDate, selectedDate, context.displayTimeZone);
-    const options = { compoundId, includesUpcoming: true };
-    const entries = listTimelineEntries(schedules, range, context, options).reverse();
+    const entries = listDayEntries(schedules, selectedDate, context, { compoundId }).reverse();
     days.push({ date: selectedDate, entries });
     toMs = Math.min(toMs, range.fromMs);
   }

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
+import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';
 import type { SlotReference, SlotStatus, TimeRange, TrackedSlot } from '../../types/slot';
@@ -7,6 +8,7 @@ import { listLogs } from '../logs/logGroup';
 import { getLogGroup } from '../logs/logIndex';
 import { getSlotId, toSlotReference } from '../schedules/slots';
 import { listTrackedSlots, type SlotContext } from '../schedules/slotStatus';
+import { getDateRange } from '../time/localTime';
 
 type EntryFields = { id: string; compoundId: string; instantMs: number };
 
@@ -17,8 +19,10 @@ export type SlotEntry = EntryFields & {
   slot: SlotReference;
 };
 
-/** A log at the time it was taken, or a slot without a log at the time it is due. */
-export type TimelineEntry = LogEntry | SlotEntry;
+export type PlannedLogEntry = EntryFields & { status: 'loggedOnOtherDay'; log: InjectionLog };
+
+/** A log at the time it was taken, or a slot at the time it is due. */
+export type TimelineEntry = LogEntry | SlotEntry | PlannedLogEntry;
 
 /** Without a `compoundId`, every compound is included. */
 export type CompoundFilter = { compoundId?: string | null };
@@ -53,10 +57,42 @@ export function listTimelineEntries(
   range: TimeRange,
   context: SlotContext,
   options: CompoundFilter & { includesUpcoming?: boolean } = {},
-): TimelineEntry[] {
+): (LogEntry | SlotEntry)[] {
   const logEntries = listLogs(filterLogs(context, options), range).map(toLogEntry);
   const slotEntries = listTrackedSlots(filterSchedules(schedules, options), range, context)
     .flatMap((slot) => toSlotEntry(slot) ?? [])
     .filter(({ status }) => options.includesUpcoming || status !== 'upcoming');
   return sortBy([...slotEntries, ...logEntries], 'instantMs');
+}
+
+/** Everything that was planned for `date` or logged on it, earliest first. */
+export function listDayEntries(
+  schedules: readonly Schedule[],
+  date: LocalDate,
+  context: SlotContext,
+  filter: CompoundFilter = {},
+): TimelineEntry[] {
+  const range = getDateRange(date, date, context.displayTimeZone);
+  const entries = listTimelineEntries(schedules, range, context, {
+    ...filter,
+    includesUpcoming: true,
+  });
+  const plannedLogEntries = listTrackedSlots(
+    filterSchedules(schedules, filter),
+    range,
+    context,
+  ).flatMap(({ log, compoundId, dueAtMs }): PlannedLogEntry[] =>
+    log && !entries.some(({ id }) => id === log.id)
+      ? [
+          {
+            id: `planned/${log.id}`,
+            compoundId,
+            instantMs: dueAtMs,
+            status: 'loggedOnOtherDay',
+            log,
+          },
+        ]
+      : [],
+  );
+  return sortBy([...entries, ...plannedLogEntries], 'instantMs');
 }

@@ -19,7 +19,7 @@ import { createLogIndex } from '../logs/logIndex';
 import { addMissingBuiltInSites } from '../sites/rotation';
 import {
   getCountdownMs,
-  getOverdueDurationMs,
+  getElapsedDurationMs,
   getTodayPlan,
   getWeekStartDate,
   listVialsToReplace,
@@ -48,7 +48,9 @@ describe('getTodayPlan', () => {
   test.each([
     ['01-03 23:59', 'dueLater'],
     ['01-04 00:00', 'dueToday'],
-    ['01-04 08:00', 'overdue'],
+    ['01-04 08:00', 'dueNow'],
+    ['01-04 09:59', 'dueNow'],
+    ['01-04 10:00', 'overdue'],
     ['01-10 23:59', 'overdue'],
   ])('at %s a slot of 4 January 08:00 is %s', (dateTime, expectedUrgency) => {
     expect(getFirstItem(dateTime)?.urgency).toBe(expectedUrgency);
@@ -56,6 +58,37 @@ describe('getTodayPlan', () => {
 
   test('a past slot is unconfirmed while logs are lost', () => {
     expect(getFirstItem('01-05 09:00', {}, { hasLostLogs: true })?.urgency).toBe('unconfirmed');
+  });
+
+  describe('after an extra entry on Monday at 07:00', () => {
+    const logs = [buildLog({ takenAt: toBerlinTimestamp('01-04 07:00') })];
+
+    test('a weekly slot is not urged for 24 hours', () => {
+      expect(getFirstItem('01-05 06:59', {}, { logs })).toMatchObject({
+        urgency: 'unconfirmed',
+        recentLog: logs[0],
+      });
+    });
+
+    test('a weekly slot is overdue after 24 hours', () => {
+      expect(getFirstItem('01-05 07:00', {}, { logs })?.urgency).toBe('overdue');
+    });
+
+    test.each([
+      ['01-04 18:59', 'unconfirmed'],
+      ['01-04 19:00', 'overdue'],
+    ])('a daily slot is not urged for half its gap: at %s it is %s', (dateTime, expected) => {
+      const schedules = [buildSchedule(DAILY)];
+      expect(getFirstItem(dateTime, { schedules }, { logs })?.urgency).toBe(expected);
+    });
+  });
+
+  test('an entry dated in the future raises a question in place of an overdue slot', () => {
+    const logs = [buildLog({ takenAt: '2028-01-04T07:00:00.000Z' })];
+    expect(getFirstItem('01-05 09:00', {}, { logs })).toMatchObject({
+      urgency: 'unconfirmed',
+      question: { type: 'futureLog', log: logs[0] },
+    });
   });
 
   test('a schedule with two slots on a day has one item', () => {
@@ -136,7 +169,7 @@ test.each([
   ['01-04 10:59', 7_200_000],
   ['01-06 07:59', 86_400_000],
 ])('at %s a slot of 08:00 is overdue by %d ms', (dateTime, expectedMs) => {
-  expect(getOverdueDurationMs(toInstantMs('01-04 08:00'), toInstantMs(dateTime))).toBe(expectedMs);
+  expect(getElapsedDurationMs(toInstantMs('01-04 08:00'), toInstantMs(dateTime))).toBe(expectedMs);
 });
 
 test.each([

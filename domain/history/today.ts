@@ -14,6 +14,7 @@ import { findLatestLog, type LogIndex } from '../logs/logIndex';
 import { findVialToReplace } from '../logs/logVial';
 import { getReminderTimeMs } from '../reminders/reminderTime';
 import { suggestSite } from '../sites/rotation';
+import { findFutureLog, findRecentLog } from '../schedules/recentLog';
 import { findNextSlot, isOpen, listPendingSlots, type SlotContext } from '../schedules/slotStatus';
 import { findCurrentSchedule, getScheduleState } from '../schedules/timing';
 import {
@@ -23,16 +24,20 @@ import {
   type VialStatus,
 } from '../supplies/vials';
 
-/** Most urgent first. `unconfirmed` is a past slot that a lost log may have filled. */
-export const URGENCIES = ['overdue', 'unconfirmed', 'dueToday', 'dueLater'] as const;
+/** Most urgent first. `unconfirmed` is a past slot whose injection may have been taken already. */
+export const URGENCIES = ['overdue', 'dueNow', 'unconfirmed', 'dueToday', 'dueLater'] as const;
 
 type Urgency = (typeof URGENCIES)[number];
+
+/** What a card asks in place of prompting an injection. */
+export type CardQuestion = { type: 'futureLog'; log: InjectionLog };
 
 export type CompoundSummary = {
   compound: Compound;
   nextSite: Site | null;
   lastLog: InjectionLog | null;
   lastSite: Site | null;
+  question: CardQuestion | null;
 };
 
 export type DueItem = CompoundSummary & {
@@ -40,6 +45,8 @@ export type DueItem = CompoundSummary & {
   /** The schedule's first pending slot. */
   slot: TrackedSlot;
   urgency: Urgency;
+  /** A log so recent that the card leads with it and urges nothing. */
+  recentLog: InjectionLog | null;
   /** The slot after a `slot` whose time has passed. */
   followingSlot: TrackedSlot | null;
   /** The time of a reminder that is still to come and differs from the due time. */
@@ -68,19 +75,27 @@ export type VialWarning = {
   expiryDate: LocalDate | null;
 };
 
-function summarizeCompound(compound: Compound, records: TodayRecords, logIndex: LogIndex) {
+function summarizeCompound(
+  compound: Compound,
+  records: TodayRecords,
+  context: SlotContext,
+): CompoundSummary {
   const { sites, compounds } = records;
+  const { logIndex } = context;
+  const futureLog = findFutureLog(compound.id, context);
   const lastLog = findLatestLog(logIndex.byCompoundId, compound.id);
   return {
     compound,
     nextSite: suggestSite(compound, { sites, compounds, logIndex }),
     lastLog,
     lastSite: sites.find(({ id }) => id === lastLog?.siteId) ?? null,
+    question: futureLog && { type: 'futureLog', log: futureLog },
   };
 }
 
-function getUrgency(slot: TrackedSlot, { nowMs, displayTimeZone }: SlotContext): Urgency {
-  if (isOpen(slot)) return 'overdue';
+function getUrgency(slot: TrackedSlot, mayBeTaken: boolean, context: SlotContext): Urgency {
+  const { nowMs, displayTimeZone } = context;
+  if (isOpen(slot) && !mayBeTaken) return slot.status === 'overdue' ? 'overdue' : 'dueNow';
   if (slot.dueAtMs <= nowMs) return 'unconfirmed';
   const isToday =
     getLocalDate(slot.dueAtMs, displayTimeZone) === getLocalDate(nowMs, displayTimeZone);
@@ -92,10 +107,13 @@ function findDueSlot(schedule: Schedule, snoozedSlots: SnoozedSlot[], context: S
   if (!slot) return null;
   const reminderTimeMs = getReminderTimeMs(slot, snoozedSlots);
   const isSnoozed = reminderTimeMs !== slot.dueAtMs && reminderTimeMs > context.nowMs;
+  const recentLog = findRecentLog(slot, context.logIndex, context.nowMs);
+  const mayBeTaken = recentLog !== null || findFutureLog(slot.compoundId, context) !== null;
   return {
     schedule,
     slot,
-    urgency: getUrgency(slot, context),
+    urgency: getUrgency(slot, mayBeTaken, context),
+    recentLog,
     followingSlot: slot.dueAtMs <= context.nowMs ? findNextSlot(schedule, context) : null,
     snoozedUntilMs: isSnoozed ? reminderTimeMs : null,
   };
@@ -107,7 +125,7 @@ export function getTodayPlan(records: TodayRecords, context: SlotContext): Today
   let hasInactiveSchedule = false;
 
   for (const compound of records.compounds.filter(({ archivedAt }) => !archivedAt)) {
-    const summary = summarizeCompound(compound, records, context.logIndex);
+    const summary = summarizeCompound(compound, records, context);
     const schedule = findCurrentSchedule(records.schedules, compound.id);
     const dueSlot = schedule && findDueSlot(schedule, records.snoozedSlots, context);
     if (dueSlot) dueItems.push({ ...summary, ...dueSlot });
@@ -115,7 +133,7 @@ export function getTodayPlan(records: TodayRecords, context: SlotContext): Today
     else asNeededItems.push(summary);
   }
   return {
-    dueItems: sortBy(dueItems, ({ slot }) => slot.dueAtMs),
+    dueItems: sortBy(dueItems, ({ urgency }) => URGENCIES.indexOf(urgency), 'slot.dueAtMs'),
     asNeededItems,
     hasInactiveSchedule,
   };
@@ -126,8 +144,8 @@ export const getCountdownMs = (dueAtMs: number, nowMs: number): number =>
   Math.ceil((dueAtMs - nowMs) / MINUTE_MS) * MINUTE_MS;
 
 /** Rounds down to the largest unit that has elapsed: minutes, hours or days. */
-export function getOverdueDurationMs(dueAtMs: number, nowMs: number): number {
-  const elapsedMs = nowMs - dueAtMs;
+export function getElapsedDurationMs(sinceMs: number, nowMs: number): number {
+  const elapsedMs = Math.max(nowMs - sinceMs, 0);
   const unitMs = [DAY_MS, HOUR_MS].find((candidateMs) => candidateMs <= elapsedMs) ?? MINUTE_MS;
   return elapsedMs - (elapsedMs % unitMs);
 }

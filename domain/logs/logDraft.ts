@@ -12,8 +12,7 @@ import { type DecimalSeparator, formatDecimal, parseDecimal } from '../input/dec
 import { type FieldResult, parseText } from '../input/fieldValidation';
 import { toTimestamp } from '../time/localTime';
 import { findLatestLog } from './logIndex';
-import { isTooFarInFuture, type SlotMatch } from '../schedules/slotMatching';
-import { getLogSlot, isSameSlot, toSlotReference } from '../schedules/slots';
+import { isTooFarInFuture } from '../schedules/slotMatching';
 import { listPendingSlots, type SlotContext } from '../schedules/slotStatus';
 import { calculateVolumeMl } from './volume';
 
@@ -28,8 +27,8 @@ export type LogDraft = {
   /** Null is the moment of saving. */
   takenAtMs: number | null;
   isTimeEdited: boolean;
-  /** Undefined until the user chooses. Null is an unscheduled log. */
-  chosenSlot: SlotReference | null | undefined;
+  /** The id of the `SlotAnswer` chosen under "Counts for". */
+  answerId: string | null;
   /** Undefined until the user chooses. Null is no vial. */
   chosenVialId: string | null | undefined;
   note: string;
@@ -57,7 +56,7 @@ export function getCompoundFields(compound: Compound, suggestedSiteId: string | 
     route: isHormone ? compound.defaultRoute : null,
     syringeMl: isHormone ? compound.defaultSyringeMl : null,
     siteId: suggestedSiteId,
-    chosenSlot: undefined,
+    answerId: null,
     chosenVialId: undefined,
   };
 }
@@ -84,7 +83,7 @@ export const toLogDraft = (log: InjectionLog, decimalSeparator: DecimalSeparator
   siteId: log.siteId,
   takenAtMs: Date.parse(log.takenAt),
   isTimeEdited: false,
-  chosenSlot: undefined,
+  answerId: null,
   chosenVialId: log.vialId,
   note: log.note,
 });
@@ -146,19 +145,6 @@ export const parseNote = (text: string): FieldResult<string> => parseText(text, 
 /** A stored time is never refused, so that a log made under a wrong clock stays editable. */
 export const hasFutureTime = ({ takenAtMs, isTimeEdited }: LogDraft, nowMs: number): boolean =>
   isTimeEdited && takenAtMs !== null && isTooFarInFuture(takenAtMs, nowMs);
-
-/** The user's choice while it is still offered, else an edited log's own slot, else the match. */
-export function getSelectedSlot(
-  { chosenSlot, isTimeEdited }: Pick<LogDraft, 'chosenSlot' | 'isTimeEdited'>,
-  match: SlotMatch,
-  editedLog: InjectionLog | null,
-): SlotReference | null {
-  if (chosenSlot === null && match.allowsUnscheduled) return null;
-  const candidates = match.candidateSlots.map(toSlotReference);
-  if (chosenSlot && candidates.some((slot) => isSameSlot(slot, chosenSlot))) return chosenSlot;
-  if (editedLog && !isTimeEdited) return getLogSlot(editedLog);
-  return match.matchedSlot && toSlotReference(match.matchedSlot);
-}
 
 type ResolvedFields = {
   id: string;

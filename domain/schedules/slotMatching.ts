@@ -4,35 +4,36 @@ import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { MAX_FUTURE_LOG_MINUTES } from '../../constants/limits';
-import { MINUTE_MS } from '../../constants/time';
+import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';
 import type { SlotReference, TrackedSlot } from '../../types/slot';
-import { listLogs } from '../logs/logGroup';
-import { getLogGroup, removeFromLogIndex } from '../logs/logIndex';
+import { getLocalDate } from '../time/localTime';
+import { findLogWithin } from './recentLog';
 import { findFirst } from './sequence';
 import { getLogSlot, getSlotId, toSlotReference } from './slots';
 import { findTrackedSlot, isOpen, iterateCurrentSlots, type SlotContext } from './slotStatus';
 
-type MatchRequest = {
+/** A log this near to its slot's time is neither early nor late. */
+export const ON_TIME_TOLERANCE_MS = 2 * HOUR_MS;
+
+export type MatchRequest = {
   /** The schedules of the log's compound, archived ones included. */
   schedules: readonly Schedule[];
   takenAtMs: number;
-  /** The user has changed the time since the form opened. */
-  isTimeEdited: boolean;
-  /** The slot that the form was opened for: by an overdue card, a reminder or History. */
+  /** The slot that the form was opened for: by its card, a reminder or History. */
   openedSlot: SlotReference | null;
   editedLog: InjectionLog | null;
 };
 
+/** Its slots are ordered earliest first, and have their status at the time of the log. */
 export type SlotMatch = {
-  /** The slots that the log may count for, earliest first, with their status at `takenAtMs`. */
+  slotsInRange: TrackedSlot[];
+  /** What the user may choose: `slotsInRange`, and the unlogged slots on either side of the log. */
   candidateSlots: TrackedSlot[];
-  /** The preselected choice. Null is an unscheduled log. */
-  matchedSlot: TrackedSlot | null;
+  /** Null is an unscheduled log. Undefined where the user has to decide. */
+  matchedSlot: SlotReference | null | undefined;
   allowsUnscheduled: boolean;
-  /** The nearest slot and the overdue or opened slot differ, so the form unfolds the choices. */
-  isAmbiguous: boolean;
   /** The log that already fills the nearest slot, or one taken so near that this may repeat it. */
   conflictingLog: InjectionLog | null;
 };
@@ -40,11 +41,16 @@ export type SlotMatch = {
 export const isTooFarInFuture = (takenAtMs: number, nowMs: number): boolean =>
   takenAtMs > nowMs + MAX_FUTURE_LOG_MINUTES * MINUTE_MS;
 
-/** The distinct slots that no log fills, earliest first. */
-function listUnfilledSlots(slots: (TrackedSlot | null)[]): TrackedSlot[] {
-  const unfilledSlots = slots.filter((slot) => slot !== null).filter((slot) => !slot.log);
+const isWithinHalfGap = (slot: TrackedSlot, instantMs: number): boolean =>
+  Math.abs(instantMs - slot.dueAtMs) <= slot.gapMs / 2;
+
+/** The distinct slots that a log can fill, earliest first. A skipped one can be logged after all. */
+function listFillableSlots(slots: (TrackedSlot | null | undefined | false)[]): TrackedSlot[] {
+  const fillableSlots = slots.flatMap((slot) =>
+    slot && !slot.log && slot.status !== 'moved' ? slot : [],
+  );
   return sortBy(
-    uniqBy(unfilledSlots, (slot) => getSlotId(toSlotReference(slot))),
+    uniqBy(fillableSlots, (slot) => getSlotId(toSlotReference(slot))),
     'dueAtMs',
   );
 }
@@ -58,103 +64,65 @@ function findAdjacentSlots(schedules: readonly Schedule[], context: SlotContext)
   const dueSlots = findInEachSchedule(() => true).filter((slot) => !isLater(slot));
   const unloggedSlots = findInEachSchedule((slot) => isLater(slot) && !slot.log);
   return {
-    previousSlot: maxBy(dueSlots, 'dueAtMs') ?? null,
-    nextSlot: minBy(findInEachSchedule(isLater), 'dueAtMs') ?? null,
-    nextUnloggedSlot: minBy(unloggedSlots, 'dueAtMs') ?? null,
+    previousSlot: maxBy(dueSlots, 'dueAtMs'),
+    nextSlot: minBy(findInEachSchedule(isLater), 'dueAtMs'),
+    nextUnloggedSlot: minBy(unloggedSlots, 'dueAtMs'),
   };
 }
 
-/** Between consecutive slots the nearer one matches; next to a break only within half an interval. */
-function findNearestSlot(
-  previousSlot: TrackedSlot | null,
-  nextSlot: TrackedSlot | null,
-  takenAtMs: number,
-): TrackedSlot | null {
-  const getDistanceMs = (slot: TrackedSlot) => Math.abs(takenAtMs - slot.dueAtMs);
-  const areConsecutive = previousSlot !== null && !previousSlot.isLast;
-  const slotsInRange = [previousSlot, nextSlot]
-    .filter((slot) => slot !== null)
-    .filter((slot) => areConsecutive || getDistanceMs(slot) <= slot.intervalMs / 2);
-  // minBy keeps the first of equal values, so a tie goes to the earlier slot.
-  return minBy(slotsInRange, getDistanceMs) ?? null;
+function findClearSlot(slotsInRange: TrackedSlot[], takenAtMs: number): SlotMatch['matchedSlot'] {
+  const [slot] = slotsInRange;
+  if (!slot) return null;
+  const isClear = slotsInRange.length === 1 && slot.dueAtMs <= takenAtMs + ON_TIME_TOLERANCE_MS;
+  return isClear ? toSlotReference(slot) : undefined;
 }
 
-/** Statuses are those at the time of the injection, with the edited log's own slot open. */
-function createMatchContext({ takenAtMs, editedLog }: MatchRequest, context: SlotContext) {
-  const logIndex = editedLog
-    ? removeFromLogIndex(context.logIndex, editedLog.id)
-    : context.logIndex;
-  return { ...context, nowMs: takenAtMs, logIndex };
+function findConflictingLog(slots: TrackedSlot[], { nowMs, logIndex }: SlotContext) {
+  const slot = minBy(slots, ({ dueAtMs }) => Math.abs(nowMs - dueAtMs));
+  if (!slot) return null;
+  const period = { instantMs: nowMs, durationMs: slot.gapMs / 2 };
+  return findLogWithin(slot.compoundId, logIndex, period) ?? slot.log;
 }
 
-function getInitialReference({ editedLog, isTimeEdited, openedSlot }: MatchRequest) {
-  if (!editedLog) return openedSlot;
-  return isTimeEdited ? null : getLogSlot(editedLog);
-}
-
-/**
- * The slot that the form opened with, for as long as it stays selected: until another log fills it,
- * or the time is changed to one at which it is not the latest due slot.
- */
-function findRetainedSlot(
-  request: MatchRequest,
-  previousSlot: TrackedSlot | null,
-  context: SlotContext,
-): TrackedSlot | null {
-  const reference = getInitialReference(request);
-  const slot = reference && findTrackedSlot(request.schedules, reference, context);
-  if (!slot || slot.log) return null;
-  return !request.isTimeEdited || slot.key === previousSlot?.key ? slot : null;
-}
-
-/** The compound's latest log, late or unscheduled, within half the gap that precedes `slot`. */
-function findRecentLog(slot: TrackedSlot, schedules: readonly Schedule[], context: SlotContext) {
-  const { nowMs, logIndex } = context;
-  const { previousSlot } = findAdjacentSlots(schedules, { ...context, nowMs: slot.dueAtMs - 1 });
-  const gapMs = Math.min(slot.dueAtMs - (previousSlot?.dueAtMs ?? -Infinity), slot.intervalMs);
-  const range = { fromMs: nowMs - gapMs / 2 + 1, toMs: nowMs + 1 };
-  return listLogs(getLogGroup(logIndex.byCompoundId, slot.compoundId), range).at(-1) ?? null;
-}
-
-const isOverdue = (slot: TrackedSlot, schedules: readonly Schedule[], context: SlotContext) =>
-  isOpen(findTrackedSlot(schedules, toSlotReference(slot), context) ?? slot);
-
+/** `currentContext.logIndex` must not hold `request.editedLog`. */
 export function matchLogToSlots(request: MatchRequest, currentContext: SlotContext): SlotMatch {
-  const { schedules, takenAtMs, isTimeEdited, editedLog } = request;
-  const context = createMatchContext(request, currentContext);
+  const { schedules, takenAtMs, editedLog } = request;
+  const context = { ...currentContext, nowMs: takenAtMs };
   const { previousSlot, nextSlot, nextUnloggedSlot } = findAdjacentSlots(schedules, context);
 
-  const retainedSlot = findRetainedSlot(request, previousSlot, context);
-  const nearestSlot = findNearestSlot(previousSlot, nextSlot, takenAtMs);
-  const overdueSlot = previousSlot && isOpen(previousSlot) ? previousSlot : null;
+  const getDate = (instantMs: number) => getLocalDate(instantMs, context.displayTimeZone);
+  const keepsSlot = editedLog && getDate(Date.parse(editedLog.takenAt)) === getDate(takenAtMs);
+  const openedSlot = keepsSlot ? getLogSlot(editedLog) : request.openedSlot;
 
-  const keepsStoredMatch = editedLog !== null && !isTimeEdited;
-  const staysUnscheduled = keepsStoredMatch && editedLog.slotKey === null;
-  const conflictingLog = retainedSlot ? null : (nearestSlot?.log ?? null);
-  const matchedSlot =
-    staysUnscheduled || conflictingLog ? null : (retainedSlot ?? nearestSlot ?? overdueSlot);
-  const closestSlot = matchedSlot ?? nearestSlot;
-  const recentLog = closestSlot && findRecentLog(closestSlot, schedules, context);
+  const nearbySlots = [previousSlot, nextSlot].flatMap((slot) =>
+    slot && isWithinHalfGap(slot, takenAtMs) ? slot : [],
+  );
+  const slotsInRange = listFillableSlots([
+    ...nearbySlots,
+    openedSlot && findTrackedSlot(schedules, openedSlot, context),
+    previousSlot && isOpen(previousSlot) && previousSlot,
+    // The next slot stands for the injection of a moved one.
+    previousSlot?.status === 'moved' && nextSlot,
+  ]);
+  const matchedSlot = keepsSlot ? getLogSlot(editedLog) : findClearSlot(slotsInRange, takenAtMs);
 
-  // An unscheduled log must not leave a slot overdue, at the time of the injection or now.
-  const hasOverdueSlot =
-    overdueSlot !== null ||
-    (nearestSlot !== null &&
-      isOverdue(nearestSlot, schedules, { ...context, nowMs: currentContext.nowMs }));
-  // The slot before a pause or an end date is offered only while it is overdue or nearest.
-  const offersPreviousSlot =
-    !previousSlot?.isLast || previousSlot === overdueSlot || previousSlot === nearestSlot;
+  // An unscheduled log must not leave open the slot that it evidently belongs to.
+  const currentSlot = matchedSlot && findTrackedSlot(schedules, matchedSlot, currentContext);
+  const leavesSlotOpen = [...slotsInRange, currentSlot].some((slot) => slot && isOpen(slot));
+  const isTimeUnchanged = editedLog !== null && Date.parse(editedLog.takenAt) === takenAtMs;
 
   return {
-    candidateSlots: listUnfilledSlots([
-      retainedSlot,
-      offersPreviousSlot ? previousSlot : null,
+    slotsInRange,
+    candidateSlots: listFillableSlots([
+      ...slotsInRange,
+      // The slot before a break is offered only while it is in range.
+      previousSlot && !previousSlot.isLast && previousSlot,
       nextUnloggedSlot,
     ]),
     matchedSlot,
-    allowsUnscheduled: matchedSlot === null || !hasOverdueSlot,
-    isAmbiguous:
-      !keepsStoredMatch && listUnfilledSlots([retainedSlot, overdueSlot, nearestSlot]).length > 1,
-    conflictingLog: recentLog ?? conflictingLog,
+    allowsUnscheduled: matchedSlot === null || !leavesSlotOpen,
+    conflictingLog: isTimeUnchanged
+      ? null
+      : findConflictingLog([...nearbySlots, ...slotsInRange], context),
   };
 }

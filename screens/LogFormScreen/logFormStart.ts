@@ -23,6 +23,7 @@ export type LogFormStart = {
   draft: LogDraft;
   editedLog: InjectionLog | null;
   openedSlot: SlotReference | null;
+  opensTimePicker?: boolean;
 };
 
 /** Null where the log of `params.logId` is gone, or there is no compound for a new log. */
@@ -40,6 +41,7 @@ export function getLogFormStart(
       draft: toLogDraft(editedLog, decimalSeparator),
       editedLog,
       openedSlot: null,
+      opensTimePicker: params.opensTimePicker,
     };
   }
 

@@ -32,7 +32,7 @@ export function useLogDraft(initialDraft: LogDraft, newVialId: string | undefine
   );
 
   const changeTime = useCallback(
-    (takenAtMs: number) => updateDraft({ takenAtMs, isTimeEdited: true, chosenSlot: undefined }),
+    (takenAtMs: number) => updateDraft({ takenAtMs, isTimeEdited: true }),
     [updateDraft],
   );
 

@@ -18,6 +18,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findById } from '../../store/recordLists';
 import type { InjectionLogInput } from '../../types/injectionLog';
+import type { SlotReference } from '../../types/slot';
 import { formatFieldError } from '../../utils/i18n/fieldError';
 import type { LogFormStart } from './logFormStart';
 import { useLogDraft } from './useLogDraft';
@@ -65,13 +66,13 @@ export function useLogForm({ start, newVialId, slotContext }: LogFormProps) {
   const note = parseNote(draft.note);
   const isTimeInFuture = hasFutureTime(draft, context.nowMs);
 
-  function validateDraft(): InjectionLogInput | null {
+  function validateDraft(slot: SlotReference | null): InjectionLogInput | null {
     if (amount.ok && note.ok && !isTimeInFuture) {
       return toLogInput(draft, {
         id: logId,
         amount: amount.value,
         note: note.value,
-        slot: slotSelection.selectedReference,
+        slot,
         vialId: vialSelection.vialId,
         nowMs: services.clock.getNowMs(),
       });

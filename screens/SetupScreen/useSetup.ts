@@ -9,6 +9,7 @@ import { createCompoundDraft } from '../../domain/compounds/compoundDraft';
 import { NEW_TIMING_DRAFT } from '../../domain/schedules/timingDraft';
 import { useActions } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useInjectedQuestion } from '../../hooks/useInjectedQuestion';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { RootScreenProps } from '../../navigation/routes';
 
@@ -20,6 +21,7 @@ export function useSetup() {
   const navigation = useNavigation<RootScreenProps<'Setup'>['navigation']>();
   const actions = useActions();
   const { submit, isBusy, errorMessage } = useSubmit();
+  const askWhetherInjected = useInjectedQuestion();
   const [question, setQuestion] = useState<Question>('kind');
   const compoundState = useCompoundDraft(() => createCompoundDraft('oil'));
   const timingState = useTimingDraft(() => NEW_TIMING_DRAFT, {
@@ -48,8 +50,10 @@ export function useSetup() {
     void submit(async () => {
       await actions.addRoutine(input, result.timing);
       if (result.timing) await actions.requestNotificationPermission();
+      const logFormParams = await askWhetherInjected(input.id);
       allowLeaving();
       navigation.popTo('Tabs', { screen: 'Today' });
+      if (logFormParams) navigation.navigate('LogForm', logFormParams);
     });
   }
 

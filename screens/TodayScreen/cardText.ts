@@ -4,9 +4,10 @@ import {
   type CompoundSummary,
   type DueItem,
   getCountdownMs,
-  getOverdueDurationMs,
+  getElapsedDurationMs,
 } from '../../domain/history/today';
 import type { LocalDate } from '../../types/fields';
+import type { InjectionLog } from '../../types/injectionLog';
 import { formatNearbyTime } from '../../utils/format/formatNearbyTime';
 import type { Formatter } from '../../utils/format/formatter';
 import { joinDetails } from '../../utils/format/joinDetails';
@@ -21,16 +22,28 @@ export function createCardText(formatter: Formatter, nowMs: number) {
 
   const formatCountdown = (dueAtMs: number) => formatDuration(getCountdownMs(dueAtMs, nowMs));
 
-  /** "In 40 min", "11 h overdue" or "Planned" */
-  function formatHeadline({ slot, urgency }: DueItem): string {
-    if (urgency === 'unconfirmed') return t('ui.dayStatus.upcoming');
-    if (urgency !== 'overdue') {
-      return t('today.card.countdown', { duration: formatCountdown(slot.dueAtMs) });
+  /** "Last logged 11 h ago" */
+  function formatRecentLog({ takenAt }: InjectionLog): string {
+    const elapsedMs = getElapsedDurationMs(Date.parse(takenAt), nowMs);
+    return elapsedMs === 0
+      ? t('today.card.loggedJustNow')
+      : t('today.card.loggedAgo', { duration: formatDuration(elapsedMs) });
+  }
+
+  /** "In 40 min", "Due now", "11 h overdue" or "Planned" */
+  function formatStatus({ slot: { dueAtMs }, urgency }: DueItem): string {
+    switch (urgency) {
+      case 'overdue':
+        return t('today.card.overdue', {
+          duration: formatDuration(getElapsedDurationMs(dueAtMs, nowMs)),
+        });
+      case 'dueNow':
+        return t('today.card.dueNow');
+      case 'unconfirmed':
+        return t('ui.dayStatus.upcoming');
+      default:
+        return t('today.card.countdown', { duration: formatCountdown(dueAtMs) });
     }
-    const overdueMs = getOverdueDurationMs(slot.dueAtMs, nowMs);
-    return overdueMs === 0
-      ? t('today.card.dueNow')
-      : t('today.card.overdue', { duration: formatDuration(overdueMs) });
   }
 
   /** "Today, 08:00" or "Due yesterday, 20:00" */
@@ -38,6 +51,10 @@ export function createCardText(formatter: Formatter, nowMs: number) {
     urgency === 'overdue'
       ? t('today.card.dueAt', { when: formatRelativeDateTime(slot.dueAtMs, today, INLINE) })
       : formatRelativeDateTime(slot.dueAtMs, today);
+
+  /** "Planned for tomorrow, 08:00", for a card that leads with something else. */
+  const formatPlannedTime = ({ slot }: DueItem): string =>
+    t('today.card.plannedFor', { when: formatRelativeDateTime(slot.dueAtMs, today, INLINE) });
 
   /** "21:00 · in 13 h 40 min" */
   function formatCompactTiming(item: DueItem): string {
@@ -48,8 +65,8 @@ export function createCardText(formatter: Formatter, nowMs: number) {
         ? formatter.formatTimeOf(slot.dueAtMs)
         : formatRelativeDateTime(slot.dueAtMs, today);
     const status =
-      urgency === 'overdue'
-        ? formatHeadline(item)
+      slot.dueAtMs <= nowMs
+        ? formatStatus(item)
         : t('today.card.countdownInline', { duration: formatCountdown(slot.dueAtMs) });
     return joinDetails([time, status.replaceAll(' ', NO_BREAK_SPACE)]);
   }
@@ -100,20 +117,24 @@ export function createCardText(formatter: Formatter, nowMs: number) {
   }
 
   const getHeroText = (item: DueItem) => ({
-    dueTime: formatDueTime(item),
-    headline: formatHeadline(item),
+    dueTime: item.recentLog ? formatPlannedTime(item) : formatDueTime(item),
+    headline: item.recentLog ? formatRecentLog(item.recentLog) : formatStatus(item),
     scheduleDetails: formatScheduleDetails(item),
     snooze: formatSnooze(item),
     lastLog: formatLastLog(item),
   });
 
-  const getCompactText = (item: DueItem | CompoundSummary) => ({
-    timing: 'slot' in item ? formatCompactTiming(item) : null,
-    snooze: 'slot' in item ? formatSnooze(item) : null,
-    lastLog: formatLastLogSentence(item),
-  });
+  /** `lead` follows the name, and `detail` stands beside the site. */
+  function getCompactText(item: DueItem | CompoundSummary) {
+    if (!('slot' in item)) return { lead: null, detail: formatLastLogSentence(item), snooze: null };
+    return {
+      lead: item.recentLog ? formatRecentLog(item.recentLog) : formatCompactTiming(item),
+      detail: item.recentLog ? formatPlannedTime(item) : formatLastLogSentence(item),
+      snooze: formatSnooze(item),
+    };
+  }
 
-  return { formatDueTime, getHeroText, getCompactText };
+  return { formatDueTime, formatPlannedTime, getHeroText, getCompactText };
 }
 
 type CardText = ReturnType<typeof createCardText>;

@@ -27,7 +27,7 @@ export function TodayScreen({ navigation }: TabRouteProps<'Today'>) {
     <TabScreen
       title={isToday ? t('ui.tabs.today') : upperFirst(formatDate(selectedDate, 'longWeekday'))}
       eyebrow={upperFirst(formatDate(selectedDate, isToday ? 'long' : 'dayMonthYear'))}
-      headerButtons={<HeaderButtons />}
+      headerButtons={<HeaderButtons selectedDate={selectedDate} />}
       headerContent={<WeekStrip selectedDate={selectedDate} onSelectDate={selectDate} />}
     >
       {isToday ? (

@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { buildSchedule, buildVial } from '../../dev/sampleData/recordBuilders';
 import type { SampleRecords } from '../../dev/sampleData/seedStorage';
 import { renderAppWithRecords } from '../helpers/renderAppWithRecords';
-import { buildSlotLog } from '../helpers/slotFixtures';
+import { buildSlotLog, EVERY_3_5_DAYS } from '../helpers/slotFixtures';
 import { pressButton } from '../helpers/userSteps/controls';
 import { openLogForm, pickLogTime, saveAmount } from '../helpers/userSteps/logForm';
 
@@ -38,43 +38,57 @@ test('a log on Wednesday counts for last Monday', async () => {
   expect(app.listSlotKeys()).toEqual([LAST_MONDAY]);
 });
 
-describe('on Friday, from the overdue card', () => {
-  test('both choices show with their next reminder, and last Monday is selected', async () => {
-    await renderWeeklySchedule(FRIDAY_MORNING);
-    await pressButton(/^Log now/);
-    const [earlier, later, extra] = screen.getAllByRole('radio');
-    expect(earlier).toHaveAccessibleName(/4 Jan, 08:00, Overdue, Next reminder .*11 Jan, 08:00$/);
-    expect(earlier).toBeChecked();
-    expect(later).toHaveAccessibleName(/11 Jan, 08:00, Planned, Next reminder .*18 Jan, 08:00$/);
-    expect(extra).toBeUndefined();
-  });
-
-  test("saving keeps next Monday's reminder", async () => {
+describe('on Friday, with last Monday overdue', () => {
+  async function saveOnFriday() {
     const app = await renderWeeklySchedule(FRIDAY_MORNING);
     await pressButton(/^Log now/);
     await saveAmount('100');
+    return app;
+  }
+
+  test('Save asks which injection it was, and stores nothing yet', async () => {
+    const app = await saveOnFriday();
+    const sheet = within(screen.getByLabelText('Which injection was this?'));
+    const [earlier, later, restart, extra] = sheet.getAllByRole('button');
+    expect(earlier).toHaveAccessibleName('Mon 4 Jan, 08:00, Next reminder Mon 11 Jan, 08:00');
+    expect(later).toHaveAccessibleName(/^Mon 11 Jan, 08:00, Next reminder Mon 18 Jan.* missed$/);
+    expect(restart).toHaveAccessibleName(/^Count from today, Next reminder Fri 15 Jan, 08:00/);
+    expect(extra).toBeUndefined();
+    expect(app.listSlotKeys()).toEqual([]);
+  });
+
+  test("one tap on last Monday saves, and keeps next Monday's reminder", async () => {
+    const app = await saveOnFriday();
+    await pressButton(/^Mon 4 Jan/);
     expect(app.listSlotKeys()).toEqual([LAST_MONDAY]);
     expect(app.getFirstReminderTarget()).toMatchObject({ slotKey: NEXT_MONDAY });
   });
-});
 
-describe('on Friday, from the add button', () => {
-  test('next Monday is selected, and the form says that last Monday will be missed', async () => {
-    await renderWeeklySchedule(FRIDAY_MORNING);
-    openLogForm();
-    expect(screen.getByRole('radio', { name: /Planned/ })).toBeChecked();
-    expect(screen.getByText(/4 Jan, 08:00 will be marked missed\.$/)).toBeOnTheScreen();
+  test('"Count from today" moves the next reminder to next Friday', async () => {
+    const app = await saveOnFriday();
+    await pressButton(/^Count from today/);
+    expect(app.listSlotKeys()).toEqual([LAST_MONDAY]);
+    expect(app.getFirstReminderTarget()).toMatchObject({ slotKey: '2027-01-15#0' });
   });
 
-  test('last Monday can be chosen instead', async () => {
+  test('Undo after "Count from today" brings back the schedule', async () => {
+    const app = await saveOnFriday();
+    await pressButton(/^Count from today/);
+    await pressButton('Undo');
+    expect(app.getFirstReminderTarget()).toMatchObject({ slotKey: NEXT_MONDAY });
+    expect(screen.getByText('4 days overdue')).toBeOnTheScreen();
+  });
+
+  test('an answer under "Counts for" is not asked again', async () => {
     const app = await renderWeeklySchedule(FRIDAY_MORNING);
     openLogForm();
-    await userEvent.press(screen.getByRole('radio', { name: /Overdue/ }));
+    await pressButton('Counts for, Choose');
+    await userEvent.press(screen.getByRole('radio', { name: /^Mon 11 Jan/ }));
     await saveAmount('100');
-    expect(app.listSlotKeys()).toEqual([LAST_MONDAY]);
+    expect(app.listSlotKeys()).toEqual([NEXT_MONDAY]);
   });
 
-  test('changing the time to Tuesday matches again', async () => {
+  test('an entry dated Tuesday saves at once', async () => {
     const app = await renderWeeklySchedule(FRIDAY_MORNING);
     openLogForm();
     pickLogTime('2027-01-05', '09:00');
@@ -82,6 +96,21 @@ describe('on Friday, from the add button', () => {
     expect(app.listSlotKeys()).toEqual([LAST_MONDAY]);
   });
 });
+
+test.each([/^Mon 4 Jan/, /^Today, 20:00/])(
+  "after Monday's old reminder is answered with %s on Thursday, nothing is urged",
+  async (answerName) => {
+    const schedules = [buildSchedule(EVERY_3_5_DAYS)];
+    const app = await renderAppWithRecords({ schedules }, '2027-01-07T20:10:00+01:00');
+    const target = { type: 'slot', scheduleId: 'schedule-1', slotKey: LAST_MONDAY } as const;
+    await app.respondToNotification({ action: 'open', target });
+    await saveAmount('100');
+    await pressButton(answerName);
+    await app.setTime('2027-01-08T07:10:00+01:00');
+    expect(screen.getByText('Last logged 11 h ago')).toBeOnTheScreen();
+    expect(screen.queryByText(/overdue/i)).toBeNull();
+  },
+);
 
 describe('after a log on Monday at 08:04', () => {
   const logs = [buildSlotLog(LAST_MONDAY, '01-04 08:04')];

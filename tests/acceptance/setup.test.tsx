@@ -123,6 +123,27 @@ describe('Setup', () => {
     expect(services.notifications.getCallCount('requestPermission')).toBe(0);
   });
 
+  describe('with a first date three days ago', () => {
+    async function finishSetup() {
+      await renderApp();
+      await openTimingQuestion();
+      await setPickerRow('First injection', '2027-01-11');
+      await pressButton('Start my routine');
+    }
+
+    test('"Yes" opens the form at the planned time', async () => {
+      await finishSetup();
+      await pressButton('Yes, log it');
+      expect(screen.getByRole('button', { name: 'When, Mon 11 Jan, 08:00' })).toBeOnTheScreen();
+    });
+
+    test('"No" leaves that injection overdue', async () => {
+      await finishSetup();
+      await pressButton('No');
+      expect(screen.getByText('2 days overdue')).toBeOnTheScreen();
+    });
+  });
+
   test('a retry after a failed write stores one routine', async () => {
     const { services } = await renderApp();
     await openTimingQuestion();

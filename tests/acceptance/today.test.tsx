@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../constants/time';
+import { pickDateTime } from '../helpers/pickDateTime';
 import { renderApp } from '../helpers/renderApp';
 import { chooseOption, pressButton } from '../helpers/userSteps/controls';
-import { saveAmount } from '../helpers/userSteps/logForm';
+import { pressSave, saveAmount } from '../helpers/userSteps/logForm';
 import { chooseCardAction, pressLogNow } from '../helpers/userSteps/today';
 
 const TESTOSTERONE = 'Testosterone cypionate';
@@ -18,12 +19,13 @@ describe('the cards', () => {
     expect(screen.getByText('In 39 min')).toBeOnTheScreen();
   });
 
-  test('after logging, the hero counts down to the next injection', async () => {
+  test('after logging, the hero leads with that entry and names the next injection', async () => {
     await renderHormoneUser();
     await pressLogNow(TESTOSTERONE);
     await saveAmount('100');
     expect(screen.getByText('Nothing more due today')).toBeOnTheScreen();
-    expect(screen.getByText('In 3 days 12 h')).toBeOnTheScreen();
+    expect(screen.getByText('Last logged just now')).toBeOnTheScreen();
+    expect(screen.getByText('Planned for Sun 17 Jan, 20:00')).toBeOnTheScreen();
   });
 
   test('a late log from the overdue card keeps the next reminder', async () => {
@@ -31,7 +33,8 @@ describe('the cards', () => {
     await app.setTime('2027-01-17T08:00:00+01:00');
     await pressLogNow(TESTOSTERONE);
     await saveAmount('100');
-    expect(screen.getByText('In 12 h')).toBeOnTheScreen();
+    await pressButton(/^Thu 14 Jan, 08:00, Next reminder today, 20:00/);
+    expect(screen.getByText('Planned for today, 20:00')).toBeOnTheScreen();
   });
 
   test('a second log on the same day does not use up the next injection', async () => {
@@ -40,7 +43,29 @@ describe('the cards', () => {
     await saveAmount('100');
     await pressLogNow(TESTOSTERONE);
     await saveAmount('100');
-    expect(screen.getByText('In 3 days 12 h')).toBeOnTheScreen();
+    expect(screen.getByText('Planned for Sun 17 Jan, 20:00')).toBeOnTheScreen();
+  });
+
+  test('at its time an injection is due now, in green', async () => {
+    const app = await renderHormoneUser();
+    await app.setTime('2027-01-14T09:59:00+01:00');
+    expect(screen.getByText('Due now')).toBeOnTheScreen();
+    expect(screen.getByText('Today, 08:00')).toHaveStyle({ color: '#2D6A28' });
+  });
+
+  test('an entry made under a wrong clock is redated from its card', async () => {
+    const app = await renderHormoneUser();
+    await app.setTime('2028-01-13T08:00:00+01:00');
+    await pressLogNow(TESTOSTERONE);
+    await saveAmount('100');
+    await app.setTime('2027-01-14T12:00:00+01:00');
+    expect(screen.getByText(/^An entry is dated 13 Jan 2028, 08:00/)).toBeOnTheScreen();
+
+    await pressButton(`Set date and time: ${TESTOSTERONE}`);
+    pickDateTime('2027-01-14');
+    pickDateTime('08:00');
+    await pressSave();
+    expect(screen.getByText('Last logged 4 h ago')).toBeOnTheScreen();
   });
 
   test('an as-needed compound can be logged', async () => {
@@ -134,6 +159,22 @@ describe('the week strip', () => {
     await chooseOption('Friday 15 January');
     await pressButton('Back to today');
     expect(screen.getByText('In 40 min')).toBeOnTheScreen();
+  });
+
+  test('a day whose injection was logged later says when', async () => {
+    const app = await renderHormoneUser();
+    await app.setTime('2027-01-15T09:00:00+01:00');
+    await pressLogNow(TESTOSTERONE);
+    await saveAmount('100');
+    await chooseOption('Thursday 14 January');
+    expect(screen.getByText('Planned · logged today, 09:00')).toBeOnTheScreen();
+  });
+
+  test('"+" on a past day opens the form on that day', async () => {
+    await renderHormoneUser();
+    await chooseOption('Tuesday 12 January');
+    await pressButton('Log an injection');
+    expect(screen.getByRole('button', { name: 'When, Tue 12 Jan, 07:20' })).toBeOnTheScreen();
   });
 
   test('moves on at midnight', async () => {

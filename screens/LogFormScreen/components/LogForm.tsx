@@ -12,6 +12,7 @@ import { useDeleteLog } from '../../../hooks/useDeleteLog';
 import { SPACING } from '../../../theme/metrics';
 import type { InjectionLog } from '../../../types/injectionLog';
 import { type LogFormProps, useLogForm } from '../useLogForm';
+import { AlreadyLoggedBanner } from './AlreadyLoggedBanner';
 import { CompoundHeader } from './CompoundHeader';
 import { ConcentrationBanner } from './ConcentrationBanner';
 import { CountsForRow } from './CountsForRow';
@@ -20,7 +21,6 @@ import { NoteRow } from './NoteRow';
 import { PeptideFields } from './PeptideFields';
 import { SaveFooter } from './SaveFooter';
 import { SiteCard } from './SiteCard';
-import { AlreadyLoggedBanner } from './SlotNotices';
 import { VialBanners } from './VialBanners';
 import { VialRow } from './VialRow';
 import { WhenRow } from './WhenRow';
@@ -63,6 +63,7 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
       scrollRef={scrollRef}
       footer={
         <SaveFooter
+          compound={compound}
           editedLog={editedLog}
           selection={slotSelection}
           validateDraft={form.validateDraft}
@@ -108,8 +109,13 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
         onChange={updateDraft}
       />
       <RowGroup>
-        <WhenRow takenAtMs={form.takenAtMs} error={errors.time} onChange={form.changeTime} />
-        {slotSelection.choices.length > 0 && (
+        <WhenRow
+          startsOpen={props.start.opensTimePicker}
+          takenAtMs={form.takenAtMs}
+          error={errors.time}
+          onChange={form.changeTime}
+        />
+        {slotSelection.answers.some(({ slot }) => slot) && (
           <CountsForRow selection={slotSelection} onChange={updateDraft} />
         )}
         <VialRow compoundId={compound.id} selection={vialSelection} onChange={updateDraft} />

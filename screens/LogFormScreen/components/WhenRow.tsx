@@ -16,14 +16,20 @@ type PickerStep = { mode: 'date' } | { mode: 'time'; pickedDate: LocalDate };
 type WhenRowProps = {
   takenAtMs: number;
   error: string | undefined;
+  startsOpen?: boolean;
   onChange(takenAtMs: number): void;
 };
 
 /** Asks for the date, then the time. Confirming both unchanged keeps the exact instant. */
-export const WhenRow = memo(function WhenRow({ takenAtMs, error, onChange }: WhenRowProps) {
+export const WhenRow = memo(function WhenRow({
+  takenAtMs,
+  error,
+  startsOpen,
+  onChange,
+}: WhenRowProps) {
   const { t, timeZone, formatRelativeDateTime } = useFormatter();
   const today = useToday();
-  const [step, setStep] = useState<PickerStep | null>(null);
+  const [step, setStep] = useState<PickerStep | null>(startsOpen ? { mode: 'date' } : null);
   const date = getLocalDate(takenAtMs, timeZone);
   const time = getLocalTime(takenAtMs, timeZone);
 
@@ -50,8 +56,8 @@ export const WhenRow = memo(function WhenRow({ takenAtMs, error, onChange }: Whe
         <DateTimePickerPrompt
           mode="date"
           title={t('logForm.when.date')}
-          initialValue={date}
-          maximumDate={date > today ? date : today}
+          initialValue={date > today ? today : date}
+          maximumDate={today}
           onConfirm={(pickedDate) => setStep({ mode: 'time', pickedDate })}
           onCancel={() => setStep(null)}
         />

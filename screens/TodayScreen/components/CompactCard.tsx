@@ -16,6 +16,21 @@ import type { CompactText } from '../cardText';
 import { useIsNarrowLayout } from '../useIsNarrowLayout';
 import { SnoozeNote } from './SnoozeNote';
 
+const QUIET_APPEARANCE = {
+  fill: 'card',
+  tone: 'neutral',
+  lead: 'textSecondary',
+  button: 'tinted',
+} as const;
+
+const APPEARANCES = {
+  overdue: { fill: 'dangerTint', tone: 'danger', lead: 'danger', button: 'danger' },
+  dueNow: { fill: 'primaryTint', tone: 'primary', lead: 'primary', button: 'primary' },
+  unconfirmed: QUIET_APPEARANCE,
+  dueToday: QUIET_APPEARANCE,
+  dueLater: QUIET_APPEARANCE,
+} as const;
+
 type CompactCardProps = {
   item: DueItem | CompoundSummary;
   text: CompactText;
@@ -34,20 +49,21 @@ export const CompactCard = memo(function CompactCard({
   const isNarrow = useIsNarrowLayout();
   const dueItem = 'slot' in item ? item : null;
   const isOverdue = dueItem?.urgency === 'overdue';
+  const appearance = APPEARANCES[dueItem?.urgency ?? 'dueLater'];
   const name = formatCompoundName(item.compound);
 
   const logButton = (
     <Button
       label={t('today.card.logNow')}
       accessibilityLabel={t('today.card.logNowFor', { name })}
-      variant={isOverdue ? 'danger' : 'tinted'}
+      variant={appearance.button}
       isCompact
       onPress={() => onLog(item)}
     />
   );
 
   return (
-    <Card fill={isOverdue ? 'dangerTint' : 'card'} style={styles.card}>
+    <Card fill={appearance.fill} style={styles.card}>
       {dueItem && (
         <Touchable
           aria-label={t('today.card.moreActions', { name })}
@@ -59,8 +75,8 @@ export const CompactCard = memo(function CompactCard({
         <View style={styles.passive}>
           <IconTile
             icon={isOverdue ? CircleAlert : Syringe}
-            tone={isOverdue ? 'danger' : 'neutral'}
-            fill={isOverdue ? 'card' : undefined}
+            tone={appearance.tone}
+            fill={appearance.fill === 'card' ? undefined : 'card'}
           />
         </View>
         <View style={styles.content}>
@@ -70,10 +86,10 @@ export const CompactCard = memo(function CompactCard({
               {dueItem && (
                 <AppText
                   variant="caption"
-                  color={isOverdue ? 'danger' : 'textSecondary'}
-                  weight={isOverdue ? 'semibold' : 'regular'}
+                  color={appearance.lead}
+                  weight={appearance.fill === 'card' ? 'regular' : 'semibold'}
                 >
-                  {text.timing}
+                  {text.lead}
                 </AppText>
               )}
             </View>
@@ -87,7 +103,7 @@ export const CompactCard = memo(function CompactCard({
                 </AppText>
               )}
               <AppText variant="caption" color="textSecondary">
-                {text.lastLog}
+                {text.detail}
               </AppText>
             </View>
             <SnoozeNote text={text.snooze} />

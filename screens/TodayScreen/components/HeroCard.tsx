@@ -2,27 +2,31 @@ import isEqual from 'lodash/isEqual';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/content/AppText';
 import { Button } from '../../../components/controls/Button';
 import { Card } from '../../../components/layout/Card';
-import { Icon } from '../../../components/content/Icon';
-import { IconButton } from '../../../components/controls/IconButton';
 import type { DueItem } from '../../../domain/history/today';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { SIZES, SPACING } from '../../../theme/metrics';
+import { SPACING } from '../../../theme/metrics';
 import type { HeroText } from '../cardText';
+import { CardEyebrow, CardMenuButton } from './CardHeader';
 import { SiteSummary } from './SiteSummary';
 import { SnoozeNote } from './SnoozeNote';
 
-const QUIET_APPEARANCE = { accent: 'textSecondary', headline: 'title', button: 'tinted' } as const;
+const QUIET_APPEARANCE = {
+  fill: 'card',
+  accent: 'textSecondary',
+  headline: 'title',
+  button: 'tinted',
+} as const;
 
 const APPEARANCES = {
-  overdue: { accent: 'danger', headline: 'display', button: 'danger' },
-  dueToday: { accent: 'primary', headline: 'display', button: 'primary' },
+  overdue: { fill: 'dangerTint', accent: 'danger', headline: 'display', button: 'danger' },
+  dueNow: { fill: 'primaryTint', accent: 'primary', headline: 'display', button: 'primary' },
+  dueToday: { fill: 'card', accent: 'primary', headline: 'display', button: 'primary' },
   unconfirmed: QUIET_APPEARANCE,
   dueLater: QUIET_APPEARANCE,
 } as const;
@@ -37,19 +41,16 @@ type HeroCardProps = {
 /** Compares its props by value, because every minute tick rebuilds them. */
 export const HeroCard = memo(function HeroCard({ item, text, onLog, onOpenMenu }: HeroCardProps) {
   const { t, formatCompoundName } = useFormatter();
-  const { accent, headline, button } = APPEARANCES[item.urgency];
+  const { fill, accent, headline, button } = item.recentLog
+    ? QUIET_APPEARANCE
+    : APPEARANCES[item.urgency];
   const isOverdue = item.urgency === 'overdue';
   const name = formatCompoundName(item.compound);
 
   return (
-    <Card isHero fill={isOverdue ? 'dangerTint' : 'card'} style={styles.card}>
+    <Card isHero fill={fill} style={styles.card}>
       <View>
-        <View style={styles.dueLine}>
-          <Icon icon={isOverdue ? CircleAlert : Clock} color={accent} size={SIZES.smallIcon} />
-          <AppText variant="label" color={accent} style={styles.dueTime}>
-            {text.dueTime}
-          </AppText>
-        </View>
+        <CardEyebrow icon={isOverdue ? CircleAlert : Clock} color={accent} text={text.dueTime} />
         <AppText variant={headline} color={isOverdue ? 'danger' : 'text'} style={styles.headline}>
           {text.headline}
         </AppText>
@@ -61,7 +62,7 @@ export const HeroCard = memo(function HeroCard({ item, text, onLog, onOpenMenu }
         </AppText>
         <SnoozeNote text={text.snooze} />
       </View>
-      <SiteSummary nextSite={item.nextSite} lastLogText={text.lastLog} isOverdue={isOverdue} />
+      <SiteSummary nextSite={item.nextSite} lastLogText={text.lastLog} isOnTint={fill !== 'card'} />
       <Button
         label={t('today.card.logNow')}
         accessibilityLabel={t('today.card.logNowFor', { name })}
@@ -69,26 +70,12 @@ export const HeroCard = memo(function HeroCard({ item, text, onLog, onOpenMenu }
         variant={button}
         onPress={() => onLog(item)}
       />
-      <IconButton
-        icon={Ellipsis}
-        accessibilityLabel={t('today.card.moreActions', { name })}
-        isPlain
-        onPress={() => onOpenMenu(item)}
-        style={styles.menuButton}
-      />
+      <CardMenuButton name={name} onPress={() => onOpenMenu(item)} />
     </Card>
   );
 }, isEqual);
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  dueLine: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    marginRight: SIZES.touchTarget - SPACING.md,
-  },
-  dueTime: { flex: 1 },
   headline: { marginVertical: SPACING.xs },
-  menuButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 });

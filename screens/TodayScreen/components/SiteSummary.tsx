@@ -12,12 +12,12 @@ import { useIsNarrowLayout } from '../useIsNarrowLayout';
 /** The characters of both facts that fit side by side without a line break. */
 const MAX_SIDE_BY_SIDE_LENGTH = 33;
 
-type SiteSummaryProps = { nextSite: Site | null; lastLogText: string; isOverdue: boolean };
+type SiteSummaryProps = { nextSite: Site | null; lastLogText: string; isOnTint: boolean };
 
 export const SiteSummary = memo(function SiteSummary({
   nextSite,
   lastLogText,
-  isOverdue,
+  isOnTint,
 }: SiteSummaryProps) {
   const { t, formatSiteName } = useFormatter();
   const styles = useStyles();
@@ -26,7 +26,7 @@ export const SiteSummary = memo(function SiteSummary({
     useIsNarrowLayout() || siteName.length + lastLogText.length > MAX_SIDE_BY_SIDE_LENGTH;
   const lastLogAlignment = isStacked ? undefined : 'right';
   return (
-    <View style={[styles.summary, isOverdue && styles.overdueSummary]}>
+    <View style={[styles.summary, isOnTint && styles.summaryOnTint]}>
       <SiteThumbnail site={nextSite} />
       <View style={[styles.facts, !isStacked && styles.factColumns]}>
         <View accessible style={!isStacked && styles.nextSiteColumn}>
@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.background,
   },
-  overdueSummary: { backgroundColor: colors.card },
+  summaryOnTint: { backgroundColor: colors.card },
   facts: { flex: 1, gap: SPACING.xs },
   factColumns: {
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { SectionLabel } from '../../../components/layout/SectionLabel';
 import { TimelineRow } from '../../../components/timeline/TimelineRow';
 import { toSlotReference } from '../../../domain/schedules/slots';
+import { isOpen } from '../../../domain/schedules/slotStatus';
 import { type CompoundSummary, type DueItem, URGENCIES } from '../../../domain/history/today';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
@@ -18,6 +19,7 @@ import { CompactCard } from './CompactCard';
 import { HeroCard } from './HeroCard';
 import { NoPlanState } from './NoPlanState';
 import { NoticeBanner } from './NoticeBanner';
+import { QuestionCard } from './QuestionCard';
 import { VialReplacements } from './VialReplacements';
 import { VialWarnings } from './VialWarnings';
 
@@ -26,7 +28,7 @@ export function TodayOverview() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const plan = useTodayPlan();
-  const { getHeroText, getCompactText } = useCardText();
+  const { formatPlannedTime, getHeroText, getCompactText } = useCardText();
   const [firstNotice, ...otherNotices] = useAppState(useShallow(selectNotices));
   const [menu, setMenu] = useState<MenuState | null>(null);
   const [heroItem, ...compactItems] = plan.dueItems;
@@ -40,20 +42,25 @@ export function TodayOverview() {
       navigation.navigate('LogForm', {
         compoundId: item.compound.id,
         // The form matches an early log itself, since it may be an extra one.
-        ...('slot' in item && item.urgency === 'overdue' && { slot: toSlotReference(item.slot) }),
+        ...('slot' in item && isOpen(item.slot) && { slot: toSlotReference(item.slot) }),
       }),
     [navigation],
   );
   const cardCallbacks = { onLog: openLogForm, onOpenMenu: openMenu };
 
-  const renderCompactCard = (item: DueItem | CompoundSummary) => (
-    <CompactCard
-      key={item.compound.id}
-      item={item}
-      text={getCompactText(item)}
-      {...cardCallbacks}
-    />
-  );
+  function renderCard(item: DueItem | CompoundSummary) {
+    const { compound, question } = item;
+    if (question) {
+      const timing = 'slot' in item ? formatPlannedTime(item) : null;
+      return <QuestionCard key={compound.id} {...{ item, question, timing }} {...cardCallbacks} />;
+    }
+    if (item === heroItem) {
+      return <HeroCard item={heroItem} text={getHeroText(heroItem)} {...cardCallbacks} />;
+    }
+    return (
+      <CompactCard key={compound.id} item={item} text={getCompactText(item)} {...cardCallbacks} />
+    );
+  }
 
   return (
     <>
@@ -65,19 +72,17 @@ export function TodayOverview() {
           )}
         />
       )}
-      {heroItem && <HeroCard item={heroItem} text={getHeroText(heroItem)} {...cardCallbacks} />}
+      {heroItem && renderCard(heroItem)}
       {otherNotices.map((notice) => (
         <NoticeBanner key={notice} notice={notice} />
       ))}
       {!heroItem && <NoPlanState plan={plan} />}
       {URGENCIES.map((urgency) => (
         <Section key={urgency} label={t(`today.section.${urgency}`)}>
-          {compactItems.filter((item) => item.urgency === urgency).map(renderCompactCard)}
+          {compactItems.filter((item) => item.urgency === urgency).map(renderCard)}
         </Section>
       ))}
-      <Section label={t('today.section.asNeeded')}>
-        {plan.asNeededItems.map(renderCompactCard)}
-      </Section>
+      <Section label={t('today.section.asNeeded')}>{plan.asNeededItems.map(renderCard)}</Section>
       <VialWarnings />
       <VialReplacements />
       <Section label={t('today.section.soFar')}>

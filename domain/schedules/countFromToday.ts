@@ -1,0 +1,45 @@
+import minBy from 'lodash/minBy';
+
+import { MINUTES_PER_DAY } from '../../constants/time';
+import type { Schedule, Timing } from '../../types/schedule';
+import {
+  getLocalDate,
+  getLocalEpochDay,
+  getLocalTime,
+  resolveWallClock,
+  toMinuteOfDay,
+  toTimestamp,
+} from '../time/localTime';
+import { getTiming, getWeekdays } from './timing';
+
+/**
+ * The timing whose first slot lies one interval after the day of `takenAtMs`. Null where that is
+ * past the end date, or where weekdays, a cycle or a second time decide the slots.
+ */
+export function getTimingCountedFrom(
+  schedule: Schedule,
+  takenAtMs: number,
+  timeZone: string,
+): Timing | null {
+  if (getWeekdays(schedule) || schedule.cycle || schedule.secondReminderTime) return null;
+
+  const intervalMinutes = schedule.intervalHours * 60;
+  const reminderMinute = toMinuteOfDay(schedule.reminderTime);
+  const takenMinute = toMinuteOfDay(getLocalTime(takenAtMs, timeZone));
+  // A half-day interval alternates between two times of day, and the log stands for the nearer.
+  const plannedMinutes = [reminderMinute, (reminderMinute + intervalMinutes) % MINUTES_PER_DAY];
+  const startMinute =
+    minBy(plannedMinutes, (minute) => Math.abs(minute - takenMinute)) ?? reminderMinute;
+
+  const takenDay = getLocalEpochDay(takenAtMs, timeZone);
+  const anchorMs = resolveWallClock(takenDay, startMinute + intervalMinutes, timeZone);
+  if (schedule.endDate && getLocalDate(anchorMs, timeZone) > schedule.endDate) return null;
+
+  const keepsTime = (startMinute + intervalMinutes) % MINUTES_PER_DAY === reminderMinute;
+  return {
+    ...getTiming(schedule),
+    anchorAt: toTimestamp(anchorMs),
+    anchorTimeZone: timeZone,
+    reminderTime: keepsTime ? schedule.reminderTime : getLocalTime(anchorMs, timeZone),
+  };
+}

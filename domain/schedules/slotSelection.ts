@@ -1,0 +1,136 @@
+import type { InjectionLog } from '../../types/injectionLog';
+import type { Schedule, Timing } from '../../types/schedule';
+import type { SlotReference, TrackedSlot } from '../../types/slot';
+import type { SnoozedSlot } from '../../types/snoozedSlot';
+import { getReminderTimeMs } from '../reminders/reminderTime';
+import { getLocalDate, getToday } from '../time/localTime';
+import { getTimingCountedFrom } from './countFromToday';
+import { findFirst } from './sequence';
+import { type MatchRequest, matchLogToSlots, ON_TIME_TOLERANCE_MS } from './slotMatching';
+import { getSlotId, isSameSlot, toSlotReference } from './slots';
+import {
+  findNextSlot,
+  findTrackedSlot,
+  isOpen,
+  iteratePendingSlots,
+  type SlotContext,
+} from './slotStatus';
+
+/** One answer to "Which injection was this?", with what follows from it. */
+export type SlotAnswer = {
+  id: string;
+  /** With its current status. Null is an unscheduled log. */
+  slot: TrackedSlot | null;
+  /** The change that "Count from today" makes besides filling `slot`. */
+  restart: { schedule: Schedule; timing: Timing } | null;
+  nextReminderAtMs: number | null;
+  /** The open slot that turns missed, because a later one is filled. */
+  newlyMissedSlot: TrackedSlot | null;
+  /** The open slot that the answer leaves open. */
+  remainingSlot: TrackedSlot | null;
+};
+
+export type SlotSelection = {
+  /** Everything that the user may choose under "Counts for". */
+  answers: SlotAnswer[];
+  /** Null while the user has to decide, and for an edited log whose slot no longer exists. */
+  selectedAnswer: SlotAnswer | null;
+  /** What the log stores, unless `questionAnswers` has to be asked first. */
+  selectedSlot: SlotReference | null;
+  /** The answers of the question that has to precede saving. Null where none does. */
+  questionAnswers: SlotAnswer[] | null;
+  conflictingLog: InjectionLog | null;
+};
+
+type SelectionRequest = MatchRequest & {
+  snoozedSlots: SnoozedSlot[];
+  /** The user's choice. It lapses when it is no longer offered. */
+  answerId: string | null;
+};
+
+const UNSCHEDULED_ANSWER_ID = 'unscheduled';
+const RESTART_ANSWER_ID = 'restart';
+
+const getAnswerId = (slot: SlotReference | null) =>
+  slot ? getSlotId(slot) : UNSCHEDULED_ANSWER_ID;
+
+export const getAnswerSlot = ({ slot }: SlotAnswer) => slot && toSlotReference(slot);
+
+function createAnswer(
+  slot: TrackedSlot | null,
+  { schedules, snoozedSlots }: SelectionRequest,
+  context: SlotContext,
+): SlotAnswer {
+  const reference = slot && toSlotReference(slot);
+  const schedule = schedules.find(({ archivedAt }) => !archivedAt);
+  const findOtherPendingSlot = (isMatch: (other: TrackedSlot) => boolean) =>
+    findFirst(
+      schedule ? iteratePendingSlots(schedule, context) : [],
+      (other) => !isSameSlot(reference, toSlotReference(other)) && isMatch(other),
+    );
+  const turnsMissed = (other: TrackedSlot) =>
+    slot !== null && isOpen(other) && other.dueAtMs < slot.dueAtMs;
+
+  const firstSlot = findOtherPendingSlot(() => true);
+  const openSlot = firstSlot && isOpen(firstSlot) ? firstSlot : null;
+  const remindedSlot = findOtherPendingSlot(
+    (other) => !turnsMissed(other) && getReminderTimeMs(other, snoozedSlots) > context.nowMs,
+  );
+  return {
+    id: getAnswerId(reference),
+    slot: reference && (findTrackedSlot(schedules, reference, context) ?? slot),
+    restart: null,
+    nextReminderAtMs: remindedSlot && getReminderTimeMs(remindedSlot, snoozedSlots),
+    newlyMissedSlot: openSlot && turnsMissed(openSlot) ? openSlot : null,
+    remainingSlot: openSlot && !turnsMissed(openSlot) ? openSlot : null,
+  };
+}
+
+/** "Count from today", for a new log of today that is late, where it would move the next slot. */
+function findRestartAnswer(
+  slotAnswers: SlotAnswer[],
+  { schedules, takenAtMs, editedLog }: SelectionRequest,
+  context: SlotContext,
+): SlotAnswer | null {
+  if (editedLog || getLocalDate(takenAtMs, context.displayTimeZone) !== getToday(context)) {
+    return null;
+  }
+  const lateAnswer = slotAnswers.find(
+    ({ slot }) => slot && isOpen(slot) && takenAtMs > slot.dueAtMs + ON_TIME_TOLERANCE_MS,
+  );
+  const schedule = schedules.find(({ id }) => id === lateAnswer?.slot?.scheduleId);
+  const nextSlot = schedule && findNextSlot(schedule, context);
+  const timing = nextSlot && getTimingCountedFrom(schedule, takenAtMs, context.scheduleTimeZone);
+  if (!lateAnswer || !timing) return null;
+
+  const nextReminderAtMs = Date.parse(timing.anchorAt);
+  if (nextReminderAtMs === nextSlot.dueAtMs) return null;
+  return { ...lateAnswer, id: RESTART_ANSWER_ID, restart: { schedule, timing }, nextReminderAtMs };
+}
+
+/** What a log may count for, and what it does. `context.logIndex` must not hold the log itself. */
+export function selectSlot(request: SelectionRequest, context: SlotContext): SlotSelection {
+  const match = matchLogToSlots(request, context);
+  const slotAnswers = match.candidateSlots.map((slot) => createAnswer(slot, request, context));
+  const otherAnswers = [
+    findRestartAnswer(slotAnswers, request, context),
+    match.allowsUnscheduled ? createAnswer(null, request, context) : null,
+  ].filter((answer) => answer !== null);
+
+  const answers = [...slotAnswers, ...otherAnswers];
+  const findAnswer = (answerId: string | null) => answers.find(({ id }) => id === answerId);
+  const { matchedSlot, conflictingLog } = match;
+  const matchedAnswerId = matchedSlot === undefined ? null : getAnswerId(matchedSlot);
+  const selectedAnswer = findAnswer(request.answerId) ?? findAnswer(matchedAnswerId) ?? null;
+  const answersInRange = match.slotsInRange.flatMap(
+    (slot) => findAnswer(getAnswerId(toSlotReference(slot))) ?? [],
+  );
+  return {
+    answers,
+    selectedAnswer,
+    selectedSlot: selectedAnswer ? getAnswerSlot(selectedAnswer) : (matchedSlot ?? null),
+    questionAnswers:
+      selectedAnswer || matchedSlot !== undefined ? null : [...answersInRange, ...otherAnswers],
+    conflictingLog,
+  };
+}
