@@ -20,7 +20,7 @@ export function getTimingCountedFrom(
   schedule: Schedule,
   takenAtMs: number,
   timeZone: string,
-): Timing | null {
+): { timing: Timing; firstDueAtMs: number } | null {
   if (getWeekdays(schedule) || schedule.cycle || schedule.secondReminderTime) return null;
 
   const intervalMinutes = schedule.intervalHours * 60;
@@ -36,10 +36,11 @@ export function getTimingCountedFrom(
   if (schedule.endDate && getLocalDate(anchorMs, timeZone) > schedule.endDate) return null;
 
   const keepsTime = (startMinute + intervalMinutes) % MINUTES_PER_DAY === reminderMinute;
-  return {
+  const timing = {
     ...getTiming(schedule),
     anchorAt: toTimestamp(anchorMs),
     anchorTimeZone: timeZone,
     reminderTime: keepsTime ? schedule.reminderTime : getLocalTime(anchorMs, timeZone),
   };
+  return { timing, firstDueAtMs: anchorMs };
 }

@@ -115,8 +115,7 @@ export function matchLogToSlots(request: MatchRequest, currentContext: SlotConte
     slotsInRange,
     candidateSlots: listFillableSlots([
       ...slotsInRange,
-      // The slot before a break is offered only while it is in range.
-      previousSlot && !previousSlot.isLast && previousSlot,
+      previousSlot && takenAtMs < previousSlot.closesAtMs && previousSlot,
       nextUnloggedSlot,
     ]),
     matchedSlot,

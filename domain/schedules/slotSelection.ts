@@ -100,12 +100,14 @@ function findRestartAnswer(
   );
   const schedule = schedules.find(({ id }) => id === lateAnswer?.slot?.scheduleId);
   const nextSlot = schedule && findNextSlot(schedule, context);
-  const timing = nextSlot && getTimingCountedFrom(schedule, takenAtMs, context.scheduleTimeZone);
-  if (!lateAnswer || !timing) return null;
-
-  const nextReminderAtMs = Date.parse(timing.anchorAt);
-  if (nextReminderAtMs === nextSlot.dueAtMs) return null;
-  return { ...lateAnswer, id: RESTART_ANSWER_ID, restart: { schedule, timing }, nextReminderAtMs };
+  const counted = nextSlot && getTimingCountedFrom(schedule, takenAtMs, context.scheduleTimeZone);
+  if (!lateAnswer || !counted || counted.firstDueAtMs === nextSlot.dueAtMs) return null;
+  return {
+    ...lateAnswer,
+    id: RESTART_ANSWER_ID,
+    restart: { schedule, timing: counted.timing },
+    nextReminderAtMs: counted.firstDueAtMs,
+  };
 }
 
 /** What a log may count for, and what it does. `context.logIndex` must not hold the log itself. */

@@ -71,8 +71,8 @@ describe('CSV', () => {
 
   test('holds only the logs of the chosen compound', async () => {
     expect(await exportCsvRows(FIXTURE, { compoundId: 'bpc' })).toMatchObject([
-      { Amount: '250 µg', 'Counts for': '2027-01-04 (2)' },
-      { Amount: '2x125', 'Counts for': '2027-01-05 (2)' },
+      { Amount: '250 µg', Unit: '', 'Counts for': '2027-01-04 (2)' },
+      { Amount: '2x125', Unit: '', 'Counts for': '2027-01-05 (2)' },
     ]);
   });
 

@@ -3,6 +3,7 @@ import memoize from 'lodash/memoize';
 import { type CsvCell, serializeCsv, toOffsetTimestamp } from '../../domain/export/csv';
 import { formatDecimal } from '../../domain/input/decimal';
 import type { ExportRecords } from '../../domain/export/logExport';
+import { hasOwnUnit } from '../../domain/logs/amountUnit';
 import { getSlotDate } from '../../domain/schedules/slots';
 import type { FractionListener } from '../../domain/records/mapInChunks';
 import type { InjectionLog } from '../../types/injectionLog';
@@ -49,7 +50,7 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
     takenAt: (log) => toOffsetTimestamp(log.takenAt, timeZone),
     compoundId: (log) => getCompoundName(log.compoundId),
     amountText: (log) => log.amountText,
-    unit: (log) => formatUnit(log.unit),
+    unit: (log) => (hasOwnUnit(log.amountText) ? '' : formatUnit(log.unit)),
     amountMg: (log) => log.amountMg,
     concentrationMgPerMl: (log) => log.concentrationMgPerMl,
     volumeMl: (log) => log.volumeMl,
