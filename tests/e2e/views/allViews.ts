@@ -1,3 +1,4 @@
+import { CARD_STATE_VIEWS } from './cardStates';
 import { CONCENTRATION_VIEWS } from './concentration';
 import { DATA_FILE_VIEWS } from './dataFiles';
 import { HISTORY_VIEWS } from './history';
@@ -12,6 +13,7 @@ import { VIAL_VIEWS } from './vials';
 
 export const ALL_VIEWS = [
   ...TODAY_VIEWS,
+  ...CARD_STATE_VIEWS,
   ...LOG_FORM_VIEWS,
   ...HISTORY_VIEWS,
   ...SITES_VIEWS,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { tapExactButton, tapTab } from '../helpers/steps';
+import { tapButton, tapExactButton, tapTab } from '../helpers/steps';
 import type { View } from './view';
 
 const tapRadio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).tap();
@@ -49,6 +49,18 @@ export const ROUTINE_VIEWS: View[] = [
     },
   },
   { name: 'setup-timing', open: (page, t) => openSetup(page, t, 3) },
+  {
+    name: 'setup-injected-question',
+    async open(page, t) {
+      await openSetup(page, t, 3);
+      await tapButton(page, t('routines.timing.firstDate'));
+      await page.getByTestId('date-time-picker').fill('2027-01-11');
+      await tapExactButton(page, t('ui.done'));
+      await page.getByTestId('date-time-picker').waitFor({ state: 'detached' });
+      await tapExactButton(page, t('routines.setup.finish'));
+      await page.getByRole('alertdialog').waitFor();
+    },
+  },
   {
     name: 'setup-weekdays',
     async open(page, t) {
