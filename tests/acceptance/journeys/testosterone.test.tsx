@@ -30,6 +30,7 @@ async function logLateInjection(app: App): Promise<void> {
   await app.setTime('2027-01-10T09:00:00+01:00');
   await pressLogNow(COMPOUND_NAME);
   await saveAmount('100');
+  await pressButton(/^Thu 7 Jan, 20:00/);
 }
 
 async function changeTimeZone(app: App, timeZone: string): Promise<void> {
