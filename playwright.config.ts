@@ -1,7 +1,9 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { findChromium } from './scripts/chromium';
 
+const MAX_WORKER_COUNT = 4;
 const PREVIEW_PORT = process.env.PINWHEEL_PREVIEW_PORT ?? '8090';
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 const runningServerUrl = process.env.PINWHEEL_BASE_URL;
@@ -9,7 +11,7 @@ const runningServerUrl = process.env.PINWHEEL_BASE_URL;
 export default defineConfig({
   testDir: 'tests/e2e',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

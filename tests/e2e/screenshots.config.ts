@@ -7,6 +7,7 @@ export default defineConfig({
   testDir: '.',
   testMatch: 'captureScreenshots.ts',
   outputDir: '../../test-results',
+  use: { ...testConfig.use, reuseContext: true },
   projects: [
     { name: 'en', use: { locale: 'en-GB' } },
     { name: 'de', use: { locale: 'de-DE' } },
