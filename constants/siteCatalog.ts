@@ -1,4 +1,4 @@
-/** Built-in sites in their default rotation order. A location key is also the site's id. */
+/** Built-in sites in their list order. A location key is also the site's id. */
 export const SITE_LOCATION_KEYS = [
   'thigh-L',
   'thigh-R',
@@ -18,13 +18,14 @@ export const SITE_LOCATION_KEYS = [
   'upperArm-R',
 ] as const;
 
+/** A new routine's sites, by its route. */
 export const DEFAULT_SITE_IDS = {
-  oil: ['thigh-L', 'thigh-R'],
-  peptide: ['lowerAbdomen-L', 'lowerAbdomen-R'],
+  IM: ['thigh-L', 'thigh-R'],
+  SC: ['lowerAbdomen-L', 'lowerAbdomen-R'],
 } as const;
 
 /** The sites that a routine's form shows without opening the body diagram. */
 export const COMMON_SITE_IDS = {
-  oil: [...DEFAULT_SITE_IDS.oil, 'hip-L', 'hip-R', 'shoulder-L', 'shoulder-R'],
-  peptide: [...DEFAULT_SITE_IDS.peptide, 'upperAbdomen-L', 'upperAbdomen-R'],
+  IM: [...DEFAULT_SITE_IDS.IM, 'hip-L', 'hip-R', 'shoulder-L', 'shoulder-R'],
+  SC: [...DEFAULT_SITE_IDS.SC, 'upperAbdomen-L', 'upperAbdomen-R', 'thigh-L', 'thigh-R'],
 } as const;

@@ -41,7 +41,7 @@ declare global {
         | undefined;
       CompoundForm: { compoundId?: string } | undefined;
       ScheduleForm: ScheduleFormParams;
-      SiteForm: { siteId?: string } | undefined;
+      SiteForm: { siteId?: string; compoundId?: string } | undefined;
       VialForm: VialFormParams;
       VialCorrection: { vialId: string };
       Reminders: undefined;

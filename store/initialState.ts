@@ -1,13 +1,13 @@
 import { DEFAULT_SETTINGS } from '../constants/defaultSettings';
 import { createLogIndex } from '../domain/logs/logIndex';
 import { mapCollections } from '../domain/records/collections';
-import { addMissingBuiltInSites } from '../domain/sites/rotation';
+import { addMissingBuiltInSites } from '../domain/sites/siteCatalog';
 import type { AppServices } from '../services/appServices';
 import type { AppState, LoadedRecords } from './appState';
 
 export const createEmptyRecords = (): LoadedRecords => ({
   ...mapCollections(() => []),
-  sites: addMissingBuiltInSites([], []),
+  sites: addMissingBuiltInSites([]),
   settings: DEFAULT_SETTINGS,
   logIndex: createLogIndex([]),
   pages: [],

@@ -61,9 +61,7 @@ describe.each([
     const compound = state.compounds.find(({ id }) => id === compoundId);
 
     expect(suggestSite(compound, state).id).toBe(nextSiteId);
-    expect(listRotationSites(compound, state.sites, state.compounds).map(({ id }) => id)).toEqual(
-      siteIds,
-    );
+    expect(listRotationSites(compound, state.sites).map(({ id }) => id)).toEqual(siteIds);
   });
 
   test('has the same history', async () => {

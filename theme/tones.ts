@@ -1,8 +1,9 @@
 import { createContext, use } from 'react';
 
+import type { RoutineColor } from '../constants/routineColors';
 import type { ColorToken } from './colors';
 
-export type Tone = 'neutral' | 'primary' | 'warning' | 'danger';
+export type Tone = 'neutral' | 'primary' | 'warning' | 'danger' | RoutineColor;
 
 /** The fill that stands out from the enclosing surface: `card` on a panel, otherwise `panel`. */
 export const NeutralFillContext = createContext<'card' | 'panel'>('panel');

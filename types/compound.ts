@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { MAX_AMOUNT_LENGTH, MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../constants/limits';
 import { PRESET_KEYS } from '../constants/presets';
+import { ROUTINE_COLORS } from '../constants/routineColors';
 import { createTextSchema, IdSchema, PositiveNumberSchema, TimestampSchema } from './fields';
 
 export const RouteSchema = v.picklist(['IM', 'SC']);
@@ -19,14 +20,23 @@ export const CompoundSchema = v.object({
   defaultUnit: createTextSchema(MAX_UNIT_LENGTH),
   defaultRoute: v.nullable(RouteSchema),
   defaultSyringeMl: v.nullable(SyringeMlSchema),
+  /** The rotation in its order, resting sites included. */
   siteIds: v.array(IdSchema),
+  /** Those of `siteIds` that the suggestion passes over. */
+  restingSiteIds: v.array(IdSchema),
+  color: v.picklist(ROUTINE_COLORS),
   createdAt: TimestampSchema,
   archivedAt: v.nullable(TimestampSchema),
   updatedAt: TimestampSchema,
 });
 
 export type Compound = v.InferOutput<typeof CompoundSchema>;
-export type CompoundInput = Omit<Compound, 'createdAt' | 'archivedAt' | 'updatedAt'>;
+/** A null `color` is the next one in turn. */
+export type CompoundInput = Omit<
+  Compound,
+  'restingSiteIds' | 'color' | 'createdAt' | 'archivedAt' | 'updatedAt'
+> & { color: Compound['color'] | null };
+export type Rotation = Pick<Compound, 'siteIds' | 'restingSiteIds'>;
 export type CompoundKind = Compound['kind'];
 export type PresetKey = NonNullable<Compound['presetKey']>;
 export type InjectionRoute = v.InferOutput<typeof RouteSchema>;

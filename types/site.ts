@@ -9,7 +9,7 @@ export const SiteSchema = v.object({
   /** Empty for a built-in site, whose name is the translation of `locationKey`. */
   name: createTextSchema(MAX_NAME_LENGTH),
   side: v.nullable(v.picklist(['L', 'R'])),
-  enabled: v.boolean(),
+  /** The position in lists of all sites. A rotation has its own order, in its compound. */
   order: CountSchema,
   locationKey: v.nullable(v.picklist(SITE_LOCATION_KEYS)),
   archivedAt: v.nullable(TimestampSchema),

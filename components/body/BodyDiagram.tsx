@@ -16,8 +16,9 @@ import {
   findNearestSite,
   SITE_POSITIONS,
 } from './bodyGeometry';
+import type { BodyMarker } from './bodyMarkers';
 import { DETAIL_PATHS, OUTLINE_PATH } from './bodyPaths';
-import { type BodyMarker, SiteMarker } from './SiteMarker';
+import { SiteMarker } from './SiteMarker';
 
 const DEFAULT_HEIGHT = 350;
 const FADE_START_Y = 340;

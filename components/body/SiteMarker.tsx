@@ -1,68 +1,85 @@
+import { useTranslation } from 'react-i18next';
 import { Circle, G, Path, Text } from 'react-native-svg';
 
+import type { ColorToken } from '../../theme/colors';
 import { useTheme } from '../../theme/themeContext';
 import { FONT_FAMILIES } from '../../theme/typography';
-import type { SiteLocationKey } from '../../types/site';
 import { SITE_POSITIONS } from './bodyGeometry';
+import { type BodyMarker, MARKER_COLORS } from './bodyMarkers';
 
-export type BodyMarker = {
-  siteId: string;
-  locationKey: SiteLocationKey;
-  /** `dashed` is a small ring, `outlined` a large one, `selected` filled, `next` filled with a halo. */
-  variant: 'dashed' | 'outlined' | 'selected' | 'next';
-  /** The position in the rotation. Without one, a selected marker shows a check mark. */
-  number?: number;
-};
+/** The largest count that fits the marker together with its unit. */
+const MAX_DAY_COUNT = 99;
+const CHECK_PATH = 'M-3.5 0.3l2.4 2.4L3.5 -2.4';
+const PAUSE_PATH = 'M-1.8 -2.6v5.2M1.8 -2.6v5.2';
 
-export function SiteMarker({ locationKey, variant, number }: BodyMarker) {
+export function SiteMarker({
+  locationKey,
+  variant,
+  daysSinceUse,
+  isResting,
+  isChecked,
+}: BodyMarker) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { x, y } = SITE_POSITIONS[locationKey];
 
-  if (variant === 'dashed') {
-    return (
-      <Circle
-        cx={x}
-        cy={y}
-        r={7.5}
-        fill="none"
-        stroke={colors.textSecondary}
-        strokeWidth={1.2}
-        strokeDasharray="2.6 2.6"
-      />
-    );
+  function formatDayCount(): string {
+    if (daysSinceUse === null) return '–';
+    if (daysSinceUse > MAX_DAY_COUNT) return `${MAX_DAY_COUNT}+`;
+    return t('sites.shortDayCount', { days: daysSinceUse });
   }
 
-  const isFilled = variant !== 'outlined';
   return (
     <G transform={`translate(${x} ${y})`}>
-      {variant === 'next' && <Circle r={21} fill={colors.primary} fillOpacity={0.2} />}
-      <Circle
-        r={13}
-        fill={isFilled ? colors.primary : colors.card}
-        stroke={isFilled ? colors.card : colors.primary}
-        strokeWidth={1.8}
-      />
-      {number !== undefined && (
-        <Text
-          y={4.5}
-          textAnchor="middle"
-          fontFamily={FONT_FAMILIES.bold}
-          fontSize={13}
-          fill={isFilled ? colors.onPrimary : colors.primary}
-        >
-          {number}
-        </Text>
+      {variant === 'next' && (
+        <Circle r={21} fill={colors.background} stroke={colors.primary} strokeWidth={2} />
       )}
-      {number === undefined && variant === 'selected' && (
-        <Path
-          d="M-5 0.5l3.5 3.5L5 -3.5"
+      {variant === 'inactive' ? (
+        <Circle
+          r={7.5}
           fill="none"
-          stroke={colors.onPrimary}
-          strokeWidth={2.2}
-          strokeLinecap="round"
-          strokeLinejoin="round"
+          stroke={colors.textSecondary}
+          strokeWidth={1.2}
+          strokeDasharray="2.6 2.6"
         />
+      ) : (
+        <>
+          <Circle
+            r={17}
+            fill={colors[MARKER_COLORS[variant].fill]}
+            stroke={colors[MARKER_COLORS[variant].stroke]}
+            strokeWidth={1.4}
+          />
+          <Text
+            y={4.5}
+            textAnchor="middle"
+            fontFamily={FONT_FAMILIES.bold}
+            fontSize={12.5}
+            fill={colors[MARKER_COLORS[variant].text]}
+          >
+            {formatDayCount()}
+          </Text>
+        </>
       )}
+      {isResting && <MarkerBadge x={-13} path={PAUSE_PATH} fill="textSecondary" />}
+      {isChecked && <MarkerBadge x={13} path={CHECK_PATH} fill="text" />}
+    </G>
+  );
+}
+
+function MarkerBadge({ x, path, fill }: { x: number; path: string; fill: ColorToken }) {
+  const { colors } = useTheme();
+  return (
+    <G transform={`translate(${x} -14)`}>
+      <Circle r={8} fill={colors[fill]} stroke={colors.card} strokeWidth={1.5} />
+      <Path
+        d={path}
+        fill="none"
+        stroke={colors.card}
+        strokeWidth={1.8}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
     </G>
   );
 }

@@ -1,24 +1,36 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listOrderedSites } from '../../domain/sites/rotation';
+import type { LogIndex } from '../../domain/logs/logIndex';
+import { isSiteResting } from '../../domain/sites/rotation';
+import type { SiteSummary } from '../../domain/sites/siteList';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useSiteGroups } from '../../hooks/useSiteGroups';
 import { SPACING } from '../../theme/metrics';
+import type { Compound } from '../../types/compound';
 import type { Site } from '../../types/site';
+import { joinDetails } from '../../utils/format/joinDetails';
 import { Chip } from '../controls/Chip';
 import { BodyDiagram } from './BodyDiagram';
 import { type BodyView, SITE_POSITIONS } from './bodyGeometry';
+import { type BodyMarker, listBodyMarkers } from './bodyMarkers';
 import { BodyViewControl } from './BodyViewControl';
-import type { BodyMarker } from './SiteMarker';
+import { MarkerLegend } from './MarkerLegend';
 
-const DIAGRAM_HEIGHT = 300;
+const DIAGRAM_HEIGHT = 320;
 
-type SitePickerProps = {
+export type SitePickerContext = {
+  /** The routine that the choice is for. Null for one that is not saved yet. */
+  compound: Compound | null;
+  /** Replaces the stored logs. */
+  logIndex?: LogIndex;
+  showsNextSite?: boolean;
+};
+
+type SitePickerProps = SitePickerContext & {
   isMultiple: boolean;
   selectedSiteIds: readonly string[];
-  nextSiteId?: string | null;
   onPressSite(siteId: string): void;
   onPressNoSite?(): void;
 };
@@ -26,36 +38,55 @@ type SitePickerProps = {
 const getSiteView = (site: Site | undefined): BodyView | null =>
   site?.locationKey ? SITE_POSITIONS[site.locationKey].view : null;
 
+/** The sites of the routine come first. */
+function usePickerSummaries({ compound, logIndex, showsNextSite }: SitePickerContext) {
+  const compounds = useAppState((state) => state.compounds);
+  const { rotation, others } = useSiteGroups(compound, logIndex);
+  return [...rotation, ...others].map((summary) => ({
+    ...summary,
+    nextCompounds: showsNextSite ? summary.nextCompounds : [],
+    isResting: isSiteResting(compound, summary.site.id, compounds),
+  }));
+}
+
 /** The diagram, with its sites repeated as chips for screen readers and the user's own sites added. */
 export function SitePicker({
   isMultiple,
   selectedSiteIds,
-  nextSiteId,
   onPressSite,
   onPressNoSite,
+  ...context
 }: SitePickerProps) {
-  const { t } = useTranslation();
-  const { formatSiteName } = useFormatter();
-  const sites = listOrderedSites(useAppState((state) => state.sites));
-  const isSelected = (site: Site) => selectedSiteIds.includes(site.id);
-  const [view, setView] = useState(getSiteView(sites.find(isSelected)) ?? 'front');
-  const visibleSites = sites.filter((site) => (getSiteView(site) ?? view) === view);
+  const { t, formatSiteName } = useFormatter();
+  const summaries = usePickerSummaries(context);
+  const isSelected = ({ site }: SiteSummary) => selectedSiteIds.includes(site.id);
+  const [view, setView] = useState(getSiteView(summaries.find(isSelected)?.site) ?? 'front');
 
-  function getMarkerVariant(site: Site): BodyMarker['variant'] {
-    if (isSelected(site)) return 'selected';
-    return site.id === nextSiteId ? 'outlined' : 'dashed';
-  }
+  const markers = listBodyMarkers(summaries).map((marker): BodyMarker => {
+    if (!selectedSiteIds.includes(marker.siteId)) return marker;
+    const keepsVariant = !isMultiple && marker.variant !== 'inactive';
+    return { ...marker, variant: keepsVariant ? marker.variant : 'selected', isChecked: true };
+  });
 
-  function getChipLabel(site: Site): string {
+  function getChipLabels({ site, daysSinceUse, nextCompounds, isResting }: SiteSummary) {
     const name = formatSiteName(site);
-    return site.id === nextSiteId ? t('ui.sitePicker.nextSite', { name }) : name;
+    const showsDays = !isMultiple && daysSinceUse !== null;
+    const state = isResting
+      ? t('sites.spoken.resting')
+      : nextCompounds.length > 0 && t('sites.spoken.next');
+    return {
+      label: joinDetails([
+        name,
+        showsDays && t('sites.shortDayCount', { days: daysSinceUse }),
+        state,
+      ]),
+      accessibilityLabel: joinDetails([
+        name,
+        showsDays && t('format.daysAgo', { count: daysSinceUse }),
+        state,
+      ]),
+    };
   }
-
-  const markers = sites.flatMap((site) =>
-    site.locationKey
-      ? { siteId: site.id, locationKey: site.locationKey, variant: getMarkerVariant(site) }
-      : [],
-  );
 
   return (
     <>
@@ -66,20 +97,23 @@ export function SitePicker({
         onSelectSite={onPressSite}
         height={DIAGRAM_HEIGHT}
       />
+      <MarkerLegend markers={markers} />
       <View
         role={isMultiple ? 'group' : 'radiogroup'}
         aria-label={t('ui.sitePicker.sites')}
         style={styles.chips}
       >
-        {visibleSites.map((site) => (
-          <Chip
-            key={site.id}
-            role={isMultiple ? 'checkbox' : 'radio'}
-            label={getChipLabel(site)}
-            isSelected={isSelected(site)}
-            onPress={() => onPressSite(site.id)}
-          />
-        ))}
+        {summaries
+          .filter(({ site }) => (getSiteView(site) ?? view) === view)
+          .map((summary) => (
+            <Chip
+              key={summary.site.id}
+              role={isMultiple ? 'checkbox' : 'radio'}
+              {...getChipLabels(summary)}
+              isSelected={isSelected(summary)}
+              onPress={() => onPressSite(summary.site.id)}
+            />
+          ))}
         {onPressNoSite && (
           <Chip
             role="radio"

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -19,6 +19,9 @@ type DayCellProps = {
   isToday: boolean;
   weekdayLabel?: string;
   onPress(date: LocalDate): void;
+  /** Drawn below the status. `accessibilityDetail` says the same in words. */
+  children?: ReactNode;
+  accessibilityDetail?: string;
 };
 
 export const DayCell = memo(function DayCell({
@@ -29,6 +32,8 @@ export const DayCell = memo(function DayCell({
   isToday,
   weekdayLabel,
   onPress,
+  children,
+  accessibilityDetail,
 }: DayCellProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -37,6 +42,7 @@ export const DayCell = memo(function DayCell({
     accessibilityLabel,
     isToday && t('ui.tabs.today'),
     status && t(`ui.dayStatus.${status}`),
+    accessibilityDetail,
   ];
   return (
     <Touchable
@@ -68,6 +74,7 @@ export const DayCell = memo(function DayCell({
         {dayOfMonth}
       </AppText>
       <DayStatusMark status={status} />
+      {children}
     </Touchable>
   );
 });

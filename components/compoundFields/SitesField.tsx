@@ -2,33 +2,41 @@ import union from 'lodash/union';
 import { useState } from 'react';
 
 import { COMMON_SITE_IDS } from '../../constants/siteCatalog';
-import { listOrderedSites } from '../../domain/sites/rotation';
+import { getDraftRoute, getDraftSiteIds } from '../../domain/compounds/compoundDraft';
+import { isSiteResting } from '../../domain/sites/rotation';
+import { listOrderedSites } from '../../domain/sites/siteCatalog';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { CompoundKind } from '../../types/compound';
+import { findById } from '../../store/recordLists';
+import { joinDetails } from '../../utils/format/joinDetails';
 import { MultiSitePickerSheet } from '../body/SitePickerSheet';
+import { Note } from '../content/Note';
 import { Chip } from '../controls/Chip';
 import { MultiChipGroup } from '../controls/ChipGroup';
-import { Note } from '../content/Note';
 import { SectionLabel } from '../layout/SectionLabel';
+import type { CompoundDraftState } from './useCompoundDraft';
 
-type SitesFieldProps = {
-  kind: CompoundKind;
-  siteIds: string[];
-  onChange(siteIds: string[]): void;
-};
-
-export function SitesField({ kind, siteIds, onChange }: SitesFieldProps) {
+export function SitesField({ state }: { state: CompoundDraftState }) {
   const { t, formatSiteName } = useFormatter();
-  const sites = useAppState((state) => state.sites);
+  const sites = listOrderedSites(useAppState((appState) => appState.sites));
+  const compounds = useAppState((appState) => appState.compounds);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // A deselected site keeps its chip, so that the others do not move under the finger.
   const [formerSiteIds, setFormerSiteIds] = useState<string[]>([]);
-  const visibleSiteIds = union(COMMON_SITE_IDS[kind], formerSiteIds, siteIds);
+
+  const compound = findById(compounds, state.id) ?? null;
+  const siteIds = getDraftSiteIds(state.draft);
+  const commonSiteIds = COMMON_SITE_IDS[getDraftRoute(state.draft)];
+  const visibleSites = union(commonSiteIds, formerSiteIds, siteIds).flatMap(
+    (siteId) => findById(sites, siteId) ?? [],
+  );
+
+  const selectSites = (selectedSiteIds: string[]) =>
+    state.updateDraft({ siteIds: selectedSiteIds });
 
   function handleChipChange(selectedSiteIds: string[]) {
     setFormerSiteIds(union(formerSiteIds, siteIds));
-    onChange(selectedSiteIds);
+    selectSites(selectedSiteIds);
   }
 
   return (
@@ -36,21 +44,28 @@ export function SitesField({ kind, siteIds, onChange }: SitesFieldProps) {
       <SectionLabel label={t('routines.sites.label')} />
       <MultiChipGroup
         accessibilityLabel={t('routines.sites.label')}
-        options={listOrderedSites(sites)
-          .filter(({ id }) => visibleSiteIds.includes(id))
-          .map((site) => ({ value: site.id, label: formatSiteName(site) }))}
+        options={visibleSites.map((site) => ({
+          value: site.id,
+          label: joinDetails([
+            formatSiteName(site),
+            isSiteResting(compound, site.id, compounds) && t('sites.spoken.resting'),
+          ]),
+        }))}
         values={siteIds}
         onChange={handleChipChange}
       >
         <Chip label={t('routines.sites.all')} onPress={() => setIsPickerOpen(true)} />
       </MultiChipGroup>
-      {siteIds.length === 0 && <Note text={t('routines.sites.noneChosen')} />}
+      {!sites.some(({ id }) => siteIds.includes(id)) && (
+        <Note text={t('routines.sites.noneChosen')} />
+      )}
       <MultiSitePickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         title={t('routines.sites.label')}
+        compound={compound}
         siteIds={siteIds}
-        onChange={onChange}
+        onChange={selectSites}
       />
     </>
   );

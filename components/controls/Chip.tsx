@@ -1,9 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
 
+import type { ColorToken } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { SIZES, SPACING } from '../../theme/metrics';
+import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { useNeutralFill } from '../../theme/tones';
 import { AppText } from '../content/AppText';
+import { ColorDot } from '../content/ColorDot';
 import { Icon } from '../content/Icon';
 import { Touchable } from './Touchable';
 
@@ -19,6 +22,7 @@ type ChipProps = {
   role?: keyof typeof SELECTED_COLORS;
   isSelected?: boolean;
   accessibilityLabel?: string;
+  dotColor?: ColorToken;
 };
 
 export function Chip({
@@ -27,6 +31,7 @@ export function Chip({
   role = 'button',
   isSelected = false,
   accessibilityLabel,
+  dotColor,
 }: ChipProps) {
   const styles = useStyles();
   const neutralFill = useNeutralFill();
@@ -42,6 +47,11 @@ export function Chip({
     >
       {isSelected && role === 'checkbox' && (
         <Icon icon={Check} color={foreground} size={SIZES.smallIcon} strokeWidth={2.5} />
+      )}
+      {dotColor && (
+        <View style={styles.dot}>
+          <ColorDot color={dotColor} />
+        </View>
       )}
       <AppText
         variant="label"
@@ -71,5 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.transparent,
   },
   selected: { borderColor: colors.primary },
+  // The ring keeps the dot visible on a selected chip of the same colour.
+  dot: { padding: 2, borderRadius: RADIUS.pill, backgroundColor: colors.card },
   label: { flexShrink: 1 },
 }));

@@ -19,6 +19,7 @@ export function ChipGroup<Value extends string | number | null>({
           key={String(option.value)}
           role="radio"
           label={option.label}
+          dotColor={option.dotColor}
           accessibilityLabel={option.accessibilityLabel}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
@@ -51,6 +52,7 @@ export function MultiChipGroup<Value extends string | number>({
           key={option.value}
           role="checkbox"
           label={option.label}
+          dotColor={option.dotColor}
           accessibilityLabel={option.accessibilityLabel}
           isSelected={values.includes(option.value)}
           onPress={() => onChange(xor(values, [option.value]))}

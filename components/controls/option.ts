@@ -1,4 +1,12 @@
-export type Option<Value> = { value: Value; label: string; accessibilityLabel?: string };
+import type { ColorToken } from '../../theme/colors';
+
+export type Option<Value> = {
+  value: Value;
+  label: string;
+  accessibilityLabel?: string;
+  /** Shown by chips only. */
+  dotColor?: ColorToken;
+};
 
 /** The props of a control that selects one of `options`. */
 export type SingleChoiceProps<Value> = {

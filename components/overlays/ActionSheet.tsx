@@ -26,15 +26,24 @@ type ActionSheetProps = {
   title: string;
   subtitle?: string;
   icon?: IconComponent;
+  iconTone?: Tone;
   actions: readonly SheetAction[];
 };
 
-export function ActionSheet({ isOpen, onClose, title, subtitle, icon, actions }: ActionSheetProps) {
+export function ActionSheet({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  icon,
+  iconTone = 'primary',
+  actions,
+}: ActionSheetProps) {
   const hasRoomForIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title} isTitleHidden>
       <View style={styles.header}>
-        {icon && hasRoomForIcon && <IconTile icon={icon} tone="primary" size="large" />}
+        {icon && hasRoomForIcon && <IconTile icon={icon} tone={iconTone} size="large" />}
         <View>
           <AppText role="heading" variant="heading" align="center">
             {title}

@@ -21,6 +21,8 @@ export const buildHormone = (fields: Partial<Compound> = {}): Compound => ({
   defaultRoute: 'IM',
   defaultSyringeMl: 1,
   siteIds: ['thigh-L', 'thigh-R'],
+  restingSiteIds: [],
+  color: 'green',
   createdAt: CREATED_AT,
   archivedAt: null,
   updatedAt: CREATED_AT,
@@ -37,6 +39,7 @@ export const buildPeptide = (fields: Partial<Compound> = {}): Compound =>
     defaultRoute: null,
     defaultSyringeMl: null,
     siteIds: ['lowerAbdomen-L', 'lowerAbdomen-R'],
+    color: 'violet',
     ...fields,
   });
 

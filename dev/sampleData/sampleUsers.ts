@@ -37,7 +37,7 @@ const listPeptideRoutines = (startedDaysAgo: number): SampleRoutine[] => [
     dosesPerVial: 40,
   },
   {
-    compound: buildBellyPeptide('ipamorelin', 'Ipamorelin', '200', 'mcg'),
+    compound: { ...buildBellyPeptide('ipamorelin', 'Ipamorelin', '200', 'mcg'), color: 'teal' },
     timing: {
       ...DAILY,
       reminderTime: '22:00',
@@ -47,11 +47,11 @@ const listPeptideRoutines = (startedDaysAgo: number): SampleRoutine[] => [
     dosesPerVial: 25,
   },
   {
-    compound: buildBellyPeptide('tb', 'TB-500', '2', 'mg'),
+    compound: { ...buildBellyPeptide('tb', 'TB-500', '2', 'mg'), color: 'pink' },
     timing: { reminderTime: '09:00', startedDaysAgo: startedDaysAgo - 2 },
     dosesPerVial: 10,
   },
-  { compound: buildBellyPeptide('pt', 'PT-141', '', 'mg'), timing: null },
+  { compound: { ...buildBellyPeptide('pt', 'PT-141', '', 'mg'), color: 'blue' }, timing: null },
 ];
 
 export const createHormoneUser = (clock: Clock) => generateRecords([TESTOSTERONE], clock);

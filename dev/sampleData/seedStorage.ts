@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS } from '../../constants/defaultSettings';
 import { COLLECTION_NAMES, type Collections } from '../../domain/records/collections';
-import { addMissingBuiltInSites } from '../../domain/sites/rotation';
+import { addMissingBuiltInSites } from '../../domain/sites/siteCatalog';
 import type { KeyValueStorage } from '../../services/storage';
 import { createPages, getKeyOfPage } from '../../store/persistence/pages';
 import { getPageKey } from '../../store/persistence/storageKeys';
@@ -23,9 +23,7 @@ export async function seedStorage(storage: KeyValueStorage, records: SampleRecor
   };
   await storage.writeValue(settingsKey, encodeValue([nextSettings]));
 
-  if (collections.compounds) {
-    collections.sites = addMissingBuiltInSites(collections.sites ?? [], collections.compounds);
-  }
+  if (collections.compounds) collections.sites = addMissingBuiltInSites(collections.sites ?? []);
   for (const name of COLLECTION_NAMES) {
     const collection = collections[name];
     if (collection?.length === 0) await storage.writeValue(getPageKey(name), encodeValue([]));

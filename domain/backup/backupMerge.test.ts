@@ -9,7 +9,8 @@ import { BACKUP } from '../../tests/helpers/backupFixture';
 import type { LocalRecords } from './backup';
 import { mergeBackup } from './backupMerge';
 import { mapCollections } from '../records/collections';
-import { addMissingBuiltInSites, listRotationSites } from '../sites/rotation';
+import { listRotationSites } from '../sites/rotation';
+import { addMissingBuiltInSites } from '../sites/siteCatalog';
 import { listSlots } from '../schedules/slots';
 
 const TESTOSTERONE_SCHEDULE_ID = '00000000-0000-4000-8000-000000000001';
@@ -19,7 +20,7 @@ const OTHER_SCHEDULE = buildSchedule({}, { id: 'other-schedule', compoundId: 'ot
 function mergeIntoPhone(records: Partial<LocalRecords>, backup = BACKUP) {
   const phone = {
     ...mapCollections(() => []),
-    sites: addMissingBuiltInSites([], records.compounds ?? []),
+    sites: addMissingBuiltInSites([]),
     settings: DEFAULT_SETTINGS,
     nowMs: Date.parse('2027-02-01T12:00:00Z'),
     displayTimeZone: 'Europe/Berlin',
@@ -44,7 +45,7 @@ describe('on a phone without compounds', () => {
     expect(mergeIntoPhone({}).sites).toEqual(BACKUP.sites);
   });
 
-  test('keeps a site that only the phone has, at the end of the rotation', () => {
+  test('keeps a site that only the phone has, at the end of the list', () => {
     const ownSite = { ...BACKUP.sites[0]!, id: 'own', name: 'Forearm', locationKey: null };
     expect(mergeIntoPhone({ sites: [ownSite] }).sites.at(-1)).toMatchObject({
       id: 'own',
@@ -85,7 +86,7 @@ describe('on a phone with compounds', () => {
   test('gives an added compound its built-in and own sites, without the deleted one', () => {
     const { compounds, sites } = mergeIntoPhone({ compounds: [OTHER_COMPOUND] });
     const compound = compounds.find(({ id }) => id === 'bpc')!;
-    expect(listRotationSites(compound, sites, compounds).map(({ id }) => id)).toEqual([
+    expect(listRotationSites(compound, sites).map(({ id }) => id)).toEqual([
       'lowerAbdomen-L',
       'lowerAbdomen-R',
       'site-calf',
@@ -93,8 +94,8 @@ describe('on a phone with compounds', () => {
   });
 
   test('leaves the rotation of a compound on the phone as it was', () => {
-    const { compounds, sites } = mergeIntoPhone({ compounds: [OTHER_COMPOUND] });
-    expect(listRotationSites(OTHER_COMPOUND, sites, compounds)).toMatchObject([{ id: 'flank-L' }]);
+    const { compounds } = mergeIntoPhone({ compounds: [OTHER_COMPOUND] });
+    expect(compounds[0]).toEqual(OTHER_COMPOUND);
   });
 
   test('adds schedules as active while the schedule of the phone is paused', () => {

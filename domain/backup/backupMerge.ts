@@ -16,7 +16,7 @@ import { getLocalDate, getToday } from '../time/localTime';
 import { createLogIndex } from '../logs/logIndex';
 import { COLLECTIONS, type Collections, mapCollections } from '../records/collections';
 import { addPlaceholderCompounds, isPlaceholderCompound } from '../compounds/placeholderCompounds';
-import { applySiteSelection, getNextSiteOrder } from '../sites/rotation';
+import { getNextSiteOrder } from '../sites/siteCatalog';
 import { archiveSchedule, pauseSchedule } from '../schedules/scheduleRevision';
 import { getLogSlot, getSlotId } from '../schedules/slots';
 import type { SlotContext } from '../schedules/slotStatus';
@@ -66,21 +66,17 @@ export function planRestore(local: LocalState, backup: Backup) {
 
 type RestorePlan = ReturnType<typeof planRestore>;
 
-/** Puts the sites of `otherSites` that `sites` lacks at the end of the rotation. */
+/** Puts the sites of `otherSites` that `sites` lacks at the end of the list. */
 function appendSites(sites: Site[], otherSites: Site[]): Site[] {
   const firstOrder = getNextSiteOrder(sites);
   const addedSites = sortBy(differenceBy(otherSites, sites, 'id'), 'order');
   return [...sites, ...addedSites.map((site, index) => ({ ...site, order: firstOrder + index }))];
 }
 
-function mergeSites(local: LocalRecords, backup: Backup, plan: RestorePlan): Site[] {
-  if (plan.adoptsPreferences) return appendSites(backup.sites, local.sites);
-  const selectedSiteIds = plan.missingRecords.compounds
-    .flatMap((compound) => (compound.archivedAt ? [] : compound.siteIds))
-    .filter((siteId) => backup.sites.some(({ id, enabled }) => id === siteId && enabled));
-  const sites = appendSites(local.sites, backup.sites);
-  return applySiteSelection(sites, { selectedSiteIds, releasedSiteIds: [] }, []);
-}
+const mergeSites = (local: LocalRecords, backup: Backup, plan: RestorePlan): Site[] =>
+  plan.adoptsPreferences
+    ? appendSites(backup.sites, local.sites)
+    : appendSites(local.sites, backup.sites);
 
 /** A slot holds one log, so a log whose slot is already filled is added as unscheduled. */
 function detachFromFilledSlots(logs: InjectionLog[], storedLogs: readonly InjectionLog[]) {

@@ -1,28 +1,18 @@
 import { buildHormone, buildPeptide } from '../../dev/sampleData/recordBuilders';
-import type { Compound } from '../../types/compound';
 import {
   type CompoundDraft,
   createCompoundDraft,
-  mergeSiteIds,
+  getDraftSiteIds,
   parseCompoundDraft,
   selectKind,
   selectPreset,
   toCompoundDraft,
 } from './compoundDraft';
-import { addMissingBuiltInSites } from '../sites/rotation';
 
 const HORMONE_DRAFT = createCompoundDraft('oil');
 const PEPTIDE_DRAFT = { ...createCompoundDraft('peptide'), name: 'BPC-157' };
 
 const parseDraft = (draft: CompoundDraft) => parseCompoundDraft(draft, 'compound-1', '.');
-
-const buildRecords = (compound: Compound, enabledSiteIds = compound.siteIds) => ({
-  compounds: [compound],
-  sites: addMissingBuiltInSites([], []).map((site) => ({
-    ...site,
-    enabled: enabledSiteIds.includes(site.id),
-  })),
-});
 
 describe('parseCompoundDraft', () => {
   it('gives a new hormone IM, a 1 ml syringe, both thighs and no amount', () => {
@@ -37,6 +27,7 @@ describe('parseCompoundDraft', () => {
       defaultRoute: 'IM',
       defaultSyringeMl: 1,
       siteIds: ['thigh-L', 'thigh-R'],
+      color: null,
     });
   });
 
@@ -90,7 +81,7 @@ describe('selectPreset', () => {
 
 describe('selectKind', () => {
   it('moves default sites to the lower belly for a peptide', () => {
-    expect(selectKind(HORMONE_DRAFT, 'peptide').siteIds).toEqual([
+    expect(getDraftSiteIds(selectKind(HORMONE_DRAFT, 'peptide'))).toEqual([
       'lowerAbdomen-L',
       'lowerAbdomen-R',
     ]);
@@ -114,35 +105,26 @@ describe('selectKind', () => {
 describe('toCompoundDraft', () => {
   it('writes the concentration with the given separator', () => {
     const compound = buildHormone({ concentrationMgPerMl: 12.5 });
-    expect(toCompoundDraft(compound, buildRecords(compound), ',').concentrationText).toBe('12,5');
-  });
-
-  it('selects the effective rotation', () => {
-    const compound = buildHormone();
-    const records = buildRecords(compound, ['thigh-L', 'hip-L']);
-    expect(toCompoundDraft(compound, records, '.').siteIds).toEqual(['thigh-L', 'hip-L']);
+    expect(toCompoundDraft(compound, ',').concentrationText).toBe('12,5');
   });
 
   it('gives a peptide that becomes a hormone IM and a 1 ml syringe', () => {
     const compound = buildPeptide();
-    const draft = selectKind(toCompoundDraft(compound, buildRecords(compound), '.'), 'oil');
+    const draft = selectKind(toCompoundDraft(compound, '.'), 'oil');
     expect(draft).toMatchObject({ route: 'IM', syringeMl: 1 });
   });
 });
 
-describe('mergeSiteIds', () => {
-  const compound = buildHormone();
-  const records = buildRecords(compound, ['thigh-L', 'hip-L']);
-
-  it('keeps the stored list for an unchanged selection', () => {
-    expect(mergeSiteIds(compound, ['hip-L', 'thigh-L'], records)).toEqual(['thigh-L', 'thigh-R']);
+describe('a subcutaneous hormone', () => {
+  it('starts with the belly', () => {
+    expect(getDraftSiteIds({ ...HORMONE_DRAFT, route: 'SC' })).toEqual([
+      'lowerAbdomen-L',
+      'lowerAbdomen-R',
+    ]);
   });
 
-  it('keeps a listed site that is disabled', () => {
-    expect(mergeSiteIds(compound, ['hip-R'], records)).toEqual(['hip-R', 'thigh-R']);
-  });
-
-  it('lists nothing for an empty selection', () => {
-    expect(mergeSiteIds(compound, [], records)).toEqual([]);
+  it('keeps the sites that it had as an intramuscular one', () => {
+    const draft = toCompoundDraft(buildHormone(), '.');
+    expect(getDraftSiteIds({ ...draft, route: 'SC' })).toEqual(['thigh-L', 'thigh-R']);
   });
 });

@@ -1,7 +1,6 @@
-import xor from 'lodash/xor';
-
 import { MAX_AMOUNT_LENGTH } from '../../constants/limits';
 import { HORMONE_UNIT, PRESETS } from '../../constants/presets';
+import type { RoutineColor } from '../../constants/routineColors';
 import { DEFAULT_SITE_IDS } from '../../constants/siteCatalog';
 import type {
   Compound,
@@ -11,7 +10,6 @@ import type {
   PresetKey,
   SyringeMl,
 } from '../../types/compound';
-import type { Site } from '../../types/site';
 import { type DecimalSeparator, formatDecimal, parseDecimal } from '../input/decimal';
 import {
   parseConcentration,
@@ -19,7 +17,6 @@ import {
   parseText,
   type FieldResult,
 } from '../input/fieldValidation';
-import { listRotationSites } from '../sites/rotation';
 
 /** A compound as typed. Fields that its `kind` does not use are kept, and ignored when parsing. */
 export type CompoundDraft = {
@@ -31,19 +28,21 @@ export type CompoundDraft = {
   peptideUnit: string;
   route: InjectionRoute | null;
   syringeMl: SyringeMl | null;
-  siteIds: string[];
+  /** Null until the user chooses, which leaves the default of the route. */
+  siteIds: string[] | null;
+  /** Null until the user chooses, which leaves the next one in turn. */
+  color: RoutineColor | null;
 };
-
-type SiteRecords = { sites: Site[]; compounds: Compound[] };
 
 const getPresetConcentrationText = (presetKey: PresetKey | null): string =>
   presetKey ? String(PRESETS[presetKey].concentrationMgPerMl) : '';
 
-const hasSameIds = (first: readonly string[], second: readonly string[]): boolean =>
-  xor(first, second).length === 0;
+/** A peptide stores no route, and gets the sites of a subcutaneous injection. */
+export const getDraftRoute = ({ kind, route }: CompoundDraft): InjectionRoute =>
+  kind === 'peptide' ? 'SC' : (route ?? 'IM');
 
-const listRotationSiteIds = (compound: Compound, { sites, compounds }: SiteRecords): string[] =>
-  listRotationSites(compound, sites, compounds).map(({ id }) => id);
+export const getDraftSiteIds = (draft: CompoundDraft): string[] =>
+  draft.siteIds ?? [...DEFAULT_SITE_IDS[getDraftRoute(draft)]];
 
 export const createCompoundDraft = (kind: CompoundKind): CompoundDraft => ({
   kind,
@@ -54,15 +53,11 @@ export const createCompoundDraft = (kind: CompoundKind): CompoundDraft => ({
   peptideUnit: '',
   route: 'IM',
   syringeMl: 1,
-  siteIds: [...DEFAULT_SITE_IDS[kind]],
+  siteIds: null,
+  color: null,
 });
 
-/** The draft's sites are the compound's effective rotation, not its stored `siteIds`. */
-export function toCompoundDraft(
-  compound: Compound,
-  records: SiteRecords,
-  separator: DecimalSeparator,
-): CompoundDraft {
+export function toCompoundDraft(compound: Compound, separator: DecimalSeparator): CompoundDraft {
   const isOil = compound.kind === 'oil';
   return {
     kind: compound.kind,
@@ -73,19 +68,15 @@ export function toCompoundDraft(
     peptideUnit: isOil ? '' : compound.defaultUnit,
     route: isOil ? compound.defaultRoute : 'IM',
     syringeMl: isOil ? compound.defaultSyringeMl : 1,
-    siteIds: listRotationSiteIds(compound, records),
+    siteIds: compound.siteIds,
+    color: compound.color,
   };
 }
 
-/**
- * Clears the planned amount, whose unit would change. Sites that are still the default of the
- * previous kind become the default of `kind`.
- */
+/** Clears the planned amount, whose unit would change. */
 export function selectKind(draft: CompoundDraft, kind: CompoundKind): CompoundDraft {
   if (kind === draft.kind) return draft;
-  const hasDefaultSites = hasSameIds(draft.siteIds, DEFAULT_SITE_IDS[draft.kind]);
-  const siteIds = hasDefaultSites ? [...DEFAULT_SITE_IDS[kind]] : draft.siteIds;
-  return { ...draft, kind, amountText: '', siteIds };
+  return { ...draft, kind, amountText: '' };
 }
 
 /** A typed concentration is kept. Only an empty one or the previous preset's is replaced. */
@@ -132,23 +123,8 @@ export function parseCompoundDraft(draft: CompoundDraft, id: string, separator: 
     defaultUnit: isOil ? HORMONE_UNIT : draft.peptideUnit,
     defaultRoute: isOil ? draft.route : null,
     defaultSyringeMl: isOil ? draft.syringeMl : null,
-    siteIds: draft.siteIds,
+    siteIds: getDraftSiteIds(draft),
+    color: draft.color,
   };
   return { fields, input };
-}
-
-/**
- * The `siteIds` to store for an edited compound. An unchanged selection keeps the stored list, so
- * that a site shared by every rotation stays shared. Listed sites that are disabled stay listed.
- */
-export function mergeSiteIds(
-  compound: Compound,
-  selectedSiteIds: string[],
-  records: SiteRecords,
-): string[] {
-  const rotationSiteIds = listRotationSiteIds(compound, records);
-  if (hasSameIds(selectedSiteIds, rotationSiteIds)) return compound.siteIds;
-  if (selectedSiteIds.length === 0) return [];
-  const disabledSiteIds = compound.siteIds.filter((id) => !rotationSiteIds.includes(id));
-  return [...new Set([...selectedSiteIds, ...disabledSiteIds])];
 }

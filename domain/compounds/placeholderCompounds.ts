@@ -32,6 +32,8 @@ function createPlaceholder(id: string, records: ReferencingRecords, nowMs: numbe
     defaultRoute: null,
     defaultSyringeMl: null,
     siteIds: [],
+    restingSiteIds: [],
+    color: 'slate',
     createdAt: toTimestamp(nowMs),
     archivedAt: isInUse ? null : toTimestamp(nowMs),
     updatedAt: ZERO_TIMESTAMP,

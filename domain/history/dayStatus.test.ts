@@ -56,8 +56,8 @@ describe('listDayStatuses', () => {
     const dates = { firstDate: '2027-01-04', lastDate: '2027-01-05' };
 
     expect(listDayStatuses([buildSchedule()], dates, context)).toEqual([
-      { date: '2027-01-04', status: null },
-      { date: '2027-01-05', status: 'logged' },
+      { date: '2027-01-04', status: null, loggedCompoundIds: [] },
+      { date: '2027-01-05', status: 'logged', loggedCompoundIds: ['compound-1'] },
     ]);
   });
 });

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import times from 'lodash/times';
+import uniq from 'lodash/uniq';
 
 import type { LocalDate } from '../../types/fields';
 import type { Schedule } from '../../types/schedule';
@@ -19,7 +20,7 @@ const STATUS_PRECEDENCE: SlotStatus[] = [
   'moved',
 ];
 
-export type DayStatus = { date: LocalDate; status: SlotStatus | null };
+export type DayStatus = { date: LocalDate; status: SlotStatus | null; loggedCompoundIds: string[] };
 
 /** One status for each day from `firstDate` through `lastDate`. A log marks the day it was taken. */
 export function listDayStatuses(
@@ -35,8 +36,15 @@ export function listDayStatuses(
   );
   return times(countDaysBetween(firstDate, lastDate) + 1, (index) => {
     const date = addDays(firstDate, index);
-    const statuses = (entriesByDate[date] ?? []).map(({ status }) => status);
-    return { date, status: STATUS_PRECEDENCE.find((status) => statuses.includes(status)) ?? null };
+    const entries = entriesByDate[date] ?? [];
+    const statuses = entries.map(({ status }) => status);
+    return {
+      date,
+      status: STATUS_PRECEDENCE.find((status) => statuses.includes(status)) ?? null,
+      loggedCompoundIds: uniq(
+        entries.filter(({ status }) => status === 'logged').map(({ compoundId }) => compoundId),
+      ),
+    };
   });
 }
 

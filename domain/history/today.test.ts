@@ -16,7 +16,7 @@ import {
 } from '../../tests/helpers/slotFixtures';
 import type { Vial } from '../../types/vial';
 import { createLogIndex } from '../logs/logIndex';
-import { addMissingBuiltInSites } from '../sites/rotation';
+import { addMissingBuiltInSites } from '../sites/siteCatalog';
 import {
   getCountdownMs,
   getElapsedDurationMs,
@@ -35,7 +35,7 @@ function getPlan(dateTime: string, records: Records = {}, options: ContextOption
     schedules = [buildSchedule()],
     snoozedSlots = [],
   } = records;
-  const sites = addMissingBuiltInSites([], compounds);
+  const sites = addMissingBuiltInSites([]);
   return getTodayPlan(
     { compounds, schedules, sites, snoozedSlots },
     buildContext(dateTime, options),

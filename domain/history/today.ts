@@ -80,13 +80,13 @@ function summarizeCompound(
   records: TodayRecords,
   context: SlotContext,
 ): CompoundSummary {
-  const { sites, compounds } = records;
-  const { logIndex } = context;
+  const { sites } = records;
+  const { logIndex, nowMs } = context;
   const futureLog = findFutureLog(compound.id, context);
   const lastLog = findLatestLog(logIndex.byCompoundId, compound.id);
   return {
     compound,
-    nextSite: suggestSite(compound, { sites, compounds, logIndex }),
+    nextSite: suggestSite(compound, { sites, logIndex, nowMs }),
     lastLog,
     lastSite: sites.find(({ id }) => id === lastLog?.siteId) ?? null,
     question: futureLog && { type: 'futureLog', log: futureLog },

@@ -1,120 +1,85 @@
+import intersection from 'lodash/intersection';
 import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
+import without from 'lodash/without';
 
-import { SITE_LOCATION_KEYS } from '../../constants/siteCatalog';
-import type { Compound } from '../../types/compound';
-import { ZERO_TIMESTAMP } from '../../types/fields';
+import type { Compound, Rotation } from '../../types/compound';
 import type { Site } from '../../types/site';
-import { getLastTakenAt } from '../logs/logGroup';
-import { findLatestLog, getLogGroup, type LogIndex } from '../logs/logIndex';
+import { getSiteLastUsedAt, type SiteLogs } from './siteUse';
 
-export type RotationRecords = { sites: Site[]; compounds: Compound[]; logIndex: LogIndex };
+export type RotationRecords = SiteLogs & { sites: Site[] };
 
-export const getSiteLastUsedAt = (logIndex: LogIndex, siteId: string): string | null =>
-  getLastTakenAt(getLogGroup(logIndex.bySiteId, siteId));
+/** Includes resting and deleted sites, because a rotation continues from the last used position. */
+export const listRotationSites = ({ siteIds }: Rotation, sites: Site[]): Site[] =>
+  siteIds.flatMap((siteId) => sites.find(({ id }) => id === siteId) ?? []);
 
-export const listOrderedSites = (sites: Site[]): Site[] =>
-  sortBy(
-    sites.filter((site) => !site.archivedAt),
-    'order',
-  );
+export const isSiteEnabled = (rotation: Rotation, siteId: string): boolean =>
+  rotation.siteIds.includes(siteId) && !rotation.restingSiteIds.includes(siteId);
 
-const getListedSiteIds = (compounds: Compound[]): Set<string> =>
-  new Set(compounds.flatMap((compound) => (compound.archivedAt ? [] : compound.siteIds)));
-
-/**
- * The sites that `compound` lists plus those that no compound lists, in order. Disabled and deleted
- * sites are included, because a rotation continues from the position of the last used one.
- */
-function listRotationPositions(compound: Compound | null, sites: Site[], compounds: Compound[]) {
-  const listedSiteIds = getListedSiteIds(compounds);
-  const isInRotation = ({ id }: Site) =>
-    !compound?.siteIds.length || compound.siteIds.includes(id) || !listedSiteIds.has(id);
-  return sortBy(sites.filter(isInRotation), 'order');
-}
-
-/** The enabled sites of a compound in order. A null `compound` stands for all of them. */
-export const listRotationSites = (
-  compound: Compound | null,
-  sites: Site[],
-  compounds: Compound[],
-) => listRotationPositions(compound, sites, compounds).filter((site) => site.enabled);
-
-/**
- * A disabled site that `compound` does not list belongs to its rotation only through its own logs.
- * Otherwise the sites that another compound has just released would move the rotation.
- */
-function countsAsUse(site: Site, compound: Compound | null, logIndex: LogIndex): boolean {
-  if (site.enabled || !compound?.siteIds.length || compound.siteIds.includes(site.id)) return true;
-  return findLatestLog(logIndex.bySiteId, site.id)?.compoundId === compound.id;
-}
-
-/** Null where no site was used or the latest use is a tie. */
-function findLastUsedSite(positions: Site[], logIndex: LogIndex): Site | null {
-  const uses = positions.map((site) => ({
-    site,
-    usedAt: getSiteLastUsedAt(logIndex, site.id) ?? '',
-  }));
+/** Null where none of `sites` was used or the latest use is a tie. */
+export function findLastUsedSite(sites: Site[], logs: SiteLogs): Site | null {
+  const uses = sites.map((site) => ({ site, usedAt: getSiteLastUsedAt(site.id, logs) ?? '' }));
   const [latestUse, previousUse] = sortBy(uses, 'usedAt').reverse();
   return latestUse?.usedAt && latestUse.usedAt !== previousUse?.usedAt ? latestUse.site : null;
 }
 
-export function getRotationState(compound: Compound | null, records: RotationRecords) {
-  const positions = listRotationPositions(compound, records.sites, records.compounds);
-  const lastUsedSite = findLastUsedSite(
-    positions.filter((site) => countsAsUse(site, compound, records.logIndex)),
-    records.logIndex,
+/** The first enabled site after the last used one, whichever compound was injected there. */
+export function suggestSite(rotation: Rotation, records: RotationRecords): Site | null {
+  const sites = listRotationSites(rotation, records.sites);
+  const lastUsedSite = findLastUsedSite(sites, records);
+  const startIndex = lastUsedSite ? sites.indexOf(lastUsedSite) + 1 : 0;
+  const followingSites = [...sites.slice(startIndex), ...sites.slice(0, startIndex)];
+  return (
+    followingSites.find(({ id, archivedAt }) => !archivedAt && isSiteEnabled(rotation, id)) ?? null
   );
-  const startIndex = lastUsedSite ? positions.indexOf(lastUsedSite) + 1 : 0;
-  const followingSites = [...positions.slice(startIndex), ...positions.slice(0, startIndex)];
-  return { lastUsedSite, nextSite: followingSites.find((site) => site.enabled) ?? null };
 }
-
-export const suggestSite = (compound: Compound | null, records: RotationRecords): Site | null =>
-  getRotationState(compound, records).nextSite;
 
 /**
- * Enables the selected sites. A released site that none of `compounds` lists is disabled, because it
- * would otherwise join every rotation.
+ * A site of `rotation` rests where `rotation` says so. Any other site rests where one of `compounds`
+ * rests it, so that choosing it for a further routine does not end its rest.
  */
-export function applySiteSelection(
-  sites: Site[],
-  selection: { selectedSiteIds: string[]; releasedSiteIds: string[] },
+export const isSiteResting = (
+  rotation: Rotation | null | undefined,
+  siteId: string,
   compounds: Compound[],
-): Site[] {
-  const listedSiteIds = getListedSiteIds(compounds);
-  return sites.map((site) => {
-    if (site.archivedAt) return site;
-    if (selection.selectedSiteIds.includes(site.id)) return { ...site, enabled: true };
-    const isUnused = selection.releasedSiteIds.includes(site.id) && !listedSiteIds.has(site.id);
-    return isUnused ? { ...site, enabled: false } : site;
-  });
+): boolean =>
+  rotation?.siteIds.includes(siteId)
+    ? rotation.restingSiteIds.includes(siteId)
+    : compounds.some(
+        ({ archivedAt, restingSiteIds }) => !archivedAt && restingSiteIds.includes(siteId),
+      );
+
+/** The rotation that has exactly `siteIds`. Retained sites keep their order, and new ones follow. */
+export function selectRotationSites(
+  rotation: Rotation | undefined,
+  siteIds: string[],
+  compounds: Compound[],
+): Rotation {
+  const orderedIds = union(intersection(rotation?.siteIds, siteIds), siteIds);
+  return {
+    siteIds: orderedIds,
+    restingSiteIds: orderedIds.filter((siteId) => isSiteResting(rotation, siteId, compounds)),
+  };
 }
 
-/** Arranges the sites in `orderedSiteIds` over the positions they hold; the others stay put. */
-export function reorderSites(sites: Site[], orderedSiteIds: string[]): Site[] {
-  const remainingIds = orderedSiteIds.filter((id) => sites.some((site) => site.id === id));
-  const siteIds = sortBy(sites, 'order').map(({ id }) =>
-    orderedSiteIds.includes(id) ? remainingIds.shift() : id,
-  );
-  return sites.map((site) => ({ ...site, order: siteIds.indexOf(site.id) }));
-}
+/** Ends the rest of `siteId`, or appends it where `rotation` lacks it. */
+export const enableSite = (rotation: Rotation, siteId: string): Rotation => ({
+  siteIds: union(rotation.siteIds, [siteId]),
+  restingSiteIds: without(rotation.restingSiteIds, siteId),
+});
 
-export const getNextSiteOrder = (sites: Site[]): number =>
-  Math.max(-1, ...sites.map((site) => site.order)) + 1;
+export const restSite = ({ siteIds, restingSiteIds }: Rotation, siteId: string): Rotation => ({
+  siteIds,
+  restingSiteIds: intersection(siteIds, [...restingSiteIds, siteId]),
+});
 
-/** Appends each built-in site that `sites` lacks, enabled where a compound lists it. */
-export function addMissingBuiltInSites(sites: Site[], compounds: Compound[]): Site[] {
-  const listedSiteIds = getListedSiteIds(compounds);
-  const missingKeys = SITE_LOCATION_KEYS.filter((key) => !sites.some(({ id }) => id === key));
-  const missingSites = missingKeys.map((locationKey, index): Site => ({
-    id: locationKey,
-    name: '',
-    side: locationKey.endsWith('L') ? 'L' : 'R',
-    enabled: listedSiteIds.has(locationKey),
-    order: getNextSiteOrder(sites) + index,
-    locationKey,
-    archivedAt: null,
-    updatedAt: ZERO_TIMESTAMP,
-  }));
-  return [...sites, ...missingSites];
+export const removeSite = (rotation: Rotation, siteId: string): Rotation => ({
+  siteIds: without(rotation.siteIds, siteId),
+  restingSiteIds: without(rotation.restingSiteIds, siteId),
+});
+
+/** `toIndex` must be an index of `siteIds`. */
+export function moveSiteId(siteIds: string[], siteId: string, toIndex: number): string[] {
+  const otherIds = without(siteIds, siteId);
+  return [...otherIds.slice(0, toIndex), siteId, ...otherIds.slice(toIndex)];
 }

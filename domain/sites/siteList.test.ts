@@ -1,37 +1,67 @@
 import { buildHormone, buildLog, buildPeptide } from '../../dev/sampleData/recordBuilders';
+import { toBerlinTimestamp } from '../../tests/helpers/slotFixtures';
 import { isDuplicateName } from '../input/fieldValidation';
 import { createLogIndex } from '../logs/logIndex';
-import { addMissingBuiltInSites } from './rotation';
-import { groupSites, moveSiteId } from './siteList';
+import { addMissingBuiltInSites } from './siteCatalog';
+import { groupSites } from './siteList';
 
 const HORMONE = buildHormone();
-const COMPOUNDS = [HORMONE, buildPeptide({ id: 'peptide' })];
-const SITES = addMissingBuiltInSites([], COMPOUNDS);
-const GROUPS = groupSites(HORMONE, {
-  sites: SITES,
-  compounds: COMPOUNDS,
-  logIndex: createLogIndex([buildLog({ siteId: 'thigh-L' })]),
-});
+const PEPTIDE = buildPeptide({ id: 'peptide', siteIds: ['lowerAbdomen-L', 'thigh-L'] });
 
-test('the sites of a rotation are numbered, with the last used and the next one marked', () => {
-  expect(GROUPS.rotation).toMatchObject([
-    { site: { id: 'thigh-L' }, number: 1, isLastUsed: true, isNext: false },
-    { site: { id: 'thigh-R' }, number: 2, isLastUsed: false, isNext: true },
-  ]);
-});
+/** On 14 June at 07:00 in Berlin, after a use of the left thigh at each of `dateTimes`. */
+const groupSitesAfterUses = (compound, dateTimes, compounds = [HORMONE, PEPTIDE]) =>
+  groupSites(compound, {
+    sites: addMissingBuiltInSites([]),
+    compounds,
+    logIndex: createLogIndex(
+      dateTimes.map((id) => buildLog({ id, siteId: 'thigh-L', takenAt: toBerlinTimestamp(id) })),
+    ),
+    nowMs: Date.parse(toBerlinTimestamp('06-14 07:00')),
+    displayTimeZone: 'Europe/Berlin',
+  });
 
-test('the sites of another compound have no number', () => {
-  expect(GROUPS.otherRotations).toMatchObject([
-    { site: { id: 'lowerAbdomen-L' }, number: null },
-    { site: { id: 'lowerAbdomen-R' }, number: null },
+const summarizeLeftThigh = (dateTimes) => groupSitesAfterUses(HORMONE, dateTimes).rotation[0];
+
+test('a rotation marks its last used and its next site', () => {
+  expect(groupSitesAfterUses(HORMONE, ['06-10 08:00']).rotation).toMatchObject([
+    { site: { id: 'thigh-L' }, isLastUsed: true, nextCompounds: [] },
+    { site: { id: 'thigh-R' }, isLastUsed: false, nextCompounds: [HORMONE] },
   ]);
 });
 
 test.each([
-  [0, ['b', 'a', 'c']],
-  [2, ['a', 'c', 'b']],
-])('a site moves to index %i', (toIndex, expectedIds) => {
-  expect(moveSiteId(['a', 'b', 'c'], 'b', toIndex)).toEqual(expectedIds);
+  [[], null],
+  [['06-14 00:10'], 0],
+  [['06-13 23:50'], 1],
+  [['06-04 08:00', '06-01 08:00'], 10],
+  [['06-04 08:00', '12-01 08:00'], 10],
+])('after uses at %j, the calendar days since the last are %s', (dateTimes, expected) => {
+  expect(summarizeLeftThigh(dateTimes).daysSinceUse).toBe(expected);
+});
+
+test('only the uses of the past twelve weeks are counted', () => {
+  const dateTimes = ['03-21 08:00', '03-23 08:00', '06-13 08:00', '12-01 08:00'];
+
+  expect(summarizeLeftThigh(dateTimes).recentUseCount).toBe(2);
+});
+
+describe('with all routines in view', () => {
+  test('a site lists the routines that have it', () => {
+    expect(groupSitesAfterUses(null, []).rotation).toMatchObject([
+      { site: { id: 'thigh-L' }, compounds: [HORMONE, PEPTIDE] },
+      { site: { id: 'thigh-R' }, compounds: [HORMONE] },
+      { site: { id: 'lowerAbdomen-L' }, compounds: [PEPTIDE] },
+    ]);
+  });
+
+  test('a site that only one of its routines rests is enabled', () => {
+    const hormone = buildHormone({ restingSiteIds: ['thigh-L'] });
+
+    expect(groupSitesAfterUses(null, [], [hormone, PEPTIDE]).rotation[0]).toMatchObject({
+      isEnabled: true,
+      restingCompounds: [hormone],
+    });
+  });
 });
 
 test('a name that differs only in case and spacing is a duplicate', () => {

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { useCompoundDraft } from '../../components/compoundFields/useCompoundDraft';
 import { createCompoundDraft, toCompoundDraft } from '../../domain/compounds/compoundDraft';
-import { useActions, useAppState } from '../../hooks/useAppStore';
+import { useActions } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSnackbar } from '../../hooks/useSnackbar';
@@ -19,10 +18,8 @@ export function useCompoundForm(compound: Compound | undefined) {
   const showSnackbar = useSnackbar();
   const { submit, isBusy, errorMessage } = useSubmit();
   const askAboutVials = useVialConcentrationDialog();
-  const records = useAppState(useShallow(({ sites, compounds }) => ({ sites, compounds })));
   const state = useCompoundDraft(
-    () =>
-      compound ? toCompoundDraft(compound, records, decimalSeparator) : createCompoundDraft('oil'),
+    () => (compound ? toCompoundDraft(compound, decimalSeparator) : createCompoundDraft('oil')),
     compound?.id,
   );
   const { allowLeaving } = useDiscardGuard(state.isDirty);

@@ -100,11 +100,7 @@ export function SetupScreen({ navigation, route }: RootScreenProps<'Setup'>) {
             allowsAsNeeded
             onScrollRequest={(y) => scrollRef.current?.scrollTo({ y })}
           />
-          <SitesField
-            kind={draft.kind}
-            siteIds={draft.siteIds}
-            onChange={(siteIds) => updateDraft({ siteIds })}
-          />
+          <SitesField state={compoundState} />
         </>
       )}
     </StackScreen>

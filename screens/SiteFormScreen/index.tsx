@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/content/AppText';
 import { Button } from '../../components/controls/Button';
+import { MultiChipGroup } from '../../components/controls/ChipGroup';
 import { FieldError } from '../../components/fields/FieldError';
 import { MissingRecord } from '../../components/feedback/MissingRecord';
 import { SectionLabel } from '../../components/layout/SectionLabel';
@@ -11,8 +12,9 @@ import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { TextField } from '../../components/fields/TextField';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
-import { listOrderedSites } from '../../domain/sites/rotation';
+import { listOrderedSites } from '../../domain/sites/siteCatalog';
 import { useAppState } from '../../hooks/useAppStore';
+import { useRoutineOptions } from '../../hooks/useRoutineOptions';
 import type { RootScreenProps } from '../../navigation/routes';
 import { findById } from '../../store/recordLists';
 import type { Site } from '../../types/site';
@@ -24,7 +26,7 @@ export function SiteFormScreen({ route }: RootScreenProps<'SiteForm'>) {
   const sites = useAppState((state) => state.sites);
   // Read once, so that the form stays as it is while it closes after a deletion.
   const [site] = useState(() => findById(listOrderedSites(sites), siteId));
-  if (!siteId || site) return <SiteForm site={site} />;
+  if (!siteId || site) return <SiteForm site={site} compoundId={route.params?.compoundId} />;
 
   return (
     <MissingRecord
@@ -35,9 +37,12 @@ export function SiteFormScreen({ route }: RootScreenProps<'SiteForm'>) {
   );
 }
 
-function SiteForm({ site }: { site: Site | undefined }) {
+type SiteFormProps = { site: Site | undefined; compoundId: string | undefined };
+
+function SiteForm({ site, compoundId }: SiteFormProps) {
   const { t } = useTranslation();
-  const form = useSiteForm(site);
+  const form = useSiteForm(site, compoundId);
+  const routineOptions = useRoutineOptions(form.compounds);
   const sideOptions = [
     { value: 'none', label: t('sites.form.noSide') },
     { value: 'L', label: t('sites.form.left') },
@@ -71,6 +76,17 @@ function SiteForm({ site }: { site: Site | undefined }) {
         value={form.side ?? 'none'}
         onChange={(value) => form.setSide(value === 'none' ? null : value)}
       />
+      {routineOptions.length > 0 && (
+        <>
+          <SectionLabel label={t('sites.form.routines')} />
+          <MultiChipGroup
+            accessibilityLabel={t('sites.form.routines')}
+            options={routineOptions}
+            values={form.compoundIds}
+            onChange={form.setCompoundIds}
+          />
+        </>
+      )}
       <AppText variant="caption" color="textSecondary">
         {t('sites.form.explanation')}
       </AppText>

@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { BodyDiagram } from '../../components/body/BodyDiagram';
 import type { BodyView } from '../../components/body/bodyGeometry';
 import { BodyViewControl } from '../../components/body/BodyViewControl';
-import { ChipGroup } from '../../components/controls/ChipGroup';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { MarkerLegend } from '../../components/body/MarkerLegend';
+import { TabScreen } from '../../components/layout/TabScreen';
+import { RoutineFilter } from '../../components/routine/RoutineFilter';
 import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
-import { TabScreen } from '../../components/layout/TabScreen';
-import { useFormatter } from '../../hooks/useFormatter';
+import { SPACING } from '../../theme/metrics';
+import { NoSitesState } from './components/NoSitesState';
 import { RotationList } from './components/RotationList';
 import { RoutineSitesRow } from './components/RoutineSitesRow';
 import { SiteActionSheet } from './components/SiteActionSheet';
@@ -26,7 +27,7 @@ const MAX_DIAGRAM_HEIGHT = 350;
 const DIAGRAM_WINDOW_FRACTION = 0.45;
 
 export function SitesScreen() {
-  const { t, formatCompoundName } = useFormatter();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { height: windowHeight } = useWindowDimensions();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -48,51 +49,53 @@ export function SitesScreen() {
       scrollRef={scrollRef}
       headerButtons={<BodyViewControl view={rotation.view} onChange={showView} />}
       headerContent={
-        <BodyDiagram
-          view={rotation.view}
-          markers={rotation.markers}
-          height={Math.min(MAX_DIAGRAM_HEIGHT, windowHeight * DIAGRAM_WINDOW_FRACTION)}
-          onSelectSite={setSelectedSiteId}
-        />
+        <View style={styles.figure}>
+          <BodyDiagram
+            view={rotation.view}
+            markers={rotation.markers}
+            height={Math.min(MAX_DIAGRAM_HEIGHT, windowHeight * DIAGRAM_WINDOW_FRACTION)}
+            onSelectSite={setSelectedSiteId}
+          />
+          <MarkerLegend markers={rotation.markers} />
+        </View>
       }
     >
       {compounds.length > 1 && (
-        <ChipGroup
+        <RoutineFilter
           accessibilityLabel={t('sites.routineFilter')}
-          options={compounds.map((item) => ({ value: item.id, label: formatCompoundName(item) }))}
-          value={compound?.id ?? null}
+          allLabel={t('sites.allRoutines')}
+          compounds={compounds}
+          compoundId={compound?.id ?? null}
           onChange={rotation.selectCompound}
         />
       )}
-      {groups.rotation.length > 0 ? (
-        <RotationList summaries={groups.rotation} scrollRef={scrollRef} {...listProps} />
-      ) : (
-        <EmptyState
-          icon={MapPinOff}
-          title={t('sites.noneEnabled.title')}
-          message={t('sites.noneEnabled.message')}
+      {groups.rotation.length === 0 && (
+        <NoSitesState hasRoutines={compounds.length > 0} isRoutineSelected={compound !== null} />
+      )}
+      {compound ? (
+        <RotationList
+          key={compound.id}
+          summaries={groups.rotation}
+          scrollRef={scrollRef}
+          {...listProps}
         />
+      ) : (
+        <SiteSection summaries={groups.rotation} showsRoutines {...listProps} />
       )}
       <RowGroup>
-        {compound && (
-          <RoutineSitesRow
-            compound={compound}
-            siteIds={rotationIds}
-            onChange={commands.setRotationSites}
-          />
-        )}
-        <Row label={t('sites.add')} icon={Plus} onPress={() => navigation.navigate('SiteForm')} />
+        {compound && <RoutineSitesRow compound={compound} />}
+        <Row
+          label={t('sites.add')}
+          icon={Plus}
+          onPress={() => navigation.navigate('SiteForm', { compoundId: compound?.id })}
+        />
       </RowGroup>
-      <SiteSection
-        label={t('sites.otherRoutines')}
-        summaries={groups.otherRotations}
-        {...listProps}
-      />
-      <SiteSection label={t('sites.off')} summaries={groups.disabled} {...listProps} />
+      <SiteSection label={t('sites.otherSites')} summaries={groups.others} {...listProps} />
       {selectedSummary && (
         <SiteActionSheet
           summary={selectedSummary}
-          compound={compounds.length > 1 ? compound : null}
+          compound={compound}
+          compounds={compounds}
           commands={commands}
           onClose={() => setSelectedSiteId(null)}
         />
@@ -100,3 +103,7 @@ export function SitesScreen() {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { gap: SPACING.xs, paddingBottom: SPACING.md },
+});

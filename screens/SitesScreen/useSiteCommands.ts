@@ -1,6 +1,7 @@
-import xor from 'lodash/xor';
+import difference from 'lodash/difference';
 
-import { moveSiteId } from '../../domain/sites/siteList';
+import { moveSiteId } from '../../domain/sites/rotation';
+import type { SiteSummary } from '../../domain/sites/siteList';
 import { announceMessage } from '../../hooks/useAnnouncement';
 import { useActions } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -13,14 +14,17 @@ type MoveCommand = { name: 'moveUp' | 'moveDown'; run(): void };
 
 export type SiteCommands = ReturnType<typeof useSiteCommands>;
 
-/** The changes to the rotation of `compound`, whose enabled sites are `rotationIds`. */
+const listIds = (compounds: Compound[]): string[] => compounds.map(({ id }) => id);
+
+/** The changes to the sites in view. `rotationIds` are those of `compound`; null stands for all routines. */
 export function useSiteCommands(compound: Compound | null, rotationIds: string[]) {
-  const { t, formatSiteName } = useFormatter();
+  const { t, formatCompoundName, formatList, formatSiteName } = useFormatter();
   const actions = useActions();
   const showSnackbar = useSnackbar();
   const { submit } = useSubmitWithSnackbar();
 
-  const reorderSites = (siteIds: string[]) => submit(() => actions.reorderSites(siteIds));
+  const reorderSites = async (siteIds: string[]) =>
+    compound !== null && submit(() => actions.reorderRotation(compound.id, siteIds));
 
   async function moveSite(site: Site, toIndex: number) {
     if (await reorderSites(moveSiteId(rotationIds, site.id, toIndex))) {
@@ -30,7 +34,7 @@ export function useSiteCommands(compound: Compound | null, rotationIds: string[]
 
   function listMoveCommands(site: Site): MoveCommand[] {
     const index = rotationIds.indexOf(site.id);
-    if (index < 0) return [];
+    if (!compound || index < 0) return [];
     const moves = [
       { name: 'moveUp', toIndex: index - 1 },
       { name: 'moveDown', toIndex: index + 1 },
@@ -40,30 +44,44 @@ export function useSiteCommands(compound: Compound | null, rotationIds: string[]
       .map(({ name, toIndex }) => ({ name, run: () => void moveSite(site, toIndex) }));
   }
 
-  /** The row moves to another section, often out of view, so the change is confirmed with Undo. */
-  const setSiteEnabled = (site: Site, isEnabled: boolean) =>
+  /** The snackbar names the routines of `compounds`, because the change reaches no other. */
+  const changeSite = (
+    site: Site,
+    compounds: Compound[],
+    change: 'enabled' | 'resting' | 'removed',
+    apply: () => Promise<unknown>,
+  ) =>
     submit(async () => {
-      await actions.setSiteEnabled(site.id, isEnabled);
+      await apply();
       showSnackbar({
-        message: t(isEnabled ? 'sites.switchedOn' : 'sites.switchedOff', {
+        message: t(`sites.changed.${change}`, {
           name: formatSiteName(site),
+          routines: formatList(compounds.map(formatCompoundName)),
         }),
         action: {
           label: t('ui.undo'),
-          onPress: () => void submit(() => actions.setSiteEnabled(site.id, !isEnabled)),
+          onPress: () => void submit(() => actions.restoreRotations(compounds)),
         },
       });
     });
 
-  async function setRotationSites(selectedIds: string[]) {
-    if (!compound || xor(selectedIds, rotationIds).length === 0) return;
-    // A compound with no listed site would use all of them.
-    if (selectedIds.length === 0)
-      return showSnackbar({ message: t('sites.routineSites.noneChosen') });
-    await submit(() => actions.updateCompound({ ...compound, siteIds: selectedIds }));
+  const enableSite = (site: Site, compounds: Compound[]) =>
+    changeSite(site, compounds, 'enabled', () => actions.enableSite(site.id, listIds(compounds)));
+
+  const restSite = (site: Site, compounds: Compound[]) =>
+    changeSite(site, compounds, 'resting', () => actions.restSite(site.id, listIds(compounds)));
+
+  const removeSite = (site: Site, compounds: Compound[]) =>
+    changeSite(site, compounds, 'removed', () =>
+      actions.removeSiteFromRotations(site.id, listIds(compounds)),
+    );
+
+  /** Null for a site that no routine has while all routines are in view: it has no target. */
+  function getToggleCommand({ site, isEnabled, compounds, restingCompounds }: SiteSummary) {
+    if (isEnabled) return () => void restSite(site, difference(compounds, restingCompounds));
+    const targets = compound ? [compound] : restingCompounds;
+    return targets.length > 0 ? () => void enableSite(site, targets) : null;
   }
 
-  const addToRotation = (site: Site) => setRotationSites([...rotationIds, site.id]);
-
-  return { reorderSites, listMoveCommands, setSiteEnabled, setRotationSites, addToRotation };
+  return { reorderSites, listMoveCommands, enableSite, restSite, removeSite, getToggleCommand };
 }

@@ -1,32 +1,26 @@
 import { useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { type BodyView, SITE_POSITIONS } from '../../components/body/bodyGeometry';
-import type { BodyMarker } from '../../components/body/SiteMarker';
-import { groupSites, type SiteSummary } from '../../domain/sites/siteList';
+import { listBodyMarkers } from '../../components/body/bodyMarkers';
 import { useAppState } from '../../hooks/useAppStore';
+import { useSiteGroups } from '../../hooks/useSiteGroups';
 import { findById } from '../../store/recordLists';
 
-function toMarkers({ site, number, isNext }: SiteSummary): BodyMarker[] {
-  if (!site.locationKey) return [];
-  const position = { siteId: site.id, locationKey: site.locationKey };
-  if (number === null) return [{ ...position, variant: 'dashed' }];
-  return [{ ...position, number, variant: isNext ? 'next' : 'outlined' }];
-}
-
-/** The rotation on display. The diagram shows the next site's side until the user picks a view. */
+/**
+ * The sites on display. `compound` is null for all routines, which is the first view of a user who
+ * has several. The diagram shows the next site's side until the user picks a view.
+ */
 export function useSiteRotation() {
-  const records = useAppState(
-    useShallow(({ sites, compounds, logIndex }) => ({ sites, compounds, logIndex })),
-  );
+  const compounds = useAppState((state) => state.compounds).filter(({ archivedAt }) => !archivedAt);
   const [selectedCompoundId, setSelectedCompoundId] = useState<string | null>(null);
   const [selectedView, setSelectedView] = useState<BodyView | null>(null);
 
-  const compounds = records.compounds.filter(({ archivedAt }) => !archivedAt);
-  const compound = findById(compounds, selectedCompoundId) ?? compounds[0] ?? null;
-  const groups = groupSites(compound, records);
-  const summaries = Object.values(groups).flat();
-  const nextLocationKey = summaries.find(({ isNext }) => isNext)?.site.locationKey;
+  const compound =
+    (compounds.length > 1 ? findById(compounds, selectedCompoundId) : compounds[0]) ?? null;
+  const groups = useSiteGroups(compound);
+  const summaries = [...groups.rotation, ...groups.others];
+  const markers = listBodyMarkers(summaries);
+  const nextMarker = markers.find(({ variant }) => variant === 'next');
 
   function selectCompound(compoundId: string | null) {
     setSelectedCompoundId(compoundId);
@@ -38,8 +32,8 @@ export function useSiteRotation() {
     compound,
     groups,
     summaries,
-    markers: summaries.flatMap(toMarkers),
-    view: selectedView ?? (nextLocationKey ? SITE_POSITIONS[nextLocationKey].view : 'front'),
+    markers,
+    view: selectedView ?? (nextMarker ? SITE_POSITIONS[nextMarker.locationKey].view : 'front'),
     selectView: setSelectedView,
     selectCompound,
   };

@@ -22,9 +22,9 @@ describe('the version 1 storage fixture', () => {
 
   test('opens with every record', async () => {
     expect(getRecords(await startFixtureStore())).toMatchObject({
-      compounds: storageDump['pinwheel:compounds'].records,
+      compounds: storageDump['pinwheel:compounds'].records.map(({ siteIds, ...fields }) => fields),
       schedules: storageDump['pinwheel:schedules'].records,
-      sites: storageDump['pinwheel:sites'].records,
+      sites: storageDump['pinwheel:sites'].records.map(({ enabled, ...fields }) => fields),
       vials: storageDump['pinwheel:vials'].records,
       skippedSlots: storageDump['pinwheel:skippedSlots'].records,
       snoozedSlots: storageDump['pinwheel:snoozedSlots'].records,

@@ -1,8 +1,8 @@
-import { mergeSiteIds } from '../../domain/compounds/compoundDraft';
 import { toTimestamp } from '../../domain/time/localTime';
 import { isPlaceholderCompound } from '../../domain/compounds/placeholderCompounds';
 import { removeCompoundRecords } from '../../domain/records/collections';
-import { applySiteSelection, listRotationSites } from '../../domain/sites/rotation';
+import { getNextRoutineColor } from '../../domain/compounds/routineColor';
+import { selectRotationSites } from '../../domain/sites/rotation';
 import { archiveSchedule, createSchedule } from '../../domain/schedules/scheduleRevision';
 import { findCurrentSchedule } from '../../domain/schedules/timing';
 import { keepVialConcentrations } from '../../domain/supplies/vials';
@@ -29,19 +29,14 @@ function computeSaveChanges(state: AppState, input: CompoundInput): RecordChange
   const stored = findById(state.compounds, input.id);
   const compounds = upsertById(state.compounds, {
     ...input,
-    siteIds: stored ? mergeSiteIds(stored, input.siteIds, state) : input.siteIds,
+    ...selectRotationSites(stored, input.siteIds, state.compounds),
+    color: input.color ?? getNextRoutineColor(state.compounds),
     ...(stored && hasLogs(state, stored.id) && getFixedFields(stored)),
     createdAt: stored?.createdAt ?? toTimestamp(state.nowMs),
     archivedAt: stored?.archivedAt ?? null,
     updatedAt: ZERO_TIMESTAMP,
   });
-  const previousSites =
-    stored && input.siteIds.length ? listRotationSites(stored, state.sites, state.compounds) : [];
-  const selection = {
-    selectedSiteIds: input.siteIds,
-    releasedSiteIds: previousSites.map(({ id }) => id),
-  };
-  return { sites: applySiteSelection(state.sites, selection, compounds), compounds };
+  return { compounds };
 }
 
 function computeArchiveChanges(state: AppState, { id }: Compound) {
@@ -72,10 +67,7 @@ export function createCompoundActions({ commit, services }: StoreContext) {
     services.telemetry.track('routine_added', { hasSchedule: timing !== null });
   }
 
-  /**
-   * `input.siteIds` are the sites that the user has selected for the rotation, and are enabled.
-   * Existing vials keep the earlier concentration unless the change `appliesToVials`.
-   */
+  /** Existing vials keep the earlier concentration unless the change `appliesToVials`. */
   const updateCompound = (input: CompoundInput, { appliesToVials = false } = {}) =>
     commit((state) => {
       const stored = findById(state.compounds, input.id);
@@ -92,12 +84,9 @@ export function createCompoundActions({ commit, services }: StoreContext) {
     commit((state) => {
       const compound = findById(state.compounds, compoundId);
       if (!compound) return {};
-      const changes =
-        hasLogs(state, compoundId) || isCollectionBlocked(state.storageProblems, 'logs')
-          ? computeArchiveChanges(state, compound)
-          : removeCompoundRecords(state, compoundId);
-      const selection = { selectedSiteIds: [], releasedSiteIds: compound.siteIds };
-      return { ...changes, sites: applySiteSelection(state.sites, selection, changes.compounds) };
+      return hasLogs(state, compoundId) || isCollectionBlocked(state.storageProblems, 'logs')
+        ? computeArchiveChanges(state, compound)
+        : removeCompoundRecords(state, compoundId);
     });
 
   return { addRoutine, updateCompound, deleteCompound };

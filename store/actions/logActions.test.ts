@@ -1,5 +1,5 @@
 import { buildHormone, buildLog, buildVial } from '../../dev/sampleData/recordBuilders';
-import { getSiteLastUsedAt } from '../../domain/sites/rotation';
+import { getSiteLastUsedAt } from '../../domain/sites/siteUse';
 import { getVialStatus } from '../../domain/supplies/vials';
 import { buildSlotLog } from '../../tests/helpers/slotFixtures';
 import { findFireTime, startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
@@ -96,7 +96,7 @@ test("deleting a site's latest log restores its earlier use", async () => {
 
   await store.actions.deleteLog('log-2');
 
-  expect(getSiteLastUsedAt(store.getState().logIndex, 'thigh-L')).toBe('2027-01-04T07:00:00.000Z');
+  expect(getSiteLastUsedAt('thigh-L', store.getState())).toBe('2027-01-04T07:00:00.000Z');
 });
 
 describe('a linked vial', () => {

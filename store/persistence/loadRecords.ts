@@ -3,7 +3,7 @@ import { addPlaceholderCompounds } from '../../domain/compounds/placeholderCompo
 import { createLogIndex } from '../../domain/logs/logIndex';
 import { mapCollections, type RecordOf } from '../../domain/records/collections';
 import { FORMAT_VERSION } from '../../domain/records/migrations/migrations';
-import { addMissingBuiltInSites } from '../../domain/sites/rotation';
+import { addMissingBuiltInSites } from '../../domain/sites/siteCatalog';
 import { toTimestamp } from '../../domain/time/localTime';
 import type { AppServices } from '../../services/appServices';
 import type { Settings } from '../../types/settings';
@@ -58,7 +58,7 @@ function createRecords(pages: Page[], hasStoredKeys: boolean, nowMs: number) {
   return {
     ...collections,
     compounds: addPlaceholderCompounds({ ...collections, logIndex }, nowMs),
-    sites: addMissingBuiltInSites(collections.sites, collections.compounds),
+    sites: addMissingBuiltInSites(collections.sites),
     // Settings are the first key written and the last removed, so other keys imply that they existed.
     settings: storedSettings ?? (hasStoredKeys ? RECOVERY_SETTINGS : DEFAULT_SETTINGS),
     logIndex,

@@ -168,6 +168,14 @@ describe('the calendar', () => {
     await pressButton('Calendar');
   }
 
+  test('names the routines that were logged on a day', async () => {
+    await openCalendar();
+
+    expect(
+      screen.getByRole('radio', { name: /13 January.*, entries for BPC-157$/ }),
+    ).toBeOnTheScreen();
+  });
+
   test('counts the logged against the planned injections of the month', async () => {
     await openCalendar();
 
@@ -186,7 +194,7 @@ describe('the calendar', () => {
     await pressButton(/Go to a month$/);
     await chooseOption('2017');
     await pressButton('March 2017');
-    await chooseOption('Wednesday, 8 March 2017, Logged');
+    await chooseOption('Wednesday, 8 March 2017, Logged, entries for BPC-157');
 
     expect(listEntryNames()).toEqual(['BPC-157, Logged, 21:00, 1 mcg']);
   });

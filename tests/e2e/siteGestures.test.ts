@@ -36,7 +36,7 @@ test('dragging a site by its handle reorders the rotation', async ({ page }) => 
 
   await dragFirstSitePast(page, 'thigh-R', 80);
 
-  await expect(page.getByText('2. Left thigh')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Left thigh, number 2' })).toBeVisible();
 });
 
 test('holding a site at the edge scrolls to positions out of view', async ({ page }) => {
@@ -45,7 +45,7 @@ test('holding a site at the edge scrolls to positions out of view', async ({ pag
 
   await dragFirstSitePast(page, 'hip-R', 96);
 
-  await expect(page.getByText('4. Left thigh')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Left thigh, number 4' })).toBeVisible();
 });
 
 test('a failed write puts a dragged site back', async ({ page }) => {

@@ -87,7 +87,8 @@ async function applyCommand(command, { actions }, model) {
   if (command.type === 'toggleSite') {
     const wasDisabled = disabledSiteIds.delete(command.siteId);
     if (!wasDisabled) disabledSiteIds.add(command.siteId);
-    return actions.setSiteEnabled(command.siteId, wasDisabled);
+    const { id } = COMPOUNDS.find(({ siteIds }) => siteIds.includes(command.siteId));
+    return (wasDisabled ? actions.enableSite : actions.restSite)(command.siteId, [id]);
   }
   const vial = VIALS.find(({ id }) => id === command.vialId);
   const isNewLink = vial && entries.get(command.id)?.vialId !== vial.id;

@@ -50,9 +50,12 @@ export function createRecordFormatter(t: TFunction, options: DisplayOptions, dat
     return compound?.name || t('format.unknownCompound');
   }
 
-  function formatSiteName(site: Site | null | undefined): string {
-    if (site?.locationKey) return t(`format.site.${site.locationKey}`);
-    return site?.name ?? t('format.unknownSite');
+  function formatSiteName(
+    site: Pick<Site, 'name' | 'side' | 'locationKey'> | null | undefined,
+  ): string {
+    if (!site) return t('format.unknownSite');
+    if (site.locationKey) return t(`format.site.${site.locationKey}`);
+    return site.side ? t(`sites.nameWithSide.${site.side}`, { name: site.name }) : site.name;
   }
 
   /** "Mon, Wed and Fri" */

@@ -1,4 +1,6 @@
 import { addNotificationIds } from './format2/addNotificationIds';
+import { addRotations } from './format2/addRotations';
+import { addRoutineColors } from './format2/addRoutineColors';
 import { addUpdateTimes } from './format2/addUpdateTimes';
 import type { MigrationContext, MigrationStep, RawCollections } from './migrationStep';
 
@@ -9,6 +11,8 @@ const MIGRATIONS: MigrationStep[][] = [
   [
     // Format 2
     addNotificationIds,
+    addRotations,
+    addRoutineColors,
     // Last, so that it also dates the records that other steps create.
     addUpdateTimes,
   ],

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/feedback/Banner';
 import { Button } from '../../../components/controls/Button';
+import { ColorField } from '../../../components/compoundFields/ColorField';
 import { CompoundFields } from '../../../components/compoundFields/CompoundFields';
 import { SitesField } from '../../../components/compoundFields/SitesField';
 import { FieldError } from '../../../components/fields/FieldError';
@@ -65,11 +66,8 @@ export function CompoundForm({ compound }: { compound: Compound | undefined }) {
         />
       )}
       <CompoundFields state={state} isPresetFixed={hasLogs && !isPlaceholder} />
-      <SitesField
-        kind={draft.kind}
-        siteIds={draft.siteIds}
-        onChange={(siteIds) => updateDraft({ siteIds })}
-      />
+      <SitesField state={state} />
+      <ColorField state={state} />
       {hasLogs && draft.kind === 'oil' && <Note text={t('routines.compound.forwardOnly')} />}
     </StackScreen>
   );

@@ -1,10 +1,10 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/controls/Button';
-import { ChipGroup } from '../../../components/controls/ChipGroup';
-import { useFormatter } from '../../../hooks/useFormatter';
+import { RoutineFilter } from '../../../components/routine/RoutineFilter';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';
 import type { Compound } from '../../../types/compound';
@@ -27,20 +27,17 @@ export function HistoryFilters({
   onShowNewer,
   onShowLatest,
 }: HistoryFiltersProps) {
-  const { t, formatCompoundName } = useFormatter();
+  const { t } = useTranslation();
   const today = useToday();
-  const options = [
-    { value: null, label: t('history.filter.all') },
-    ...compounds.map((compound) => ({ value: compound.id, label: formatCompoundName(compound) })),
-  ];
   return (
     <>
       {compounds.length > 1 && (
         <View style={styles.section}>
-          <ChipGroup
+          <RoutineFilter
             accessibilityLabel={t('history.filter.label')}
-            options={options}
-            value={compoundId}
+            allLabel={t('history.filter.all')}
+            compounds={compounds}
+            compoundId={compoundId}
             onChange={onSelectCompound}
           />
         </View>

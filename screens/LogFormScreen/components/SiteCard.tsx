@@ -8,13 +8,15 @@ import { SiteThumbnail } from '../../../components/body/SiteThumbnail';
 import { Card } from '../../../components/layout/Card';
 import { Icon } from '../../../components/content/Icon';
 import type { LogIndex } from '../../../domain/logs/logIndex';
-import { getSiteLastUsedAt, suggestSite } from '../../../domain/sites/rotation';
+import { isSiteResting, suggestSite } from '../../../domain/sites/rotation';
+import { getSiteLastUsedAt } from '../../../domain/sites/siteUse';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { findById } from '../../../store/recordLists';
 import { SPACING } from '../../../theme/metrics';
 import type { Compound } from '../../../types/compound';
+import { joinDetails } from '../../../utils/format/joinDetails';
 import type { UpdateLogDraft } from '../useLogDraft';
 
 type SiteCardProps = {
@@ -36,24 +38,24 @@ export const SiteCard = memo(function SiteCard({
   const today = useToday();
   const sites = useAppState((state) => state.sites);
   const compounds = useAppState((state) => state.compounds);
+  const nowMs = useAppState((state) => state.nowMs);
   const [isPicking, setIsPicking] = useState(false);
   const site = findById(sites, siteId);
-  const nextSite = isNewLog
-    ? suggestSite(compound, { sites, compounds, logIndex: otherLogs })
-    : null;
+  const records = { sites, logIndex: otherLogs, nowMs };
 
   function formatCaption(): string | null {
     if (siteId === null) return t('logForm.site.choose');
     if (!isNewLog) return null;
-    const isNext = siteId === nextSite?.id;
-    const lastUsedAt = getSiteLastUsedAt(otherLogs, siteId);
+    const isNext = siteId === suggestSite(compound, records)?.id;
+    const lastUsedAt = getSiteLastUsedAt(siteId, records);
     if (!lastUsedAt) return t(isNext ? 'logForm.site.next' : 'logForm.site.neverUsed');
     const when = formatDaysAgo(Date.parse(lastUsedAt), today);
     return t(isNext ? 'logForm.site.nextLastUsed' : 'logForm.site.lastUsed', { when });
   }
 
   const name = siteId === null ? t('logForm.site.none') : formatSiteName(site);
-  const caption = formatCaption();
+  const isResting = isNewLog && siteId !== null && isSiteResting(compound, siteId, compounds);
+  const caption = joinDetails([isResting && t('sites.legend.resting'), formatCaption()]);
   return (
     <>
       <Card
@@ -77,8 +79,9 @@ export const SiteCard = memo(function SiteCard({
         onClose={() => setIsPicking(false)}
         title={t('logForm.site.label')}
         siteId={siteId}
-        nextSiteId={nextSite?.id}
-        hasNoSiteOption
+        compound={compound}
+        logIndex={otherLogs}
+        showsNextSite={isNewLog}
         onChange={(selectedSiteId) => onChange({ siteId: selectedSiteId })}
       />
     </>

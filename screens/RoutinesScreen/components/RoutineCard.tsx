@@ -1,6 +1,5 @@
 import compact from 'lodash/compact';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Syringe from 'lucide-react-native/icons/syringe';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +7,7 @@ import { AppText } from '../../../components/content/AppText';
 import { Badge } from '../../../components/content/Badge';
 import { Card } from '../../../components/layout/Card';
 import { Icon } from '../../../components/content/Icon';
-import { IconTile } from '../../../components/content/IconTile';
+import { RoutineTile } from '../../../components/routine/RoutineTile';
 import { isPlaceholderCompound } from '../../../domain/compounds/placeholderCompounds';
 import { getScheduleState } from '../../../domain/schedules/timing';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -64,7 +63,7 @@ export const RoutineCard = memo(function RoutineCard({
       accessibilityLabel={compact([name, badge, times, details]).join(', ')}
       style={styles.card}
     >
-      <IconTile icon={Syringe} />
+      <RoutineTile compound={compound} />
       <View style={styles.texts}>
         <View style={styles.nameLine}>
           <AppText variant="cardTitle" style={styles.name}>

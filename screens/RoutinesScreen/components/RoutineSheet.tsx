@@ -36,6 +36,7 @@ export function RoutineSheet({ compound, schedule, onClose }: RoutineSheetProps)
       isOpen
       onClose={onClose}
       icon={Syringe}
+      iconTone={compound.color}
       title={formatCompoundName(compound)}
       subtitle={formatSubtitle()}
       actions={actions}

@@ -40,11 +40,12 @@ export function RotationList({ summaries, scrollRef, ...callbacks }: RotationLis
     if (!isSaved) setFailedWriteCount((count) => count + 1);
   }
 
-  const renderRow = ({ item }: { item: SiteSummary }) => (
+  const renderRow = ({ item, index }: { item: SiteSummary; index: number }) => (
     <View style={styles.row}>
-      {item.number !== 1 && <Divider style={styles.divider} />}
+      {index > 0 && <Divider style={styles.divider} />}
       <SiteRow
         summary={item}
+        number={index + 1}
         dragHandle={
           <Sortable.Handle>
             <View testID={`drag-handle-${item.site.id}`} style={styles.handle}>
@@ -57,6 +58,7 @@ export function RotationList({ summaries, scrollRef, ...callbacks }: RotationLis
     </View>
   );
 
+  if (summaries.length === 0) return null;
   return (
     <>
       <SectionLabel

@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import difference from 'lodash/difference';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Minus from 'lucide-react-native/icons/minus';
+import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
-import Power from 'lucide-react-native/icons/power';
-import PowerOff from 'lucide-react-native/icons/power-off';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { ActionSheet, type SheetAction } from '../../../components/overlays/ActionSheet';
+import { isSiteEnabled } from '../../../domain/sites/rotation';
 import type { SiteSummary } from '../../../domain/sites/siteList';
 import { useDeleteSite } from '../../../hooks/useDeleteSite';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -20,40 +23,63 @@ const MOVE_ICONS = { moveUp: ArrowUp, moveDown: ArrowDown };
 
 type SiteActionSheetProps = {
   summary: SiteSummary;
-  /** The compound that a site outside its rotation can be added to. */
+  /** Null while all routines are in view. */
   compound: Compound | null;
+  /** Every current compound. */
+  compounds: Compound[];
   commands: SiteCommands;
   onClose(): void;
 };
 
-export function SiteActionSheet({ summary, compound, commands, onClose }: SiteActionSheetProps) {
-  const { site, number } = summary;
+export function SiteActionSheet({
+  summary,
+  compound,
+  compounds,
+  commands,
+  onClose,
+}: SiteActionSheetProps) {
+  const { site } = summary;
   const { t, formatCompoundName, formatSiteName } = useFormatter();
   const navigation = useNavigation();
   const deleteSite = useDeleteSite();
   const when = useLastUseText(summary.lastUsedAt);
+  const toggleSite = commands.getToggleCommand(summary);
+  const enablingCompounds = compounds.filter((item) => isSiteEnabled(item, site.id));
 
   const actions = commands.listMoveCommands(site).map(({ name, run }): SheetAction => ({
     label: t(`sites.actions.${name}`),
     icon: MOVE_ICONS[name],
     onPress: run,
   }));
-  if (compound && number === null) {
+  if (toggleSite && summary.compounds.length > 0) {
     actions.push({
-      label: t('sites.actions.useFor', { name: formatCompoundName(compound) }),
-      icon: Plus,
-      onPress: () => commands.addToRotation(site),
+      label: t(summary.isEnabled ? 'sites.actions.rest' : 'sites.actions.endRest'),
+      icon: summary.isEnabled ? Pause : Play,
+      onPress: toggleSite,
     });
   }
-  actions.push({
-    label: t(site.enabled ? 'sites.actions.switchOff' : 'sites.actions.switchOn'),
-    icon: site.enabled ? PowerOff : Power,
-    onPress: () => commands.setSiteEnabled(site, !site.enabled),
-  });
+  if (difference(enablingCompounds, summary.compounds).length > 0) {
+    actions.push({
+      label: t('sites.actions.restEverywhere'),
+      icon: Pause,
+      onPress: () => commands.restSite(site, enablingCompounds),
+    });
+  }
+  for (const item of compound ? [compound] : compounds) {
+    const isListed = summary.compounds.includes(item);
+    actions.push({
+      label: t(isListed ? 'sites.actions.removeFrom' : 'sites.actions.useFor', {
+        name: formatCompoundName(item),
+      }),
+      icon: isListed ? Minus : Plus,
+      tone: item.color,
+      onPress: () => (isListed ? commands.removeSite : commands.enableSite)(site, [item]),
+    });
+  }
   if (!site.locationKey) {
     actions.push(
       {
-        label: t('sites.actions.edit'),
+        label: t('sites.form.editTitle'),
         icon: Pencil,
         onPress: () => navigation.navigate('SiteForm', { siteId: site.id }),
       },

@@ -4,33 +4,66 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/content/AppText';
 import { Badge } from '../../../components/content/Badge';
+import { ColorDot } from '../../../components/content/ColorDot';
 import { Switch } from '../../../components/controls/Switch';
 import { Touchable } from '../../../components/controls/Touchable';
 import type { SiteSummary } from '../../../domain/sites/siteList';
+import { RECENT_USE_WEEK_COUNT } from '../../../domain/sites/siteUse';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SPACING } from '../../../theme/metrics';
+import type { Compound } from '../../../types/compound';
 import { joinDetails } from '../../../utils/format/joinDetails';
 import { useLastUseText } from '../useLastUseText';
 import type { SiteCommands } from '../useSiteCommands';
 
 export type SiteRowCallbacks = { commands: SiteCommands; onSelectSite(siteId: string): void };
 
-type SiteRowProps = SiteRowCallbacks & { summary: SiteSummary; dragHandle?: ReactNode };
+type SiteRowProps = SiteRowCallbacks & {
+  summary: SiteSummary;
+  /** The position in a routine's rotation, from 1. */
+  number?: number;
+  showsRoutines?: boolean;
+  dragHandle?: ReactNode;
+};
 
-export function SiteRow({ summary, dragHandle, commands, onSelectSite }: SiteRowProps) {
-  const { site, number, isNext, isLastUsed } = summary;
-  const { t, formatSiteName } = useFormatter();
+export function SiteRow({
+  summary,
+  number,
+  showsRoutines,
+  dragHandle,
+  commands,
+  onSelectSite,
+}: SiteRowProps) {
+  const { site, recentUseCount, nextCompounds, restingCompounds, isResting, isLastUsed } = summary;
+  const { t, formatCompoundName, formatSiteName } = useFormatter();
   const when = useLastUseText(summary.lastUsedAt);
   const name = formatSiteName(site);
-  // The name of a built-in site includes its side.
-  const side = site.side && !site.locationKey ? t(`sites.side.${site.side}`) : null;
+  const isNext = nextCompounds.length > 0;
+  const uses =
+    recentUseCount > 0 &&
+    t('sites.recentUses', { count: recentUseCount, weeks: RECENT_USE_WEEK_COUNT });
   const moveCommands = commands.listMoveCommands(site);
+  const toggleSite = commands.getToggleCommand(summary);
+  const compounds = showsRoutines ? summary.compounds : [];
+
+  const describeRoutine = (compound: Compound) =>
+    joinDetails([
+      formatCompoundName(compound),
+      nextCompounds.length < compounds.length &&
+        nextCompounds.includes(compound) &&
+        t('sites.spoken.next'),
+      !isResting && restingCompounds.includes(compound) && t('sites.spoken.resting'),
+    ]);
+
   const labelParts = [
     name,
-    side,
+    number && t('sites.spoken.number', { number }),
     when ? t('sites.spoken.lastUsed', { when }) : t('sites.spoken.notUsed'),
-    isNext && t('sites.spoken.next'),
+    uses,
+    ...compounds.map(describeRoutine),
+    isResting && t('sites.spoken.resting'),
     isLastUsed && t('sites.spoken.mostRecent'),
+    isNext && t('sites.spoken.next'),
   ];
 
   return (
@@ -48,30 +81,44 @@ export function SiteRow({ summary, dragHandle, commands, onSelectSite }: SiteRow
         onPress={() => onSelectSite(site.id)}
         style={[styles.texts, !dragHandle && styles.inset]}
       >
-        <View style={styles.title}>
-          <AppText variant="cardTitle" style={styles.name}>
-            {number === null ? name : t('sites.numberedName', { number, name })}
+        <View style={styles.line}>
+          <AppText variant="cardTitle" style={styles.shrinking}>
+            {name}
           </AppText>
-          {isNext && <Badge label={t('sites.badge.next')} tone="primary" />}
-          {isLastUsed && <Badge label={t('sites.badge.lastUsed')} />}
+          {isNext && <Badge label={t('sites.legend.next')} tone="primary" />}
+          {isLastUsed && <Badge label={t('sites.legend.lastUsed')} tone="warning" />}
+          {isResting && <Badge label={t('sites.legend.resting')} />}
         </View>
         <AppText variant="caption" color="textSecondary">
-          {joinDetails([side, when ? upperFirst(when) : t('sites.notUsed')])}
+          {joinDetails([when ? upperFirst(when) : t('sites.notUsed'), uses])}
         </AppText>
+        <View style={styles.line}>
+          {compounds.map((compound) => (
+            <View key={compound.id} style={[styles.routine, styles.shrinking]}>
+              <ColorDot color={compound.color} />
+              <AppText variant="caption" color="textSecondary" style={styles.shrinking}>
+                {describeRoutine(compound)}
+              </AppText>
+            </View>
+          ))}
+        </View>
       </Touchable>
-      <Switch
-        accessibilityLabel={name}
-        isOn={site.enabled}
-        onChange={(isOn) => commands.setSiteEnabled(site, isOn)}
-      />
+      {toggleSite && (
+        <Switch accessibilityLabel={name} isOn={summary.isEnabled} onChange={toggleSite} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingRight: SPACING.md },
-  texts: { flex: 1, paddingVertical: SPACING.sm + 2, borderRadius: RADIUS.badge },
+  texts: {
+    flex: 1,
+    paddingVertical: SPACING.sm + 2,
+    borderRadius: RADIUS.badge,
+  },
   inset: { paddingLeft: SPACING.lg },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  name: { flexShrink: 1, maxWidth: '100%' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  routine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  shrinking: { flexShrink: 1, maxWidth: '100%' },
 });

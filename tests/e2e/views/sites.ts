@@ -11,6 +11,13 @@ async function openSites(page: Page, t: TFunction) {
   await page.getByRole('button', { name: t('sites.add') }).waitFor();
 }
 
+async function restPeptideSite(page: Page, t: TFunction) {
+  await openSites(page, t);
+  await page.getByRole('radio', { name: 'BPC-157' }).tap();
+  await page.getByRole('switch', { name: t('format.site.lowerAbdomen-L') }).tap();
+  await page.getByRole('button', { name: t('ui.undo') }).waitFor();
+}
+
 async function openSiteForm(page: Page, t: TFunction) {
   await openSites(page, t);
   await tapButton(page, t('sites.add'));
@@ -34,8 +41,10 @@ async function openOwnSiteActions(page: Page, t: TFunction) {
 export const SITES_VIEWS: View[] = [
   { name: 'sites', scenario: 'hormone', open: openSites },
   { name: 'sites-several-routines', scenario: 'mixed', open: openSites },
+  { name: 'sites-shared', scenario: 'peptides', open: openSites },
+  { name: 'sites-resting', scenario: 'mixed', open: restPeptideSite },
   { name: 'sites-long-names', scenario: 'longNames', open: addOwnSite },
-  { name: 'sites-none-enabled', scenario: 'empty', open: openSites },
+  { name: 'sites-no-routines', scenario: 'empty', open: openSites },
   {
     name: 'sites-back',
     scenario: 'hormone',
@@ -45,8 +54,8 @@ export const SITES_VIEWS: View[] = [
     },
   },
   {
-    name: 'sites-switched-off',
-    scenario: 'mixed',
+    name: 'sites-other-sites',
+    scenario: 'hormone',
     async open(page, t) {
       await openSites(page, t);
       await page
@@ -58,7 +67,7 @@ export const SITES_VIEWS: View[] = [
     name: 'sites-routine-picker',
     scenario: 'mixed',
     async open(page, t) {
-      await openSites(page, t);
+      await restPeptideSite(page, t);
       await page
         .getByRole('button', { name: t('sites.routineSites.label') })
         .first()
@@ -76,7 +85,7 @@ export const SITES_VIEWS: View[] = [
       await page.getByText(t('sites.delete.title')).waitFor();
     },
   },
-  { name: 'site-form', scenario: 'hormone', open: openSiteForm },
+  { name: 'site-form', scenario: 'mixed', open: openSiteForm },
   {
     name: 'site-form-error',
     scenario: 'hormone',
@@ -92,8 +101,8 @@ export const SITES_VIEWS: View[] = [
     scenario: 'hormone',
     async open(page, t) {
       await openOwnSiteActions(page, t);
-      await tapButton(page, t('sites.actions.edit'));
-      await page.getByText(t('sites.form.editTitle')).waitFor();
+      await tapButton(page, t('sites.form.editTitle'));
+      await page.getByRole('textbox', { name: t('sites.form.name') }).waitFor();
     },
   },
 ];

@@ -1,0 +1,14 @@
+import Syringe from 'lucide-react-native/icons/syringe';
+import type { ComponentProps } from 'react';
+
+import type { Compound } from '../../types/compound';
+import { IconTile } from '../content/IconTile';
+
+type RoutineTileProps = Pick<ComponentProps<typeof IconTile>, 'size' | 'fill'> & {
+  compound: Compound | null | undefined;
+};
+
+/** Decorative: the routine's name must stand beside it. */
+export function RoutineTile({ compound, ...tileProps }: RoutineTileProps) {
+  return <IconTile icon={Syringe} tone={compound?.color} {...tileProps} />;
+}
