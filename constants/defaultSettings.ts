@@ -16,6 +16,7 @@ export const DEFAULT_SETTINGS: Settings = {
   proEndedAt: null,
   lastReminderReschedule: null,
   reminderTimeZone: null,
+  lastTimeZoneChange: null,
   hasTimeZoneNotice: false,
   lastBackupAt: null,
   acknowledgedRecoveryKeys: [],

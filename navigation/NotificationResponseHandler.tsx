@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { getLocalDate } from '../domain/time/localTime';
 import { resolveNotificationResponse } from '../domain/reminders/notificationResponse';
+import { NOTIFICATION_SNOOZE_MINUTES } from '../domain/reminders/reminderTime';
 import { toSlotReference } from '../domain/schedules/slots';
 import { useAppState, useAppStore } from '../hooks/useAppStore';
 import { useFormatter } from '../hooks/useFormatter';
@@ -15,8 +16,6 @@ import { selectSlotContext, selectToday } from '../store/selectors';
 import type { InjectionLog } from '../types/injectionLog';
 import type { TrackedSlot } from '../types/slot';
 import type { RootStackParamList } from './routes';
-
-const SNOOZE_MINUTES = 30;
 
 const selectActionableResponse = (state: AppState) =>
   state.settings.disclaimerAccepted && !state.isLocked ? state.notificationResponse : null;
@@ -70,7 +69,7 @@ export function NotificationResponseHandler({ navigation }: NotificationResponse
       case 'openLogForm':
         return openLogForm(outcome.slot);
       case 'snooze':
-        return void snoozeSlot(outcome.slot, SNOOZE_MINUTES);
+        return void snoozeSlot(outcome.slot, NOTIFICATION_SNOOZE_MINUTES);
       case 'skip':
         return void skipSlot(outcome.slot);
       case 'openVial':

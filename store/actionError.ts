@@ -4,6 +4,8 @@ type ActionErrorCode =
   | 'slotAlreadyLogged'
   | 'vialEmpty'
   | 'futureTime'
+  | 'snoozeTooLate'
+  | 'remindersOff'
   | 'shareFailed';
 
 /** A store action was refused or could not be saved, and changed nothing. */

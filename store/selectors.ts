@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { getToday } from '../domain/time/localTime';
+import { isAheadOfClock } from '../domain/schedules/recentLog';
 import { getSlotId } from '../domain/schedules/slots';
 import type { SlotContext } from '../domain/schedules/slotStatus';
 import type { LocalDate } from '../types/fields';
@@ -36,12 +37,19 @@ function createSelector<Input, Output>(
 
 export const selectToday = (state: AppState): LocalDate => getToday(state);
 
+export const selectAreRemindersOff = ({ reminderStatus: { permission } }: AppState): boolean =>
+  permission === 'denied' || permission === 'undetermined';
+
 /** Schedules follow the phone's zone. */
 export const selectScheduleTimeZone = (state: AppState): string => state.displayTimeZone;
 
+/** A skip that a wrong clock has dated in the future holds back no reminder. */
 const selectSkippedSlotIds = createSelector(
-  ({ skippedSlots }) => ({ skippedSlots }),
-  ({ skippedSlots }) => new Set(skippedSlots.map(getSlotId)),
+  ({ skippedSlots, nowMs }) => ({ skippedSlots, nowMs }),
+  ({ skippedSlots, nowMs }) =>
+    new Set(
+      skippedSlots.filter(({ createdAt }) => !isAheadOfClock(createdAt, nowMs)).map(getSlotId),
+    ),
 );
 
 /** The result changes with every minute tick. */

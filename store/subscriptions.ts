@@ -8,6 +8,9 @@ import type { AppState } from './appState';
 import type { AppActions } from './createAppActions';
 import type { StoreContext } from './storeContext';
 
+/** A longer time between two ticks means that the clock was set. */
+const MAX_TICK_MS = 5 * MINUTE_MS;
+
 /** `notificationIds` is the output of a sync, so it must not trigger the next one. */
 const omitNotificationIds = (schedules: Schedule[]) =>
   schedules.map((schedule) => ({ ...schedule, notificationIds: null }));
@@ -64,7 +67,9 @@ export function subscribeToDevice({ store, services }: StoreContext, actions: Ap
     clearTimeout(tickTimer);
     tickTimer = setTimeout(
       () => {
+        const hasClockJumped = Math.abs(clock.getNowMs() - store.getState().nowMs) > MAX_TICK_MS;
         store.setState({ nowMs: clock.getNowMs(), displayTimeZone: clock.getTimeZone() });
+        if (hasClockJumped) void actions.syncReminders();
         actions.lockAppIfDue();
         if (store.getState().reminderStatus.hasSyncFailed) void actions.syncReminders();
         scheduleTick();

@@ -37,7 +37,7 @@ export const TimestampSchema = createDatedSchema(TIMESTAMP_PATTERN);
 export const ZERO_TIMESTAMP = '1970-01-01T00:00:00.000Z';
 export const LocalDateSchema = createDatedSchema(createPattern(DATE_PATTERN));
 export const LocalTimeSchema = v.pipe(v.string(), v.regex(createPattern(TIME_PATTERN)));
-export const SlotKeySchema = createDatedSchema(createPattern(`${DATE_PATTERN}#[01]`));
+export const SlotKeySchema = createDatedSchema(createPattern(`${DATE_PATTERN}#(?:[1-9]?\\d)`));
 
 export const NonNegativeNumberSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 export const PositiveNumberSchema = v.pipe(v.number(), v.finite(), v.gtValue(0));

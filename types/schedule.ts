@@ -1,4 +1,3 @@
-import { IANAZone } from 'luxon';
 import * as v from 'valibot';
 
 import {
@@ -8,17 +7,13 @@ import {
   MIN_INTERVAL_HOURS,
 } from '../constants/limits';
 import {
+  CountSchema,
   IdSchema,
   LocalDateSchema,
   LocalTimeSchema,
   SlotKeySchema,
   TimestampSchema,
 } from './fields';
-
-export const TimeZoneSchema = v.pipe(
-  v.string(),
-  v.check((name) => IANAZone.create(name).isValid),
-);
 
 const CycleDayCountSchema = v.pipe(
   v.number(),
@@ -36,8 +31,8 @@ export const TimingSchema = v.object({
     v.maxValue(MAX_INTERVAL_HOURS),
     v.multipleOf(INTERVAL_STEP_HOURS),
   ),
-  anchorAt: TimestampSchema,
-  anchorTimeZone: TimeZoneSchema,
+  /** The day from which the interval and the cycle count. No slot precedes it. */
+  anchorDate: LocalDateSchema,
   reminderTime: LocalTimeSchema,
   /** 1 is Monday and 7 is Sunday. */
   weekdays: v.nullable(v.pipe(v.array(v.picklist([1, 2, 3, 4, 5, 6, 7])), v.nonEmpty())),
@@ -48,25 +43,52 @@ export const TimingSchema = v.object({
   endDate: v.nullable(LocalDateSchema),
 });
 
+/** The first of a timing's slots, where it does not start at its anchor. */
+const StartSchema = v.object({
+  firstSlotKey: v.nullable(SlotKeySchema),
+  /** Added to the slot indexes on the day of `firstSlotKey`, past those that earlier timings used. */
+  firstDayIndexOffset: CountSchema,
+});
+
 /** An earlier timing, limited to the slots from `firstSlotKey` through `lastSlotKey`. */
 const RevisionSchema = v.object({
   ...TimingSchema.entries,
-  firstSlotKey: v.nullable(SlotKeySchema),
+  ...StartSchema.entries,
   lastSlotKey: SlotKeySchema,
   isFollowedByPause: v.boolean(),
+});
+
+/** Everything that decides which slots a schedule has, and what became of the unlogged ones. */
+const TimelineSchema = v.object({
+  ...TimingSchema.entries,
+  ...StartSchema.entries,
+  active: v.boolean(),
+  revisions: v.array(RevisionSchema),
+  /** This slot and those before it were over at the last change, and never open again. */
+  lastClosedSlotKey: v.nullable(SlotKeySchema),
+  movedSlotKeys: v.array(SlotKeySchema),
+  /** The slots that a zone change put right after an injection. */
+  droppedSlotKeys: v.array(SlotKeySchema),
+  createdAt: TimestampSchema,
+  /** The time of the last edit, restart, pause, resume or zone change. */
+  changedAt: TimestampSchema,
+  archivedAt: v.nullable(TimestampSchema),
+});
+
+/** Kept while it is unknown whether the clock was wrong before or after it went back. */
+const ClockRollbackSchema = v.object({
+  detectedAt: TimestampSchema,
+  /** The time of the latest change or log from before the clock went back. */
+  latestRecordAt: TimestampSchema,
+  timeline: TimelineSchema,
 });
 
 export const ScheduleSchema = v.object({
   id: IdSchema,
   compoundId: IdSchema,
-  ...TimingSchema.entries,
-  /** The current timing has no slot before this key. Null where it starts at its anchor. */
-  firstSlotKey: v.nullish(SlotKeySchema, null),
-  active: v.boolean(),
+  ...TimelineSchema.entries,
+  clockRollback: v.nullable(ClockRollbackSchema),
   notificationIds: v.array(v.string()),
-  revisions: v.array(RevisionSchema),
-  createdAt: TimestampSchema,
-  archivedAt: v.nullable(TimestampSchema),
   updatedAt: TimestampSchema,
 });
 

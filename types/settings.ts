@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 import { TimestampSchema } from './fields';
-import { TimeZoneSchema } from './schedule';
 
 export const LANGUAGES = ['en', 'de', 'es', 'fr', 'pt'] as const;
 export const FOLLOW_UP_MINUTES = [30, 60, 120] as const;
@@ -31,8 +30,12 @@ export const SettingsSchema = v.object({
   proEndedAt: v.nullable(TimestampSchema),
   /** When every notification was last submitted again. */
   lastReminderReschedule: v.nullable(TimestampSchema),
-  /** The zone that the pending reminders were planned in. */
-  reminderTimeZone: v.nullable(TimeZoneSchema),
+  /** The zone that the pending reminders were planned in. This phone may not know its name. */
+  reminderTimeZone: v.nullable(v.string()),
+  /** `offsetChangeMs` is positive for a move east. */
+  lastTimeZoneChange: v.nullable(
+    v.object({ changedAt: TimestampSchema, offsetChangeMs: v.number() }),
+  ),
   hasTimeZoneNotice: v.boolean(),
   lastBackupAt: v.nullable(TimestampSchema),
   acknowledgedRecoveryKeys: v.array(v.string()),

@@ -19,10 +19,6 @@ export type TrackedSlot = Slot & {
   gapMs: number;
   /** When the slot is missed unless it is logged or skipped. No reminder fires from then on. */
   closesAtMs: number;
-  /** The nominal interval of the timing that the slot belongs to. */
-  intervalMs: number;
-  /** The schedule ends or pauses after this slot. */
-  isLast: boolean;
 };
 
 /** The instants with `fromMs <= instant < toMs`. */

@@ -42,7 +42,8 @@ export function TimingFields({
 
   useInvalidSubmitEffect(state.invalidSubmitCount, () => {
     if (getError('weekdays')) onScrollRequest(cadenceOffsetRef.current);
-    else if (getError('secondTime') ?? getError('endDate')) onScrollRequest(rowsOffsetRef.current);
+    else if (getError('firstDate') ?? getError('secondTime') ?? getError('endDate'))
+      onScrollRequest(rowsOffsetRef.current);
   });
 
   return (
@@ -70,7 +71,12 @@ export function TimingFields({
       ) : (
         <View onLayout={({ nativeEvent }) => (rowsOffsetRef.current = nativeEvent.layout.y)}>
           <RowGroup>
-            <DateRow label={dateLabel} value={state.displayedDate} onChange={state.selectDate} />
+            <DateRow
+              label={dateLabel}
+              value={state.displayedDate}
+              onChange={state.selectDate}
+              error={getError('firstDate')}
+            />
             <TimeRow
               label={t('routines.timing.reminder')}
               icon={Bell}

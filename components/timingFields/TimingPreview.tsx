@@ -25,6 +25,10 @@ export function TimingPreview({ preview, isPaused }: TimingPreviewProps) {
       const date = formatRelativeDate(preview.coveredDate, today, { isInline: true });
       return t('routines.timing.previewCovered', { date });
     }
+    if (preview.movedDate) {
+      const date = formatRelativeDate(preview.movedDate, today, { isInline: true });
+      return t('routines.timing.previewMoved', { date });
+    }
     if (slots[0]?.status === 'overdue') return t('routines.timing.previewOverdue');
     return slots.length === 0 ? t('routines.timing.previewEmpty') : null;
   }

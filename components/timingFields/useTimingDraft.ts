@@ -12,6 +12,10 @@ import {
   type TimingDraft,
 } from '../../domain/schedules/timingDraft';
 import { parseTimingDraft, type TimingErrors } from '../../domain/schedules/timingParser';
+import {
+  createValidationContext,
+  validateTimingDraft,
+} from '../../domain/schedules/timingValidation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSlotContext } from '../../hooks/useSlotContext';
 import type { LocalDate } from '../../types/fields';
@@ -19,46 +23,57 @@ import type { LocalDate } from '../../types/fields';
 /** A number is incomplete while it is being typed, so its error waits for an attempt to save. */
 const TEXT_FIELDS: (keyof TimingErrors)[] = ['interval', 'onDays', 'offDays'];
 
-export function useTimingDraft(createDraft: () => TimingDraft, target: ScheduleTarget) {
+/** With `isRestart` the date is the day to count from. Otherwise it is that of the next injection. */
+export function useTimingDraft(
+  createDraft: () => TimingDraft,
+  target: ScheduleTarget,
+  isRestart = false,
+) {
   const { schedule } = target;
-  const { t, decimalSeparator } = useFormatter();
+  const { t, decimalSeparator, formatList, formatWeekday } = useFormatter();
   const slotContext = useSlotContext();
   const [initialDraft] = useState(createDraft);
   const [draft, setDraft] = useState(initialDraft);
   const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
 
-  const previous = schedule && {
-    timing: schedule,
-    nextDate: findNextDate(schedule, schedule, slotContext),
-  };
-  const context = { ...slotContext, decimalSeparator, previous };
-  const result = parseTimingDraft(draft, context);
+  const context = createValidationContext(schedule, slotContext, decimalSeparator);
+  const weekdays = resolveWeekdays(draft, context);
+  const result = validateTimingDraft(draft, target, context);
   const timing = result.ok ? result.timing : null;
 
-  const displayedDate =
-    schedule && timing && draft.firstDate === null
-      ? findNextDate(timing, schedule, slotContext)
-      : resolveFirstDate(draft, context);
+  /** The date of the next injection under `candidate`, or the chosen one where that is refused. */
+  function getNextDate(candidate: TimingDraft): LocalDate {
+    const parsed = parseTimingDraft(candidate, context);
+    return schedule && parsed.ok && parsed.timing
+      ? findNextDate(parsed.timing, schedule, slotContext)
+      : resolveFirstDate(candidate, context);
+  }
+
+  const showsChosenDate = draft.firstDate !== null && (isRestart || !result.ok);
+  const displayedDate = showsChosenDate ? resolveFirstDate(draft, context) : getNextDate(draft);
 
   const updateDraft = (changes: Partial<TimingDraft>) =>
     setDraft((current) => ({ ...current, ...changes }));
 
-  /** Confirming the next date of a schedule is no change, so its anchor stays. */
-  function selectDate(firstDate: LocalDate) {
-    if (!schedule || firstDate !== displayedDate) updateDraft({ firstDate });
+  /** Choosing the date that the schedule already has next is no change, so its anchor stays. */
+  function selectDate(date: LocalDate) {
+    const isUnchanged =
+      schedule && !isRestart && date === getNextDate({ ...draft, firstDate: null });
+    updateDraft({ firstDate: isUnchanged ? null : date });
   }
 
   function getError(field: keyof TimingErrors): string | undefined {
     if (result.ok || (invalidSubmitCount === 0 && TEXT_FIELDS.includes(field))) return undefined;
     const errorCode = result.errors[field];
-    return errorCode && t(`routines.timing.errors.${errorCode}`);
+    const days = formatList(weekdays.map((weekday) => formatWeekday(weekday, 'long')));
+    return errorCode && t(`routines.timing.errors.${errorCode}`, { days });
   }
 
   return {
     draft,
     result,
     invalidSubmitCount,
-    weekdays: resolveWeekdays(draft, context),
+    weekdays,
     displayedDate,
     preview: timing && previewSchedule(timing, target, slotContext),
     isDirty: !isEqual(draft, initialDraft),

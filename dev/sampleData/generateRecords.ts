@@ -106,13 +106,12 @@ export function generateRecords(
   { seed = 1, maxLogCount = Infinity } = {},
 ) {
   const random = createRandom(seed);
-  const anchorTimeZone = clock.getTimeZone();
-  const today = getLocalDate(clock.getNowMs(), anchorTimeZone);
+  const today = getLocalDate(clock.getNowMs(), clock.getTimeZone());
   const histories = routines.flatMap((routine) => {
     if (!routine.timing) return [];
     const { startedDaysAgo, ...timing } = routine.timing;
     const schedule = buildSchedule(
-      { ...timing, anchorTimeZone, firstDate: addDays(today, -startedDaysAgo) },
+      { ...timing, firstDate: addDays(today, -startedDaysAgo) },
       { id: `${routine.compound.id}-schedule`, compoundId: routine.compound.id },
     );
     return { schedule, ...generateHistory(routine, schedule, clock, random) };

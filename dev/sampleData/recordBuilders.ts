@@ -1,5 +1,5 @@
 import { PRESETS } from '../../constants/presets';
-import { resolveLocalTime, toTimestamp } from '../../domain/time/localTime';
+import { resolveLocalTime } from '../../domain/time/localTime';
 import { createSchedule } from '../../domain/schedules/scheduleRevision';
 import type { Compound } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
@@ -43,15 +43,13 @@ export const buildPeptide = (fields: Partial<Compound> = {}): Compound =>
     ...fields,
   });
 
-/** Weekly on Monday at 08:00 from 2027-01-04 in Berlin, unless `options` differ. */
+/** Weekly on Monday at 08:00 from 2027-01-04, unless `options` differ. */
 export function buildTiming({ firstDate = '2027-01-04', ...fields }: TimingOptions = {}): Timing {
-  const { reminderTime = '08:00', anchorTimeZone = 'Europe/Berlin' } = fields;
   return {
     frequency: 'weekly',
     intervalHours: 168,
-    anchorAt: toTimestamp(resolveLocalTime(firstDate, reminderTime, anchorTimeZone)),
-    anchorTimeZone,
-    reminderTime,
+    anchorDate: firstDate,
+    reminderTime: '08:00',
     weekdays: null,
     secondReminderTime: null,
     cycle: null,
@@ -60,14 +58,15 @@ export function buildTiming({ firstDate = '2027-01-04', ...fields }: TimingOptio
   };
 }
 
-/** The schedule was created at the time of its first slot. */
+/** The schedule was created at the time of its first slot in Berlin. */
 export function buildSchedule(
   options: TimingOptions = {},
   fields: Partial<Schedule> = {},
 ): Schedule {
   const timing = buildTiming(options);
   const ids = { id: 'schedule-1', compoundId: 'compound-1' };
-  return { ...createSchedule(ids, timing, Date.parse(timing.anchorAt)), ...fields };
+  const createdAtMs = resolveLocalTime(timing.anchorDate, timing.reminderTime, 'Europe/Berlin');
+  return { ...createSchedule(ids, timing, createdAtMs), ...fields };
 }
 
 export function buildLog(fields: Partial<InjectionLog> = {}): InjectionLog {

@@ -3,6 +3,7 @@ import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
 import { MINUTE_MS } from '../../constants/time';
+import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';
 import type { Settings } from '../../types/settings';
 import type { TrackedSlot } from '../../types/slot';
@@ -10,6 +11,7 @@ import type { SnoozedSlot } from '../../types/snoozedSlot';
 import type { Vial } from '../../types/vial';
 import { getLocalDate, resolveLocalTime, toTimestamp } from '../time/localTime';
 import { getReminderTimeMs } from './reminderTime';
+import { findRecentLog } from '../schedules/recentLog';
 import { getSlotId, toSlotReference } from '../schedules/slots';
 import { iteratePendingSlots, type SlotContext } from '../schedules/slotStatus';
 import { getExpiryWarningDate, listUsableVials, type VialStatus } from '../supplies/vials';
@@ -20,11 +22,13 @@ const REMINDERS_PER_SCHEDULE = 30;
 const FOLLOW_UPS_PER_SCHEDULE = 2;
 const EXPIRY_WARNING_TIME = '09:00';
 const LOW_WARNING_DELAY_MS = MINUTE_MS;
+const CATCH_UP_DELAY_MS = MINUTE_MS;
 /** Held back from the platform's cap: the renewal notice and the test reminder. */
 const RESERVED_REQUEST_COUNT = 2;
 
 export type PlannedNotification = { id: string; fireAtMs: number } & (
-  | { kind: 'reminder' | 'followUp'; slot: TrackedSlot }
+  | { kind: 'reminder'; slot: TrackedSlot; recentLog: InjectionLog | null }
+  | { kind: 'followUp'; slot: TrackedSlot }
   | { kind: 'vialLow' | 'vialExpiry'; vialStatus: VialStatus }
   | { kind: 'renewal' }
 );
@@ -42,8 +46,20 @@ type PlanRecords = {
   schedules: Schedule[];
   snoozedSlots: SnoozedSlot[];
   vials: Vial[];
-  settings: Pick<Settings, 'followUpMinutes'>;
+  settings: Pick<Settings, 'followUpMinutes' | 'lastTimeZoneChange'>;
 };
+
+/** A reminder whose time a zone change passed over fires just after that change. */
+function getFireTimeMs(slot: TrackedSlot, { snoozedSlots, settings }: PlanRecords): number {
+  const reminderTimeMs = getReminderTimeMs(slot, snoozedSlots);
+  if (!settings.lastTimeZoneChange || reminderTimeMs !== slot.dueAtMs) return reminderTimeMs;
+
+  const { changedAt, offsetChangeMs } = settings.lastTimeZoneChange;
+  const changedAtMs = Date.parse(changedAt);
+  const isPassedOver = slot.dueAtMs <= changedAtMs && changedAtMs < slot.dueAtMs + offsetChangeMs;
+  const catchUpAtMs = changedAtMs + CATCH_UP_DELAY_MS;
+  return isPassedOver && catchUpAtMs < slot.closesAtMs ? catchUpAtMs : slot.dueAtMs;
+}
 
 function planSchedule(schedule: Schedule, records: PlanRecords, context: SlotContext) {
   const { followUpMinutes } = records.settings;
@@ -53,14 +69,18 @@ function planSchedule(schedule: Schedule, records: PlanRecords, context: SlotCon
 
   for (const slot of iteratePendingSlots(schedule, context)) {
     const slotId = getSlotId(toSlotReference(slot));
-    const fireAtMs = getReminderTimeMs(slot, records.snoozedSlots);
+    const fireAtMs = getFireTimeMs(slot, records);
     if (reminderCount === REMINDERS_PER_SCHEDULE) return { notifications, omittedAtMs: fireAtMs };
 
-    notifications.push({ id: `reminder/${slotId}`, fireAtMs, kind: 'reminder', slot });
+    const recentLog = findRecentLog(slot, context.logIndex, fireAtMs);
+    notifications.push({ id: `reminder/${slotId}`, fireAtMs, kind: 'reminder', slot, recentLog });
     if (fireAtMs > context.nowMs) reminderCount++;
 
     if (followUpMinutes === null || followUpCount === FOLLOW_UPS_PER_SCHEDULE) continue;
     const followUpAtMs = fireAtMs + followUpMinutes * MINUTE_MS;
+    if (followUpAtMs >= slot.closesAtMs || findRecentLog(slot, context.logIndex, followUpAtMs)) {
+      continue;
+    }
     notifications.push({
       id: `followUp/${slotId}`,
       fireAtMs: followUpAtMs,

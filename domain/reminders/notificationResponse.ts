@@ -4,6 +4,7 @@ import type { Schedule } from '../../types/schedule';
 import type { TrackedSlot } from '../../types/slot';
 import type { Vial } from '../../types/vial';
 import { findTrackedSlot, type SlotContext } from '../schedules/slotStatus';
+import { canSnooze, NOTIFICATION_SNOOZE_MINUTES } from './reminderTime';
 
 type ResponseOutcome =
   | { type: 'openLogForm' | 'snooze' | 'skip'; slot: TrackedSlot }
@@ -27,12 +28,13 @@ export function resolveNotificationResponse(
   const schedule = records.schedules.find(({ id }) => id === target.scheduleId);
   const slot = findTrackedSlot(records.schedules, target, context);
   if (slot?.log) return { type: 'alreadyLogged', log: slot.log };
-  if (!slot || !schedule || schedule.archivedAt) return { type: 'slotMissing' };
+  if (!slot || slot.status === 'moved' || !schedule || schedule.archivedAt)
+    return { type: 'slotMissing' };
   if (action === 'open' || action === 'log') return { type: 'openLogForm', slot };
   if (slot.status === 'skipped') return { type: 'alreadySkipped' };
   if (action === 'skip') return { type: 'skip', slot };
 
-  // No reminder is planned for a missed slot or a paused schedule.
-  const isPending = schedule.active && slot.status !== 'missed';
-  return isPending ? { type: 'snooze', slot } : { type: 'snoozeUnavailable' };
+  const isSnoozable =
+    schedule.active && canSnooze(slot, NOTIFICATION_SNOOZE_MINUTES, context.nowMs);
+  return isSnoozable ? { type: 'snooze', slot } : { type: 'snoozeUnavailable' };
 }

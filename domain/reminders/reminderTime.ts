@@ -1,30 +1,44 @@
-import { DAY_MS, MINUTE_MS } from '../../constants/time';
+import { MINUTE_MS } from '../../constants/time';
 import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { Schedule } from '../../types/schedule';
-import type { Slot } from '../../types/slot';
+import type { Slot, TrackedSlot } from '../../types/slot';
 import type { SnoozedSlot } from '../../types/snoozedSlot';
-import { toTimestamp } from '../time/localTime';
-import { takeWhile } from '../schedules/sequence';
+import { isAheadOfClock } from '../schedules/recentLog';
 import { findSlot, isSameSlot, toSlotReference } from '../schedules/slots';
-import { iteratePendingSlots, type SlotContext } from '../schedules/slotStatus';
+import { isPending } from '../schedules/slotStatus';
+import { toTimestamp } from '../time/localTime';
 
-/** No two zones are further apart than this. */
-const MAX_ZONE_DIFFERENCE_MS = 2 * DAY_MS;
+const SNOOZE_MINUTES = [15, 30, 60, 120];
 
-const findSnooze = (slot: Slot, snoozedSlots: SnoozedSlot[]): SnoozedSlot | undefined =>
-  snoozedSlots.find((snooze) => isSameSlot(snooze, toSlotReference(slot)));
+/** The duration of a notification's Snooze button. */
+export const NOTIFICATION_SNOOZE_MINUTES = 30;
 
-export function getReminderTimeMs(slot: Slot, snoozedSlots: SnoozedSlot[]): number {
-  const snooze = findSnooze(slot, snoozedSlots);
-  return snooze ? Date.parse(snooze.snoozedUntil) : slot.dueAtMs;
+/** The end of the slot's snooze, where that lies between its due time and its closing time. */
+export function getReminderTimeMs(slot: TrackedSlot, snoozedSlots: SnoozedSlot[]): number {
+  const snooze = snoozedSlots.find((item) => isSameSlot(item, toSlotReference(slot)));
+  const snoozedUntilMs = snooze ? Date.parse(snooze.snoozedUntil) : Infinity;
+  return snoozedUntilMs < slot.closesAtMs ? Math.max(slot.dueAtMs, snoozedUntilMs) : slot.dueAtMs;
 }
 
 /** A slot that is not yet due is snoozed from its due time, so a snooze never reminds earlier. */
+const getSnoozeEndMs = (slot: Slot, minutes: number, nowMs: number): number =>
+  Math.max(nowMs, slot.dueAtMs) + minutes * MINUTE_MS;
+
+export const canSnooze = (slot: TrackedSlot, minutes: number, nowMs: number): boolean =>
+  isPending(slot) && getSnoozeEndMs(slot, minutes, nowMs) < slot.closesAtMs;
+
+export const listSnoozeMinutes = (slot: TrackedSlot, nowMs: number): number[] =>
+  SNOOZE_MINUTES.filter((minutes) => canSnooze(slot, minutes, nowMs));
+
 export const createSnooze = (slot: Slot, minutes: number, nowMs: number): SnoozedSlot => ({
   ...toSlotReference(slot),
-  snoozedUntil: toTimestamp(Math.max(nowMs, slot.dueAtMs) + minutes * MINUTE_MS),
+  snoozedUntil: toTimestamp(getSnoozeEndMs(slot, minutes, nowMs)),
   updatedAt: ZERO_TIMESTAMP,
 });
+
+/** Whether `snooze` ends later than one made at `nowMs` could, so a wrong clock made it. */
+export const isSnoozeAheadOfClock = (snooze: SnoozedSlot, slot: Slot, nowMs: number): boolean =>
+  isAheadOfClock(snooze.snoozedUntil, getSnoozeEndMs(slot, Math.max(...SNOOZE_MINUTES), nowMs));
 
 /** A snooze outlives a change to its schedule only where the slot keeps its key and due time. */
 export function listRetainedSnoozes(
@@ -37,33 +51,4 @@ export function listRetainedSnoozes(
     const slot = findSlot(after, slotKey, timeZone);
     return slot !== null && slot.dueAtMs === findSlot(before, slotKey, timeZone)?.dueAtMs;
   });
-}
-
-/**
- * After a zone change, a slot whose due time has passed in only one of the two zones would be
- * reminded twice (westward) or never (eastward). A snooze keeps its reminder at the original time.
- */
-export function createTravelSnoozes(
-  records: { schedules: Schedule[]; snoozedSlots: SnoozedSlot[] },
-  previousTimeZone: string,
-  context: SlotContext,
-): SnoozedSlot[] {
-  const { nowMs } = context;
-  return records.schedules.flatMap((schedule) =>
-    takeWhile(
-      iteratePendingSlots(schedule, context),
-      (slot) => slot.dueAtMs < nowMs + MAX_ZONE_DIFFERENCE_MS,
-    ).flatMap((slot) => {
-      const previousSlot = findSlot(schedule, slot.key, previousTimeZone);
-      if (!previousSlot || findSnooze(slot, records.snoozedSlots)) return [];
-      const wasDue = previousSlot.dueAtMs <= nowMs;
-      const isDue = slot.dueAtMs <= nowMs;
-      if (wasDue === isDue) return [];
-      return {
-        ...toSlotReference(slot),
-        snoozedUntil: toTimestamp(previousSlot.dueAtMs),
-        updatedAt: ZERO_TIMESTAMP,
-      };
-    }),
-  );
 }

@@ -8,7 +8,6 @@ import {
   getLocalTime,
   resolveWallClock,
   toMinuteOfDay,
-  toTimestamp,
 } from '../time/localTime';
 import { getTiming, getWeekdays } from './timing';
 
@@ -33,13 +32,13 @@ export function getTimingCountedFrom(
 
   const takenDay = getLocalEpochDay(takenAtMs, timeZone);
   const anchorMs = resolveWallClock(takenDay, startMinute + intervalMinutes, timeZone);
-  if (schedule.endDate && getLocalDate(anchorMs, timeZone) > schedule.endDate) return null;
+  const anchorDate = getLocalDate(anchorMs, timeZone);
+  if (schedule.endDate && anchorDate > schedule.endDate) return null;
 
   const keepsTime = (startMinute + intervalMinutes) % MINUTES_PER_DAY === reminderMinute;
   const timing = {
     ...getTiming(schedule),
-    anchorAt: toTimestamp(anchorMs),
-    anchorTimeZone: timeZone,
+    anchorDate,
     reminderTime: keepsTime ? schedule.reminderTime : getLocalTime(anchorMs, timeZone),
   };
   return { timing, firstDueAtMs: anchorMs };

@@ -1,10 +1,14 @@
 import { MAX_FUTURE_LOG_MINUTES } from '../../constants/limits';
 import { DAY_MS, MINUTE_MS } from '../../constants/time';
 import type { InjectionLog } from '../../types/injectionLog';
-import { listLogs } from '../logs/logGroup';
+import { findNthLog } from '../logs/logGroup';
 import { findLatestLog, getLogGroup, type LogIndex } from '../logs/logIndex';
 
 const FUTURE_TOLERANCE_MS = MAX_FUTURE_LOG_MINUTES * MINUTE_MS;
+
+/** Whether `timestamp` lies further ahead of `nowMs` than two correct clocks can differ. */
+export const isAheadOfClock = (timestamp: string, nowMs: number): boolean =>
+  Date.parse(timestamp) > nowMs + FUTURE_TOLERANCE_MS;
 
 /** The compound's latest log that precedes `instantMs` by less than `durationMs`. */
 export function findLogWithin(
@@ -12,9 +16,18 @@ export function findLogWithin(
   logIndex: LogIndex,
   { instantMs, durationMs }: { instantMs: number; durationMs: number },
 ): InjectionLog | null {
-  const range = { fromMs: instantMs - durationMs + 1, toMs: instantMs + FUTURE_TOLERANCE_MS + 1 };
-  return listLogs(getLogGroup(logIndex.byCompoundId, compoundId), range).at(-1) ?? null;
+  const logs = getLogGroup(logIndex.byCompoundId, compoundId);
+  const log = findNthLog(logs, 1, 'before', instantMs + FUTURE_TOLERANCE_MS + 1);
+  return log && Date.parse(log.takenAt) > instantMs - durationMs ? log : null;
 }
+
+/** The compound's latest log after `fromMs`, other than one that is dated in the future. */
+export const findLogSince = (
+  compoundId: string,
+  fromMs: number,
+  { logIndex, nowMs }: { logIndex: LogIndex; nowMs: number },
+): InjectionLog | null =>
+  findLogWithin(compoundId, logIndex, { instantMs: nowMs, durationMs: nowMs - fromMs });
 
 /** The log after which nothing may urge an injection at `instantMs`: for half a gap, at most a day. */
 export const findRecentLog = (
@@ -30,5 +43,5 @@ export function findFutureLog(
   { logIndex, nowMs }: { logIndex: LogIndex; nowMs: number },
 ): InjectionLog | null {
   const log = findLatestLog(logIndex.byCompoundId, compoundId);
-  return log && Date.parse(log.takenAt) > nowMs + FUTURE_TOLERANCE_MS ? log : null;
+  return log && isAheadOfClock(log.takenAt, nowMs) ? log : null;
 }

@@ -57,10 +57,10 @@ describe('previewSchedule', () => {
     expect(describeSlot(slots[0])).toBe('01-13#0 20:00');
   });
 
-  it('keeps a slot overdue until the day of a later restart', () => {
+  it('reports the overdue slot that a later restart moves', () => {
     const timing = buildTiming({ firstDate: '2027-01-15' });
-    const { slots } = previewSchedule(timing, WEEKLY_TARGET, buildContext('01-14 23:00'));
-    expect(slots[0]).toMatchObject({ key: '2027-01-11#0', status: 'overdue' });
+    const preview = previewSchedule(timing, WEEKLY_TARGET, buildContext('01-14 23:00'));
+    expect(preview.movedDate).toBe('2027-01-11');
   });
 
   it('reports no covered date where the restart date is planned', () => {

@@ -1,11 +1,14 @@
+import difference from 'lodash/difference';
+
 import type { LocalDate } from '../../types/fields';
 import type { Schedule, Timing } from '../../types/schedule';
 import type { TrackedSlot } from '../../types/slot';
-import { getToday } from '../time/localTime';
-import { createSchedule, reviseSchedule, startSchedule } from './scheduleRevision';
-import { getSlotDate } from './slots';
-import { listPendingSlots, type SlotContext } from './slotStatus';
-import { getAnchorDate } from './timing';
+import { getLocalDate, resolveLocalTime } from '../time/localTime';
+import { isSkipReplaced, reviseSchedule, startSchedule } from './scheduleRevision';
+import { repeatsLog } from './slotHandover';
+import { getSlotDate, parseSlotId } from './slots';
+import { findNextSlot, listPendingSlots, type SlotContext } from './slotStatus';
+import { getShortestGapMs } from './timing';
 
 const PREVIEW_SLOT_COUNT = 4;
 const PREVIEW_SCHEDULE_ID = 'preview';
@@ -15,39 +18,60 @@ export type ScheduleTarget = { compoundId: string; schedule: Schedule | null };
 
 export type SchedulePreview = {
   slots: TrackedSlot[];
-  /** The anchor date, where a logged or skipped injection replaces the slot planned on it. */
+  /** The anchor date, where it has no slot because a logged injection stands for that one. */
   coveredDate: LocalDate | null;
+  /** The date of the open slot whose injection the change moves. */
+  movedDate: LocalDate | null;
 };
 
-const includesDate = (slots: TrackedSlot[], date: LocalDate): boolean =>
-  slots.some(({ key }) => getSlotDate(key) === date);
+/** The schedule after saving `timing`, once it is active, and the context that then applies. */
+function simulateSave(timing: Timing, target: ScheduleTarget, context: SlotContext) {
+  const { compoundId, schedule: before } = target;
+  if (!before) {
+    const ids = { id: PREVIEW_SCHEDULE_ID, compoundId };
+    return { schedule: startSchedule(ids, timing, context), context };
+  }
+  const after = reviseSchedule(before, { timing, active: true }, context);
+  const isRetained = (slotId: string) => !isSkipReplaced(parseSlotId(slotId), { before, after });
+  const skippedSlotIds = new Set([...context.skippedSlotIds].filter(isRetained));
+  return { schedule: after, context: { ...context, skippedSlotIds } };
+}
+
+/** Whether a log stands for the injection on the anchor date. */
+export function isAnchorCovered(timing: Timing, compoundId: string, context: SlotContext): boolean {
+  const dueAtMs = resolveLocalTime(
+    timing.anchorDate,
+    timing.reminderTime,
+    context.scheduleTimeZone,
+  );
+  return repeatsLog({ compoundId, dueAtMs, gapMs: getShortestGapMs(timing) }, context);
+}
 
 /** The pending slots after saving `timing`, in `schedule` once active or else in a new schedule. */
 export function previewSchedule(
   timing: Timing,
-  { compoundId, schedule }: ScheduleTarget,
+  target: ScheduleTarget,
   context: SlotContext,
 ): SchedulePreview {
-  const listSlots = (result: Schedule) => listPendingSlots(result, PREVIEW_SLOT_COUNT, context);
-  const ids = { id: PREVIEW_SCHEDULE_ID, compoundId };
-  const newSlots = listSlots(createSchedule(ids, timing, context.nowMs));
-  const slots = listSlots(
-    schedule
-      ? reviseSchedule(schedule, { timing, active: true }, context)
-      : startSchedule(ids, timing, context),
-  );
-  const anchorDate = getAnchorDate(timing);
+  const saved = simulateSave(timing, target, context);
+  const slots = listPendingSlots(saved.schedule, PREVIEW_SLOT_COUNT, saved.context);
+  const { anchorDate } = timing;
   const isCovered =
-    anchorDate >= getToday(context) &&
-    includesDate(newSlots, anchorDate) &&
-    !includesDate(slots, anchorDate);
-  return { slots, coveredDate: isCovered ? anchorDate : null };
+    anchorDate >= getLocalDate(context.nowMs, context.scheduleTimeZone) &&
+    !slots.some(({ key }) => getSlotDate(key) === anchorDate) &&
+    isAnchorCovered(timing, target.compoundId, context);
+  const [movedKey] = difference(saved.schedule.movedSlotKeys, target.schedule?.movedSlotKeys ?? []);
+  return {
+    slots,
+    coveredDate: isCovered ? anchorDate : null,
+    movedDate: movedKey ? getSlotDate(movedKey) : null,
+  };
 }
 
-/** The date of the next slot of `schedule` from today on, were it `timing`, active and endless. */
+/** The date of the next slot of `schedule` that is not yet due, were it `timing`, active and endless. */
 export function findNextDate(timing: Timing, schedule: Schedule, context: SlotContext): LocalDate {
-  const today = getToday(context);
   const target = { compoundId: schedule.compoundId, schedule };
-  const { slots } = previewSchedule({ ...timing, endDate: null }, target, context);
-  return slots.map(({ key }) => getSlotDate(key)).find((date) => date >= today) ?? today;
+  const saved = simulateSave({ ...timing, endDate: null }, target, context);
+  const nextSlot = findNextSlot(saved.schedule, saved.context);
+  return nextSlot ? getSlotDate(nextSlot.key) : timing.anchorDate;
 }

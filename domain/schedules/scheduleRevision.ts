@@ -1,18 +1,26 @@
+import maxBy from 'lodash/maxBy';
+
 import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { Revision, Schedule, Timing } from '../../types/schedule';
-import { getToday, toTimestamp } from '../time/localTime';
-import {
-  findDisplacedSlot,
-  findFirstNewSlot,
-  findLastImmutableSlot,
-  isNearLastInjection,
-} from './revisionBoundary';
+import type { SlotReference } from '../../types/slot';
+import { getLocalDate, getLocalEpochDay, toTimestamp } from '../time/localTime';
 import { findFirst } from './sequence';
-import { getSlotDate, iterateSlots, listRevisions, type ScheduledSlot } from './slots';
-import type { SlotContext } from './slotStatus';
-import { getScheduleState, getTiming } from './timing';
+import { planHandover, repeatsLog } from './slotHandover';
+import {
+  getSlotDay,
+  getSlotIndex,
+  getSlotOrdinal,
+  iterateSlots,
+  iterateSlotsBackward,
+  listRevisions,
+  type ScheduledSlot,
+  toSlotKey,
+  toSlotReference,
+} from './slots';
+import { findTrackedSlot, type SlotContext } from './slotStatus';
+import { getScheduleState, getShortestGapMs, getTiming } from './timing';
 
-type ScheduleChange = { timing: Timing; active: boolean };
+export type ScheduleChange = { timing: Timing; active: boolean };
 
 export function createSchedule(
   { id, compoundId }: Pick<Schedule, 'id' | 'compoundId'>,
@@ -24,10 +32,16 @@ export function createSchedule(
     compoundId,
     ...getTiming(timing),
     firstSlotKey: null,
+    firstDayIndexOffset: 0,
     active: true,
-    notificationIds: [],
     revisions: [],
+    lastClosedSlotKey: null,
+    movedSlotKeys: [],
+    droppedSlotKeys: [],
     createdAt: toTimestamp(nowMs),
+    changedAt: toTimestamp(nowMs),
+    clockRollback: null,
+    notificationIds: [],
     archivedAt: null,
     updatedAt: ZERO_TIMESTAMP,
   };
@@ -40,61 +54,91 @@ export function startSchedule(
   context: SlotContext,
 ): Schedule {
   const schedule = createSchedule(ids, timing, context.nowMs);
-  if (!context.logIndex.byCompoundId.has(ids.compoundId)) return schedule;
+  const gapMs = getShortestGapMs(timing);
   const firstSlot = findFirst(
     iterateSlots({ ...schedule, endDate: null }, -Infinity, context.scheduleTimeZone),
-    (slot) => !isNearLastInjection(slot, schedule, context),
+    ({ dueAtMs }) => !repeatsLog({ compoundId: ids.compoundId, dueAtMs, gapMs }, context),
   );
   return { ...schedule, firstSlotKey: firstSlot?.key ?? null };
 }
 
-const isAfterEndDate = (slot: ScheduledSlot, { endDate }: Timing): boolean =>
-  endDate !== null && getSlotDate(slot.key) > endDate;
+const findLastKey = (slotKeys: (string | null | undefined)[]): string | null =>
+  maxBy(slotKeys, (key) => (key ? getSlotOrdinal(key) : undefined)) ?? null;
+
+/** The key of the latest slot that is over, so that a change can keep it from opening again. */
+export function findLastClosedKey(schedule: Schedule, context: SlotContext): string | null {
+  const { nowMs, scheduleTimeZone } = context;
+  const today = getLocalEpochDay(nowMs, scheduleTimeZone);
+  const closedSlot = findFirst(iterateSlotsBackward(schedule, today, scheduleTimeZone), (slot) => {
+    const trackedSlot = findTrackedSlot([schedule], toSlotReference(slot), context);
+    return !trackedSlot || trackedSlot.status === 'missed' || trackedSlot.closesAtMs <= nowMs;
+  });
+  return findLastKey([schedule.lastClosedSlotKey, closedSlot?.key]);
+}
 
 /** Drops every slot after `lastSlotKey`. */
 function truncateRevisions(revisions: Revision[], lastSlotKey: string, endsInPause: boolean) {
   return revisions
-    .filter((revision) => (revision.firstSlotKey ?? '') <= lastSlotKey)
+    .filter(({ firstSlotKey }) => findLastKey([firstSlotKey, lastSlotKey]) === lastSlotKey)
     .map((revision, index, keptRevisions) => {
       if (index < keptRevisions.length - 1) return revision;
-      const isFollowedByPause = endsInPause || revision.isFollowedByPause;
+      const isFollowedByPause =
+        endsInPause || (revision.isFollowedByPause && revision.lastSlotKey === lastSlotKey);
       return { ...revision, lastSlotKey, isFollowedByPause };
     });
 }
 
-/**
- * Applies an edit, restart, pause or resume from today forward. It changes no earlier day, and
- * neither reopens a logged or skipped injection nor loses a pending one.
- */
+/** The new timing's keys follow those of the kept slots, also within one day. */
+function getStart(firstNewSlot: ScheduledSlot | null, lastKeptKey: string | null) {
+  if (!firstNewSlot) return { firstSlotKey: null, firstDayIndexOffset: 0 };
+  const { key } = firstNewSlot;
+  const firstDayIndexOffset = lastKeptKey
+    ? Math.max(0, getSlotOrdinal(lastKeptKey) + 1 - getSlotOrdinal(key))
+    : 0;
+  const firstSlotKey = toSlotKey(getSlotDay(key), getSlotIndex(key) + firstDayIndexOffset);
+  return { firstSlotKey, firstDayIndexOffset };
+}
+
+/** Applies an edit, restart, pause or resume from now on. Every earlier slot stays as it is. */
 export function reviseSchedule(
   schedule: Schedule,
   { timing, active }: ScheduleChange,
-  context: SlotContext,
+  currentContext: SlotContext,
 ): Schedule {
-  const proposal = createSchedule(schedule, { ...timing, endDate: null }, context.nowMs);
-  const input = { schedule, proposal, context };
-  const immutableSlot = findLastImmutableSlot(schedule, context);
-  const displacedSlot = active ? findDisplacedSlot(input, immutableSlot) : null;
-  const lastKeptSlot =
-    displacedSlot && !isAfterEndDate(displacedSlot, timing) ? displacedSlot : immutableSlot;
+  const context = { ...currentContext, hasLostLogs: false };
+  const proposal = { ...createSchedule(schedule, timing, context.nowMs), active };
+  const { keptSlots, firstNewSlot, movedSlot } = planHandover({ schedule, proposal, context });
+  const lastKeptKey = findLastKey(keptSlots.map(({ key }) => key));
 
-  const today = getToday(context);
+  const today = getLocalDate(context.nowMs, context.scheduleTimeZone);
   const endsInPause = !active || getScheduleState(schedule, today) === 'ended';
   return {
     ...schedule,
     ...getTiming(timing),
+    ...getStart(firstNewSlot, lastKeptKey),
     active,
-    firstSlotKey: findFirstNewSlot(input, lastKeptSlot)?.key ?? null,
-    revisions: lastKeptSlot
-      ? truncateRevisions(listRevisions(schedule), lastKeptSlot.key, endsInPause)
+    revisions: lastKeptKey
+      ? truncateRevisions(listRevisions(schedule), lastKeptKey, endsInPause)
       : [],
+    lastClosedSlotKey: findLastClosedKey(schedule, context),
+    movedSlotKeys: [...schedule.movedSlotKeys, ...(movedSlot ? [movedSlot.key] : [])],
+    changedAt: toTimestamp(context.nowMs),
   };
 }
+
+/** A restart plans its injections anew, so an earlier skip does not carry over to one of them. */
+export const isSkipReplaced = (
+  { scheduleId, slotKey }: SlotReference,
+  { before, after }: { before: Schedule; after: Schedule },
+): boolean =>
+  scheduleId === after.id &&
+  before.anchorDate !== after.anchorDate &&
+  findLastKey([slotKey, after.firstSlotKey]) === slotKey;
 
 export const pauseSchedule = (schedule: Schedule, context: SlotContext): Schedule =>
   reviseSchedule(schedule, { timing: schedule, active: false }, context);
 
-/** Ends the schedule from today forward and keeps its past slots. */
+/** Ends the schedule now and keeps its past slots. */
 export const archiveSchedule = (schedule: Schedule, context: SlotContext): Schedule => ({
   ...pauseSchedule(schedule, context),
   archivedAt: toTimestamp(context.nowMs),

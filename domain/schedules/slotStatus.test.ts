@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../constants/time';
 import { buildSchedule } from '../../dev/sampleData/recordBuilders';
 import {
   buildContext,
@@ -19,7 +20,9 @@ const getStatus = (schedule, context, slotKey = FIRST_KEY) =>
 
 test.each([
   ['01-04 07:59', 'upcoming'],
-  ['01-04 08:00', 'overdue'],
+  ['01-04 08:00', 'due'],
+  ['01-04 09:59', 'due'],
+  ['01-04 10:00', 'overdue'],
   ['01-11 07:59', 'overdue'],
   ['01-11 08:00', 'missed'],
 ])('at %s an unlogged weekly slot of 01-04 08:00 is %s', (now, expected) => {
@@ -31,6 +34,37 @@ test.each([
   ['skipped', { skippedKeys: [FIRST_KEY] }],
 ])('a slot is %s whatever the time', (expected, options) => {
   expect(getStatus(WEEKLY, buildContext('02-01 08:00', options))).toBe(expected);
+});
+
+test.each([
+  ['01-04 08:59', 'due'],
+  ['01-04 09:00', 'overdue'],
+])('at %s a slot with a gap of four hours is %s', (now, expected) => {
+  const schedule = buildSchedule({ ...DAILY, secondReminderTime: '12:00' });
+
+  expect(getStatus(schedule, buildContext(now))).toBe(expected);
+});
+
+test.each([
+  ['the shorter side of twice weekly', TWICE_WEEKLY, '2027-01-07#0', 3],
+  [
+    'one day beside off days',
+    { ...DAILY, cycle: { onDayCount: 2, offDayCount: 5 } },
+    '2027-01-05#0',
+    1,
+  ],
+  ['seven days without a neighbour', { ...DAILY, endDate: '2027-01-04' }, FIRST_KEY, 7],
+])('a gap is %s', (_name, options, slotKey, expectedDayCount) => {
+  const reference = { scheduleId: 'schedule-1', slotKey };
+  const slot = findTrackedSlot([buildSchedule(options)], reference, buildContext('01-04 07:00'));
+
+  expect(slot.gapMs).toBe(expectedDayCount * DAY_MS);
+});
+
+test('a slot is not overdue within half a gap of a late entry', () => {
+  const context = buildContext('01-05 12:00', { logs: [buildSlotLog(FIRST_KEY, '01-05 07:30')] });
+
+  expect(getStatus(buildSchedule(DAILY), context, '2027-01-05#0')).toBe('due');
 });
 
 test('a log outranks a skip', () => {

@@ -1,21 +1,20 @@
-import { DAY_MS, HOUR_MS } from '../../constants/time';
+import { HOUR_MS } from '../../constants/time';
 import type { Schedule } from '../../types/schedule';
 import type { SlotReference, SlotStatus, TimeRange, TrackedSlot } from '../../types/slot';
-import { resolveLocalTime } from '../time/localTime';
 import { findSlotLog, type LogIndex } from '../logs/logIndex';
+import { findFutureLog, findRecentLog, isAheadOfClock } from './recentLog';
 import { findFirst, takeWhile } from './sequence';
+import { getClosesAtMs, getGapMs, type SlotNeighbors } from './slotWindow';
 import {
   findLatestSlot,
   findSlot,
-  getSlotDate,
   getSlotId,
+  getSlotOrdinal,
   iterateSlotsFrom,
   toSlotReference,
   type ScheduledSlot,
 } from './slots';
-import { getShortestGapDays } from './timing';
 
-const DEFAULT_GAP_MS = 7 * DAY_MS;
 const MAX_DUE_DURATION_MS = 2 * HOUR_MS;
 
 /** The slot's time has come, and it still awaits its injection. */
@@ -38,83 +37,68 @@ export type SlotContext = {
   hasLostLogs: boolean;
 };
 
-/**
- * When `nextSlot` takes over from an unlogged `slot`: at its due time, or at the start of its day
- * where a restart brought it forward. Otherwise an injection logged that day for the overdue slot
- * would be followed by a reminder for a second one.
- */
-function getSupersededAtMs(
-  slot: ScheduledSlot,
-  nextSlot: ScheduledSlot,
-  scheduleTimeZone: string,
-): number {
-  const elapsedDays = nextSlot.cadenceDay - slot.cadenceDay;
-  const isBroughtForward =
-    nextSlot.revision !== slot.revision &&
-    elapsedDays >= 1 &&
-    elapsedDays < getShortestGapDays(slot.revision);
-  return isBroughtForward
-    ? resolveLocalTime(getSlotDate(nextSlot.key), '00:00', scheduleTimeZone)
-    : nextSlot.dueAtMs;
+/** A log that a wrong clock has dated in the future fills no slot until then. */
+function isLogged(slot: ScheduledSlot, { logIndex, nowMs }: SlotContext): boolean {
+  const log = findSlotLog(logIndex, toSlotReference(slot));
+  return log !== null && !isAheadOfClock(log.takenAt, nowMs);
 }
 
-/** Null for an unlogged slot that was already over when the schedule was created. */
+/** A slot does not turn overdue right after an injection, or while the last one is misdated. */
+function getOpenStatus(slot: Omit<TrackedSlot, 'status'>, context: SlotContext): SlotStatus {
+  const { nowMs, logIndex } = context;
+  const isOnTime = nowMs < slot.dueAtMs + Math.min(MAX_DUE_DURATION_MS, slot.gapMs / 4);
+  const mayBeTaken =
+    findRecentLog(slot, logIndex, nowMs) ?? findFutureLog(slot.compoundId, context);
+  return isOnTime || mayBeTaken ? 'due' : 'overdue';
+}
+
+/** Null for an unlogged slot that was over when the schedule was created, or that travel dropped. */
 function trackSlot(
   schedule: Schedule,
-  slot: ScheduledSlot,
-  nextSlot: ScheduledSlot | null,
+  neighbors: SlotNeighbors,
   context: SlotContext,
 ): TrackedSlot | null {
-  const { scheduleId, key, dueAtMs, revision } = slot;
-  const intervalMs = revision.intervalHours * HOUR_MS;
-  const isLast = !nextSlot || (revision.isFollowedByPause && nextSlot.revision !== revision);
-  const closesAtMs = Math.min(
-    nextSlot ? getSupersededAtMs(slot, nextSlot, context.scheduleTimeZone) : Infinity,
-    isLast ? dueAtMs + intervalMs : Infinity,
-  );
-  const previousSlot = findLatestSlot(schedule, dueAtMs - 1, context.scheduleTimeZone);
-  const distancesMs = [previousSlot, nextSlot].flatMap((other) =>
-    other ? Math.abs(other.dueAtMs - dueAtMs) : [],
-  );
-  const gapMs = distancesMs.length > 0 ? Math.min(...distancesMs) : DEFAULT_GAP_MS;
-  const log = findSlotLog(context.logIndex, toSlotReference(slot));
+  const { slot, nextSlot } = neighbors;
+  const { scheduleId, key, dueAtMs } = slot;
+  const { compoundId, lastClosedSlotKey } = schedule;
+  const fields = {
+    scheduleId,
+    key,
+    dueAtMs,
+    compoundId,
+    log: findSlotLog(context.logIndex, toSlotReference(slot)),
+    gapMs: getGapMs(schedule, neighbors),
+    closesAtMs: getClosesAtMs(schedule, neighbors),
+  };
 
   const getStatus = (): SlotStatus | null => {
-    if (log) return 'logged';
+    if (isLogged(slot, context)) return 'logged';
     if (context.skippedSlotIds.has(getSlotId(toSlotReference(slot)))) return 'skipped';
-    if (closesAtMs <= Date.parse(schedule.createdAt)) return null;
+    if (schedule.movedSlotKeys.includes(key)) return 'moved';
+    if (schedule.droppedSlotKeys.includes(key)) return null;
+    if (fields.closesAtMs <= Date.parse(schedule.createdAt)) return null;
+    if (lastClosedSlotKey && getSlotOrdinal(key) <= getSlotOrdinal(lastClosedSlotKey)) {
+      return 'missed';
+    }
     if (context.nowMs < dueAtMs) return 'upcoming';
-    if (context.nowMs >= closesAtMs) return 'missed';
-    if (nextSlot && findSlotLog(context.logIndex, toSlotReference(nextSlot))) return 'missed';
-    if (context.hasLostLogs) return 'upcoming';
-    return context.nowMs < dueAtMs + Math.min(MAX_DUE_DURATION_MS, gapMs / 4) ? 'due' : 'overdue';
+    if (context.nowMs >= fields.closesAtMs) return 'missed';
+    if (nextSlot && isLogged(nextSlot, context)) return 'missed';
+    return context.hasLostLogs ? 'upcoming' : getOpenStatus(fields, context);
   };
 
   const status = getStatus();
-  const { compoundId } = schedule;
-  return (
-    status && {
-      scheduleId,
-      key,
-      dueAtMs,
-      compoundId,
-      status,
-      log,
-      gapMs,
-      closesAtMs,
-      intervalMs,
-      isLast,
-    }
-  );
+  return status && { ...fields, status };
 }
 
 function* iterateTrackedSlots(schedule: Schedule, fromMs: number, context: SlotContext) {
   const slots = iterateSlotsFrom(schedule, fromMs, context.scheduleTimeZone);
   let slot = slots.next().value ?? null;
+  let previousSlot = slot && findLatestSlot(schedule, slot.dueAtMs - 1, context.scheduleTimeZone);
   while (slot) {
     const nextSlot = slots.next().value ?? null;
-    const trackedSlot = trackSlot(schedule, slot, nextSlot, context);
+    const trackedSlot = trackSlot(schedule, { previousSlot, slot, nextSlot }, context);
     if (trackedSlot) yield trackedSlot;
+    previousSlot = slot;
     slot = nextSlot;
   }
 }
@@ -153,7 +137,7 @@ export function iterateCurrentSlots(schedule: Schedule, context: SlotContext) {
   return iterateTrackedSlots(schedule, latestSlot?.dueAtMs ?? context.nowMs, context);
 }
 
-/** The overdue slot, if any, then the upcoming ones. A paused schedule has none. */
+/** The open slot, if any, then the upcoming ones. A paused schedule has none. */
 export function* iteratePendingSlots(schedule: Schedule, context: SlotContext) {
   if (!schedule.active || schedule.archivedAt) return;
   for (const slot of iterateCurrentSlots(schedule, context)) {

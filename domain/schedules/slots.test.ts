@@ -11,7 +11,7 @@ import { toTimestamp } from '../time/localTime';
 import { findSlot, listSlots } from './slots';
 
 function listUtcTimes(options, firstDate, lastDate, timeZone) {
-  const schedule = buildSchedule({ anchorTimeZone: timeZone, ...options });
+  const schedule = buildSchedule(options);
   const range = {
     fromMs: toInstantMs(`${firstDate} 00:00`, timeZone),
     toMs: toInstantMs(`${lastDate} 23:59`, timeZone),
@@ -109,7 +109,7 @@ describe('clock changes', () => {
 });
 
 describe('travel', () => {
-  const options = { reminderTime: '20:00', anchorTimeZone: 'America/Los_Angeles' };
+  const options = { reminderTime: '20:00' };
 
   test('a schedule made in Los Angeles keeps its weekday and time in Berlin', () => {
     expect(listUtcTimes(options, '01-10', '01-16', BERLIN)).toEqual(['2027-01-11T19:00']);

@@ -6,7 +6,8 @@ import { getLocalEpochDay, resolveWallClock, toEpochDay, toLocalDate } from '../
 import { findFirst, takeWhile } from './sequence';
 import { getAnchorDay, getTiming, listOccurrences, type Occurrence } from './timing';
 
-const UNBOUNDED_SLOT_KEY = '9999-12-31#1';
+const MAX_SLOTS_PER_DAY = 100;
+const UNBOUNDED_SLOT_KEY = '9999-12-31#0';
 
 export type ScheduledSlot = Slot & Occurrence & { revision: Revision };
 
@@ -14,7 +15,16 @@ type Period = { revision: Revision; anchorDay: number; firstDay: number; lastDay
 
 export const getSlotDate = (slotKey: string): LocalDate => slotKey.slice(0, 10);
 
-const getSlotDay = (slotKey: string): number => toEpochDay(getSlotDate(slotKey));
+export const getSlotDay = (slotKey: string): number => toEpochDay(getSlotDate(slotKey));
+
+export const getSlotIndex = (slotKey: string): number => Number(slotKey.slice(11));
+
+export const toSlotKey = (epochDay: number, index: number): string =>
+  `${toLocalDate(epochDay)}#${index}`;
+
+/** A number that orders the keys of one schedule. */
+export const getSlotOrdinal = (slotKey: string): number =>
+  getSlotDay(slotKey) * MAX_SLOTS_PER_DAY + getSlotIndex(slotKey);
 
 export const toSlotReference = (slot: Slot): SlotReference => ({
   scheduleId: slot.scheduleId,
@@ -23,6 +33,11 @@ export const toSlotReference = (slot: Slot): SlotReference => ({
 
 /** Identifies a slot among those of all schedules. */
 export const getSlotId = (slot: SlotReference): string => `${slot.scheduleId}/${slot.slotKey}`;
+
+export function parseSlotId(slotId: string): SlotReference {
+  const separatorIndex = slotId.lastIndexOf('/');
+  return { scheduleId: slotId.slice(0, separatorIndex), slotKey: slotId.slice(separatorIndex + 1) };
+}
 
 export const isSameSlot = (first: SlotReference | null, second: SlotReference | null): boolean =>
   first !== null && first.scheduleId === second?.scheduleId && first.slotKey === second.slotKey;
@@ -37,6 +52,7 @@ export function listRevisions(schedule: Schedule): Revision[] {
   const currentRevision = {
     ...getTiming(schedule),
     firstSlotKey: schedule.firstSlotKey,
+    firstDayIndexOffset: schedule.firstDayIndexOffset,
     lastSlotKey: UNBOUNDED_SLOT_KEY,
     isFollowedByPause: false,
   };
@@ -58,9 +74,13 @@ function listDaySlots(scheduleId: string, periods: Period[], epochDay: number, t
   const slots: ScheduledSlot[] = [];
   for (const { revision, anchorDay, firstDay, lastDay } of periods) {
     if (epochDay < firstDay || epochDay > lastDay) continue;
+    const { firstSlotKey, lastSlotKey } = revision;
+    const isFirstDay = firstSlotKey !== null && epochDay === firstDay;
+    const indexOffset = isFirstDay ? revision.firstDayIndexOffset : 0;
     listOccurrences(revision, anchorDay, epochDay).forEach(({ minuteOfDay, cadenceDay }, index) => {
-      const key = `${toLocalDate(epochDay)}#${index}`;
-      if (key < (revision.firstSlotKey ?? '') || key > revision.lastSlotKey) return;
+      const key = toSlotKey(epochDay, index + indexOffset);
+      if (isFirstDay && getSlotOrdinal(key) < getSlotOrdinal(firstSlotKey)) return;
+      if (epochDay === lastDay && getSlotOrdinal(key) > getSlotOrdinal(lastSlotKey)) return;
       const dueAtMs = resolveWallClock(epochDay, minuteOfDay, timeZone);
       slots.push({ scheduleId, key, dueAtMs, minuteOfDay, cadenceDay, revision });
     });

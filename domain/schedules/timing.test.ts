@@ -1,11 +1,11 @@
+import { DAY_MS } from '../../constants/time';
 import { buildSchedule, buildTiming } from '../../dev/sampleData/recordBuilders';
 import { toEpochDay } from '../time/localTime';
 import {
   findCurrentSchedule,
-  getAnchorDate,
   getDefaultWeekdayPair,
   getScheduleState,
-  getShortestGapDays,
+  getShortestGapMs,
 } from './timing';
 
 const ARCHIVED_AT = '2027-01-10T00:00:00.000Z';
@@ -19,19 +19,13 @@ test.each([
   expect(getDefaultWeekdayPair(toEpochDay(firstDate))).toEqual(expected);
 });
 
-test("the anchor's date is read in the zone that it was chosen in", () => {
-  const timing = buildTiming({ reminderTime: '20:00', anchorTimeZone: 'America/Los_Angeles' });
-
-  expect(getAnchorDate(timing)).toBe('2027-01-04');
-});
-
 test.each([
   [{ weekdays: [1, 4] }, 3],
   [{ weekdays: [1, 7] }, 1],
   [{ weekdays: [3] }, 7],
   [{ intervalHours: 84 }, 3.5],
 ])('the shortest gap of %j is %d days', (fields, expected) => {
-  expect(getShortestGapDays(buildTiming(fields))).toBe(expected);
+  expect(getShortestGapMs(buildTiming(fields))).toBe(expected * DAY_MS);
 });
 
 test.each([

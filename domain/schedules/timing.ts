@@ -1,7 +1,9 @@
-import { MINUTES_PER_DAY } from '../../constants/time';
+import isEqual from 'lodash/isEqual';
+
+import { DAY_MS, HOUR_MS, MINUTES_PER_DAY } from '../../constants/time';
 import type { LocalDate } from '../../types/fields';
 import type { Schedule, Timing, Weekday } from '../../types/schedule';
-import { getLocalEpochDay, toLocalDate, toMinuteOfDay, toWeekday } from '../time/localTime';
+import { toEpochDay, toMinuteOfDay, toWeekday } from '../time/localTime';
 
 const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 const MONDAY = 1;
@@ -34,8 +36,7 @@ export const findCurrentSchedule = (schedules: Schedule[], compoundId: string): 
 export const getTiming = (timing: Timing): Timing => ({
   frequency: timing.frequency,
   intervalHours: timing.intervalHours,
-  anchorAt: timing.anchorAt,
-  anchorTimeZone: timing.anchorTimeZone,
+  anchorDate: timing.anchorDate,
   reminderTime: timing.reminderTime,
   weekdays: timing.weekdays,
   secondReminderTime: timing.secondReminderTime,
@@ -43,10 +44,7 @@ export const getTiming = (timing: Timing): Timing => ({
   endDate: timing.endDate,
 });
 
-export const getAnchorDay = (timing: Timing): number =>
-  getLocalEpochDay(Date.parse(timing.anchorAt), timing.anchorTimeZone);
-
-export const getAnchorDate = (timing: Timing): LocalDate => toLocalDate(getAnchorDay(timing));
+export const getAnchorDay = (timing: Timing): number => toEpochDay(timing.anchorDate);
 
 export function getDefaultWeekdayPair(firstDay: number): Weekday[] {
   const weekday = toWeekday(firstDay);
@@ -59,11 +57,33 @@ export function getWeekdays(timing: Timing): Weekday[] | null {
   return timing.frequency === 'twiceWeekly' ? getDefaultWeekdayPair(getAnchorDay(timing)) : null;
 }
 
-/** The shortest distance between two planned days. */
-export function getShortestGapDays(timing: Timing): number {
+/** The fields of a timing that, with its anchor, decide which days are planned. */
+export type Cadence = Pick<Timing, 'frequency' | 'intervalHours' | 'weekdays' | 'cycle'>;
+
+export const hasSameCadence = (first: Timing, second: Timing): boolean =>
+  first.intervalHours === second.intervalHours &&
+  isEqual(getWeekdays(first), getWeekdays(second)) &&
+  isEqual(first.cycle, second.cycle);
+
+const countTimesPerDay = (timing: Timing): number => (timing.secondReminderTime ? 2 : 1);
+
+/** The average distance between two slots, ignoring breaks. */
+export const getIntervalMs = (timing: Timing): number =>
+  (timing.intervalHours * HOUR_MS) / countTimesPerDay(timing);
+
+/** The shortest distance between two planned days, shared among the times of a day. */
+export function getShortestGapMs(timing: Timing): number {
   const weekdays = getWeekdays(timing);
-  if (!weekdays) return timing.intervalHours / 24;
-  return Math.min(...weekdays.flatMap((from) => weekdays.map((to) => (to - from + 7) % 7 || 7)));
+  if (!weekdays) return getIntervalMs(timing);
+  const dayCounts = weekdays.flatMap((from) => weekdays.map((to) => (to - from + 7) % 7 || 7));
+  return (Math.min(...dayCounts) * DAY_MS) / countTimesPerDay(timing);
+}
+
+/** The first of the cycle's off days after `epochDay`, which must be an on day. */
+export function getNextOffDay(timing: Timing, epochDay: number): number {
+  if (!timing.cycle) return Infinity;
+  const { onDayCount, offDayCount } = timing.cycle;
+  return epochDay + onDayCount - ((epochDay - getAnchorDay(timing)) % (onDayCount + offDayCount));
 }
 
 function listHalfDayOccurrences(timing: Timing, anchorDay: number, epochDay: number): Occurrence[] {

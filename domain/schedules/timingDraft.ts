@@ -71,14 +71,14 @@ export const toTimingDraft = (timing: Timing, separator: DecimalSeparator): Timi
 /** A default twice-weekly pair follows the restart date. A pair that the user chose stays. */
 export function toRestartDraft(
   timing: Timing,
-  today: LocalDate,
+  firstDate: LocalDate,
   separator: DecimalSeparator,
 ): TimingDraft {
   const draft = toTimingDraft(timing, separator);
   const hasDefaultPair =
     draft.pattern === 'twiceWeekly' &&
     isEqual(draft.weekdays, getDefaultWeekdayPair(getAnchorDay(timing)));
-  return { ...draft, firstDate: today, weekdays: hasDefaultPair ? null : draft.weekdays };
+  return { ...draft, firstDate, weekdays: hasDefaultPair ? null : draft.weekdays };
 }
 
 const getFixedDate = (draft: TimingDraft, { previous }: TimingDraftContext): LocalDate | null =>

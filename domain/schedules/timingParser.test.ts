@@ -39,8 +39,7 @@ describe('a new timing', () => {
       timing: {
         frequency: 'every3_5',
         intervalHours: 84,
-        anchorAt: '2027-01-12T07:00:00.000Z',
-        anchorTimeZone: 'Europe/Berlin',
+        anchorDate: '2027-01-12',
         reminderTime: '08:00',
         weekdays: null,
         secondReminderTime: null,
@@ -116,7 +115,7 @@ describe('a new timing', () => {
 });
 
 describe('an edited timing', () => {
-  const storedAnchor = { timing: { anchorAt: '2027-01-04T07:00:00.000Z' } };
+  const storedAnchor = { timing: { anchorDate: '2027-01-04' } };
 
   it('keeps the anchor of a half-day interval when the time changes', () => {
     expect(parseEdit(EVERY_3_5_DAYS, { reminderTime: '20:00' })).toMatchObject(storedAnchor);
@@ -133,13 +132,13 @@ describe('an edited timing', () => {
 
   it('starts a new interval on the next date', () => {
     expect(parseEdit(EVERY_3_5_DAYS, { pattern: 'weekly' })).toMatchObject({
-      timing: { anchorAt: '2027-01-14T07:00:00.000Z' },
+      timing: { anchorDate: '2027-01-14' },
     });
   });
 
   it('starts on a chosen date', () => {
     expect(parseEdit(EVERY_3_5_DAYS, { firstDate: '2027-01-16' })).toMatchObject({
-      timing: { anchorAt: '2027-01-16T07:00:00.000Z' },
+      timing: { anchorDate: '2027-01-16' },
     });
   });
 

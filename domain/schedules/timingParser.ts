@@ -9,8 +9,8 @@ import {
 import type { Timing } from '../../types/schedule';
 import { parseDecimal, type DecimalSeparator } from '../input/decimal';
 import { parseWholeNumber } from '../input/fieldValidation';
-import { getLocalDate, resolveLocalTime, toTimestamp } from '../time/localTime';
-import { getWeekdays } from './timing';
+import { getLocalDate, toEpochDay, toWeekday } from '../time/localTime';
+import { type Cadence, getWeekdays } from './timing';
 import {
   getSecondTime,
   resolveFirstDate,
@@ -27,15 +27,15 @@ export type TimingErrors = {
   onDays?: 'cycleRange';
   offDays?: 'cycleRange';
   weekdays?: 'pairRequired' | 'weekdayRequired';
+  firstDate?: 'weekdayNotChosen' | 'timePassed';
   secondTime?: 'sameTime';
   endDate?: 'endBeforeStart' | 'endPassed';
 };
 
 /** `timing` is null for "as needed". */
-type TimingResult = { ok: true; timing: Timing | null } | { ok: false; errors: TimingErrors };
+export type TimingResult =
+  { ok: true; timing: Timing | null } | { ok: false; errors: TimingErrors };
 
-/** The fields of a timing that decide which days are planned. */
-type Cadence = Pick<Timing, 'frequency' | 'intervalHours' | 'weekdays' | 'cycle'>;
 type CadenceResult = { cadence: Cadence | null; errors?: TimingErrors };
 
 const acceptCadence = (
@@ -130,16 +130,17 @@ export function parseTimingDraft(draft: TimingDraft, context: TimingDraftContext
     previous && cadence && draft.firstDate === null && hasSamePhase(cadence, previous.timing);
 
   const errors: TimingErrors = { ...cadenceErrors };
+  if (draft.firstDate && cadence?.weekdays?.includes(toWeekday(toEpochDay(firstDate))) === false) {
+    errors.firstDate = 'weekdayNotChosen';
+  }
   if (secondReminderTime === reminderTime) errors.secondTime = 'sameTime';
   if (endDate && endDate < getLocalDate(nowMs, scheduleTimeZone)) errors.endDate = 'endPassed';
   else if (endDate && endDate < firstDate && !keepsAnchor) errors.endDate = 'endBeforeStart';
-  if (!cadence || errors.secondTime || errors.endDate) return { ok: false, errors };
+  if (!cadence || Object.keys(errors).length > 0) return { ok: false, errors };
 
-  const anchor = keepsAnchor
-    ? { anchorAt: previous.timing.anchorAt, anchorTimeZone: previous.timing.anchorTimeZone }
-    : {
-        anchorAt: toTimestamp(resolveLocalTime(firstDate, reminderTime, scheduleTimeZone)),
-        anchorTimeZone: scheduleTimeZone,
-      };
-  return { ok: true, timing: { ...cadence, ...anchor, reminderTime, secondReminderTime, endDate } };
+  const anchorDate = keepsAnchor ? previous.timing.anchorDate : firstDate;
+  return {
+    ok: true,
+    timing: { ...cadence, anchorDate, reminderTime, secondReminderTime, endDate },
+  };
 }

@@ -29,6 +29,8 @@ export function getUtcOffsetMs(instantMs: number, timeZone: string): number {
   return isConstant ? offsetMs : readOffsetMs(instantMs, timeZone);
 }
 
+export const isKnownTimeZone = (timeZone: string): boolean => IANAZone.isValidZone(timeZone);
+
 export const toTimestamp = (instantMs: number): string => new Date(instantMs).toISOString();
 
 /** The number of days since 1970-01-01. */

@@ -2,18 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 
 import { useTimingDraft } from '../../components/timingFields/useTimingDraft';
+import { createRestartDraft } from '../../domain/schedules/timingValidation';
 import { getTiming } from '../../domain/schedules/timing';
-import {
-  NEW_TIMING_DRAFT,
-  toRestartDraft,
-  toTimingDraft,
-} from '../../domain/schedules/timingDraft';
+import { NEW_TIMING_DRAFT, toTimingDraft } from '../../domain/schedules/timingDraft';
 import { useActions } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useSlotContext } from '../../hooks/useSlotContext';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSubmit } from '../../hooks/useSubmit';
-import { useToday } from '../../hooks/useToday';
 import type { RootStackParamList } from '../../navigation/routes';
 import type { Compound } from '../../types/compound';
 import type { Schedule, Timing } from '../../types/schedule';
@@ -30,15 +27,19 @@ export function useScheduleForm({ mode, compound, schedule }: ScheduleFormProps)
   const navigation = useNavigation();
   const actions = useActions();
   const showSnackbar = useSnackbar();
-  const today = useToday();
+  const slotContext = useSlotContext();
   const { submit, isBusy, errorMessage } = useSubmit();
-  const state = useTimingDraft(createDraft, { compoundId: compound.id, schedule });
+  const state = useTimingDraft(
+    createDraft,
+    { compoundId: compound.id, schedule },
+    mode === 'restart',
+  );
   const { allowLeaving } = useDiscardGuard(state.isDirty);
 
   function createDraft() {
     if (!schedule) return NEW_TIMING_DRAFT;
     return mode === 'restart'
-      ? toRestartDraft(schedule, today, decimalSeparator)
+      ? createRestartDraft(schedule, slotContext, decimalSeparator)
       : toTimingDraft(schedule, decimalSeparator);
   }
 

@@ -15,6 +15,12 @@ import { COLLECTION_NAMES } from '../../domain/records/collections';
 
 const startFixtureStore = () => startStore({ storedValues: STORED_VALUES, permission: 'granted' });
 
+/** Every anchor of the fixture has the same date in Berlin and in UTC. */
+const withAnchorDate = (timing) => ({
+  ...omit(timing, 'anchorAt', 'anchorTimeZone'),
+  anchorDate: timing.anchorAt.slice(0, 10),
+});
+
 describe('the version 1 storage fixture', () => {
   test('opens without a problem', async () => {
     expect((await startFixtureStore()).getState().storageProblems).toEqual([]);
@@ -23,7 +29,10 @@ describe('the version 1 storage fixture', () => {
   test('opens with every record', async () => {
     expect(getRecords(await startFixtureStore())).toMatchObject({
       compounds: storageDump['pinwheel:compounds'].records.map(({ siteIds, ...fields }) => fields),
-      schedules: storageDump['pinwheel:schedules'].records,
+      schedules: storageDump['pinwheel:schedules'].records.map((schedule) => ({
+        ...withAnchorDate(schedule),
+        revisions: schedule.revisions.map(withAnchorDate),
+      })),
       sites: storageDump['pinwheel:sites'].records.map(({ enabled, ...fields }) => fields),
       vials: storageDump['pinwheel:vials'].records,
       skippedSlots: storageDump['pinwheel:skippedSlots'].records,
@@ -55,6 +64,7 @@ describe('shareBackup', () => {
       'isPro',
       'lastBackupAt',
       'lastReminderReschedule',
+      'lastTimeZoneChange',
       'preferencesUpdatedAt',
       'proEndedAt',
       'proExpiresAt',

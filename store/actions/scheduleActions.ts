@@ -1,37 +1,51 @@
 import { listRetainedSnoozes } from '../../domain/reminders/reminderTime';
+import { prepareForChange } from '../../domain/schedules/clockChange';
 import {
   archiveSchedule,
+  isSkipReplaced,
   pauseSchedule,
   reviseSchedule,
+  type ScheduleChange,
   startSchedule,
 } from '../../domain/schedules/scheduleRevision';
 import type { SlotContext } from '../../domain/schedules/slotStatus';
 import { findCurrentSchedule } from '../../domain/schedules/timing';
 import type { Schedule, Timing } from '../../types/schedule';
+import type { AppState, RecordChanges } from '../appState';
 import { findById, upsertById } from '../recordLists';
 import { selectScheduleTimeZone, selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
 
+/** Also drops the snoozes and skips of the slots that the change replaces. */
+function computeRevisionChanges(before: Schedule, change: ScheduleChange, state: AppState) {
+  const after = reviseSchedule(before, change, selectSlotContext(state));
+  const timeZone = selectScheduleTimeZone(state);
+  return {
+    schedules: upsertById(state.schedules, after),
+    snoozedSlots: listRetainedSnoozes(state.snoozedSlots, { before, after }, timeZone),
+    skippedSlots: state.skippedSlots.filter((skip) => !isSkipReplaced(skip, { before, after })),
+  };
+}
+
 export function createScheduleActions({ commit, services }: StoreContext) {
-  /** Also drops the snoozes of the slots that the change replaces. */
   const changeSchedule = (
     scheduleId: string,
-    computeSchedule: (schedule: Schedule, context: SlotContext) => Schedule,
+    computeChanges: (schedule: Schedule, state: AppState) => RecordChanges,
   ) =>
     commit((state) => {
       const stored = findById(state.schedules, scheduleId);
       if (!stored || stored.archivedAt) return {};
-      const schedule = computeSchedule(stored, selectSlotContext(state));
-      const change = { before: stored, after: schedule };
-      return {
-        snoozedSlots: listRetainedSnoozes(
-          state.snoozedSlots,
-          change,
-          selectScheduleTimeZone(state),
-        ),
-        schedules: upsertById(state.schedules, schedule),
-      };
+      return computeChanges(prepareForChange(stored, selectSlotContext(state)), state);
     });
+
+  /** Leaves the snoozes and skips as they are, so that undoing a pause brings them back. */
+  const replaceSchedule = (
+    scheduleId: string,
+    computeSchedule: (schedule: Schedule, context: SlotContext) => Schedule,
+  ) =>
+    changeSchedule(scheduleId, (schedule, state) => ({
+      schedules: upsertById(state.schedules, computeSchedule(schedule, selectSlotContext(state))),
+    }));
 
   return {
     addSchedule: (compoundId: string, timing: Timing) =>
@@ -44,20 +58,20 @@ export function createScheduleActions({ commit, services }: StoreContext) {
 
     /** An edit or a restart. A paused schedule stays paused. */
     updateSchedule: (scheduleId: string, timing: Timing) =>
-      changeSchedule(scheduleId, (schedule, context) =>
-        reviseSchedule(schedule, { timing, active: schedule.active }, context),
+      changeSchedule(scheduleId, (schedule, state) =>
+        computeRevisionChanges(schedule, { timing, active: schedule.active }, state),
       ),
 
     resumeSchedule: (scheduleId: string, timing: Timing) =>
-      changeSchedule(scheduleId, (schedule, context) =>
-        reviseSchedule(schedule, { timing, active: true }, context),
+      changeSchedule(scheduleId, (schedule, state) =>
+        computeRevisionChanges(schedule, { timing, active: true }, state),
       ),
 
-    pauseSchedule: (scheduleId: string) => changeSchedule(scheduleId, pauseSchedule),
+    pauseSchedule: (scheduleId: string) => replaceSchedule(scheduleId, pauseSchedule),
 
-    /** Undoes a pause by storing the record from before it. */
-    restoreSchedule: (schedule: Schedule) => changeSchedule(schedule.id, () => schedule),
+    /** Undoes a change by storing the record from before it. */
+    restoreSchedule: (schedule: Schedule) => replaceSchedule(schedule.id, () => schedule),
 
-    deleteSchedule: (scheduleId: string) => changeSchedule(scheduleId, archiveSchedule),
+    deleteSchedule: (scheduleId: string) => replaceSchedule(scheduleId, archiveSchedule),
   };
 }

@@ -119,7 +119,10 @@ describe('a snooze', () => {
 
     await editSchedule(store, { reminderTime: '20:00' });
 
-    expect(findFireTime(store, REMINDER_ID)).toBe('2027-01-14T19:00:00.000Z');
+    expect(findFireTime(store, REMINDER_ID)).toBeNull();
+    expect(findFireTime(store, 'reminder/schedule-1/2027-01-14#1')).toBe(
+      '2027-01-14T19:00:00.000Z',
+    );
   });
 
   test('removes the snoozes of slots that are over', async () => {

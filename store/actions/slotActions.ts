@@ -1,11 +1,12 @@
 import { toTimestamp } from '../../domain/time/localTime';
-import { createSnooze } from '../../domain/reminders/reminderTime';
+import { canSnooze, createSnooze } from '../../domain/reminders/reminderTime';
 import { isSameSlot } from '../../domain/schedules/slots';
 import { findTrackedSlot, isPending } from '../../domain/schedules/slotStatus';
 import type { SlotReference } from '../../types/slot';
 import { ActionError } from '../actionError';
 import type { AppState } from '../appState';
-import { selectSlotContext } from '../selectors';
+import { findById } from '../recordLists';
+import { selectAreRemindersOff, selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
 
 const omitSlot = <Item extends SlotReference>(items: Item[], slot: SlotReference): Item[] =>
@@ -24,7 +25,7 @@ export function createSlotActions({ commit }: StoreContext) {
       commit((state) => {
         if (!findActionableSlot(state, { scheduleId, slotKey })) return {};
         const skippedSlot = { scheduleId, slotKey, createdAt: toTimestamp(state.nowMs) };
-        return { skippedSlots: [...state.skippedSlots, skippedSlot] };
+        return { skippedSlots: [...omitSlot(state.skippedSlots, skippedSlot), skippedSlot] };
       }),
 
     undoSkip: (reference: SlotReference) =>
@@ -34,10 +35,13 @@ export function createSlotActions({ commit }: StoreContext) {
     snoozeSlot: (reference: SlotReference, minutes: number) =>
       commit((state) => {
         const slot = findActionableSlot(state, reference);
-        if (!slot) return {};
+        if (!slot || !canSnooze(slot, minutes, state.nowMs)) throw new ActionError('snoozeTooLate');
+        if (selectAreRemindersOff(state)) throw new ActionError('remindersOff');
         const pendingSnoozes = omitSlot(state.snoozedSlots, reference).filter((snooze) => {
-          const status = findTrackedSlot(state.schedules, snooze, selectSlotContext(state))?.status;
-          return status !== undefined && isPending({ status });
+          const snoozedSlot = findTrackedSlot(state.schedules, snooze, selectSlotContext(state));
+          // The slots of a paused schedule return with an undo.
+          const isPaused = findById(state.schedules, snooze.scheduleId)?.active === false;
+          return isPaused || (snoozedSlot !== null && isPending(snoozedSlot));
         });
         return { snoozedSlots: [...pendingSnoozes, createSnooze(slot, minutes, state.nowMs)] };
       }),

@@ -18,6 +18,7 @@ import { isReminderSyncBlocked } from '../persistence/storageProblems';
 import { selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
 import {
+  computeClockChanges,
   computeLowWarningChanges,
   computeNotificationIdChanges,
   computeRescheduleTimeChanges,
@@ -80,6 +81,7 @@ export function createReminderActions(context: StoreContext, { runWithSystemUi }
     if (loadStatus !== 'ready' || isReminderSyncBlocked(storageProblems)) return;
 
     // A full disk must not stop the reminders, so a failed write here is only reported.
+    await commit(computeClockChanges).catch(reportError);
     await commit(computeTimeZoneChanges).catch(reportError);
     await commit(computeLowWarningChanges).catch(reportError);
 

@@ -1,9 +1,12 @@
 import isEqual from 'lodash/isEqual';
 
-import { getUtcOffsetMs, toTimestamp } from '../../domain/time/localTime';
+import { getUtcOffsetMs, isKnownTimeZone, toTimestamp } from '../../domain/time/localTime';
 import { countActiveSchedules } from '../../domain/subscription/limits';
 import { listLowWarningUpdates } from '../../domain/reminders/notificationPlan';
-import { createTravelSnoozes } from '../../domain/reminders/reminderTime';
+import { isSnoozeAheadOfClock } from '../../domain/reminders/reminderTime';
+import { reconcileWithClock } from '../../domain/schedules/clockChange';
+import { findTrackedSlot } from '../../domain/schedules/slotStatus';
+import { applyTimeZoneChange } from '../../domain/schedules/timeZoneChange';
 import type { NotificationRequest } from '../../types/notification';
 import type { AppState, RecordChanges } from '../appState';
 import { isCollectionBlocked } from '../persistence/storageProblems';
@@ -13,23 +16,44 @@ import { selectScheduleTimeZone, selectSlotContext, selectToday } from '../selec
 const canRecordInSettings = ({ settings, storageProblems }: AppState): boolean =>
   settings.disclaimerAccepted && !isCollectionBlocked(storageProblems, 'settings');
 
+/** Frees the schedules and snoozes from what a wrong clock left in them. */
+export function computeClockChanges(state: AppState): RecordChanges {
+  const context = selectSlotContext(state);
+  const schedules = state.schedules.map((schedule) => reconcileWithClock(schedule, context));
+  const snoozedSlots = state.snoozedSlots.filter((snooze) => {
+    const slot = findTrackedSlot(schedules, snooze, context);
+    return !slot || !isSnoozeAheadOfClock(snooze, slot, state.nowMs);
+  });
+  return { schedules, snoozedSlots };
+}
+
 export function computeTimeZoneChanges(state: AppState): RecordChanges {
   const { settings, nowMs } = state;
   const timeZone = selectScheduleTimeZone(state);
   const previousZone = settings.reminderTimeZone;
   if (previousZone === timeZone || !canRecordInSettings(state)) return {};
 
-  const lastReminderReschedule = toTimestamp(nowMs);
-  const nextSettings = { ...settings, reminderTimeZone: timeZone, lastReminderReschedule };
-  if (!previousZone) return { settings: nextSettings };
+  const changedAt = toTimestamp(nowMs);
+  const nextSettings = {
+    ...settings,
+    reminderTimeZone: timeZone,
+    lastReminderReschedule: changedAt,
+  };
+  if (!previousZone || !isKnownTimeZone(previousZone)) return { settings: nextSettings };
 
-  const travelSnoozes = createTravelSnoozes(state, previousZone, selectSlotContext(state));
-  const hasTimeZoneNotice =
-    countActiveSchedules(state.schedules, selectToday(state)) > 0 &&
-    getUtcOffsetMs(nowMs, previousZone) !== getUtcOffsetMs(nowMs, timeZone);
+  const offsetChangeMs = getUtcOffsetMs(nowMs, timeZone) - getUtcOffsetMs(nowMs, previousZone);
+  if (offsetChangeMs === 0) return { settings: nextSettings };
+
+  const context = selectSlotContext(state);
   return {
-    snoozedSlots: [...state.snoozedSlots, ...travelSnoozes],
-    settings: { ...nextSettings, hasTimeZoneNotice },
+    schedules: state.schedules.map((schedule) =>
+      applyTimeZoneChange(schedule, previousZone, context),
+    ),
+    settings: {
+      ...nextSettings,
+      lastTimeZoneChange: { changedAt, offsetChangeMs },
+      hasTimeZoneNotice: countActiveSchedules(state.schedules, selectToday(state)) > 0,
+    },
   };
 }
 

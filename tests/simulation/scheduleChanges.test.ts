@@ -7,8 +7,8 @@ import { listLogs } from '../../domain/logs/logGroup';
 import { createLogIndex } from '../../domain/logs/logIndex';
 import { pauseSchedule, reviseSchedule } from '../../domain/schedules/scheduleRevision';
 import { findSlot, getSlotId, listSlots, toSlotReference } from '../../domain/schedules/slots';
-import { listPendingSlots } from '../../domain/schedules/slotStatus';
-import { getAnchorDate } from '../../domain/schedules/timing';
+import { listPendingSlots, listTrackedSlots } from '../../domain/schedules/slotStatus';
+import { applyTimeZoneChange } from '../../domain/schedules/timeZoneChange';
 import { BERLIN, buildContext, DAILY, EVERY_3_5_DAYS, TWICE_WEEKLY } from '../helpers/slotFixtures';
 import { getRunCount } from './runCount';
 
@@ -64,7 +64,7 @@ function buildChangedTiming(schedule, command, today) {
   return buildTiming({
     ...timing,
     secondReminderTime: timing.intervalHours === 24 ? timing.secondReminderTime : null,
-    firstDate: firstDayOffset === null ? getAnchorDate(schedule) : addDays(today, firstDayOffset),
+    firstDate: firstDayOffset === null ? schedule.anchorDate : addDays(today, firstDayOffset),
     endDate: endDayOffset === null ? null : addDays(today, endDayOffset),
   });
 }
@@ -80,9 +80,12 @@ function resolveSlot(type, slot, context) {
 
 /** Returns each edit, pause and resume with the schedule before and after it. */
 function runCommands(initialFields, commands) {
-  let schedule = buildSchedule({ ...initialFields, firstDate: FIRST_DATE });
+  let schedule = buildSchedule(
+    { ...initialFields, firstDate: FIRST_DATE },
+    { createdAt: '2027-03-20T00:00:00.000Z' },
+  );
   let context = buildContext('03-24 07:00');
-  let resolvedKeys = [];
+  let loggedKeys = [];
   const changes = [];
 
   for (const command of commands) {
@@ -90,16 +93,18 @@ function runCommands(initialFields, commands) {
     if (type === 'wait') {
       context = { ...context, nowMs: context.nowMs + command.hourCount * HOUR_MS };
     } else if (type === 'travel') {
+      const previousTimeZone = context.scheduleTimeZone;
       context = {
         ...context,
         scheduleTimeZone: command.timeZone,
         displayTimeZone: command.timeZone,
       };
+      schedule = applyTimeZoneChange(schedule, previousTimeZone, context);
     } else if (type === 'log' || type === 'skip') {
       const slot = listPendingSlots(schedule, 2, context)[command.slotIndex];
       if (!slot) continue;
       context = { ...context, ...resolveSlot(type, slot, context) };
-      resolvedKeys = [...resolvedKeys, slot.key];
+      if (type === 'log') loggedKeys = [...loggedKeys, slot.key];
     } else {
       const before = schedule;
       const today = getLocalDate(context.nowMs, context.scheduleTimeZone);
@@ -112,7 +117,7 @@ function runCommands(initialFields, commands) {
               { timing: buildChangedTiming(before, command, today), active },
               context,
             );
-      changes.push({ before, after: schedule, context, today, resolvedKeys });
+      changes.push({ before, after: schedule, context, loggedKeys });
     }
   }
   return changes;
@@ -131,12 +136,23 @@ function assertForEachChange(assertChange) {
   );
 }
 
-test('no change alters the slots of an earlier day', () => {
-  assertForEachChange(({ before, after, context, today }) => {
-    const listEarlierSlots = (schedule) =>
-      listAllSlots(schedule, context).filter(({ key }) => key < today);
+test('no change alters or adds a slot before its moment', () => {
+  assertForEachChange(({ before, after, context }) => {
+    const listPastSlots = (schedule) =>
+      listAllSlots(schedule, context).filter(({ dueAtMs }) => dueAtMs <= context.nowMs);
 
-    expect(listEarlierSlots(after)).toEqual(listEarlierSlots(before));
+    expect(listPastSlots(after)).toEqual(listPastSlots(before));
+  });
+});
+
+test('no change reopens a missed or moved slot', () => {
+  assertForEachChange(({ before, after, context }) => {
+    const listClosedKeys = (schedule) =>
+      listTrackedSlots([schedule], { fromMs: 0, toMs: context.nowMs + 1 }, context)
+        .filter(({ status }) => status === 'missed' || status === 'moved')
+        .map(({ key }) => key);
+
+    expect(listClosedKeys(after)).toEqual(expect.arrayContaining(listClosedKeys(before)));
   });
 });
 
@@ -148,36 +164,34 @@ test('no change repeats a slot key', () => {
   });
 });
 
-test('a logged or skipped slot keeps its key and its due time', () => {
-  assertForEachChange(({ before, after, context, resolvedKeys }) => {
+test('a logged slot keeps its key and its due time', () => {
+  assertForEachChange(({ before, after, context, loggedKeys }) => {
     const listDueTimes = (schedule) =>
-      resolvedKeys.map((key) => findSlot(schedule, key, context.scheduleTimeZone)?.dueAtMs);
+      loggedKeys.map((key) => findSlot(schedule, key, context.scheduleTimeZone)?.dueAtMs);
 
     expect(listDueTimes(after)).toEqual(listDueTimes(before));
   });
 });
 
-test('no change opens a slot at or before a logged or skipped one', () => {
-  assertForEachChange(({ before, after, context, resolvedKeys }) => {
+test('no change opens a slot at or before a logged one', () => {
+  assertForEachChange(({ before, after, context, loggedKeys }) => {
     // UTC has no clock change that could reorder two times of one day.
     const utcContext = { ...context, scheduleTimeZone: 'UTC', displayTimeZone: 'UTC' };
-    const lastResolvedMs = Math.max(
-      ...resolvedKeys.map((key) => findSlot(before, key, 'UTC').dueAtMs),
-    );
-    const listSlotsUntilResolved = (schedule) =>
-      listAllSlots(schedule, utcContext).filter(({ dueAtMs }) => dueAtMs <= lastResolvedMs);
+    const lastLoggedMs = Math.max(...loggedKeys.map((key) => findSlot(before, key, 'UTC').dueAtMs));
+    const listSlotsUntilLogged = (schedule) =>
+      listAllSlots(schedule, utcContext).filter(({ dueAtMs }) => dueAtMs <= lastLoggedMs);
 
-    expect(listSlotsUntilResolved(after)).toEqual(listSlotsUntilResolved(before));
+    expect(listSlotsUntilLogged(after)).toEqual(listSlotsUntilLogged(before));
   });
 });
 
-test('no change leaves an open slot after the end date and the last logged or skipped slot', () => {
-  assertForEachChange(({ after, context, today, resolvedKeys }) => {
-    const lateSlots = listAllSlots(after, context).filter(
-      ({ key }) =>
-        key > today &&
+test('no change leaves an upcoming slot after the end date and the last logged slot', () => {
+  assertForEachChange(({ after, context, loggedKeys }) => {
+    const lateSlots = listPendingSlots(after, 30, context).filter(
+      ({ key, status }) =>
+        status === 'upcoming' &&
         key.slice(0, 10) > (after.endDate ?? '9999') &&
-        resolvedKeys.every((resolvedKey) => key > resolvedKey),
+        loggedKeys.every((loggedKey) => key > loggedKey),
     );
 
     expect(lateSlots).toEqual([]);

@@ -1,9 +1,10 @@
 import type { Random } from '../../dev/sampleData/random';
 import { buildLog, buildTiming } from '../../dev/sampleData/recordBuilders';
 import { addDays, toTimestamp } from '../../domain/time/localTime';
+import { listSnoozeMinutes } from '../../domain/reminders/reminderTime';
 import { toSlotReference } from '../../domain/schedules/slots';
 import { listPendingSlots } from '../../domain/schedules/slotStatus';
-import { getAnchorDate, getTiming } from '../../domain/schedules/timing';
+import { getTiming } from '../../domain/schedules/timing';
 import { selectSlotContext, selectToday } from '../../store/selectors';
 import { DAILY, EVERY_3_5_DAYS, TWICE_DAILY, TWICE_WEEKLY } from '../helpers/slotFixtures';
 import type { TestStore } from '../helpers/startStoreWithRecords';
@@ -27,7 +28,7 @@ function buildRandomTiming(schedule, today, random) {
   return buildTiming({
     ...pickItem(TIMINGS, random),
     reminderTime: pickItem(TIMES, random),
-    firstDate: isRestart ? addDays(today, random.nextInteger(4)) : getAnchorDate(schedule),
+    firstDate: isRestart ? addDays(today, random.nextInteger(4)) : schedule.anchorDate,
   });
 }
 
@@ -38,7 +39,9 @@ export async function performRandomAction(store: TestStore, random: Random) {
   const schedule = pickItem(state.schedules, random);
   const type = schedule.active ? pickItem(ACTIONS, random) : pickItem(['resume', 'edit'], random);
   const pendingSlots = listPendingSlots(schedule, 2, selectSlotContext(state));
-  const slot = pendingSlots.length ? toSlotReference(pickItem(pendingSlots, random)) : null;
+  const trackedSlot = pendingSlots.length ? pickItem(pendingSlots, random) : null;
+  const slot = trackedSlot && toSlotReference(trackedSlot);
+  const snoozeMinutes = trackedSlot ? listSnoozeMinutes(trackedSlot, state.nowMs) : [];
 
   const handlers = {
     log: () =>
@@ -51,7 +54,8 @@ export async function performRandomAction(store: TestStore, random: Random) {
         }),
       ),
     skip: () => actions.skipSlot(slot),
-    snooze: () => actions.snoozeSlot(slot, pickItem([15, 30, 60, 120], random)),
+    snooze: () =>
+      snoozeMinutes.length > 0 && actions.snoozeSlot(slot, pickItem(snoozeMinutes, random)),
     edit: () =>
       actions.updateSchedule(schedule.id, buildRandomTiming(schedule, selectToday(state), random)),
     pause: () => actions.pauseSchedule(schedule.id),

@@ -2,7 +2,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/time';
 import { createRandom } from '../../dev/sampleData/random';
 import { buildHormone, buildSchedule } from '../../dev/sampleData/recordBuilders';
 import { getSlotId, toSlotReference } from '../../domain/schedules/slots';
-import { listTrackedSlots } from '../../domain/schedules/slotStatus';
+import { isOpen, isPending, listTrackedSlots } from '../../domain/schedules/slotStatus';
+import { getUtcOffsetMs } from '../../domain/time/localTime';
 import { selectSlotContext } from '../../store/selectors';
 import { startStoreWithRecords } from '../helpers/startStoreWithRecords';
 import { getRunCount } from './runCount';
@@ -28,18 +29,23 @@ function listNearbySlots(state) {
   return listTrackedSlots(activeSchedules, range, selectSlotContext(state));
 }
 
-function listExpectedReminders(state, untilMs) {
-  return listNearbySlots(state)
-    .filter(({ status }) => status === 'upcoming' || status === 'overdue')
-    .map((slot) => {
-      const snooze = state.snoozedSlots.find((item) => getSlotId(item) === getId(slot));
-      return {
-        slotId: getId(slot),
-        fireAtMs: snooze ? Date.parse(snooze.snoozedUntil) : slot.dueAtMs,
-      };
-    })
-    .filter(({ fireAtMs }) => fireAtMs > state.nowMs && fireAtMs <= untilMs);
+function getExpectedFireTimeMs(slot, state) {
+  const snooze = state.snoozedSlots.find((item) => getSlotId(item) === getId(slot));
+  const snoozedUntilMs = snooze ? Date.parse(snooze.snoozedUntil) : 0;
+  if (snoozedUntilMs > slot.dueAtMs && snoozedUntilMs < slot.closesAtMs) return snoozedUntilMs;
+
+  const { changedAt, offsetChangeMs = 0 } = state.settings.lastTimeZoneChange ?? {};
+  const lateByMs = Date.parse(changedAt) - slot.dueAtMs;
+  return lateByMs >= 0 && lateByMs < offsetChangeMs
+    ? Date.parse(changedAt) + MINUTE_MS
+    : slot.dueAtMs;
 }
+
+const listExpectedReminders = (state, untilMs) =>
+  listNearbySlots(state)
+    .filter(isPending)
+    .map((slot) => ({ slotId: getId(slot), fireAtMs: getExpectedFireTimeMs(slot, state) }))
+    .filter(({ fireAtMs }) => fireAtMs > state.nowMs && fireAtMs <= untilMs);
 
 const serializeReminders = (reminders) =>
   reminders.map(({ slotId, fireAtMs }) => `${slotId} ${new Date(fireAtMs).toISOString()}`).sort();
@@ -56,7 +62,7 @@ function createReminderLedger() {
       remindedIds.add(slotId);
     },
     exemptSlots: (slotIds) => slotIds.forEach((slotId) => exemptIds.add(slotId)),
-    /** A snooze, or an edit that changes a slot's time, asks for one more reminder. */
+    /** A snooze, an edit of a slot's time or a flight west asks for one more reminder. */
     allowRepeat(idPrefix) {
       for (const slotId of [...remindedIds].filter((id) => id.startsWith(idPrefix))) {
         remindedIds.delete(slotId);
@@ -88,11 +94,11 @@ async function runRandomActions(store, random, ledger) {
   if (hasFailure) await store.moveToForeground();
 }
 
-function assertOverdueSlotsAreReminded(store, ledger) {
+function assertOpenSlotsAreReminded(store, ledger) {
   const pendingIds = store.services.notifications.getPendingRequests().map(({ id }) => id);
   const slots = listNearbySlots(store.getState());
   const droppedIds = slots
-    .filter(({ status }) => status === 'overdue')
+    .filter(isOpen)
     .map(getId)
     .filter((id) => !ledger.isAccountedFor(id) && !pendingIds.includes(`reminder/${id}`));
   expect(droppedIds).toEqual([]);
@@ -120,9 +126,7 @@ function keepAppClosed({ services, getState }, durationMs, ledger) {
   );
   expect(firedRequests.some(({ id }) => id === 'renewal')).toBe(coveredUntilMs <= clock.getNowMs());
 
-  const openIds = listNearbySlots(state)
-    .filter(({ status }) => status === 'upcoming' || status === 'overdue')
-    .map(getId);
+  const openIds = listNearbySlots(state).filter(isPending).map(getId);
   const firedIds = firedRequests
     .filter(({ target }) => target.type === 'slot')
     .map(({ target }) => getSlotId(target));
@@ -172,13 +176,18 @@ test.each(CASES)(
 
     while (clock.getNowMs() < END_MS) {
       await runRandomActions(store, random, ledger);
-      assertOverdueSlotsAreReminded(store, ledger);
+      assertOpenSlotsAreReminded(store, ledger);
       await store.moveToBackground();
 
       const jitterMs = random.nextInteger(60) * MINUTE_MS;
       keepAppClosed(store, pickItem(CLOSED_DURATIONS_MS, random) + jitterMs, ledger);
 
-      if (random.nextInteger(6) === 0) clock.setTimeZone(pickItem(TIME_ZONES, random));
+      if (random.nextInteger(6) === 0) {
+        const previousOffsetMs = getUtcOffsetMs(clock.getNowMs(), clock.getTimeZone());
+        clock.setTimeZone(pickItem(TIME_ZONES, random));
+        const isWestward = getUtcOffsetMs(clock.getNowMs(), clock.getTimeZone()) < previousOffsetMs;
+        if (isWestward) ledger.allowRepeat('schedule-');
+      }
       if (random.nextInteger(5) === 0) store = await store.restart();
       else await store.moveToForeground();
     }

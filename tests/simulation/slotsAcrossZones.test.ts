@@ -57,7 +57,6 @@ function listAppSlots(name: string, range: typeof RANGE, timeZone: string) {
     ...fields,
     frequency: 'custom',
     firstDate: FIRST_DATE,
-    anchorTimeZone: 'America/Los_Angeles',
     reminderTime: times[0],
     secondReminderTime: times[1] ?? null,
   });

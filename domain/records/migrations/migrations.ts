@@ -2,6 +2,7 @@ import { addNotificationIds } from './format2/addNotificationIds';
 import { addRotations } from './format2/addRotations';
 import { addRoutineColors } from './format2/addRoutineColors';
 import { addUpdateTimes } from './format2/addUpdateTimes';
+import { convertSchedules } from './format2/convertSchedules';
 import type { MigrationContext, MigrationStep, RawCollections } from './migrationStep';
 
 export const FIRST_FORMAT_VERSION = 1;
@@ -13,6 +14,7 @@ const MIGRATIONS: MigrationStep[][] = [
     addNotificationIds,
     addRotations,
     addRoutineColors,
+    convertSchedules,
     // Last, so that it also dates the records that other steps create.
     addUpdateTimes,
   ],

@@ -14,6 +14,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { isReminderSyncBlocked } from '../../../store/persistence/storageProblems';
 import { findById } from '../../../store/recordLists';
+import { selectAreRemindersOff } from '../../../store/selectors';
 import { SPACING } from '../../../theme/metrics';
 import type { NotificationTarget } from '../../../types/notification';
 
@@ -27,11 +28,12 @@ export function NextReminders() {
   const schedules = useAppState((state) => state.schedules);
   const compounds = useAppState((state) => state.compounds);
   const isSyncBlocked = useAppState((state) => isReminderSyncBlocked(state.storageProblems));
+  const areRemindersOff = useAppState(selectAreRemindersOff);
   const { pendingRequests, coveredUntilMs, hasSyncFailed } = useAppState(
     (state) => state.reminderStatus,
   );
-  // Without a sync the pending requests are unknown, which is not the same as none.
-  if (isSyncBlocked) return null;
+  // Without a sync the pending requests are unknown, and without the permission none is shown.
+  if (isSyncBlocked || areRemindersOff) return null;
 
   const reminders = listNextReminders(pendingRequests, nowMs);
 

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -5,12 +6,13 @@ import Syringe from 'lucide-react-native/icons/syringe';
 
 import { ActionSheet, type SheetAction } from '../../../components/overlays/ActionSheet';
 import type { DueItem } from '../../../domain/history/today';
+import { listSnoozeMinutes } from '../../../domain/reminders/reminderTime';
+import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
 import { useSlotActions } from '../../../hooks/useSlotActions';
+import { selectAreRemindersOff } from '../../../store/selectors';
 import { useCardText } from '../useCardText';
-
-const SNOOZE_MINUTES = [15, 30, 60, 120];
 
 export type MenuState = { item: DueItem; page: 'actions' | 'snooze' };
 
@@ -21,13 +23,17 @@ export function CardMenu({ menu, onChange }: CardMenuProps) {
   const { formatDueTime } = useCardText();
   const { skipSlot, snoozeSlot } = useSlotActions();
   const openLimitedRoute = useLimitedNavigation();
+  const nowMs = useAppState((state) => state.nowMs);
+  const areRemindersOff = useAppState(selectAreRemindersOff);
   if (!menu) return null;
 
   const { item, page } = menu;
   const name = formatCompoundName(item.compound);
 
-  const mainActions: SheetAction[] = [
-    {
+  const snoozeMinutes = areRemindersOff ? [] : listSnoozeMinutes(item.slot, nowMs);
+
+  const mainActions = compact<SheetAction>([
+    snoozeMinutes.length > 0 && {
       label: t('today.menu.snooze'),
       icon: AlarmClock,
       onPress: () => onChange({ item, page: 'snooze' }),
@@ -42,9 +48,9 @@ export function CardMenu({ menu, onChange }: CardMenuProps) {
           params: { compoundId: item.compound.id, mode: 'restart' },
         }),
     },
-  ];
+  ]);
 
-  const snoozeActions = SNOOZE_MINUTES.map((minutes) => ({
+  const snoozeActions = snoozeMinutes.map((minutes) => ({
     label:
       minutes < 60
         ? t('today.menu.minutes', { count: minutes })

@@ -26,11 +26,11 @@ describe('every 3.5 days, moved from Mon 08:00 and Thu 20:00 to Mon 20:00 and Fr
     expect(history.listPending(1)).toEqual(['01-11#0 20:00']);
   });
 
-  test('on Friday an open Thursday stays overdue and is not repeated', () => {
+  test('on Friday an open Thursday moves and is not repeated', () => {
     const history = createScheduleHistory(EVERY_3_5_DAYS);
     history.edit('01-08 07:00', { reminderTime: '20:00' });
 
-    expect(history.listPending(2)).toEqual(['01-07#0 20:00', '01-11#0 20:00']);
+    expect(history.listPending(2)).toEqual(['01-08#0 08:00', '01-11#0 20:00']);
   });
 
   test('a second edit opens no Friday either', () => {

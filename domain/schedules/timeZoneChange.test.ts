@@ -1,0 +1,65 @@
+import { startScheduleUser } from '../../tests/helpers/scheduleUser';
+import { DAILY, TWICE_DAILY } from '../../tests/helpers/slotFixtures';
+
+const NEW_YORK = 'America/New_York';
+const LOS_ANGELES = 'America/Los_Angeles';
+
+describe('from New York to Tokyo with 08:00 and 20:00, opened at 15:00', () => {
+  test('the open slot is reminded once, without a stored snooze', async () => {
+    const user = await startScheduleUser(TWICE_DAILY, '01-14 08:00', NEW_YORK);
+    await user.log();
+    await user.openAt('01-15 15:00', 'Asia/Tokyo');
+    const reminders = user.listReminders(2);
+    await user.openAt('01-15 16:00');
+
+    expect(reminders).toEqual(['01-15 15:01', '01-15 20:00']);
+    expect(user.listReminders()).toEqual(['01-15 20:00']);
+    expect(user.store.getState().snoozedSlots).toEqual([]);
+  });
+
+  test('a slot that lands beside the last entry is dropped', async () => {
+    const user = await startScheduleUser(TWICE_DAILY, '01-14 20:00', NEW_YORK);
+    await user.log();
+    await user.openAt('01-15 15:00', 'Asia/Tokyo');
+
+    expect(user.listStatuses('01-15')).toEqual(['01-15#1 20:00 upcoming']);
+  });
+});
+
+describe('daily at 20:00, logged in Los Angeles and opened in Auckland', () => {
+  async function flyToAuckland(arrivalTime) {
+    const user = await startScheduleUser(
+      { ...DAILY, reminderTime: '20:00' },
+      '01-14 20:00',
+      LOS_ANGELES,
+    );
+    await user.log();
+    await user.openAt(arrivalTime, 'Pacific/Auckland');
+    return user;
+  }
+
+  test('has one reminder that day', async () => {
+    const user = await flyToAuckland('01-16 08:00');
+
+    expect(user.listReminders(2)).toEqual(['01-16 20:00', '01-17 20:00']);
+  });
+
+  test.each(['01-16 08:00', '01-17 08:00'])('at %s has no miss for the lost day', async (time) => {
+    expect((await flyToAuckland(time)).listStatuses('01-15')).toEqual([]);
+  });
+
+  test('gets the dropped slot back where the zone changes back before it is due', async () => {
+    const user = await flyToAuckland('01-16 08:00');
+    await user.openAt('01-15 11:05', LOS_ANGELES);
+
+    expect(user.listReminders()).toEqual(['01-15 20:00']);
+  });
+});
+
+test('flying west leaves a missed slot missed and reminds the unlogged one again', async () => {
+  const user = await startScheduleUser(DAILY, '01-06 09:00');
+  await user.openAt('01-06 04:00', NEW_YORK);
+
+  expect(user.listStatuses('01-05')).toEqual(['01-05#0 08:00 missed']);
+  expect(user.listReminders()).toEqual(['01-06 08:00']);
+});

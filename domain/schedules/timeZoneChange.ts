@@ -1,0 +1,58 @@
+import union from 'lodash/union';
+
+import { DAY_MS, HOUR_MS } from '../../constants/time';
+import type { Schedule } from '../../types/schedule';
+import type { TrackedSlot } from '../../types/slot';
+import { toTimestamp } from '../time/localTime';
+import { findLogSince } from './recentLog';
+import { findLastClosedKey } from './scheduleRevision';
+import { findSlot } from './slots';
+import { listTrackedSlots, type SlotContext } from './slotStatus';
+
+const MAX_DROP_DISTANCE_MS = 12 * HOUR_MS;
+/** No two zones are further apart than this. */
+const MAX_ZONE_DIFFERENCE_MS = 2 * DAY_MS;
+
+/** The unlogged slots that the change has put in the past, right after the last injection. */
+function listDroppedKeys(schedule: Schedule, previousTimeZone: string, context: SlotContext) {
+  const { nowMs } = context;
+  const lastLog = findLogSince(schedule.compoundId, 0, context);
+  if (!lastLog) return [];
+  const takenAtMs = Date.parse(lastLog.takenAt);
+
+  function isDropped({ key, dueAtMs, gapMs, log }: TrackedSlot): boolean {
+    const limitMs = takenAtMs + Math.min(MAX_DROP_DISTANCE_MS, gapMs / 2);
+    const previousDueAtMs = findSlot(schedule, key, previousTimeZone)?.dueAtMs ?? dueAtMs;
+    return !log && dueAtMs <= limitMs && previousDueAtMs > Math.min(nowMs, limitMs);
+  }
+
+  const toMs = Math.min(nowMs, takenAtMs + MAX_DROP_DISTANCE_MS) + 1;
+  return listTrackedSlots([schedule], { fromMs: takenAtMs - MAX_ZONE_DIFFERENCE_MS, toMs }, context)
+    .filter(isDropped)
+    .map(({ key }) => key);
+}
+
+/** Records what the move from `previousTimeZone` to that of `context` does to the slots. */
+export function applyTimeZoneChange(
+  schedule: Schedule,
+  previousTimeZone: string,
+  context: SlotContext,
+): Schedule {
+  if (schedule.archivedAt) return schedule;
+  // A dropped slot that the flight back makes upcoming again is planned as before.
+  const isPast = (key: string) =>
+    (findSlot(schedule, key, context.scheduleTimeZone)?.dueAtMs ?? Infinity) <= context.nowMs;
+  const current = { ...schedule, droppedSlotKeys: schedule.droppedSlotKeys.filter(isPast) };
+  return {
+    ...current,
+    lastClosedSlotKey: findLastClosedKey(current, {
+      ...context,
+      scheduleTimeZone: previousTimeZone,
+    }),
+    droppedSlotKeys: union(
+      current.droppedSlotKeys,
+      listDroppedKeys(current, previousTimeZone, context),
+    ),
+    changedAt: toTimestamp(context.nowMs),
+  };
+}

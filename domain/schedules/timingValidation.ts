@@ -1,0 +1,89 @@
+import range from 'lodash/range';
+
+import { DAYS_PER_WEEK } from '../../constants/time';
+import type { LocalDate } from '../../types/fields';
+import type { Schedule, Timing } from '../../types/schedule';
+import type { DecimalSeparator } from '../input/decimal';
+import { addDays, getLocalDate } from '../time/localTime';
+import {
+  findNextDate,
+  isAnchorCovered,
+  previewSchedule,
+  type ScheduleTarget,
+} from './schedulePreview';
+import type { SlotContext } from './slotStatus';
+import { type TimingDraft, type TimingDraftContext, toRestartDraft } from './timingDraft';
+import { parseTimingDraft, type TimingResult } from './timingParser';
+
+type ValidationContext = SlotContext & TimingDraftContext;
+
+const getScheduleToday = ({ nowMs, scheduleTimeZone }: SlotContext): LocalDate =>
+  getLocalDate(nowMs, scheduleTimeZone);
+
+export const createValidationContext = (
+  schedule: Schedule | null,
+  context: SlotContext,
+  decimalSeparator: DecimalSeparator,
+): ValidationContext => ({
+  ...context,
+  decimalSeparator,
+  previous: schedule && { timing: schedule, nextDate: findNextDate(schedule, schedule, context) },
+});
+
+/**
+ * A change adds no slot in the past. So a chosen date needs a slot that is still to come, unless
+ * an injection is logged for it or a running cycle began on it.
+ */
+function canStartOnAnchor(timing: Timing, schedule: Schedule, context: SlotContext): boolean {
+  const today = getScheduleToday(context);
+  return (
+    timing.anchorDate > today ||
+    (timing.anchorDate < today && timing.cycle !== null) ||
+    findNextDate(timing, schedule, context) === timing.anchorDate ||
+    isAnchorCovered(timing, schedule.compoundId, context)
+  );
+}
+
+/** An end date that only stops a running schedule needs no further slot. */
+function endsBeforeFirstSlot(timing: Timing, target: ScheduleTarget, context: SlotContext) {
+  const { schedule } = target;
+  const isRunning =
+    schedule?.active &&
+    schedule.anchorDate === timing.anchorDate &&
+    schedule.anchorDate <= getScheduleToday(context);
+  if (timing.endDate === null || isRunning) return false;
+  return previewSchedule(timing, target, context).slots.length === 0;
+}
+
+/** Parses `draft`, and refuses the dates that the schedule of `target` could not honour. */
+export function validateTimingDraft(
+  draft: TimingDraft,
+  target: ScheduleTarget,
+  context: ValidationContext,
+): TimingResult {
+  const result = parseTimingDraft(draft, context);
+  if (!result.ok || !result.timing) return result;
+  const { schedule } = target;
+  if (schedule && draft.firstDate && !canStartOnAnchor(result.timing, schedule, context)) {
+    return { ok: false, errors: { firstDate: 'timePassed' } };
+  }
+  return endsBeforeFirstSlot(result.timing, target, context)
+    ? { ok: false, errors: { endDate: 'endBeforeStart' } }
+    : result;
+}
+
+/** A restart from the first day that allows one, which is usually today. */
+export function createRestartDraft(
+  schedule: Schedule,
+  slotContext: SlotContext,
+  decimalSeparator: DecimalSeparator,
+): TimingDraft {
+  const target = { compoundId: schedule.compoundId, schedule };
+  const context = createValidationContext(schedule, slotContext, decimalSeparator);
+  const createDraft = (dayCount: number) =>
+    toRestartDraft(schedule, addDays(getScheduleToday(context), dayCount), decimalSeparator);
+  const firstValidDraft = range(DAYS_PER_WEEK + 1)
+    .map(createDraft)
+    .find((draft) => validateTimingDraft({ ...draft, endDate: null }, target, context).ok);
+  return firstValidDraft ?? createDraft(0);
+}
