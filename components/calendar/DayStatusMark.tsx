@@ -18,12 +18,18 @@ const MARKS: Record<SlotStatus, { path: string; color: ColorToken; strokeWidth: 
   skipped: { path: 'M3.5 7h7', color: 'textSecondary', strokeWidth: 1.8 },
 };
 
-type DayStatusMarkProps = { status: SlotStatus | null; size?: number };
+type DayStatusMarkProps = {
+  status: SlotStatus | null;
+  size?: number;
+  /** Replaces the colour of `status`. */
+  color?: ColorToken;
+};
 
 /** Decorative: name the status with `ui.dayStatus.*`. A null `status` keeps the space empty. */
 export const DayStatusMark = memo(function DayStatusMark({
   status,
   size = VIEW_BOX_SIZE,
+  color,
 }: DayStatusMarkProps) {
   const { colors } = useTheme();
   const mark = status && MARKS[status];
@@ -34,7 +40,7 @@ export const DayStatusMark = memo(function DayStatusMark({
           <Path
             d={mark.path}
             fill="none"
-            stroke={colors[mark.color]}
+            stroke={colors[color ?? mark.color]}
             strokeWidth={mark.strokeWidth}
             strokeLinecap="round"
             strokeLinejoin="round"

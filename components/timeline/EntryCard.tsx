@@ -48,9 +48,10 @@ export function EntryCard({
 }: EntryCardProps) {
   const { t, formatCompoundName, formatTimeOf } = useFormatter();
   const { colors } = useTheme();
-  const name = useAppState(({ compounds }) =>
-    formatCompoundName(findById(compounds, entry.compoundId)),
-  );
+  const compound = useAppState(({ compounds }) => findById(compounds, entry.compoundId));
+  const name = formatCompoundName(compound);
+  const routineColor = entry.status === 'logged' ? compound?.color : undefined;
+  const markFill: ColorToken = routineColor ? `${routineColor}Tint` : MARK_FILLS[entry.status];
   const status = t(`ui.dayStatus.${entry.status}`);
   const labelParts = [name, status, formatTimeOf(entry.instantMs), ...spokenDetails, badge];
   const label = labelParts.filter(Boolean).join(', ');
@@ -66,8 +67,8 @@ export function EntryCard({
         </View>
         {children}
       </View>
-      <View style={[styles.mark, { backgroundColor: colors[MARK_FILLS[entry.status]] }]}>
-        <DayStatusMark status={entry.status} size={MARK_SIZE} />
+      <View style={[styles.mark, { backgroundColor: colors[markFill] }]}>
+        <DayStatusMark status={entry.status} size={MARK_SIZE} color={routineColor} />
       </View>
     </NeutralFillContext>
   );

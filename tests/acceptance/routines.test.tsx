@@ -5,6 +5,7 @@ import { type SampleRecords, seedStorage } from '../../dev/sampleData/seedStorag
 import { renderApp } from '../helpers/renderApp';
 import { buildSlotLog, EVERY_3_5_DAYS } from '../helpers/slotFixtures';
 import { chooseOption, pressButton, setPickerRow } from '../helpers/userSteps/controls';
+import { selectOption } from '../helpers/userSteps/logForm';
 import { chooseRoutineAction } from '../helpers/userSteps/routines';
 
 const NAME = 'Testosterone cypionate';
@@ -78,7 +79,7 @@ describe('the compound form', () => {
   test('the subcutaneous route offers the belly first', async () => {
     await renderRoutine();
     await chooseRoutineAction(NAME, 'Edit details');
-    fireEvent(screen.getByLabelText('Route'), 'valueChange', 'SC', 1);
+    selectOption('Route', 'SC');
     expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Lower left belly');
   });
 

@@ -39,6 +39,7 @@ export function ScheduleForm(props: ScheduleFormProps) {
       <Card>
         <IconHeading
           icon={Syringe}
+          tone={compound.color}
           title={formatter.formatCompoundName(compound)}
           caption={t('routines.schedule.current', {
             schedule: formatSchedule(schedule, formatter),

@@ -1,6 +1,5 @@
 import isEqual from 'lodash/isEqual';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Syringe from 'lucide-react-native/icons/syringe';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { AppText } from '../../../components/content/AppText';
 import { Button } from '../../../components/controls/Button';
 import { Card } from '../../../components/layout/Card';
 import { IconTile } from '../../../components/content/IconTile';
+import { RoutineTile } from '../../../components/routine/RoutineTile';
 import { Touchable } from '../../../components/controls/Touchable';
 import type { CompoundSummary, DueItem } from '../../../domain/history/today';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -18,14 +18,13 @@ import { SnoozeNote } from './SnoozeNote';
 
 const QUIET_APPEARANCE = {
   fill: 'card',
-  tone: 'neutral',
   lead: 'textSecondary',
   button: 'tinted',
 } as const;
 
 const APPEARANCES = {
-  overdue: { fill: 'dangerTint', tone: 'danger', lead: 'danger', button: 'danger' },
-  dueNow: { fill: 'primaryTint', tone: 'primary', lead: 'primary', button: 'primary' },
+  overdue: { fill: 'dangerTint', lead: 'danger', button: 'danger' },
+  dueNow: { fill: 'primaryTint', lead: 'primary', button: 'primary' },
   unconfirmed: QUIET_APPEARANCE,
   dueToday: QUIET_APPEARANCE,
   dueLater: QUIET_APPEARANCE,
@@ -73,11 +72,14 @@ export const CompactCard = memo(function CompactCard({
       )}
       <View style={styles.row}>
         <View style={styles.passive}>
-          <IconTile
-            icon={isOverdue ? CircleAlert : Syringe}
-            tone={appearance.tone}
-            fill={appearance.fill === 'card' ? undefined : 'card'}
-          />
+          {isOverdue ? (
+            <IconTile icon={CircleAlert} tone="danger" fill="card" />
+          ) : (
+            <RoutineTile
+              compound={item.compound}
+              fill={appearance.fill === 'card' ? undefined : 'card'}
+            />
+          )}
         </View>
         <View style={styles.content}>
           <View style={styles.row}>
