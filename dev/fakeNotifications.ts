@@ -43,7 +43,7 @@ export interface FakeNotifications extends NotificationService {
   getCallCount(method: NotificationMethod): number;
   resetCallCounts(): void;
   setPermission(permission: NotificationPermission): void;
-  setPromptAnswer(answer: 'granted' | 'denied'): void;
+  setPromptResult(result: 'granted' | 'denied'): void;
   setExactAlarmsAllowed(isAllowed: boolean): void;
   /** Android lists such requests after a force stop or a phone-to-phone transfer. None fires. */
   addRequestsWithoutAlarms(requests: NotificationRequest[]): void;
@@ -66,7 +66,7 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
   const failingMethods = new Set<NotificationMethod>();
   const listeners = new Set<(response: NotificationResponse) => void>();
   let permission = options.permission ?? 'undetermined';
-  let promptAnswer: NotificationPermission = 'granted';
+  let promptResult: NotificationPermission = 'granted';
   let areExactAlarmsAllowed = true;
   let labels: NotificationLabels | null = null;
   let launchResponse: NotificationResponse | null = null;
@@ -106,7 +106,7 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
 
   function showPrompt(): NotificationPermission {
     const lacksChannel = platform === 'android' && labels === null;
-    if (permission === 'undetermined' && !lacksChannel) permission = promptAnswer;
+    if (permission === 'undetermined' && !lacksChannel) permission = promptResult;
     return permission;
   }
 
@@ -149,8 +149,8 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
         permission = nextPermission;
       });
     },
-    setPromptAnswer(answer) {
-      promptAnswer = answer;
+    setPromptResult(result) {
+      promptResult = result;
     },
     setExactAlarmsAllowed(isAllowed) {
       areExactAlarmsAllowed = isAllowed;

@@ -16,11 +16,11 @@ export function acceptTap(controlId: string, event?: GestureResponderEvent): boo
   if (!x || !y) return true;
 
   const timeMs = performance.now();
-  const isStray =
+  const isAccidental =
     previousTap !== null &&
     previousTap.controlId !== controlId &&
     timeMs - previousTap.timeMs < DOUBLE_TAP_MS &&
     Math.hypot(x - previousTap.x, y - previousTap.y) < DOUBLE_TAP_DISTANCE;
-  if (!isStray) previousTap = { controlId, x, y, timeMs };
-  return !isStray;
+  if (!isAccidental) previousTap = { controlId, x, y, timeMs };
+  return !isAccidental;
 }

@@ -5,7 +5,7 @@ const grantPro = ({ billing }) => billing.grantSubscription('monthly');
 const getSettings = (store) => store.getState().settings;
 
 /** Resolves with the result of `transaction`, or with its error. */
-async function settleTransaction(store, transaction) {
+async function waitForTransaction(store, transaction) {
   const outcome = transaction.catch((error) => error);
   await store.runTimers(4000);
   return outcome;
@@ -19,7 +19,7 @@ async function lapseSubscription(store) {
 test('a purchase is cached with its expiry', async () => {
   const store = await startStoreWithRecords();
 
-  await settleTransaction(store, store.actions.purchasePlan('yearly'));
+  await waitForTransaction(store, store.actions.purchasePlan('yearly'));
 
   expect(getSettings(store)).toMatchObject({
     isPro: true,
@@ -34,7 +34,7 @@ test.each(['cancelled', 'pending', 'timeout', 'unavailable'])(
     const settings = getSettings(store);
     store.services.billing.setFailure(code);
 
-    const error = await settleTransaction(store, store.actions.purchasePlan('monthly'));
+    const error = await waitForTransaction(store, store.actions.purchasePlan('monthly'));
 
     expect([error.code, getSettings(store)]).toEqual([code, settings]);
   },
@@ -44,7 +44,7 @@ test('a purchase holds although it cannot be cached', async () => {
   const store = await startStoreWithRecords();
   store.services.storage.failAllWrites();
 
-  await settleTransaction(store, store.actions.purchasePlan('monthly'));
+  await waitForTransaction(store, store.actions.purchasePlan('monthly'));
 
   expect(getSettings(store).isPro).toBe(true);
 });
@@ -53,7 +53,7 @@ test('restoring finds an earlier purchase', async () => {
   const store = await startStoreWithRecords();
   store.services.billing.addRestorablePurchase('yearly');
 
-  await settleTransaction(store, store.actions.restorePurchases());
+  await waitForTransaction(store, store.actions.restorePurchases());
 
   expect(getSettings(store).isPro).toBe(true);
 });
@@ -86,7 +86,7 @@ test('a slow status answer from before a purchase does not end Pro', async () =>
     .mockReturnValue(new Promise((resolve) => setTimeout(resolve, 2000, staleStatus)));
 
   void store.actions.refreshBillingStatus();
-  await settleTransaction(store, store.actions.purchasePlan('monthly'));
+  await waitForTransaction(store, store.actions.purchasePlan('monthly'));
 
   expect(getSettings(store).isPro).toBe(true);
 });

@@ -75,7 +75,7 @@ test('the background locks again after a system dialog has failed', async () => 
 });
 
 describe('with a pending call', () => {
-  const neverSettle = () => new Promise(() => {});
+  const createPendingPromise = () => new Promise(() => {});
 
   async function returnAfter(store, durationMs) {
     await store.moveToBackground();
@@ -96,7 +96,7 @@ describe('with a pending call', () => {
 
   test('a purchase that never answers leaves later backgrounds locking', async () => {
     const store = await startUnlockedStore();
-    store.services.billing.purchase = neverSettle;
+    store.services.billing.purchase = createPendingPromise;
     void store.actions.purchasePlan('yearly');
     await store.advanceTime(61_000);
 
@@ -107,7 +107,7 @@ describe('with a pending call', () => {
 
   test('a sheet that stays open for 8 hours locks without a return', async () => {
     const store = await startUnlockedStore();
-    void store.actions.runWithSystemUi(neverSettle);
+    void store.actions.runWithSystemUi(createPendingPromise);
     await store.moveToBackground();
 
     await store.advanceTime(8 * HOUR_MS);
@@ -117,7 +117,7 @@ describe('with a pending call', () => {
 
   test('setting the clock back locks', async () => {
     const store = await startUnlockedStore();
-    void store.actions.runWithSystemUi(neverSettle);
+    void store.actions.runWithSystemUi(createPendingPromise);
 
     await returnAfter(store, -HOUR_MS);
 

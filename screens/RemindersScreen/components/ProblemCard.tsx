@@ -52,7 +52,7 @@ export function ProblemCard() {
     });
   }
 
-  const remedies: Record<Problem, () => unknown> = {
+  const handlersByProblem: Record<Problem, () => unknown> = {
     undetermined: () => submit(actions.requestNotificationPermission),
     denied: () => submit(() => services.notifications.openSystemSettings()),
     storageBlocked: () => navigation.navigate('StorageNotice'),
@@ -76,7 +76,7 @@ export function ProblemCard() {
       <Button
         label={t(`reminders.problem.${problem}.action`)}
         isBusy={isBusy}
-        onPress={remedies[problem]}
+        onPress={handlersByProblem[problem]}
       />
     </Card>
   );
