@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -43,6 +44,9 @@ export function BodyDiagram({
   const { colors } = useTheme();
   const gradientId = useId();
 
+  // A badge reaches beyond its marker, so that marker is drawn above its neighbours.
+  const orderedMarkers = sortBy(markers, ({ isChecked, isResting }) => isChecked || isResting);
+
   const tapGesture = Gesture.Tap()
     .withTestId('bodyDiagramTap')
     .runOnJS(true)
@@ -82,7 +86,7 @@ export function BodyDiagram({
               strokeWidth={1.5}
               strokeLinecap="round"
             />
-            {markers
+            {orderedMarkers
               .filter((marker) => SITE_POSITIONS[marker.locationKey].view === view)
               .map((marker) => (
                 <SiteMarker key={marker.siteId} {...marker} />

@@ -4,11 +4,12 @@ import { Circle, G, Path, Text } from 'react-native-svg';
 import type { ColorToken } from '../../theme/colors';
 import { useTheme } from '../../theme/themeContext';
 import { FONT_FAMILIES } from '../../theme/typography';
-import { SITE_POSITIONS } from './bodyGeometry';
+import { FIGURE_WIDTH, SITE_POSITIONS } from './bodyGeometry';
 import { type BodyMarker, MARKER_COLORS } from './bodyMarkers';
 
 /** The largest count that fits the marker together with its unit. */
 const MAX_DAY_COUNT = 99;
+const BADGE_OFFSET = 14;
 const CHECK_PATH = 'M-3.5 0.3l2.4 2.4L3.5 -2.4';
 const PAUSE_PATH = 'M-1.8 -2.6v5.2M1.8 -2.6v5.2';
 
@@ -22,6 +23,7 @@ export function SiteMarker({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { x, y } = SITE_POSITIONS[locationKey];
+  const outwardOffset = x < FIGURE_WIDTH / 2 ? -BADGE_OFFSET : BADGE_OFFSET;
 
   function formatDayCount(): string {
     if (daysSinceUse === null) return '–';
@@ -61,8 +63,8 @@ export function SiteMarker({
           </Text>
         </>
       )}
-      {isResting && <MarkerBadge x={-13} path={PAUSE_PATH} fill="textSecondary" />}
-      {isChecked && <MarkerBadge x={13} path={CHECK_PATH} fill="text" />}
+      {isResting && <MarkerBadge x={-outwardOffset} path={PAUSE_PATH} fill="textSecondary" />}
+      {isChecked && <MarkerBadge x={outwardOffset} path={CHECK_PATH} fill="text" />}
     </G>
   );
 }
@@ -70,7 +72,7 @@ export function SiteMarker({
 function MarkerBadge({ x, path, fill }: { x: number; path: string; fill: ColorToken }) {
   const { colors } = useTheme();
   return (
-    <G transform={`translate(${x} -14)`}>
+    <G transform={`translate(${x} ${-BADGE_OFFSET})`}>
       <Circle r={8} fill={colors[fill]} stroke={colors.card} strokeWidth={1.5} />
       <Path
         d={path}

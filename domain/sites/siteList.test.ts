@@ -7,11 +7,12 @@ import { groupSites } from './siteList';
 
 const HORMONE = buildHormone();
 const PEPTIDE = buildPeptide({ id: 'peptide', siteIds: ['lowerAbdomen-L', 'thigh-L'] });
+const OWN_SITE = { id: 'own', name: 'Calf', order: 16, locationKey: null, archivedAt: null };
 
 /** On 14 June at 07:00 in Berlin, after a use of the left thigh at each of `dateTimes`. */
 const groupSitesAfterUses = (compound, dateTimes, compounds = [HORMONE, PEPTIDE]) =>
   groupSites(compound, {
-    sites: addMissingBuiltInSites([]),
+    sites: [...addMissingBuiltInSites([]), OWN_SITE],
     compounds,
     logIndex: createLogIndex(
       dateTimes.map((id) => buildLog({ id, siteId: 'thigh-L', takenAt: toBerlinTimestamp(id) })),
@@ -27,6 +28,10 @@ test('a rotation marks its last used and its next site', () => {
     { site: { id: 'thigh-L' }, isLastUsed: true, nextCompounds: [] },
     { site: { id: 'thigh-R' }, isLastUsed: false, nextCompounds: [HORMONE] },
   ]);
+});
+
+test("the user's own sites lead those outside the rotation", () => {
+  expect(groupSitesAfterUses(HORMONE, []).others[0].site).toBe(OWN_SITE);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import difference from 'lodash/difference';
+import sortBy from 'lodash/sortBy';
 
 import type { Compound } from '../../types/compound';
 import type { Site } from '../../types/site';
@@ -77,6 +78,9 @@ export function groupSites(compound: Compound | null, records: SiteRecords) {
 
   return {
     rotation: rotationSites.filter(({ archivedAt }) => !archivedAt).map(summarizeSite),
-    others: difference(sites, rotationSites).map(summarizeSite),
+    // The user's own sites come first, so that a new one is not at the end of a long list.
+    others: sortBy(difference(sites, rotationSites), ({ locationKey }) => locationKey !== null).map(
+      summarizeSite,
+    ),
   };
 }

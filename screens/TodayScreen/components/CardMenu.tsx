@@ -62,7 +62,13 @@ export function CardMenu({ menu, onChange }: CardMenuProps) {
   const content =
     page === 'snooze'
       ? { title: t('today.menu.snoozeTitle'), subtitle: name, actions: snoozeActions }
-      : { title: name, subtitle: formatDueTime(item), icon: Syringe, actions: mainActions };
+      : {
+          title: name,
+          subtitle: formatDueTime(item),
+          icon: Syringe,
+          iconTone: item.compound.color,
+          actions: mainActions,
+        };
 
   return <ActionSheet key={page} isOpen onClose={() => onChange(null)} {...content} />;
 }

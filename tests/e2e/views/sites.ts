@@ -29,6 +29,9 @@ async function addOwnSite(page: Page, t: TFunction) {
   await page.getByRole('textbox', { name: t('sites.form.name') }).fill(OWN_SITE_NAME);
   await page.getByRole('radio', { name: t('sites.form.left') }).tap();
   await tapButton(page, t('ui.save'));
+  await page
+    .getByRole('button', { name: OWN_SITE_NAME })
+    .evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await page.getByRole('button', { name: OWN_SITE_NAME }).tap({ trial: true });
 }
 
