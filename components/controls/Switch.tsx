@@ -21,6 +21,7 @@ export function Switch({ accessibilityLabel, isOn, onChange, isDisabled }: Switc
     },
     default: {
       trackColor: { true: colors.primary, false: colors.outline },
+      thumbColor: colors.card,
       ios_backgroundColor: colors.outline,
     },
   });

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 
+import { useAppState } from '../../hooks/useAppStore';
+import { selectIsConcealed } from '../../store/actions/lockActions';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/themeContext';
@@ -38,6 +40,7 @@ export function SelectField<Value extends string | number | null>({
   const styles = useStyles();
   const pickerStyles = usePickerStyles();
   const { colors, colorScheme } = useTheme();
+  const isConcealed = useAppState(selectIsConcealed);
   const fill = useNeutralFill();
   const selectedOption = options.find((option) => option.value === value);
   const valueLabel = selectedOption?.label ?? placeholder ?? t('ui.choose');
@@ -65,6 +68,8 @@ export function SelectField<Value extends string | number | null>({
         </View>
         <Icon icon={ChevronDown} color="textSecondary" size={SIZES.smallIcon} />
         <PickerSelect
+          // Remounting closes iOS's picker, a native modal that the app switcher's blur does not cover.
+          key={String(isConcealed)}
           items={options.map((option) => ({
             key: String(option.value),
             value: String(option.value),
@@ -127,7 +132,6 @@ const usePickerStyles = createThemedStyles((colors) => ({
   headlessAndroidContainer: { flex: 1 },
   // TalkBack skips a view whose opacity is 0.
   headlessAndroidPicker: { opacity: 0.01 },
-  inputWeb: { flex: 1, opacity: 0 },
   chevronContainer: { opacity: 0 },
   modalViewMiddle: { backgroundColor: colors.panel, borderTopColor: colors.divider },
   modalViewMiddleDark: { backgroundColor: colors.panel, borderTopColor: colors.divider },

@@ -22,6 +22,9 @@ const PHONE_STYLES = `
     background-color: ${COLORS.light.card} !important;
   }
   div:has(> input[role='switch']:checked) > div:nth-child(2) { left: 22px; }
+  @media (prefers-color-scheme: dark) {
+    div:has(> input[role='switch']) > div:nth-child(2) { background-color: ${COLORS.dark.card} !important; }
+  }
 `;
 
 /** As on Android, the handler that was added last comes first. */

@@ -174,6 +174,17 @@ describe("a notification's action", () => {
   });
 });
 
+if (Platform.OS === 'ios') {
+  test('the app switcher closes an open picker', async () => {
+    const app = await renderApp({ scenario: 'hormone,locked' });
+    await pressButton(/^Log now/);
+    await pressButton('Route');
+    expect(screen.getByText('Done')).toBeOnTheScreen();
+    act(() => app.services.lifecycle.emitState('inactive'));
+    expect(screen.queryByText('Done', { includeHiddenElements: true })).toBeNull();
+  });
+}
+
 if (Platform.OS === 'android') {
   test('the back button leaves the locked app', async () => {
     const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
