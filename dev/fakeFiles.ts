@@ -1,11 +1,8 @@
-import type { FileService, PickedFile, TextFileType } from '../services/files';
-
-/** The `text` of a PDF is the HTML that it would be printed from. */
-export type SharedFile = { baseName: string; type: TextFileType | 'pdf'; text: string };
+import type { FileContent, FileService, PickedFile } from '../services/files';
 
 /** The other end of the share sheet and of the file picker. */
 export type FileTransport = {
-  sendFile(file: SharedFile): void;
+  sendFile(file: FileContent): void;
   pickFile(): Promise<PickedFile | null>;
 };
 
@@ -13,9 +10,9 @@ const NULL_TRANSPORT: FileTransport = { sendFile: () => {}, pickFile: async () =
 
 export interface FakeFiles extends FileService {
   /** Every shared file, oldest first. */
-  readonly sharedFiles: SharedFile[];
-  /** The shared files that `deleteExportedFiles` has not removed yet. */
-  getCachedFiles(): SharedFile[];
+  readonly sharedFiles: FileContent[];
+  /** The written files that `deleteExportedFiles` has not removed yet. */
+  getCachedFiles(): FileContent[];
   /** Answers the next `pickFile` call. `sizeBytes` defaults to the size of `text`. */
   setNextPickedFile(file: { name: string; text: string; sizeBytes?: number }): void;
   /** While true, a share never settles, as when the user leaves its sheet open. */
@@ -25,13 +22,13 @@ export interface FakeFiles extends FileService {
 }
 
 export function createFakeFiles(transport = NULL_TRANSPORT): FakeFiles {
-  const sharedFiles: SharedFile[] = [];
-  let deletedFileCount = 0;
+  const sharedFiles: FileContent[] = [];
+  let cachedFiles: FileContent[] = [];
   let nextPickedFile: PickedFile | null = null;
   let shouldFail = false;
   let isShareSheetKeptOpen = false;
 
-  async function shareFile(file: SharedFile): Promise<void> {
+  async function shareFile(file: FileContent): Promise<void> {
     if (shouldFail) throw new Error(`Simulated failure to share "${file.baseName}"`);
     sharedFiles.push(file);
     transport.sendFile(file);
@@ -39,8 +36,10 @@ export function createFakeFiles(transport = NULL_TRANSPORT): FakeFiles {
   }
 
   return {
-    shareTextFile: shareFile,
-    sharePdf: ({ baseName, html }) => shareFile({ baseName, type: 'pdf', text: html }),
+    async writeFile(file) {
+      cachedFiles.push(file);
+      return { share: () => shareFile(file) };
+    },
     async pickFile() {
       if (shouldFail) throw new Error('Simulated failure to pick a file');
       const pickedFile = nextPickedFile;
@@ -48,11 +47,11 @@ export function createFakeFiles(transport = NULL_TRANSPORT): FakeFiles {
       return pickedFile ?? transport.pickFile();
     },
     async deleteExportedFiles() {
-      deletedFileCount = sharedFiles.length;
+      cachedFiles = [];
     },
 
     sharedFiles,
-    getCachedFiles: () => sharedFiles.slice(deletedFileCount),
+    getCachedFiles: () => cachedFiles,
     setNextPickedFile({ name, text, sizeBytes = new TextEncoder().encode(text).length }) {
       nextPickedFile = { name, sizeBytes, readText: async () => text };
     },

@@ -19,6 +19,7 @@ function writeFile(directory, name, text) {
   return file;
 }
 
+const shareFile = async (content) => (await files.writeFile(content)).share();
 const getSharedFile = () => new File(shareAsync.mock.lastCall[0]);
 
 function stubPickedFile(text) {
@@ -37,13 +38,13 @@ beforeEach(() => {
   });
 });
 
-describe('shareTextFile', () => {
+describe('a text file', () => {
   test.each([
     ['csv', { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' }],
     ['json', { mimeType: 'application/json', UTI: 'public.json' }],
     ['txt', { mimeType: 'text/plain', UTI: 'public.plain-text' }],
   ])('shares a %s file under its name and type', async (type, expectedOptions) => {
-    await files.shareTextFile({ baseName: 'log', type, text: 'a' });
+    await shareFile({ baseName: 'log', type, text: 'a' });
     expect(shareAsync).toHaveBeenLastCalledWith(
       `${Paths.cache.uri}Exports/log.${type}`,
       expectedOptions,
@@ -51,20 +52,20 @@ describe('shareTextFile', () => {
   });
 
   test('writes UTF-8 and keeps a leading BOM', async () => {
-    await files.shareTextFile({ baseName: 'log', type: 'csv', text: '\uFEFFµ' });
+    await shareFile({ baseName: 'log', type: 'csv', text: '\uFEFFµ' });
     expect([...(await getSharedFile().bytes())]).toEqual([0xef, 0xbb, 0xbf, 0xc2, 0xb5]);
   });
 
   test('replaces an earlier export of the same name', async () => {
-    await files.shareTextFile({ baseName: 'log', type: 'csv', text: 'first export' });
-    await files.shareTextFile({ baseName: 'log', type: 'csv', text: 'second' });
+    await shareFile({ baseName: 'log', type: 'csv', text: 'first export' });
+    await shareFile({ baseName: 'log', type: 'csv', text: 'second' });
     expect(await getSharedFile().text()).toBe('second');
   });
 });
 
-describe('sharePdf', () => {
+describe('a PDF', () => {
   test('prints the HTML with page margins', async () => {
-    await files.sharePdf({ baseName: 'report', html: '<p>Report</p>' });
+    await shareFile({ baseName: 'report', type: 'pdf', text: '<p>Report</p>' });
     expect(printToFileAsync).toHaveBeenLastCalledWith({
       html: '<p>Report</p>',
       margins: { top: 40, right: 40, bottom: 40, left: 40 },
@@ -72,7 +73,7 @@ describe('sharePdf', () => {
   });
 
   test('shares the PDF under its name and type', async () => {
-    await files.sharePdf({ baseName: 'report', html: '' });
+    await shareFile({ baseName: 'report', type: 'pdf', text: '' });
     expect(shareAsync).toHaveBeenLastCalledWith(`${Paths.cache.uri}Exports/report.pdf`, {
       mimeType: 'application/pdf',
       UTI: 'com.adobe.pdf',
@@ -81,7 +82,7 @@ describe('sharePdf', () => {
 
   test('replaces an earlier PDF of the same name', async () => {
     writeFile(new Directory(Paths.cache, 'Exports'), 'report.pdf', 'earlier');
-    await files.sharePdf({ baseName: 'report', html: '' });
+    await shareFile({ baseName: 'report', type: 'pdf', text: '' });
     expect(await getSharedFile().text()).toBe('%PDF');
   });
 });
@@ -111,7 +112,7 @@ describe('pickFile', () => {
 
 describe('deleteExportedFiles', () => {
   test('deletes a shared file', async () => {
-    await files.shareTextFile({ baseName: 'log', type: 'csv', text: 'a' });
+    await shareFile({ baseName: 'log', type: 'csv', text: 'a' });
     await files.deleteExportedFiles();
     expect(getSharedFile().exists).toBe(false);
   });

@@ -6,12 +6,15 @@ import { Platform } from 'react-native';
 
 export type PickedFile = { name: string; sizeBytes: number; readText(): Promise<string> };
 
-export type TextFileType = 'csv' | 'json' | 'txt';
+/** The `text` of a PDF is the HTML that it is printed from. */
+export type FileContent = { baseName: string; type: 'csv' | 'json' | 'txt' | 'pdf'; text: string };
 
-/** The share methods resolve alike whether the user saved the file or cancelled. */
+/** `share` opens the share sheet, and resolves alike whether the user saved the file or cancelled. */
+export type CachedFile = { share(): Promise<void> };
+
 export interface FileService {
-  shareTextFile(file: { baseName: string; type: TextFileType; text: string }): Promise<void>;
-  sharePdf(file: { baseName: string; html: string }): Promise<void>;
+  /** The file stays in the cache directory until `deleteExportedFiles`. */
+  writeFile(content: FileContent): Promise<CachedFile>;
   /** Resolves to null when the user cancels, and rejects when the picker fails. */
   pickFile(): Promise<PickedFile | null>;
   deleteExportedFiles(): Promise<void>;
@@ -38,20 +41,20 @@ function createExportDirectory(): Directory {
   return directory;
 }
 
+async function printPdf(html: string): Promise<File> {
+  const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS });
+  return new File(uri);
+}
+
 export function createDeviceFiles(): FileService {
   return {
-    async shareTextFile({ baseName, type, text }) {
+    async writeFile({ baseName, type, text }) {
+      const printedFile = type === 'pdf' ? await printPdf(text) : null;
       const file = new File(createExportDirectory(), `${baseName}.${type}`);
+      if (printedFile) await printedFile.move(file, { overwrite: true });
       // Written as bytes, so that no native string conversion can drop a leading BOM.
-      file.write(new TextEncoder().encode(text));
-      await shareAsync(file.uri, SHARE_OPTIONS_BY_TYPE[type]);
-    },
-
-    async sharePdf({ baseName, html }) {
-      const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS });
-      const file = new File(createExportDirectory(), `${baseName}.pdf`);
-      await new File(uri).move(file, { overwrite: true });
-      await shareAsync(file.uri, SHARE_OPTIONS_BY_TYPE.pdf);
+      else file.write(new TextEncoder().encode(text));
+      return { share: () => shareAsync(file.uri, SHARE_OPTIONS_BY_TYPE[type]) };
     },
 
     async pickFile() {

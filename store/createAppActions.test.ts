@@ -48,7 +48,7 @@ describe('Delete all data', () => {
 
   test('removes exported files', async () => {
     const store = await startStoreWithRecords(records);
-    await store.services.files.shareTextFile({ baseName: 'log', type: 'csv', text: '' });
+    await store.services.files.writeFile({ baseName: 'log', type: 'csv', text: '' });
 
     await deleteAllData(store);
 

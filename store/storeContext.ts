@@ -54,6 +54,8 @@ export function createStoreContext(
     commit,
     commitStamped,
     reportError,
+    /** Counts each start of Delete all data. A task that sees it change must drop its records. */
+    deletions: { count: 0 },
   };
 }
 

@@ -1,8 +1,8 @@
-import type { PickedFile } from '../../services/files';
-import type { FileTransport, SharedFile } from '../fakeFiles';
+import type { FileContent, PickedFile } from '../../services/files';
+import type { FileTransport } from '../fakeFiles';
 
 /** A browser cannot print to a file, so a PDF is downloaded as its HTML. */
-function downloadFile({ baseName, type, text }: SharedFile): void {
+function downloadFile({ baseName, type, text }: FileContent): void {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([text], { type: 'application/octet-stream' }));
   link.download = `${baseName}.${type === 'pdf' ? 'html' : type}`;

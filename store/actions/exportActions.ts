@@ -18,25 +18,22 @@ const getBaseName = ({ firstDate, lastDate }: ExportFilter): string =>
   `pinwheel-${firstDate}-${lastDate}`;
 
 export function createExportActions(context: StoreContext, lockActions: LockActions) {
-  const { files, telemetry } = context.services;
+  const { telemetry } = context.services;
 
-  async function shareCsv(filter: ExportFilter, onProgress?: FractionListener) {
+  function createCsvText(filter: ExportFilter, onProgress?: FractionListener) {
     const state = context.getCurrentState();
     const logs = listExportedLogs(filter, state);
-    const text = await createLogCsv(logs, state, context.getFormatter(), onProgress);
-    const baseName = getBaseName(filter);
-    await shareFile(lockActions, () => files.shareTextFile({ baseName, type: 'csv', text }));
+    return createLogCsv(logs, state, context.getFormatter(), onProgress);
   }
 
-  async function sharePdf(filter: ExportFilter, onProgress?: FractionListener) {
+  function createPdfHtml(filter: ExportFilter, onProgress?: FractionListener) {
     const state = context.getCurrentState();
     const report = createReport(filter, state, selectSlotContext(state));
-    const html = await createReportHtml(report, state, context.getFormatter(), {
+    return createReportHtml(report, state, context.getFormatter(), {
       today: selectToday(state),
       hasMissingRecords: state.storageProblems.some(isBlocking),
       onProgress,
     });
-    await shareFile(lockActions, () => files.sharePdf({ baseName: getBaseName(filter), html }));
   }
 
   async function exportLogs(
@@ -44,10 +41,13 @@ export function createExportActions(context: StoreContext, lockActions: LockActi
     filter: ExportFilter,
     onProgress?: FractionListener,
   ): Promise<void> {
-    // Reading the logs of a long period takes a moment, so the progress is drawn first.
-    await yieldToUi();
-    await (format === 'csv' ? shareCsv : sharePdf)(filter, onProgress);
-    telemetry.track('export_created', { format });
+    const isShared = await shareFile(context, lockActions, async () => {
+      // Reading the logs of a long period takes a moment, so the progress is drawn first.
+      await yieldToUi();
+      const text = await (format === 'csv' ? createCsvText : createPdfHtml)(filter, onProgress);
+      return { baseName: getBaseName(filter), type: format, text };
+    });
+    if (isShared) telemetry.track('export_created', { format });
   }
 
   return { exportLogs };

@@ -87,6 +87,7 @@ export function createStorageActions(context: StoreContext) {
 
   /** Removes the settings key last, so that `appLockEnabled` still covers records after a kill. */
   async function deleteStoredRecords(): Promise<void> {
+    context.deletions.count++;
     try {
       await runRemoval(async () => {
         const keys = (await storage.listKeys()).filter(isAppKey);

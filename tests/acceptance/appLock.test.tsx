@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { HOUR_MS } from '../../constants/time';
@@ -176,9 +176,9 @@ describe("a notification's action", () => {
 
 if (Platform.OS === 'ios') {
   test('the app switcher closes an open picker', async () => {
-    const app = await renderApp({ scenario: 'hormone,locked' });
-    await pressButton(/^Log now/);
-    await pressButton('Route');
+    const app = await renderApp({ scenario: 'peptides,locked' });
+    await userEvent.press(screen.getAllByRole('button', { name: /^Log now/ })[0]);
+    await pressButton('Unit');
     expect(screen.getByText('Done')).toBeOnTheScreen();
     act(() => app.services.lifecycle.emitState('inactive'));
     expect(screen.queryByText('Done', { includeHiddenElements: true })).toBeNull();

@@ -10,7 +10,7 @@ async function renderUsedApp(scenario = '') {
     permission: 'granted',
   });
   await app.setTime('2027-01-14T08:01:00+01:00');
-  await app.services.files.shareTextFile({ baseName: 'log', type: 'csv', text: 'BPC-157' });
+  await app.services.files.writeFile({ baseName: 'log', type: 'csv', text: 'BPC-157' });
   return app;
 }
 

@@ -20,7 +20,7 @@ const failFileCalls = (page: Page) => page.evaluate(() => pinwheelFakes.files.se
 /** Leaves the share sheet open for good, so that the progress stays on screen. */
 const suspendSharing = (page: Page) =>
   page.evaluate(() => {
-    pinwheelFakes.files.shareTextFile = () => new Promise(() => {});
+    pinwheelFakes.files.writeFile = () => new Promise(() => {});
   });
 
 async function openBackup(page: Page, t: TFunction): Promise<void> {
