@@ -3,6 +3,7 @@ import type { Settings } from '../types/settings';
 export const DEFAULT_SETTINGS: Settings = {
   showNamesInNotifications: false,
   followUpMinutes: null,
+  reorderLeadDayCount: 14,
   colorScheme: 'system',
   timeFormat: 'system',
   firstWeekday: 'system',

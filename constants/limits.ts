@@ -18,6 +18,11 @@ export const RECORDS_PER_PAGE = 250;
 
 export const DEFAULT_LOW_THRESHOLD = 2;
 export const EXPIRY_WARNING_DAY_COUNT = 3;
+export const MAX_USE_WITHIN_DAY_COUNT = 3650;
+export const MAX_REFILL_VIAL_COUNT = 100;
+export const MAX_DEAD_SPACE_ML = 1;
+export const MAX_PIECES_PER_INJECTION = 20;
+export const MAX_REORDER_LEAD_DAY_COUNT = 180;
 
 export const FREE_SCHEDULE_LIMIT = 1;
 export const FREE_VIAL_LIMIT = 2;

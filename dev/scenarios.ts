@@ -9,6 +9,7 @@ import {
   createMixedUser,
   createOverdueUser,
   createPeptideUser,
+  createSupplyUser,
   createVialStateUser,
 } from './sampleData/sampleUsers';
 import { seedStorage } from './sampleData/seedStorage';
@@ -25,6 +26,7 @@ const SCENARIOS: Record<string, Scenario> = {
   severalOverdue: ({ storage, clock }) => seedStorage(storage, createSeveralOverdueUser(clock)),
   endedSchedule: ({ storage, clock }) => seedStorage(storage, createEndedScheduleUser(clock)),
   vials: ({ storage, clock }) => seedStorage(storage, createVialStateUser(clock)),
+  supplies: ({ storage, clock }) => seedStorage(storage, createSupplyUser(clock)),
   withoutVials({ storage, clock }) {
     const { logs, ...records } = createHormoneUser(clock);
     const unlinkedLogs = logs.map((log) => ({ ...log, vialId: null }));

@@ -5,12 +5,13 @@ import { findCurrentSchedule, getScheduleState } from '../domain/schedules/timin
 import type { LimitedRoute } from '../navigation/routes';
 import type { AppState } from '../store/appState';
 import { selectToday } from '../store/selectors';
+import { selectStockContext } from '../store/stockSelectors';
 import { useAppStore } from './useAppStore';
 
 /** Any form for an ended schedule can make it active again, so it counts as resuming. */
 function isRouteAllowed(route: LimitedRoute, state: AppState): boolean {
   const today = selectToday(state);
-  if (route.name === 'VialForm') return canAddVial(state, today);
+  if (route.name === 'VialForm') return canAddVial(state, selectStockContext(state));
   if (route.name === 'Setup') return canAddSchedule(state, today);
   const schedule = findCurrentSchedule(state.schedules, route.params.compoundId);
   if (!schedule) return canAddSchedule(state, today);

@@ -41,12 +41,12 @@ export function NotificationResponseHandler({ navigation }: NotificationResponse
   }
 
   /** Returning to the tabs would close a form that is being filled in. */
-  function openVial(vialId: string) {
+  function openVials(vialId?: string) {
     // The Vials tab shows the vial in its own sheet, which must stay open.
     if (navigation.getCurrentRoute()?.name !== 'Vials') dismissSheets();
     const isTabVisible = navigation.getRootState()?.index === 0;
     if (isTabVisible) navigation.navigate('Tabs', { screen: 'Vials', params: { vialId } });
-    else navigation.dispatch(StackActions.push('VialForm', { vialId }));
+    else if (vialId) navigation.dispatch(StackActions.push('VialForm', { vialId }));
   }
 
   function showExistingLog(log: InjectionLog) {
@@ -73,7 +73,9 @@ export function NotificationResponseHandler({ navigation }: NotificationResponse
       case 'skip':
         return void skipSlot(outcome.slot);
       case 'openVial':
-        return openVial(outcome.vialId);
+        return openVials(outcome.vialId);
+      case 'openSupplies':
+        return openVials();
       case 'alreadyLogged':
         return showExistingLog(outcome.log);
       default:

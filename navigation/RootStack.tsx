@@ -6,16 +6,21 @@ import { BackupScreen } from '../screens/BackupScreen';
 import { CompoundFormScreen } from '../screens/CompoundFormScreen';
 import { DisclaimerScreen } from '../screens/DisclaimerScreen';
 import { ExportScreen } from '../screens/ExportScreen';
+import { FinishedVialsScreen } from '../screens/FinishedVialsScreen';
 import { LanguageScreen } from '../screens/LanguageScreen';
 import { LogFormScreen } from '../screens/LogFormScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { RefillFormScreen } from '../screens/RefillFormScreen';
 import { RemindersScreen } from '../screens/RemindersScreen';
+import { ReorderWarningScreen } from '../screens/ReorderWarningScreen';
 import { ScheduleFormScreen } from '../screens/ScheduleFormScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SetupScreen } from '../screens/SetupScreen';
 import { SiteFormScreen } from '../screens/SiteFormScreen';
 import { StorageNoticeScreen } from '../screens/StorageNoticeScreen';
+import { SupplyCorrectionScreen } from '../screens/SupplyCorrectionScreen';
+import { SupplyFormScreen } from '../screens/SupplyFormScreen';
 import { TermsScreen } from '../screens/TermsScreen';
 import { VialCorrectionScreen } from '../screens/VialCorrectionScreen';
 import { VialFormScreen } from '../screens/VialFormScreen';
@@ -48,6 +53,7 @@ export function RootStack({ isDisclaimerAccepted }: { isDisclaimerAccepted: bool
           <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
           <Stack.Screen name="Export" getComponent={() => ExportScreen} />
           <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+          <Stack.Screen name="FinishedVials" getComponent={() => FinishedVialsScreen} />
           <Stack.Screen name="StorageNotice" getComponent={() => StorageNoticeScreen} />
           {/* Forms are cards, because sheets would render beneath a native modal. */}
           <Stack.Group
@@ -60,6 +66,10 @@ export function RootStack({ isDisclaimerAccepted }: { isDisclaimerAccepted: bool
             <Stack.Screen name="SiteForm" getComponent={() => SiteFormScreen} />
             <Stack.Screen name="VialForm" getComponent={() => VialFormScreen} />
             <Stack.Screen name="VialCorrection" getComponent={() => VialCorrectionScreen} />
+            <Stack.Screen name="RefillForm" getComponent={() => RefillFormScreen} />
+            <Stack.Screen name="SupplyForm" getComponent={() => SupplyFormScreen} />
+            <Stack.Screen name="SupplyCorrection" getComponent={() => SupplyCorrectionScreen} />
+            <Stack.Screen name="ReorderWarning" getComponent={() => ReorderWarningScreen} />
             <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
           </Stack.Group>
         </>

@@ -44,6 +44,11 @@ declare global {
       SiteForm: { siteId?: string; compoundId?: string } | undefined;
       VialForm: VialFormParams;
       VialCorrection: { vialId: string };
+      FinishedVials: undefined;
+      RefillForm: { compoundId: string; vialId?: string };
+      SupplyForm: { supplyId?: string } | undefined;
+      SupplyCorrection: { supplyId: string };
+      ReorderWarning: undefined;
       Reminders: undefined;
       Settings: undefined;
       Appearance: undefined;
@@ -51,7 +56,12 @@ declare global {
       Disclaimer: undefined;
       Terms: undefined;
       Privacy: undefined;
-      Paywall: { trigger: 'scheduleLimit' | 'vialLimit' | 'settings'; nextRoute?: LimitedRoute };
+      Paywall: {
+        trigger: 'scheduleLimit' | 'vialLimit' | 'settings';
+        nextRoute?: LimitedRoute;
+        /** The caller then finishes its action. */
+        closesOnPurchase?: boolean;
+      };
       Export: { compoundId?: string } | undefined;
       Backup: undefined;
       StorageNotice: undefined;

@@ -19,7 +19,7 @@ export function createNativeRequest(
   request: NotificationRequest,
 ): Notifications.NotificationRequestInput {
   const { id, fireAtMs, title, body, target } = request;
-  const isWarning = target.type === 'vial';
+  const isWarning = target.type === 'vial' || target.type === 'supplies';
   return {
     identifier: id,
     content: {

@@ -3,6 +3,7 @@ type ActionErrorCode =
   | 'storageBlocked'
   | 'slotAlreadyLogged'
   | 'vialEmpty'
+  | 'vialLimit'
   | 'futureTime'
   | 'snoozeTooLate'
   | 'remindersOff'

@@ -10,6 +10,7 @@ import { createSettingsActions } from './actions/settingsActions';
 import { createSiteActions } from './actions/siteActions';
 import { createSlotActions } from './actions/slotActions';
 import { createStorageActions } from './actions/storageActions';
+import { createSupplyActions } from './actions/supplyActions';
 import { createVialActions } from './actions/vialActions';
 import { createReminderActions } from './reminders/reminderActions';
 import type { StoreContext } from './storeContext';
@@ -40,6 +41,7 @@ export function createAppActions(context: StoreContext) {
     ...createLogActions(context),
     ...createSiteActions(context),
     ...createVialActions(context),
+    ...createSupplyActions(context),
     ...createSettingsActions(context),
     ...createBackupActions(context, lockActions),
     ...createRestoreActions(context, lockActions, reminderActions.requestNotificationPermission),

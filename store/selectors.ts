@@ -17,7 +17,7 @@ import { hasUnacknowledgedLogLoss } from './persistence/storageProblems';
  * Returns the previous result for as long as `selectInput` returns a shallowly equal value, or
  * `isSameOutput` accepts the new result as equal.
  */
-function createSelector<Input, Output>(
+export function createSelector<Input, Output>(
   selectInput: (state: AppState) => Input,
   computeOutput: (input: Input) => Output,
   isSameOutput: (previous: Output, next: Output) => boolean = Object.is,

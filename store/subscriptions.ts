@@ -19,6 +19,7 @@ const selectPlanInputs = ({ settings, ...state }: AppState) => [
   state.loadStatus,
   state.compounds,
   state.vials,
+  state.supplies,
   state.skippedSlots,
   state.snoozedSlots,
   state.logIndex,
@@ -27,6 +28,7 @@ const selectPlanInputs = ({ settings, ...state }: AppState) => [
   settings.disclaimerAccepted,
   settings.showNamesInNotifications,
   settings.followUpMinutes,
+  settings.reorderLeadDayCount,
   settings.language,
   settings.timeFormat,
 ];

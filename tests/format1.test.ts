@@ -2,9 +2,9 @@
 
 import { listTimelineEntries } from '../domain/history/timeline';
 import { listRotationSites, suggestSite } from '../domain/sites/rotation';
-import { listVialStatuses } from '../domain/supplies/vials';
 import { toTimestamp } from '../domain/time/localTime';
 import { selectSlotContext } from '../store/selectors';
+import { selectVialStatuses } from '../store/stockSelectors';
 import storageDump from './fixtures/storage-v1.json';
 import { parseValidBackup, STORED_VALUES } from './helpers/backupFixture';
 import { restoreBackup } from './helpers/backupSteps';
@@ -34,9 +34,7 @@ describe.each([
   });
 
   test('has the same remainders', async () => {
-    const { vials, logIndex } = (await openFixture()).getState();
-
-    const statuses = listVialStatuses(vials, logIndex, '2027-01-14');
+    const statuses = selectVialStatuses((await openFixture()).getState());
 
     expect(
       statuses.map(({ vial, state, remainingAmount }) => [vial.id, state, remainingAmount]),

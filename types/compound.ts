@@ -3,7 +3,13 @@ import * as v from 'valibot';
 import { MAX_AMOUNT_LENGTH, MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../constants/limits';
 import { PRESET_KEYS } from '../constants/presets';
 import { ROUTINE_COLORS } from '../constants/routineColors';
-import { createTextSchema, IdSchema, PositiveNumberSchema, TimestampSchema } from './fields';
+import {
+  createTextSchema,
+  IdSchema,
+  NonNegativeNumberSchema,
+  PositiveNumberSchema,
+  TimestampSchema,
+} from './fields';
 
 export const RouteSchema = v.picklist(['IM', 'SC']);
 export const SyringeMlSchema = v.picklist([1, 3]);
@@ -14,12 +20,15 @@ export const CompoundSchema = v.object({
   /** Empty only in the placeholder for a compound whose record was lost. */
   name: createTextSchema(MAX_NAME_LENGTH),
   presetKey: v.nullable(v.picklist(PRESET_KEYS)),
+  /** The default for a new vial, and for a log without one. */
   concentrationMgPerMl: v.nullable(PositiveNumberSchema),
   /** The user's planned amount. It is shown as a label and never copied into a log. */
   defaultAmount: createTextSchema(MAX_AMOUNT_LENGTH),
   defaultUnit: createTextSchema(MAX_UNIT_LENGTH),
   defaultRoute: v.nullable(RouteSchema),
   defaultSyringeMl: v.nullable(SyringeMlSchema),
+  /** Lost in each syringe. It is copied into each new log. */
+  deadSpaceMl: NonNegativeNumberSchema,
   /** The rotation in its order, resting sites included. */
   siteIds: v.array(IdSchema),
   /** Those of `siteIds` that the suggestion passes over. */

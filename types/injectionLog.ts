@@ -23,6 +23,8 @@ export const InjectionLogSchema = v.object({
   concentrationMgPerMl: v.nullable(PositiveNumberSchema),
   /** Zero where the volume rounds to less than 0.01 ml. */
   volumeMl: v.nullable(NonNegativeNumberSchema),
+  /** Lost in the syringe: taken from the vial, and no part of `volumeMl`. */
+  deadSpaceMl: NonNegativeNumberSchema,
   unit: createTextSchema(MAX_UNIT_LENGTH),
   route: v.nullable(RouteSchema),
   syringeMl: v.nullable(SyringeMlSchema),

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 export const NotificationTargetSchema = v.variant('type', [
   v.object({ type: v.literal('slot'), scheduleId: v.string(), slotKey: v.string() }),
   v.object({ type: v.literal('vial'), vialId: v.string() }),
+  v.object({ type: v.literal('supplies') }),
   v.object({ type: v.literal('app') }),
 ]);
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { TimestampSchema } from './fields';
+import { MAX_REORDER_LEAD_DAY_COUNT } from '../constants/limits';
+import { CountSchema, TimestampSchema } from './fields';
 
 export const LANGUAGES = ['en', 'de', 'es', 'fr', 'pt'] as const;
 export const FOLLOW_UP_MINUTES = [30, 60, 120] as const;
@@ -9,6 +10,8 @@ export const FOLLOW_UP_MINUTES = [30, 60, 120] as const;
 export const PreferencesSchema = v.object({
   showNamesInNotifications: v.boolean(),
   followUpMinutes: v.nullable(v.picklist(FOLLOW_UP_MINUTES)),
+  /** Days before a run-out date. 0 turns the reorder warning off. */
+  reorderLeadDayCount: v.pipe(CountSchema, v.maxValue(MAX_REORDER_LEAD_DAY_COUNT)),
   colorScheme: v.picklist(['system', 'light', 'dark']),
   timeFormat: v.picklist(['system', '12h', '24h']),
   /** 1 is Monday, 6 is Saturday and 7 is Sunday. */

@@ -13,22 +13,29 @@ import { HormoneDefaults } from './HormoneDefaults';
 import { PresetField } from './PresetField';
 import type { CompoundDraftState } from './useCompoundDraft';
 
-type CompoundFieldsProps = { state: CompoundDraftState; isPresetFixed?: boolean };
+type CompoundFieldsProps = {
+  state: CompoundDraftState;
+  isPresetFixed?: boolean;
+  /** Setup leaves this out, to stay short. */
+  hasDeadSpaceField?: boolean;
+};
 
 /** The name, concentration, planned amount and defaults of a compound. */
-export function CompoundFields({ state, isPresetFixed }: CompoundFieldsProps) {
+export function CompoundFields({ state, isPresetFixed, hasDeadSpaceField }: CompoundFieldsProps) {
   const { t, formatUnit } = useFormatter();
   const { draft, errors, updateDraft } = state;
   const nameRef = useRef<TextFieldHandle>(null);
   const concentrationRef = useRef<TextFieldHandle>(null);
   const amountRef = useRef<TextFieldHandle>(null);
+  const deadSpaceRef = useRef<TextFieldHandle>(null);
   const isOil = draft.kind === 'oil';
   const units = union(PEPTIDE_UNITS, compact([draft.peptideUnit]));
 
   useInvalidSubmitEffect(state.invalidSubmitCount, () => {
     if (errors.name) nameRef.current?.focus();
     else if (errors.concentration) concentrationRef.current?.focus();
-    else amountRef.current?.focus();
+    else if (errors.amount) amountRef.current?.focus();
+    else deadSpaceRef.current?.focus();
   });
 
   return (
@@ -79,6 +86,18 @@ export function CompoundFields({ state, isPresetFixed }: CompoundFieldsProps) {
         autoCorrect={false}
       />
       {isOil && <HormoneDefaults state={state} />}
+      {isOil && hasDeadSpaceField && (
+        <TextField
+          ref={deadSpaceRef}
+          label={t('routines.compound.deadSpace')}
+          value={draft.deadSpaceText}
+          onChangeText={(deadSpaceText) => updateDraft({ deadSpaceText })}
+          error={errors.deadSpace}
+          hint={t('routines.compound.deadSpaceHint')}
+          suffix="ml"
+          inputMode="decimal"
+        />
+      )}
       {!isOil && (
         <SelectField
           label={t('routines.compound.unit')}

@@ -1,43 +1,42 @@
 import { Trans } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { VialState, VialStatus } from '../../domain/supplies/vials';
+import { isUsable, type VialState, type VialStatus } from '../../domain/supplies/vials';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
 import { findById } from '../../store/recordLists';
-import type { ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import type { Tone } from '../../theme/tones';
 import { TYPOGRAPHY } from '../../theme/typography';
-import { formatOwnConcentration } from '../../utils/format/vialText';
+import { listVialLines } from '../../utils/format/vialText';
 import { AppText } from '../content/AppText';
 import { Badge } from '../content/Badge';
 import { Card } from '../layout/Card';
 import { VialDrawing } from './VialDrawing';
 
-const STATE_COLORS: Record<VialState, { badgeTone: Tone; liquidColor: ColorToken }> = {
-  active: { badgeTone: 'primary', liquidColor: 'accent' },
-  low: { badgeTone: 'warning', liquidColor: 'warningAccent' },
-  expired: { badgeTone: 'danger', liquidColor: 'outline' },
-  empty: { badgeTone: 'neutral', liquidColor: 'outline' },
-  archived: { badgeTone: 'neutral', liquidColor: 'outline' },
+/** An active vial has a badge only when it is time to reorder. */
+const BADGE_TONES: Record<VialState, Tone> = {
+  active: 'warning',
+  low: 'warning',
+  expired: 'danger',
+  empty: 'neutral',
+  archived: 'neutral',
 };
 
-export type VialDetail = { text: string; isWarning?: boolean };
+type VialCardProps = { status: VialStatus; isReorderDue?: boolean; onPress?(): void };
 
-type VialCardProps = { status: VialStatus; details?: VialDetail[]; onPress?(): void };
-
-export function VialCard({ status, details = [], onPress }: VialCardProps) {
+export function VialCard({ status, isReorderDue, onPress }: VialCardProps) {
   const { vial, state, unit, totalAmount, remainingAmount } = status;
   const formatter = useFormatter();
   const { t, formatCompoundName, formatNumber, formatVialRemainder } = formatter;
   const compound = useAppState(({ compounds }) => findById(compounds, vial.compoundId));
-  const { badgeTone, liquidColor } = STATE_COLORS[state];
+  const liquidColor = isUsable(status) ? compound?.color : 'outline';
   const remaining = formatNumber(remainingAmount, unit === 'ml' ? 2 : 0);
   const name = formatCompoundName(compound);
-  const concentration = formatOwnConcentration(status, formatter);
-  const lines: VialDetail[] = concentration ? [{ text: concentration }, ...details] : details;
-  const badge = state === 'active' ? null : t(`vials.state.${state}`);
+  const lines = listVialLines(status, useToday(), formatter);
+  const reorderBadge = isReorderDue ? t('supplies.reorder.badge') : null;
+  const badge = state === 'active' ? reorderBadge : t(`vials.state.${state}`);
   const spokenParts = [name, badge, formatVialRemainder(status), ...lines.map(({ text }) => text)];
 
   return (
@@ -52,7 +51,7 @@ export function VialCard({ status, details = [], onPress }: VialCardProps) {
           <AppText variant="cardTitle" style={styles.name}>
             {name}
           </AppText>
-          {badge && <Badge label={badge} tone={badgeTone} />}
+          {badge && <Badge label={badge} tone={BADGE_TONES[state]} />}
         </View>
         <AppText color="textSecondary" style={styles.remainder}>
           <Trans

@@ -82,11 +82,12 @@ function generateVials(
   random: Random,
 ): Vial[] {
   return chunk(logs, dosesPerVial).map((vialLogs) => {
-    const { compoundId, takenAt, volumeMl } = vialLogs[0] ?? buildLog();
+    const { compoundId, takenAt, volumeMl, concentrationMgPerMl } = vialLogs[0] ?? buildLog();
     const openedAt = getLocalDate(Date.parse(takenAt), clock.getTimeZone());
     const vial = buildVial({
       id: random.nextUuid(),
       compoundId,
+      concentrationMgPerMl,
       ...(volumeMl
         ? { totalMl: Math.round(volumeMl * dosesPerVial) }
         : { totalDoses: dosesPerVial }),

@@ -5,6 +5,8 @@ import type { Compound } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule, Timing } from '../../types/schedule';
+import type { StockReading } from '../../types/stockReading';
+import type { Supply } from '../../types/supply';
 import type { Vial } from '../../types/vial';
 
 const CREATED_AT = '2027-01-01T00:00:00.000Z';
@@ -20,6 +22,7 @@ export const buildHormone = (fields: Partial<Compound> = {}): Compound => ({
   defaultUnit: 'mg',
   defaultRoute: 'IM',
   defaultSyringeMl: 1,
+  deadSpaceMl: 0,
   siteIds: ['thigh-L', 'thigh-R'],
   restingSiteIds: [],
   color: 'green',
@@ -82,6 +85,7 @@ export function buildLog(fields: Partial<InjectionLog> = {}): InjectionLog {
     amountMg: 100,
     concentrationMgPerMl: 200,
     volumeMl: 0.5,
+    deadSpaceMl: 0,
     unit: 'mg',
     route: 'IM',
     syringeMl: 1,
@@ -105,20 +109,38 @@ export const buildPeptideLog = (fields: Partial<InjectionLog> = {}): InjectionLo
     ...fields,
   });
 
-/** A vial of ten doses, or of `totalMl` where that is given. */
+/** A 200 mg/ml vial of ten doses, or of `totalMl` where that is given. */
 export const buildVial = (fields: Partial<Vial> = {}): Vial => ({
   id: 'vial-1',
   compoundId: 'compound-1',
   totalDoses: fields.totalMl ? null : 10,
   totalMl: null,
-  concentrationMgPerMl: null,
-  correctionAmount: 0,
+  concentrationMgPerMl: 200,
+  stockReading: null,
   openedAt: '2027-01-01',
+  unsealedAt: null,
   expiresAt: null,
+  useWithinDayCount: null,
   lowThreshold: 2,
   lowWarningAt: null,
   createdAt: CREATED_AT,
   archivedAt: null,
+  updatedAt: CREATED_AT,
+  ...fields,
+});
+
+export const buildReading = (amount: number, measuredAt = CREATED_AT): StockReading => ({
+  amount,
+  measuredAt,
+});
+
+/** Thirty syringes, of which each injection of `compound-1` uses one. */
+export const buildSupply = (fields: Partial<Supply> = {}): Supply => ({
+  id: 'supply-1',
+  name: 'Syringes',
+  stockReading: buildReading(30),
+  uses: [{ compoundId: 'compound-1', countPerInjection: 1 }],
+  createdAt: CREATED_AT,
   updatedAt: CREATED_AT,
   ...fields,
 });

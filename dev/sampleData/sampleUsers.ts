@@ -1,8 +1,9 @@
+import { MINUTE_MS } from '../../constants/time';
 import { addDays, getLocalDate, toTimestamp } from '../../domain/time/localTime';
 import type { Clock } from '../../services/clock';
 import type { Vial } from '../../types/vial';
 import { generateRecords, type SampleRoutine } from './generateRecords';
-import { buildHormone, buildPeptide, buildVial } from './recordBuilders';
+import { buildHormone, buildPeptide, buildReading, buildSupply, buildVial } from './recordBuilders';
 import type { SampleRecords } from './seedStorage';
 
 const DAILY = { frequency: 'daily', intervalHours: 24 } as const;
@@ -110,6 +111,7 @@ export function createVialStateUser(clock: Clock): SampleRecords {
       id,
       compoundId: EVENING_PEPTIDE.compound.id,
       totalDoses: 20,
+      concentrationMgPerMl: null,
       openedAt: addDays(today, -30),
       expiresAt: addDays(today, expiresInDayCount),
       ...fields,
@@ -122,11 +124,51 @@ export function createVialStateUser(clock: Clock): SampleRecords {
     logs: logs.map((log) => (isHormoneRecord(log) ? log : { ...log, vialId: null })),
     vials: [
       ...vials.filter(isHormoneRecord),
-      buildPeptideVial('low', 13, { correctionAmount: -18 }),
-      buildPeptideVial('expiring', 2, { correctionAmount: -6 }),
-      buildPeptideVial('expired', -4, { correctionAmount: -12 }),
-      buildPeptideVial('empty', 20, { correctionAmount: -20 }),
+      buildPeptideVial('low', 13, { stockReading: buildReading(2) }),
+      buildPeptideVial('expiring', 2, { stockReading: buildReading(14) }),
+      buildPeptideVial('expired', -4, { stockReading: buildReading(8) }),
+      buildPeptideVial('empty', 20, { stockReading: buildReading(0) }),
       buildPeptideVial('archived', 20, { archivedAt: toTimestamp(clock.getNowMs()) }),
+    ],
+  };
+}
+
+/** Testosterone has two sealed vials of another strength. The peptide and the wipes are due for a reorder. */
+export function createSupplyUser(clock: Clock): SampleRecords {
+  const today = getLocalDate(clock.getNowMs(), clock.getTimeZone());
+  const measuredAt = toTimestamp(clock.getNowMs() - MINUTE_MS);
+  const records = createMixedUser(clock);
+  const buildSealedVial = (id: string) =>
+    buildVial({
+      id,
+      compoundId: TESTOSTERONE.compound.id,
+      totalMl: 5,
+      concentrationMgPerMl: 250,
+      openedAt: null,
+      expiresAt: addDays(today, 400),
+    });
+  const buildCountedSupply = (name: string, count: number, routines: SampleRoutine[]) =>
+    buildSupply({
+      id: name,
+      name,
+      stockReading: buildReading(count, measuredAt),
+      uses: routines.map(({ compound }) => ({ compoundId: compound.id, countPerInjection: 1 })),
+    });
+  const lastPeptideVial = records.vials.at(-1);
+  return {
+    ...records,
+    vials: [
+      ...records.vials.map((vial) =>
+        vial === lastPeptideVial
+          ? { ...vial, useWithinDayCount: 28, stockReading: buildReading(5, measuredAt) }
+          : vial,
+      ),
+      buildSealedVial('sealed-1'),
+      buildSealedVial('sealed-2'),
+    ],
+    supplies: [
+      buildCountedSupply('Syringes, 1 ml', 28, [TESTOSTERONE]),
+      buildCountedSupply('Alcohol wipes', 12, [TESTOSTERONE, EVENING_PEPTIDE]),
     ],
   };
 }

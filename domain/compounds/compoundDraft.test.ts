@@ -26,6 +26,7 @@ describe('parseCompoundDraft', () => {
       defaultUnit: 'mg',
       defaultRoute: 'IM',
       defaultSyringeMl: 1,
+      deadSpaceMl: 0,
       siteIds: ['thigh-L', 'thigh-R'],
       color: null,
     });
@@ -127,4 +128,14 @@ describe('a subcutaneous hormone', () => {
     const draft = toCompoundDraft(buildHormone(), '.');
     expect(getDraftSiteIds({ ...draft, route: 'SC' })).toEqual(['thigh-L', 'thigh-R']);
   });
+});
+
+test.each([
+  ['0,08', { ok: true, value: 0.08 }],
+  ['0.085', { errorCode: 'tooPrecise' }],
+  ['8', { errorCode: 'aboveMaximum' }],
+])('a dead space of %s is %j', (deadSpaceText, expected) => {
+  const draft = { ...createCompoundDraft('oil'), deadSpaceText };
+
+  expect(parseCompoundDraft(draft, 'compound-1', '.').fields.deadSpace).toMatchObject(expected);
 });

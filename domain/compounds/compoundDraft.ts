@@ -1,4 +1,4 @@
-import { MAX_AMOUNT_LENGTH } from '../../constants/limits';
+import { MAX_AMOUNT_LENGTH, MAX_DEAD_SPACE_ML } from '../../constants/limits';
 import { HORMONE_UNIT, PRESETS } from '../../constants/presets';
 import type { RoutineColor } from '../../constants/routineColors';
 import { DEFAULT_SITE_IDS } from '../../constants/siteCatalog';
@@ -12,9 +12,11 @@ import type {
 } from '../../types/compound';
 import { type DecimalSeparator, formatDecimal, parseDecimal } from '../input/decimal';
 import {
+  limitValue,
   parseConcentration,
   parseName,
   parseText,
+  parseVolume,
   type FieldResult,
 } from '../input/fieldValidation';
 
@@ -28,6 +30,7 @@ export type CompoundDraft = {
   peptideUnit: string;
   route: InjectionRoute | null;
   syringeMl: SyringeMl | null;
+  deadSpaceText: string;
   /** Null until the user chooses, which leaves the default of the route. */
   siteIds: string[] | null;
   /** Null until the user chooses, which leaves the next one in turn. */
@@ -53,6 +56,7 @@ export const createCompoundDraft = (kind: CompoundKind): CompoundDraft => ({
   peptideUnit: '',
   route: 'IM',
   syringeMl: 1,
+  deadSpaceText: '',
   siteIds: null,
   color: null,
 });
@@ -68,6 +72,7 @@ export function toCompoundDraft(compound: Compound, separator: DecimalSeparator)
     peptideUnit: isOil ? '' : compound.defaultUnit,
     route: isOil ? compound.defaultRoute : 'IM',
     syringeMl: isOil ? compound.defaultSyringeMl : 1,
+    deadSpaceText: formatDecimal(compound.deadSpaceMl || null, separator),
     siteIds: compound.siteIds,
     color: compound.color,
   };
@@ -101,6 +106,14 @@ function parsePlannedAmount(
   return amountMg.ok ? text : amountMg;
 }
 
+const parseDeadSpace = (
+  { kind, deadSpaceText }: CompoundDraft,
+  separator: DecimalSeparator,
+): FieldResult<number> =>
+  kind === 'peptide' || deadSpaceText.trim() === ''
+    ? { ok: true, value: 0 }
+    : limitValue(parseVolume(deadSpaceText, separator, { allowsZero: true }), MAX_DEAD_SPACE_ML);
+
 /** `input` is null where any of `fields` is refused. */
 export function parseCompoundDraft(draft: CompoundDraft, id: string, separator: DecimalSeparator) {
   const isOil = draft.kind === 'oil';
@@ -110,8 +123,9 @@ export function parseCompoundDraft(draft: CompoundDraft, id: string, separator: 
     ? parseConcentration(draft.concentrationText, separator)
     : { ok: true, value: null };
   const amount = parsePlannedAmount(draft, separator);
-  const fields = { name, concentration, amount };
-  if (!name.ok || !concentration.ok || !amount.ok) return { fields, input: null };
+  const deadSpace = parseDeadSpace(draft, separator);
+  const fields = { name, concentration, amount, deadSpace };
+  if (!name.ok || !concentration.ok || !amount.ok || !deadSpace.ok) return { fields, input: null };
 
   const input: CompoundInput = {
     id,
@@ -123,6 +137,7 @@ export function parseCompoundDraft(draft: CompoundDraft, id: string, separator: 
     defaultUnit: isOil ? HORMONE_UNIT : draft.peptideUnit,
     defaultRoute: isOil ? draft.route : null,
     defaultSyringeMl: isOil ? draft.syringeMl : null,
+    deadSpaceMl: deadSpace.value,
     siteIds: getDraftSiteIds(draft),
     color: draft.color,
   };

@@ -31,6 +31,7 @@ function createPlaceholder(id: string, records: ReferencingRecords, nowMs: numbe
     defaultUnit: '',
     defaultRoute: null,
     defaultSyringeMl: null,
+    deadSpaceMl: 0,
     siteIds: [],
     restingSiteIds: [],
     color: 'slate',

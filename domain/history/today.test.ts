@@ -3,7 +3,6 @@ import {
   buildLog,
   buildPeptide,
   buildSchedule,
-  buildVial,
 } from '../../dev/sampleData/recordBuilders';
 import {
   buildContext,
@@ -14,17 +13,9 @@ import {
   toInstantMs,
   TWICE_DAILY,
 } from '../../tests/helpers/slotFixtures';
-import type { Vial } from '../../types/vial';
 import { createLogIndex } from '../logs/logIndex';
 import { addMissingBuiltInSites } from '../sites/siteCatalog';
-import {
-  getCountdownMs,
-  getElapsedDurationMs,
-  getTodayPlan,
-  getWeekStartDate,
-  listVialsToReplace,
-  listVialWarnings,
-} from './today';
+import { getCountdownMs, getElapsedDurationMs, getTodayPlan, getWeekStartDate } from './today';
 
 type Records = Partial<Parameters<typeof getTodayPlan>[0]>;
 
@@ -178,47 +169,4 @@ test.each([
   [7, '2027-01-17'],
 ] as const)('with first weekday %d the week of Sunday 17 January starts on %s', (weekday, date) => {
   expect(getWeekStartDate('2027-01-17', weekday)).toBe(date);
-});
-
-describe('listVialsToReplace', () => {
-  const EXPIRED_VIAL = buildVial({ expiresAt: '2027-01-13' });
-  const listStates = (vials, schedule = buildSchedule()) =>
-    listVialsToReplace({ vials, schedules: [schedule] }, createLogIndex([]), '2027-01-14').map(
-      ({ state }) => state,
-    );
-
-  test("a compound's only vial is listed once it has expired", () => {
-    expect(listStates([EXPIRED_VIAL])).toEqual(['expired']);
-  });
-
-  test('a vial is not listed beside a usable one', () => {
-    expect(listStates([EXPIRED_VIAL, buildVial({ id: 'vial-2' })])).toEqual([]);
-  });
-
-  test('the vial of a paused schedule is not listed', () => {
-    expect(listStates([EXPIRED_VIAL], buildSchedule({}, { active: false }))).toEqual([]);
-  });
-});
-
-describe('listVialWarnings', () => {
-  const listWarnings = (fields: Partial<Vial>) =>
-    listVialWarnings([buildVial(fields)], createLogIndex([]), '2027-01-14');
-
-  test('a low vial has a warning', () => {
-    expect(listWarnings({ totalDoses: 2 })).toMatchObject([{ isLow: true, expiryDate: null }]);
-  });
-
-  test('a vial has a warning from three days before its expiry', () => {
-    expect(listWarnings({ expiresAt: '2027-01-17' })).toMatchObject([
-      { isLow: false, expiryDate: '2027-01-17' },
-    ]);
-  });
-
-  test('a vial has no warning four days before its expiry', () => {
-    expect(listWarnings({ expiresAt: '2027-01-18' })).toEqual([]);
-  });
-
-  test('an archived vial has no warning', () => {
-    expect(listWarnings({ totalDoses: 2, archivedAt: '2027-01-02T00:00:00.000Z' })).toEqual([]);
-  });
 });

@@ -8,21 +8,13 @@ import type { Schedule, Weekday } from '../../types/schedule';
 import type { Site } from '../../types/site';
 import type { TrackedSlot } from '../../types/slot';
 import type { SnoozedSlot } from '../../types/snoozedSlot';
-import type { Vial } from '../../types/vial';
 import { addDays, getLocalDate, toEpochDay, toWeekday } from '../time/localTime';
 import { findLatestLog, type LogIndex } from '../logs/logIndex';
-import { findVialToReplace } from '../logs/logVial';
 import { getReminderTimeMs } from '../reminders/reminderTime';
 import { suggestSite } from '../sites/rotation';
 import { findFutureLog, findRecentLog } from '../schedules/recentLog';
 import { findNextSlot, isOpen, listPendingSlots, type SlotContext } from '../schedules/slotStatus';
 import { findCurrentSchedule, getScheduleState } from '../schedules/timing';
-import {
-  getExpiryWarningDate,
-  listUsableVials,
-  listVialStatuses,
-  type VialStatus,
-} from '../supplies/vials';
 
 /** Most urgent first. `unconfirmed` is a past slot whose injection may have been taken already. */
 export const URGENCIES = ['overdue', 'dueNow', 'unconfirmed', 'dueToday', 'dueLater'] as const;
@@ -66,13 +58,6 @@ export type TodayPlan = {
   asNeededItems: CompoundSummary[];
   /** A schedule is paused or has no slot left. */
   hasInactiveSchedule: boolean;
-};
-
-export type VialWarning = {
-  status: VialStatus;
-  isLow: boolean;
-  /** Null until the expiry warning is due. */
-  expiryDate: LocalDate | null;
 };
 
 function summarizeCompound(
@@ -154,35 +139,4 @@ export function getElapsedDurationMs(sinceMs: number, nowMs: number): number {
 export function getWeekStartDate(date: LocalDate, firstWeekday: Weekday): LocalDate {
   const dayIndex = (toWeekday(toEpochDay(date)) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return addDays(date, -dayIndex);
-}
-
-export function listVialWarnings(
-  vials: Vial[],
-  logIndex: LogIndex,
-  today: LocalDate,
-): VialWarning[] {
-  return listUsableVials(vials, logIndex, today).flatMap((status) => {
-    const warningDate = getExpiryWarningDate(status.vial);
-    const expiryDate = warningDate && warningDate <= today ? status.vial.expiresAt : null;
-    const isLow = status.state === 'low';
-    return isLow || expiryDate ? { status, isLow, expiryDate } : [];
-  });
-}
-
-/** The newest vial of each scheduled compound that has no usable one, where it is empty or expired. */
-export function listVialsToReplace(
-  { vials, schedules }: { vials: Vial[]; schedules: Schedule[] },
-  logIndex: LogIndex,
-  today: LocalDate,
-): VialStatus[] {
-  const compoundIdsWithUsableVial = listUsableVials(vials, logIndex, today).map(
-    ({ vial }) => vial.compoundId,
-  );
-  return schedules
-    .filter((schedule) => getScheduleState(schedule, today) === 'active')
-    .filter(({ compoundId }) => !compoundIdsWithUsableVial.includes(compoundId))
-    .flatMap(({ compoundId }) => {
-      const compoundVials = vials.filter((vial) => vial.compoundId === compoundId);
-      return findVialToReplace(listVialStatuses(compoundVials, logIndex, today)) ?? [];
-    });
 }

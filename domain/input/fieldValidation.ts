@@ -4,6 +4,7 @@ import {
   MIN_CONCENTRATION_MG_PER_ML,
 } from '../../constants/limits';
 import { countCharacters } from '../../types/fields';
+import { toHundredths } from '../logs/volume';
 import {
   parseDecimal,
   parseNonNegativeDecimal,
@@ -20,11 +21,14 @@ export type FieldErrorCode =
   | 'amountRequired'
   | 'tooPrecise'
   | 'aboveTotal'
+  | 'belowRemainder'
+  | 'aboveMaximum'
   | 'expiryBeforeOpening';
 
 /** A typed value, or the reason that it is refused. `errorCode` is a key of the validation text. */
 export type FieldResult<Value> =
-  { ok: true; value: Value } | { ok: false; errorCode: FieldErrorCode; maxLength?: number };
+  | { ok: true; value: Value }
+  | { ok: false; errorCode: FieldErrorCode; maxLength?: number; maxValue?: number };
 
 /** Trims `text`. It is refused, never cut, where it is too long. */
 export function parseText(text: string, maxLength: number): FieldResult<string> {
@@ -55,6 +59,23 @@ export function parseWholeNumber(
     ? { ok: false, errorCode: 'notWhole' }
     : result;
 }
+
+/** A volume in whole hundredths of a ml. */
+export function parseVolume(
+  text: string,
+  separator: DecimalSeparator,
+  { allowsZero = false } = {},
+): FieldResult<number> {
+  const result = (allowsZero ? parseNonNegativeDecimal : parseDecimal)(text, separator);
+  return result.ok && toHundredths(result.value) / 100 !== result.value
+    ? { ok: false, errorCode: 'tooPrecise' }
+    : result;
+}
+
+export const limitValue = (result: FieldResult<number>, maxValue: number): FieldResult<number> =>
+  result.ok && result.value > maxValue
+    ? { ok: false, errorCode: 'aboveMaximum', maxValue }
+    : result;
 
 const normalizeName = (name: string): string =>
   name.normalize().trim().replace(/\s+/g, ' ').toLowerCase();

@@ -4,6 +4,7 @@ import {
   buildPeptide,
   buildPeptideLog,
   buildSchedule,
+  buildVial,
 } from '../../dev/sampleData/recordBuilders';
 import { buildContext, toInstantMs } from '../../tests/helpers/slotFixtures';
 import {
@@ -62,13 +63,33 @@ describe('parseAmount', () => {
   test('derives the volume of a hormone', () => {
     expect(parseAmount(' 35 ', HORMONE_RULES)).toEqual({
       ok: true,
-      value: { amountText: '35', amountMg: 35, concentrationMgPerMl: 200, volumeMl: 0.18 },
+      value: {
+        amountText: '35',
+        amountMg: 35,
+        concentrationMgPerMl: 200,
+        volumeMl: 0.18,
+        deadSpaceMl: 0,
+      },
     });
   });
 
   test('derives no volume without a concentration', () => {
     const rules = getAmountRules(buildHormone({ concentrationMgPerMl: null }), null, '.');
     expect(parseAmount('100', rules)).toMatchObject({ value: { amountMg: 100, volumeMl: null } });
+  });
+
+  test.each([
+    ['keeps its concentration in its own vial', 'vial-1', 0.5],
+    ['takes the concentration of another vial', 'vial-2', 1],
+  ])('an edited log %s', (_name, id, volumeMl) => {
+    const vial = buildVial({ id, concentrationMgPerMl: 100 });
+    const rules = getAmountRules(buildHormone(), buildLog({ vialId: 'vial-1' }), '.', vial);
+    expect(parseAmount('100', rules)).toMatchObject({ value: { volumeMl } });
+  });
+
+  test('keeps the dead space that an edited log was made with', () => {
+    const rules = getAmountRules(buildHormone({ deadSpaceMl: 0.08 }), buildLog(), '.');
+    expect(parseAmount('100', rules)).toMatchObject({ value: { deadSpaceMl: 0 } });
   });
 
   test('uses the concentration that an edited log was made with', () => {
@@ -89,6 +110,7 @@ describe('parseAmount', () => {
         amountMg: null,
         concentrationMgPerMl: null,
         volumeMl: null,
+        deadSpaceMl: 0,
       },
     });
   });

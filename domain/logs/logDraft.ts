@@ -9,7 +9,7 @@ import type { Schedule } from '../../types/schedule';
 import type { SlotReference } from '../../types/slot';
 import type { Vial } from '../../types/vial';
 import { type DecimalSeparator, formatDecimal, parseDecimal } from '../input/decimal';
-import { type FieldResult, parseText } from '../input/fieldValidation';
+import { type FieldResult, parseConcentration, parseText } from '../input/fieldValidation';
 import { toTimestamp } from '../time/localTime';
 import { findLatestLog } from './logIndex';
 import { isTooFarInFuture } from '../schedules/slotMatching';
@@ -31,20 +31,23 @@ export type LogDraft = {
   answerId: string | null;
   /** Undefined until the user chooses. Null is no vial. */
   chosenVialId: string | null | undefined;
+  /** Undefined until the user changes the concentration for this log. */
+  concentrationText: string | undefined;
   note: string;
 };
 
-/**
- * How the amount is read. An edited log keeps the kind and concentration it was made with, and a
- * new one uses that of its vial.
- */
+/** How the amount is read. An edited log keeps the kind and dead space it was made with. */
 type AmountRules = {
   isHormone: boolean;
   concentrationMgPerMl: number | null;
+  deadSpaceMl: number;
   decimalSeparator: DecimalSeparator;
 };
 
-type Amount = Pick<InjectionLog, 'amountText' | 'amountMg' | 'concentrationMgPerMl' | 'volumeMl'>;
+type Amount = Pick<
+  InjectionLog,
+  'amountText' | 'amountMg' | 'concentrationMgPerMl' | 'volumeMl' | 'deadSpaceMl'
+>;
 
 /** The fields that start again when the compound changes. */
 export function getCompoundFields(compound: Compound, suggestedSiteId: string | null) {
@@ -58,6 +61,7 @@ export function getCompoundFields(compound: Compound, suggestedSiteId: string | 
     siteId: suggestedSiteId,
     answerId: null,
     chosenVialId: undefined,
+    concentrationText: undefined,
   };
 }
 
@@ -85,6 +89,7 @@ export const toLogDraft = (log: InjectionLog, decimalSeparator: DecimalSeparator
   isTimeEdited: false,
   answerId: null,
   chosenVialId: log.vialId,
+  concentrationText: undefined,
   note: log.note,
 });
 
@@ -108,6 +113,12 @@ export function findLikelyCompound(
   );
 }
 
+/** That of the log's vial, else the compound's. An edited log keeps its own until it changes vial. */
+function getConcentration(compound: Compound, editedLog: InjectionLog | null, vial?: Vial) {
+  const vialValue = vial?.id === editedLog?.vialId ? null : vial?.concentrationMgPerMl;
+  return vialValue ?? (editedLog ?? compound).concentrationMgPerMl;
+}
+
 export const getAmountRules = (
   compound: Compound,
   editedLog: InjectionLog | null,
@@ -115,11 +126,19 @@ export const getAmountRules = (
   vial?: Vial,
 ): AmountRules => ({
   isHormone: editedLog ? editedLog.amountMg !== null : compound.kind === 'oil',
-  concentrationMgPerMl: editedLog
-    ? editedLog.concentrationMgPerMl
-    : (vial?.concentrationMgPerMl ?? compound.concentrationMgPerMl),
+  concentrationMgPerMl: getConcentration(compound, editedLog, vial),
+  deadSpaceMl: (editedLog ?? compound).deadSpaceMl,
   decimalSeparator,
 });
+
+/** The concentration typed for the log, else that of `rules`. */
+export const parseLogConcentration = (
+  { concentrationText }: Pick<LogDraft, 'concentrationText'>,
+  rules: AmountRules,
+): FieldResult<number | null> =>
+  concentrationText === undefined
+    ? { ok: true, value: rules.concentrationMgPerMl }
+    : parseConcentration(concentrationText, rules.decimalSeparator);
 
 export function parseAmount(text: string, rules: AmountRules): FieldResult<Amount> {
   const trimmedText = parseText(text, MAX_AMOUNT_LENGTH);
@@ -127,17 +146,23 @@ export function parseAmount(text: string, rules: AmountRules): FieldResult<Amoun
   const amountText = trimmedText.value;
   if (amountText === '') return { ok: false, errorCode: 'amountRequired' };
   if (!rules.isHormone) {
-    const value = { amountText, amountMg: null, concentrationMgPerMl: null, volumeMl: null };
+    const value = {
+      amountText,
+      amountMg: null,
+      concentrationMgPerMl: null,
+      volumeMl: null,
+      deadSpaceMl: 0,
+    };
     return { ok: true, value };
   }
 
   const decimal = parseDecimal(amountText, rules.decimalSeparator);
   if (!decimal.ok) return decimal;
-  const { concentrationMgPerMl } = rules;
+  const { concentrationMgPerMl, deadSpaceMl } = rules;
   const amountMg = decimal.value;
   const volumeMl =
     concentrationMgPerMl === null ? null : calculateVolumeMl(amountMg, concentrationMgPerMl);
-  return { ok: true, value: { amountText, amountMg, concentrationMgPerMl, volumeMl } };
+  return { ok: true, value: { amountText, amountMg, concentrationMgPerMl, volumeMl, deadSpaceMl } };
 }
 
 export const parseNote = (text: string): FieldResult<string> => parseText(text, MAX_NOTE_LENGTH);

@@ -1,25 +1,113 @@
+import compact from 'lodash/compact';
+import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
+import min from 'lodash/min';
+import minBy from 'lodash/minBy';
 import orderBy from 'lodash/orderBy';
 
+import { MAX_FUTURE_LOG_MINUTES, MAX_INTERVAL_HOURS } from '../../constants/limits';
+import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 import type { LocalDate } from '../../types/fields';
-import { findPreselectedVial, isUsable, type VialStatus } from '../supplies/vials';
+import type { Vial } from '../../types/vial';
+import type { StockContext } from '../supplies/stock';
+import {
+  getFinishedAt,
+  isUsable,
+  listCompoundVials,
+  listVialStatuses,
+  type VialStatus,
+} from '../supplies/vials';
+import { findNthLog } from './logGroup';
+import { getLogGroup } from './logIndex';
+import { toHundredths } from './volume';
 
-type LinkWarning =
-  { type: 'expired'; expiresAt: LocalDate } | { type: 'exceedsRemainder'; remainingMl: number };
+/** When a log was taken. Every `statuses` below are those of the log's compound. */
+export type LogTime = { takenAtMs: number; date: LocalDate };
 
-/** The vials that a log may link, usable ones first. `linkedVialId` is listed in any state. */
-export function listLinkableVials(statuses: VialStatus[], linkedVialId: string | null) {
+/** Archived or empty only after the log was taken. */
+function isFinishedLater(status: VialStatus, { takenAtMs }: LogTime, nowMs: number): boolean {
+  const finishedAt = getFinishedAt(status);
+  return (
+    finishedAt !== null && takenAtMs < Date.parse(finishedAt) && Date.parse(finishedAt) <= nowMs
+  );
+}
+
+/**
+ * A forgotten log between a vial's last log and the opening of the next one came from the earlier
+ * vial, although that counts as finished. The limit is the longest interval of a schedule.
+ */
+function isAwaitingSuccessor(
+  status: VialStatus,
+  statuses: VialStatus[],
+  time: LogTime,
+  today: LocalDate,
+): boolean {
+  const finishedAt = getFinishedAt(status);
+  if (!finishedAt || time.takenAtMs > Date.parse(finishedAt) + MAX_INTERVAL_HOURS * HOUR_MS) {
+    return false;
+  }
+  const openingDates = statuses.map(({ vial }) => vial.openedAt);
+  const nextOpeningDate = min(openingDates.filter((date) => date > status.vial.openedAt));
+  return nextOpeningDate !== undefined && time.date < nextOpeningDate && nextOpeningDate <= today;
+}
+
+/** False for a vial that was already empty or archived at `time`. */
+const canLinkVial = (
+  status: VialStatus,
+  statuses: VialStatus[],
+  time: LogTime,
+  { nowMs, today }: StockContext,
+): boolean =>
+  getFinishedAt(status) === null ||
+  isFinishedLater(status, time, nowMs) ||
+  isAwaitingSuccessor(status, statuses, time, today);
+
+/** Of `candidates`, the one that was last used or unsealed by `instantMs`, else the oldest. */
+function findLastUsedVial(candidates: VialStatus[], instantMs: number, context: StockContext) {
+  function getLastUse({ vial }: VialStatus) {
+    const logs = getLogGroup(context.logIndex.byVialId, vial.id);
+    const lastLog = findNthLog(logs, 1, 'before', instantMs + 1);
+    const isUnsealed = vial.unsealedAt !== null && Date.parse(vial.unsealedAt) <= instantMs;
+    return max(compact([lastLog?.takenAt, isUnsealed && vial.unsealedAt]));
+  }
+  return maxBy(candidates, getLastUse) ?? minBy(candidates, ({ vial }) => vial.openedAt) ?? null;
+}
+
+/** The usable vial that a log made now comes from. */
+export function findCurrentVial(statuses: VialStatus[], context: StockContext): VialStatus | null {
+  const latestMs = context.nowMs + MAX_FUTURE_LOG_MINUTES * MINUTE_MS;
+  return findLastUsedVial(statuses.filter(isUsable), latestMs, context);
+}
+
+/** The vial that was in use at `time`, else the current one. */
+export function findVialForNewLog(statuses: VialStatus[], time: LogTime, context: StockContext) {
+  const currentVial = findCurrentVial(statuses, context);
+  if (time.takenAtMs >= context.nowMs) return currentVial;
+  const vialsInUse = statuses.filter(
+    (status) =>
+      status.vial.openedAt <= time.date &&
+      time.date <= (status.useByDate ?? time.date) &&
+      canLinkVial(status, statuses, time, context),
+  );
+  return findLastUsedVial(vialsInUse, time.takenAtMs, context) ?? currentVial;
+}
+
+/** The vials that a log may link, usable ones first. `linkedVialIds` are listed in any state. */
+export function listLinkableVials(
+  statuses: VialStatus[],
+  { linkedVialIds, ...time }: LogTime & { linkedVialIds: (string | null)[] },
+  context: StockContext,
+): VialStatus[] {
   const isLinkable = (status: VialStatus) =>
-    isUsable(status) || status.state === 'expired' || status.vial.id === linkedVialId;
+    linkedVialIds.includes(status.vial.id) ||
+    getFinishedAt(status) === null ||
+    (status.vial.openedAt <= time.date && canLinkVial(status, statuses, time, context));
   return orderBy(
     statuses.filter(isLinkable),
     [isUsable, ({ vial }) => vial.openedAt],
     ['desc', 'desc'],
   );
 }
-
-export const findVialForNewLog = (statuses: VialStatus[], logDate: LocalDate): VialStatus | null =>
-  findPreselectedVial(statuses.filter(({ vial }) => vial.openedAt <= logDate));
 
 /** The newest vial, where none is usable. Archiving it ends the offer of a new one. */
 export function findVialToReplace(statuses: VialStatus[]): VialStatus | null {
@@ -28,22 +116,37 @@ export function findVialToReplace(statuses: VialStatus[]): VialStatus | null {
   return newestVial && newestVial.state !== 'archived' ? newestVial : null;
 }
 
-export function findReplacementReason(statuses: VialStatus[]): 'empty' | 'expired' | null {
-  const state = findVialToReplace(statuses)?.state;
-  return state === 'empty' || state === 'expired' ? state : null;
+/**
+ * `drawnMl` includes the dead space. Until it is known, the compound's last dose stands for it. A
+ * log from before the vial's reading takes nothing from what is left.
+ */
+export function hasEnoughLeft(
+  status: VialStatus,
+  { takenAtMs, drawnMl }: { takenAtMs: number; drawnMl: number | null },
+): boolean {
+  const { stockReading } = status.vial;
+  const isBeforeReading = stockReading && takenAtMs < Date.parse(stockReading.measuredAt);
+  if (status.unit === 'doses' || isBeforeReading) return true;
+  if (drawnMl === null) return status.remainingDoseCount !== 0;
+  return toHundredths(drawnMl) <= toHundredths(status.remainingAmount);
 }
 
-/** `status` must leave out the log's own share of the vial. */
-export function listLinkWarnings(
-  { vial, unit, remainingAmount }: VialStatus,
-  log: { date: LocalDate; volumeMl: number | null },
-): LinkWarning[] {
-  const warnings: LinkWarning[] = [];
-  if (vial.expiresAt && vial.expiresAt < log.date) {
-    warnings.push({ type: 'expired', expiresAt: vial.expiresAt });
-  }
-  if (unit === 'ml' && log.volumeMl !== null && log.volumeMl > remainingAmount) {
-    warnings.push({ type: 'exceedsRemainder', remainingMl: remainingAmount });
-  }
-  return warnings;
+/** The oldest other usable vial that holds more than `status`. */
+export const findSpareVial = (status: VialStatus, statuses: VialStatus[]): VialStatus | null =>
+  minBy(
+    statuses.filter(
+      (other) =>
+        other.vial.id !== status.vial.id &&
+        isUsable(other) &&
+        other.remainingDoseCount !== 0 &&
+        (other.unit !== status.unit || other.remainingAmount > status.remainingAmount),
+    ),
+    ({ vial }) => vial.openedAt,
+  ) ?? null;
+
+/** True where the log's vial was already empty when the log was taken. */
+export function isVialEmptyAt(vial: Vial, vials: Vial[], time: LogTime, context: StockContext) {
+  const statuses = listVialStatuses(listCompoundVials(vials, vial.compoundId), context);
+  const status = statuses.find((candidate) => candidate.vial.id === vial.id);
+  return status?.remainingAmount === 0 && !canLinkVial(status, statuses, time, context);
 }

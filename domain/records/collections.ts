@@ -7,6 +7,7 @@ import type { Settings } from '../../types/settings';
 import { SiteSchema } from '../../types/site';
 import { SkippedSlotSchema } from '../../types/skippedSlot';
 import { SnoozedSlotSchema } from '../../types/snoozedSlot';
+import { SupplySchema } from '../../types/supply';
 import { TombstoneSchema } from '../../types/tombstone';
 import { VialSchema } from '../../types/vial';
 import { getSlotId } from '../schedules/slots';
@@ -58,6 +59,12 @@ const COLLECTION_TABLE = {
     getId,
     getParentId: getCompoundId,
     bookkeepingFields: ['lowWarningAt'],
+  }),
+  supplies: defineCollection({
+    schema: SupplySchema,
+    firstVersion: 2,
+    getId,
+    getParentId: getNoParentId,
   }),
   skippedSlots: defineCollection({
     schema: SkippedSlotSchema,

@@ -1,4 +1,4 @@
-import { buildSchedule, buildVial } from '../../dev/sampleData/recordBuilders';
+import { buildReading, buildSchedule, buildVial } from '../../dev/sampleData/recordBuilders';
 import {
   BERLIN,
   buildContext,
@@ -16,8 +16,8 @@ const ANDROID_CAP = 450;
 /** Plans for one schedule that is due daily at 08:00, unless `options` differ. */
 function createPlan(now, options = {}) {
   const { schedules = [buildSchedule(DAILY)], snoozedSlots = [], vials = [] } = options;
-  const settings = { followUpMinutes: options.followUpMinutes ?? null };
-  const records = { schedules, snoozedSlots, vials, settings };
+  const settings = { followUpMinutes: options.followUpMinutes ?? null, reorderLeadDayCount: 0 };
+  const records = { schedules, snoozedSlots, vials, supplies: [], settings };
   return planNotifications(records, buildContext(now, options), options.cap ?? IOS_CAP);
 }
 
@@ -168,7 +168,7 @@ describe('the expiry warning', () => {
   });
 
   test.each([
-    ['empty', { correctionAmount: -10 }],
+    ['empty', { stockReading: buildReading(0) }],
     ['archived', { archivedAt: '2027-01-02T00:00:00.000Z' }],
   ])('is not planned for an %s vial', (_state, fields) => {
     expect(listWarnings('01-04 07:00', fields)).toEqual([]);

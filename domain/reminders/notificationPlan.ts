@@ -8,20 +8,20 @@ import type { Schedule } from '../../types/schedule';
 import type { Settings } from '../../types/settings';
 import type { TrackedSlot } from '../../types/slot';
 import type { SnoozedSlot } from '../../types/snoozedSlot';
-import type { Vial } from '../../types/vial';
-import { getLocalDate, resolveLocalTime, toTimestamp } from '../time/localTime';
 import { getReminderTimeMs } from './reminderTime';
 import { findRecentLog } from '../schedules/recentLog';
 import { getSlotId, toSlotReference } from '../schedules/slots';
 import { iteratePendingSlots, type SlotContext } from '../schedules/slotStatus';
-import { getExpiryWarningDate, listUsableVials, type VialStatus } from '../supplies/vials';
+import {
+  planStockNotifications,
+  type StockNotification,
+  type StockRecords,
+} from '../supplies/stockNotifications';
 
 export const TEST_NOTIFICATION_ID = 'test';
 
 const REMINDERS_PER_SCHEDULE = 30;
 const FOLLOW_UPS_PER_SCHEDULE = 2;
-const EXPIRY_WARNING_TIME = '09:00';
-const LOW_WARNING_DELAY_MS = MINUTE_MS;
 const CATCH_UP_DELAY_MS = MINUTE_MS;
 /** Held back from the platform's cap: the renewal notice and the test reminder. */
 const RESERVED_REQUEST_COUNT = 2;
@@ -29,7 +29,7 @@ const RESERVED_REQUEST_COUNT = 2;
 export type PlannedNotification = { id: string; fireAtMs: number } & (
   | { kind: 'reminder'; slot: TrackedSlot; recentLog: InjectionLog | null }
   | { kind: 'followUp'; slot: TrackedSlot }
-  | { kind: 'vialLow' | 'vialExpiry'; vialStatus: VialStatus }
+  | StockNotification
   | { kind: 'renewal' }
 );
 
@@ -42,10 +42,9 @@ type NotificationPlan = {
   coveredUntilMs: number | null;
 };
 
-type PlanRecords = {
+type PlanRecords = StockRecords & {
   schedules: Schedule[];
   snoozedSlots: SnoozedSlot[];
-  vials: Vial[];
   settings: Pick<Settings, 'followUpMinutes' | 'lastTimeZoneChange'>;
 };
 
@@ -92,34 +91,6 @@ function planSchedule(schedule: Schedule, records: PlanRecords, context: SlotCon
   return { notifications, omittedAtMs: Infinity };
 }
 
-function planVial(vialStatus: VialStatus, displayTimeZone: string): PlannedNotification[] {
-  const { vial, state } = vialStatus;
-  const warnings: PlannedNotification[] = [];
-  if (state === 'low' && vial.lowWarningAt) {
-    const fireAtMs = Date.parse(vial.lowWarningAt);
-    warnings.push({ id: `vialLow/${vial.id}`, fireAtMs, kind: 'vialLow', vialStatus });
-  }
-  const warningDate = getExpiryWarningDate(vial);
-  if (warningDate) {
-    const fireAtMs = resolveLocalTime(warningDate, EXPIRY_WARNING_TIME, displayTimeZone);
-    warnings.push({ id: `vialExpiry/${vial.id}`, fireAtMs, kind: 'vialExpiry', vialStatus });
-  }
-  return warnings;
-}
-
-const listContextVials = (vials: Vial[], { logIndex, nowMs, displayTimeZone }: SlotContext) =>
-  listUsableVials(vials, logIndex, getLocalDate(nowMs, displayTimeZone));
-
-/** The vials whose `lowWarningAt` changes: set on turning low, cleared above the threshold. */
-export function listLowWarningUpdates(vials: Vial[], context: SlotContext): Vial[] {
-  return listContextVials(vials, context)
-    .filter(({ vial, state }) => (state === 'low') !== (vial.lowWarningAt !== null))
-    .map(({ vial, state }) => ({
-      ...vial,
-      lowWarningAt: state === 'low' ? toTimestamp(context.nowMs + LOW_WARNING_DELAY_MS) : null,
-    }));
-}
-
 /** Over the cap, each schedule keeps its next reminder and the soonest of the rest follow. */
 export function planNotifications(
   records: PlanRecords,
@@ -133,9 +104,7 @@ export function planNotifications(
   const [candidates, elapsed] = partition(
     [
       ...schedulePlans.flatMap(({ notifications }) => notifications),
-      ...listContextVials(records.vials, context).flatMap((vial) =>
-        planVial(vial, context.displayTimeZone),
-      ),
+      ...planStockNotifications(records, context),
     ],
     isUpcoming,
   );

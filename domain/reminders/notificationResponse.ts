@@ -9,6 +9,7 @@ import { canSnooze, NOTIFICATION_SNOOZE_MINUTES } from './reminderTime';
 type ResponseOutcome =
   | { type: 'openLogForm' | 'snooze' | 'skip'; slot: TrackedSlot }
   | { type: 'openVial'; vialId: string }
+  | { type: 'openSupplies' }
   | { type: 'alreadyLogged'; log: InjectionLog }
   | { type: 'alreadySkipped' | 'slotMissing' | 'snoozeUnavailable' | 'vialMissing' };
 
@@ -19,6 +20,7 @@ export function resolveNotificationResponse(
   context: SlotContext,
 ): ResponseOutcome | null {
   if (target.type === 'app') return null;
+  if (target.type === 'supplies') return { type: 'openSupplies' };
   if (target.type === 'vial') {
     const { vialId } = target;
     const isStored = records.vials.some(({ id }) => id === vialId);

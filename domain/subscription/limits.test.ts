@@ -1,6 +1,6 @@
-import { buildSchedule, buildVial } from '../../dev/sampleData/recordBuilders';
+import { buildSchedule, buildReading, buildVial } from '../../dev/sampleData/recordBuilders';
+import { buildStockContext } from '../../tests/helpers/buildVialStatus';
 import { canAddSchedule, canAddVial, canResumeSchedule } from './limits';
-import { createLogIndex } from '../logs/logIndex';
 
 const TODAY = '2027-01-14';
 const TIMESTAMP = '2027-01-10T00:00:00.000Z';
@@ -8,7 +8,6 @@ const TIMESTAMP = '2027-01-10T00:00:00.000Z';
 const buildRecords = ({ schedules = [], vials = [], isPro = false, proEndedAt = null }) => ({
   schedules,
   vials,
-  logIndex: createLogIndex([]),
   settings: { isPro, proEndedAt },
 });
 
@@ -26,13 +25,13 @@ test.each([
 test.each([
   ['an active', {}, false],
   ['a low', { totalDoses: 1 }, false],
-  ['an empty', { correctionAmount: -10 }, true],
+  ['an empty', { stockReading: buildReading(0) }, true],
   ['an expired', { expiresAt: '2027-01-13' }, true],
   ['an archived', { archivedAt: TIMESTAMP }, true],
 ])('whether a free user with an active and %s vial can add one', (_state, fields, expected) => {
   const records = buildRecords({ vials: [buildVial(), buildVial({ id: 'vial-2', ...fields })] });
 
-  expect(canAddVial(records, TODAY)).toBe(expected);
+  expect(canAddVial(records, buildStockContext())).toBe(expected);
 });
 
 test('Pro has no schedule limit', () => {
@@ -44,7 +43,7 @@ test('Pro has no schedule limit', () => {
 test('Pro has no vial limit', () => {
   const records = buildRecords({ vials: [buildVial(), buildVial({ id: 'vial-2' })], isPro: true });
 
-  expect(canAddVial(records, TODAY)).toBe(true);
+  expect(canAddVial(records, buildStockContext())).toBe(true);
 });
 
 describe('resuming', () => {

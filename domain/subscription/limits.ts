@@ -1,16 +1,17 @@
 import { FREE_SCHEDULE_LIMIT, FREE_VIAL_LIMIT } from '../../constants/limits';
 import type { LocalDate } from '../../types/fields';
+import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';
 import type { Settings } from '../../types/settings';
 import type { Vial } from '../../types/vial';
-import type { LogIndex } from '../logs/logIndex';
+import { createLogIndex } from '../logs/logIndex';
 import { getScheduleState, type ScheduleStateFields } from '../schedules/timing';
+import type { StockContext } from '../supplies/stock';
 import { listUsableVials } from '../supplies/vials';
 
 export type LimitRecords = {
   schedules: Schedule[];
   vials: Vial[];
-  logIndex: LogIndex;
   settings: Pick<Settings, 'isPro' | 'proEndedAt'>;
 };
 
@@ -28,7 +29,20 @@ export function canResumeSchedule(schedule: Schedule, records: LimitRecords, tod
   );
 }
 
-export const canAddVial = (
-  { vials, logIndex, settings }: LimitRecords,
-  today: LocalDate,
-): boolean => settings.isPro || listUsableVials(vials, logIndex, today).length < FREE_VIAL_LIMIT;
+const countUsableVials = (vials: Vial[], context: StockContext): number =>
+  listUsableVials(vials, context).length;
+
+export const canAddVial = ({ vials, settings }: LimitRecords, context: StockContext): boolean =>
+  settings.isPro || countUsableVials(vials, context) < FREE_VIAL_LIMIT;
+
+/** Only a change that puts a further vial in use can exceed the limit, so a lapse locks nothing. */
+export function exceedsVialLimit(
+  { vials, settings }: LimitRecords,
+  next: { vials: Vial[]; logs?: InjectionLog[] },
+  context: StockContext,
+): boolean {
+  if (settings.isPro) return false;
+  const logIndex = next.logs ? createLogIndex(next.logs) : context.logIndex;
+  const nextCount = countUsableVials(next.vials, { ...context, logIndex });
+  return nextCount > Math.max(FREE_VIAL_LIMIT, countUsableVials(vials, context));
+}

@@ -1,4 +1,10 @@
-import { buildHormone, buildPeptide, buildVial } from '../../dev/sampleData/recordBuilders';
+import {
+  buildHormone,
+  buildPeptide,
+  buildReading,
+  buildVial,
+} from '../../dev/sampleData/recordBuilders';
+import { buildVialStatus } from '../../tests/helpers/buildVialStatus';
 import {
   createVialDraft,
   parseRemainingAmount,
@@ -7,28 +13,38 @@ import {
   type VialDraft,
 } from './vialDraft';
 
-const parseFields = (fields: Partial<VialDraft>) =>
+const createDraft = (compound, vials = []) =>
+  createVialDraft(compound, { vials, today: '2027-01-14' }, '.');
+
+const parseFields = (fields: Partial<VialDraft>, stored = null) =>
   parseVialDraft(
-    'vial-1',
-    { ...createVialDraft(buildHormone(), '2027-01-14'), totalText: '10', ...fields },
+    { ...createDraft(buildHormone()), totalText: '10', ...fields },
+    { id: 'vial-1', stored },
     '.',
   );
 
 describe('createVialDraft', () => {
-  test('counts a peptide in doses', () => {
-    expect(createVialDraft(buildPeptide(), '2027-01-14').unit).toBe('doses');
+  test('counts a peptide in doses, without a concentration', () => {
+    expect(createDraft(buildPeptide())).toMatchObject({ unit: 'doses', concentrationText: null });
   });
 
-  test('proposes no total and no expiry date', () => {
-    expect(createVialDraft(buildHormone(), '2027-01-14')).toMatchObject({
+  test('proposes no total, no expiry date and no shelf life', () => {
+    expect(createDraft(buildHormone())).toMatchObject({
       totalText: '',
       expiresAt: null,
+      useWithinText: '',
     });
+  });
+
+  test('carries the days after opening from the last vial', () => {
+    const vials = [buildVial({ useWithinDayCount: 28 })];
+
+    expect(createDraft(buildHormone(), vials).useWithinText).toBe('28');
   });
 });
 
 test("toVialDraft writes the total with the phone's decimal separator", () => {
-  expect(toVialDraft(buildVial({ totalMl: 2.5 }), ',').totalText).toBe('2,5');
+  expect(toVialDraft(buildVial({ totalMl: 2.5 }), buildHormone(), ',').totalText).toBe('2,5');
 });
 
 describe('parseVialDraft', () => {
@@ -38,6 +54,8 @@ describe('parseVialDraft', () => {
       compoundId: 'compound-1',
       totalDoses: null,
       totalMl: 1.15,
+      concentrationMgPerMl: 200,
+      useWithinDayCount: null,
       openedAt: '2027-01-14',
       expiresAt: null,
       lowThreshold: 2,
@@ -54,13 +72,33 @@ describe('parseVialDraft', () => {
     ['ml', '1.234', 'tooPrecise'],
     ['doses', '2.5', 'notWhole'],
   ] as const)('refuses a total in %s of %s as %s', (unit, totalText, errorCode) => {
-    expect(parseFields({ unit, totalText })).toMatchObject({ total: { errorCode }, input: null });
+    expect(parseFields({ unit, totalText })).toMatchObject({
+      fields: { total: { errorCode } },
+      input: null,
+    });
   });
 
   test('refuses an expiry before the opening', () => {
     expect(parseFields({ expiresAt: '2027-01-13' })).toMatchObject({
-      expiry: { errorCode: 'expiryBeforeOpening' },
+      fields: { expiry: { errorCode: 'expiryBeforeOpening' } },
       input: null,
+    });
+  });
+
+  test.each([
+    ['concentration', { concentrationText: '' }, 'empty'],
+    ['concentration', { concentrationText: '1001' }, 'concentrationRange'],
+    ['useWithin', { useWithinText: '0' }, 'zero'],
+    ['useWithin', { useWithinText: '99999' }, 'aboveMaximum'],
+  ])('refuses the field %s with %j as %s', (field, changes, errorCode) => {
+    expect(parseFields(changes)).toMatchObject({ fields: { [field]: { errorCode } }, input: null });
+  });
+
+  test('refuses a total below a corrected remainder', () => {
+    const stored = buildVialStatus({ totalMl: 10, stockReading: buildReading(8) });
+
+    expect(parseFields({ totalText: '5' }, stored).fields.total).toMatchObject({
+      errorCode: 'belowRemainder',
     });
   });
 

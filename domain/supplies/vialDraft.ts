@@ -1,62 +1,107 @@
-import { DEFAULT_LOW_THRESHOLD } from '../../constants/limits';
+import { MAX_USE_WITHIN_DAY_COUNT } from '../../constants/limits';
 import type { Compound } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
-import type { Vial, VialInput } from '../../types/vial';
+import type { OpenedVial, Vial, VialInput, VialLabel, VialUnit } from '../../types/vial';
+import { type DecimalSeparator, formatDecimal } from '../input/decimal';
 import {
-  type DecimalSeparator,
-  formatDecimal,
-  parseDecimal,
-  parseNonNegativeDecimal,
-} from '../input/decimal';
-import { type FieldResult, parseWholeNumber } from '../input/fieldValidation';
-import type { VialStatus } from './vials';
-import { toHundredths } from '../logs/volume';
+  type FieldResult,
+  limitValue,
+  parseConcentration,
+  parseVolume,
+  parseWholeNumber,
+} from '../input/fieldValidation';
+import { getCarriedFields } from './sealedVials';
+import { getTotalAmount, getVialUnit, type VialStatus } from './vials';
 
-type VialUnit = VialStatus['unit'];
-
-/** The state of the vial form. */
-export type VialDraft = {
+/** The fields that the vial form and the refill form share. */
+export type LabelDraft = {
   compoundId: string;
   unit: VialUnit;
   totalText: string;
-  openedAt: LocalDate;
+  /** Null for a peptide. */
+  concentrationText: string | null;
   expiresAt: LocalDate | null;
+};
+
+/** The state of the vial form. */
+export type VialDraft = LabelDraft & {
+  openedAt: LocalDate;
+  useWithinText: string;
   lowThresholdText: string;
 };
 
-export const getDefaultVialUnit = ({ kind }: Compound): VialUnit =>
-  kind === 'oil' ? 'ml' : 'doses';
+const formatConcentrationText = (
+  compound: Compound,
+  concentrationMgPerMl: number | null,
+  separator: DecimalSeparator,
+) => (compound.kind === 'oil' ? formatDecimal(concentrationMgPerMl, separator) : null);
 
-export const createVialDraft = (compound: Compound, today: LocalDate): VialDraft => ({
+export const createLabelDraft = (compound: Compound, separator: DecimalSeparator): LabelDraft => ({
   compoundId: compound.id,
-  unit: getDefaultVialUnit(compound),
+  unit: compound.kind === 'oil' ? 'ml' : 'doses',
   totalText: '',
-  openedAt: today,
+  concentrationText: formatConcentrationText(compound, compound.concentrationMgPerMl, separator),
   expiresAt: null,
-  lowThresholdText: String(DEFAULT_LOW_THRESHOLD),
 });
 
-export const toVialDraft = (vial: Vial, separator: DecimalSeparator): VialDraft => ({
-  compoundId: vial.compoundId,
-  unit: vial.totalMl === null ? 'doses' : 'ml',
-  totalText: formatDecimal(vial.totalMl ?? vial.totalDoses, separator),
-  openedAt: vial.openedAt,
-  expiresAt: vial.expiresAt,
+export const toLabelDraft = (
+  label: VialLabel,
+  compound: Compound,
+  separator: DecimalSeparator,
+): LabelDraft => ({
+  compoundId: label.compoundId,
+  unit: getVialUnit(label),
+  totalText: formatDecimal(getTotalAmount(label), separator),
+  concentrationText: formatConcentrationText(compound, label.concentrationMgPerMl, separator),
+  expiresAt: label.expiresAt,
+});
+
+const toWarningTexts = (vial: Pick<Vial, 'useWithinDayCount' | 'lowThreshold'>) => ({
+  useWithinText: String(vial.useWithinDayCount ?? ''),
   lowThresholdText: String(vial.lowThreshold),
 });
 
-/** A vial counts whole doses or whole hundredths of a ml. */
-function parseVialAmount(
-  text: string,
-  unit: VialUnit,
+export const createVialDraft = (
+  compound: Compound,
+  { vials, today }: { vials: Vial[]; today: LocalDate },
   separator: DecimalSeparator,
-  { allowsZero = false } = {},
-): FieldResult<number> {
-  if (unit === 'doses') return parseWholeNumber(text, separator, { allowsZero });
-  const result = (allowsZero ? parseNonNegativeDecimal : parseDecimal)(text, separator);
-  return result.ok && toHundredths(result.value) / 100 !== result.value
-    ? { ok: false, errorCode: 'tooPrecise' }
-    : result;
+): VialDraft => ({
+  ...createLabelDraft(compound, separator),
+  ...toWarningTexts(getCarriedFields(vials, compound.id)),
+  openedAt: today,
+});
+
+export const toVialDraft = (
+  vial: OpenedVial,
+  compound: Compound,
+  separator: DecimalSeparator,
+): VialDraft => ({
+  ...toLabelDraft(vial, compound, separator),
+  ...toWarningTexts(vial),
+  openedAt: vial.openedAt,
+});
+
+/** A vial counts whole doses or whole hundredths of a ml. */
+const getAmountParser = (unit: VialUnit) => (unit === 'ml' ? parseVolume : parseWholeNumber);
+
+/** `label` is null while any of `fields` is refused. */
+export function parseLabelDraft(draft: LabelDraft, separator: DecimalSeparator) {
+  const total = getAmountParser(draft.unit)(draft.totalText, separator);
+  const concentration: FieldResult<number | null> =
+    draft.concentrationText === null
+      ? { ok: true, value: null }
+      : parseConcentration(draft.concentrationText, separator);
+  const label: VialLabel | null =
+    total.ok && concentration.ok
+      ? {
+          compoundId: draft.compoundId,
+          totalDoses: draft.unit === 'doses' ? total.value : null,
+          totalMl: draft.unit === 'ml' ? total.value : null,
+          concentrationMgPerMl: concentration.value,
+          expiresAt: draft.expiresAt,
+        }
+      : null;
+  return { fields: { total, concentration }, label };
 }
 
 const parseExpiry = ({ openedAt, expiresAt }: VialDraft): FieldResult<LocalDate | null> =>
@@ -64,24 +109,41 @@ const parseExpiry = ({ openedAt, expiresAt }: VialDraft): FieldResult<LocalDate 
     ? { ok: false, errorCode: 'expiryBeforeOpening' }
     : { ok: true, value: expiresAt };
 
-/** `input` is null while any field is refused. */
-export function parseVialDraft(id: string, draft: VialDraft, separator: DecimalSeparator) {
-  const total = parseVialAmount(draft.totalText, draft.unit, separator);
+const parseUseWithin = (text: string, separator: DecimalSeparator): FieldResult<number | null> =>
+  text.trim() === ''
+    ? { ok: true, value: null }
+    : limitValue(parseWholeNumber(text, separator), MAX_USE_WITHIN_DAY_COUNT);
+
+/** A total does not move a corrected remainder, so it cannot lie below one. */
+function checkTotal(total: FieldResult<number>, unit: VialUnit, stored: VialStatus | null) {
+  const isCorrected = stored?.vial.stockReading && stored.unit === unit;
+  return total.ok && isCorrected && total.value < stored.remainingAmount
+    ? ({ ok: false, errorCode: 'belowRemainder' } as const)
+    : total;
+}
+
+/** `stored` is the edited vial. `input` is null while any of `fields` is refused. */
+export function parseVialDraft(
+  draft: VialDraft,
+  { id, stored }: { id: string; stored: VialStatus | null },
+  separator: DecimalSeparator,
+) {
+  const { fields: labelFields, label } = parseLabelDraft(draft, separator);
+  const total = checkTotal(labelFields.total, draft.unit, stored);
   const expiry = parseExpiry(draft);
+  const useWithin = parseUseWithin(draft.useWithinText, separator);
   const lowThreshold = parseWholeNumber(draft.lowThresholdText, separator, { allowsZero: true });
   const input: VialInput | null =
-    total.ok && expiry.ok && lowThreshold.ok
+    label && total.ok && expiry.ok && useWithin.ok && lowThreshold.ok
       ? {
+          ...label,
           id,
-          compoundId: draft.compoundId,
-          totalDoses: draft.unit === 'doses' ? total.value : null,
-          totalMl: draft.unit === 'ml' ? total.value : null,
           openedAt: draft.openedAt,
-          expiresAt: expiry.value,
+          useWithinDayCount: useWithin.value,
           lowThreshold: lowThreshold.value,
         }
       : null;
-  return { total, expiry, lowThreshold, input };
+  return { fields: { ...labelFields, total, expiry, useWithin, lowThreshold }, input };
 }
 
 export function parseRemainingAmount(
@@ -89,6 +151,6 @@ export function parseRemainingAmount(
   { unit, totalAmount }: Pick<VialStatus, 'unit' | 'totalAmount'>,
   separator: DecimalSeparator,
 ): FieldResult<number> {
-  const result = parseVialAmount(text, unit, separator, { allowsZero: true });
+  const result = getAmountParser(unit)(text, separator, { allowsZero: true });
   return result.ok && result.value > totalAmount ? { ok: false, errorCode: 'aboveTotal' } : result;
 }

@@ -1,33 +1,24 @@
-import { buildLog, buildSchedule, buildVial } from '../../dev/sampleData/recordBuilders';
-import { buildContext, buildSlotLog } from '../../tests/helpers/slotFixtures';
-import { createLogIndex } from '../logs/logIndex';
-import {
-  correctVial,
-  findPreselectedVial,
-  getExpiryWarningDate,
-  getVialStatus,
-  listVialStatuses,
-  projectDepletionDate,
-} from './vials';
+import { buildLog, buildReading } from '../../dev/sampleData/recordBuilders';
+import { buildVialLog, buildVialStatus } from '../../tests/helpers/buildVialStatus';
+import { getExpiryWarningDate } from './vials';
 
 const TODAY = '2027-01-14';
 const ARCHIVED_AT = '2027-01-10T00:00:00.000Z';
 
-/** One linked log for each volume, an hour apart. */
-const indexVolumes = (volumesMl) =>
-  createLogIndex(
-    volumesMl.map((volumeMl, index) =>
-      buildLog({
-        id: `log-${index}`,
-        vialId: 'vial-1',
-        volumeMl,
-        takenAt: new Date(Date.UTC(2027, 0, 1, index)).toISOString(),
-      }),
-    ),
+/** One linked log for each volume at 200 mg/ml, an hour apart. */
+const buildLogs = (volumesMl, fields = {}) =>
+  volumesMl.map((volumeMl, index) =>
+    buildLog({
+      id: `log-${index}`,
+      vialId: 'vial-1',
+      amountMg: volumeMl && volumeMl * 200,
+      volumeMl,
+      takenAt: new Date(Date.UTC(2027, 0, 2, index)).toISOString(),
+      ...fields,
+    }),
   );
 
-const getStatus = (fields, volumesMl = []) =>
-  getVialStatus(buildVial(fields), indexVolumes(volumesMl), TODAY);
+const getStatus = (fields, volumesMl = []) => buildVialStatus(fields, buildLogs(volumesMl));
 
 describe('what remains', () => {
   test('of 10 ml after fifty logs of 0.20 is exactly zero', () => {
@@ -45,15 +36,20 @@ describe('what remains', () => {
     expect(getStatus({ totalMl: 1 }, [0.8, 0.5]).remainingAmount).toBe(0);
   });
 
-  test('includes the corrections', () => {
-    expect(getStatus({ totalMl: 10, correctionAmount: -1.15 }, [0.29]).remainingAmount).toBe(8.56);
+  test('is the reading minus the logs taken after it', () => {
+    const stockReading = buildReading(6, '2027-01-02T00:30:00.000Z');
+
+    expect(getStatus({ totalMl: 10, stockReading }, [0.5, 0.29]).remainingAmount).toBe(5.71);
   });
 
-  test('is the corrected amount, even after logs above the total', () => {
-    const logIndex = indexVolumes([0.8, 0.5]);
-    const vial = correctVial(buildVial({ totalMl: 1 }), 0.3, logIndex);
+  test('never exceeds the total', () => {
+    expect(getStatus({ totalMl: 5, stockReading: buildReading(8) }).remainingAmount).toBe(5);
+  });
 
-    expect(getVialStatus(vial, logIndex, TODAY).remainingAmount).toBe(0.3);
+  test('of 5 ml after ten logs of 0.15 that each lose 0.08 is 2.70', () => {
+    const logs = buildLogs(Array(10).fill(0.15), { deadSpaceMl: 0.08 });
+
+    expect(buildVialStatus({ totalMl: 5 }, logs).remainingAmount).toBe(2.7);
   });
 });
 
@@ -68,63 +64,54 @@ describe('the state', () => {
     ['a last dose with threshold 0', { totalDoses: 1, lowThreshold: 0 }, [], 'active'],
     ['a vial on its expiry date', { expiresAt: TODAY }, [], 'active'],
     ['a low vial after its expiry date', { totalDoses: 1, expiresAt: '2027-01-13' }, [], 'expired'],
+    ['a vial on the last of its 13 days after opening', { useWithinDayCount: 13 }, [], 'active'],
+    ['a vial past its 12 days after opening', { useWithinDayCount: 12 }, [], 'expired'],
     ['an empty, expired vial', { totalDoses: 1, expiresAt: '2027-01-13' }, [0.5], 'empty'],
     ['an empty, archived vial', { totalDoses: 1, archivedAt: ARCHIVED_AT }, [0.5], 'archived'],
   ])('of %s', (_name, fields, volumesMl, expected) => {
     expect(getStatus(fields, volumesMl).state).toBe(expected);
   });
-});
 
-describe('the preselected vial', () => {
-  const older = buildVial({ id: 'older', openedAt: '2026-12-01' });
-  const findVialId = (vials, volumesMl) =>
-    findPreselectedVial(listVialStatuses(vials, indexVolumes(volumesMl), TODAY))?.vial.id ?? null;
+  test("of a new vial corrected to 0.30 ml is low, by the compound's last volume", () => {
+    const logs = [buildVialLog('earlier-vial', '01-04 08:00')];
 
-  test('is the one last used', () => {
-    expect(findVialId([older, buildVial()], [0.5])).toBe('vial-1');
-  });
-
-  test('is the oldest where none was used', () => {
-    expect(findVialId([buildVial(), older], [])).toBe('older');
-  });
-
-  test.each([
-    ['empty', { totalDoses: 1 }],
-    ['expired', { expiresAt: '2027-01-13' }],
-    ['archived', { archivedAt: ARCHIVED_AT }],
-  ])('is never an %s one', (_state, fields) => {
-    expect(findVialId([buildVial(fields)], [0.5])).toBeNull();
+    expect(buildVialStatus({ totalMl: 10, stockReading: buildReading(0.3) }, logs).state).toBe(
+      'low',
+    );
   });
 });
 
-test('the expiry warning is three days before the expiry date', () => {
-  expect(getExpiryWarningDate(buildVial({ expiresAt: '2027-03-02' }))).toBe('2027-02-27');
+describe('the remaining doses of a ml vial', () => {
+  const countDoses = (fields, logs) =>
+    buildVialStatus({ totalMl: 5, ...fields }, logs).remainingDoseCount;
+
+  test("follow the vial's own concentration", () => {
+    expect(countDoses({ concentrationMgPerMl: 100 }, [buildVialLog('other', '01-04 08:00')])).toBe(
+      5,
+    );
+  });
+
+  test('include the dead space', () => {
+    expect(countDoses({}, [buildVialLog('other', '01-04 08:00', { deadSpaceMl: 0.1 })])).toBe(8);
+  });
+
+  test('ignore the amount of a log dated ahead of now', () => {
+    const logs = [
+      buildVialLog('other', '01-04 08:00'),
+      buildVialLog('other', '12-01 08:00', { amountMg: 10, volumeMl: 0.05 }),
+    ];
+
+    expect(countDoses({}, logs)).toBe(10);
+  });
 });
 
-describe('the projected depletion date', () => {
-  const logs = [buildSlotLog('2027-01-11#0')];
-  const projectDate = (status, options) =>
-    projectDepletionDate(status, buildSchedule(), buildContext('01-14 12:00', options));
+test.each([
+  ['the printed date', '2027-01-20', '2027-01-20'],
+  ['28 days after opening', '2027-06-01', '2027-01-29'],
+])('the use-by date is %s where that is earlier', (_name, expiresAt, expected) => {
+  expect(getStatus({ expiresAt, useWithinDayCount: 28 }).useByDate).toBe(expected);
+});
 
-  test('counts the remaining doses along the schedule', () => {
-    expect(projectDate(getStatus({ totalDoses: 3 }), { logs })).toBe('2027-02-01');
-  });
-
-  test('counts an overdue slot as the first dose', () => {
-    expect(projectDate(getStatus({ totalDoses: 3 }))).toBe('2027-01-25');
-  });
-
-  test('passes over a skipped slot', () => {
-    const options = { logs, skippedKeys: ['2027-01-18#0'] };
-
-    expect(projectDate(getStatus({ totalDoses: 3 }), options)).toBe('2027-02-08');
-  });
-
-  test('of a ml vial counts whole doses of the volume last logged', () => {
-    expect(projectDate(getStatus({ totalMl: 1.9 }, [0.5]), { logs })).toBe('2027-01-25');
-  });
-
-  test('of a ml vial without a log is unknown', () => {
-    expect(projectDate(getStatus({ totalMl: 10 }))).toBeNull();
-  });
+test('the expiry warning is three days before the use-by date', () => {
+  expect(getExpiryWarningDate(getStatus({ expiresAt: '2027-03-02' }))).toBe('2027-02-27');
 });

@@ -1,121 +1,166 @@
-import maxBy from 'lodash/maxBy';
-import minBy from 'lodash/minBy';
-import sumBy from 'lodash/sumBy';
+import compact from 'lodash/compact';
+import max from 'lodash/max';
+import min from 'lodash/min';
 
 import { EXPIRY_WARNING_DAY_COUNT } from '../../constants/limits';
-import type { Compound } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
-import type { Schedule } from '../../types/schedule';
-import type { Vial } from '../../types/vial';
-import { addDays } from '../time/localTime';
-import { type LogGroup } from '../logs/logGroup';
+import type { OpenedVial, Vial, VialLabel, VialUnit } from '../../types/vial';
+import type { LogGroup } from '../logs/logGroup';
 import { getLogGroup, type LogIndex } from '../logs/logIndex';
-import { getSlotDate } from '../schedules/slots';
-import { listPendingSlots, type SlotContext } from '../schedules/slotStatus';
-import { toHundredths } from '../logs/volume';
-
-const MAX_PROJECTED_DOSE_COUNT = 1000;
+import { calculateVolumeMl, toHundredths } from '../logs/volume';
+import { isAheadOfClock } from '../schedules/recentLog';
+import { addDays } from '../time/localTime';
+import {
+  countRemainingHundredths,
+  createStockReading,
+  type StockContext,
+  type StockUsage,
+} from './stock';
 
 export type VialState = 'active' | 'low' | 'empty' | 'expired' | 'archived';
 
-/** What follows from a vial and its logs. Amounts are in `unit`. */
+/** What follows from an opened vial and its logs. Amounts are in `unit`. */
 export type VialStatus = {
-  vial: Vial;
+  vial: OpenedVial;
   state: VialState;
-  unit: 'doses' | 'ml';
+  unit: VialUnit;
   totalAmount: number;
-  /** Never below zero. */
+  /** From zero to `totalAmount`. */
   remainingAmount: number;
-  /** For a ml vial this counts the volume last logged from it, and is null until there is one. */
+  /** Null for a ml vial until its compound has a log. */
   remainingDoseCount: number | null;
+  /** The last day on which the vial is usable. */
+  useByDate: LocalDate | null;
   /** Null until a log is linked. */
   lastUsedAt: string | null;
 };
 
-const getTotalAmount = (vial: Vial): number => vial.totalMl ?? vial.totalDoses ?? 0;
+export const isOpened = (vial: Vial): vial is OpenedVial => vial.openedAt !== null;
 
-/** A log's `volumeMl` is already a whole number of hundredths. */
-const getVolumeHundredths = (log?: InjectionLog): number => Math.round((log?.volumeMl ?? 0) * 100);
+export const getVialUnit = (vial: VialLabel): VialUnit => (vial.totalMl === null ? 'doses' : 'ml');
 
-/** What remains without the user's corrections, in hundredths. It may be negative. */
-function countUncorrectedHundredths(vial: Vial, logs: LogGroup): number {
-  const usedHundredths =
-    vial.totalMl === null ? logs.length * 100 : sumBy(logs, getVolumeHundredths);
-  return toHundredths(getTotalAmount(vial)) - usedHundredths;
+export const getTotalAmount = (vial: VialLabel): number => vial.totalMl ?? vial.totalDoses ?? 0;
+
+/** The earlier of the printed date and the user's limit after opening. */
+export function getUseByDate(
+  vial: Pick<OpenedVial, 'openedAt' | 'expiresAt' | 'useWithinDayCount'>,
+): LocalDate | null {
+  const { openedAt, expiresAt, useWithinDayCount } = vial;
+  const userDate = useWithinDayCount === null ? null : addDays(openedAt, useWithinDayCount);
+  return min(compact([expiresAt, userDate])) ?? null;
 }
 
-export function getVialStatus(vial: Vial, logIndex: LogIndex, today: LocalDate): VialStatus {
-  const logs = getLogGroup(logIndex.byVialId, vial.id);
-  const lastLog = logs.at(-1);
-  const remainingHundredths = Math.max(
-    0,
-    countUncorrectedHundredths(vial, logs) + toHundredths(vial.correctionAmount),
+/** Both volumes are stored in whole hundredths, so plain rounding is exact. */
+const getDrawnHundredths = ({ volumeMl, deadSpaceMl }: InjectionLog): number =>
+  Math.round(((volumeMl ?? 0) + deadSpaceMl) * 100);
+
+export const listVialUsages = (vial: Vial, logIndex: LogIndex): StockUsage[] => [
+  {
+    logs: getLogGroup(logIndex.byVialId, vial.id),
+    getUsedHundredths: vial.totalMl === null ? () => 100 : getDrawnHundredths,
+  },
+];
+
+/** The latest log. One that is dated ahead of `nowMs` counts only where there is no other. */
+export const findLastLog = (logs: LogGroup, nowMs: number): InjectionLog | null =>
+  logs.findLast(({ takenAt }) => !isAheadOfClock(takenAt, nowMs)) ?? logs.at(-1) ?? null;
+
+/** What the compound's last log would draw from `vial`. Zero where that is unknown. */
+export function getDoseHundredths(vial: VialLabel, { logIndex, nowMs }: StockContext): number {
+  if (vial.totalMl === null) return 100;
+  const log = findLastLog(getLogGroup(logIndex.byCompoundId, vial.compoundId), nowMs);
+  if (!log) return 0;
+  const volumeMl =
+    log.amountMg && vial.concentrationMgPerMl
+      ? calculateVolumeMl(log.amountMg, vial.concentrationMgPerMl)
+      : log.volumeMl;
+  return getDrawnHundredths({ ...log, volumeMl });
+}
+
+export function getVialStatus(vial: OpenedVial, context: StockContext): VialStatus {
+  const { logIndex, nowMs, today } = context;
+  const totalAmount = getTotalAmount(vial);
+  const remainingHundredths = Math.min(
+    toHundredths(totalAmount),
+    countRemainingHundredths(
+      vial.stockReading ?? { amount: totalAmount, measuredAt: null },
+      listVialUsages(vial, logIndex),
+    ),
   );
-  const doseHundredths = vial.totalMl === null ? 100 : getVolumeHundredths(lastLog);
+  const doseHundredths = getDoseHundredths(vial, context);
+  const useByDate = getUseByDate(vial);
 
   const getState = (): VialState => {
     if (vial.archivedAt) return 'archived';
     if (remainingHundredths === 0) return 'empty';
-    if (vial.expiresAt && vial.expiresAt < today) return 'expired';
+    if (useByDate && useByDate < today) return 'expired';
     return remainingHundredths <= vial.lowThreshold * doseHundredths ? 'low' : 'active';
   };
 
   return {
     vial,
     state: getState(),
-    unit: vial.totalMl === null ? 'doses' : 'ml',
-    totalAmount: getTotalAmount(vial),
+    unit: getVialUnit(vial),
+    totalAmount,
     remainingAmount: remainingHundredths / 100,
     remainingDoseCount: doseHundredths ? Math.floor(remainingHundredths / doseHundredths) : null,
-    lastUsedAt: lastLog?.takenAt ?? null,
+    useByDate,
+    lastUsedAt: findLastLog(getLogGroup(logIndex.byVialId, vial.id), nowMs)?.takenAt ?? null,
   };
 }
 
 export const isUsable = ({ state }: VialStatus): boolean => state === 'active' || state === 'low';
 
-export const listVialStatuses = (vials: Vial[], logIndex: LogIndex, today: LocalDate) =>
-  vials.map((vial) => getVialStatus(vial, logIndex, today));
+export const listCompoundVials = (vials: Vial[], compoundId: string): Vial[] =>
+  vials.filter((vial) => vial.compoundId === compoundId);
+
+/** Leaves out the sealed vials. */
+export const listVialStatuses = (vials: Vial[], context: StockContext): VialStatus[] =>
+  vials.filter(isOpened).map((vial) => getVialStatus(vial, context));
 
 /** The active and low vials. */
-export function listUsableVials(vials: Vial[], logIndex: LogIndex, today: LocalDate): VialStatus[] {
+export function listUsableVials(vials: Vial[], context: StockContext): VialStatus[] {
+  const { today } = context;
   const candidates = vials.filter((vial) => !vial.archivedAt && (vial.expiresAt ?? today) >= today);
-  return listVialStatuses(candidates, logIndex, today).filter(isUsable);
+  return listVialStatuses(candidates, context).filter(isUsable);
 }
 
-/** The usable vial that was last used, else the oldest usable one. */
-export function findPreselectedVial(statuses: VialStatus[]): VialStatus | null {
-  const usableVials = statuses.filter(isUsable);
-  return (
-    maxBy(usableVials, 'lastUsedAt') ?? minBy(usableVials, ({ vial }) => vial.openedAt) ?? null
+/** When the vial was archived or ran empty. Null while it is neither. */
+export function getFinishedAt({ vial, remainingAmount, lastUsedAt }: VialStatus): string | null {
+  const emptiedAt = max(compact([lastUsedAt, vial.stockReading?.measuredAt]));
+  return min(compact([vial.archivedAt, remainingAmount === 0 && emptiedAt])) ?? null;
+}
+
+/** Gives the vial a reading that leaves exactly `remainingAmount`. */
+export const correctVial = <Item extends Vial>(
+  vial: Item,
+  remainingAmount: number,
+  { logIndex, nowMs }: Pick<StockContext, 'logIndex' | 'nowMs'>,
+): Item => ({
+  ...vial,
+  stockReading: createStockReading(remainingAmount, listVialUsages(vial, logIndex), nowMs),
+});
+
+/** The vial's hormone logs that have another concentration, as they are with `concentrationMgPerMl`. */
+export const listCorrectedLogs = (
+  { id, concentrationMgPerMl }: Pick<Vial, 'id' | 'concentrationMgPerMl'>,
+  logIndex: LogIndex,
+): InjectionLog[] =>
+  getLogGroup(logIndex.byVialId, id).flatMap((log) =>
+    log.amountMg && concentrationMgPerMl && log.concentrationMgPerMl !== concentrationMgPerMl
+      ? {
+          ...log,
+          concentrationMgPerMl,
+          volumeMl: calculateVolumeMl(log.amountMg, concentrationMgPerMl),
+        }
+      : [],
   );
-}
 
-/** Sets the vial's correction so that exactly `remainingAmount` remains. */
-export function correctVial(vial: Vial, remainingAmount: number, logIndex: LogIndex): Vial {
-  const logs = getLogGroup(logIndex.byVialId, vial.id);
-  const correctionHundredths =
-    toHundredths(remainingAmount) - countUncorrectedHundredths(vial, logs);
-  return { ...vial, correctionAmount: correctionHundredths / 100 };
-}
+export const getExpiryWarningDate = ({ useByDate }: VialStatus): LocalDate | null =>
+  useByDate && addDays(useByDate, -EXPIRY_WARNING_DAY_COUNT);
 
-export const followsCompound = (vial: Vial, compoundId: string): boolean =>
-  vial.compoundId === compoundId && vial.concentrationMgPerMl === null;
-
-/** Makes the compound's vials keep its present concentration through a change. */
-export const keepVialConcentrations = (vials: Vial[], { id, concentrationMgPerMl }: Compound) =>
-  vials.map((vial) => (followsCompound(vial, id) ? { ...vial, concentrationMgPerMl } : vial));
-
-export const getExpiryWarningDate = (vial: Vial): LocalDate | null =>
-  vial.expiresAt && addDays(vial.expiresAt, -EXPIRY_WARNING_DAY_COUNT);
-
-/** The date of the last planned injection that the vial covers. */
-export function projectDepletionDate(
-  { remainingDoseCount }: VialStatus,
-  schedule: Schedule,
-  context: SlotContext,
-): LocalDate | null {
-  if (!remainingDoseCount || remainingDoseCount > MAX_PROJECTED_DOSE_COUNT) return null;
-  const lastSlot = listPendingSlots(schedule, remainingDoseCount, context).at(-1);
-  return lastSlot ? getSlotDate(lastSlot.key) : null;
+export function isExpiringSoon(status: VialStatus, today: LocalDate): boolean {
+  const warningDate = getExpiryWarningDate(status);
+  return isUsable(status) && warningDate !== null && warningDate <= today;
 }

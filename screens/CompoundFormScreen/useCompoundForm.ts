@@ -8,7 +8,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { Compound } from '../../types/compound';
-import { useVialConcentrationDialog } from './useVialConcentrationDialog';
 
 /** Edits `compound`, or without one adds an as-needed compound. */
 export function useCompoundForm(compound: Compound | undefined) {
@@ -17,7 +16,6 @@ export function useCompoundForm(compound: Compound | undefined) {
   const actions = useActions();
   const showSnackbar = useSnackbar();
   const { submit, isBusy, errorMessage } = useSubmit();
-  const askAboutVials = useVialConcentrationDialog();
   const state = useCompoundDraft(
     () => (compound ? toCompoundDraft(compound, decimalSeparator) : createCompoundDraft('oil')),
     compound?.id,
@@ -28,10 +26,8 @@ export function useCompoundForm(compound: Compound | undefined) {
     const { input } = state;
     if (!input) return state.revealErrors();
     if (compound && !state.isDirty) return navigation.goBack();
-    const options = compound ? await askAboutVials(compound, input) : {};
-    if (!options) return;
     await submit(async () => {
-      await (compound ? actions.updateCompound(input, options) : actions.addRoutine(input, null));
+      await (compound ? actions.updateCompound(input) : actions.addRoutine(input, null));
       allowLeaving();
       navigation.goBack();
       showSnackbar({ message: t('routines.compound.saved') });

@@ -20,7 +20,7 @@ export function useLogDraft(initialDraft: LogDraft, newVialId: string | undefine
   const [appliedVialId, setAppliedVialId] = useState(newVialId);
   if (newVialId !== appliedVialId) {
     setAppliedVialId(newVialId);
-    if (newVialId) updateDraft({ chosenVialId: newVialId });
+    if (newVialId) updateDraft({ chosenVialId: newVialId, concentrationText: undefined });
   }
 
   const changeCompound = useCallback(

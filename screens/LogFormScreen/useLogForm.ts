@@ -8,6 +8,7 @@ import {
   getAmountRules,
   hasFutureTime,
   parseAmount,
+  parseLogConcentration,
   parseNote,
   toLogInput,
 } from '../../domain/logs/logDraft';
@@ -58,16 +59,26 @@ export function useLogForm({ start, newVialId, slotContext }: LogFormProps) {
   const takenAtMs = draft.takenAtMs ?? context.nowMs;
   const logDate = getLocalDate(takenAtMs, context.displayTimeZone);
   const slotSelection = useSlotSelection(draft, start, context);
-  const vialSelection = useVialSelection(draft, { editedLog, logDate, logIndex, otherLogs });
+  const vialSelection = useVialSelection(draft, {
+    editedLog,
+    logDate,
+    nowMs: context.nowMs,
+    logIndex,
+    otherLogs,
+  });
 
   const vial = vialSelection.statusWithoutLog?.vial;
-  const amountRules = getAmountRules(compound, editedLog, formatter.decimalSeparator, vial);
+  const defaultRules = getAmountRules(compound, editedLog, formatter.decimalSeparator, vial);
+  const concentration = parseLogConcentration(draft, defaultRules);
+  const amountRules = concentration.ok
+    ? { ...defaultRules, concentrationMgPerMl: concentration.value }
+    : defaultRules;
   const amount = parseAmount(draft.amountText, amountRules);
   const note = parseNote(draft.note);
   const isTimeInFuture = hasFutureTime(draft, context.nowMs);
 
   function validateDraft(slot: SlotReference | null): InjectionLogInput | null {
-    if (amount.ok && note.ok && !isTimeInFuture) {
+    if (amount.ok && concentration.ok && note.ok && !isTimeInFuture) {
       return toLogInput(draft, {
         id: logId,
         amount: amount.value,
@@ -96,12 +107,13 @@ export function useLogForm({ start, newVialId, slotContext }: LogFormProps) {
     takenAtMs,
     logDate,
     amountRules,
-    volumeMl: amount.ok ? amount.value.volumeMl : null,
+    volumeMl: amount.ok && concentration.ok ? amount.value.volumeMl : null,
     slotSelection,
     vialSelection,
     errors: {
       amount: isSaveRefused ? formatFieldError(amount, formatter) : undefined,
       time: isTimeInFuture ? formatter.t('ui.errors.futureTime') : undefined,
+      concentration: formatFieldError(concentration, formatter),
       note: formatFieldError(note, formatter),
     },
     scrollRef,

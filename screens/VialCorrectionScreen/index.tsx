@@ -1,58 +1,49 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/controls/Button';
-import { FieldError } from '../../components/fields/FieldError';
 import { MissingRecord } from '../../components/feedback/MissingRecord';
-import { StackScreen } from '../../components/layout/StackScreen';
-import { TextField } from '../../components/fields/TextField';
+import { CorrectionForm } from '../../components/vial/CorrectionForm';
 import { VialCard } from '../../components/vial/VialCard';
-import { useAppState } from '../../hooks/useAppStore';
+import { parseRemainingAmount } from '../../domain/supplies/vialDraft';
+import { correctVial, getVialStatus } from '../../domain/supplies/vials';
+import { useActions, useAppState } from '../../hooks/useAppStore';
+import { useVialLimit } from '../../hooks/useVialLimit';
+import { useVialStatus } from '../../hooks/useVialStatus';
 import type { RootScreenProps } from '../../navigation/routes';
-import { findById } from '../../store/recordLists';
-import type { Vial } from '../../types/vial';
-import { useVialCorrection } from './useVialCorrection';
+import { selectStockContext } from '../../store/stockSelectors';
 
 export function VialCorrectionScreen({ route }: RootScreenProps<'VialCorrection'>) {
   const { t } = useTranslation();
-  const vial = useAppState((state) => findById(state.vials, route.params.vialId));
-  if (vial) return <VialCorrectionForm vial={vial} />;
-  return (
-    <MissingRecord
-      screenTitle={t('vials.actions.correct')}
-      title={t('vials.missingVial.title')}
-      message={t('vials.missingVial.message')}
-    />
-  );
-}
+  const actions = useActions();
+  const runWithinLimit = useVialLimit();
+  const context = useAppState(selectStockContext);
+  const status = useVialStatus(route.params.vialId);
 
-function VialCorrectionForm({ vial }: { vial: Vial }) {
-  const { t } = useTranslation();
-  const form = useVialCorrection(vial);
-  const isMl = form.previewStatus.unit === 'ml';
-  return (
-    <StackScreen
-      title={t('vials.actions.correct')}
-      leadingButton="close"
-      footer={
-        <>
-          <FieldError message={form.saveError} />
-          <Button label={t('ui.save')} isBusy={form.isBusy} onPress={form.handleSave} />
-        </>
-      }
-    >
-      <VialCard status={form.previewStatus} />
-      <TextField
-        label={t(isMl ? 'vials.correction.remainingMl' : 'vials.correction.remainingDoses')}
-        value={form.text}
-        onChangeText={form.setText}
-        suffix={isMl ? 'ml' : undefined}
-        inputMode={isMl ? 'decimal' : 'numeric'}
-        hint={t('vials.correction.hint')}
-        autoFocus
-        selectTextOnFocus
-        isLarge
-        error={form.fieldError}
+  if (!status) {
+    return (
+      <MissingRecord
+        screenTitle={t('vials.actions.correct')}
+        title={t('vials.missingVial.title')}
+        message={t('vials.missingVial.message')}
       />
-    </StackScreen>
+    );
+  }
+  const { vial, unit, remainingAmount } = status;
+  return (
+    <CorrectionForm
+      remainingAmount={remainingAmount}
+      isMl={unit === 'ml'}
+      texts={{
+        label: t(
+          unit === 'ml' ? 'vials.correction.remainingMl' : 'vials.correction.remainingDoses',
+        ),
+        hint: t('vials.correction.hint'),
+        saved: t('vials.correction.saved'),
+      }}
+      parseAmount={(text, separator) => parseRemainingAmount(text, status, separator)}
+      renderPreview={(amount) => (
+        <VialCard status={getVialStatus(correctVial(vial, amount, context), context)} />
+      )}
+      saveAmount={(amount) => runWithinLimit(() => actions.correctVial(vial.id, amount))}
+    />
   );
 }

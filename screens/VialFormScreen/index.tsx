@@ -4,6 +4,7 @@ import { MissingRecord } from '../../components/feedback/MissingRecord';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { NoCompoundsState } from '../../components/vial/NoCompoundsState';
 import { useAppState } from '../../hooks/useAppStore';
+import { useVialStatus } from '../../hooks/useVialStatus';
 import type { RootScreenProps } from '../../navigation/routes';
 import { findById } from '../../store/recordLists';
 import { VialForm } from './components/VialForm';
@@ -11,10 +12,10 @@ import { VialForm } from './components/VialForm';
 export function VialFormScreen({ route }: RootScreenProps<'VialForm'>) {
   const { vialId, compoundId, returnsToLogForm = false } = route.params ?? {};
   const { t } = useTranslation();
-  const editedVial = useAppState((state) => findById(state.vials, vialId));
+  const editedVial = useVialStatus(vialId);
   const initialCompound = useAppState(
     ({ compounds }) =>
-      findById(compounds, editedVial?.compoundId ?? compoundId) ??
+      findById(compounds, editedVial?.vial.compoundId ?? compoundId) ??
       compounds.find(({ archivedAt }) => !archivedAt),
   );
 

@@ -1,113 +1,87 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import isEqual from 'lodash/isEqual';
-import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useState } from 'react';
 
-import type { TextFieldHandle } from '../../components/fields/TextField';
-import {
-  createVialDraft,
-  getDefaultVialUnit,
-  parseVialDraft,
-  toVialDraft,
-  type VialDraft,
-} from '../../domain/supplies/vialDraft';
-import { useActions, useAppState, useServices } from '../../hooks/useAppStore';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { createVialDraft, parseVialDraft, toVialDraft } from '../../domain/supplies/vialDraft';
+import { listCorrectedLogs, type VialStatus } from '../../domain/supplies/vials';
+import { useAppState, useAppStore, useServices } from '../../hooks/useAppStore';
+import { useDialog } from '../../hooks/useConfirm';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useSnackbar } from '../../hooks/useSnackbar';
-import { useSubmit } from '../../hooks/useSubmit';
 import { useToday } from '../../hooks/useToday';
+import { useVialLimit } from '../../hooks/useVialLimit';
 import { findById } from '../../store/recordLists';
 import type { Compound } from '../../types/compound';
-import type { Vial, VialInput } from '../../types/vial';
-import { formatFieldError } from '../../utils/i18n/fieldError';
+import type { VialInput } from '../../types/vial';
 
 export type VialFormOptions = {
-  editedVial: Vial | undefined;
+  editedVial: VialStatus | null;
   initialCompound: Compound;
   returnsToLogForm: boolean;
 };
 
 export function useVialForm({ editedVial, initialCompound, returnsToLogForm }: VialFormOptions) {
-  const formatter = useFormatter();
-  const { t, decimalSeparator } = formatter;
+  const { t, decimalSeparator, formatConcentration } = useFormatter();
   const navigation = useNavigation();
-  const actions = useActions();
-  const services = useServices();
-  const showSnackbar = useSnackbar();
+  const { state, actions } = useAppStore();
+  const { generateId } = useServices();
+  const showDialog = useDialog();
+  const runWithinLimit = useVialLimit();
   const today = useToday();
-  const compounds = useAppState((state) => state.compounds);
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const totalRef = useRef<TextFieldHandle>(null);
-  const lowThresholdRef = useRef<TextFieldHandle>(null);
+  const compounds = useAppState((appState) => appState.compounds);
+  const [id] = useState(() => editedVial?.vial.id ?? generateId());
 
-  const [vialId] = useState(() => editedVial?.id ?? services.generateId());
-  const [initialDraft] = useState(() =>
-    editedVial
-      ? toVialDraft(editedVial, decimalSeparator)
-      : createVialDraft(initialCompound, today),
+  const createDraft = (compound: Compound) =>
+    createVialDraft(compound, { vials: state.getState().vials, today }, decimalSeparator);
+  const form = useDraftForm(
+    (separator) =>
+      editedVial
+        ? toVialDraft(editedVial.vial, initialCompound, separator)
+        : createDraft(initialCompound),
+    (draft, separator) => parseVialDraft(draft, { id, stored: editedVial }, separator),
   );
-  const [draft, setDraft] = useState(initialDraft);
-  const [isSaveAttempted, setIsSaveAttempted] = useState(false);
-  const { allowLeaving } = useDiscardGuard(!isEqual(draft, initialDraft));
-  const { submit, isBusy, errorMessage } = useSubmit();
-  const hasLogs = useAppState(({ logIndex }) => logIndex.byVialId.has(vialId));
-  const { total, expiry, lowThreshold, input } = parseVialDraft(vialId, draft, decimalSeparator);
-
-  const updateDraft = (fields: Partial<VialDraft>) =>
-    setDraft((previous) => ({ ...previous, ...fields }));
 
   function changeCompound(compoundId: string) {
     const compound = findById(compounds, compoundId);
-    if (compound) updateDraft({ compoundId, unit: getDefaultVialUnit(compound) });
+    const { totalText, openedAt, expiresAt } = form.draft;
+    if (compound) form.updateDraft({ ...createDraft(compound), totalText, openedAt, expiresAt });
   }
 
-  async function saveVial(vial: VialInput) {
-    await actions.saveVial(vial);
-    allowLeaving();
+  /** Resolves to whether the vial's logs take a changed concentration, or to null on Cancel. */
+  async function askAboutLogs(input: VialInput): Promise<boolean | null> {
+    const { concentrationMgPerMl } = input;
+    const count = listCorrectedLogs(input, state.getState().logIndex).length;
+    const isChanged = concentrationMgPerMl !== editedVial?.vial.concentrationMgPerMl;
+    if (!concentrationMgPerMl || !isChanged || count === 0) return false;
+    const concentration = formatConcentration(concentrationMgPerMl);
+    const choice = await showDialog({
+      title: t('vials.form.correctEntries.title'),
+      message: t('vials.form.correctEntries.message', { count, concentration }),
+      confirmLabel: t('vials.form.correctEntries.confirm'),
+      alternativeLabel: t('vials.form.correctEntries.keep'),
+    });
+    return choice === 'cancel' ? null : choice === 'confirm';
+  }
+
+  async function saveVial(input: VialInput) {
+    const correctsLogs = await askAboutLogs(input);
+    if (correctsLogs === null) return;
+    if (!(await runWithinLimit(() => actions.saveVial(input, { correctsLogs })))) return;
     if (returnsToLogForm) {
-      navigation.dispatch(StackActions.popTo('LogForm', { newVialId: vial.id }, { merge: true }));
-      return;
-    }
-    navigation.goBack();
-    showSnackbar({ message: t(editedVial ? 'vials.form.updated' : 'vials.form.added') });
-  }
-
-  function handleSave() {
-    setIsSaveAttempted(true);
-    if (input) {
-      void submit(() => saveVial(input));
-    } else if (!total.ok) {
-      totalRef.current?.focus();
-    } else if (!expiry.ok) {
-      Keyboard.dismiss();
-      scrollRef.current?.scrollToEnd();
+      form.allowLeaving();
+      navigation.dispatch(StackActions.popTo('LogForm', { newVialId: id }, { merge: true }));
     } else {
-      lowThresholdRef.current?.focus();
+      form.closeForm(t(editedVial ? 'vials.form.updated' : 'vials.form.added'));
     }
   }
 
   return {
-    vialId,
-    draft,
-    compound: findById(compounds, draft.compoundId) ?? initialCompound,
+    ...form,
+    compound: findById(compounds, form.draft.compoundId) ?? initialCompound,
     compoundOptions: compounds.filter(
-      ({ id, archivedAt }) => !archivedAt || id === initialCompound.id,
+      (compound) => !compound.archivedAt || compound.id === initialCompound.id,
     ),
-    hasLogs,
-    errors: {
-      total: isSaveAttempted ? formatFieldError(total, formatter) : undefined,
-      expiry: formatFieldError(expiry, formatter),
-      lowThreshold: isSaveAttempted ? formatFieldError(lowThreshold, formatter) : undefined,
-      save: errorMessage,
-    },
-    scrollRef,
-    totalRef,
-    lowThresholdRef,
-    isBusy,
-    updateDraft,
+    hasLogs: Boolean(editedVial?.lastUsedAt),
     changeCompound,
-    handleSave,
+    handleSave: () => form.submitInput(saveVial),
   };
 }

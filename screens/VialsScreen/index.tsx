@@ -1,21 +1,25 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo } from 'react';
+import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { FloatingButton } from '../../components/controls/FloatingButton';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { Row } from '../../components/rows/Row';
+import { RowGroup } from '../../components/rows/RowGroup';
 import { NoCompoundsState } from '../../components/vial/NoCompoundsState';
+import { VialActionSheet } from '../../components/vial/VialActionSheet';
 import { VialDrawing } from '../../components/vial/VialDrawing';
-import { groupVials } from '../../domain/supplies/vialList';
-import { listVialStatuses } from '../../domain/supplies/vials';
+import { isUsable } from '../../domain/supplies/vials';
 import { useAppState } from '../../hooks/useAppStore';
-import { useHasCompound } from '../../hooks/useHasCompound';
 import { useLimitedNavigation } from '../../hooks/useLimitedNavigation';
-import { useToday } from '../../hooks/useToday';
+import { useVialStatus } from '../../hooks/useVialStatus';
 import type { TabRouteProps } from '../../navigation/routes';
-import { VialActionSheet } from './components/VialActionSheet';
-import { VialList } from './components/VialList';
+import { selectRoutineStocks, selectVialStatuses } from '../../store/stockSelectors';
+import { RoutineStockCard } from './components/RoutineStockCard';
+import { SupplyList } from './components/SupplyList';
 
 const ILLUSTRATION_FILL_RATIO = 0.6;
 
@@ -23,32 +27,30 @@ const ILLUSTRATION_FILL_RATIO = 0.6;
 export function VialsScreen({ route, navigation }: TabRouteProps<'Vials'>) {
   const { t } = useTranslation();
   const navigateWithinLimit = useLimitedNavigation();
-  const hasCompound = useHasCompound();
-  const vials = useAppState((state) => state.vials);
-  const logIndex = useAppState((state) => state.logIndex);
-  const today = useToday();
-  const statuses = useMemo(
-    () => listVialStatuses(vials, logIndex, today),
-    [vials, logIndex, today],
-  );
-  const groups = useMemo(() => groupVials(statuses), [statuses]);
-  const selectedStatus = statuses.find(({ vial }) => vial.id === route.params?.vialId);
-  const selectVial = useCallback(
-    (vialId?: string) => navigation.setParams({ vialId }),
-    [navigation],
-  );
+  const stocks = useAppState(selectRoutineStocks);
+  const statuses = useAppState(selectVialStatuses);
+  const hasVials = useAppState(({ vials }) => vials.length > 0);
+  const hasSupplies = useAppState(({ supplies }) => supplies.length > 0);
+  const leadDayCount = useAppState(({ settings }) => settings.reorderLeadDayCount);
+  const selectedVial = useVialStatus(route.params?.vialId);
+  const usableCount = statuses.filter(isUsable).length;
+  const finishedCount = statuses.length - usableCount;
+  const selectVial = (vialId?: string) => navigation.setParams({ vialId });
   const addVial = () => navigateWithinLimit({ name: 'VialForm' });
 
-  if (statuses.length === 0) {
+  if (!hasVials && !hasSupplies) {
     return (
       <TabScreen title={t('ui.tabs.vials')}>
-        {hasCompound ? (
-          <EmptyState
-            illustration={<VialDrawing fillRatio={ILLUSTRATION_FILL_RATIO} />}
-            title={t('vials.noVials.title')}
-            message={t('vials.noVials.message')}
-            action={{ label: t('vials.add'), icon: Plus, onPress: addVial }}
-          />
+        {stocks.length > 0 ? (
+          <>
+            <EmptyState
+              illustration={<VialDrawing fillRatio={ILLUSTRATION_FILL_RATIO} />}
+              title={t('vials.noVials.title')}
+              message={t('vials.noVials.message')}
+              action={{ label: t('vials.add'), icon: Plus, onPress: addVial }}
+            />
+            <SupplyList />
+          </>
         ) : (
           <NoCompoundsState />
         )}
@@ -59,12 +61,36 @@ export function VialsScreen({ route, navigation }: TabRouteProps<'Vials'>) {
   return (
     <TabScreen
       title={t('ui.tabs.vials')}
-      eyebrow={t('vials.inUse', { count: groups.usableVials.length })}
-      floatingButton={<FloatingButton label={t('vials.add')} onPress={addVial} />}
-      isScrollable={false}
+      eyebrow={t('vials.inUse', { count: usableCount })}
+      headerButtons={
+        <IconButton icon={Plus} accessibilityLabel={t('vials.add')} onPress={addVial} />
+      }
     >
-      <VialList {...groups} onPressVial={selectVial} />
-      {selectedStatus && <VialActionSheet status={selectedStatus} onClose={() => selectVial()} />}
+      {sortBy(stocks, ({ usableVials }) => usableVials.length === 0).map((stock) => (
+        <RoutineStockCard key={stock.compound.id} stock={stock} onPressVial={selectVial} />
+      ))}
+      <SupplyList />
+      <RowGroup>
+        <Row
+          icon={Bell}
+          label={t('supplies.reorder.title')}
+          value={
+            leadDayCount === 0
+              ? t('supplies.reorder.off')
+              : t('supplies.reorder.daysBefore', { count: leadDayCount })
+          }
+          onPress={() => navigation.navigate('ReorderWarning')}
+        />
+        {finishedCount > 0 && (
+          <Row
+            icon={Archive}
+            label={t('vials.finished')}
+            value={String(finishedCount)}
+            onPress={() => navigation.navigate('FinishedVials')}
+          />
+        )}
+      </RowGroup>
+      {selectedVial && <VialActionSheet status={selectedVial} onClose={() => selectVial()} />}
     </TabScreen>
   );
 }

@@ -30,11 +30,13 @@ describe('the version 1 storage fixture', () => {
     expect(getRecords(await startFixtureStore())).toMatchObject({
       compounds: storageDump['pinwheel:compounds'].records.map(({ siteIds, ...fields }) => fields),
       schedules: storageDump['pinwheel:schedules'].records.map((schedule) => ({
-        ...withAnchorDate(schedule),
+        ...omit(withAnchorDate(schedule), 'notificationIds'),
         revisions: schedule.revisions.map(withAnchorDate),
       })),
       sites: storageDump['pinwheel:sites'].records.map(({ enabled, ...fields }) => fields),
-      vials: storageDump['pinwheel:vials'].records,
+      vials: storageDump['pinwheel:vials'].records.map((vial) =>
+        omit(vial, 'concentrationMgPerMl', 'correctionAmount'),
+      ),
       skippedSlots: storageDump['pinwheel:skippedSlots'].records,
       snoozedSlots: storageDump['pinwheel:snoozedSlots'].records,
       logs: storageDump['pinwheel:logs:0'].records,

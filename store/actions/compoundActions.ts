@@ -5,7 +5,6 @@ import { getNextRoutineColor } from '../../domain/compounds/routineColor';
 import { selectRotationSites } from '../../domain/sites/rotation';
 import { archiveSchedule, createSchedule } from '../../domain/schedules/scheduleRevision';
 import { findCurrentSchedule } from '../../domain/schedules/timing';
-import { keepVialConcentrations } from '../../domain/supplies/vials';
 import type { Compound, CompoundInput } from '../../types/compound';
 import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { Timing } from '../../types/schedule';
@@ -67,17 +66,8 @@ export function createCompoundActions({ commit, services }: StoreContext) {
     services.telemetry.track('routine_added', { hasSchedule: timing !== null });
   }
 
-  /** Existing vials keep the earlier concentration unless the change `appliesToVials`. */
-  const updateCompound = (input: CompoundInput, { appliesToVials = false } = {}) =>
-    commit((state) => {
-      const stored = findById(state.compounds, input.id);
-      const keepsVials =
-        stored && !appliesToVials && stored.concentrationMgPerMl !== input.concentrationMgPerMl;
-      return {
-        vials: keepsVials ? keepVialConcentrations(state.vials, stored) : state.vials,
-        ...computeSaveChanges(state, input),
-      };
-    });
+  const updateCompound = (input: CompoundInput) =>
+    commit((state) => computeSaveChanges(state, input));
 
   /** A compound that has logs, or may have unread ones, is archived so that History keeps its name. */
   const deleteCompound = (compoundId: string) =>

@@ -59,6 +59,7 @@ describe('CSV', () => {
       Note: '',
       Entered: '2027-01-04T08:05:00+01:00',
       'Last edited': '2027-01-04T08:05:00+01:00',
+      'Lost in syringe (ml)': '',
     });
   });
 

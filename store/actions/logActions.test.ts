@@ -1,16 +1,14 @@
 import { buildHormone, buildLog, buildVial } from '../../dev/sampleData/recordBuilders';
 import { getSiteLastUsedAt } from '../../domain/sites/siteUse';
-import { getVialStatus } from '../../domain/supplies/vials';
 import { buildSlotLog } from '../../tests/helpers/slotFixtures';
 import { findFireTime, startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
 import { listLogs } from '../../domain/logs/logGroup';
+import { selectVialStatuses } from '../stockSelectors';
 
 const getLogs = (store) => listLogs(store.getState().logIndex.all);
 
-function listRemainders(store) {
-  const { vials, logIndex } = store.getState();
-  return vials.map((vial) => getVialStatus(vial, logIndex, '2027-01-14').remainingAmount);
-}
+const listRemainders = (store) =>
+  selectVialStatuses(store.getState()).map(({ remainingAmount }) => remainingAmount);
 
 test('a double tap on Save stores one log', async () => {
   const store = await startStoreWithRecords();

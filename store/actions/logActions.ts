@@ -1,14 +1,14 @@
-import { toTimestamp } from '../../domain/time/localTime';
+import { getLocalDate, toTimestamp } from '../../domain/time/localTime';
 import { findLogById, findSlotLog } from '../../domain/logs/logIndex';
 import { isTooFarInFuture } from '../../domain/schedules/slotMatching';
 import { getLogSlot, isSameSlot } from '../../domain/schedules/slots';
-import { getVialStatus } from '../../domain/supplies/vials';
+import { isVialEmptyAt } from '../../domain/logs/logVial';
+import { getStockContext } from '../../domain/supplies/stock';
 import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { InjectionLog, InjectionLogInput } from '../../types/injectionLog';
 import { ActionError } from '../actionError';
 import type { AppState } from '../appState';
 import { findById, removeById, updateById } from '../recordLists';
-import { selectToday } from '../selectors';
 import type { StoreContext } from '../storeContext';
 
 /** Checks only what `input` changes, so that a stored log always stays editable. */
@@ -23,7 +23,9 @@ function assertCanSave(input: InjectionLogInput, storedLog: InjectionLog | null,
     throw new ActionError('slotAlreadyLogged');
   }
   const newVial = vialId === storedLog?.vialId ? undefined : findById(state.vials, vialId);
-  if (newVial && getVialStatus(newVial, state.logIndex, selectToday(state)).remainingAmount === 0) {
+  const takenAtMs = Date.parse(takenAt);
+  const time = { takenAtMs, date: getLocalDate(takenAtMs, state.displayTimeZone) };
+  if (newVial && isVialEmptyAt(newVial, state.vials, time, getStockContext(state))) {
     throw new ActionError('vialEmpty');
   }
 }

@@ -19,7 +19,7 @@ import { selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
 import {
   computeClockChanges,
-  computeLowWarningChanges,
+  computeStockChanges,
   computeNotificationIdChanges,
   computeRescheduleTimeChanges,
   computeTimeZoneChanges,
@@ -83,7 +83,7 @@ export function createReminderActions(context: StoreContext, { runWithSystemUi }
     // A full disk must not stop the reminders, so a failed write here is only reported.
     await commit(computeClockChanges).catch(reportError);
     await commit(computeTimeZoneChanges).catch(reportError);
-    await commit(computeLowWarningChanges).catch(reportError);
+    await commit(computeStockChanges).catch(reportError);
 
     const isGranted = permission === 'granted';
     const needsResubmission = isGranted && submittedWithExactAlarms !== canScheduleExactAlarms;

@@ -2,11 +2,12 @@ import isEqual from 'lodash/isEqual';
 
 import { getUtcOffsetMs, isKnownTimeZone, toTimestamp } from '../../domain/time/localTime';
 import { countActiveSchedules } from '../../domain/subscription/limits';
-import { listLowWarningUpdates } from '../../domain/reminders/notificationPlan';
 import { isSnoozeAheadOfClock } from '../../domain/reminders/reminderTime';
 import { reconcileWithClock } from '../../domain/schedules/clockChange';
 import { findTrackedSlot } from '../../domain/schedules/slotStatus';
 import { applyTimeZoneChange } from '../../domain/schedules/timeZoneChange';
+import { getStockContext } from '../../domain/supplies/stock';
+import { listSupplyUpdates, listVialUpdates } from '../../domain/supplies/stockNotifications';
 import type { NotificationRequest } from '../../types/notification';
 import type { AppState, RecordChanges } from '../appState';
 import { isCollectionBlocked } from '../persistence/storageProblems';
@@ -57,12 +58,14 @@ export function computeTimeZoneChanges(state: AppState): RecordChanges {
   };
 }
 
-export const computeLowWarningChanges = (state: AppState): RecordChanges => ({
-  vials: listLowWarningUpdates(state.vials, selectSlotContext(state)).reduce(
-    upsertById,
-    state.vials,
-  ),
-});
+export function computeStockChanges(state: AppState): RecordChanges {
+  const { vials, supplies } = state;
+  const context = getStockContext(state);
+  return {
+    vials: listVialUpdates(vials, context).reduce(upsertById, vials),
+    supplies: listSupplyUpdates(supplies, context).reduce(upsertById, supplies),
+  };
+}
 
 export function computeNotificationIdChanges(
   state: AppState,

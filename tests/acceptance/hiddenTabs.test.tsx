@@ -26,5 +26,5 @@ test('Vials shows an expiry that passed while it was hidden', async () => {
 
   openVials();
 
-  expect(screen.getByText('Expired')).toBeOnTheScreen();
+  expect(screen.getByText('Your vial has expired')).toBeOnTheScreen();
 });

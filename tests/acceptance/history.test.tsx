@@ -142,7 +142,7 @@ describe('deleting an entry', () => {
 
   test('can be undone, even where its vial stays empty', async () => {
     await renderHistory({
-      vials: [buildVial({ compoundId: 'peptide', correctionAmount: -10 })],
+      vials: [buildVial({ compoundId: 'peptide', stockReading: buildReading(0) })],
       logs: [{ ...PEPTIDE_LOG, vialId: 'vial-1' }],
     });
     await deletePeptideEntry();

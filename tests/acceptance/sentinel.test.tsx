@@ -44,6 +44,14 @@ async function addLowVial(): Promise<void> {
   await pressSave();
 }
 
+/** Twenty weekly injections put the reorder warning in the future. */
+async function addSupply(): Promise<void> {
+  await pressButton(/^Add supply/);
+  fillField('Name', `${SENTINEL_TEXT} supply`);
+  fillField('How many you have', '20');
+  await pressSave();
+}
+
 async function addOwnSite(): Promise<void> {
   await openTab('Sites');
   await pressButton(/^Add your own site/);
@@ -118,6 +126,7 @@ async function walkEveryFlow() {
   await setUpPeptide();
   await app.relaunch();
   await addLowVial();
+  await addSupply();
   await addOwnSite();
   await subscribeAndSetUpHormone(app);
   await logInjection(PEPTIDE_NAME, SENTINEL_TEXT);

@@ -1,12 +1,14 @@
 import { expect, test } from '@playwright/test';
 
 import { openApp } from './helpers/openApp';
+import { tapButton, tapTab } from './helpers/steps';
 
 test('scrolling continues past the first page of finished vials', async ({ page }) => {
   await openApp(page, { scenario: 'large' });
-  await page.getByRole('tab', { name: 'Vials' }).tap();
+  await tapTab(page, 'Vials');
+  await tapButton(page, 'Finished vials');
   await page
-    .getByRole('button', { name: /, Opened / })
+    .getByRole('button', { name: /, Empty, / })
     .first()
     .hover();
 

@@ -17,7 +17,7 @@ const ROUTINES = tab(/^Routines$/);
 const SITES = tab(/^Sites$/);
 const VIALS = tab(/^Vials$/);
 const ROUTINE_CARD = button(/^Testosterone cypionate/);
-const VIAL_IN_USE_CARD = button(/Lasts through/);
+const VIAL_IN_USE_CARD = button(/ml left, 200 mg\/ml/);
 
 const createPath = (
   screenName: string,
@@ -49,6 +49,11 @@ export const SCREEN_PATHS: ScreenPath[] = [
     [VIALS, VIAL_IN_USE_CARD, button(/^Correct what’s left$/)],
     /^Volume left$/,
   ),
+  createPath('FinishedVials', [VIALS, button(/^Finished vials/)], /^Empty$/),
+  createPath('RefillForm', [VIALS, button(/^Add refill/)], /^In each vial$/),
+  createPath('SupplyForm', [VIALS, button(/^Add supply/)], /^Used for each injection$/),
+  createPath('SupplyCorrection', [button(/^Alcohol wipes/)], /^How many you have$/, 'supplies'),
+  createPath('ReorderWarning', [VIALS, button(/^Reorder warning/)], /^Days before you run out$/),
   createPath('Settings', [SETTINGS], /^Free plan$/),
   createPath('Reminders', [SETTINGS, button(/^Notifications/)], /^Remind again/),
   createPath('Export', [SETTINGS, button(/^Export log/)], /^CSV spreadsheet$/),

@@ -6,6 +6,7 @@ import type { ExportRecords } from '../../domain/export/logExport';
 import { hasOwnUnit } from '../../domain/logs/amountUnit';
 import { getSlotDate } from '../../domain/schedules/slots';
 import type { FractionListener } from '../../domain/records/mapInChunks';
+import { isOpened } from '../../domain/supplies/vials';
 import type { InjectionLog } from '../../types/injectionLog';
 import { createNameLookups } from './exportNames';
 import type { Formatter } from '../format/formatter';
@@ -25,7 +26,7 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
   const routeNames = { IM: t('format.route.IM'), SC: t('format.route.SC') };
   const unknownName = t('export.unknownRecord');
 
-  const vialsById = new Map(records.vials.map((vial) => [vial.id, vial]));
+  const vialsById = new Map(records.vials.filter(isOpened).map((vial) => [vial.id, vial]));
   const getVialName = memoize((vialId: string) => {
     const vial = vialsById.get(vialId);
     if (!vial) return unknownName;
@@ -63,6 +64,7 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
     note: (log) => log.note,
     createdAt: (log) => toOffsetTimestamp(log.createdAt, timeZone),
     updatedAt: (log) => toOffsetTimestamp(log.updatedAt, timeZone),
+    deadSpaceMl: (log) => log.deadSpaceMl || null,
   } satisfies Record<Exclude<keyof InjectionLog, 'id'>, (log: InjectionLog) => CsvCell>;
 }
 

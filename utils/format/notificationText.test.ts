@@ -3,7 +3,7 @@ import { buildFormatter } from '../../tests/helpers/buildFormatter';
 import { toInstantMs } from '../../tests/helpers/slotFixtures';
 import { composeRequest, composeTestRequest, getNotificationLabels } from './notificationText';
 
-const KINDS = ['reminder', 'followUp', 'vialLow', 'vialExpiry', 'renewal'];
+const KINDS = ['reminder', 'followUp', 'vialLow', 'vialExpiry', 'reorder', 'renewal'];
 const englishFormatter = buildFormatter();
 
 /** The slot is due at 08:00 and the notification fires at 09:00. */
@@ -19,7 +19,9 @@ const composeKind = (kind, namedCompounds = [], formatter = englishFormatter) =>
         key: '2027-01-04#0',
         dueAtMs: toInstantMs('01-04 08:00'),
       },
-      vialStatus: { vial: buildVial({ expiresAt: '2027-01-07' }) },
+      vialStatus: { vial: buildVial(), useByDate: '2027-01-07' },
+      sealedCount: 0,
+      compoundId: 'compound-1',
     },
     namedCompounds,
     formatter,
@@ -68,6 +70,7 @@ test.each([
   ['reminder', 'Planned for 08:00'],
   ['followUp', 'Planned for 08:00 and not logged yet'],
   ['vialLow', 'This vial is running low.'],
+  ['reorder', 'It’s time to reorder.'],
   ['vialExpiry', expect.stringMatching(/^This vial expires on Thu,? 7 Jan\.$/)],
 ])('with names shown, a %s names the compound', (kind, body) => {
   expect(composeKind(kind, [buildPeptide()])).toMatchObject({ title: 'BPC-157', body });

@@ -42,18 +42,31 @@ export function composeRequest(
     }
     case 'vialLow':
     case 'vialExpiry': {
-      const { vial } = notification.vialStatus;
+      const { kind, vialStatus, sealedCount } = notification;
+      const { vial, useByDate } = vialStatus;
       const name = findName(vial.compoundId);
       const detail =
-        notification.kind === 'vialExpiry' && vial.expiresAt
-          ? t('notification.vialExpiry', { date: formatDate(vial.expiresAt, 'short') })
+        kind === 'vialExpiry' && useByDate
+          ? t('notification.vialExpiry', { date: formatDate(useByDate, 'short') })
           : t('notification.vialLow');
+      const sealedText =
+        sealedCount > 0 ? ` ${t('notification.sealed', { count: sealedCount })}` : '';
       return {
         id,
         fireAtMs,
         title: name ?? t('notification.warningTitle'),
-        body: name ? detail : t('notification.warning'),
+        body: name ? detail + sealedText : t('notification.warning'),
         target: { type: 'vial', vialId: vial.id },
+      };
+    }
+    case 'reorder': {
+      const name = notification.compoundId && findName(notification.compoundId);
+      return {
+        id,
+        fireAtMs,
+        title: name ?? t('notification.warningTitle'),
+        body: t(name ? 'notification.reorder' : 'notification.warning'),
+        target: { type: 'supplies' },
       };
     }
     case 'renewal':

@@ -7,5 +7,6 @@ export function formatFieldError(
   { t, decimalSeparator }: Formatter,
 ): string | undefined {
   if (result.ok) return undefined;
-  return t(`validation.${result.errorCode}`, { decimalSeparator, maxLength: result.maxLength });
+  const { errorCode, maxLength, maxValue } = result;
+  return t(`validation.${errorCode}`, { decimalSeparator, maxLength, maxValue });
 }

@@ -14,6 +14,7 @@ export const loadGerman = once(() => ({
   settings: require('./settings.json'),
   sites: require('./sites.json'),
   storage: require('./storage.json'),
+  supplies: require('./supplies.json'),
   today: require('./today.json'),
   ui: require('./ui.json'),
   validation: require('./validation.json'),

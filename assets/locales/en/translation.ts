@@ -11,6 +11,7 @@ import routines from './routines.json';
 import settings from './settings.json';
 import sites from './sites.json';
 import storage from './storage.json';
+import supplies from './supplies.json';
 import today from './today.json';
 import ui from './ui.json';
 import validation from './validation.json';
@@ -31,6 +32,7 @@ export const en = {
   settings,
   sites,
   storage,
+  supplies,
   today,
   ui,
   validation,

@@ -1,6 +1,8 @@
 import { addNotificationIds } from './format2/addNotificationIds';
 import { addRotations } from './format2/addRotations';
 import { addRoutineColors } from './format2/addRoutineColors';
+import { addSupplyFields } from './format2/addSupplyFields';
+import { measureVials } from './format2/measureVials';
 import { addUpdateTimes } from './format2/addUpdateTimes';
 import { convertSchedules } from './format2/convertSchedules';
 import type { MigrationContext, MigrationStep, RawCollections } from './migrationStep';
@@ -15,6 +17,8 @@ const MIGRATIONS: MigrationStep[][] = [
     addRotations,
     addRoutineColors,
     convertSchedules,
+    measureVials,
+    addSupplyFields,
     // Last, so that it also dates the records that other steps create.
     addUpdateTimes,
   ],

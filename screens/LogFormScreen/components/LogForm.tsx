@@ -14,7 +14,7 @@ import type { InjectionLog } from '../../../types/injectionLog';
 import { type LogFormProps, useLogForm } from '../useLogForm';
 import { AlreadyLoggedBanner } from './AlreadyLoggedBanner';
 import { CompoundHeader } from './CompoundHeader';
-import { ConcentrationBanner } from './ConcentrationBanner';
+import { ConcentrationRow } from './ConcentrationRow';
 import { CountsForRow } from './CountsForRow';
 import { HormoneFields } from './HormoneFields';
 import { NoteRow } from './NoteRow';
@@ -22,6 +22,7 @@ import { PeptideFields } from './PeptideFields';
 import { SaveFooter } from './SaveFooter';
 import { SiteCard } from './SiteCard';
 import { VialBanners } from './VialBanners';
+import { VialChangeBanner } from './VialChangeBanner';
 import { VialRow } from './VialRow';
 import { WhenRow } from './WhenRow';
 
@@ -73,8 +74,9 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
     >
       <AlreadyLoggedBanner selection={slotSelection} />
       {isNewLog && (
-        <ConcentrationBanner
-          compound={compound}
+        <VialChangeBanner
+          compoundId={compound.id}
+          selection={vialSelection}
           concentrationMgPerMl={form.amountRules.concentrationMgPerMl}
         />
       )}
@@ -99,7 +101,8 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
         compoundId={compound.id}
         selection={vialSelection}
         logDate={form.logDate}
-        volumeMl={form.volumeMl}
+        drawnMl={form.volumeMl === null ? null : form.volumeMl + form.amountRules.deadSpaceMl}
+        onChange={updateDraft}
       />
       <SiteCard
         siteId={draft.siteId}
@@ -119,6 +122,15 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
           <CountsForRow selection={slotSelection} onChange={updateDraft} />
         )}
         <VialRow compoundId={compound.id} selection={vialSelection} onChange={updateDraft} />
+        {form.amountRules.isHormone && (
+          <ConcentrationRow
+            concentrationMgPerMl={form.amountRules.concentrationMgPerMl}
+            typedText={draft.concentrationText}
+            vial={vialSelection.statusWithoutLog?.vial}
+            error={errors.concentration}
+            onChange={updateDraft}
+          />
+        )}
         <NoteRow note={draft.note} error={errors.note} onChange={updateDraft} />
       </RowGroup>
     </StackScreen>

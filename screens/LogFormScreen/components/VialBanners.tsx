@@ -1,51 +1,91 @@
 import { Banner } from '../../../components/feedback/Banner';
-import { listLinkWarnings } from '../../../domain/logs/logVial';
+import { hasEnoughLeft } from '../../../domain/logs/logVial';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useToday } from '../../../hooks/useToday';
 import type { LocalDate } from '../../../types/fields';
-import { useAddVial } from '../useAddVial';
+import { joinDetails } from '../../../utils/format/joinDetails';
+import {
+  formatMissingVial,
+  formatVialConcentration,
+  formatVialLabel,
+} from '../../../utils/format/vialText';
+import type { UpdateLogDraft } from '../useLogDraft';
+import { useVialChoice } from '../useVialChoice';
 import type { VialSelection } from '../useVialSelection';
 
 type VialBannersProps = {
   compoundId: string;
   selection: VialSelection;
   logDate: LocalDate;
-  volumeMl: number | null;
+  /** The volume and the dead space. Null until there is an amount. */
+  drawnMl: number | null;
+  onChange: UpdateLogDraft;
 };
 
-export function VialBanners({ compoundId, selection, logDate, volumeMl }: VialBannersProps) {
-  const { replacementReason, statusWithoutLog } = selection;
-  const { t, formatNumber, formatNearbyDate } = useFormatter();
-  const today = useToday();
-  const addVial = useAddVial(compoundId);
+/** Says when the vial is expired or too low for the log, and offers the next one. */
+export function VialBanners(props: VialBannersProps) {
+  const { compoundId, selection, logDate, drawnMl, onChange } = props;
+  const { statusWithoutLog: status, spareVial, sealedVials, vialToReplace } = selection;
+  const { today } = selection.context;
+  const formatter = useFormatter();
+  const { t, formatNumber, formatNearbyDate, formatVialRemainder } = formatter;
+  const { chooseVial, openSealedVial, addVial } = useVialChoice(compoundId, onChange);
 
-  if (replacementReason) {
+  const [sealedVial] = sealedVials;
+  const sealedOffer = sealedVial && {
+    text: joinDetails([
+      t('supplies.sealedCount', { count: sealedVials.length }),
+      formatVialLabel(sealedVial, today, formatter),
+    ]),
+    actionLabel: t('supplies.openNext'),
+    onPress: () => openSealedVial(sealedVial),
+  };
+
+  if (vialToReplace) {
     return (
       <Banner
-        title={t(`logForm.vial.${replacementReason}Title`)}
+        title={formatMissingVial(vialToReplace, formatter)}
         text={t('logForm.vial.noUsableVial')}
         actionLabel={t('logForm.vial.add')}
         onPress={addVial}
+        {...sealedOffer}
       />
     );
   }
-  if (!statusWithoutLog) return null;
+  if (!status) {
+    return selection.isPreselected && sealedOffer ? (
+      <Banner tone="info" title={t('vials.noneOpen')} {...sealedOffer} />
+    ) : null;
+  }
 
-  return listLinkWarnings(statusWithoutLog, { date: logDate, volumeMl }).map((warning) =>
-    warning.type === 'expired' ? (
-      <Banner
-        key={warning.type}
-        title={t('logForm.vial.expiredOn', {
-          date: formatNearbyDate(warning.expiresAt, today, 'dayMonth'),
-        })}
-        text={t('logForm.vial.checkLabel')}
-      />
-    ) : (
-      <Banner
-        key={warning.type}
-        title={t('logForm.vial.exceedsRemainder', { volume: formatNumber(warning.remainingMl, 2) })}
-        text={t('logForm.vial.countsAsEmpty')}
-      />
-    ),
+  const spareOffer = spareVial && {
+    text: t('logForm.vial.spare', {
+      details: joinDetails([
+        formatVialRemainder(spareVial),
+        formatVialConcentration(spareVial.vial, formatter),
+      ]),
+    }),
+    actionLabel: t('logForm.vial.useSpare'),
+    onPress: () => chooseVial(spareVial.vial.id),
+  };
+  const { useByDate, remainingAmount } = status;
+  const shortageKey = drawnMl === null ? 'belowLastDose' : 'exceedsRemainder';
+  return (
+    <>
+      {useByDate !== null && useByDate < logDate && (
+        <Banner
+          title={t('logForm.vial.expiredOn', {
+            date: formatNearbyDate(useByDate, today, 'dayMonth'),
+          })}
+          text={t('logForm.vial.checkLabel')}
+        />
+      )}
+      {!hasEnoughLeft(status, { takenAtMs: selection.takenAtMs, drawnMl }) && (
+        <Banner
+          title={t(`logForm.vial.${shortageKey}`, { volume: formatNumber(remainingAmount, 2) })}
+          text={t('logForm.vial.countsAsEmpty')}
+          {...(spareOffer ?? sealedOffer)}
+        />
+      )}
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import PackageOpen from 'lucide-react-native/icons/package-open';
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
@@ -11,19 +12,23 @@ import { Sheet, SHEET_ROWS_STYLE } from '../../../components/overlays/Sheet';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../utils/format/joinDetails';
-import { formatOwnConcentration, formatVialDates } from '../../../utils/format/vialText';
-import { useAddVial } from '../useAddVial';
+import { formatVialConcentration, formatVialDates } from '../../../utils/format/vialText';
 import type { UpdateLogDraft } from '../useLogDraft';
+import { useVialChoice } from '../useVialChoice';
 import type { VialSelection } from '../useVialSelection';
 
 type VialRowProps = { compoundId: string; selection: VialSelection; onChange: UpdateLogDraft };
 
 export const VialRow = memo(function VialRow({ compoundId, selection, onChange }: VialRowProps) {
-  const { vialId, linkableVials } = selection;
+  const {
+    vialId,
+    linkableVials,
+    sealedVials: [sealedVial],
+  } = selection;
   const formatter = useFormatter();
   const { t, formatVialRemainder } = formatter;
   const today = useToday();
-  const addVial = useAddVial(compoundId);
+  const choice = useVialChoice(compoundId, onChange);
   const [isPicking, setIsPicking] = useState(false);
 
   function formatValue(): string {
@@ -34,7 +39,7 @@ export const VialRow = memo(function VialRow({ compoundId, selection, onChange }
 
   function chooseVial(chosenVialId: string | null) {
     setIsPicking(false);
-    onChange({ chosenVialId });
+    choice.chooseVial(chosenVialId);
   }
 
   return (
@@ -55,7 +60,11 @@ export const VialRow = memo(function VialRow({ compoundId, selection, onChange }
                   key={status.vial.id}
                   label={formatVialRemainder(status)}
                   value={status.state === 'active' ? undefined : t(`vials.state.${status.state}`)}
-                  caption={joinDetails([formatOwnConcentration(status, formatter), opened, expiry])}
+                  caption={joinDetails([
+                    formatVialConcentration(status.vial, formatter),
+                    opened,
+                    expiry,
+                  ])}
                   isSelected={status.vial.id === vialId}
                   onPress={() => chooseVial(status.vial.id)}
                 />
@@ -68,13 +77,24 @@ export const VialRow = memo(function VialRow({ compoundId, selection, onChange }
             />
           </RowGroup>
         </View>
+        {sealedVial && (
+          <Button
+            label={t('supplies.openNext')}
+            icon={PackageOpen}
+            variant="tinted"
+            onPress={() => {
+              setIsPicking(false);
+              choice.openSealedVial(sealedVial);
+            }}
+          />
+        )}
         <Button
           label={t('logForm.vial.add')}
           icon={Plus}
           variant="tinted"
           onPress={() => {
             setIsPicking(false);
-            addVial();
+            choice.addVial();
           }}
         />
       </Sheet>

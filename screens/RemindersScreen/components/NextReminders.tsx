@@ -38,6 +38,7 @@ export function NextReminders() {
   const reminders = listNextReminders(pendingRequests, nowMs);
 
   function formatTarget(target: NotificationTarget): string {
+    if (target.type === 'supplies') return t('reminders.next.supplyNotice');
     if (target.type !== 'slot') return t('reminders.next.vialNotice');
     const schedule = findById(schedules, target.scheduleId);
     return formatCompoundName(schedule && findById(compounds, schedule.compoundId));

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { FREE_SCHEDULE_LIMIT, FREE_VIAL_LIMIT } from '../../../constants/limits';
 import { countActiveSchedules } from '../../../domain/subscription/limits';
-import { listUsableVials } from '../../../domain/supplies/vials';
+import { isUsable } from '../../../domain/supplies/vials';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
+import { selectVialStatuses } from '../../../store/stockSelectors';
 import { PlanCard } from './PlanCard';
 
 export function FreePlanCard() {
@@ -13,9 +14,7 @@ export function FreePlanCard() {
   const navigation = useNavigation();
   const today = useToday();
   const scheduleCount = useAppState(({ schedules }) => countActiveSchedules(schedules, today));
-  const vialCount = useAppState(
-    ({ vials, logIndex }) => listUsableVials(vials, logIndex, today).length,
-  );
+  const vialCount = useAppState((state) => selectVialStatuses(state).filter(isUsable).length);
   // A lapse or a restored backup can leave more than the limit, where "3 of 1" would read wrong.
   const isOverLimit = scheduleCount > FREE_SCHEDULE_LIMIT || vialCount > FREE_VIAL_LIMIT;
 

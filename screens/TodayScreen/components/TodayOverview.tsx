@@ -20,8 +20,7 @@ import { HeroCard } from './HeroCard';
 import { NoPlanState } from './NoPlanState';
 import { NoticeBanner } from './NoticeBanner';
 import { QuestionCard } from './QuestionCard';
-import { VialReplacements } from './VialReplacements';
-import { VialWarnings } from './VialWarnings';
+import { StockWarnings } from './StockWarnings';
 
 /** Only the first notice precedes the hero card, so that several cannot push it off the screen. */
 export function TodayOverview() {
@@ -83,8 +82,7 @@ export function TodayOverview() {
         </Section>
       ))}
       <Section label={t('today.section.asNeeded')}>{plan.asNeededItems.map(renderCard)}</Section>
-      <VialWarnings />
-      <VialReplacements />
+      <StockWarnings />
       <Section label={t('today.section.soFar')}>
         {loggedOrSkippedEntries.map((entry) => (
           <TimelineRow key={entry.id} entry={entry} />

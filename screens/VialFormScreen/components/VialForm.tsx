@@ -1,67 +1,52 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useTranslation } from 'react-i18next';
+import Syringe from 'lucide-react-native/icons/syringe';
 
-import { Button } from '../../../components/controls/Button';
-import { DateRow } from '../../../components/rows/DateRow';
-import { FieldError } from '../../../components/fields/FieldError';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { SectionLabel } from '../../../components/layout/SectionLabel';
-import { SegmentedControl } from '../../../components/controls/SegmentedControl';
-import { StackScreen } from '../../../components/layout/StackScreen';
+import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
+import { FormScreen } from '../../../components/layout/FormScreen';
+import { SectionLabel } from '../../../components/layout/SectionLabel';
+import { DateRow } from '../../../components/rows/DateRow';
+import { Row } from '../../../components/rows/Row';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { LabelFields } from '../../../components/vial/LabelFields';
+import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { useVialForm, type VialFormOptions } from '../useVialForm';
-import { VialCompoundFields } from './VialCompoundFields';
 
 export function VialForm(options: VialFormOptions) {
-  const { t } = useTranslation();
+  const { t, formatCompoundName } = useFormatter();
   const today = useToday();
-  const { scrollRef, totalRef, lowThresholdRef, ...form } = useVialForm(options);
-  const { draft, compound, hasLogs, errors, updateDraft } = form;
-  const isMl = draft.unit === 'ml';
+  const form = useVialForm(options);
+  const { draft, compound, compoundOptions, hasLogs, updateDraft, getFieldProps } = form;
+  const isCompoundFixed = hasLogs || options.returnsToLogForm || compoundOptions.length === 1;
 
   return (
-    <StackScreen
+    <FormScreen
       title={t(options.editedVial ? 'vials.actions.edit' : 'vials.add')}
-      leadingButton="close"
-      scrollRef={scrollRef}
-      footer={
-        <>
-          <FieldError message={errors.save} />
-          <Button label={t('ui.save')} isBusy={form.isBusy} onPress={form.handleSave} />
-        </>
-      }
+      form={form}
+      onSave={form.handleSave}
     >
-      <VialCompoundFields
-        vialId={form.vialId}
-        compound={compound}
-        options={form.compoundOptions}
-        isFixed={hasLogs || options.returnsToLogForm}
-        fixedCaption={hasLogs ? t('vials.form.fixedFields') : undefined}
-        onChange={form.changeCompound}
-      />
-      <SectionLabel label={t('vials.form.contents')} />
-      {compound.kind === 'oil' && !hasLogs && (
-        <SegmentedControl
-          accessibilityLabel={t('vials.form.unit')}
-          options={[
-            { value: 'ml', label: t('vials.form.unitMl') },
-            { value: 'doses', label: t('vials.form.unitDoses') },
-          ]}
-          value={draft.unit}
-          onChange={(unit) => updateDraft({ unit })}
+      {isCompoundFixed ? (
+        <RowGroup>
+          <Row
+            icon={Syringe}
+            label={formatCompoundName(compound)}
+            caption={hasLogs ? t('vials.form.fixedFields') : undefined}
+          />
+        </RowGroup>
+      ) : (
+        <SelectField
+          label={t('vials.form.compound')}
+          options={compoundOptions.map((option) => ({
+            value: option.id,
+            label: formatCompoundName(option),
+          }))}
+          value={compound.id}
+          onChange={form.changeCompound}
         />
       )}
-      <TextField
-        ref={totalRef}
-        label={t(isMl ? 'vials.form.totalMl' : 'vials.form.totalDoses')}
-        value={draft.totalText}
-        onChangeText={(totalText) => updateDraft({ totalText })}
-        suffix={isMl ? 'ml' : undefined}
-        inputMode={isMl ? 'decimal' : 'numeric'}
-        isLarge
-        error={errors.total}
-      />
+      <SectionLabel label={t('vials.form.contents')} />
+      <LabelFields form={form} isUnitFixed={hasLogs} />
       <SectionLabel label={t('vials.form.datesAndWarnings')} />
       <RowGroup>
         <DateRow
@@ -77,18 +62,27 @@ export function VialForm(options: VialFormOptions) {
           minimumDate={draft.openedAt}
           onChange={(expiresAt) => updateDraft({ expiresAt })}
           onClear={() => updateDraft({ expiresAt: null })}
-          error={errors.expiry}
+          error={getFieldProps('expiry').error}
         />
       </RowGroup>
       <TextField
-        ref={lowThresholdRef}
+        label={t('vials.form.useWithin')}
+        value={draft.useWithinText}
+        onChangeText={(useWithinText) => updateDraft({ useWithinText })}
+        hint={t('vials.form.useWithinHint')}
+        inputMode="numeric"
+        {...getFieldProps('useWithin')}
+      />
+      <TextField
         label={t('vials.form.lowThreshold')}
         value={draft.lowThresholdText}
         onChangeText={(lowThresholdText) => updateDraft({ lowThresholdText })}
-        hint={t(isMl ? 'vials.form.lowThresholdHintMl' : 'vials.form.lowThresholdHint')}
+        hint={t(
+          draft.unit === 'ml' ? 'vials.form.lowThresholdHintMl' : 'vials.form.lowThresholdHint',
+        )}
         inputMode="numeric"
-        error={errors.lowThreshold}
+        {...getFieldProps('lowThreshold')}
       />
-    </StackScreen>
+    </FormScreen>
   );
 }

@@ -8,6 +8,7 @@ import { REMINDERS_VIEWS } from './reminders';
 import { ROUTINE_VIEWS } from './routines';
 import { SETTINGS_VIEWS } from './settings';
 import { SITES_VIEWS } from './sites';
+import { SUPPLY_VIEWS } from './supplies';
 import { TODAY_VIEWS } from './today';
 import { VIAL_VIEWS } from './vials';
 
@@ -19,6 +20,7 @@ export const ALL_VIEWS = [
   ...SITES_VIEWS,
   ...ROUTINE_VIEWS,
   ...VIAL_VIEWS,
+  ...SUPPLY_VIEWS,
   ...CONCENTRATION_VIEWS,
   ...SETTINGS_VIEWS,
   ...REMINDERS_VIEWS,

@@ -2,42 +2,58 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { tapButton, tapExactButton, tapTab, waitForText } from '../helpers/steps';
-import { chooseRoutineAction } from './routines';
+import { openSealedVials } from './supplies';
 import { chooseVialAction } from './vials';
 import type { View } from './view';
 
-async function changeConcentration(page: Page, t: TFunction) {
-  await chooseRoutineAction(page, t, t('routines.sheet.editDetails'));
-  await page.getByRole('textbox', { name: t('routines.compound.concentration') }).fill('250');
-  await tapExactButton(page, t('ui.save'));
-  await waitForText(page, t('routines.compound.vialDialog.title'));
+/** The sealed vials of the scenario `supplies` have another concentration. */
+async function openNextVial(page: Page, t: TFunction) {
+  await openSealedVials(page, t);
+  await tapExactButton(page, t('supplies.openNext'));
+  await waitForText(page, t('vials.actions.opened'));
+  await tapTab(page, t('ui.tabs.today'));
 }
 
-async function keepVialConcentration(page: Page, t: TFunction) {
-  await changeConcentration(page, t);
-  await tapButton(page, t('routines.compound.vialDialog.keep', { previous: '200' }));
+async function openLogForm(page: Page, t: TFunction) {
+  await tapExactButton(page, t('today.addEntry'));
+  await page.getByRole('textbox', { name: t('logForm.amount') }).fill('100');
 }
 
 export const CONCENTRATION_VIEWS: View[] = [
-  { name: 'concentration-vial-dialog', scenario: 'hormone', open: changeConcentration },
   {
-    name: 'concentration-log-form',
+    name: 'concentration-entries-dialog',
     scenario: 'hormone',
     async open(page, t) {
-      await keepVialConcentration(page, t);
-      await tapTab(page, t('ui.tabs.today'));
-      await tapExactButton(page, t('today.addEntry'));
-      await waitForText(page, t('logForm.vial.earlierStrengthText'));
+      await chooseVialAction(page, t, t('vials.actions.edit'));
+      await page.getByRole('textbox', { name: t('vials.form.concentration') }).fill('250');
+      await tapExactButton(page, t('ui.save'));
+      await waitForText(page, t('vials.form.correctEntries.title'));
     },
   },
   {
-    name: 'concentration-reset-dialog',
+    name: 'concentration-on-today',
+    scenario: 'supplies,pro,notificationsGranted',
+    async open(page, t) {
+      await openNextVial(page, t);
+      await page.getByRole('button', { name: '250 mg/ml' }).first().scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'concentration-log-form',
+    scenario: 'supplies,pro',
+    async open(page, t) {
+      await openNextVial(page, t);
+      await openLogForm(page, t);
+      await waitForText(page, t('logForm.vial.otherStrength'));
+    },
+  },
+  {
+    name: 'concentration-of-entry',
     scenario: 'hormone',
     async open(page, t) {
-      await keepVialConcentration(page, t);
-      await chooseVialAction(page, t, t('vials.actions.edit'));
-      await tapButton(page, t('vials.form.checkLabel'));
-      await waitForText(page, t('vials.form.resetConcentration.message'));
+      await openLogForm(page, t);
+      await tapButton(page, t('vials.form.concentration'));
+      await page.getByRole('textbox', { name: t('vials.form.concentration') }).fill('100');
     },
   },
 ];

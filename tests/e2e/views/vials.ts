@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import { tapExactButton, tapTab } from '../helpers/steps';
 import type { View } from './view';
 
-const openVials = (page: Page, t: TFunction) => tapTab(page, t('ui.tabs.vials'));
+export const openVials = (page: Page, t: TFunction) => tapTab(page, t('ui.tabs.vials'));
 
 async function openSheet(page: Page, t: TFunction) {
   await openVials(page, t);

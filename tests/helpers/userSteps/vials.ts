@@ -12,3 +12,8 @@ export async function chooseVialAction(cardName: RegExp, action: string): Promis
   await pressButton(cardName);
   await pressButton(action);
 }
+
+export async function openFinishedVials(): Promise<void> {
+  openVials();
+  await pressButton(/^Finished vials/);
+}

@@ -4,26 +4,30 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppState } from '../../hooks/useAppStore';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import type { LimitedRoute } from '../../navigation/routes';
+import type { RootStackParamList } from '../../navigation/routes';
 
 /**
- * Replaces the Paywall with `nextRoute` once Pro is active, also after a pending purchase. It waits
- * for the unlock, because a form can open the keyboard.
+ * Once Pro is active, also after a pending purchase, replaces the Paywall with `nextRoute` or closes
+ * it. It waits for the unlock, because a form can open the keyboard.
  */
-export function useNextRoute(nextRoute: LimitedRoute | undefined): void {
+export function useContinuation({
+  nextRoute,
+  closesOnPurchase,
+}: RootStackParamList['Paywall']): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const isFocused = useIsFocused();
   const canContinue = useAppState((state) => state.settings.isPro && !state.isLocked);
 
-  const openNextRoute = useEffectEvent(() => {
-    if (!nextRoute) return;
+  const leavePaywall = useEffectEvent(() => {
+    if (!nextRoute && !closesOnPurchase) return;
     showSnackbar({ message: t('paywall.activated') });
-    navigation.dispatch(StackActions.replace(nextRoute.name, nextRoute.params));
+    if (nextRoute) navigation.dispatch(StackActions.replace(nextRoute.name, nextRoute.params));
+    else navigation.goBack();
   });
 
   useEffect(() => {
-    if (canContinue && isFocused) openNextRoute();
+    if (canContinue && isFocused) leavePaywall();
   }, [canContinue, isFocused]);
 }

@@ -2,20 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Droplet from 'lucide-react-native/icons/droplet';
+import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import compact from 'lodash/compact';
 
-import { ActionSheet, type SheetAction } from '../../../components/overlays/ActionSheet';
-import type { VialStatus } from '../../../domain/supplies/vials';
-import { useAppState } from '../../../hooks/useAppStore';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { useToday } from '../../../hooks/useToday';
-import { findById } from '../../../store/recordLists';
-import { joinDetails } from '../../../utils/format/joinDetails';
-import { formatVialDates } from '../../../utils/format/vialText';
-import { useVialCommands } from '../useVialCommands';
+import { ActionSheet, type SheetAction } from '../overlays/ActionSheet';
+import { isUsable, type VialStatus } from '../../domain/supplies/vials';
+import { useAppState } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
+import { findById } from '../../store/recordLists';
+import { joinDetails } from '../../utils/format/joinDetails';
+import { formatVialConcentration, formatVialDates } from '../../utils/format/vialText';
+import { useVialCommands } from '../../hooks/useVialCommands';
 
 type VialActionSheetProps = { status: VialStatus; onClose(): void };
 
@@ -26,7 +27,7 @@ export function VialActionSheet({ status, onClose }: VialActionSheetProps) {
   const today = useToday();
   const navigation = useNavigation();
   const compound = useAppState((state) => findById(state.compounds, vial.compoundId));
-  const { archiveVial, unarchiveVial, deleteVial } = useVialCommands();
+  const { resealVial, archiveVial, unarchiveVial, deleteVial } = useVialCommands();
   const isArchived = vial.archivedAt !== null;
 
   const actions = compact<SheetAction>([
@@ -40,17 +41,24 @@ export function VialActionSheet({ status, onClose }: VialActionSheetProps) {
       icon: Droplet,
       onPress: () => navigation.navigate('VialCorrection', { vialId: vial.id }),
     },
+    isUsable(status) &&
+      !lastUsedAt &&
+      !vial.stockReading && {
+        label: t('vials.actions.reseal'),
+        icon: Package,
+        onPress: () => resealVial(vial),
+      },
     !isArchived && {
       label: t('vials.actions.archive'),
       icon: Archive,
       tone: 'warning',
-      onPress: () => void archiveVial(vial),
+      onPress: () => archiveVial(vial),
     },
     isArchived &&
       !compound?.archivedAt && {
         label: t('vials.actions.unarchive'),
         icon: ArchiveRestore,
-        onPress: () => void unarchiveVial(vial),
+        onPress: () => unarchiveVial(vial),
       },
     // Deleting a vial that has logs only archives it.
     !(isArchived && lastUsedAt) && {
@@ -66,9 +74,11 @@ export function VialActionSheet({ status, onClose }: VialActionSheetProps) {
       isOpen
       onClose={onClose}
       icon={PillBottle}
+      iconTone={compound?.color}
       title={formatCompoundName(compound)}
       subtitle={joinDetails([
         formatVialRemainder(status),
+        formatVialConcentration(vial, formatter),
         formatVialDates(status, today, formatter).opened,
       ])}
       actions={actions}

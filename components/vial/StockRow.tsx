@@ -1,0 +1,76 @@
+import compact from 'lodash/compact';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SIZES, SPACING } from '../../theme/metrics';
+import { AppText } from '../content/AppText';
+import { Touchable } from '../controls/Touchable';
+
+/** `trailing` goes below the text where it would leave less than this. */
+const MIN_TEXT_WIDTH = 120;
+
+type StockRowProps = {
+  title: string;
+  caption?: string | null;
+  isCaptionWarning?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** What `trailing` says, for screen readers. */
+  spokenValue?: string;
+  /** Makes the whole row one button, which must then hold no other control. */
+  onPress?(): void;
+};
+
+/** A routine's sealed vials or a counted supply, with how long they last. */
+export function StockRow(props: StockRowProps) {
+  const { title, caption, isCaptionWarning, leading, trailing, spokenValue, onPress } = props;
+  const { fontScale } = useWindowDimensions();
+  const content = (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.content}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText weight="semibold">{title}</AppText>
+          {caption ? (
+            <AppText
+              variant="caption"
+              weight={isCaptionWarning ? 'semibold' : 'regular'}
+              color={isCaptionWarning ? 'warning' : 'textSecondary'}
+            >
+              {caption}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+    </View>
+  );
+  if (!onPress) return content;
+  return (
+    <Touchable
+      aria-label={compact([title, spokenValue, caption]).join(', ')}
+      onPress={() => onPress()}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,53 @@
+import { measureVials } from './measureVials';
+
+const CREATED_AT = '2027-01-01T00:00:00.000Z';
+const LAST_TAKEN_AT = '2027-01-11T07:00:00.000Z';
+const LOGS = [LAST_TAKEN_AT, '2027-01-04T07:00:00.000Z'].map((takenAt) => ({
+  vialId: 'vial-1',
+  takenAt,
+  volumeMl: 0.29,
+}));
+
+function migrateVial(fields, logs = LOGS) {
+  const vial = {
+    id: 'vial-1',
+    compoundId: 'compound-1',
+    totalDoses: null,
+    totalMl: 10,
+    concentrationMgPerMl: null,
+    correctionAmount: 0,
+    createdAt: CREATED_AT,
+    ...fields,
+  };
+  const compounds = [{ id: 'compound-1', concentrationMgPerMl: 200 }];
+  const context = { timestamp: '2027-01-14T06:20:00.000Z', timeZone: 'Europe/Berlin' };
+  return measureVials({ compounds, vials: [vial], logs }, context).vials[0];
+}
+
+test.each([
+  ["followed its compound gets the compound's", null, 200],
+  ['kept an earlier one keeps that', 100, 100],
+])('the concentration: a vial that %s', (_name, concentrationMgPerMl, expected) => {
+  expect(migrateVial({ concentrationMgPerMl })).toMatchObject({ concentrationMgPerMl: expected });
+});
+
+test('a vial without a correction gets no reading', () => {
+  expect(migrateVial({})).toMatchObject({ stockReading: null });
+});
+
+test.each([
+  ['ml', { correctionAmount: -1.15 }, 8.27],
+  ['doses', { totalMl: null, totalDoses: 10, correctionAmount: -3 }, 5],
+  ['ml, below zero', { correctionAmount: -10 }, 0],
+  ['ml, above the total', { correctionAmount: 1 }, 10],
+])('a correction in %s becomes a reading at the last log', (_name, fields, amount) => {
+  expect(migrateVial(fields)).toMatchObject({
+    stockReading: { amount, measuredAt: LAST_TAKEN_AT },
+  });
+});
+
+test('a corrected vial without logs is measured at its creation', () => {
+  expect(migrateVial({ correctionAmount: -4 }, [])).toMatchObject({
+    stockReading: { amount: 6, measuredAt: CREATED_AT },
+  });
+});

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import findKey from 'lodash/findKey';
+import isEqual from 'lodash/isEqual';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { DecimalSeparator } from '../domain/input/decimal';
+import type { FieldResult } from '../domain/input/fieldValidation';
+import { formatFieldError } from '../utils/i18n/fieldError';
+import { useDiscardGuard } from './useDiscardGuard';
+import { useFormatter } from './useFormatter';
+import { useSnackbar } from './useSnackbar';
+import { useSubmit } from './useSubmit';
+
+type Focusable = { focus(): void };
+
+/** `fields` are in the order of the form. `input` is null while any of them is refused. */
+type ParsedDraft<Field extends string, Input> = {
+  fields: Record<Field, FieldResult<unknown>>;
+  input: Input | null;
+};
+
+export type FieldProps = { error: string | undefined; ref(handle: Focusable | null): void };
+
+/** The state of a form: its draft, the errors after a refused save, and the question on leaving. */
+export function useDraftForm<Draft extends object, Field extends string, Input>(
+  createDraft: (separator: DecimalSeparator) => Draft,
+  parseDraft: (draft: Draft, separator: DecimalSeparator) => ParsedDraft<Field, Input>,
+) {
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const [initialDraft] = useState(() => createDraft(formatter.decimalSeparator));
+  const [draft, setDraft] = useState(initialDraft);
+  const [isSaveRefused, setIsSaveRefused] = useState(false);
+  const [handles] = useState(() => new Map<string, Focusable | null>());
+  const { allowLeaving } = useDiscardGuard(!isEqual(draft, initialDraft));
+  const { submit, isBusy, errorMessage } = useSubmit();
+  const { fields, input } = parseDraft(draft, formatter.decimalSeparator);
+
+  const getFieldProps = (field: Field): FieldProps => ({
+    error: isSaveRefused ? formatFieldError(fields[field], formatter) : undefined,
+    ref: (handle) => void handles.set(field, handle),
+  });
+
+  /** Runs `saveInput`, or shows the errors and focuses the first refused field. */
+  function submitInput(saveInput: (validInput: Input) => Promise<unknown>) {
+    if (input !== null) return void submit(() => saveInput(input));
+    setIsSaveRefused(true);
+    const handle = handles.get(findKey(fields, ({ ok }) => !ok) ?? '');
+    if (handle) handle.focus();
+    else Keyboard.dismiss();
+  }
+
+  function closeForm(message: string) {
+    allowLeaving();
+    navigation.goBack();
+    showSnackbar({ message });
+  }
+
+  return {
+    draft,
+    input,
+    isBusy,
+    saveError: errorMessage,
+    updateDraft: (changes: Partial<Draft>) => setDraft((current) => ({ ...current, ...changes })),
+    getFieldProps,
+    submitInput,
+    allowLeaving,
+    closeForm,
+  };
+}

@@ -1,0 +1,62 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { TextField } from '../../../components/fields/TextField';
+import { Row } from '../../../components/rows/Row';
+import { HORMONE_UNIT } from '../../../constants/presets';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { SPACING } from '../../../theme/metrics';
+import type { Vial } from '../../../types/vial';
+import type { UpdateLogDraft } from '../useLogDraft';
+
+type ConcentrationRowProps = {
+  concentrationMgPerMl: number | null;
+  /** Undefined until the user changes the concentration. */
+  typedText: string | undefined;
+  vial: Vial | undefined;
+  error: string | undefined;
+  onChange: UpdateLogDraft;
+};
+
+/** The log's concentration. A tap turns it into a field that changes it for this log only. */
+export const ConcentrationRow = memo(function ConcentrationRow(props: ConcentrationRowProps) {
+  const { concentrationMgPerMl, typedText, vial, error, onChange } = props;
+  const { t, formatConcentration, formatNumber } = useFormatter();
+  const vialValue = vial?.concentrationMgPerMl;
+  const mismatchText =
+    vialValue && vialValue !== concentrationMgPerMl
+      ? t('logForm.vial.ownStrength', { concentration: formatConcentration(vialValue) })
+      : undefined;
+
+  if (typedText === undefined) {
+    const initialText = concentrationMgPerMl ? formatNumber(concentrationMgPerMl) : '';
+    return (
+      <Row
+        icon={FlaskConical}
+        label={t('vials.form.concentration')}
+        value={concentrationMgPerMl ? formatConcentration(concentrationMgPerMl) : t('ui.notSet')}
+        caption={mismatchText}
+        onPress={() => onChange({ concentrationText: initialText })}
+      />
+    );
+  }
+  return (
+    <TextField
+      label={t('vials.form.concentration')}
+      value={typedText}
+      onChangeText={(concentrationText) => onChange({ concentrationText })}
+      hint={mismatchText ?? t('logForm.vial.onlyThisEntry')}
+      suffix={`${HORMONE_UNIT}/ml`}
+      inputMode="decimal"
+      autoFocus
+      selectTextOnFocus
+      error={error}
+      style={styles.field}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  field: { margin: SPACING.md },
+});

@@ -1,0 +1,82 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Syringe from 'lucide-react-native/icons/syringe';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+
+import { MissingRecord } from '../../components/feedback/MissingRecord';
+import { TextField } from '../../components/fields/TextField';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { SectionLabel } from '../../components/layout/SectionLabel';
+import { DateRow } from '../../components/rows/DateRow';
+import { Row } from '../../components/rows/Row';
+import { RowGroup } from '../../components/rows/RowGroup';
+import { LabelFields } from '../../components/vial/LabelFields';
+import { useAppState } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
+import type { RootScreenProps } from '../../navigation/routes';
+import { findById } from '../../store/recordLists';
+import type { Compound } from '../../types/compound';
+import { useRefillForm } from './useRefillForm';
+
+/** Adds sealed vials, or edits the refill that the route's `vialId` belongs to. */
+export function RefillFormScreen({ route: { params } }: RootScreenProps<'RefillForm'>) {
+  const { t } = useFormatter();
+  const compound = useAppState((state) => findById(state.compounds, params.compoundId));
+  if (compound) return <RefillForm compound={compound} vialId={params.vialId} />;
+  return (
+    <MissingRecord
+      screenTitle={t('supplies.refill.add')}
+      title={t('vials.missingVial.title')}
+      message={t('vials.missingVial.message')}
+    />
+  );
+}
+
+function RefillForm({ compound, vialId }: { compound: Compound; vialId: string | undefined }) {
+  const { t, formatCompoundName } = useFormatter();
+  const today = useToday();
+  const form = useRefillForm(compound, vialId);
+  const { draft, updateDraft } = form;
+  return (
+    <FormScreen
+      title={t(form.isEditing ? 'supplies.refill.edit' : 'supplies.refill.add')}
+      form={form}
+      onSave={form.handleSave}
+    >
+      <RowGroup>
+        <Row icon={Syringe} label={formatCompoundName(compound)} />
+      </RowGroup>
+      <TextField
+        label={t('supplies.refill.count')}
+        value={draft.countText}
+        onChangeText={(countText) => updateDraft({ countText })}
+        inputMode="numeric"
+        selectTextOnFocus
+        isLarge
+        {...form.getFieldProps('count')}
+      />
+      <SectionLabel label={t('supplies.refill.eachVial')} />
+      <LabelFields form={form} />
+      <RowGroup>
+        <DateRow
+          label={t('vials.form.expires')}
+          icon={CalendarClock}
+          value={draft.expiresAt}
+          minimumDate={today}
+          onChange={(expiresAt) => updateDraft({ expiresAt })}
+          onClear={() => updateDraft({ expiresAt: null })}
+        />
+      </RowGroup>
+      {form.isEditing && (
+        <RowGroup>
+          <Row
+            icon={Trash2}
+            label={t('supplies.refill.delete')}
+            isDanger
+            onPress={form.handleDelete}
+          />
+        </RowGroup>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import Hash from 'lucide-react-native/icons/hash';
+import Package from 'lucide-react-native/icons/package';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SectionLabel } from '../../../components/layout/SectionLabel';
+import { ActionSheet, type SheetAction } from '../../../components/overlays/ActionSheet';
+import { Row } from '../../../components/rows/Row';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { SupplyRow } from '../../../components/vial/SupplyRow';
+import { useActions, useAppState } from '../../../hooks/useAppStore';
+import { useConfirm } from '../../../hooks/useConfirm';
+import { useSnackbar } from '../../../hooks/useSnackbar';
+import { useSubmitWithSnackbar } from '../../../hooks/useSubmit';
+import { selectSupplyStatuses } from '../../../store/stockSelectors';
+
+export function SupplyList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actions = useActions();
+  const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
+  const { submit } = useSubmitWithSnackbar();
+  const statuses = useAppState(selectSupplyStatuses);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedStatus = statuses.find(({ supply }) => supply.id === selectedId);
+
+  async function deleteSupply(supplyId: string) {
+    const isConfirmed = await confirm({
+      title: t('supplies.deleteDialog.title'),
+      message: t('supplies.deleteDialog.message'),
+      confirmLabel: t('ui.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed && (await submit(() => actions.deleteSupply(supplyId)))) {
+      showSnackbar({ message: t('supplies.deleted') });
+    }
+  }
+
+  const listActions = (supplyId: string): SheetAction[] => [
+    {
+      label: t('vials.actions.correct'),
+      icon: Hash,
+      onPress: () => navigation.navigate('SupplyCorrection', { supplyId }),
+    },
+    {
+      label: t('supplies.edit'),
+      icon: Pencil,
+      onPress: () => navigation.navigate('SupplyForm', { supplyId }),
+    },
+    {
+      label: t('supplies.delete'),
+      icon: Trash2,
+      tone: 'danger',
+      onPress: () => void deleteSupply(supplyId),
+    },
+  ];
+
+  return (
+    <>
+      <SectionLabel label={t('supplies.title')} />
+      <RowGroup>
+        {statuses.map((status) => (
+          <SupplyRow
+            key={status.supply.id}
+            status={status}
+            onPress={() => setSelectedId(status.supply.id)}
+          />
+        ))}
+        <Row
+          icon={Plus}
+          label={t('supplies.add')}
+          caption={statuses.length === 0 ? t('supplies.examples') : undefined}
+          onPress={() => navigation.navigate('SupplyForm')}
+        />
+      </RowGroup>
+      {selectedStatus && (
+        <ActionSheet
+          isOpen
+          onClose={() => setSelectedId(null)}
+          icon={Package}
+          title={selectedStatus.supply.name}
+          subtitle={t('supplies.countLeft', { count: selectedStatus.remainingCount })}
+          actions={listActions(selectedStatus.supply.id)}
+        />
+      )}
+    </>
+  );
+}
