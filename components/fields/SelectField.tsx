@@ -100,7 +100,7 @@ export function SelectField<Value extends string | number | null>({
 const describeIosTarget = (label: string, valueLabel: string) =>
   Platform.select({
     ios: {
-      role: 'button',
+      accessibilityRole: 'button',
       accessibilityLabel: label,
       accessibilityValue: { text: valueLabel },
     } as const,
