@@ -1,6 +1,7 @@
 type ActionErrorCode =
   | 'writeFailed'
   | 'storageBlocked'
+  | 'scheduleLimit'
   | 'slotAlreadyLogged'
   | 'vialEmpty'
   | 'vialLimit'

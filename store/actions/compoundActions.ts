@@ -13,6 +13,7 @@ import { isCollectionBlocked } from '../persistence/storageProblems';
 import { findById, updateById, upsertById } from '../recordLists';
 import { selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
+import { assertWithinScheduleLimit } from './scheduleLimit';
 
 const hasLogs = (state: AppState, compoundId: string): boolean =>
   state.logIndex.byCompoundId.has(compoundId);
@@ -58,10 +59,9 @@ export function createCompoundActions({ commit, services }: StoreContext) {
       const changes = computeSaveChanges(state, input);
       if (!timing || findCurrentSchedule(state.schedules, input.id)) return changes;
       const ids = { id: services.generateId(), compoundId: input.id };
-      return {
-        ...changes,
-        schedules: [...state.schedules, createSchedule(ids, timing, state.nowMs)],
-      };
+      const schedule = createSchedule(ids, timing, state.nowMs);
+      assertWithinScheduleLimit(schedule, state);
+      return { ...changes, schedules: [...state.schedules, schedule] };
     });
     services.telemetry.track('routine_added', { hasSchedule: timing !== null });
   }

@@ -15,10 +15,12 @@ import type { AppState, RecordChanges } from '../appState';
 import { findById, upsertById } from '../recordLists';
 import { selectScheduleTimeZone, selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
+import { assertWithinScheduleLimit } from './scheduleLimit';
 
 /** Also drops the snoozes and skips of the slots that the change replaces. */
 function computeRevisionChanges(before: Schedule, change: ScheduleChange, state: AppState) {
   const after = reviseSchedule(before, change, selectSlotContext(state));
+  assertWithinScheduleLimit(after, state);
   const timeZone = selectScheduleTimeZone(state);
   return {
     schedules: upsertById(state.schedules, after),
@@ -53,7 +55,9 @@ export function createScheduleActions({ commit, services }: StoreContext) {
         const { schedules } = state;
         if (findCurrentSchedule(schedules, compoundId)) return {};
         const ids = { id: services.generateId(), compoundId };
-        return { schedules: [...schedules, startSchedule(ids, timing, selectSlotContext(state))] };
+        const schedule = startSchedule(ids, timing, selectSlotContext(state));
+        assertWithinScheduleLimit(schedule, state);
+        return { schedules: [...schedules, schedule] };
       }),
 
     /** An edit or a restart. A paused schedule stays paused. */
@@ -69,7 +73,7 @@ export function createScheduleActions({ commit, services }: StoreContext) {
 
     pauseSchedule: (scheduleId: string) => replaceSchedule(scheduleId, pauseSchedule),
 
-    /** Undoes a change by storing the record from before it. */
+    /** Undoes a change by storing the record from before it, whatever the free limit. */
     restoreSchedule: (schedule: Schedule) => replaceSchedule(schedule.id, () => schedule),
 
     deleteSchedule: (scheduleId: string) => replaceSchedule(scheduleId, archiveSchedule),

@@ -20,9 +20,13 @@ const SKIPPED_SLOT = { scheduleId: 'schedule-2', slotKey: '2027-01-04#0' };
 const EVENING_TIMING = buildTiming({ reminderTime: '20:00' });
 
 /** A value under every collection's key: a logged hormone, a paused peptide and an as-needed one. */
-export const seedEveryKey = ({ storage }: FakeServices) =>
-  seedStorage(storage, {
+export async function seedEveryKey({ storage, billing }: FakeServices) {
+  // With Pro, the schedule limit rejects none of `WRITING_ACTIONS`.
+  billing.grantSubscription('yearly');
+  const { isPro, expiresAt } = await billing.getStatus();
+  await seedStorage(storage, {
     ...mapCollections(() => []),
+    settings: { isPro, proExpiresAt: expiresAt },
     compounds: [
       buildHormone(),
       buildPeptide({ id: 'compound-2' }),
@@ -54,6 +58,7 @@ export const seedEveryKey = ({ storage }: FakeServices) =>
       }),
     ],
   });
+}
 
 /** Every action that writes records, applied to those of `seedEveryKey`. */
 export const WRITING_ACTIONS: [string, (actions: AppActions) => Promise<unknown>][] =

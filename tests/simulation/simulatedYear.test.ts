@@ -167,7 +167,8 @@ test.each(CASES)(
             { id: `schedule-${index}`, compoundId: `compound-${index}` },
           ),
         ),
-        settings: { followUpMinutes: 60 },
+        // Schedules that existed when Pro ended can be resumed over the free limit.
+        settings: { followUpMinutes: 60, proEndedAt: '2027-01-15T00:00:00.000Z' },
       },
       { platform },
     );
