@@ -1,6 +1,7 @@
 import { createBackupActions } from './actions/backupActions';
 import { createBillingActions } from './actions/billingActions';
 import { createCompoundActions } from './actions/compoundActions';
+import { createDeleteAllData } from './actions/deleteAllData';
 import { createExportActions } from './actions/exportActions';
 import { createLockActions } from './actions/lockActions';
 import { createLogActions } from './actions/logActions';
@@ -24,15 +25,11 @@ export function createAppActions(context: StoreContext) {
     lockActions,
   );
 
-  /** The next launch repeats a notification or file removal that fails here. */
-  async function deleteAllData(): Promise<void> {
-    await deleteStoredRecords();
-    await Promise.all([
-      removeAllNotifications(),
-      context.services.files.deleteExportedFiles(),
-    ]).catch(context.reportError);
-    void billingActions.refreshBillingStatus();
-  }
+  const deleteAllData = createDeleteAllData(context, {
+    deleteStoredRecords,
+    cleanupSteps: [removeAllNotifications, () => context.services.files.deleteExportedFiles()],
+    refreshBillingStatus: billingActions.refreshBillingStatus,
+  });
 
   return {
     ...createCompoundActions(context),

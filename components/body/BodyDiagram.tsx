@@ -57,7 +57,7 @@ export function BodyDiagram({
 
   return (
     <View style={styles.diagram}>
-      <GestureDetector gesture={tapGesture} touchAction="pan-y">
+      <GestureDetector gesture={tapGesture}>
         <View accessible role="img" aria-label={t(`ui.body.diagram.${view}`)} collapsable={false}>
           <Svg
             width={(height * FIGURE_WIDTH) / FIGURE_HEIGHT}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActions } from '../../hooks/useAppStore';
-import { useDialog } from '../../hooks/useConfirm';
+import { useConfirm, useDialog } from '../../hooks/useConfirm';
 import { useSnackbar } from '../../hooks/useSnackbar';
 
 /** Deleting clears the accepted disclaimer, which makes the navigator return to Welcome. */
@@ -12,13 +12,24 @@ export function useDeleteAllData() {
   const navigation = useNavigation();
   const actions = useActions();
   const showDialog = useDialog();
+  const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const [isDeleting, setIsDeleting] = useState(false);
+
+  const confirmRetry = () =>
+    confirm({
+      title: t('settings.deleteAll.incomplete.title'),
+      message: t('settings.deleteAll.incomplete.message'),
+      confirmLabel: t('ui.tryAgain'),
+      cancelLabel: t('ui.close'),
+    });
 
   async function deleteAllData(): Promise<void> {
     setIsDeleting(true);
     try {
-      await actions.deleteAllData();
+      while (!(await actions.deleteAllData())) {
+        if (!(await confirmRetry())) return;
+      }
       showSnackbar({ message: t('settings.deleteAll.done') });
     } catch {
       showSnackbar({ message: t('settings.deleteAll.failed') });

@@ -21,7 +21,9 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const actions = useActions();
   const { submit, isBusy, errorMessage } = useSubmit();
   const storedChoice = useAppState((state) => state.settings.analyticsEnabled);
-  const [analyticsEnabled, setAnalyticsEnabled] = useState(storedChoice);
+  const [choice, setChoice] = useState<boolean | null>(null);
+  // After Delete all data, an earlier opt-out is stored again only once this screen has mounted.
+  const analyticsEnabled = choice ?? storedChoice;
 
   // One write, so that telemetry never sees an accepted disclaimer without the user's choice.
   const acceptDisclaimer = () =>
@@ -47,7 +49,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           <Switch
             accessibilityLabel={t('welcome.analytics')}
             isOn={analyticsEnabled}
-            onChange={setAnalyticsEnabled}
+            onChange={setChoice}
           />
         </View>
         <Button

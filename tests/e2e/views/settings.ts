@@ -56,6 +56,16 @@ export const SETTINGS_VIEWS: View[] = [
     },
   },
   {
+    name: 'settings-delete-incomplete',
+    scenario: 'hormone,notificationsGranted',
+    async open(page, t) {
+      await page.evaluate(() => pinwheelFakes.notifications.failCalls('cancelAll'));
+      await openSettingsRow(page, t, t('settings.deleteAll.label'));
+      await tapButton(page, t('settings.deleteAll.confirm'));
+      await waitForText(page, t('settings.deleteAll.incomplete.title'));
+    },
+  },
+  {
     name: 'appearance',
     scenario: 'empty',
     open: (page, t) => openSettingsPage(page, t, t('settings.appearance.title')),
