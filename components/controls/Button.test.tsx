@@ -3,7 +3,10 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Button } from './Button';
 
 const tap = (name, pageX = 100) =>
-  fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: { pageX, pageY: 700 } });
+  fireEvent.press(screen.getByRole('button', { name }), {
+    timeStamp: Date.now(),
+    nativeEvent: { pageX, pageY: 700 },
+  });
 
 jest.useFakeTimers();
 beforeEach(() => jest.advanceTimersByTime(1000));

@@ -13,9 +13,10 @@ let previousTap: { controlId: string; x: number; y: number; timeMs: number } | n
 export function acceptTap(controlId: string, event?: GestureResponderEvent): boolean {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
   // A press by a screen reader or a keyboard has no position.
-  if (!x || !y) return true;
+  if (!event || !x || !y) return true;
 
-  const timeMs = performance.now();
+  // The time of the touch itself, because rendering the next screen delays its handling.
+  const timeMs = event.timeStamp;
   const isAccidental =
     previousTap !== null &&
     previousTap.controlId !== controlId &&

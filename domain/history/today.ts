@@ -39,7 +39,7 @@ export type DueItem = CompoundSummary & {
   urgency: Urgency;
   /** A log so recent that the card leads with it and urges nothing. */
   recentLog: InjectionLog | null;
-  /** The slot after a `slot` whose time has passed. */
+  /** The slot after a `slot` that is overdue or unconfirmed. */
   followingSlot: TrackedSlot | null;
   /** The time of a reminder that is still to come and differs from the due time. */
   snoozedUntilMs: number | null;
@@ -94,12 +94,14 @@ function findDueSlot(schedule: Schedule, snoozedSlots: SnoozedSlot[], context: S
   const isSnoozed = reminderTimeMs !== slot.dueAtMs && reminderTimeMs > context.nowMs;
   const recentLog = findRecentLog(slot, context.logIndex, context.nowMs);
   const mayBeTaken = recentLog !== null || findFutureLog(slot.compoundId, context) !== null;
+  const urgency = getUrgency(slot, mayBeTaken, context);
+  const isLate = urgency === 'overdue' || urgency === 'unconfirmed';
   return {
     schedule,
     slot,
-    urgency: getUrgency(slot, mayBeTaken, context),
+    urgency,
     recentLog,
-    followingSlot: slot.dueAtMs <= context.nowMs ? findNextSlot(schedule, context) : null,
+    followingSlot: isLate ? findNextSlot(schedule, context) : null,
     snoozedUntilMs: isSnoozed ? reminderTimeMs : null,
   };
 }

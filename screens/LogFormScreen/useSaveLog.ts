@@ -26,7 +26,7 @@ export function useSaveLog(editedLog: InjectionLog | null, allowLeaving: () => v
   const undoSave = (logId: string, restart?: Restart) =>
     submitUndo(async () => {
       if (restart) await actions.restoreSchedule(restart.schedule);
-      await (editedLog ? actions.saveLog(editedLog) : actions.deleteLog(logId));
+      await (editedLog ? actions.restoreLog(editedLog) : actions.deleteLog(logId));
     });
 
   const saveLog = (input: InjectionLogInput, restart?: Restart) =>

@@ -8,7 +8,7 @@ import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { InjectionLog, InjectionLogInput } from '../../types/injectionLog';
 import { ActionError } from '../actionError';
 import type { AppState } from '../appState';
-import { findById, removeById, updateById } from '../recordLists';
+import { findById, removeById, updateById, upsertById } from '../recordLists';
 import type { StoreContext } from '../storeContext';
 
 /** Checks only what `input` changes, so that a stored log always stays editable. */
@@ -49,12 +49,12 @@ export function createLogActions({ commit, services }: StoreContext) {
 
   const deleteLog = (logId: string) => commit(({ logs }) => ({ logs: removeById(logs, logId) }));
 
-  /** Undoes `deleteLog`. Unlike a new log, it may return to a vial that is empty. */
+  /** Undoes a deletion or an edit. Unlike a new log, it may be in the future or of an empty vial. */
   const restoreLog = (log: InjectionLog) =>
     commit((state) => {
-      if (findLogById(state.logIndex, log.id)) return {};
-      assertCanSave(log, { ...log, scheduleId: null, slotKey: null }, state);
-      return { logs: state.logs.concat(log) };
+      const { scheduleId = null, slotKey = null } = findLogById(state.logIndex, log.id) ?? {};
+      assertCanSave(log, { ...log, scheduleId, slotKey }, state);
+      return { logs: upsertById(state.logs, log) };
     });
 
   return { saveLog, deleteLog, restoreLog };

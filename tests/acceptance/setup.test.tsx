@@ -37,7 +37,7 @@ describe('Setup', () => {
   test('a double tap on Continue answers one question', async () => {
     await renderApp();
     await pressButton('I understand');
-    const tap = { nativeEvent: { pageX: 195, pageY: 790 } };
+    const tap = { timeStamp: Date.now(), nativeEvent: { pageX: 195, pageY: 790 } };
     fireEvent.press(screen.getByRole('button', { name: 'Continue' }), tap);
     fireEvent.press(screen.getByRole('button', { name: 'Continue' }), tap);
     expect(screen.getByText('Question 2 of 3')).toBeOnTheScreen();

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../constants/time';
+import { buildLog } from '../../dev/sampleData/recordBuilders';
 import { pickDateTime } from '../helpers/pickDateTime';
 import { renderApp } from '../helpers/renderApp';
+import { renderAppWithRecords } from '../helpers/renderAppWithRecords';
 import { chooseOption, pressButton } from '../helpers/userSteps/controls';
 import { pressSave, saveAmount } from '../helpers/userSteps/logForm';
 import { chooseCardAction, pressLogNow } from '../helpers/userSteps/today';
@@ -66,6 +68,17 @@ describe('the cards', () => {
     pickDateTime('08:00');
     await pressSave();
     expect(screen.getByText('Last logged 4 h ago')).toBeOnTheScreen();
+  });
+
+  test('redating an entry of the future can be undone', async () => {
+    const logs = [buildLog({ takenAt: '2028-01-13T07:00:00.000Z' })];
+    await renderAppWithRecords({ logs });
+    await pressButton(`Set date and time: ${TESTOSTERONE}`);
+    pickDateTime('2027-01-13');
+    pickDateTime('08:00');
+    await pressSave();
+    await pressButton('Undo');
+    expect(screen.getByText('When was this taken?')).toBeOnTheScreen();
   });
 
   test('an as-needed compound can be logged', async () => {

@@ -1,4 +1,9 @@
-import { buildHormone, buildPeptide, buildVial } from '../../dev/sampleData/recordBuilders';
+import {
+  buildHormone,
+  buildLog,
+  buildPeptide,
+  buildVial,
+} from '../../dev/sampleData/recordBuilders';
 import { buildFormatter } from '../../tests/helpers/buildFormatter';
 import { toInstantMs } from '../../tests/helpers/slotFixtures';
 import { composeRequest, composeTestRequest, getNotificationLabels } from './notificationText';
@@ -35,6 +40,20 @@ const joinTexts = (requests, formatter) =>
 
 test('a reminder names the planned time, whenever it fires', () => {
   expect(composeKind('reminder')).toMatchObject({ title: 'Reminder', body: 'Planned for 08:00' });
+});
+
+test('a reminder soon after a log gives its time, relative to the day that it fires', () => {
+  const dueAtMs = toInstantMs('01-05 08:00');
+  const reminder = {
+    kind: 'reminder',
+    fireAtMs: dueAtMs,
+    slot: { dueAtMs },
+    recentLog: buildLog({ takenAt: '2027-01-04T20:00:00.000Z' }),
+  };
+
+  expect(composeRequest(reminder, [], englishFormatter).body).toBe(
+    'Planned for 08:00. Last logged yesterday, 21:00',
+  );
 });
 
 test.each([

@@ -3,10 +3,13 @@ import {
   type PlannedNotification,
 } from '../../domain/reminders/notificationPlan';
 import { toSlotReference } from '../../domain/schedules/slots';
+import { getLocalDate } from '../../domain/time/localTime';
 import type { NotificationLabels } from '../../services/notifications';
 import type { Compound } from '../../types/compound';
 import type { NotificationRequest } from '../../types/notification';
 import type { Formatter } from './formatter';
+
+type SlotNotification = Extract<PlannedNotification, { kind: 'reminder' | 'followUp' }>;
 
 export const getNotificationLabels = ({ t }: Formatter): NotificationLabels => ({
   reminderChannel: t('notification.reminderChannel'),
@@ -16,12 +19,26 @@ export const getNotificationLabels = ({ t }: Formatter): NotificationLabels => (
   skipAction: t('notification.skipAction'),
 });
 
+/** The date of a recent log is relative to the day on which the reminder fires. */
+function formatSlotBody(notification: SlotNotification, formatter: Formatter): string {
+  const { t, timeZone, formatRelativeDateTime, formatTimeOf } = formatter;
+  const time = formatTimeOf(notification.slot.dueAtMs);
+  if (notification.kind === 'followUp') return t('notification.followUp', { time });
+  if (!notification.recentLog) return t('notification.reminder', { time });
+
+  const fireDate = getLocalDate(notification.fireAtMs, timeZone);
+  const takenAtMs = Date.parse(notification.recentLog.takenAt);
+  const when = formatRelativeDateTime(takenAtMs, fireDate, { isInline: true });
+  return t('notification.reminderAfterLog', { time, when });
+}
+
 /** Only a compound in `namedCompounds` is named; every other notification is neutral. */
 export function composeRequest(
   notification: PlannedNotification,
   namedCompounds: Compound[],
-  { t, formatCompoundName, formatDate, formatTimeOf }: Formatter,
+  formatter: Formatter,
 ): NotificationRequest {
+  const { t, formatCompoundName, formatDate } = formatter;
   const { id, fireAtMs } = notification;
   const findName = (compoundId: string) => {
     const compound = namedCompounds.find((candidate) => candidate.id === compoundId);
@@ -31,12 +48,12 @@ export function composeRequest(
   switch (notification.kind) {
     case 'reminder':
     case 'followUp': {
-      const { slot, kind } = notification;
+      const { slot } = notification;
       return {
         id,
         fireAtMs,
         title: findName(slot.compoundId) ?? t('notification.title'),
-        body: t(`notification.${kind}`, { time: formatTimeOf(slot.dueAtMs) }),
+        body: formatSlotBody(notification, formatter),
         target: { type: 'slot', ...toSlotReference(slot) },
       };
     }

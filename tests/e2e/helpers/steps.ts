@@ -1,6 +1,5 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { DOUBLE_TAP_MS } from '../../../constants/time';
 import type { FakeServices } from '../../../dev/fakeServices';
 
 declare global {
@@ -8,20 +7,14 @@ declare global {
   var pinwheelFakes: FakeServices;
 }
 
-/** Moves the page's clock first, so that this tap and the previous one are no double tap. */
-async function tapSingly(target: Locator): Promise<void> {
-  await target.page().clock.fastForward(DOUBLE_TAP_MS);
-  await target.tap();
-}
-
 /** Taps the last button whose name contains `name`. A sheet or dialog follows its screen. */
 export const tapButton = (page: Page, name: string) =>
-  tapSingly(page.getByRole('button', { name }).last());
+  page.getByRole('button', { name }).last().tap();
 
 export const tapExactButton = (page: Page, name: string) =>
-  tapSingly(page.getByRole('button', { name, exact: true }).last());
+  page.getByRole('button', { name, exact: true }).last().tap();
 
-export const tapTab = (page: Page, name: string) => tapSingly(page.getByRole('tab', { name }));
+export const tapTab = (page: Page, name: string) => page.getByRole('tab', { name }).tap();
 
 export const waitForText = (page: Page, text: string) =>
   page.getByText(text).filter({ visible: true }).first().waitFor();

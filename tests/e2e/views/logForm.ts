@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { HOUR_MS } from '../../../constants/time';
-import { tapTab } from '../helpers/steps';
+import { tapExactButton, tapTab } from '../helpers/steps';
 import type { View } from './view';
 
 const getButton = (page: Page, label: string) =>
@@ -44,7 +44,7 @@ export const LOG_FORM_VIEWS: View[] = [
     scenario: 'hormone',
     async open(page, t) {
       await openForm(page, t, '1x');
-      await getButton(page, t('ui.save')).tap();
+      await tapExactButton(page, t('ui.save'));
       await page.getByText(t('validation.notANumber')).waitFor();
     },
   },
@@ -53,7 +53,7 @@ export const LOG_FORM_VIEWS: View[] = [
     scenario: 'hormone,writesFail',
     async open(page, t) {
       await openForm(page, t, '100');
-      await getButton(page, t('ui.save')).tap();
+      await tapExactButton(page, t('ui.save'));
       await page.getByText(t('ui.errors.writeFailed')).waitFor();
     },
   },
@@ -71,7 +71,7 @@ export const LOG_FORM_VIEWS: View[] = [
     scenario: 'hormone',
     async open(page, t) {
       await openForm(page, t, '100');
-      await getButton(page, t('ui.save')).tap();
+      await tapExactButton(page, t('ui.save'));
       await page.getByText(t('logForm.logged')).first().waitFor();
       await openForm(page, t);
     },
@@ -81,7 +81,7 @@ export const LOG_FORM_VIEWS: View[] = [
     scenario: 'mixed',
     async open(page, t) {
       await openPeptideForm(page, t);
-      await getButton(page, t('ui.save')).tap();
+      await tapExactButton(page, t('ui.save'));
       await page.getByText(t('logForm.logged')).first().waitFor();
       await openPeptideForm(page, t);
       await page.getByText(t('logForm.vial.emptyTitle')).waitFor();
@@ -103,7 +103,7 @@ export const LOG_FORM_VIEWS: View[] = [
     async open(page, t) {
       await page.clock.fastForward(59 * HOUR_MS);
       await openForm(page, t, '4');
-      await getButton(page, t('ui.save')).tap();
+      await tapExactButton(page, t('ui.save'));
       await page.getByRole('dialog').waitFor();
     },
   },
