@@ -1,5 +1,3 @@
-import difference from 'lodash/difference';
-
 import type { LocalDate } from '../../types/fields';
 import type { Schedule, Timing } from '../../types/schedule';
 import type { TrackedSlot } from '../../types/slot';
@@ -60,11 +58,12 @@ export function previewSchedule(
     anchorDate >= getLocalDate(context.nowMs, context.scheduleTimeZone) &&
     !slots.some(({ key }) => getSlotDate(key) === anchorDate) &&
     isAnchorCovered(timing, target.compoundId, context);
-  const [movedKey] = difference(saved.schedule.movedSlotKeys, target.schedule?.movedSlotKeys ?? []);
+  const [openSlot] = target.schedule ? listPendingSlots(target.schedule, 1, context) : [];
+  const isMoved = openSlot && saved.schedule.movedSlotKeys.includes(openSlot.key);
   return {
     slots,
     coveredDate: isCovered ? anchorDate : null,
-    movedDate: movedKey ? getSlotDate(movedKey) : null,
+    movedDate: isMoved ? getSlotDate(openSlot.key) : null,
   };
 }
 

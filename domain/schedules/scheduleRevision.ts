@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy';
+import union from 'lodash/union';
 
 import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { Revision, Schedule, Timing } from '../../types/schedule';
@@ -107,7 +108,7 @@ export function reviseSchedule(
 ): Schedule {
   const context = { ...currentContext, hasLostLogs: false };
   const proposal = { ...createSchedule(schedule, timing, context.nowMs), active };
-  const { keptSlots, firstNewSlot, movedSlot } = planHandover({ schedule, proposal, context });
+  const { keptSlots, firstNewSlot, movedSlots } = planHandover({ schedule, proposal, context });
   const lastKeptKey = findLastKey(keptSlots.map(({ key }) => key));
 
   const today = getLocalDate(context.nowMs, context.scheduleTimeZone);
@@ -121,7 +122,7 @@ export function reviseSchedule(
       ? truncateRevisions(listRevisions(schedule), lastKeptKey, endsInPause)
       : [],
     lastClosedSlotKey: findLastClosedKey(schedule, context),
-    movedSlotKeys: [...schedule.movedSlotKeys, ...(movedSlot ? [movedSlot.key] : [])],
+    movedSlotKeys: union(schedule.movedSlotKeys, movedSlots.map(({ key }) => key)),
     changedAt: toTimestamp(context.nowMs),
   };
 }

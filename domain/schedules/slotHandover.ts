@@ -35,8 +35,8 @@ type Handover = {
   keptSlots: ScheduledSlot[];
   /** Keyed as in `proposal`, and found without regard to its end date. */
   firstNewSlot: ScheduledSlot | null;
-  /** The open slot, where `firstNewSlot` takes over its injection. */
-  movedSlot: ScheduledSlot | null;
+  /** The open or skipped slots whose injection `firstNewSlot` takes over. */
+  movedSlots: ScheduledSlot[];
 };
 
 const toEndless = (schedule: Schedule): Schedule => ({ ...schedule, active: true, endDate: null });
@@ -163,8 +163,11 @@ export function planHandover(input: HandoverInput): Handover {
     iterateSlotsFrom(toEndless(input.proposal), keptUntilMs + 1, scheduleTimeZone),
     (slot) => isStillToCome(slot, keptUntilMs, input),
   );
-  const openSlot = keptSlots.find((slot) => isOpen({ status: getStatus(slot, input) }));
-  const movedSlot =
-    openSlot && firstNewSlot && isMoved(openSlot, firstNewSlot, input) ? openSlot : null;
-  return { keptSlots, firstNewSlot, movedSlot };
+  // A skipped slot counts, so that undoing the skip does not prompt the injection a second time.
+  const movedSlots = keptSlots.filter((slot) => {
+    const status = getStatus(slot, input);
+    const isMovable = isOpen({ status }) || status === 'skipped';
+    return isMovable && firstNewSlot !== null && isMoved(slot, firstNewSlot, input);
+  });
+  return { keptSlots, firstNewSlot, movedSlots };
 }

@@ -8,6 +8,7 @@ import { NEW_TIMING_DRAFT, toTimingDraft } from '../../domain/schedules/timingDr
 import { useActions } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useInjectedQuestion } from '../../hooks/useInjectedQuestion';
 import { useSlotContext } from '../../hooks/useSlotContext';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -27,6 +28,7 @@ export function useScheduleForm({ mode, compound, schedule }: ScheduleFormProps)
   const navigation = useNavigation();
   const actions = useActions();
   const showSnackbar = useSnackbar();
+  const askWhetherInjected = useInjectedQuestion();
   const slotContext = useSlotContext();
   const { submit, isBusy, errorMessage } = useSubmit();
   const state = useTimingDraft(
@@ -60,8 +62,10 @@ export function useScheduleForm({ mode, compound, schedule }: ScheduleFormProps)
     if (!timing) return state.revealErrors();
     void submit(async () => {
       await storeTiming(timing);
+      const logFormParams = schedule ? null : await askWhetherInjected(compound.id);
       allowLeaving();
       navigation.goBack();
+      if (logFormParams) return navigation.navigate('LogForm', logFormParams);
       showSnackbar({ message: t(`routines.schedule.${mode}.done`) });
     });
   }

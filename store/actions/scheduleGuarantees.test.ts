@@ -1,4 +1,5 @@
 import { listSnoozeMinutes } from '../../domain/reminders/reminderTime';
+import { toSlotReference } from '../../domain/schedules/slots';
 import { startScheduleUser } from '../../tests/helpers/scheduleUser';
 import { DAILY, TWICE_DAILY, TWICE_WEEKLY } from '../../tests/helpers/slotFixtures';
 
@@ -43,6 +44,16 @@ describe('the past stays', () => {
 
     expect(user.getPendingSlot().key).toBe('2027-01-13#0');
     expect(user.listReminders(2)).toEqual(['01-13 08:00', '01-20 08:00']);
+  });
+
+  test('undoing a skip after the injection was moved prompts no second one', async () => {
+    const user = await startScheduleUser(WEEKLY, '01-12 12:00');
+    const slot = toSlotReference(user.getPendingSlot());
+    await user.skip();
+    await user.edit({ firstDate: '2027-01-13' });
+    await user.store.actions.undoSkip(slot);
+
+    expect(user.listStatuses('01-11')).toEqual(['01-11#0 08:00 moved']);
   });
 
   test('a new time of day leaves an overdue weekly injection overdue', async () => {
