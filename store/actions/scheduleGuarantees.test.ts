@@ -140,6 +140,16 @@ describe('the chosen date is the next injection', () => {
 });
 
 describe('an end date', () => {
+  test('before the first day of a resumed schedule is refused', async () => {
+    const user = await startScheduleUser(TWICE_WEEKLY, '01-12 12:00');
+    await user.log();
+    await user.pause();
+
+    expect(user.validateForm({ endDate: '2027-01-13' }).errors).toEqual({
+      endDate: 'endBeforeStart',
+    });
+  });
+
   test('before the first planned day is refused', async () => {
     const user = await startScheduleUser(
       { ...TWICE_WEEKLY, firstDate: '2027-01-14' },
@@ -174,6 +184,14 @@ describe('a snooze', () => {
     const user = await startScheduleUser(DAILY, '01-06 07:30');
 
     expect(listSnoozeMinutes(user.getPendingSlot(), user.store.getState().nowMs)).toEqual([15]);
+  });
+
+  test('is refused while reminders are off', async () => {
+    const user = await startScheduleUser(DAILY, '01-06 08:10');
+    user.store.services.notifications.setPermission('denied');
+    await user.store.moveToForeground();
+
+    await expect(user.snooze(15)).rejects.toMatchObject({ code: 'remindersOff' });
   });
 
   test('past the next slot is refused', async () => {

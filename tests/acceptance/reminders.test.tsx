@@ -24,6 +24,13 @@ test('the screen names the date of the 30th reminder', async () => {
   expect(screen.getByText(/^Reminders are set through Sun 25 Apr\./)).toBeOnTheScreen();
 });
 
+test('no reminder is shown as set once the permission is withdrawn', async () => {
+  const app = await openReminders();
+  app.services.notifications.setPermission('denied');
+  await app.moveToForeground();
+  expect(screen.queryByText(/set through|17 Jan, 20:00/)).toBeNull();
+});
+
 test('"Turn on reminders" asks for permission', async () => {
   await openReminders('hormone');
   await pressButton('Turn on reminders');
