@@ -75,10 +75,12 @@ const TimelineSchema = v.object({
   archivedAt: v.nullable(TimestampSchema),
 });
 
-/** Kept while it is unknown whether the clock was wrong before or after it went back. */
-const ClockRollbackSchema = v.object({
+/** The timeline from before the clock jumped, kept while it is unknown which time was wrong. */
+const ClockJumpSchema = v.object({
   detectedAt: TimestampSchema,
-  /** The time of the latest change or log from before the clock went back. */
+  /** The schedule's anchor just after the jump, by which a later restart is recognised. */
+  anchorDate: LocalDateSchema,
+  /** A clock that jumps to this time or later brings `timeline` back. */
   latestRecordAt: TimestampSchema,
   timeline: TimelineSchema,
 });
@@ -87,7 +89,7 @@ export const ScheduleSchema = v.object({
   id: IdSchema,
   compoundId: IdSchema,
   ...TimelineSchema.entries,
-  clockRollback: v.nullable(ClockRollbackSchema),
+  clockJump: v.nullable(ClockJumpSchema),
   notificationIds: v.array(v.string()),
   updatedAt: TimestampSchema,
 });

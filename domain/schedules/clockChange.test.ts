@@ -50,6 +50,15 @@ describe('after a clock that was a year ahead', () => {
     expect(user.listStatuses('01-13', '01-21')).toEqual(['01-21#0 08:00 upcoming']);
   });
 
+  test('the days since the correction stay through a second wrong clock', async () => {
+    const user = await actUnderWrongClock(YEAR_AHEAD, ({ log }) => log());
+    await user.pause();
+    await user.openAt('2028-01-14 12:00');
+    await user.openAt('01-14 12:05');
+
+    expect(user.listStatuses('01-12', '01-20')).toEqual(['01-12#0 08:00 logged']);
+  });
+
   test('the days since the correction stay when that year comes', async () => {
     const user = await actUnderWrongClock(YEAR_AHEAD, ({ edit }) =>
       edit({ reminderTime: '09:00' }),
@@ -90,6 +99,6 @@ describe('after a clock that was behind', () => {
     const user = await actUnderWrongClock(IN_2020, () => {});
 
     expect(user.listStatuses('2020-01-01', '01-13')).toHaveLength(10);
-    expect(user.getSchedule()).toMatchObject({ anchorDate: '2027-01-04', clockRollback: null });
+    expect(user.getSchedule()).toMatchObject({ anchorDate: '2027-01-04', clockJump: null });
   });
 });

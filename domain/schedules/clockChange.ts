@@ -4,53 +4,34 @@
 import omit from 'lodash/omit';
 
 import { DAY_MS } from '../../constants/time';
+import type { LocalDate } from '../../types/fields';
 import type { Schedule, Timing } from '../../types/schedule';
 import { findLatestLog } from '../logs/logIndex';
 import { addDays, getLocalEpochDay, toTimestamp } from '../time/localTime';
 import { isAheadOfClock } from './recentLog';
 import { archiveSchedule, reviseSchedule } from './scheduleRevision';
-import { findSlot } from './slots';
+import { isSlotPast } from './slots';
 import type { SlotContext } from './slotStatus';
 import { getAnchorDay, getTiming, getWeekdays } from './timing';
 
 /** Precedes the first release, so only a wrong clock shows an earlier time. */
 const EARLIEST_PLAUSIBLE_TIME = '2026-07-01T00:00:00.000Z';
-/** A shorter rollback cannot be told from time that passed while the app was closed. */
-const MIN_ROLLBACK_MS = 28 * DAY_MS;
-/** A clock that has run this long since a rollback is taken to be right. */
-const ROLLBACK_CONFIRMATION_MS = 7 * DAY_MS;
-/** An anchor this close before a change may have been chosen by the same wrong clock. */
+/** The reverse of a shorter jump cannot be told from time that passed while the app was closed. */
+const MIN_JUMP_MS = 28 * DAY_MS;
+/** A clock that has run this long since a jump is taken to be right. */
+const JUMP_CONFIRMATION_MS = 7 * DAY_MS;
+/** An anchor this close before a change may have been chosen under the same wrong clock. */
 const MAX_ANCHOR_AGE_DAYS = 30;
 
-type ClockRollback = NonNullable<Schedule['clockRollback']>;
-type Timeline = ClockRollback['timeline'];
+type ClockJump = NonNullable<Schedule['clockJump']>;
 
 const isPlausible = (timestamp: string): boolean => timestamp >= EARLIEST_PLAUSIBLE_TIME;
 
-function getLatestRecordAt(schedule: Schedule, { logIndex }: SlotContext): string {
-  const takenAt = findLatestLog(logIndex.byCompoundId, schedule.compoundId)?.takenAt ?? '';
-  return takenAt > schedule.changedAt ? takenAt : schedule.changedAt;
-}
-
 const isFarAhead = (timestamp: string, nowMs: number): boolean =>
-  Date.parse(timestamp) - nowMs > MIN_ROLLBACK_MS;
+  Date.parse(timestamp) - nowMs > MIN_JUMP_MS;
 
-/** Keeps the timeline where the clock has gone far behind the schedule's records. */
-function recordRollback(schedule: Schedule, context: SlotContext): Schedule {
-  const latestRecordAt = getLatestRecordAt(schedule, context);
-  const previousTime = schedule.clockRollback?.detectedAt ?? latestRecordAt;
-  if (!isFarAhead(previousTime, context.nowMs)) return schedule;
-  const timeline = omit(
-    schedule,
-    'id',
-    'compoundId',
-    'clockRollback',
-    'notificationIds',
-    'updatedAt',
-  );
-  const detectedAt = toTimestamp(context.nowMs);
-  return { ...schedule, clockRollback: { detectedAt, latestRecordAt, timeline } };
-}
+const getTimeline = (schedule: Schedule): ClockJump['timeline'] =>
+  omit(schedule, 'id', 'compoundId', 'clockJump', 'notificationIds', 'updatedAt');
 
 /** The days by which an anchor can move without changing the weekday or time of a slot. */
 function getPhaseDayCount(timing: Timing): number {
@@ -60,66 +41,90 @@ function getPhaseDayCount(timing: Timing): number {
 }
 
 /** An anchor that was chosen while the clock was ahead moves back by as much as the clock did. */
-function getRewoundAnchorDate(timeline: Timeline, nowMs: number, timeZone: string): string {
-  const today = getLocalEpochDay(nowMs, timeZone);
-  const changedDay = getLocalEpochDay(Date.parse(timeline.changedAt), timeZone);
-  const anchorDay = getAnchorDay(timeline);
+function getRewoundAnchorDate(schedule: Schedule, context: SlotContext): LocalDate {
+  const { nowMs, scheduleTimeZone } = context;
+  const today = getLocalEpochDay(nowMs, scheduleTimeZone);
+  const changedDay = getLocalEpochDay(Date.parse(schedule.changedAt), scheduleTimeZone);
+  const anchorDay = getAnchorDay(schedule);
   const isMisdated =
     anchorDay > today &&
-    (isAheadOfClock(timeline.createdAt, nowMs) || anchorDay >= changedDay - MAX_ANCHOR_AGE_DAYS);
-  if (!isMisdated) return timeline.anchorDate;
+    (isAheadOfClock(schedule.createdAt, nowMs) || anchorDay >= changedDay - MAX_ANCHOR_AGE_DAYS);
+  if (!isMisdated) return schedule.anchorDate;
   const dayCount = Math.max(0, changedDay - today);
-  return addDays(timeline.anchorDate, -(dayCount - (dayCount % getPhaseDayCount(timeline))));
+  return addDays(schedule.anchorDate, -(dayCount - (dayCount % getPhaseDayCount(schedule))));
 }
 
-/** Applies the current timing from now on, in place of the changes dated after now. */
+/** Keeps the timeline where the clock has gone far behind the schedule's records. */
+function recordBackwardJump(schedule: Schedule, context: SlotContext): Schedule {
+  const takenAt = findLatestLog(context.logIndex.byCompoundId, schedule.compoundId)?.takenAt ?? '';
+  const latestRecordAt = takenAt > schedule.changedAt ? takenAt : schedule.changedAt;
+  if (!isFarAhead(schedule.clockJump?.detectedAt ?? latestRecordAt, context.nowMs)) return schedule;
+  const clockJump = {
+    detectedAt: toTimestamp(context.nowMs),
+    anchorDate: getRewoundAnchorDate(schedule, context),
+    latestRecordAt,
+    timeline: getTimeline(schedule),
+  };
+  return { ...schedule, clockJump };
+}
+
+/** Applies the current timing from now on, in place of any changes that are dated after now. */
 function rewindSchedule(schedule: Schedule, context: SlotContext): Schedule {
   const { nowMs, scheduleTimeZone } = context;
-  const isPast = (key: string | null) =>
-    key !== null && (findSlot(schedule, key, scheduleTimeZone)?.dueAtMs ?? Infinity) <= nowMs;
+  if (!isAheadOfClock(schedule.changedAt, nowMs)) return schedule;
+
+  const { lastClosedSlotKey: closedKey } = schedule;
+  const isPast = (key: string) => isSlotPast(schedule, key, nowMs, scheduleTimeZone);
   const rewound = {
-    ...schedule,
+    ...recordBackwardJump(schedule, context),
     createdAt: toTimestamp(Math.min(nowMs, Date.parse(schedule.createdAt))),
     archivedAt: schedule.archivedAt && toTimestamp(nowMs),
-    lastClosedSlotKey: isPast(schedule.lastClosedSlotKey) ? schedule.lastClosedSlotKey : null,
+    lastClosedSlotKey: closedKey && isPast(closedKey) ? closedKey : null,
     movedSlotKeys: schedule.movedSlotKeys.filter(isPast),
     droppedSlotKeys: schedule.droppedSlotKeys.filter(isPast),
   };
-  const anchorDate = getRewoundAnchorDate(schedule, nowMs, scheduleTimeZone);
-  const timing = { ...getTiming(schedule), anchorDate };
+  const timing = { ...getTiming(schedule), anchorDate: getRewoundAnchorDate(schedule, context) };
   return reviseSchedule(rewound, { timing, active: schedule.active }, context);
 }
 
-const rewindIfAhead = (schedule: Schedule, context: SlotContext): Schedule =>
-  isAheadOfClock(schedule.changedAt, context.nowMs)
-    ? rewindSchedule(recordRollback(schedule, context), context)
-    : schedule;
-
-/** The clock is back: the earlier timeline holds, and changes made since apply from now on. */
-function undoRollback(schedule: Schedule, rollback: ClockRollback, context: SlotContext): Schedule {
-  const { timeline, detectedAt } = rollback;
-  const restored = rewindIfAhead({ ...schedule, ...timeline, clockRollback: null }, context);
+/** The timeline from before `jump` holds again, and the changes made since apply from now on. */
+function restoreTimeline(schedule: Schedule, jump: ClockJump, context: SlotContext): Schedule {
+  const restored = rewindSchedule({ ...schedule, ...jump.timeline, clockJump: null }, context);
   if (restored.archivedAt) return restored;
   if (schedule.archivedAt) return archiveSchedule(restored, context);
 
-  const isRestarted =
-    schedule.anchorDate !==
-    getRewoundAnchorDate(timeline, Date.parse(detectedAt), context.scheduleTimeZone);
-  const anchorDate = isRestarted ? schedule.anchorDate : restored.anchorDate;
+  const isRestarted = schedule.anchorDate !== jump.anchorDate;
+  const anchorDate = isRestarted ? getRewoundAnchorDate(schedule, context) : restored.anchorDate;
   const timing = { ...getTiming(schedule), anchorDate };
   return reviseSchedule(restored, { timing, active: schedule.active }, context);
 }
 
-function resolveRollback(schedule: Schedule, context: SlotContext): Schedule {
-  const { clockRollback } = schedule;
+/** Returns to the other timeline where the clock has, and discards it once the clock has settled. */
+function resolveJump(schedule: Schedule, context: SlotContext): Schedule {
+  const { clockJump: jump } = schedule;
   const { nowMs } = context;
-  if (!clockRollback || !isPlausible(toTimestamp(nowMs))) return schedule;
-  const { detectedAt, latestRecordAt } = clockRollback;
-  if (!isPlausible(detectedAt) || !isAheadOfClock(latestRecordAt, nowMs)) {
-    return undoRollback(schedule, clockRollback, context);
+  const detectedAt = toTimestamp(nowMs);
+  if (!jump || !isPlausible(detectedAt)) return schedule;
+  if (!isPlausible(jump.detectedAt)) return restoreTimeline(schedule, jump, context);
+
+  const wasBackward = jump.latestRecordAt > jump.detectedAt;
+  const isReversed =
+    !isAheadOfClock(jump.latestRecordAt, nowMs) &&
+    (wasBackward || isFarAhead(jump.detectedAt, nowMs));
+  if (!isReversed) {
+    const isConfirmed = nowMs - Date.parse(jump.detectedAt) > JUMP_CONFIRMATION_MS;
+    return isConfirmed ? { ...schedule, clockJump: null } : schedule;
   }
-  const isConfirmed = nowMs - Date.parse(detectedAt) > ROLLBACK_CONFIRMATION_MS;
-  return isConfirmed ? { ...schedule, clockRollback: null } : schedule;
+
+  // This jump may be the wrong one, so the timeline that it leaves is kept in turn.
+  const restored = restoreTimeline(schedule, jump, context);
+  const clockJump = {
+    detectedAt,
+    anchorDate: restored.anchorDate,
+    latestRecordAt: schedule.changedAt,
+    timeline: getTimeline(schedule),
+  };
+  return { ...restored, clockJump };
 }
 
 /** A schedule that has only been used at an impossible time starts again at the first possible one. */
@@ -134,8 +139,8 @@ function redateCreation(schedule: Schedule, context: SlotContext): Schedule {
 
 /** Returns `schedule` itself unless a wrong clock has left something in it to correct. */
 export const reconcileWithClock = (schedule: Schedule, context: SlotContext): Schedule =>
-  rewindIfAhead(redateCreation(resolveRollback(schedule, context), context), context);
+  rewindSchedule(redateCreation(resolveJump(schedule, context), context), context);
 
 /** Makes a change under a clock that is behind the records reversible. */
 export const prepareForChange = (schedule: Schedule, context: SlotContext): Schedule =>
-  recordRollback(reconcileWithClock(schedule, context), context);
+  recordBackwardJump(reconcileWithClock(schedule, context), context);

@@ -41,7 +41,7 @@ export function createSchedule(
     droppedSlotKeys: [],
     createdAt: toTimestamp(nowMs),
     changedAt: toTimestamp(nowMs),
-    clockRollback: null,
+    clockJump: null,
     notificationIds: [],
     archivedAt: null,
     updatedAt: ZERO_TIMESTAMP,
@@ -122,7 +122,10 @@ export function reviseSchedule(
       ? truncateRevisions(listRevisions(schedule), lastKeptKey, endsInPause)
       : [],
     lastClosedSlotKey: findLastClosedKey(schedule, context),
-    movedSlotKeys: union(schedule.movedSlotKeys, movedSlots.map(({ key }) => key)),
+    movedSlotKeys: union(
+      schedule.movedSlotKeys,
+      movedSlots.map(({ key }) => key),
+    ),
     changedAt: toTimestamp(context.nowMs),
   };
 }

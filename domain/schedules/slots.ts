@@ -130,6 +130,10 @@ export function findSlot(schedule: Schedule, slotKey: string, timeZone: string) 
   return slots.find((slot) => slot.key === slotKey) ?? null;
 }
 
+/** False where the schedule has no slot with `slotKey`. */
+export const isSlotPast = (schedule: Schedule, slotKey: string, nowMs: number, timeZone: string) =>
+  (findSlot(schedule, slotKey, timeZone)?.dueAtMs ?? Infinity) <= nowMs;
+
 /** The latest slot due at or before `instantMs`. */
 export function findLatestSlot(schedule: Schedule, instantMs: number, timeZone: string) {
   const slots = iterateSlotsBackward(schedule, getLocalEpochDay(instantMs, timeZone), timeZone);

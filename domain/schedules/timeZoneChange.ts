@@ -6,7 +6,7 @@ import type { TrackedSlot } from '../../types/slot';
 import { toTimestamp } from '../time/localTime';
 import { findLogSince } from './recentLog';
 import { findLastClosedKey } from './scheduleRevision';
-import { findSlot } from './slots';
+import { findSlot, isSlotPast } from './slots';
 import { listTrackedSlots, type SlotContext } from './slotStatus';
 
 const MAX_DROP_DISTANCE_MS = 12 * HOUR_MS;
@@ -41,7 +41,7 @@ export function applyTimeZoneChange(
   if (schedule.archivedAt) return schedule;
   // A dropped slot that the flight back makes upcoming again is planned as before.
   const isPast = (key: string) =>
-    (findSlot(schedule, key, context.scheduleTimeZone)?.dueAtMs ?? Infinity) <= context.nowMs;
+    isSlotPast(schedule, key, context.nowMs, context.scheduleTimeZone);
   const current = { ...schedule, droppedSlotKeys: schedule.droppedSlotKeys.filter(isPast) };
   return {
     ...current,

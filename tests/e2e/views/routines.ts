@@ -35,6 +35,14 @@ export async function chooseRoutineAction(page: Page, t: TFunction, label: strin
     .waitFor({ state: 'hidden' });
 }
 
+async function chooseNextDate(page: Page, t: TFunction, date: string, name?: string) {
+  await chooseRoutineAction(page, t, t('routines.sheet.editSchedule'), name);
+  await tapButton(page, `${t('routines.schedule.edit.date')},`);
+  await page.getByTestId('date-time-picker').fill(date);
+  await tapExactButton(page, t('ui.done'));
+  await page.getByTestId('date-time-picker').waitFor({ state: 'detached' });
+}
+
 export const ROUTINE_VIEWS: View[] = [
   { name: 'welcome' },
   { name: 'setup-kind', open: (page, t) => openSetup(page, t, 1) },
@@ -130,6 +138,26 @@ export const ROUTINE_VIEWS: View[] = [
     name: 'schedule-edit',
     scenario: 'mixed',
     open: (page, t) => chooseRoutineAction(page, t, t('routines.sheet.editSchedule')),
+  },
+  {
+    name: 'schedule-date-passed',
+    scenario: 'overdue',
+    open: (page, t) => chooseNextDate(page, t, '2027-01-13', t('format.preset.ev')),
+  },
+  {
+    name: 'schedule-move',
+    scenario: 'overdue',
+    open: (page, t) => chooseNextDate(page, t, '2027-01-15', t('format.preset.ev')),
+  },
+  {
+    name: 'schedule-moved-in-history',
+    scenario: 'overdue',
+    async open(page, t) {
+      await chooseNextDate(page, t, '2027-01-15', t('format.preset.ev'));
+      await tapExactButton(page, t('routines.schedule.edit.submit'));
+      await page.getByText(t('routines.schedule.edit.done')).waitFor();
+      await tapTab(page, t('ui.tabs.history'));
+    },
   },
   {
     name: 'schedule-restart',

@@ -72,7 +72,7 @@ export const convertSchedules: MigrationStep = ({ schedules, settings }) => ({
       movedSlotKeys: [],
       droppedSlotKeys: [],
       changedAt: schedule.createdAt,
-      clockRollback: null,
+      clockJump: null,
     };
   }),
   settings: updateRecords(settings, v.object({}), () => ({ lastTimeZoneChange: null })),
