@@ -8,6 +8,7 @@ import { AppLock } from './components/app/appLock/AppLock';
 import { DialogProvider } from './components/app/DialogProvider';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { SnackbarProvider } from './components/app/SnackbarProvider';
+import { SnapshotGate } from './components/app/SnapshotGate';
 import { StartupGate } from './components/app/StartupGate';
 import { ThemeProvider } from './components/app/ThemeProvider';
 import { AppStoreContext } from './hooks/useAppStore';
@@ -31,7 +32,9 @@ export function App({ services }: { services: AppServices }) {
                     <AppLock>
                       <SnackbarProvider>
                         <DialogProvider>
-                          <RootNavigator />
+                          <SnapshotGate>
+                            <RootNavigator />
+                          </SnapshotGate>
                         </DialogProvider>
                       </SnackbarProvider>
                     </AppLock>

@@ -20,6 +20,9 @@ export const DEFAULT_SETTINGS: Settings = {
   lastTimeZoneChange: null,
   hasTimeZoneNotice: false,
   lastBackupAt: null,
+  backupReminderPostponedAt: null,
+  isBackupEncrypted: null,
+  backupKey: null,
   acknowledgedRecoveryKeys: [],
 };
 

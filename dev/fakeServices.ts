@@ -4,6 +4,7 @@ import type { DeviceLocale } from '../services/locale';
 import type { NotificationPermission } from '../types/notification';
 import { createFakeAuthentication, type FakeAuthentication } from './fakeAuthentication';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
+import { createFakeCipher } from './fakeCipher';
 import { createFakeClock, createFixedClock, type FakeClock } from './fakeClock';
 import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import { createIdGenerator } from './fakeIds';
@@ -14,6 +15,7 @@ import {
   type FakeNotifications,
   type PhonePlatform,
 } from './fakeNotifications';
+import { createFakeSnapshotFiles, type FakeSnapshotFiles } from './fakeSnapshotFiles';
 import { createFakeStorage, type FakeStorage } from './fakeStorage';
 import { createFakeTelemetry, type FakeTelemetry } from './fakeTelemetry';
 
@@ -23,11 +25,13 @@ export interface FakeServices extends AppServices {
   billing: FakeBilling;
   telemetry: FakeTelemetry;
   files: FakeFiles;
+  snapshotFiles: FakeSnapshotFiles;
   authentication: FakeAuthentication;
   clock: FakeClock;
   locale: FakeLocale;
   lifecycle: FakeLifecycle;
   getHapticCount(): number;
+  getCopiedText(): string | null;
 }
 
 export type FakeServiceOptions = {
@@ -53,6 +57,7 @@ export function createFakeServices({
   storedValues,
 }: FakeServiceOptions = {}): FakeServices {
   let hapticCount = 0;
+  let copiedText: string | null = null;
 
   return {
     storage: createFakeStorage(storedValues),
@@ -60,6 +65,8 @@ export function createFakeServices({
     billing: createFakeBilling(clock),
     telemetry: createFakeTelemetry(),
     files: createFakeFiles(),
+    snapshotFiles: createFakeSnapshotFiles(),
+    cipher: createFakeCipher(),
     authentication: createFakeAuthentication(),
     clock,
     locale: createFakeLocale(locale),
@@ -72,5 +79,9 @@ export function createFakeServices({
       hapticCount += 1;
     },
     getHapticCount: () => hapticCount,
+    async copyText(text) {
+      copiedText = text;
+    },
+    getCopiedText: () => copiedText,
   };
 }

@@ -12,7 +12,10 @@ import {
   createSupplyUser,
   createVialStateUser,
 } from './sampleData/sampleUsers';
+import { seedSnapshot } from './sampleData/seedSnapshot';
 import { seedStorage } from './sampleData/seedStorage';
+
+export const SAMPLE_BACKUP_KEY = '7c41e0b9a25d38f6c90b14de6a7f5283';
 
 /** Seeds or breaks the services before `App` mounts. */
 type Scenario = (services: FakeServices, searchParams: URLSearchParams) => void | Promise<void>;
@@ -41,6 +44,17 @@ const SCENARIOS: Record<string, Scenario> = {
   locked: ({ storage }) => seedStorage(storage, { settings: { appLockEnabled: true } }),
   timeZoneChanged: ({ storage }) =>
     seedStorage(storage, { settings: { reminderTimeZone: 'Atlantic/Azores' } }),
+  loggedAbroad({ storage, clock }) {
+    const { logs, ...records } = createHormoneUser(clock);
+    const lastLogs = logs.splice(-2).map((log) => ({ ...log, timeZone: 'America/New_York' }));
+    return seedStorage(storage, { ...records, logs: [...logs, ...lastLogs] });
+  },
+  plainBackups: ({ storage }) => seedStorage(storage, { settings: { isBackupEncrypted: false } }),
+  encryptedBackups: ({ storage }) =>
+    seedStorage(storage, { settings: { isBackupEncrypted: true, backupKey: SAMPLE_BACKUP_KEY } }),
+  snapshot: seedSnapshot,
+  unreadableSnapshot: ({ snapshotFiles }) => snapshotFiles.failCalls('readText'),
+  storageWiped: ({ storage }) => storage.values.clear(),
   corruptLogs: ({ storage }) =>
     storage.writeValue(getPageKey('logs'), '{"version":1,"records":[{"id'),
   newerLogs: ({ storage }) => storage.writeValue(getPageKey('logs'), '{"version":99}'),

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppearanceScreen } from '../screens/AppearanceScreen';
+import { BackupEncryptionScreen } from '../screens/BackupEncryptionScreen';
 import { BackupScreen } from '../screens/BackupScreen';
 import { CompoundFormScreen } from '../screens/CompoundFormScreen';
 import { DisclaimerScreen } from '../screens/DisclaimerScreen';
@@ -53,6 +54,7 @@ export function RootStack({ isDisclaimerAccepted }: { isDisclaimerAccepted: bool
           <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
           <Stack.Screen name="Export" getComponent={() => ExportScreen} />
           <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+          <Stack.Screen name="BackupEncryption" getComponent={() => BackupEncryptionScreen} />
           <Stack.Screen name="FinishedVials" getComponent={() => FinishedVialsScreen} />
           <Stack.Screen name="StorageNotice" getComponent={() => StorageNoticeScreen} />
           {/* Forms are cards, because sheets would render beneath a native modal. */}

@@ -64,6 +64,7 @@ declare global {
       };
       Export: { compoundId?: string } | undefined;
       Backup: undefined;
+      BackupEncryption: { makesBackup?: boolean } | undefined;
       StorageNotice: undefined;
     }
   }

@@ -1,11 +1,13 @@
 import type { Authentication } from './authentication';
 import type { Billing } from './billing';
+import type { Cipher } from './cipher';
 import type { Clock } from './clock';
 import type { DateTimePickerService } from './dateTimePicker';
 import type { FileService } from './files';
 import type { Lifecycle } from './lifecycle';
 import type { LocaleService } from './locale';
 import type { NotificationService } from './notifications';
+import type { SnapshotFiles } from './snapshotFiles';
 import type { KeyValueStorage } from './storage';
 import type { Telemetry } from './telemetry';
 
@@ -16,6 +18,8 @@ export interface AppServices {
   billing: Billing;
   telemetry: Telemetry;
   files: FileService;
+  snapshotFiles: SnapshotFiles;
+  cipher: Cipher;
   authentication: Authentication;
   clock: Clock;
   locale: LocaleService;
@@ -23,5 +27,6 @@ export interface AppServices {
   dateTimePicker: DateTimePickerService;
   appVersion: string;
   generateId(): string;
+  copyText(text: string): Promise<unknown>;
   playSuccessHaptic(): void;
 }

@@ -1,3 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
@@ -6,6 +7,7 @@ import noop from 'lodash/noop';
 import { storeBillingModule } from '../modules/store-billing/storeBillingModule';
 import type { AppServices } from './appServices';
 import { createDeviceAuthentication } from './authentication';
+import { createDeviceCipher } from './cipher';
 import { createDeviceClock } from './clock';
 import { createDeviceDateTimePicker } from './dateTimePicker';
 import { createDeviceBilling } from './deviceBilling';
@@ -13,6 +15,7 @@ import { createDeviceFiles } from './files';
 import { createDeviceLifecycle } from './lifecycle';
 import { createDeviceLocale } from './locale';
 import { createDeviceNotifications } from './notifications';
+import { createDeviceSnapshotFiles } from './snapshotFiles';
 import { createDeviceStorage } from './storage';
 import { createDeviceTelemetry } from './telemetry';
 
@@ -25,6 +28,8 @@ export function createDeviceServices(): AppServices {
     billing: createDeviceBilling(storeBillingModule),
     telemetry: createDeviceTelemetry({ url: process.env.EXPO_PUBLIC_TELEMETRY_URL, appVersion }),
     files: createDeviceFiles(),
+    snapshotFiles: createDeviceSnapshotFiles(),
+    cipher: createDeviceCipher(),
     authentication: createDeviceAuthentication(),
     clock,
     locale: createDeviceLocale(),
@@ -32,6 +37,7 @@ export function createDeviceServices(): AppServices {
     dateTimePicker: createDeviceDateTimePicker(clock),
     appVersion,
     generateId: () => randomUUID(),
+    copyText: (text) => setStringAsync(text),
     playSuccessHaptic() {
       notificationAsync(NotificationFeedbackType.Success).catch(noop);
     },

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { LogIndex } from '../domain/logs/logIndex';
 import type { StoredRecords } from '../domain/records/collections';
+import type { Snapshot } from '../domain/backup/snapshot';
 import type { DeviceLocale } from '../services/locale';
 import type {
   NotificationPermission,
@@ -33,6 +34,10 @@ export type ReminderStatus = {
   coveredUntilMs: number | null;
 };
 
+/** `unreadable` occurs only with empty storage, where the snapshot is all that is left. */
+export type SnapshotOffer =
+  { status: 'checking' | 'none' | 'unreadable' } | { status: 'available'; snapshot: Snapshot };
+
 export type AppState = LoadedRecords & {
   loadStatus: 'loading' | 'ready' | 'failed';
   /** Advances once a minute, on every foreground and with every saved change. */
@@ -41,6 +46,7 @@ export type AppState = LoadedRecords & {
   displayTimeZone: string;
   deviceLocale: DeviceLocale;
   reminderStatus: ReminderStatus;
+  snapshotOffer: SnapshotOffer;
   /** The user must authenticate before any record is shown. */
   isLocked: boolean;
   /** False while the app is inactive or in the background. */

@@ -14,19 +14,24 @@ import { createStorageActions } from './actions/storageActions';
 import { createSupplyActions } from './actions/supplyActions';
 import { createVialActions } from './actions/vialActions';
 import { createReminderActions } from './reminders/reminderActions';
+import { createSnapshotActions } from './snapshots/snapshotActions';
 import type { StoreContext } from './storeContext';
 
 export function createAppActions(context: StoreContext) {
   const lockActions = createLockActions(context);
   const billingActions = createBillingActions(context, lockActions);
   const { deleteStoredRecords, ...storageActions } = createStorageActions(context);
+  const { deleteSnapshotsThen, ...snapshotActions } = createSnapshotActions(
+    context,
+    storageActions.waitForValidation,
+  );
   const { removeAllNotifications, ...reminderActions } = createReminderActions(
     context,
     lockActions,
   );
 
   const deleteAllData = createDeleteAllData(context, {
-    deleteStoredRecords,
+    deleteStoredRecords: () => deleteSnapshotsThen(deleteStoredRecords),
     cleanupSteps: [removeAllNotifications, () => context.services.files.deleteExportedFiles()],
     refreshBillingStatus: billingActions.refreshBillingStatus,
   });
@@ -41,11 +46,17 @@ export function createAppActions(context: StoreContext) {
     ...createSupplyActions(context),
     ...createSettingsActions(context),
     ...createBackupActions(context, lockActions),
-    ...createRestoreActions(context, lockActions, reminderActions.requestNotificationPermission),
+    ...createRestoreActions(
+      context,
+      lockActions,
+      reminderActions.requestNotificationPermission,
+      snapshotActions.saveSnapshot,
+    ),
     ...createExportActions(context, lockActions),
     ...lockActions,
     ...billingActions,
     ...storageActions,
+    ...snapshotActions,
     ...reminderActions,
     deleteAllData,
   };

@@ -6,6 +6,7 @@ import type { AppState } from './appState';
 import { createAppActions } from './createAppActions';
 import { createInitialState } from './initialState';
 import { createFormatterSelector } from './selectors';
+import { subscribeToSnapshotChanges } from './snapshots/subscribeToSnapshotChanges';
 import { createStoreContext } from './storeContext';
 import { subscribeToDevice, subscribeToState } from './subscriptions';
 
@@ -30,6 +31,7 @@ export function createAppStore(services: AppServices) {
     const subscriptions = [
       subscribeToState(context, actions, i18n),
       subscribeToDevice(context, actions),
+      subscribeToSnapshotChanges(context, actions),
       services.notifications.subscribeToResponses((notificationResponse) =>
         state.setState({ notificationResponse, nowMs: services.clock.getNowMs() }),
       ),

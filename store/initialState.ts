@@ -28,6 +28,7 @@ export const createInitialState = ({ clock, locale }: AppServices): AppState => 
     pendingRequests: [],
     coveredUntilMs: null,
   },
+  snapshotOffer: { status: 'checking' },
   isLocked: false,
   isForeground: true,
   notificationResponse: null,

@@ -82,3 +82,10 @@ export const createFormatterSelector = (i18n: I18n): FormatterSelector =>
     (state) => resolveDisplayOptions(state.settings, state.deviceLocale, state.displayTimeZone),
     (options) => createFormatter(i18n.getFixedT(options.language), options),
   );
+
+/** Accepting the disclaimer precedes every record. Other settings can be written before it. */
+export const isStorageEmpty = ({ settings }: AppState): boolean => !settings.disclaimerAccepted;
+
+/** The key that a new backup is encrypted with. Null for a plain file. */
+export const selectBackupKey = ({ settings }: AppState): string | null =>
+  settings.isBackupEncrypted ? settings.backupKey : null;

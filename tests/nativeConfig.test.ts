@@ -189,7 +189,7 @@ describe('iOS', () => {
     ]);
   });
 
-  test('links the store-billing module', () => {
-    expect(appleModules.map(({ packageName }) => packageName)).toContain('store-billing');
+  test.each(['store-billing', 'backup-exclusion'])('links the %s module', (name) => {
+    expect(appleModules.map(({ packageName }) => packageName)).toContain(name);
   });
 });

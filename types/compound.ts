@@ -6,6 +6,7 @@ import { ROUTINE_COLORS } from '../constants/routineColors';
 import {
   createTextSchema,
   IdSchema,
+  LocalDateSchema,
   NonNegativeNumberSchema,
   PositiveNumberSchema,
   TimestampSchema,
@@ -13,6 +14,13 @@ import {
 
 export const RouteSchema = v.picklist(['IM', 'SC']);
 export const SyringeMlSchema = v.picklist([1, 3]);
+
+/** Applies from `startDate` until the next one starts. An empty `amountText` means no amount. */
+const PlannedAmountSchema = v.object({
+  startDate: LocalDateSchema,
+  amountText: createTextSchema(MAX_AMOUNT_LENGTH),
+  unit: createTextSchema(MAX_UNIT_LENGTH),
+});
 
 export const CompoundSchema = v.object({
   id: IdSchema,
@@ -25,6 +33,8 @@ export const CompoundSchema = v.object({
   /** The user's planned amount. It is shown as a label and never copied into a log. */
   defaultAmount: createTextSchema(MAX_AMOUNT_LENGTH),
   defaultUnit: createTextSchema(MAX_UNIT_LENGTH),
+  /** Each value that `defaultAmount` has had, in order of `startDate`. */
+  plannedAmounts: v.array(PlannedAmountSchema),
   defaultRoute: v.nullable(RouteSchema),
   defaultSyringeMl: v.nullable(SyringeMlSchema),
   /** Lost in each syringe. It is copied into each new log. */
@@ -43,8 +53,9 @@ export type Compound = v.InferOutput<typeof CompoundSchema>;
 /** A null `color` is the next one in turn. */
 export type CompoundInput = Omit<
   Compound,
-  'restingSiteIds' | 'color' | 'createdAt' | 'archivedAt' | 'updatedAt'
+  'plannedAmounts' | 'restingSiteIds' | 'color' | 'createdAt' | 'archivedAt' | 'updatedAt'
 > & { color: Compound['color'] | null };
+export type PlannedAmount = v.InferOutput<typeof PlannedAmountSchema>;
 export type Rotation = Pick<Compound, 'siteIds' | 'restingSiteIds'>;
 export type CompoundKind = Compound['kind'];
 export type PresetKey = NonNullable<Compound['presetKey']>;

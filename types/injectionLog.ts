@@ -18,6 +18,11 @@ export const InjectionLogSchema = v.object({
   slotKey: v.nullable(SlotKeySchema),
   vialId: v.nullable(IdSchema),
   takenAt: TimestampSchema,
+  /**
+   * The phone's zone when the log was first saved. Null in a format 1 log. Another phone may not
+   * know the name, so read it through `getLogTimeZone`.
+   */
+  timeZone: v.nullable(v.string()),
   amountText: createTextSchema(MAX_AMOUNT_LENGTH),
   amountMg: v.nullable(PositiveNumberSchema),
   concentrationMgPerMl: v.nullable(PositiveNumberSchema),
@@ -35,4 +40,4 @@ export const InjectionLogSchema = v.object({
 });
 
 export type InjectionLog = v.InferOutput<typeof InjectionLogSchema>;
-export type InjectionLogInput = Omit<InjectionLog, 'createdAt' | 'updatedAt'>;
+export type InjectionLogInput = Omit<InjectionLog, 'timeZone' | 'createdAt' | 'updatedAt'>;

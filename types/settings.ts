@@ -3,6 +3,8 @@ import * as v from 'valibot';
 import { MAX_REORDER_LEAD_DAY_COUNT } from '../constants/limits';
 import { CountSchema, TimestampSchema } from './fields';
 
+/** 128 bits in hexadecimal. */
+export const BACKUP_KEY_PATTERN = /^[0-9a-f]{32}$/;
 export const LANGUAGES = ['en', 'de', 'es', 'fr', 'pt'] as const;
 export const FOLLOW_UP_MINUTES = [30, 60, 120] as const;
 
@@ -40,7 +42,13 @@ export const SettingsSchema = v.object({
     v.object({ changedAt: TimestampSchema, offsetChangeMs: v.number() }),
   ),
   hasTimeZoneNotice: v.boolean(),
+  /** When the last backup that the user confirmed as saved was made. */
   lastBackupAt: v.nullable(TimestampSchema),
+  backupReminderPostponedAt: v.nullable(TimestampSchema),
+  /** Null until the user chooses, at the first backup. */
+  isBackupEncrypted: v.nullable(v.boolean()),
+  /** The "recovery key". It stays while encryption is off, so that earlier files still open. */
+  backupKey: v.nullable(v.pipe(v.string(), v.regex(BACKUP_KEY_PATTERN))),
   acknowledgedRecoveryKeys: v.array(v.string()),
 });
 

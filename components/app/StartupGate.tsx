@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type PropsWithChildren, useEffect } from 'react';
 
 import { useAppState } from '../../hooks/useAppStore';
+import { isStorageEmpty } from '../../store/selectors';
 import { FONT_SOURCES } from '../../theme/fonts';
 import { LoadFailure } from './LoadFailure';
 
@@ -13,7 +14,15 @@ import { LoadFailure } from './LoadFailure';
 export function StartupGate({ children }: PropsWithChildren) {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const loadStatus = useAppState((state) => state.loadStatus);
-  const isStartupComplete = (areFontsLoaded || fontError !== null) && loadStatus !== 'loading';
+  // Empty storage may be a wipe, which must not show Welcome.
+  const awaitsSnapshotCheck = useAppState(
+    (state) =>
+      state.loadStatus === 'ready' &&
+      isStorageEmpty(state) &&
+      state.snapshotOffer.status === 'checking',
+  );
+  const isStartupComplete =
+    (areFontsLoaded || fontError !== null) && loadStatus !== 'loading' && !awaitsSnapshotCheck;
 
   useEffect(() => {
     if (isStartupComplete) void SplashScreen.hideAsync();

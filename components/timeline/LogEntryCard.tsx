@@ -7,13 +7,15 @@ import { useDeleteLog } from '../../hooks/useDeleteLog';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findById } from '../../store/recordLists';
 import { SPACING } from '../../theme/metrics';
+import { describeLogTimeZone } from '../../utils/format/logZoneText';
 import { AppText } from '../content/AppText';
 import { EntryCard } from './EntryCard';
 import { SwipeToDelete } from './SwipeToDelete';
 
 export function LogEntryCard({ entry }: { entry: LogEntry }) {
   const { log } = entry;
-  const { t, formatAmount, formatConcentration, formatSiteName, formatVolume } = useFormatter();
+  const formatter = useFormatter();
+  const { t, formatAmount, formatConcentration, formatSiteName, formatVolume } = formatter;
   const navigation = useNavigation();
   const deleteLog = useDeleteLog();
   const siteName = useAppState(({ sites }) =>
@@ -31,6 +33,7 @@ export function LogEntryCard({ entry }: { entry: LogEntry }) {
       ),
   );
   const amount = formatAmount(log);
+  const zoneNote = describeLogTimeZone(log, formatter);
   const volume =
     log.volumeMl === null || log.concentrationMgPerMl === null
       ? ''
@@ -44,7 +47,7 @@ export function LogEntryCard({ entry }: { entry: LogEntry }) {
       <EntryCard
         entry={entry}
         badge={isUnscheduled ? t('history.entry.extra') : undefined}
-        spokenDetails={[amount, volume, siteName, log.note]}
+        spokenDetails={[amount, volume, siteName, zoneNote, log.note]}
         onPress={() => navigation.navigate('LogForm', { logId: log.id })}
         accessibilityActions={[{ name: 'delete', label: t('ui.delete') }]}
         onAccessibilityAction={() => void deleteLog(log)}
@@ -58,6 +61,11 @@ export function LogEntryCard({ entry }: { entry: LogEntry }) {
         {volume ? (
           <AppText variant="caption" color="textSecondary">
             {volume}
+          </AppText>
+        ) : null}
+        {zoneNote ? (
+          <AppText variant="caption" color="textSecondary">
+            {zoneNote}
           </AppText>
         ) : null}
         {log.note ? (

@@ -50,6 +50,7 @@ function createBrowserFakes(): FakeServices {
     files: createFakeFiles(browserFileTransport),
     dateTimePicker: { presentation: 'inline', Picker: BrowserPicker },
     generateId: createIdGenerator(random(MAX_ID_SEED)),
+    copyText: (text) => navigator.clipboard.writeText(text),
   };
 }
 

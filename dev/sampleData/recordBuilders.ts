@@ -20,6 +20,15 @@ export const buildHormone = (fields: Partial<Compound> = {}): Compound => ({
   ...PRESETS[fields.presetKey ?? 'cyp'],
   defaultAmount: '',
   defaultUnit: 'mg',
+  plannedAmounts: fields.defaultAmount
+    ? [
+        {
+          startDate: '2000-01-01',
+          amountText: fields.defaultAmount,
+          unit: fields.defaultUnit ?? 'mg',
+        },
+      ]
+    : [],
   defaultRoute: 'IM',
   defaultSyringeMl: 1,
   deadSpaceMl: 0,
@@ -81,6 +90,7 @@ export function buildLog(fields: Partial<InjectionLog> = {}): InjectionLog {
     slotKey: null,
     vialId: null,
     takenAt,
+    timeZone: null,
     amountText: '100',
     amountMg: 100,
     concentrationMgPerMl: 200,

@@ -44,7 +44,7 @@ export const createBackup = (records: LocalRecords, nowMs: number): Backup => ({
   }),
 });
 
-export const serializeBackup = (backup: Backup): string =>
+export const serializeBackup = (backup: Partial<Backup>): string =>
   JSON.stringify({ format: BACKUP_FORMAT, version: FORMAT_VERSION, ...backup });
 
 /** Tells a cut-off or damaged backup from another file that is not JSON. */

@@ -28,6 +28,7 @@ function createPlaceholder(id: string, records: ReferencingRecords, nowMs: numbe
     presetKey: null,
     concentrationMgPerMl: null,
     defaultAmount: '',
+    plannedAmounts: [],
     defaultUnit: '',
     defaultRoute: null,
     defaultSyringeMl: null,

@@ -1,9 +1,14 @@
+import max from 'lodash/max';
+import min from 'lodash/min';
+
+import { HOUR_MS } from '../../constants/time';
 import type { Compound } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
 import type { Schedule } from '../../types/schedule';
 import type { Site } from '../../types/site';
+import type { TimeRange } from '../../types/slot';
 import type { Vial } from '../../types/vial';
-import { addDays, getDateRange, getLocalDate } from '../time/localTime';
+import { addDays, getDateRange } from '../time/localTime';
 import {
   countLogs,
   getFirstTakenAt,
@@ -12,6 +17,7 @@ import {
   type LogGroup,
 } from '../logs/logGroup';
 import type { LogIndex } from '../logs/logIndex';
+import { getLogDate } from '../logs/logTimeZone';
 import { filterLogs } from '../history/timeline';
 
 export const EXPORT_PRESETS = ['allTime', 'last30Days', 'last90Days', 'lastYear'] as const;
@@ -32,6 +38,14 @@ export type ExportRecords = {
 
 type LogSource = { logIndex: LogIndex; displayTimeZone: string };
 
+/** From UTC−12 to UTC+14. */
+const MAX_ZONE_DIFFERENCE_MS = 26 * HOUR_MS;
+
+const getRangeAround = (instantMs: number) => ({
+  fromMs: instantMs - MAX_ZONE_DIFFERENCE_MS,
+  toMs: instantMs + MAX_ZONE_DIFFERENCE_MS,
+});
+
 /** After travel, the latest of `logs` can lie past `today`. */
 export function getPresetPeriod(
   preset: ExportPreset,
@@ -42,12 +56,15 @@ export function getPresetPeriod(
   if (preset !== 'allTime') {
     return { firstDate: addDays(today, 1 - PRESET_DAY_COUNTS[preset]), lastDate: today };
   }
-  const getLogDate = (takenAt: string | null) =>
-    takenAt ? getLocalDate(Date.parse(takenAt), displayTimeZone) : today;
-  const lastLogDate = getLogDate(getLastTakenAt(logs));
+  const listDatesNear = (takenAt: string | null): LocalDate[] =>
+    takenAt
+      ? listLogs(logs, getRangeAround(Date.parse(takenAt))).map((log) =>
+          getLogDate(log, displayTimeZone),
+        )
+      : [];
   return {
-    firstDate: getLogDate(getFirstTakenAt(logs)),
-    lastDate: lastLogDate > today ? lastLogDate : today,
+    firstDate: min(listDatesNear(getFirstTakenAt(logs))) ?? today,
+    lastDate: max([today, ...listDatesNear(getLastTakenAt(logs))]) ?? today,
   };
 }
 
@@ -59,12 +76,34 @@ export function movePeriodEnd(period: ExportPeriod, end: keyof ExportPeriod, dat
     : { firstDate: date, lastDate: date };
 }
 
-const getPeriodRange = ({ firstDate, lastDate }: ExportPeriod, { displayTimeZone }: LogSource) =>
-  getDateRange(firstDate, lastDate, displayTimeZone);
+/** Only the logs near either end of the period need their zone looked up. */
+function splitPeriod(filter: ExportFilter, source: LogSource) {
+  const { firstDate, lastDate } = filter;
+  const logs = filterLogs(source, filter);
+  const { fromMs, toMs } = getDateRange(firstDate, lastDate, source.displayTimeZone);
+  const start = getRangeAround(fromMs);
+  const end = getRangeAround(toMs);
+  const innerRange = { fromMs: start.toMs, toMs: Math.max(start.toMs, end.fromMs) };
+  const listEdgeLogs = (range: TimeRange) =>
+    listLogs(logs, range).filter((log) => {
+      const date = getLogDate(log, source.displayTimeZone);
+      return date >= firstDate && date <= lastDate;
+    });
+  return {
+    logs,
+    innerRange,
+    firstLogs: listEdgeLogs(start),
+    lastLogs: listEdgeLogs({ fromMs: innerRange.toMs, toMs: end.toMs }),
+  };
+}
 
-export const countExportedLogs = (filter: ExportFilter, source: LogSource): number =>
-  countLogs(filterLogs(source, filter), getPeriodRange(filter, source));
+export function countExportedLogs(filter: ExportFilter, source: LogSource): number {
+  const { logs, innerRange, firstLogs, lastLogs } = splitPeriod(filter, source);
+  return firstLogs.length + countLogs(logs, innerRange) + lastLogs.length;
+}
 
-/** Oldest first. */
-export const listExportedLogs = (filter: ExportFilter, source: LogSource) =>
-  listLogs(filterLogs(source, filter), getPeriodRange(filter, source));
+/** The logs whose date, in their own zone, is in the period. Oldest first. */
+export function listExportedLogs(filter: ExportFilter, source: LogSource) {
+  const { logs, innerRange, firstLogs, lastLogs } = splitPeriod(filter, source);
+  return firstLogs.concat(listLogs(logs, innerRange), lastLogs);
+}

@@ -1,25 +1,30 @@
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 
 import type { Compound } from '../../types/compound';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';
-import { countLoggedSlots } from '../history/dayStatus';
+import type { SlotReference, TrackedSlot } from '../../types/slot';
+import { filterSchedules } from '../history/timeline';
+import { getLogDate } from '../logs/logTimeZone';
+import { getLogSlot, getSlotDate, listRevisions, toSlotReference } from '../schedules/slots';
+import { listTrackedSlots, type SlotContext } from '../schedules/slotStatus';
 import { getDateRange } from '../time/localTime';
 import { type ExportFilter, type ExportRecords, listExportedLogs } from './logExport';
-import type { SlotContext } from '../schedules/slotStatus';
-import { findCurrentSchedule } from '../schedules/timing';
+import { listPlanPeriods, type PlanEvent, type PlanPeriod } from './planPeriods';
 
 export type ReportRoutine = {
   compound: Compound;
-  /** The schedule as it is now, which may differ from the one in the report's period. */
-  schedule: Schedule | null;
-  logCount: number;
-  loggedCount: number;
-  plannedCount: number;
+  hasSchedule: boolean;
+  /** What applied in the report's period, oldest first. */
+  planPeriods: PlanPeriod[];
+  logs: InjectionLog[];
+  missedSlotKeys: string[];
+  skippedSlotKeys: string[];
 };
 
 /** A null `siteId` stands for the logs without a site. */
-export type SiteUse = { siteId: string | null; useCount: number; lastUsedAt: string };
+export type SiteUse = { siteId: string | null; useCount: number; lastLog: InjectionLog };
 
 export type Report = {
   filter: ExportFilter;
@@ -31,32 +36,78 @@ export type Report = {
 /** Most used first. `logs` must be ordered by `takenAt`. */
 function listSiteUses(logs: InjectionLog[]): SiteUse[] {
   const uses = new Map<string | null, SiteUse>();
-  for (const { siteId, takenAt } of logs) {
-    uses.set(siteId, {
-      siteId,
-      useCount: (uses.get(siteId)?.useCount ?? 0) + 1,
-      lastUsedAt: takenAt,
-    });
+  for (const log of logs) {
+    const { siteId } = log;
+    uses.set(siteId, { siteId, useCount: (uses.get(siteId)?.useCount ?? 0) + 1, lastLog: log });
   }
   return sortBy([...uses.values()], [({ siteId }) => siteId === null, ({ useCount }) => -useCount]);
+}
+
+/** The events are the due slots. A routine without any has its logs instead. */
+function listPlanEvents(
+  { schedules, slots, logs }: { schedules: Schedule[]; slots: TrackedSlot[]; logs: InjectionLog[] },
+  displayTimeZone: string,
+): PlanEvent[] {
+  const getRevisions = memoize((scheduleId: string) =>
+    schedules.filter(({ id }) => id === scheduleId).flatMap(listRevisions),
+  );
+  const findRevision = (slot: SlotReference | null) =>
+    (slot &&
+      getRevisions(slot.scheduleId).find(({ lastSlotKey }) => slot.slotKey <= lastSlotKey)) ??
+    null;
+
+  if (slots.length === 0) {
+    return logs.map((log) => ({
+      date: getLogDate(log, displayTimeZone),
+      revision: findRevision(getLogSlot(log)),
+      isPlanned: false,
+      isLogged: true,
+      precedesPause: false,
+    }));
+  }
+  return slots.map((slot) => {
+    const revision = findRevision(toSlotReference(slot));
+    return {
+      date: getSlotDate(slot.key),
+      revision,
+      isPlanned: true,
+      isLogged: slot.status === 'logged',
+      precedesPause: revision?.lastSlotKey === slot.key && revision.isFollowedByPause,
+    };
+  });
 }
 
 /** Lists the compounds that have a log or a due slot in the period. */
 export function createReport(
   filter: ExportFilter,
-  { compounds, schedules }: ExportRecords,
+  records: ExportRecords,
   context: SlotContext,
 ): Report {
-  const range = getDateRange(filter.firstDate, filter.lastDate, context.displayTimeZone);
-  const logs = listExportedLogs(filter, context);
-  const routines = compounds
-    .filter(({ id }) => filter.compoundId === null || id === filter.compoundId)
-    .map((compound) => ({
+  const range = getDateRange(filter.firstDate, filter.lastDate, context.scheduleTimeZone);
+  const periodLogs = listExportedLogs(filter, context);
+
+  function createRoutine(compound: Compound): ReportRoutine {
+    const schedules = filterSchedules(records.schedules, { compoundId: compound.id });
+    const logs = periodLogs.filter(({ compoundId }) => compoundId === compound.id);
+    const slots = listTrackedSlots(schedules, range, context).filter(
+      ({ status }) => status !== 'upcoming' && status !== 'moved',
+    );
+    const listSlotKeys = (status: TrackedSlot['status']) =>
+      slots.filter((slot) => slot.status === status).map(({ key }) => key);
+    const events = listPlanEvents({ schedules, slots, logs }, context.displayTimeZone);
+    return {
       compound,
-      schedule: findCurrentSchedule(schedules, compound.id),
-      logCount: logs.filter(({ compoundId }) => compoundId === compound.id).length,
-      ...countLoggedSlots(schedules, range, context, { compoundId: compound.id }),
-    }))
-    .filter(({ logCount, plannedCount }) => logCount > 0 || plannedCount > 0);
-  return { filter, routines, siteUses: listSiteUses(logs), logs };
+      hasSchedule: schedules.length > 0,
+      planPeriods: listPlanPeriods(compound, events),
+      logs,
+      missedSlotKeys: listSlotKeys('missed'),
+      skippedSlotKeys: listSlotKeys('skipped'),
+    };
+  }
+
+  const routines = records.compounds
+    .filter(({ id }) => filter.compoundId === null || id === filter.compoundId)
+    .map(createRoutine)
+    .filter(({ planPeriods }) => planPeriods.length > 0);
+  return { filter, routines, siteUses: listSiteUses(periodLogs), logs: periodLogs };
 }

@@ -5,6 +5,7 @@ import { selectToday } from '../../store/selectors';
 
 const NOTICES_BY_PRIORITY = [
   'storageProblem',
+  'safetyCopy',
   'storageBlocked',
   'remindersOff',
   'schedulingFailed',
@@ -24,6 +25,7 @@ export function selectNotices(state: AppState): Notice[] {
 
   const isApplicable: Record<Notice, boolean> = {
     storageProblem: hasUnacknowledgedProblem,
+    safetyCopy: state.snapshotOffer.status === 'available',
     storageBlocked: !hasUnacknowledgedProblem && storageProblems.some(isBlocking),
     remindersOff: hasActiveSchedule && isPermissionMissing,
     schedulingFailed: hasSyncFailed && !isPermissionMissing,

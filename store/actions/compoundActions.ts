@@ -1,6 +1,7 @@
 import { toTimestamp } from '../../domain/time/localTime';
 import { isPlaceholderCompound } from '../../domain/compounds/placeholderCompounds';
 import { removeCompoundRecords } from '../../domain/records/collections';
+import { setPlannedAmount } from '../../domain/compounds/plannedAmounts';
 import { getNextRoutineColor } from '../../domain/compounds/routineColor';
 import { selectRotationSites } from '../../domain/sites/rotation';
 import { archiveSchedule, createSchedule } from '../../domain/schedules/scheduleRevision';
@@ -11,7 +12,7 @@ import type { Timing } from '../../types/schedule';
 import type { AppState, RecordChanges } from '../appState';
 import { isCollectionBlocked } from '../persistence/storageProblems';
 import { findById, updateById, upsertById } from '../recordLists';
-import { selectSlotContext } from '../selectors';
+import { selectSlotContext, selectToday } from '../selectors';
 import type { StoreContext } from '../storeContext';
 import { assertWithinScheduleLimit } from './scheduleLimit';
 
@@ -30,6 +31,11 @@ function computeSaveChanges(state: AppState, input: CompoundInput): RecordChange
   const compounds = upsertById(state.compounds, {
     ...input,
     ...selectRotationSites(stored, input.siteIds, state.compounds),
+    plannedAmounts: setPlannedAmount(stored?.plannedAmounts ?? [], {
+      startDate: selectToday(state),
+      amountText: input.defaultAmount,
+      unit: input.defaultUnit,
+    }),
     color: input.color ?? getNextRoutineColor(state.compounds),
     ...(stored && hasLogs(state, stored.id) && getFixedFields(stored)),
     createdAt: stored?.createdAt ?? toTimestamp(state.nowMs),

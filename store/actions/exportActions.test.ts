@@ -5,6 +5,7 @@ import { type SampleRecords, seedStorage } from '../../dev/sampleData/seedStorag
 import type { ExportFilter, ExportFormat } from '../../domain/export/logExport';
 import { STORED_VALUES } from '../../tests/helpers/backupFixture';
 import type { PrepareOptions } from '../../tests/helpers/prepareServices';
+import { listReportRows } from '../../tests/helpers/reportRows';
 import { startStore } from '../../tests/helpers/startStore';
 
 const FILTER = { firstDate: '2027-01-01', lastDate: '2027-01-14', compoundId: null };
@@ -29,16 +30,8 @@ async function exportCsvRows(options: PrepareOptions, filter?: Partial<ExportFil
   return parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
 }
 
-/** The text of each table row, with " | " between its lines and cells. */
-async function exportReportRows(options: PrepareOptions, filter?: Partial<ExportFilter>) {
-  const html = await exportText('pdf', options, filter);
-  return (html.match(/<tbody>.*?<\/tbody>/gs) ?? []).map((row) =>
-    row
-      .split(/<[^>]+>/)
-      .filter(Boolean)
-      .join(' | '),
-  );
-}
+const exportReportRows = async (options: PrepareOptions, filter?: Partial<ExportFilter>) =>
+  listReportRows(await exportText('pdf', options, filter));
 
 describe('CSV', () => {
   test('holds every field of a hormone log, with names in place of ids', async () => {
@@ -57,6 +50,7 @@ describe('CSV', () => {
       Schedule: 'Weekly',
       'Counts for': '2027-01-04',
       Note: '',
+      'Time zone': '',
       Entered: '2027-01-04T08:05:00+01:00',
       'Last edited': '2027-01-04T08:05:00+01:00',
       'Lost in syringe (ml)': '',
@@ -89,7 +83,7 @@ describe('PDF report', () => {
   test('lists the routine, the site and the entry of a period with one entry', async () => {
     const filter = { firstDate: '2027-01-11', compoundId: 'testosterone' };
     expect(await exportReportRows(FIXTURE, filter)).toEqual([
-      'Testosterone cypionate | 200 mg/ml · Intramuscular | Mon and Thu | 100 mg | 1 of 1 | 1',
+      'Testosterone cypionate | 1 entry · 200 mg/ml · Intramuscular | 2027-01-11 | Weekly | – | 1 of 1',
       'Right thigh | 2027-01-11 | 1',
       '2027-01-11 | Mon 08:20 | Testosterone cypionate | 100 mg | 0.50 ml · 200 mg/ml | Right thigh | Intramuscular',
     ]);
@@ -97,13 +91,13 @@ describe('PDF report', () => {
 
   test('gives both times of a routine with two injections a day', async () => {
     expect(await exportReportRows(FIXTURE)).toContain(
-      'BPC-157 | 5 days on, 2 off | 08:00 and 21:00 | 250 mcg | 2 of 16 | 2',
+      'BPC-157 | 2 entries | 2027-01-04 –\n2027-01-13 | 5 days on, 2 off | 08:00 and 21:00 | – | 2 of 16',
     );
   });
 
   test('lists a routine that was planned and never logged', async () => {
     expect(await exportReportRows(FIXTURE)).toContain(
-      'TB-500 | Every 5 days | Paused | – | 0 of 2 | 0',
+      'TB-500 | 0 entries | 2027-01-04 –\n2027-01-09 | Every 5 days | Then paused | – | 0 of 2',
     );
   });
 

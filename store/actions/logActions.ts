@@ -39,7 +39,8 @@ export function createLogActions({ commit, services }: StoreContext) {
       assertCanSave(input, storedLog, state);
       isEdit = storedLog !== null;
       const createdAt = storedLog?.createdAt ?? toTimestamp(state.nowMs);
-      const log = { ...input, createdAt, updatedAt: ZERO_TIMESTAMP };
+      const timeZone = storedLog ? storedLog.timeZone : services.clock.getTimeZone();
+      const log = { ...input, timeZone, createdAt, updatedAt: ZERO_TIMESTAMP };
       return {
         logs: storedLog ? updateById(state.logs, log.id, () => log) : state.logs.concat(log),
       };

@@ -1,6 +1,7 @@
-import { MAX_BACKUP_SIZE_BYTES, parseBackup } from '../../domain/backup/backup';
+import { MAX_BACKUP_SIZE_BYTES } from '../../domain/backup/backup';
 import { mergeBackup } from '../../domain/backup/backupMerge';
-import type { Backup, BackupResult } from '../../domain/backup/backupTypes';
+import type { Backup } from '../../domain/backup/backupTypes';
+import type { Snapshot } from '../../domain/backup/snapshot';
 import { type FractionListener, yieldToUi } from '../../domain/records/mapInChunks';
 import { countActiveSchedules } from '../../domain/subscription/limits';
 import { ActionError } from '../actionError';
@@ -9,6 +10,7 @@ import { isBlocking } from '../persistence/storageProblems';
 import { selectToday } from '../selectors';
 import type { StoreContext } from '../storeContext';
 import type { LockActions } from './lockActions';
+import { createBackupOpener, type OpenResult } from './openBackup';
 
 function computeRestoreChanges(state: AppState, backup: Backup) {
   // A blocked key may hold the file's records already, and they would be added a second time.
@@ -17,14 +19,17 @@ function computeRestoreChanges(state: AppState, backup: Backup) {
 }
 
 export function createRestoreActions(
-  { commitStamped, getCurrentState, services }: StoreContext,
+  context: StoreContext,
   lockActions: LockActions,
   requestNotificationPermission: () => Promise<void>,
+  saveSnapshot: () => Promise<void>,
 ) {
+  const { commit, commitStamped, getCurrentState, services } = context;
   const { files, telemetry } = services;
+  const { openBackup, openEncryptedBackup } = createBackupOpener(context);
 
   /** Opens the file picker and validates the file. Resolves to null when the user cancels. */
-  async function pickBackup(onProgress?: FractionListener): Promise<BackupResult | null> {
+  async function pickBackup(onProgress?: FractionListener): Promise<OpenResult | null> {
     let text: string;
     try {
       const file = await lockActions.runWithSystemUi(() => files.pickFile());
@@ -34,7 +39,7 @@ export function createRestoreActions(
     } catch {
       return { ok: false, errorCode: 'unreadable' };
     }
-    return parseBackup(text, { timeZone: getCurrentState().displayTimeZone, onProgress });
+    return openBackup(text, onProgress);
   }
 
   /** Adds the records of `backup` that the phone lacks. */
@@ -43,6 +48,7 @@ export function createRestoreActions(
       countActiveSchedules(state.schedules, selectToday(state));
     const previousActiveCount = getActiveCount(getCurrentState());
     await yieldToUi();
+    await saveSnapshot();
     await commitStamped(
       (state) => computeRestoreChanges(state, backup),
       (fraction) => {
@@ -56,5 +62,13 @@ export function createRestoreActions(
     }
   }
 
-  return { pickBackup, restoreBackup };
+  /** For empty storage. The disclaimer comes last, so that after a kill the offer is made again. */
+  async function restoreSnapshot({ backup, deviceSettings }: Snapshot): Promise<void> {
+    await restoreBackup(backup);
+    await commit(({ settings }) => ({
+      settings: { ...settings, ...deviceSettings, disclaimerAccepted: true },
+    }));
+  }
+
+  return { pickBackup, openEncryptedBackup, restoreBackup, restoreSnapshot };
 }

@@ -5,6 +5,7 @@ import type { PrepareOptions } from '../helpers/prepareServices';
 import { renderApp } from '../helpers/renderApp';
 import {
   chooseBackupFile,
+  makeFirstBackup,
   pressFileButton,
   restoreBackupFile,
 } from '../helpers/userSteps/dataFiles';
@@ -18,7 +19,7 @@ async function openBackup(options: PrepareOptions) {
 
 test('making a backup shares one file and shows when it was made', async () => {
   const app = await openBackup({ scenario: 'hormone' });
-  await pressFileButton(app, 'Make a backup');
+  await makeFirstBackup(app);
   expect(app.services.files.sharedFiles).toMatchObject([
     { baseName: 'pinwheel-backup-2027-01-14', type: 'json' },
   ]);
@@ -26,7 +27,7 @@ test('making a backup shares one file and shows when it was made', async () => {
 });
 
 test('an incomplete backup is made only after a warning', async () => {
-  const app = await openBackup({ scenario: 'hormone,unreadableLogs' });
+  const app = await openBackup({ scenario: 'hormone,plainBackups,unreadableLogs' });
   await pressFileButton(app, 'Make a backup');
   expect(screen.getByText('This backup would be incomplete')).toBeOnTheScreen();
   expect(app.services.files.sharedFiles).toEqual([]);

@@ -4,6 +4,7 @@ import uniq from 'lodash/uniq';
 import { installDeviceTelemetry } from '../helpers/installDeviceTelemetry';
 import { renderApp } from '../helpers/renderApp';
 import { chooseOption, pressButton } from '../helpers/userSteps/controls';
+import { makeFirstBackup } from '../helpers/userSteps/dataFiles';
 import { pressSave } from '../helpers/userSteps/logForm';
 import { chooseRoutineAction } from '../helpers/userSteps/routines';
 import { deleteAllData, openSettingsRow } from '../helpers/userSteps/settings';
@@ -101,7 +102,7 @@ async function exportAndBackUp(app: App): Promise<void> {
   await pressAndWait(app, 'Export PDF');
   await pressButton('Back');
   await pressButton(/^Back up and restore/);
-  await pressAndWait(app, 'Make a backup');
+  await makeFirstBackup(app);
   await pressButton('Back');
   await pressButton('Back');
 }

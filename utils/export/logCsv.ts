@@ -4,6 +4,7 @@ import { type CsvCell, serializeCsv, toOffsetTimestamp } from '../../domain/expo
 import { formatDecimal } from '../../domain/input/decimal';
 import type { ExportRecords } from '../../domain/export/logExport';
 import { hasOwnUnit } from '../../domain/logs/amountUnit';
+import { getLogTimeZone } from '../../domain/logs/logTimeZone';
 import { getSlotDate } from '../../domain/schedules/slots';
 import type { FractionListener } from '../../domain/records/mapInChunks';
 import { isOpened } from '../../domain/supplies/vials';
@@ -25,6 +26,9 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
   const formatUnit = memoize(formatter.formatUnit);
   const routeNames = { IM: t('format.route.IM'), SC: t('format.route.SC') };
   const unknownName = t('export.unknownRecord');
+
+  const formatInstant = (log: InjectionLog, field: 'takenAt' | 'createdAt' | 'updatedAt') =>
+    toOffsetTimestamp(log[field], getLogTimeZone(log, timeZone));
 
   const vialsById = new Map(records.vials.filter(isOpened).map((vial) => [vial.id, vial]));
   const getVialName = memoize((vialId: string) => {
@@ -48,7 +52,7 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
   }
 
   return {
-    takenAt: (log) => toOffsetTimestamp(log.takenAt, timeZone),
+    takenAt: (log) => formatInstant(log, 'takenAt'),
     compoundId: (log) => getCompoundName(log.compoundId),
     amountText: (log) => log.amountText,
     unit: (log) => (hasOwnUnit(log.amountText) ? '' : formatUnit(log.unit)),
@@ -62,9 +66,10 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
     scheduleId: getScheduleName,
     slotKey: (log) => log.slotKey && formatSlotKey(log.slotKey),
     note: (log) => log.note,
-    createdAt: (log) => toOffsetTimestamp(log.createdAt, timeZone),
-    updatedAt: (log) => toOffsetTimestamp(log.updatedAt, timeZone),
+    createdAt: (log) => formatInstant(log, 'createdAt'),
+    updatedAt: (log) => formatInstant(log, 'updatedAt'),
     deadSpaceMl: (log) => log.deadSpaceMl || null,
+    timeZone: (log) => log.timeZone,
   } satisfies Record<Exclude<keyof InjectionLog, 'id'>, (log: InjectionLog) => CsvCell>;
 }
 

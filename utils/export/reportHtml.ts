@@ -1,67 +1,24 @@
-import { getLocalDate, toEpochDay, toWeekday } from '../../domain/time/localTime';
+import compact from 'lodash/compact';
+
+import { getLocalTime, toEpochDay, toWeekday } from '../../domain/time/localTime';
 import type { ExportRecords } from '../../domain/export/logExport';
-import type { Report, ReportRoutine } from '../../domain/export/report';
+import type { Report } from '../../domain/export/report';
+import { findDifferingTimeZone, getLogDate, getLogTimeZone } from '../../domain/logs/logTimeZone';
 import { type FractionListener, mapInChunks } from '../../domain/records/mapInChunks';
-import { getScheduleState } from '../../domain/schedules/timing';
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
 import { createNameLookups } from './exportNames';
 import type { Formatter } from '../format/formatter';
 import { joinDetails } from '../format/joinDetails';
-import { type Cell, renderDocument, renderParagraph, renderRow, renderTable } from './reportMarkup';
-
-type ReportContext = Formatter & ReturnType<typeof createNameLookups> & { today: LocalDate };
-
-function describeSchedule({ compound, schedule }: ReportRoutine, context: ReportContext): Cell {
-  const { t, formatFrequency, formatList, formatTime, today } = context;
-  if (compound.archivedAt) return t('export.report.state.ended');
-  if (!schedule) return formatFrequency(null);
-  const { reminderTime, secondReminderTime } = schedule;
-  const state = getScheduleState(schedule, today);
-  // A frequency such as "Mon and Thu" does not say that each of those days has two injections.
-  const details = joinDetails([
-    secondReminderTime && formatList([reminderTime, secondReminderTime].sort().map(formatTime)),
-    (state === 'paused' || state === 'ended') && t(`export.report.state.${state}`),
-  ]);
-  return [formatFrequency(schedule), details];
-}
-
-function renderRoutines({ routines }: Report, context: ReportContext): string {
-  const { t } = context;
-  const renderRoutine = (routine: ReportRoutine): string => {
-    const { compound, logCount, loggedCount, plannedCount } = routine;
-    const { concentrationMgPerMl, defaultRoute } = compound;
-    const details = joinDetails([
-      concentrationMgPerMl !== null && context.formatConcentration(concentrationMgPerMl),
-      defaultRoute && t(`format.route.${defaultRoute}`),
-    ]);
-    return renderRow([
-      [context.getCompoundName(compound.id), details],
-      describeSchedule(routine, context),
-      context.formatPlannedAmount(compound) ?? '–',
-      plannedCount ? t('export.report.loggedOfPlanned', { loggedCount, plannedCount }) : '–',
-      String(logCount),
-    ]);
-  };
-  const columns = [
-    { header: t('export.report.column.compound'), widthPercent: 30 },
-    { header: t('export.report.column.schedule'), widthPercent: 21 },
-    { header: t('export.report.column.plannedAmount'), widthPercent: 18 },
-    { header: t('export.report.column.loggedOfPlanned'), widthPercent: 19 },
-    { header: t('export.report.column.logCount'), widthPercent: 12 },
-  ];
-  return (
-    renderTable(t('export.report.routines'), columns, routines.map(renderRoutine)) +
-    renderParagraph(t('export.report.routinesNote'))
-  );
-}
+import { type Cell, renderDocument, renderRow, renderTable } from './reportMarkup';
+import { renderRoutines, renderUnloggedDates, type ReportContext } from './reportRoutines';
 
 function renderSiteUses({ siteUses }: Report, context: ReportContext): string {
   const { t, timeZone } = context;
-  const rows = siteUses.map(({ siteId, useCount, lastUsedAt }) =>
+  const rows = siteUses.map(({ siteId, useCount, lastLog }) =>
     renderRow([
       siteId === null ? t('export.report.noSite') : context.getSiteName(siteId),
-      getLocalDate(Date.parse(lastUsedAt), timeZone),
+      getLogDate(lastLog, timeZone),
       String(useCount),
     ]),
   );
@@ -84,15 +41,16 @@ async function renderLogs(
 
   // Dates stay in ISO form, which reads the same in every country and needs no `Intl` call.
   function renderLog(log: InjectionLog): string {
-    const takenAtMs = Date.parse(log.takenAt);
-    const date = getLocalDate(takenAtMs, timeZone);
+    const date = getLogDate(log, timeZone);
+    const time = getLocalTime(Date.parse(log.takenAt), getLogTimeZone(log, timeZone));
+    const differingTimeZone = findDifferingTimeZone(log, timeZone);
     const weekday = context.formatWeekday(toWeekday(toEpochDay(date)), 'short');
     const volumeDetails = joinDetails([
       log.volumeMl !== null && `${context.formatVolume(log.volumeMl)} ml`,
       log.concentrationMgPerMl !== null && context.formatConcentration(log.concentrationMgPerMl),
     ]);
     const cells: Cell[] = [
-      [date, `${weekday} ${context.formatTimeOf(takenAtMs)}`],
+      [date, compact([`${weekday} ${context.formatTime(time)}`, differingTimeZone]).join('\n')],
       [context.getCompoundName(log.compoundId), log.slotKey === null ? unscheduledLabel : ''],
       [context.formatAmount(log), volumeDetails],
       [context.getSiteName(log.siteId), log.route ? routeNames[log.route] : ''],
@@ -122,7 +80,7 @@ export async function createReportHtml(
   formatter: Formatter,
   { today, hasMissingRecords, onProgress }: ReportOptions,
 ): Promise<string> {
-  const context = { ...formatter, ...createNameLookups(records, formatter), today };
+  const context = { ...formatter, ...createNameLookups(records, formatter) };
   const { t, language, timeZone } = formatter;
   const { firstDate, lastDate, compoundId } = report.filter;
   const formatDate = (date: LocalDate) => formatter.formatDate(date, 'dayMonthYear');
@@ -137,6 +95,9 @@ export async function createReportHtml(
   const logsHtml = await renderLogs(report, context, onProgress);
   return renderDocument(
     { language, title: t('export.report.title'), subtitle, notes },
-    renderRoutines(report, context) + renderSiteUses(report, context) + logsHtml,
+    renderRoutines(report.routines, context) +
+      renderUnloggedDates(report.routines, context) +
+      renderSiteUses(report, context) +
+      logsHtml,
   );
 }

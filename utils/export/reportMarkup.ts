@@ -20,14 +20,21 @@ th, td { padding: 4pt 6pt; text-align: left; vertical-align: top; overflow-wrap:
 th { background: ${panel}; font-size: 8.5pt }
 td.note { padding-top: 0; font-style: italic }
 td { white-space: pre-wrap; font-variant-numeric: tabular-nums }
+span { white-space: nowrap }
 small { display: block; color: ${textSecondary}; font-size: 8.5pt }`;
 
-/** Plain text, or a main line with a smaller second one. Every function here escapes its text. */
-export type Cell = string | [mainText: string, detailText: string];
+/**
+ * Plain text, a main line with a smaller second one, or a list that wraps only between its items.
+ * Every function here escapes its text.
+ */
+export type Cell = string | [mainText: string, detailText: string] | { items: string[] };
 
 type Column = { header: string; widthPercent: number };
 
 function renderCell(cell: Cell): string {
+  if (typeof cell === 'object' && 'items' in cell) {
+    return `<td>${cell.items.map((item) => `<span>${escape(item)}</span>`).join(', ')}</td>`;
+  }
   const [mainText, detailText] = typeof cell === 'string' ? [cell, ''] : cell;
   // `dir` keeps a right-to-left name or note in reading order.
   const detail = detailText && `<small>${escape(detailText)}</small>`;

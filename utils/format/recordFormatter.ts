@@ -36,7 +36,10 @@ export function createRecordFormatter(t: TFunction, options: DisplayOptions, dat
   const formatAmount = ({ amountMg, amountText, unit }: InjectionLog): string =>
     appendUnit(amountMg === null ? amountText : formatNumber(amountMg), formatUnit(unit));
 
-  const formatPlannedAmount = ({ defaultAmount, defaultUnit }: Compound): string | null =>
+  const formatPlannedAmount = ({
+    defaultAmount,
+    defaultUnit,
+  }: Pick<Compound, 'defaultAmount' | 'defaultUnit'>): string | null =>
     defaultAmount === '' ? null : appendUnit(defaultAmount, formatUnit(defaultUnit));
 
   /** "2 doses left" or "6.20 ml left" */

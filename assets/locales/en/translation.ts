@@ -6,8 +6,10 @@ import legal from './legal.json';
 import logForm from './logForm.json';
 import notification from './notification.json';
 import paywall from './paywall.json';
+import recoveryKey from './recoveryKey.json';
 import reminders from './reminders.json';
 import routines from './routines.json';
+import safetyCopy from './safetyCopy.json';
 import settings from './settings.json';
 import sites from './sites.json';
 import storage from './storage.json';
@@ -27,8 +29,10 @@ export const en = {
   logForm,
   notification,
   paywall,
+  recoveryKey,
   reminders,
   routines,
+  safetyCopy,
   settings,
   sites,
   storage,

@@ -1,4 +1,7 @@
+import { addBackupSettings } from './format2/addBackupSettings';
+import { addLogTimeZones } from './format2/addLogTimeZones';
 import { addNotificationIds } from './format2/addNotificationIds';
+import { addPlannedAmounts } from './format2/addPlannedAmounts';
 import { addRotations } from './format2/addRotations';
 import { addRoutineColors } from './format2/addRoutineColors';
 import { addSupplyFields } from './format2/addSupplyFields';
@@ -14,6 +17,9 @@ const MIGRATIONS: MigrationStep[][] = [
   [
     // Format 2
     addNotificationIds,
+    addBackupSettings,
+    addLogTimeZones,
+    addPlannedAmounts,
     addRotations,
     addRoutineColors,
     convertSchedules,

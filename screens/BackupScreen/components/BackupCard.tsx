@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
+import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -9,34 +11,26 @@ import { Card } from '../../../components/layout/Card';
 import { FieldError } from '../../../components/fields/FieldError';
 import { IconHeading } from '../../../components/content/IconHeading';
 import { TaskProgress } from '../../../components/feedback/TaskProgress';
-import { useActions, useAppState } from '../../../hooks/useAppStore';
-import { useConfirm } from '../../../hooks/useConfirm';
+import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useProgressSubmit } from '../../../hooks/useProgressSubmit';
+import { useMakeBackup } from '../../../hooks/useMakeBackup';
 import { useToday } from '../../../hooks/useToday';
-import { isBlocking } from '../../../store/persistence/storageProblems';
 import { SPACING } from '../../../theme/metrics';
 import { NoteLine } from './NoteLine';
 
 export function BackupCard({ isPrimary }: { isPrimary: boolean }) {
   const { t, formatRelativeDateTime } = useFormatter();
-  const actions = useActions();
-  const confirm = useConfirm();
+  const navigation = useNavigation();
   const today = useToday();
   const lastBackupAt = useAppState((state) => state.settings.lastBackupAt);
-  const isIncomplete = useAppState((state) => state.storageProblems.some(isBlocking));
-  const { submit, isBusy, fraction, errorMessage } = useProgressSubmit();
+  const isEncrypted = useAppState((state) => state.settings.isBackupEncrypted);
+  const { makeBackup, isBusy, fraction, errorMessage } = useMakeBackup();
 
-  const confirmIncompleteBackup = () =>
-    confirm({
-      title: t('backup.incomplete.title'),
-      message: t('backup.incomplete.message'),
-      confirmLabel: t('backup.incomplete.confirm'),
-    });
+  const chooseEncryption = () => navigation.navigate('BackupEncryption', { makesBackup: true });
 
-  async function makeBackup() {
-    if (isIncomplete && !(await confirmIncompleteBackup())) return;
-    await submit(actions.shareBackup);
+  function getPrivacyNote(): string {
+    if (isEncrypted === null) return t('recoveryKey.undecidedNote');
+    return t(isEncrypted ? 'recoveryKey.encryptedNote' : 'backup.create.privacyNote');
   }
 
   const caption = lastBackupAt
@@ -49,7 +43,7 @@ export function BackupCard({ isPrimary }: { isPrimary: boolean }) {
     <Card isHero style={styles.card}>
       <IconHeading icon={Archive} title={t('backup.create.title')} caption={caption} />
       <NoteLine icon={Smartphone} text={t('backup.create.newPhoneNote')} />
-      <NoteLine icon={LockOpen} text={t('backup.create.privacyNote')} />
+      <NoteLine icon={isEncrypted === false ? LockOpen : Lock} text={getPrivacyNote()} />
       <FieldError message={errorMessage} />
       {isBusy && <TaskProgress label={t('backup.create.progress')} fraction={fraction} />}
       <Button
@@ -57,7 +51,7 @@ export function BackupCard({ isPrimary }: { isPrimary: boolean }) {
         icon={Share}
         variant={isPrimary ? 'primary' : 'tinted'}
         isBusy={isBusy}
-        onPress={makeBackup}
+        onPress={isEncrypted === null ? chooseEncryption : makeBackup}
       />
     </Card>
   );

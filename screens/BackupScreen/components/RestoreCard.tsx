@@ -16,12 +16,17 @@ import { useProgressSubmit } from '../../../hooks/useProgressSubmit';
 import { isBlocking } from '../../../store/persistence/storageProblems';
 import { SPACING } from '../../../theme/metrics';
 import type { Backup, BackupError } from '../../../domain/backup/backupTypes';
+import type { Envelope } from '../../../domain/backup/encryptedBackup';
 import { describeBackupError } from '../describeBackupError';
 import { NoteLine } from './NoteLine';
 
-type RestoreCardProps = { isPrimary: boolean; onPick(backup: Backup): void };
+type RestoreCardProps = {
+  isPrimary: boolean;
+  onPick(backup: Backup): void;
+  onKeyRequired(envelope: Envelope): void;
+};
 
-export function RestoreCard({ isPrimary, onPick }: RestoreCardProps) {
+export function RestoreCard({ isPrimary, onPick, onKeyRequired }: RestoreCardProps) {
   const { t } = useTranslation();
   const actions = useActions();
   const isBlocked = useAppState((state) => state.storageProblems.some(isBlocking));
@@ -33,6 +38,7 @@ export function RestoreCard({ isPrimary, onPick }: RestoreCardProps) {
       setFileError(null);
       const result = await actions.pickBackup(onProgress);
       if (result?.ok) onPick(result.backup);
+      else if (result?.errorCode === 'keyRequired') onKeyRequired(result.envelope);
       else setFileError(result);
     });
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Globe from 'lucide-react-native/icons/globe';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { type ComponentProps, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,6 +25,7 @@ export const NoticeBanner = memo(function NoticeBanner({ notice }: { notice: Not
 
   const optionsByNotice: Record<Notice, BannerOptions> = {
     storageProblem: { tone: 'danger', onPress: openStorageNotice },
+    safetyCopy: { tone: 'info', icon: LifeBuoy, onPress: () => navigation.navigate('Backup') },
     storageBlocked: { onPress: openStorageNotice },
     remindersOff: {
       icon: BellOff,

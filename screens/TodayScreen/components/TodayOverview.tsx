@@ -14,6 +14,7 @@ import { selectNotices } from '../selectNotices';
 import { useCardText } from '../useCardText';
 import { useDayEntries } from '../useDayEntries';
 import { useTodayPlan } from '../useTodayPlan';
+import { BackupReminder } from './BackupReminder';
 import { CardMenu, type MenuState } from './CardMenu';
 import { CompactCard } from './CompactCard';
 import { HeroCard } from './HeroCard';
@@ -88,6 +89,7 @@ export function TodayOverview() {
           <TimelineRow key={entry.id} entry={entry} />
         ))}
       </Section>
+      <BackupReminder />
       <CardMenu menu={menu} onChange={setMenu} />
     </>
   );

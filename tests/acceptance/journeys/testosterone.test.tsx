@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../helpers/renderApp';
 import { chooseOption, pressButton } from '../../helpers/userSteps/controls';
-import { pressFileButton, restoreBackupFile } from '../../helpers/userSteps/dataFiles';
+import { makeFirstBackup, restoreBackupFile } from '../../helpers/userSteps/dataFiles';
 import { listEntryNames, openHistory } from '../../helpers/userSteps/history';
 import { pressSave, saveAmount } from '../../helpers/userSteps/logForm';
 import { chooseRoutineAction, openTimingQuestion } from '../../helpers/userSteps/routines';
@@ -50,7 +50,7 @@ async function changeConcentration(): Promise<void> {
 
 async function restoreOnNewPhone(oldApp: App): Promise<App> {
   await openSettingsRow('Back up and restore');
-  await pressFileButton(oldApp, 'Make a backup');
+  await makeFirstBackup(oldApp);
   const [backupFile] = oldApp.services.files.sharedFiles;
   screen.unmount();
 

@@ -26,7 +26,7 @@ const suspendSharing = (page: Page) =>
 async function openBackup(page: Page, t: TFunction): Promise<void> {
   await tapButton(page, t('today.settings'));
   await tapButton(page, t('settings.backup.label'));
-  await waitForText(page, t('backup.create.privacyNote'));
+  await waitForText(page, t('backup.create.newPhoneNote'));
 }
 
 async function pickFile(page: Page, t: TFunction, text: string): Promise<void> {
@@ -60,7 +60,7 @@ const BACKUP_VIEWS: View[] = [
   { name: 'backup-blocked', scenario: 'mixed,unreadableLogs', open: openBackup },
   {
     name: 'backup-progress',
-    scenario: 'mixed',
+    scenario: 'mixed,plainBackups',
     async open(page, t) {
       await openBackup(page, t);
       await suspendSharing(page);
@@ -70,7 +70,7 @@ const BACKUP_VIEWS: View[] = [
   },
   {
     name: 'backup-incomplete-dialog',
-    scenario: 'mixed,unreadableLogs',
+    scenario: 'mixed,plainBackups,unreadableLogs',
     async open(page, t) {
       await openBackup(page, t);
       await tapButton(page, t('backup.create.action'));

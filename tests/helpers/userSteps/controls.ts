@@ -5,7 +5,8 @@ import { pickDateTime } from '../pickDateTime';
 export const pressButton = (name: string | RegExp) =>
   userEvent.press(screen.getByRole('button', { name }));
 
-export const chooseOption = (name: string) => userEvent.press(screen.getByRole('radio', { name }));
+export const chooseOption = (name: string | RegExp) =>
+  userEvent.press(screen.getByRole('radio', { name }));
 
 /** A native switch handles its own touches, and reports only the new value. */
 export async function toggleSwitch(name: string | RegExp): Promise<void> {

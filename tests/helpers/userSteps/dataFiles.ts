@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { renderApp } from '../renderApp';
+import { chooseOption, pressButton } from './controls';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
@@ -11,6 +12,14 @@ const FILE_TASK_DURATION_MS = 50;
 export async function pressFileButton(app: App, name: string | RegExp): Promise<void> {
   await userEvent.press(screen.getByRole('button', { name }));
   await app.runTimers(FILE_TASK_DURATION_MS);
+}
+
+/** Starts and ends on the Backup screen, on a phone that has made no backup yet. */
+export async function makeFirstBackup(app: App): Promise<void> {
+  await pressButton('Make a backup');
+  await chooseOption(/^Don’t encrypt/);
+  await pressFileButton(app, 'Make a backup');
+  await pressButton('Yes, it’s saved');
 }
 
 /** Starts on the Backup screen. */

@@ -1,0 +1,90 @@
+import attempt from 'lodash/attempt';
+import chunk from 'lodash/chunk';
+import omit from 'lodash/omit';
+import sumBy from 'lodash/sumBy';
+import * as v from 'valibot';
+
+import { RECORDS_PER_PAGE } from '../../constants/limits';
+import { type Settings, SettingsSchema } from '../../types/settings';
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type Collections,
+  type StoredRecords,
+} from '../records/collections';
+import { getTombstoneId } from '../records/recordVersions';
+import { createBackup, parseBackup, serializeBackup } from './backup';
+import type { Backup } from './backupTypes';
+
+/** About 250 logs, which take less than a frame to serialize and write. */
+const MIN_PART_LENGTH = 100_000;
+
+/** The settings that stay on the phone, so a backup lacks them. */
+const DeviceSettingsSchema = v.pick(SettingsSchema, [
+  'analyticsEnabled',
+  'appLockEnabled',
+  'backupKey',
+  'isBackupEncrypted',
+  'lastBackupAt',
+]);
+
+export type Snapshot = {
+  deviceSettings: v.InferOutput<typeof DeviceSettingsSchema>;
+  backup: Backup;
+};
+
+export const getDeviceSettings = (settings: Settings) => v.parse(DeviceSettingsSchema, settings);
+
+/** Tombstones count too, so deleting a record does not lower the result. */
+export const countRecords = (collections: Collections): number =>
+  sumBy(COLLECTION_NAMES, (name) => collections[name].length);
+
+/** Yields the file in parts: a line of device settings, then the text of a plain backup. */
+export function* serializeSnapshot(records: StoredRecords, nowMs: number): Generator<string> {
+  const backup = createBackup(records, nowMs);
+  const settingsLine = JSON.stringify(getDeviceSettings(records.settings));
+  const unclosedBackupText = serializeBackup(omit(backup, COLLECTION_NAMES)).slice(0, -1);
+  let part = `${settingsLine}\n${unclosedBackupText}`;
+  for (const name of COLLECTION_NAMES) {
+    part += `,"${name}":[`;
+    for (const [index, page] of chunk<object>(backup[name], RECORDS_PER_PAGE).entries()) {
+      if (part.length >= MIN_PART_LENGTH) {
+        yield part;
+        part = '';
+      }
+      part += (index === 0 ? '' : ',') + JSON.stringify(page).slice(1, -1);
+    }
+    part += ']';
+  }
+  yield `${part}}`;
+}
+
+/** Null where the text is damaged or in a newer format. */
+export async function parseSnapshot(text: string, timeZone: string): Promise<Snapshot | null> {
+  const lineEndIndex = text.indexOf('\n');
+  const settings = v.safeParse(
+    DeviceSettingsSchema,
+    attempt(JSON.parse, text.slice(0, lineEndIndex)),
+  );
+  if (!settings.success) return null;
+  const result = await parseBackup(text.slice(lineEndIndex + 1), { timeZone });
+  return result.ok ? { deviceSettings: settings.output, backup: result.backup } : null;
+}
+
+/** Whether `backup` holds a change that the phone lacks, and has not replaced or deleted since. */
+export function hasLostChanges(phone: StoredRecords, backup: Backup): boolean {
+  const deletions = phone.tombstones.map(({ id, updatedAt }) => [id, updatedAt] as const);
+
+  function hasLostRecord<Name extends CollectionName>(name: Name): boolean {
+    const [phoneRecords, backupRecords]: [Collections, Collections] = [phone, backup];
+    const updatedAtById = new Map(deletions);
+    for (const record of phoneRecords[name]) {
+      updatedAtById.set(getTombstoneId(name, record), record.updatedAt);
+    }
+    return backupRecords[name].some(
+      (record) => record.updatedAt > (updatedAtById.get(getTombstoneId(name, record)) ?? ''),
+    );
+  }
+
+  return COLLECTION_NAMES.some((name) => name !== 'tombstones' && hasLostRecord(name));
+}

@@ -1,0 +1,55 @@
+import { parseBackup } from '../../domain/backup/backup';
+import type { BackupResult } from '../../domain/backup/backupTypes';
+import {
+  decryptBackup,
+  type Envelope,
+  isEncryptedBackup,
+  parseEnvelope,
+} from '../../domain/backup/encryptedBackup';
+import type { FractionListener } from '../../domain/records/mapInChunks';
+import type { StoreContext } from '../storeContext';
+
+export type OpenResult = BackupResult | { ok: false; errorCode: 'keyRequired'; envelope: Envelope };
+
+export function createBackupOpener({ store, services, commit, reportError }: StoreContext) {
+  const parseText = (text: string, onProgress?: FractionListener) =>
+    parseBackup(text, { timeZone: store.getState().displayTimeZone, onProgress });
+
+  /** A phone without a key keeps this one, so that the user needs a single key across phones. */
+  const adoptKey = (backupKey: string) =>
+    commit(({ settings }) =>
+      settings.backupKey ? {} : { settings: { ...settings, backupKey } },
+    ).catch(reportError);
+
+  /** Resolves to `keyRequired` where `backupKey` is the wrong one. */
+  async function openEncryptedBackup(
+    envelope: Envelope,
+    backupKey: string,
+    onProgress?: FractionListener,
+  ): Promise<OpenResult> {
+    const decrypted = await decryptBackup(envelope, (text) =>
+      services.cipher.decryptText(text, backupKey),
+    );
+    if (!decrypted.ok) {
+      return decrypted.errorCode === 'wrongKey'
+        ? { ok: false, errorCode: 'keyRequired', envelope }
+        : decrypted;
+    }
+    const result = await parseText(decrypted.backupText, onProgress);
+    if (result.ok) await adoptKey(backupKey);
+    return result;
+  }
+
+  /** Tries the phone's own key on an encrypted file. */
+  async function openBackup(fileText: string, onProgress?: FractionListener): Promise<OpenResult> {
+    if (!isEncryptedBackup(fileText)) return parseText(fileText, onProgress);
+    const parsed = parseEnvelope(fileText);
+    if (!parsed.ok) return parsed;
+    const { backupKey } = store.getState().settings;
+    return backupKey
+      ? openEncryptedBackup(parsed.envelope, backupKey, onProgress)
+      : { ok: false, errorCode: 'keyRequired', envelope: parsed.envelope };
+  }
+
+  return { openBackup, openEncryptedBackup };
+}

@@ -1,0 +1,98 @@
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
+
+import type { PlanPeriod } from '../../domain/export/planPeriods';
+import type { ReportRoutine } from '../../domain/export/report';
+import { getSlotDate } from '../../domain/schedules/slots';
+import type { Formatter } from '../format/formatter';
+import { joinDetails } from '../format/joinDetails';
+import type { createNameLookups } from './exportNames';
+import { type Cell, renderParagraph, renderRow, renderTable } from './reportMarkup';
+
+export type ReportContext = Formatter & ReturnType<typeof createNameLookups>;
+
+const EMPTY_CELL = '–';
+
+/** The concentrations and routes are those of the period's logs, not today's defaults. */
+function describeCompound({ compound, logs }: ReportRoutine, context: ReportContext): Cell {
+  const concentrations = compact(uniq(logs.map((log) => log.concentrationMgPerMl)));
+  const routes = compact(uniq(logs.map((log) => log.route)));
+  const details = joinDetails([
+    context.t('export.logCount', { count: logs.length }),
+    concentrations.map(context.formatConcentration).join(', '),
+    routes.map((route) => context.t(`format.route.${route}`)).join(', '),
+  ]);
+  return [context.getCompoundName(compound.id), details];
+}
+
+function describeSchedule(period: PlanPeriod, hasSchedule: boolean, context: ReportContext): Cell {
+  const { t, formatFrequency, formatList, formatTime } = context;
+  const { revision, isFollowedByPause } = period;
+  if (!revision) return hasSchedule ? t('export.report.unscheduled') : formatFrequency(null);
+  const { reminderTime, secondReminderTime } = revision;
+  // A frequency such as "Mon and Thu" does not say that each of those days has two injections.
+  const details = joinDetails([
+    secondReminderTime && formatList([reminderTime, secondReminderTime].sort().map(formatTime)),
+    isFollowedByPause && t('export.report.thenPaused'),
+  ]);
+  return [formatFrequency(revision), details];
+}
+
+/** One row for each schedule and planned amount that applied. The first names the compound. */
+function renderRoutineRows(routine: ReportRoutine, context: ReportContext): string[] {
+  const { t } = context;
+  return routine.planPeriods.map((period, index) => {
+    const { firstDate, lastDate, plannedAmount, loggedCount, plannedCount } = period;
+    const amountText =
+      plannedAmount &&
+      context.formatPlannedAmount({
+        defaultAmount: plannedAmount.amountText,
+        defaultUnit: plannedAmount.unit,
+      });
+    return renderRow([
+      index === 0 ? describeCompound(routine, context) : '',
+      firstDate === lastDate ? firstDate : `${firstDate} –\n${lastDate}`,
+      describeSchedule(period, routine.hasSchedule, context),
+      amountText ?? EMPTY_CELL,
+      plannedCount ? t('export.report.loggedOfPlanned', { loggedCount, plannedCount }) : EMPTY_CELL,
+    ]);
+  });
+}
+
+export function renderRoutines(routines: ReportRoutine[], context: ReportContext): string {
+  const { t } = context;
+  const columns = [
+    { header: t('export.report.column.compound'), widthPercent: 32 },
+    { header: t('export.report.column.dates'), widthPercent: 16 },
+    { header: t('export.report.column.schedule'), widthPercent: 19 },
+    { header: t('export.report.column.plannedAmount'), widthPercent: 16 },
+    { header: t('export.report.column.loggedOfPlanned'), widthPercent: 17 },
+  ];
+  const rows = routines.flatMap((routine) => renderRoutineRows(routine, context));
+  return (
+    renderTable(t('export.report.routines'), columns, rows) +
+    renderParagraph(t('export.report.routinesNote'))
+  );
+}
+
+/** A day with two such injections is listed twice. Empty where nothing was missed or skipped. */
+export function renderUnloggedDates(routines: ReportRoutine[], context: ReportContext): string {
+  const { t } = context;
+  const toCell = (slotKeys: string[]): Cell =>
+    slotKeys.length ? { items: slotKeys.map(getSlotDate) } : EMPTY_CELL;
+  const rows = routines
+    .filter(({ missedSlotKeys, skippedSlotKeys }) => missedSlotKeys[0] ?? skippedSlotKeys[0])
+    .map(({ compound, missedSlotKeys, skippedSlotKeys }) =>
+      renderRow([
+        context.getCompoundName(compound.id),
+        toCell(missedSlotKeys),
+        toCell(skippedSlotKeys),
+      ]),
+    );
+  const columns = [
+    { header: t('export.report.column.compound'), widthPercent: 32 },
+    { header: t('export.report.column.missed'), widthPercent: 35 },
+    { header: t('export.report.column.skipped'), widthPercent: 33 },
+  ];
+  return rows.length ? renderTable(t('export.report.unlogged'), columns, rows) : '';
+}

@@ -1,0 +1,20 @@
+import { findDifferingTimeZone } from '../../domain/logs/logTimeZone';
+import { getLocalDate, getLocalTime } from '../../domain/time/localTime';
+import type { InjectionLog } from '../../types/injectionLog';
+import type { Formatter } from './formatter';
+
+/** "New York" for `America/New_York`. */
+const getCityName = (timeZone: string): string =>
+  timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+
+/** "Thu 14 Jan, 20:00 Berlin time". Empty where the phone's zone shows the same time. */
+export function describeLogTimeZone(log: InjectionLog, formatter: Formatter): string {
+  const timeZone = findDifferingTimeZone(log, formatter.timeZone);
+  if (timeZone === null) return '';
+  const takenAtMs = Date.parse(log.takenAt);
+  return formatter.t('history.entry.otherTimeZone', {
+    date: formatter.formatDate(getLocalDate(takenAtMs, timeZone), 'short'),
+    time: formatter.formatTime(getLocalTime(takenAtMs, timeZone)),
+    city: getCityName(timeZone),
+  });
+}
