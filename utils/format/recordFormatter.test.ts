@@ -84,6 +84,7 @@ test.each([
 test.each([
   [{ locationKey: 'thigh-L', name: '' }, 'Left thigh'],
   [{ locationKey: null, name: 'Calf' }, 'Calf'],
+  [{ locationKey: null, name: 'Outer quad', side: 'R' }, 'Outer quad (right)'],
   [undefined, 'Unknown site'],
 ])('the site %j is named "%s"', (site, expected) => {
   expect(formatter.formatSiteName(site)).toBe(expected);
