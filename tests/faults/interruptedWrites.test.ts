@@ -1,17 +1,23 @@
+import omit from 'lodash/omit';
 import range from 'lodash/range';
 
 import { mapCollections } from '../../domain/records/collections';
 import { seedEveryKey, WRITING_ACTIONS } from '../helpers/faultCases';
 import { startStore } from '../helpers/startStore';
 
+/** Snoozing requires the notification permission. */
+const startSeededStore = () => startStore({ permission: 'granted', seed: seedEveryKey });
+
+/** Omits `notificationIds`, which the sync writes on its own after an action. */
 function getRecords(store) {
   const state = store.getState();
-  return { ...mapCollections((name) => state[name]), settings: state.settings };
+  const schedules = state.schedules.map((schedule) => omit(schedule, 'notificationIds'));
+  return { ...mapCollections((name) => state[name]), schedules, settings: state.settings };
 }
 
 /** The records before and after `runAction` when nothing fails, and the indexes of its writes. */
 async function runWithoutFailures(runAction) {
-  const store = await startStore({ seed: seedEveryKey });
+  const store = await startSeededStore();
   const initialRecords = getRecords(store);
   const { writeLog } = store.services.storage;
   writeLog.length = 0;
@@ -29,7 +35,7 @@ async function restartWithoutFailures(store) {
 
 describe.each(WRITING_ACTIONS)('%s', (_name, runAction) => {
   test('keeps its confirmed records when the app is killed right afterwards', async () => {
-    const store = await startStore({ seed: seedEveryKey });
+    const store = await startSeededStore();
     await runAction(store.actions);
     store.services.storage.killAfterWrites(0);
     const confirmedRecords = getRecords(store);
@@ -43,7 +49,7 @@ describe.each(WRITING_ACTIONS)('%s', (_name, runAction) => {
   ])('is stored whole or rejects without a change when any write %s', async (_fault, addFault) => {
     const { initialRecords, finalRecords, writeIndexes } = await runWithoutFailures(runAction);
     for (const writeIndex of writeIndexes) {
-      const store = await startStore({ seed: seedEveryKey });
+      const store = await startSeededStore();
       addFault(store.services.storage, writeIndex);
 
       const expectedRecords = await runAction(store.actions).then(
@@ -63,7 +69,7 @@ describe.each(WRITING_ACTIONS)('%s', (_name, runAction) => {
 
 describe('deleteAllData', () => {
   async function killAtLastRemoval() {
-    const store = await startStore({ seed: seedEveryKey });
+    const store = await startSeededStore();
     await store.actions.updateSettings({ appLockEnabled: true });
     const { storage } = store.services;
     storage.killAfterWrites(storage.values.size - 2);
