@@ -98,6 +98,14 @@ describe('the vial for a backdated log', () => {
     expect(findVialId('01-11 07:00', vials, logs)).toBe('new');
   });
 
+  test('is one that was unsealed later on that day', () => {
+    const unsealedVial = { ...newVial, unsealedAt: toBerlinTimestamp('01-11 09:00') };
+
+    expect(findVialId('01-11 08:00', [buildVial({ id: 'old' }), unsealedVial], [logs[0]])).toBe(
+      'new',
+    );
+  });
+
   test('stays the only vial, although that was opened later', () => {
     expect(findVialId('01-07 08:00', [newVial])).toBe('new');
   });

@@ -9,6 +9,7 @@ import { MAX_FUTURE_LOG_MINUTES, MAX_INTERVAL_HOURS } from '../../constants/limi
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 import type { LocalDate } from '../../types/fields';
 import type { Vial } from '../../types/vial';
+import { isAheadOfClock } from '../schedules/recentLog';
 import type { StockContext } from '../supplies/stock';
 import {
   getFinishedAt,
@@ -62,12 +63,15 @@ const canLinkVial = (
   isFinishedLater(status, time, nowMs) ||
   isAwaitingSuccessor(status, statuses, time, today);
 
-/** Of `candidates`, the one that was last used or unsealed by `instantMs`, else the oldest. */
+/**
+ * Of `candidates`, the one that was last used by `instantMs`, else the oldest. Unsealing counts as a
+ * use, also after `instantMs`: the user may record it only after the injection.
+ */
 function findLastUsedVial(candidates: VialStatus[], instantMs: number, context: StockContext) {
   function getLastUse({ vial }: VialStatus) {
     const logs = getLogGroup(context.logIndex.byVialId, vial.id);
     const lastLog = findNthLog(logs, 1, 'before', instantMs + 1);
-    const isUnsealed = vial.unsealedAt !== null && Date.parse(vial.unsealedAt) <= instantMs;
+    const isUnsealed = vial.unsealedAt !== null && !isAheadOfClock(vial.unsealedAt, context.nowMs);
     return max(compact([lastLog?.takenAt, isUnsealed && vial.unsealedAt]));
   }
   return maxBy(candidates, getLastUse) ?? minBy(candidates, ({ vial }) => vial.openedAt) ?? null;

@@ -16,6 +16,7 @@ test.each([
   ['is low', { stockReading: buildReading(2) }, SEALED],
   ['is low but untouched', { totalDoses: 1 }, null],
   ['expires in three days', { expiresAt: '2027-01-17' }, SEALED],
+  ['expires in four days', { expiresAt: '2027-01-18' }, null],
   ['is empty', { stockReading: buildReading(0) }, SEALED],
 ])('the vial to open while the open one %s', (_name, fields, expected) => {
   expect(getStock([buildVial(fields), SEALED]).vialToOpen).toBe(expected);

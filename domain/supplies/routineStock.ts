@@ -70,6 +70,10 @@ export function getRoutineStock(
   };
 }
 
+/** The routine has no vial in use, sealed or waiting to be replaced. */
+export const isUntracked = ({ usableVials, refills, vialToReplace }: RoutineStock): boolean =>
+  usableVials.length === 0 && refills.length === 0 && vialToReplace === null;
+
 /**
  * An opening date from a wrong clock would put off the user's use-by date. Tomorrow is allowed,
  * because a flight west can make it so.

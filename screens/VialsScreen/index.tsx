@@ -12,6 +12,7 @@ import { RowGroup } from '../../components/rows/RowGroup';
 import { NoCompoundsState } from '../../components/vial/NoCompoundsState';
 import { VialActionSheet } from '../../components/vial/VialActionSheet';
 import { VialDrawing } from '../../components/vial/VialDrawing';
+import { isUntracked } from '../../domain/supplies/routineStock';
 import { isUsable } from '../../domain/supplies/vials';
 import { useAppState } from '../../hooks/useAppStore';
 import { useLimitedNavigation } from '../../hooks/useLimitedNavigation';
@@ -66,7 +67,7 @@ export function VialsScreen({ route, navigation }: TabRouteProps<'Vials'>) {
         <IconButton icon={Plus} accessibilityLabel={t('vials.add')} onPress={addVial} />
       }
     >
-      {sortBy(stocks, ({ usableVials }) => usableVials.length === 0).map((stock) => (
+      {sortBy(stocks, isUntracked).map((stock) => (
         <RoutineStockCard key={stock.compound.id} stock={stock} onPressVial={selectVial} />
       ))}
       <SupplyList />

@@ -22,7 +22,8 @@ const VIAL_B = buildVial({
   openedAt: '2027-01-11',
 });
 const LOG_FROM_A = buildVialLog('A', '01-04 08:00');
-const EXPIRY_NOTICE = 'Your last vial expired on 13 Jan. This is 100 mg/ml, not 200 mg/ml.';
+const EXPIRY_NOTICE =
+  'Your last vial expired on 13 Jan. This one is 100 mg/ml. The last was 200 mg/ml.';
 
 const enterConcentration = (text) =>
   fireEvent.changeText(screen.getByLabelText('Concentration'), text);

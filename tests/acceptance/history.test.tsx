@@ -4,6 +4,7 @@ import {
   buildHormone,
   buildPeptide,
   buildPeptideLog,
+  buildReading,
   buildSchedule,
   buildVial,
 } from '../../dev/sampleData/recordBuilders';

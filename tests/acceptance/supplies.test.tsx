@@ -75,6 +75,21 @@ describe('sealed vials', () => {
   });
 });
 
+test.each([
+  ['an active', true, 1],
+  ['a paused', false, 0],
+])(
+  'the expired vial of %s routine (active: %s) has %i warnings on Today',
+  async (_name, active, count) => {
+    await renderAppWithRecords({
+      schedules: [{ ...WEEKLY[0], active }],
+      vials: [buildVial({ expiresAt: '2027-01-13' })],
+    });
+
+    expect(screen.queryAllByText('Testosterone cypionate vial: expired')).toHaveLength(count);
+  },
+);
+
 test('the reorder warning comes as many days before as the user sets', async () => {
   await renderAppWithRecords({ schedules: WEEKLY, vials: [buildVial({ totalDoses: 4 })] });
   expect(screen.queryByText(/time to reorder$/)).toBeNull();

@@ -73,7 +73,7 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
       }
     >
       <AlreadyLoggedBanner selection={slotSelection} />
-      {isNewLog && (
+      {isNewLog && draft.concentrationText === undefined && (
         <VialChangeBanner
           compoundId={compound.id}
           selection={vialSelection}

@@ -8,7 +8,7 @@ import { pressSave, saveAmount } from '../../helpers/userSteps/logForm';
 import { chooseRoutineAction, openTimingQuestion } from '../../helpers/userSteps/routines';
 import { openSettingsRow } from '../../helpers/userSteps/settings';
 import { chooseCardAction, pressLogNow } from '../../helpers/userSteps/today';
-import { chooseVialAction, openVials } from '../../helpers/userSteps/vials';
+import { chooseVialAction, openFinishedVials, openVials } from '../../helpers/userSteps/vials';
 import { addVial, type App, listReminderTimes, logNextReminders, openToday } from './journeySteps';
 
 const COMPOUND_NAME = 'Testosterone cypionate';
@@ -110,6 +110,7 @@ describe('testosterone every 3.5 days from a 10 ml vial', () => {
     expect(screen.getByText('Right thigh')).toBeOnTheScreen();
     openVials();
     expect(screen.getByLabelText(/^Testosterone cypionate, 6.40 ml left/)).toBeOnTheScreen();
+    await openFinishedVials();
     expect(screen.getByLabelText(/, Archived, 1.00 ml left/)).toBeOnTheScreen();
   });
 });
