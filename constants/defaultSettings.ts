@@ -24,6 +24,7 @@ export const DEFAULT_SETTINGS: Settings = {
   isBackupEncrypted: null,
   backupKey: null,
   acknowledgedRecoveryKeys: [],
+  unconfirmedSlotIds: [],
 };
 
 /** Replaces lost settings: the user may have opted out of analytics and turned the lock on. */

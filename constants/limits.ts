@@ -13,7 +13,13 @@ export const MAX_CYCLE_DAY_COUNT = 365;
 
 export const MAX_FUTURE_LOG_MINUTES = 5;
 
-/** Android cannot read back a value over 2 MB. 250 logs with the longest notes stay below that. */
+/** The dates that a picker offers and a backup may hold. */
+export const MIN_DATE = '1970-01-01';
+export const MAX_DATE = '2099-12-31';
+
+/** Android cannot read back a value over 2 MB. */
+export const MAX_STORED_VALUE_BYTES = 1_800_000;
+/** A save rewrites one page, so a page stays far below `MAX_STORED_VALUE_BYTES` where it can. */
 export const RECORDS_PER_PAGE = 250;
 
 export const DEFAULT_LOW_THRESHOLD = 2;

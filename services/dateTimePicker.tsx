@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import { useEffect, useEffectEvent, type ComponentType } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import { MAX_DATE, MIN_DATE } from '../constants/limits';
 import type { LocalDate, LocalTime } from '../types/fields';
 import type { Clock } from './clock';
 
@@ -37,17 +38,16 @@ const TIME_REFERENCE_DATE: LocalDate = '2001-01-01';
  * is told to use, never with `Date`'s local getters, whose zone can be stale on Hermes.
  */
 function createNativeProps(props: ZonedPickerProps) {
-  const { mode, value, minimumDate, maximumDate, timeZone, onChange } = props;
+  const { mode, value, minimumDate = MIN_DATE, maximumDate = MAX_DATE, timeZone, onChange } = props;
   const parseInZone = (isoText: string) => DateTime.fromISO(isoText, { zone: timeZone });
   const isoValue = mode === 'date' ? `${value}T12:00` : `${TIME_REFERENCE_DATE}T${value}`;
-  const hasMinimum = mode === 'date' && minimumDate !== undefined;
-  const hasMaximum = mode === 'date' && maximumDate !== undefined;
+  const hasBounds = mode === 'date';
   return {
     mode,
     timeZoneName: timeZone,
     value: parseInZone(isoValue).toJSDate(),
-    minimumDate: hasMinimum ? parseInZone(minimumDate).toJSDate() : undefined,
-    maximumDate: hasMaximum ? parseInZone(`${maximumDate}T23:59`).toJSDate() : undefined,
+    minimumDate: hasBounds ? parseInZone(minimumDate).toJSDate() : undefined,
+    maximumDate: hasBounds ? parseInZone(`${maximumDate}T23:59`).toJSDate() : undefined,
     onValueChange(_event: unknown, date: Date) {
       // An explicit locale and calendar keep the digits and the year in ISO form.
       const options = { zone: timeZone, locale: 'en-US', outputCalendar: 'gregory' };

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { MergeUndo } from '../domain/backup/merge/undoMerge';
 import type { LogIndex } from '../domain/logs/logIndex';
 import type { StoredRecords } from '../domain/records/collections';
 import type { Snapshot } from '../domain/backup/snapshot';
@@ -14,6 +15,8 @@ import type { StorageProblem } from './persistence/storageProblems';
 
 export type { RecordChanges } from '../domain/records/stampChanges';
 
+export type LastMerge = MergeUndo & { source: 'restore' | 'import' };
+
 export type LoadedRecords = StoredRecords & {
   logIndex: LogIndex;
   /** The records by storage key, each collection's pages in ascending order. */
@@ -21,6 +24,8 @@ export type LoadedRecords = StoredRecords & {
   /** Storage still holds an older format, so the next commit writes every page. */
   isMigrationPending: boolean;
   storageProblems: StorageProblem[];
+  /** The restore or import that can still be undone. It is not stored. */
+  lastMerge: LastMerge | null;
 };
 
 export type ReminderStatus = {

@@ -13,6 +13,7 @@ export const createEmptyRecords = (): LoadedRecords => ({
   pages: [],
   isMigrationPending: false,
   storageProblems: [],
+  lastMerge: null,
 });
 
 export const createInitialState = ({ clock, locale }: AppServices): AppState => ({

@@ -60,6 +60,7 @@ export const selectSlotContext = createSelector(
     displayTimeZone: state.displayTimeZone,
     logIndex: state.logIndex,
     skippedSlotIds: selectSkippedSlotIds(state),
+    unconfirmedSlotIds: state.settings.unconfirmedSlotIds,
     hasLostLogs: hasUnacknowledgedLogLoss(state.storageProblems),
   }),
   (context) => context,

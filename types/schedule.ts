@@ -6,6 +6,7 @@ import {
   MAX_INTERVAL_HOURS,
   MIN_INTERVAL_HOURS,
 } from '../constants/limits';
+import { DAYS_PER_WEEK } from '../constants/time';
 import {
   CountSchema,
   IdSchema,
@@ -35,7 +36,9 @@ export const TimingSchema = v.object({
   anchorDate: LocalDateSchema,
   reminderTime: LocalTimeSchema,
   /** 1 is Monday and 7 is Sunday. */
-  weekdays: v.nullable(v.pipe(v.array(v.picklist([1, 2, 3, 4, 5, 6, 7])), v.nonEmpty())),
+  weekdays: v.nullable(
+    v.pipe(v.array(v.picklist([1, 2, 3, 4, 5, 6, 7])), v.nonEmpty(), v.maxLength(DAYS_PER_WEEK)),
+  ),
   secondReminderTime: v.nullable(LocalTimeSchema),
   cycle: v.nullable(
     v.object({ onDayCount: CycleDayCountSchema, offDayCount: CycleDayCountSchema }),

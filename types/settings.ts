@@ -8,7 +8,7 @@ export const BACKUP_KEY_PATTERN = /^[0-9a-f]{32}$/;
 export const LANGUAGES = ['en', 'de', 'es', 'fr', 'pt'] as const;
 export const FOLLOW_UP_MINUTES = [30, 60, 120] as const;
 
-/** The settings that a backup carries to another phone. */
+/** The settings of which a restore takes the later value. */
 export const PreferencesSchema = v.object({
   showNamesInNotifications: v.boolean(),
   followUpMinutes: v.nullable(v.picklist(FOLLOW_UP_MINUTES)),
@@ -50,8 +50,20 @@ export const SettingsSchema = v.object({
   /** The "recovery key". It stays while encryption is off, so that earlier files still open. */
   backupKey: v.nullable(v.pipe(v.string(), v.regex(BACKUP_KEY_PATTERN))),
   acknowledgedRecoveryKeys: v.array(v.string()),
+  /** The open slots that fell due after a restored backup was made, until the user answers. */
+  unconfirmedSlotIds: v.array(v.string()),
 });
 
+/** The settings that a backup carries to another phone. */
+export const BackupSettingsSchema = v.pick(SettingsSchema, [
+  'preferencesUpdatedAt',
+  'analyticsEnabled',
+  'appLockEnabled',
+  'proEndedAt',
+  ...PREFERENCE_NAMES,
+]);
+
+export type BackupSettings = v.InferOutput<typeof BackupSettingsSchema>;
 export type Preferences = v.InferOutput<typeof PreferencesSchema>;
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 export type Language = (typeof LANGUAGES)[number];

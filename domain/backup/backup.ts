@@ -3,12 +3,13 @@ import isError from 'lodash/isError';
 import * as v from 'valibot';
 
 import { TimestampSchema } from '../../types/fields';
-import { PreferencesSchema, type Settings } from '../../types/settings';
+import { BackupSettingsSchema } from '../../types/settings';
 import {
   COLLECTION_NAMES,
   COLLECTIONS,
   type Collections,
   mapCollections,
+  type StoredRecords,
 } from '../records/collections';
 import { KnownVersionSchema, NewerFormatSchema, RecordListSchema } from '../records/formatVersion';
 import type { FractionListener } from '../records/mapInChunks';
@@ -16,6 +17,7 @@ import { FORMAT_VERSION, migrateCollections } from '../records/migrations/migrat
 import { toTimestamp } from '../time/localTime';
 import { InvalidBackupError, parseCollections } from './backupRecords';
 import type { Backup, BackupResult } from './backupTypes';
+import { isPlausibleDate } from './implausibleDates';
 
 export const MAX_BACKUP_SIZE_BYTES = 100_000_000;
 
@@ -25,16 +27,18 @@ const FILE_SIGNATURE = `{"format":"${BACKUP_FORMAT}"`;
 const FormatSchema = v.looseObject({ format: v.literal(BACKUP_FORMAT) });
 const HeaderSchema = v.object({
   version: KnownVersionSchema,
-  createdAt: TimestampSchema,
+  createdAt: v.pipe(TimestampSchema, v.check(isPlausibleDate)),
   preferences: v.unknown(),
 });
 
-export type LocalRecords = Collections & { settings: Settings };
-
-export const createBackup = (records: LocalRecords, nowMs: number): Backup => ({
+export const createBackup = (records: StoredRecords, nowMs: number): Backup => ({
   createdAt: toTimestamp(nowMs),
-  // Parsing drops every setting that is not a preference.
-  preferences: v.parse(PreferencesSchema, records.settings),
+  // Parsing drops the settings that belong to this phone.
+  preferences: v.parse(BackupSettingsSchema, {
+    ...records.settings,
+    // Pro may have ended by the time of the restore, and a lapse locks nothing.
+    proEndedAt: records.settings.isPro ? toTimestamp(nowMs) : records.settings.proEndedAt,
+  }),
   ...mapCollections((name) => {
     const { localFields } = COLLECTIONS[name];
     const collections: Collections = records;
@@ -72,7 +76,7 @@ async function parseContents(file: unknown, options: ParseOptions): Promise<Back
   });
   return {
     createdAt,
-    ...parseSections(v.object({ preferences: PreferencesSchema }), {
+    ...parseSections(v.object({ preferences: BackupSettingsSchema }), {
       preferences: migrated.settings?.[0],
     }),
     ...(await parseCollections(migrated, options.onProgress)),

@@ -11,6 +11,7 @@ import {
 import { type FractionListener, mapInChunks } from '../records/mapInChunks';
 import type { RawCollections } from '../records/migrations/migrationStep';
 import type { BackupError, RecordErrorCode } from './backupTypes';
+import { findImplausibleDatePath } from './implausibleDates';
 
 export class InvalidBackupError extends Error {
   constructor(readonly details: BackupError) {
@@ -37,6 +38,8 @@ function parseRecords<Name extends CollectionName>(
       const errorCode = issue.requirement === isCalendarDate ? 'impossibleDate' : 'invalidRecord';
       throw createError(errorCode, v.getDotPath(issue));
     }
+    const datePath = findImplausibleDatePath(result.output);
+    if (datePath) throw createError('implausibleDate', datePath);
     const id = getId(result.output);
     if (seenIds.has(id)) throw createError('duplicateId', 'id');
     seenIds.add(id);

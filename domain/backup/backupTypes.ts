@@ -1,11 +1,12 @@
-import type { Preferences } from '../../types/settings';
+import type { BackupSettings } from '../../types/settings';
 import type { CollectionName, Collections } from '../records/collections';
 
-export type Backup = Collections & { createdAt: string; preferences: Preferences };
+export type Backup = Collections & { createdAt: string; preferences: BackupSettings };
 
 type FileErrorCode = 'tooLarge' | 'unreadable' | 'empty' | 'truncated' | 'foreign' | 'newerVersion';
 
-export type RecordErrorCode = 'invalidRecord' | 'impossibleDate' | 'duplicateId';
+export type RecordErrorCode =
+  'invalidRecord' | 'impossibleDate' | 'implausibleDate' | 'duplicateId';
 
 export type BackupError =
   | { errorCode: FileErrorCode }

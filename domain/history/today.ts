@@ -13,7 +13,13 @@ import { findLatestLog, type LogIndex } from '../logs/logIndex';
 import { getReminderTimeMs } from '../reminders/reminderTime';
 import { suggestSite } from '../sites/rotation';
 import { findFutureLog, findRecentLog } from '../schedules/recentLog';
-import { findNextSlot, isOpen, listPendingSlots, type SlotContext } from '../schedules/slotStatus';
+import {
+  findNextSlot,
+  isOpen,
+  isUnconfirmed,
+  listPendingSlots,
+  type SlotContext,
+} from '../schedules/slotStatus';
 import { findCurrentSchedule, getScheduleState } from '../schedules/timing';
 
 /** Most urgent first. `unconfirmed` is a past slot whose injection may have been taken already. */
@@ -22,7 +28,8 @@ export const URGENCIES = ['overdue', 'dueNow', 'unconfirmed', 'dueToday', 'dueLa
 type Urgency = (typeof URGENCIES)[number];
 
 /** What a card asks in place of prompting an injection. */
-export type CardQuestion = { type: 'futureLog'; log: InjectionLog };
+export type CardQuestion =
+  { type: 'futureLog'; log: InjectionLog } | { type: 'afterBackup'; slot: TrackedSlot };
 
 export type CompoundSummary = {
   compound: Compound;
@@ -93,10 +100,13 @@ function findDueSlot(schedule: Schedule, snoozedSlots: SnoozedSlot[], context: S
   const reminderTimeMs = getReminderTimeMs(slot, snoozedSlots);
   const isSnoozed = reminderTimeMs !== slot.dueAtMs && reminderTimeMs > context.nowMs;
   const recentLog = findRecentLog(slot, context.logIndex, context.nowMs);
-  const mayBeTaken = recentLog !== null || findFutureLog(slot.compoundId, context) !== null;
+  const isAfterBackup = isOpen(slot) && isUnconfirmed(slot, context);
+  const mayBeTaken =
+    isAfterBackup || recentLog !== null || findFutureLog(slot.compoundId, context) !== null;
   const urgency = getUrgency(slot, mayBeTaken, context);
   const isLate = urgency === 'overdue' || urgency === 'unconfirmed';
   return {
+    ...(isAfterBackup && !recentLog && { question: { type: 'afterBackup', slot } as const }),
     schedule,
     slot,
     urgency,

@@ -46,6 +46,8 @@ const COLLECTION_TABLE = {
     getId,
     getParentId: getCompoundId,
     localFields: { notificationIds: [] },
+    // A zone or clock change sets these without the user.
+    bookkeepingFields: ['changedAt', 'lastClosedSlotKey', 'droppedSlotKeys', 'clockJump'],
   }),
   sites: defineCollection({
     schema: SiteSchema,

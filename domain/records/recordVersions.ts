@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 
 import { ZERO_TIMESTAMP } from '../../types/fields';
+import type { Tombstone } from '../../types/tombstone';
 import { toTimestamp } from '../time/localTime';
 import { type CollectionName, COLLECTIONS, type RecordOf } from './collections';
 
@@ -12,14 +13,26 @@ export const getNextUpdatedAt = (previous: string | undefined, nowMs: number): s
 export const getTombstoneId = <Name extends CollectionName>(name: Name, record: RecordOf<Name>) =>
   `${name}:${COLLECTIONS[name].getId(record)}`;
 
-/** The fields that only the user changes. */
-function getUserFields<Name extends CollectionName>(name: Name, record: RecordOf<Name>): object {
+export const mapDeletionTimes = (tombstones: Tombstone[]): Map<string, string> =>
+  new Map(tombstones.map(({ id, updatedAt }) => [id, updatedAt]));
+
+function listAppFields(name: CollectionName): string[] {
   const { localFields = {}, bookkeepingFields = [] } = COLLECTIONS[name];
-  return omit(record, ['updatedAt', ...Object.keys(localFields), ...bookkeepingFields]);
+  return ['updatedAt', ...Object.keys(localFields), ...bookkeepingFields];
 }
 
-export const hasSameUserFields = <Name extends CollectionName>(
+/** The fields that only the user changes. */
+export const omitAppFields = (name: CollectionName, record: object): object =>
+  omit(record, listAppFields(name));
+
+/** Copies no record, because a restore compares every log. */
+export function hasSameUserFields<Name extends CollectionName>(
   name: Name,
   first: RecordOf<Name>,
   second: RecordOf<Name>,
-): boolean => isEqual(getUserFields(name, first), getUserFields(name, second));
+): boolean {
+  if (first === second) return true;
+  const appFields = listAppFields(name);
+  const fields = Object.keys(first) as (keyof RecordOf<Name> & string)[];
+  return fields.every((field) => isEqual(first[field], second[field]) || appFields.includes(field));
+}

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import partition from 'lodash/partition';
 
 import { PREFERENCE_NAMES, type Settings } from '../../types/settings';
 import type { Tombstone } from '../../types/tombstone';
@@ -10,7 +11,12 @@ import {
   type StoredRecords,
 } from './collections';
 import { diffRecords } from './recordDiff';
-import { getNextUpdatedAt, getTombstoneId, hasSameUserFields } from './recordVersions';
+import {
+  getNextUpdatedAt,
+  getTombstoneId,
+  hasSameUserFields,
+  mapDeletionTimes,
+} from './recordVersions';
 
 type Unstamped<Name extends CollectionName> = Omit<RecordOf<Name>, 'updatedAt'>;
 
@@ -28,16 +34,19 @@ function stampCollection<Name extends CollectionName>(
   const { removed, added } = diffRecords(previous, next);
   const removedById = new Map(removed.map((record) => [getTombstoneId(name, record), record]));
   const addedIds = new Set(added.map((record) => getTombstoneId(name, record)));
-  const obsoleteTombstones = tombstones.filter(({ id }) => addedIds.has(id) || removedById.has(id));
+  const [obsoleteTombstones, keptTombstones] = partition(
+    tombstones,
+    ({ id }) => addedIds.has(id) || removedById.has(id),
+  );
+  const deletionTimes = mapDeletionTimes(obsoleteTombstones);
 
   function stampRecord(record: RecordOf<Name>): RecordOf<Name> {
     const id = getTombstoneId(name, record);
     const stored = removedById.get(id);
-    const tombstone = obsoleteTombstones.find((candidate) => candidate.id === id);
     const updatedAt =
       stored && hasSameUserFields(name, stored, record)
         ? stored.updatedAt
-        : getNextUpdatedAt((tombstone ?? stored)?.updatedAt, nowMs);
+        : getNextUpdatedAt(deletionTimes.get(id) ?? stored?.updatedAt, nowMs);
     return { ...record, updatedAt };
   }
 
@@ -47,9 +56,7 @@ function stampCollection<Name extends CollectionName>(
     .map(([id, record]) => ({ id, updatedAt: getNextUpdatedAt(record.updatedAt, nowMs) }));
   return {
     records: added.length ? next.map((record) => stampedRecords.get(record) ?? record) : next,
-    tombstones: tombstones
-      .filter((tombstone) => !obsoleteTombstones.includes(tombstone))
-      .concat(newTombstones),
+    tombstones: keptTombstones.concat(newTombstones),
   };
 }
 
@@ -64,12 +71,12 @@ function stampPreferences(previous: Settings, next: Settings, nowMs: number): Se
 }
 
 /** Sets `updatedAt` on each record that the user added or changed, and a tombstone for each removal. */
-export function stampChanges(
-  stored: StoredRecords,
+export function stampRecords(
+  stored: Collections,
   changes: RecordChanges,
   nowMs: number,
-): Partial<StoredRecords> {
-  const stamped: Partial<StoredRecords> = {};
+): Partial<Collections> {
+  const stamped: Partial<Collections> = {};
   let { tombstones } = stored;
   for (const name of COLLECTION_NAMES) {
     if (name === 'tombstones') continue;
@@ -80,6 +87,14 @@ export function stampChanges(
     Object.assign(stamped, { [name]: result.records });
     tombstones = result.tombstones;
   }
-  const settings = stampPreferences(stored.settings, changes.settings ?? stored.settings, nowMs);
-  return { ...stamped, tombstones, settings };
+  return { ...stamped, tombstones };
 }
+
+export const stampChanges = (
+  stored: StoredRecords,
+  changes: RecordChanges,
+  nowMs: number,
+): Partial<StoredRecords> => ({
+  ...stampRecords(stored, changes, nowMs),
+  settings: stampPreferences(stored.settings, changes.settings ?? stored.settings, nowMs),
+});

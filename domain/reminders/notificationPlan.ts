@@ -11,7 +11,7 @@ import type { SnoozedSlot } from '../../types/snoozedSlot';
 import { getReminderTimeMs } from './reminderTime';
 import { findRecentLog } from '../schedules/recentLog';
 import { getSlotId, toSlotReference } from '../schedules/slots';
-import { iteratePendingSlots, type SlotContext } from '../schedules/slotStatus';
+import { isUnconfirmed, iteratePendingSlots, type SlotContext } from '../schedules/slotStatus';
 import {
   planStockNotifications,
   type StockNotification,
@@ -76,6 +76,7 @@ function planSchedule(schedule: Schedule, records: PlanRecords, context: SlotCon
     if (fireAtMs > context.nowMs) reminderCount++;
 
     if (followUpMinutes === null || followUpCount === FOLLOW_UPS_PER_SCHEDULE) continue;
+    if (isUnconfirmed(slot, context)) continue;
     const followUpAtMs = fireAtMs + followUpMinutes * MINUTE_MS;
     if (followUpAtMs >= slot.closesAtMs || findRecentLog(slot, context.logIndex, followUpAtMs)) {
       continue;

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../../constants/time';
 import type { Schedule } from '../../types/schedule';
-import type { SlotReference, SlotStatus, TimeRange, TrackedSlot } from '../../types/slot';
+import type { Slot, SlotReference, SlotStatus, TimeRange, TrackedSlot } from '../../types/slot';
 import { findSlotLog, type LogIndex } from '../logs/logIndex';
 import { findFutureLog, findRecentLog, isAheadOfClock } from './recentLog';
 import { findFirst, takeWhile } from './sequence';
@@ -33,6 +33,8 @@ export type SlotContext = {
   displayTimeZone: string;
   logIndex: LogIndex;
   skippedSlotIds: ReadonlySet<string>;
+  /** The slots that fell due after a restored backup was made, and may have been injected. */
+  unconfirmedSlotIds: readonly string[];
   /** A lost log may have filled any slot, so an overdue slot is reported as upcoming. */
   hasLostLogs: boolean;
 };
@@ -43,13 +45,16 @@ function isLogged(slot: ScheduledSlot, { logIndex, nowMs }: SlotContext): boolea
   return log !== null && !isAheadOfClock(log.takenAt, nowMs);
 }
 
-/** A slot does not turn overdue right after an injection, or while the last one is misdated. */
+export const isUnconfirmed = (slot: Slot, { unconfirmedSlotIds }: SlotContext): boolean =>
+  unconfirmedSlotIds.includes(getSlotId(toSlotReference(slot)));
+
+/** A slot does not turn overdue right after an injection, or while the records leave one in doubt. */
 function getOpenStatus(slot: Omit<TrackedSlot, 'status'>, context: SlotContext): SlotStatus {
   const { nowMs, logIndex } = context;
   const isOnTime = nowMs < slot.dueAtMs + Math.min(MAX_DUE_DURATION_MS, slot.gapMs / 4);
   const mayBeTaken =
     findRecentLog(slot, logIndex, nowMs) ?? findFutureLog(slot.compoundId, context);
-  return isOnTime || mayBeTaken ? 'due' : 'overdue';
+  return isOnTime || mayBeTaken || isUnconfirmed(slot, context) ? 'due' : 'overdue';
 }
 
 /** Null for an unlogged slot that was over when the schedule was created, or that travel dropped. */

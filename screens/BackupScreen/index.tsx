@@ -15,6 +15,7 @@ import { KeyPrompt } from './components/KeyPrompt';
 import { RestoreCard } from './components/RestoreCard';
 import { RestorePreview } from './components/RestorePreview';
 import { SnapshotCard } from './components/SnapshotCard';
+import { UndoRestoreRow } from './components/UndoRestoreRow';
 
 export function BackupScreen() {
   const { t } = useTranslation();
@@ -63,6 +64,7 @@ export function BackupScreen() {
         onKeyRequired={setEnvelope}
       />
       {!hasCompounds && backupSection}
+      <UndoRestoreRow />
       {hasStorageProblems && (
         <RowGroup>
           <Row

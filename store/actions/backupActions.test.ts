@@ -59,8 +59,6 @@ describe('shareBackup', () => {
     const { preferences } = JSON.parse(getLastFileText(store));
     expect(Object.keys(omit(store.getState().settings, Object.keys(preferences))).sort()).toEqual([
       'acknowledgedRecoveryKeys',
-      'analyticsEnabled',
-      'appLockEnabled',
       'backupKey',
       'backupReminderPostponedAt',
       'disclaimerAccepted',
@@ -70,10 +68,9 @@ describe('shareBackup', () => {
       'lastBackupAt',
       'lastReminderReschedule',
       'lastTimeZoneChange',
-      'preferencesUpdatedAt',
-      'proEndedAt',
       'proExpiresAt',
       'reminderTimeZone',
+      'unconfirmedSlotIds',
     ]);
   });
 
@@ -151,9 +148,9 @@ describe('restoreBackup', () => {
     expect(store.services.notifications.getCallCount('requestPermission')).toBe(1);
   });
 
-  test('asks for no permission when the added schedules are paused', async () => {
-    const store = await startStore({ scenario: 'hormone' });
-    await restoreBackup(store);
+  test('asks for no permission when no schedule is added', async () => {
+    const store = await startStore({ scenario: 'empty' });
+    await restoreBackup(store, { ...BACKUP, schedules: [] });
     expect(store.services.notifications.getCallCount('requestPermission')).toBe(0);
   });
 });

@@ -1,21 +1,25 @@
 import { MAX_BACKUP_SIZE_BYTES } from '../../domain/backup/backup';
-import { mergeBackup } from '../../domain/backup/backupMerge';
+import { planRestore } from '../../domain/backup/backupMerge';
 import type { Backup } from '../../domain/backup/backupTypes';
+import type { MergeChoices } from '../../domain/backup/merge/mergeRecords';
 import type { Snapshot } from '../../domain/backup/snapshot';
-import { type FractionListener, yieldToUi } from '../../domain/records/mapInChunks';
+import type { FractionListener } from '../../domain/records/mapInChunks';
+import { getSlotId } from '../../domain/schedules/slots';
 import { countActiveSchedules } from '../../domain/subscription/limits';
-import { ActionError } from '../actionError';
+import type { SlotReference } from '../../types/slot';
 import type { AppState } from '../appState';
-import { isBlocking } from '../persistence/storageProblems';
-import { selectToday } from '../selectors';
+import { selectSlotContext, selectToday } from '../selectors';
 import type { StoreContext } from '../storeContext';
 import type { LockActions } from './lockActions';
+import { createMergeActions } from './mergeActions';
 import { createBackupOpener, type OpenResult } from './openBackup';
 
-function computeRestoreChanges(state: AppState, backup: Backup) {
-  // A blocked key may hold the file's records already, and they would be added a second time.
-  if (state.storageProblems.some(isBlocking)) throw new ActionError('storageBlocked');
-  return mergeBackup(state, backup);
+/** A restore replaces what a damaged key lost, so it also settles the storage notice. */
+function computeRestoredRecords(state: AppState, backup: Backup, choices?: MergeChoices) {
+  const { records } = planRestore(state, backup, selectSlotContext(state), choices);
+  if (state.storageProblems.every(({ isAcknowledged }) => isAcknowledged)) return records;
+  const acknowledgedRecoveryKeys = state.storageProblems.map(({ storageKey }) => storageKey);
+  return { ...records, settings: { ...records.settings, acknowledgedRecoveryKeys } };
 }
 
 export function createRestoreActions(
@@ -24,8 +28,9 @@ export function createRestoreActions(
   requestNotificationPermission: () => Promise<void>,
   saveSnapshot: () => Promise<void>,
 ) {
-  const { commit, commitStamped, getCurrentState, services } = context;
+  const { commit, getCurrentState, services } = context;
   const { files, telemetry } = services;
+  const { applyMerge, undoLastMerge } = createMergeActions(context, saveSnapshot);
   const { openBackup, openEncryptedBackup } = createBackupOpener(context);
 
   /** Opens the file picker and validates the file. Resolves to null when the user cancels. */
@@ -42,19 +47,18 @@ export function createRestoreActions(
     return openBackup(text, onProgress);
   }
 
-  /** Adds the records of `backup` that the phone lacks. */
-  async function restoreBackup(backup: Backup, onProgress?: FractionListener): Promise<void> {
+  async function restoreBackup(
+    backup: Backup,
+    onProgress?: FractionListener,
+    choices?: MergeChoices,
+  ): Promise<void> {
     const getActiveCount = (state: AppState) =>
       countActiveSchedules(state.schedules, selectToday(state));
     const previousActiveCount = getActiveCount(getCurrentState());
-    await yieldToUi();
-    await saveSnapshot();
-    await commitStamped(
-      (state) => computeRestoreChanges(state, backup),
-      (fraction) => {
-        onProgress?.(fraction);
-        return yieldToUi();
-      },
+    await applyMerge(
+      'restore',
+      (state) => computeRestoredRecords(state, backup, choices),
+      onProgress,
     );
     telemetry.track('backup_restored', {});
     if (getActiveCount(getCurrentState()) > previousActiveCount) {
@@ -70,5 +74,21 @@ export function createRestoreActions(
     }));
   }
 
-  return { pickBackup, openEncryptedBackup, restoreBackup, restoreSnapshot };
+  /** The user's answer that a slot from after the backup has not been injected. */
+  const confirmUnloggedSlot = (slot: SlotReference) =>
+    commit(({ settings }) => ({
+      settings: {
+        ...settings,
+        unconfirmedSlotIds: settings.unconfirmedSlotIds.filter((id) => id !== getSlotId(slot)),
+      },
+    }));
+
+  return {
+    pickBackup,
+    openEncryptedBackup,
+    restoreBackup,
+    restoreSnapshot,
+    undoLastMerge,
+    confirmUnloggedSlot,
+  };
 }

@@ -8,6 +8,7 @@ import { ActionError } from '../actionError';
 import type { AppState, AppStateStore } from '../appState';
 import type { AtomicStorage, WriteProgressListener } from './atomicStorage';
 import { applyDiffToPages, getKeyOfPage, listPageRecords, type Page } from './pages';
+import { splitOversizedPages } from './pageSize';
 import { parsePageKey } from './storageKeys';
 import { isCollectionBlocked, listBlockedKeys } from './storageProblems';
 import {
@@ -76,7 +77,11 @@ export async function commitChanges(
   const state = store.getState();
   const next = { ...state, ...changes };
   const changedNames = STORED_COLLECTION_NAMES.filter((name) => hasChanged(state, next, name));
-  const pages = computePages(state, next, changedNames);
+  const pages = splitOversizedPages(
+    computePages(state, next, changedNames),
+    state.isMigrationPending ? [] : state.pages,
+    (name) => getMinNewPageNumber(state, name),
+  );
   const writes = listPagesToWrite(state, pages).map((page) => ({
     key: getKeyOfPage(page),
     getText: () => encodeValue(page.records),

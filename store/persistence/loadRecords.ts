@@ -95,5 +95,8 @@ export async function loadRecords(
     ...problem,
     isAcknowledged: records.settings.acknowledgedRecoveryKeys.includes(problem.storageKey),
   }));
-  return { records: { ...records, pages, isMigrationPending, storageProblems }, unvalidatedLogs };
+  return {
+    records: { ...records, pages, isMigrationPending, storageProblems, lastMerge: null },
+    unvalidatedLogs,
+  };
 }

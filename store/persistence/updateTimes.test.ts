@@ -1,4 +1,4 @@
-import { buildLog, buildVial } from '../../dev/sampleData/recordBuilders';
+import { buildLog, buildSchedule, buildVial } from '../../dev/sampleData/recordBuilders';
 import { BACKUP } from '../../tests/helpers/backupFixture';
 import { startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
 
@@ -25,7 +25,8 @@ it('keeps the time of a record that is saved unchanged', async () => {
 });
 
 it('does not count notification ids as a change', async () => {
-  const { getState } = await startStoreWithRecords();
+  const schedules = [buildSchedule({}, { updatedAt: ZERO })];
+  const { getState } = await startStoreWithRecords({ schedules });
   expect(getState().schedules[0].notificationIds).not.toEqual([]);
   expect(getState().schedules[0].updatedAt).toBe(ZERO);
 });
@@ -60,7 +61,7 @@ it('dates only the preference that changed', async () => {
   expect(getState().settings.preferencesUpdatedAt).toEqual({ colorScheme: NOW });
 });
 
-it('gives the records of a format 1 backup its time, and built-in sites zero', () => {
+it('gives the records of a format 1 backup its time, and a built-in site at its default position zero', () => {
   expect(BACKUP.compounds[0].updatedAt).toBe(BACKUP.createdAt);
   expect(BACKUP.sites.find(({ id }) => id === 'thigh-L').updatedAt).toBe(ZERO);
 });

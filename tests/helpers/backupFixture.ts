@@ -7,7 +7,7 @@ import { parseBackup } from '../../domain/backup/backup';
 import type { Backup } from '../../domain/backup/backupTypes';
 import { COLLECTIONS, mapCollections } from '../../domain/records/collections';
 import { migrateCollections } from '../../domain/records/migrations/migrations';
-import { PreferencesSchema } from '../../types/settings';
+import { BackupSettingsSchema } from '../../types/settings';
 import backupFile from '../fixtures/backup-v1.json';
 import storageDump from '../fixtures/storage-v1.json';
 
@@ -29,7 +29,7 @@ function migrateBackupFixture(): Backup {
   const migrated = migrateCollections({ ...sections, settings: [preferences] }, version, context);
   return {
     createdAt,
-    preferences: v.parse(PreferencesSchema, migrated.settings[0]),
+    preferences: v.parse(BackupSettingsSchema, migrated.settings[0]),
     ...mapCollections((name) => v.parse(v.array(COLLECTIONS[name].schema), migrated[name] ?? [])),
   };
 }

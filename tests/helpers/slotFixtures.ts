@@ -49,6 +49,7 @@ export function buildContext(dateTime: string, options: ContextOptions = {}): Sl
     displayTimeZone: timeZone,
     logIndex: createLogIndex(logs),
     skippedSlotIds: new Set(skippedKeys.map((key) => `schedule-1/${key}`)),
+    unconfirmedSlotIds: [],
     hasLostLogs,
   };
 }

@@ -11,6 +11,7 @@ export const loadGerman = once(() => ({
   paywall: require('./paywall.json'),
   recoveryKey: require('./recoveryKey.json'),
   reminders: require('./reminders.json'),
+  restore: require('./restore.json'),
   routines: require('./routines.json'),
   safetyCopy: require('./safetyCopy.json'),
   settings: require('./settings.json'),

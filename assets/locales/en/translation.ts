@@ -8,6 +8,7 @@ import notification from './notification.json';
 import paywall from './paywall.json';
 import recoveryKey from './recoveryKey.json';
 import reminders from './reminders.json';
+import restore from './restore.json';
 import routines from './routines.json';
 import safetyCopy from './safetyCopy.json';
 import settings from './settings.json';
@@ -31,6 +32,7 @@ export const en = {
   paywall,
   recoveryKey,
   reminders,
+  restore,
   routines,
   safetyCopy,
   settings,

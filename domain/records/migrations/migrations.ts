@@ -2,6 +2,7 @@ import { addBackupSettings } from './format2/addBackupSettings';
 import { addLogTimeZones } from './format2/addLogTimeZones';
 import { addNotificationIds } from './format2/addNotificationIds';
 import { addPlannedAmounts } from './format2/addPlannedAmounts';
+import { addRestoreSettings } from './format2/addRestoreSettings';
 import { addRotations } from './format2/addRotations';
 import { addRoutineColors } from './format2/addRoutineColors';
 import { addSupplyFields } from './format2/addSupplyFields';
@@ -25,6 +26,7 @@ const MIGRATIONS: MigrationStep[][] = [
     convertSchedules,
     measureVials,
     addSupplyFields,
+    addRestoreSettings,
     // Last, so that it also dates the records that other steps create.
     addUpdateTimes,
   ],

@@ -54,7 +54,7 @@ export function KeyPrompt({ envelope, onOpen, onCancel }: KeyPromptProps) {
   );
 
   return (
-    <StackScreen title={t('backup.preview.title')} onLeadingPress={onCancel} footer={footer}>
+    <StackScreen title={t('restore.title')} onLeadingPress={onCancel} footer={footer}>
       <Card isHero style={styles.card}>
         <IconHeading
           icon={KeyRound}

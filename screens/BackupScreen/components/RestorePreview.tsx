@@ -1,30 +1,33 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Pause from 'lucide-react-native/icons/pause';
 
-import { Banner } from '../../../components/feedback/Banner';
-import { Button } from '../../../components/controls/Button';
-import { Card } from '../../../components/layout/Card';
-import { FieldError } from '../../../components/fields/FieldError';
 import { IconHeading } from '../../../components/content/IconHeading';
-import { SectionLabel } from '../../../components/layout/SectionLabel';
-import { StackScreen } from '../../../components/layout/StackScreen';
+import { Button } from '../../../components/controls/Button';
+import { Banner } from '../../../components/feedback/Banner';
 import { TaskProgress } from '../../../components/feedback/TaskProgress';
+import { FieldError } from '../../../components/fields/FieldError';
+import { Card } from '../../../components/layout/Card';
+import { StackScreen } from '../../../components/layout/StackScreen';
+import type { Backup } from '../../../domain/backup/backupTypes';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
-import type { Backup } from '../../../domain/backup/backupTypes';
 import { useRestore } from '../useRestore';
-import { BackupContents } from './BackupContents';
+import { DeletedRecordsSwitch } from './DeletedRecordsSwitch';
+import { RestoreChanges } from './RestoreChanges';
+import { RoutinePairChoice } from './RoutinePairChoice';
 
 type RestorePreviewProps = { backup: Backup; onCancel(): void };
 
 export function RestorePreview({ backup, onCancel }: RestorePreviewProps) {
   const { t, formatCompoundName, formatRelativeDateTime } = useFormatter();
   const today = useToday();
-  const { plan, hasChanges, restoreBackup, isBusy, fraction, errorMessage } = useRestore(backup);
+  const restore = useRestore(backup);
+  const { plan, choices, hasChanges, unansweredPair, isBusy } = restore;
   const dateTime = formatRelativeDateTime(Date.parse(backup.createdAt), today, { isInline: true });
-  const addsActiveSchedules = plan.missingRecords.schedules.some(({ active }) => active);
+  const errorMessage = unansweredPair
+    ? t('restore.sameName.unanswered', { name: formatCompoundName(unansweredPair.local.compound) })
+    : restore.errorMessage;
 
   useAndroidBack(() => {
     if (!isBusy) onCancel();
@@ -33,18 +36,18 @@ export function RestorePreview({ backup, onCancel }: RestorePreviewProps) {
   const footer = (
     <>
       <FieldError message={errorMessage} />
-      {isBusy && <TaskProgress label={t('backup.preview.progress')} fraction={fraction} />}
+      {isBusy && <TaskProgress label={t('restore.progress')} fraction={restore.fraction} />}
       <Button
-        label={hasChanges ? t('backup.preview.action') : t('ui.done')}
+        label={hasChanges ? t('restore.action') : t('ui.done')}
         isBusy={isBusy}
-        onPress={hasChanges ? restoreBackup : onCancel}
+        onPress={restore.restoreBackup}
       />
     </>
   );
 
   return (
     <StackScreen
-      title={t('backup.preview.title')}
+      title={t('restore.title')}
       leadingButton={isBusy ? 'none' : 'close'}
       onLeadingPress={onCancel}
       footer={footer}
@@ -52,43 +55,37 @@ export function RestorePreview({ backup, onCancel }: RestorePreviewProps) {
       <Card>
         <IconHeading
           icon={ArchiveRestore}
-          title={t('backup.preview.createdAt', { dateTime })}
-          caption={
-            plan.adoptsPreferences
-              ? t('backup.preview.adoptsPreferences')
-              : t('backup.preview.keepsPreferences')
-          }
+          title={t('restore.createdAt', { dateTime })}
+          caption={t('restore.rule')}
         />
       </Card>
+      <DeletedRecordsSwitch
+        deleted={plan.deleted}
+        isOn={choices.revivesDeleted}
+        onChange={restore.setRevivesDeleted}
+      />
+      {plan.routinePairs.map((pair) => (
+        <RoutinePairChoice
+          key={pair.id}
+          pair={pair}
+          choice={choices.routines[pair.id]}
+          onChange={(choice) => restore.chooseRoutine(pair.id, choice)}
+        />
+      ))}
       {!hasChanges && (
         <Banner
           tone="info"
           icon={CircleCheck}
-          title={t('backup.preview.nothingNewTitle')}
-          text={t('backup.preview.nothingNewText')}
+          title={t('restore.nothingNew.title')}
+          text={t('restore.nothingNew.text')}
         />
       )}
-      {addsActiveSchedules && plan.pausesSchedules && (
-        <Banner
-          icon={Pause}
-          title={t('backup.preview.pausedTitle')}
-          text={t('backup.preview.pausedText')}
-        />
-      )}
-      {plan.duplicateNameCompounds.map((compound) => (
-        <Banner
-          key={compound.id}
-          title={t('backup.preview.duplicateNameTitle', { name: formatCompoundName(compound) })}
-          text={t('backup.preview.duplicateNameText')}
-        />
-      ))}
-      <SectionLabel label={t('backup.preview.contents')} />
-      <BackupContents records={backup} missingRecords={plan.missingRecords} />
-      {addsActiveSchedules && !plan.pausesSchedules && (
+      <RestoreChanges plan={plan} />
+      {plan.counts.schedules.added > 0 && (
         <Banner
           tone="info"
-          title={t('backup.preview.laterEntriesTitle')}
-          text={t('backup.preview.laterEntriesText')}
+          title={t('restore.laterEntries.title')}
+          text={t('restore.laterEntries.text')}
         />
       )}
     </StackScreen>

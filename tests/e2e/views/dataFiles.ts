@@ -40,7 +40,17 @@ async function pickFile(page: Page, t: TFunction, text: string): Promise<void> {
 async function openPreview(page: Page, t: TFunction): Promise<void> {
   await openBackup(page, t);
   await pickFile(page, t, BACKUP_TEXT);
-  await waitForText(page, t('backup.preview.contents'));
+  await waitForText(page, t('restore.rule'));
+}
+
+/** Restores the fixture with `sections` replaced, and ends on Today. */
+async function restoreFile(page: Page, t: TFunction, sections = {}): Promise<void> {
+  await openBackup(page, t);
+  await pickFile(page, t, JSON.stringify({ ...JSON.parse(BACKUP_TEXT), ...sections }));
+  await waitForText(page, t('restore.rule'));
+  await tapButton(page, t('restore.action'));
+  await waitForText(page, t('restore.restored'));
+  await expireSnackbar(page);
 }
 
 async function openExport(page: Page, t: TFunction, expectedText = t('export.csv.label')) {
@@ -87,24 +97,56 @@ const BACKUP_VIEWS: View[] = [
     },
   },
   { name: 'restore-preview', scenario: 'empty', open: openPreview },
-  { name: 'restore-preview-paused', scenario: 'hormone', open: openPreview },
   {
     name: 'restore-preview-same-name',
     scenario: 'hormone',
     async open(page, t) {
       await openBackup(page, t);
       await pickFile(page, t, BACKUP_TEXT.replaceAll('"testosterone"', '"other-id"'));
-      await waitForText(page, t('backup.preview.duplicateNameText'));
+      await tapButton(page, t('restore.action'));
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'restore-preview-deleted',
+    scenario: 'empty',
+    async open(page, t) {
+      const archivedAt = '2027-01-14T06:16:00.000Z';
+      const [first, ...others] = BACKUP.compounds;
+      const compounds = [
+        { ...first, archivedAt },
+        ...others.map((item) => ({ ...item, defaultAmount: '5' })),
+      ];
+      await restoreFile(page, t, { createdAt: archivedAt, compounds, logs: BACKUP.logs.slice(1) });
+      await openPreview(page, t);
+    },
+  },
+  {
+    name: 'restore-undo',
+    scenario: 'empty',
+    async open(page, t) {
+      await restoreFile(page, t);
+      await openBackup(page, t);
+      await page.getByText(t('restore.undo.label')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'restore-question',
+    scenario: 'empty',
+    async open(page, t) {
+      await restoreFile(page, t, {
+        createdAt: '2027-01-10T12:00:00.000Z',
+        logs: [],
+        skippedSlots: [],
+      });
+      await page.getByText(t('restore.question.message')).first().waitFor();
     },
   },
   {
     name: 'restore-nothing-new',
     scenario: 'empty',
     async open(page, t) {
-      await openPreview(page, t);
-      await tapButton(page, t('backup.preview.action'));
-      await waitForText(page, t('backup.preview.restored'));
-      await expireSnackbar(page);
+      await restoreFile(page, t);
       await openPreview(page, t);
     },
   },
@@ -113,7 +155,7 @@ const BACKUP_VIEWS: View[] = [
     scenario: 'empty,writesFail',
     async open(page, t) {
       await openPreview(page, t);
-      await tapButton(page, t('backup.preview.action'));
+      await tapButton(page, t('restore.action'));
       await waitForText(page, t('ui.errors.writeFailed'));
     },
   },

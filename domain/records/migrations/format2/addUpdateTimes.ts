@@ -15,17 +15,33 @@ const DEFAULT_PREFERENCES = {
   language: 'system',
 };
 
-const RecordFieldsSchema = v.object({ name: v.optional(v.unknown()) });
+const BUILT_IN_SITE_IDS = [
+  'thigh',
+  'hip',
+  'shoulder',
+  'glute',
+  'lowerAbdomen',
+  'upperAbdomen',
+  'flank',
+  'upperArm',
+].flatMap((region) => [`${region}-L`, `${region}-R`]);
+
+const RecordFieldsSchema = v.object({
+  id: v.optional(v.string()),
+  name: v.optional(v.string()),
+  order: v.optional(v.number()),
+});
 const SettingsFieldsSchema = v.record(v.string(), v.unknown());
 
-/**
- * Format 1 dates only the changes of logs. A record with an empty name is a built-in site or a
- * placeholder compound, which the app created, as it did a preference that has its default value.
- */
+/** A placeholder compound, or a built-in site at its default position. */
+const isUntouchedDefault = ({ id, name, order }: v.InferInput<typeof RecordFieldsSchema>) =>
+  name === '' && (order === undefined || BUILT_IN_SITE_IDS[order] === id);
+
+/** Format 1 dates only the changes of logs. */
 export const addUpdateTimes: MigrationStep = (collections, { timestamp }) => ({
   ...mapValues(omit(collections, 'logs', 'settings'), (records) =>
-    updateRecords(records, RecordFieldsSchema, ({ name }) => ({
-      updatedAt: name === '' ? ZERO_TIMESTAMP : timestamp,
+    updateRecords(records, RecordFieldsSchema, (record) => ({
+      updatedAt: isUntouchedDefault(record) ? ZERO_TIMESTAMP : timestamp,
     })),
   ),
   settings: updateRecords(collections.settings, SettingsFieldsSchema, (settings) => ({
