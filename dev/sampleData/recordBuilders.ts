@@ -78,7 +78,8 @@ export function buildSchedule(
   const timing = buildTiming(options);
   const ids = { id: 'schedule-1', compoundId: 'compound-1' };
   const createdAtMs = resolveLocalTime(timing.anchorDate, timing.reminderTime, 'Europe/Berlin');
-  return { ...createSchedule(ids, timing, createdAtMs), ...fields };
+  // A change dated after the clock would be taken for the work of a wrong clock.
+  return { ...createSchedule(ids, timing, createdAtMs), changedAt: CREATED_AT, ...fields };
 }
 
 export function buildLog(fields: Partial<InjectionLog> = {}): InjectionLog {
