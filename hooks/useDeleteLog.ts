@@ -12,7 +12,7 @@ import { useSubmitWithSnackbar } from './useSubmit';
  * deleted, and shows a failure in the snackbar.
  */
 export function useDeleteLog(): (log: InjectionLog) => Promise<boolean> {
-  const { t, formatCompoundName, formatRelativeDateTime } = useFormatter();
+  const { t, formatCompoundName, formatRecordTime } = useFormatter();
   const { state, actions } = useAppStore();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
@@ -21,7 +21,7 @@ export function useDeleteLog(): (log: InjectionLog) => Promise<boolean> {
   function confirmDeletion(log: InjectionLog) {
     const values = {
       name: formatCompoundName(findById(state.getState().compounds, log.compoundId)),
-      time: formatRelativeDateTime(Date.parse(log.takenAt), selectToday(state.getState()), {
+      time: formatRecordTime(log, selectToday(state.getState()), {
         isInline: true,
       }),
     };

@@ -10,6 +10,7 @@ import {
   SlotKeySchema,
   TimestampSchema,
 } from './fields';
+import { RecordTimeSchema } from './recordTime';
 
 export const InjectionLogSchema = v.object({
   id: IdSchema,
@@ -17,12 +18,7 @@ export const InjectionLogSchema = v.object({
   scheduleId: v.nullable(IdSchema),
   slotKey: v.nullable(SlotKeySchema),
   vialId: v.nullable(IdSchema),
-  takenAt: TimestampSchema,
-  /**
-   * The phone's zone when the log was first saved. Null in a format 1 log. Another phone may not
-   * know the name, so read it through `getLogTimeZone`.
-   */
-  timeZone: v.nullable(v.string()),
+  ...RecordTimeSchema.entries,
   amountText: createTextSchema(MAX_AMOUNT_LENGTH),
   amountMg: v.nullable(PositiveNumberSchema),
   concentrationMgPerMl: v.nullable(PositiveNumberSchema),

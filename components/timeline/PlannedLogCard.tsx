@@ -8,11 +8,11 @@ import { EntryCard } from './EntryCard';
 
 /** A slot whose log is listed on another day. */
 export function PlannedLogCard({ entry }: { entry: PlannedLogEntry }) {
-  const { t, formatRelativeDateTime } = useFormatter();
+  const { t, formatRecordTime } = useFormatter();
   const navigation = useNavigation();
   const today = useToday();
-  const { id: logId, takenAt } = entry.log;
-  const when = formatRelativeDateTime(Date.parse(takenAt), today, { isInline: true });
+  const logId = entry.log.id;
+  const when = formatRecordTime(entry.log, today, { isInline: true });
   const text = t('history.entry.loggedOnOtherDay', { when });
 
   return (

@@ -4,6 +4,8 @@ import { createSchedule } from '../../domain/schedules/scheduleRevision';
 import type { Compound } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
+import type { Measurement } from '../../types/measurement';
+import type { Note } from '../../types/note';
 import type { Schedule, Timing } from '../../types/schedule';
 import type { StockReading } from '../../types/stockReading';
 import type { Supply } from '../../types/supply';
@@ -91,6 +93,7 @@ export function buildLog(fields: Partial<InjectionLog> = {}): InjectionLog {
     slotKey: null,
     vialId: null,
     takenAt,
+    isTimeKnown: true,
     timeZone: null,
     amountText: '100',
     amountMg: 100,
@@ -153,5 +156,33 @@ export const buildSupply = (fields: Partial<Supply> = {}): Supply => ({
   uses: [{ compoundId: 'compound-1', countPerInjection: 1 }],
   createdAt: CREATED_AT,
   updatedAt: CREATED_AT,
+  ...fields,
+});
+
+const buildTimes = (takenAt = '2027-01-07T06:40:00.000Z') => ({
+  takenAt,
+  isTimeKnown: true,
+  timeZone: null,
+  createdAt: takenAt,
+  updatedAt: takenAt,
+});
+
+export const buildMeasurement = (fields: Partial<Measurement> = {}): Measurement => ({
+  id: 'measurement-1',
+  presetKey: fields.name ? null : 'totalTestosterone',
+  name: '',
+  comparator: null,
+  value: 712,
+  unit: 'ng/dl',
+  ...buildTimes(fields.takenAt),
+  ...fields,
+});
+
+export const buildNote = (fields: Partial<Note> = {}): Note => ({
+  id: 'note-1',
+  kind: fields.severity ? 'sideEffect' : 'text',
+  text: 'Slept well',
+  severity: null,
+  ...buildTimes(fields.takenAt),
   ...fields,
 });

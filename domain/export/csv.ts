@@ -1,7 +1,9 @@
 import memoize from 'lodash/memoize';
 import { unparse } from 'papaparse';
 
+import type { RecordTime } from '../../types/recordTime';
 import { type DecimalSeparator, formatDecimal } from '../input/decimal';
+import { getLogDate, getLogTimeZone } from '../logs/logTimeZone';
 import { getUtcOffsetMs, toTimestamp } from '../time/localTime';
 import { type FractionListener, mapInChunks } from '../records/mapInChunks';
 
@@ -57,3 +59,9 @@ export function toOffsetTimestamp(timestamp: string, timeZone: string): string {
   const offsetMs = getUtcOffsetMs(instantMs, timeZone);
   return toTimestamp(instantMs + offsetMs).slice(0, 19) + formatOffset(offsetMs);
 }
+
+/** In the record's own zone. Only the date where the time is unknown. */
+export const toRecordTimeCell = (record: RecordTime, displayTimeZone: string): string =>
+  record.isTimeKnown
+    ? toOffsetTimestamp(record.takenAt, getLogTimeZone(record, displayTimeZone))
+    : getLogDate(record, displayTimeZone);

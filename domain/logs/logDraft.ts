@@ -26,6 +26,7 @@ export type LogDraft = {
   siteId: string | null;
   /** Null is the moment of saving. */
   takenAtMs: number | null;
+  isTimeKnown: boolean;
   isTimeEdited: boolean;
   /** The id of the `SlotAnswer` chosen under "Counts for". */
   answerId: string | null;
@@ -72,6 +73,7 @@ export const createLogDraft = (
 ): LogDraft => ({
   ...getCompoundFields(compound, suggestedSiteId),
   takenAtMs,
+  isTimeKnown: true,
   isTimeEdited: false,
   note: '',
 });
@@ -86,6 +88,7 @@ export const toLogDraft = (log: InjectionLog, decimalSeparator: DecimalSeparator
   syringeMl: log.syringeMl,
   siteId: log.siteId,
   takenAtMs: Date.parse(log.takenAt),
+  isTimeKnown: log.isTimeKnown,
   isTimeEdited: false,
   answerId: null,
   chosenVialId: log.vialId,
@@ -188,6 +191,7 @@ export const toLogInput = (draft: LogDraft, fields: ResolvedFields): InjectionLo
   slotKey: fields.slot?.slotKey ?? null,
   vialId: fields.vialId,
   takenAt: toTimestamp(draft.takenAtMs ?? fields.nowMs),
+  isTimeKnown: draft.isTimeKnown,
   unit: draft.unit,
   route: draft.route,
   syringeMl: draft.syringeMl,

@@ -1,18 +1,18 @@
 import { IANAZone } from 'luxon';
 
 import type { LocalDate } from '../../types/fields';
-import type { InjectionLog } from '../../types/injectionLog';
+import type { RecordTime } from '../../types/recordTime';
 import { getLocalDate, getUtcOffsetMs } from '../time/localTime';
 
 /** `displayTimeZone` stands in where the log has no zone, or one that this phone does not know. */
-export const getLogTimeZone = ({ timeZone }: InjectionLog, displayTimeZone: string): string =>
+export const getLogTimeZone = ({ timeZone }: RecordTime, displayTimeZone: string): string =>
   timeZone !== null && IANAZone.create(timeZone).isValid ? timeZone : displayTimeZone;
 
-export const getLogDate = (log: InjectionLog, displayTimeZone: string): LocalDate =>
+export const getLogDate = (log: RecordTime, displayTimeZone: string): LocalDate =>
   getLocalDate(Date.parse(log.takenAt), getLogTimeZone(log, displayTimeZone));
 
 /** The log's zone if its clocks showed another time than `displayTimeZone`, otherwise null. */
-export function findDifferingTimeZone(log: InjectionLog, displayTimeZone: string): string | null {
+export function findDifferingTimeZone(log: RecordTime, displayTimeZone: string): string | null {
   const timeZone = getLogTimeZone(log, displayTimeZone);
   if (timeZone === displayTimeZone) return null;
   const takenAtMs = Date.parse(log.takenAt);

@@ -2,6 +2,8 @@ import type * as v from 'valibot';
 
 import { CompoundSchema } from '../../types/compound';
 import { InjectionLogSchema } from '../../types/injectionLog';
+import { MeasurementSchema } from '../../types/measurement';
+import { NoteSchema } from '../../types/note';
 import { ScheduleSchema } from '../../types/schedule';
 import type { Settings } from '../../types/settings';
 import { SiteSchema } from '../../types/site';
@@ -64,6 +66,18 @@ const COLLECTION_TABLE = {
   }),
   supplies: defineCollection({
     schema: SupplySchema,
+    firstVersion: 2,
+    getId,
+    getParentId: getNoParentId,
+  }),
+  measurements: defineCollection({
+    schema: MeasurementSchema,
+    firstVersion: 2,
+    getId,
+    getParentId: getNoParentId,
+  }),
+  notes: defineCollection({
+    schema: NoteSchema,
     firstVersion: 2,
     getId,
     getParentId: getNoParentId,

@@ -32,7 +32,7 @@ export function useLogDraft(initialDraft: LogDraft, newVialId: string | undefine
   );
 
   const changeTime = useCallback(
-    (takenAtMs: number) => updateDraft({ takenAtMs, isTimeEdited: true }),
+    (takenAtMs: number) => updateDraft({ takenAtMs, isTimeKnown: true, isTimeEdited: true }),
     [updateDraft],
   );
 

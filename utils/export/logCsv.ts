@@ -1,6 +1,11 @@
 import memoize from 'lodash/memoize';
 
-import { type CsvCell, serializeCsv, toOffsetTimestamp } from '../../domain/export/csv';
+import {
+  type CsvCell,
+  serializeCsv,
+  toOffsetTimestamp,
+  toRecordTimeCell,
+} from '../../domain/export/csv';
 import { formatDecimal } from '../../domain/input/decimal';
 import type { ExportRecords } from '../../domain/export/logExport';
 import { hasOwnUnit } from '../../domain/logs/amountUnit';
@@ -18,7 +23,7 @@ function formatSlotKey(slotKey: string): string {
   return slotKey.endsWith('#0') ? date : `${date} (2)`;
 }
 
-/** One cell for each field of a log except its id. */
+/** One cell for each field of a log except its id. `isTimeKnown` is part of `takenAt`. */
 function createCellGetters(records: ExportRecords, formatter: Formatter) {
   const { t, timeZone } = formatter;
   const { getCompoundName, getSiteName } = createNameLookups(records, formatter);
@@ -27,7 +32,7 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
   const routeNames = { IM: t('format.route.IM'), SC: t('format.route.SC') };
   const unknownName = t('export.unknownRecord');
 
-  const formatInstant = (log: InjectionLog, field: 'takenAt' | 'createdAt' | 'updatedAt') =>
+  const formatInstant = (log: InjectionLog, field: 'createdAt' | 'updatedAt') =>
     toOffsetTimestamp(log[field], getLogTimeZone(log, timeZone));
 
   const vialsById = new Map(records.vials.filter(isOpened).map((vial) => [vial.id, vial]));
@@ -52,7 +57,7 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
   }
 
   return {
-    takenAt: (log) => formatInstant(log, 'takenAt'),
+    takenAt: (log) => toRecordTimeCell(log, timeZone),
     compoundId: (log) => getCompoundName(log.compoundId),
     amountText: (log) => log.amountText,
     unit: (log) => (hasOwnUnit(log.amountText) ? '' : formatUnit(log.unit)),
@@ -70,7 +75,10 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
     updatedAt: (log) => formatInstant(log, 'updatedAt'),
     deadSpaceMl: (log) => log.deadSpaceMl || null,
     timeZone: (log) => log.timeZone,
-  } satisfies Record<Exclude<keyof InjectionLog, 'id'>, (log: InjectionLog) => CsvCell>;
+  } satisfies Record<
+    Exclude<keyof InjectionLog, 'id' | 'isTimeKnown'>,
+    (log: InjectionLog) => CsvCell
+  >;
 }
 
 export function createLogCsv(

@@ -49,8 +49,11 @@ async function renderLogs(
       log.volumeMl !== null && `${context.formatVolume(log.volumeMl)} ml`,
       log.concentrationMgPerMl !== null && context.formatConcentration(log.concentrationMgPerMl),
     ]);
+    const when = log.isTimeKnown
+      ? [`${weekday} ${context.formatTime(time)}`, differingTimeZone]
+      : [weekday];
     const cells: Cell[] = [
-      [date, compact([`${weekday} ${context.formatTime(time)}`, differingTimeZone]).join('\n')],
+      [date, compact(when).join('\n')],
       [context.getCompoundName(log.compoundId), log.slotKey === null ? unscheduledLabel : ''],
       [context.formatAmount(log), volumeDetails],
       [context.getSiteName(log.siteId), log.route ? routeNames[log.route] : ''],

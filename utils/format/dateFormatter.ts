@@ -5,6 +5,7 @@ import { DateTime } from 'luxon';
 import { MINUTE_MS, MINUTES_PER_DAY } from '../../constants/time';
 import { addDays, countDaysBetween, getLocalDate, getLocalTime } from '../../domain/time/localTime';
 import type { LocalDate, LocalTime } from '../../types/fields';
+import type { RecordTime } from '../../types/recordTime';
 import type { Weekday } from '../../types/schedule';
 import type { DisplayOptions } from '../i18n/displayOptions';
 
@@ -92,6 +93,16 @@ export function createDateFormatter(t: TFunction, options: DisplayOptions) {
       time: formatTimeOf(instantMs),
     });
 
+  /** "Today, 08:00", or "Today" where the time is unknown. */
+  const formatRecordTime = (
+    { takenAt, isTimeKnown }: RecordTime,
+    today: LocalDate,
+    relative?: RelativeOptions,
+  ) =>
+    isTimeKnown
+      ? formatRelativeDateTime(Date.parse(takenAt), today, relative)
+      : formatRelativeDate(getLocalDate(Date.parse(takenAt), timeZone), today, relative);
+
   /** "today", "yesterday" or "6 days ago" */
   function formatDaysAgo(instantMs: number, today: LocalDate): string {
     const date = getLocalDate(instantMs, timeZone);
@@ -117,6 +128,7 @@ export function createDateFormatter(t: TFunction, options: DisplayOptions) {
     formatNearbyDate,
     formatRelativeDate,
     formatRelativeDateTime,
+    formatRecordTime,
     formatDaysAgo,
     formatDuration,
     formatTime,

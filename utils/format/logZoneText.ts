@@ -1,6 +1,6 @@
 import { findDifferingTimeZone } from '../../domain/logs/logTimeZone';
 import { getLocalDate, getLocalTime } from '../../domain/time/localTime';
-import type { InjectionLog } from '../../types/injectionLog';
+import type { RecordTime } from '../../types/recordTime';
 import type { Formatter } from './formatter';
 
 /** "New York" for `America/New_York`. */
@@ -8,9 +8,9 @@ const getCityName = (timeZone: string): string =>
   timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 
 /** "Thu 14 Jan, 20:00 Berlin time". Empty where the phone's zone shows the same time. */
-export function describeLogTimeZone(log: InjectionLog, formatter: Formatter): string {
+export function describeLogTimeZone(log: RecordTime, formatter: Formatter): string {
   const timeZone = findDifferingTimeZone(log, formatter.timeZone);
-  if (timeZone === null) return '';
+  if (timeZone === null || !log.isTimeKnown) return '';
   const takenAtMs = Date.parse(log.takenAt);
   return formatter.t('history.entry.otherTimeZone', {
     date: formatter.formatDate(getLocalDate(takenAtMs, timeZone), 'short'),

@@ -6,6 +6,7 @@ import { addRestoreSettings } from './format2/addRestoreSettings';
 import { addRotations } from './format2/addRotations';
 import { addRoutineColors } from './format2/addRoutineColors';
 import { addSupplyFields } from './format2/addSupplyFields';
+import { addTimeKnownFlags } from './format2/addTimeKnownFlags';
 import { measureVials } from './format2/measureVials';
 import { addUpdateTimes } from './format2/addUpdateTimes';
 import { convertSchedules } from './format2/convertSchedules';
@@ -20,6 +21,7 @@ const MIGRATIONS: MigrationStep[][] = [
     addNotificationIds,
     addBackupSettings,
     addLogTimeZones,
+    addTimeKnownFlags,
     addPlannedAmounts,
     addRotations,
     addRoutineColors,

@@ -1,6 +1,8 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Package from 'lucide-react-native/icons/package';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
@@ -28,6 +30,8 @@ const ICONS: Record<VisibleCollectionName, IconComponent> = {
   skippedSlots: CircleMinus,
   vials: PillBottle,
   supplies: Package,
+  measurements: ChartLine,
+  notes: NotebookPen,
   sites: PersonStanding,
 };
 

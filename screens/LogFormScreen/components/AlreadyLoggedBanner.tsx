@@ -13,7 +13,9 @@ export function AlreadyLoggedBanner({ selection }: { selection: SlotSelection })
 
   const takenAtMs = Date.parse(selection.conflictingLog.takenAt);
   const date = getLocalDate(takenAtMs, timeZone);
-  const key = ALREADY_LOGGED_KEYS[countDaysBetween(date, today)] ?? 'alreadyLoggedOn';
+  const key = selection.conflictingLog.isTimeKnown
+    ? (ALREADY_LOGGED_KEYS[countDaysBetween(date, today)] ?? 'alreadyLoggedOn')
+    : 'alreadyLoggedWithoutTime';
   return (
     <Banner
       title={t(`logForm.countsFor.${key}`, {

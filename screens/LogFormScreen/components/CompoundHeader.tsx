@@ -29,7 +29,7 @@ export const CompoundHeader = memo(function CompoundHeader({
   isNewLog,
   onChange,
 }: CompoundHeaderProps) {
-  const { t, formatCompoundName, formatPlannedAmount, formatRelativeDateTime } = useFormatter();
+  const { t, formatCompoundName, formatPlannedAmount, formatRecordTime } = useFormatter();
   const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
   const options = useAppState((state) => state.compounds).filter(
@@ -39,7 +39,7 @@ export const CompoundHeader = memo(function CompoundHeader({
   function formatLastLogged({ id }: Compound): string {
     const log = findLatestLog(otherLogs.byCompoundId, id);
     if (!log) return t('logForm.compound.neverLogged');
-    const when = formatRelativeDateTime(Date.parse(log.takenAt), today, { isInline: true });
+    const when = formatRecordTime(log, today, { isInline: true });
     return t('logForm.compound.lastLogged', { when });
   }
 

@@ -113,6 +113,7 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
       />
       <RowGroup>
         <WhenRow
+          isTimeKnown={draft.isTimeKnown}
           startsOpen={props.start.opensTimePicker}
           takenAtMs={form.takenAtMs}
           error={errors.time}

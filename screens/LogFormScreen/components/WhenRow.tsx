@@ -15,6 +15,7 @@ type PickerStep = { mode: 'date' } | { mode: 'time'; pickedDate: LocalDate };
 
 type WhenRowProps = {
   takenAtMs: number;
+  isTimeKnown: boolean;
   error: string | undefined;
   startsOpen?: boolean;
   onChange(takenAtMs: number): void;
@@ -23,11 +24,12 @@ type WhenRowProps = {
 /** Asks for the date, then the time. Confirming both unchanged keeps the exact instant. */
 export const WhenRow = memo(function WhenRow({
   takenAtMs,
+  isTimeKnown,
   error,
   startsOpen,
   onChange,
 }: WhenRowProps) {
-  const { t, timeZone, formatRelativeDateTime } = useFormatter();
+  const { t, timeZone, formatRelativeDate, formatRelativeDateTime } = useFormatter();
   const today = useToday();
   const [step, setStep] = useState<PickerStep | null>(startsOpen ? { mode: 'date' } : null);
   const date = getLocalDate(takenAtMs, timeZone);
@@ -44,7 +46,11 @@ export const WhenRow = memo(function WhenRow({
       <Row
         icon={Clock}
         label={t('logForm.when.label')}
-        value={formatRelativeDateTime(takenAtMs, today)}
+        value={
+          isTimeKnown
+            ? formatRelativeDateTime(takenAtMs, today)
+            : t('format.dateWithoutTime', { date: formatRelativeDate(date, today) })
+        }
         onPress={() => setStep({ mode: 'date' })}
       />
       {error ? (
