@@ -13,7 +13,6 @@ import {
   toInstantMs,
   TWICE_DAILY,
 } from '../../tests/helpers/slotFixtures';
-import { createLogIndex } from '../logs/logIndex';
 import { addMissingBuiltInSites } from '../sites/siteCatalog';
 import { getCountdownMs, getElapsedDurationMs, getTodayPlan, getWeekStartDate } from './today';
 

@@ -23,7 +23,7 @@ import { getLogGroup } from './logIndex';
 import { toHundredths } from './volume';
 
 /** When a log was taken. Every `statuses` below are those of the log's compound. */
-export type LogTime = { takenAtMs: number; date: LocalDate };
+type LogTime = { takenAtMs: number; date: LocalDate };
 
 /** Archived or empty only after the log was taken. */
 function isFinishedLater(status: VialStatus, { takenAtMs }: LogTime, nowMs: number): boolean {

@@ -9,7 +9,7 @@ import { getScheduleState, type ScheduleStateFields } from '../schedules/timing'
 import type { StockContext } from '../supplies/stock';
 import { listUsableVials } from '../supplies/vials';
 
-export type LimitRecords = {
+type LimitRecords = {
   schedules: Schedule[];
   vials: Vial[];
   settings: Pick<Settings, 'isPro' | 'proEndedAt'>;

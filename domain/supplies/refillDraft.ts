@@ -10,7 +10,7 @@ import { createLabelDraft, type LabelDraft, parseLabelDraft, toLabelDraft } from
 import { listCompoundVials } from './vials';
 
 /** The state of the refill form. */
-export type RefillDraft = LabelDraft & { countText: string };
+type RefillDraft = LabelDraft & { countText: string };
 
 /** Has the size and the concentration of the compound's vial that was added last. */
 export function createRefillDraft(

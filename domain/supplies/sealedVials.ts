@@ -12,7 +12,7 @@ import { isOpened, listCompoundVials } from './vials';
 /** Sealed vials with the same label. */
 export type Refill = { label: VialLabel; vialIds: string[] };
 
-export const getVialLabel = (vial: Vial): VialLabel =>
+const getVialLabel = (vial: Vial): VialLabel =>
   pick(vial, 'compoundId', 'totalDoses', 'totalMl', 'concentrationMgPerMl', 'expiresAt');
 
 /** In the order of opening: the earliest printed date first, then the oldest. */

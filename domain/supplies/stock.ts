@@ -22,7 +22,7 @@ export const getStockContext = (source: {
 }): StockContext => ({ logIndex: source.logIndex, nowMs: source.nowMs, today: getToday(source) });
 
 /** What the logs taken after `timestamp` use. Null counts every log. */
-export const sumUsedHundredths = (usages: StockUsage[], timestamp: string | null): number =>
+const sumUsedHundredths = (usages: StockUsage[], timestamp: string | null): number =>
   sumBy(usages, ({ logs, getUsedHundredths }) => {
     const startIndex = timestamp === null ? 0 : countLogsBefore(logs, Date.parse(timestamp) + 1);
     return sumBy(logs.slice(startIndex), getUsedHundredths);

@@ -12,7 +12,7 @@ import {
 } from '../input/fieldValidation';
 
 /** The state of the supply form. */
-export type SupplyDraft = {
+type SupplyDraft = {
   name: string;
   /** Null for a stored supply, whose count changes through a correction. */
   countText: string | null;

@@ -78,16 +78,28 @@ export function getDoseHundredths(vial: VialLabel, { logIndex, nowMs }: StockCon
   return getDrawnHundredths({ ...log, volumeMl });
 }
 
-export function getVialStatus(vial: OpenedVial, context: StockContext): VialStatus {
-  const { logIndex, nowMs, today } = context;
+/** Without it, every minute tick would sum the logs of every vial again. */
+const remainderCache = new WeakMap<Vial, { logs: LogGroup; hundredths: number }>();
+
+function getRemainingHundredths(vial: Vial, logIndex: LogIndex): number {
+  const logs = getLogGroup(logIndex.byVialId, vial.id);
+  const cached = remainderCache.get(vial);
+  if (cached?.logs === logs) return cached.hundredths;
   const totalAmount = getTotalAmount(vial);
-  const remainingHundredths = Math.min(
+  const hundredths = Math.min(
     toHundredths(totalAmount),
     countRemainingHundredths(
       vial.stockReading ?? { amount: totalAmount, measuredAt: null },
       listVialUsages(vial, logIndex),
     ),
   );
+  remainderCache.set(vial, { logs, hundredths });
+  return hundredths;
+}
+
+export function getVialStatus(vial: OpenedVial, context: StockContext): VialStatus {
+  const { logIndex, nowMs, today } = context;
+  const remainingHundredths = getRemainingHundredths(vial, logIndex);
   const doseHundredths = getDoseHundredths(vial, context);
   const useByDate = getUseByDate(vial);
 
@@ -102,7 +114,7 @@ export function getVialStatus(vial: OpenedVial, context: StockContext): VialStat
     vial,
     state: getState(),
     unit: getVialUnit(vial),
-    totalAmount,
+    totalAmount: getTotalAmount(vial),
     remainingAmount: remainingHundredths / 100,
     remainingDoseCount: doseHundredths ? Math.floor(remainingHundredths / doseHundredths) : null,
     useByDate,

@@ -33,7 +33,9 @@ describe('sealed vials', () => {
   test("are opened with one tap on Today's low warning", async () => {
     await renderAppWithRecords({ schedules: WEEKLY, vials: [LOW_VIAL, SEALED] });
 
-    await pressButton('Testosterone cypionate vial: 2 doses left, 1 sealed, Open next vial');
+    await pressButton(
+      'Testosterone cypionate vial: 2 doses left, 200 mg/ml · 1 sealed, Open next vial',
+    );
 
     openLogForm();
     expect(screen.getByRole('button', { name: 'Vial, 10 doses left' })).toBeOnTheScreen();

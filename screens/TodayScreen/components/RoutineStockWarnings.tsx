@@ -12,7 +12,11 @@ import { useToday } from '../../../hooks/useToday';
 import { useVialCommands } from '../../../hooks/useVialCommands';
 import { selectVialForecasts } from '../../../store/stockSelectors';
 import { joinDetails } from '../../../utils/format/joinDetails';
-import { formatRoutineRunOut, formatVialChange } from '../../../utils/format/vialText';
+import {
+  formatRoutineRunOut,
+  formatVialChange,
+  formatVialConcentration,
+} from '../../../utils/format/vialText';
 
 export function RoutineStockWarnings({ stock }: { stock: RoutineStock }) {
   const { compound, usableVials, sealedVials, vialToOpen, vialToReplace, change } = stock;
@@ -62,6 +66,7 @@ export function RoutineStockWarnings({ stock }: { stock: RoutineStock }) {
             : t('today.vial.expiring', { name, date })
         }
         text={joinDetails([
+          formatVialConcentration(vial, formatter),
           isLow && date ? t('today.vial.alsoExpiring', { date }) : null,
           sealedText,
           runOutText && t('supplies.reorder.now'),
