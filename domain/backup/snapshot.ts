@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy';
 import * as v from 'valibot';
 
 import { RECORDS_PER_PAGE } from '../../constants/limits';
-import { type Settings, SettingsSchema } from '../../types/settings';
+import { PREFERENCE_NAMES, type Settings, SettingsSchema } from '../../types/settings';
 import {
   COLLECTION_NAMES,
   type CollectionName,
@@ -19,7 +19,7 @@ import type { Backup } from './backupTypes';
 /** About 250 logs, which take less than a frame to serialize and write. */
 const MIN_PART_LENGTH = 100_000;
 
-/** The settings that stay on the phone, so a backup lacks them. */
+/** The settings that a restore from a backup file does not set. */
 const DeviceSettingsSchema = v.pick(SettingsSchema, [
   'analyticsEnabled',
   'appLockEnabled',
@@ -86,5 +86,12 @@ export function hasLostChanges(phone: StoredRecords, backup: Backup): boolean {
     );
   }
 
-  return COLLECTION_NAMES.some((name) => name !== 'tombstones' && hasLostRecord(name));
+  return (
+    COLLECTION_NAMES.some((name) => name !== 'tombstones' && hasLostRecord(name)) ||
+    PREFERENCE_NAMES.some(
+      (name) =>
+        (backup.preferences.preferencesUpdatedAt[name] ?? '') >
+        (phone.settings.preferencesUpdatedAt[name] ?? ''),
+    )
+  );
 }

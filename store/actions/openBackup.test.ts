@@ -92,3 +92,9 @@ test.each([
   const { result } = await pickFile(changeText(await shareBackupText(KEY)));
   expect(result).toEqual({ ok: false, errorCode });
 });
+
+test('the file that a new phone restores counts as its last backup', async () => {
+  const { store, result } = await pickFile(BACKUP_TEXT);
+  await store.actions.restoreBackup(result.backup);
+  expect(store.getState().settings.lastBackupAt).toBe(result.backup.createdAt);
+});

@@ -22,13 +22,17 @@ function computeRestoredRecords(state: AppState, backup: Backup, choices?: Merge
   return { ...records, settings: { ...records.settings, acknowledgedRecoveryKeys } };
 }
 
+/** On a new phone the restored file holds every entry, so Today must not ask for a backup yet. */
+const isNewPhone = ({ logs, settings, snapshotOffer }: AppState): boolean =>
+  logs.length === 0 && settings.lastBackupAt === null && snapshotOffer.status === 'none';
+
 export function createRestoreActions(
   context: StoreContext,
   lockActions: LockActions,
   requestNotificationPermission: () => Promise<void>,
   saveSnapshot: () => Promise<void>,
 ) {
-  const { commit, getCurrentState, services } = context;
+  const { store, commit, getCurrentState, services } = context;
   const { files, telemetry } = services;
   const { applyMerge, undoLastMerge } = createMergeActions(context, saveSnapshot);
   const { openBackup, openEncryptedBackup } = createBackupOpener(context);
@@ -55,11 +59,17 @@ export function createRestoreActions(
     const getActiveCount = (state: AppState) =>
       countActiveSchedules(state.schedules, selectToday(state));
     const previousActiveCount = getActiveCount(getCurrentState());
+    const countsAsLastBackup = isNewPhone(getCurrentState());
     await applyMerge(
       'restore',
       (state) => computeRestoredRecords(state, backup, choices),
       onProgress,
     );
+    if (countsAsLastBackup) {
+      await commit(({ settings }) => ({
+        settings: { ...settings, lastBackupAt: backup.createdAt },
+      })).catch(context.reportError);
+    }
     telemetry.track('backup_restored', {});
     if (getActiveCount(getCurrentState()) > previousActiveCount) {
       await requestNotificationPermission();
@@ -72,6 +82,8 @@ export function createRestoreActions(
     await commit(({ settings }) => ({
       settings: { ...settings, ...deviceSettings, disclaimerAccepted: true },
     }));
+    // An undo would only empty the phone again.
+    store.setState({ lastMerge: null });
   }
 
   /** The user's answer that a slot from after the backup has not been injected. */

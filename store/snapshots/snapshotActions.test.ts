@@ -194,6 +194,31 @@ describe('with damaged storage', () => {
     expect(store.getState().settings).toMatchObject(settings);
   });
 
+  test('a lost preference is a reason to offer the snapshot', async () => {
+    const store = await startWithSnapshot();
+    await store.actions.updateSettings({ timeFormat: '12h' });
+    await waitForSnapshot(store);
+    const restarted = await restartAfter(store, (storage) =>
+      storage.values.set(getPageKey('settings'), '{'),
+    );
+    expect(getOffer(restarted).status).toBe('available');
+  });
+
+  test('undoing the restore renews the offer', async () => {
+    const store = await restartAfter(await startWithSnapshot(), corruptLogs);
+    await store.actions.restoreBackup(getOffer(store).snapshot.backup);
+    await waitForSnapshot(store);
+    await store.actions.undoLastMerge();
+    await store.waitUntilIdle();
+    expect(getOffer(store).status).toBe('available');
+  });
+
+  test('restoring the snapshot does not count as a backup', async () => {
+    const store = await restartAfter(await startWithSnapshot(), corruptLogs);
+    await store.actions.restoreBackup(getOffer(store).snapshot.backup);
+    expect(store.getState().settings.lastBackupAt).toBeNull();
+  });
+
   test('a discarded snapshot is not offered again', async () => {
     const store = await restartAfter(await startWithSnapshot(), corruptLogs);
     await store.actions.discardOfferedSnapshot();
