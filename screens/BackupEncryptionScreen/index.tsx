@@ -1,7 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Note } from '../../components/content/Note';
 import { Button } from '../../components/controls/Button';
@@ -12,6 +14,7 @@ import { StackScreen } from '../../components/layout/StackScreen';
 import { RadioRowGroup } from '../../components/rows/RadioRowGroup';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { SwitchRow } from '../../components/rows/SwitchRow';
+import { useInvalidSubmitEffect } from '../../hooks/useInvalidSubmitEffect';
 import type { RootScreenProps } from '../../navigation/routes';
 import { KeyCard } from './components/KeyCard';
 import { useEncryptionChoice } from './useEncryptionChoice';
@@ -27,6 +30,9 @@ export function BackupEncryptionScreen({ route }: RootScreenProps<'BackupEncrypt
   const form = useEncryptionChoice(makesBackup);
   const { isEncrypted, backupKey, backup } = form;
   const selectedChoice = isEncrypted ? 'encrypted' : 'plain';
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  // On a small phone the warning and the switch are below the fold.
+  useInvalidSubmitEffect(form.invalidSubmitCount, () => scrollRef.current?.scrollToEnd());
 
   const footer = (
     <>
@@ -45,7 +51,7 @@ export function BackupEncryptionScreen({ route }: RootScreenProps<'BackupEncrypt
   );
 
   return (
-    <StackScreen title={t('recoveryKey.title')} footer={footer}>
+    <StackScreen title={t('recoveryKey.title')} footer={footer} scrollRef={scrollRef}>
       <RadioRowGroup
         accessibilityLabel={t('recoveryKey.title')}
         options={CHOICES.map((choice) => ({
@@ -70,6 +76,9 @@ export function BackupEncryptionScreen({ route }: RootScreenProps<'BackupEncrypt
             onChange={form.setIsKeySaved}
           />
         </RowGroup>
+      )}
+      {form.wasEncrypted === null && !isEncrypted && (
+        <Note text={t('recoveryKey.firstChoiceNote')} />
       )}
       {form.wasEncrypted && !isEncrypted && <Note text={t('recoveryKey.earlierBackupsNote')} />}
     </StackScreen>

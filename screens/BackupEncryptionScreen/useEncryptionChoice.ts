@@ -7,7 +7,7 @@ import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useMakeBackup } from '../../hooks/useMakeBackup';
 import { useSubmit } from '../../hooks/useSubmit';
 
-export type EncryptionChoice = 'encrypted' | 'plain';
+type EncryptionChoice = 'encrypted' | 'plain';
 
 /** With `makesBackup`, confirming the choice also makes the first backup. */
 export function useEncryptionChoice(makesBackup: boolean) {
@@ -19,7 +19,7 @@ export function useEncryptionChoice(makesBackup: boolean) {
   const [isEncrypted, setIsEncrypted] = useState(wasEncrypted);
   const [backupKey, setBackupKey] = useState(settingsAtOpen.backupKey);
   const [isKeySaved, setIsKeySaved] = useState(false);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
   const saving = useSubmit();
   const backup = useMakeBackup();
   const needsKeyConfirmation = isEncrypted === true && !wasEncrypted;
@@ -40,13 +40,13 @@ export function useEncryptionChoice(makesBackup: boolean) {
   }
 
   async function confirmChoice(): Promise<void> {
-    setHasSubmitted(true);
-    if (isKeyUnconfirmed) return;
+    if (isKeyUnconfirmed) return setInvalidSubmitCount((count) => count + 1);
     const isDone = await (makesBackup ? saveAndMakeBackup() : saving.submit(saveChoice));
     if (isDone && navigation.isFocused()) navigation.goBack();
   }
 
-  const keyError = hasSubmitted && isKeyUnconfirmed ? t('recoveryKey.notSavedError') : null;
+  const keyError =
+    invalidSubmitCount > 0 && isKeyUnconfirmed ? t('recoveryKey.notSavedError') : null;
   return {
     isEncrypted,
     wasEncrypted,
@@ -56,6 +56,7 @@ export function useEncryptionChoice(makesBackup: boolean) {
     setIsKeySaved,
     selectChoice,
     confirmChoice,
+    invalidSubmitCount,
     backup,
     errorMessage: keyError ?? saving.errorMessage ?? backup.errorMessage,
   };

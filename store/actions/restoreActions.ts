@@ -3,6 +3,7 @@ import { planRestore } from '../../domain/backup/backupMerge';
 import type { Backup } from '../../domain/backup/backupTypes';
 import type { MergeChoices } from '../../domain/backup/merge/mergeRecords';
 import type { Snapshot } from '../../domain/backup/snapshot';
+import type { StoredRecords } from '../../domain/records/collections';
 import type { FractionListener } from '../../domain/records/mapInChunks';
 import { getSlotId } from '../../domain/schedules/slots';
 import { countActiveSchedules } from '../../domain/subscription/limits';
@@ -14,17 +15,26 @@ import type { LockActions } from './lockActions';
 import { createMergeActions } from './mergeActions';
 import { createBackupOpener, type OpenResult } from './openBackup';
 
+/** A file that brings a new phone all of its entries is that phone's last backup. */
+function recordRestoredFile(
+  records: StoredRecords,
+  state: AppState,
+  backup: Backup,
+): StoredRecords {
+  const isNewPhone = state.logs.length === 0 && state.settings.lastBackupAt === null;
+  const isSnapshot = state.snapshotOffer.status === 'available';
+  if (!isNewPhone || isSnapshot || records.logs.length === 0) return records;
+  return { ...records, settings: { ...records.settings, lastBackupAt: backup.createdAt } };
+}
+
 /** A restore replaces what a damaged key lost, so it also settles the storage notice. */
 function computeRestoredRecords(state: AppState, backup: Backup, choices?: MergeChoices) {
-  const { records } = planRestore(state, backup, selectSlotContext(state), choices);
+  const plan = planRestore(state, backup, selectSlotContext(state), choices);
+  const records = recordRestoredFile(plan.records, state, backup);
   if (state.storageProblems.every(({ isAcknowledged }) => isAcknowledged)) return records;
   const acknowledgedRecoveryKeys = state.storageProblems.map(({ storageKey }) => storageKey);
   return { ...records, settings: { ...records.settings, acknowledgedRecoveryKeys } };
 }
-
-/** On a new phone the restored file holds every entry, so Today must not ask for a backup yet. */
-const isNewPhone = ({ logs, settings, snapshotOffer }: AppState): boolean =>
-  logs.length === 0 && settings.lastBackupAt === null && snapshotOffer.status === 'none';
 
 export function createRestoreActions(
   context: StoreContext,
@@ -59,17 +69,11 @@ export function createRestoreActions(
     const getActiveCount = (state: AppState) =>
       countActiveSchedules(state.schedules, selectToday(state));
     const previousActiveCount = getActiveCount(getCurrentState());
-    const countsAsLastBackup = isNewPhone(getCurrentState());
     await applyMerge(
       'restore',
       (state) => computeRestoredRecords(state, backup, choices),
       onProgress,
     );
-    if (countsAsLastBackup) {
-      await commit(({ settings }) => ({
-        settings: { ...settings, lastBackupAt: backup.createdAt },
-      })).catch(context.reportError);
-    }
     telemetry.track('backup_restored', {});
     if (getActiveCount(getCurrentState()) > previousActiveCount) {
       await requestNotificationPermission();

@@ -10,6 +10,7 @@ import type { InjectionLog } from '../../types/injectionLog';
 import { createNameLookups } from './exportNames';
 import type { Formatter } from '../format/formatter';
 import { joinDetails } from '../format/joinDetails';
+import { formatZoneName } from '../format/logZoneText';
 import { type Cell, renderDocument, renderRow, renderTable } from './reportMarkup';
 import { renderRoutines, renderUnloggedDates, type ReportContext } from './reportRoutines';
 
@@ -44,14 +45,13 @@ async function renderLogs(
     const date = getLogDate(log, timeZone);
     const time = getLocalTime(Date.parse(log.takenAt), getLogTimeZone(log, timeZone));
     const differingTimeZone = findDifferingTimeZone(log, timeZone);
+    const zoneName = differingTimeZone && formatZoneName(differingTimeZone, context);
     const weekday = context.formatWeekday(toWeekday(toEpochDay(date)), 'short');
     const volumeDetails = joinDetails([
       log.volumeMl !== null && `${context.formatVolume(log.volumeMl)} ml`,
       log.concentrationMgPerMl !== null && context.formatConcentration(log.concentrationMgPerMl),
     ]);
-    const when = log.isTimeKnown
-      ? [`${weekday} ${context.formatTime(time)}`, differingTimeZone]
-      : [weekday];
+    const when = log.isTimeKnown ? [`${weekday} ${context.formatTime(time)}`, zoneName] : [weekday];
     const cells: Cell[] = [
       [date, compact(when).join('\n')],
       [context.getCompoundName(log.compoundId), log.slotKey === null ? unscheduledLabel : ''],

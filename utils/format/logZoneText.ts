@@ -3,9 +3,11 @@ import { getLocalDate, getLocalTime } from '../../domain/time/localTime';
 import type { RecordTime } from '../../types/recordTime';
 import type { Formatter } from './formatter';
 
-/** "New York" for `America/New_York`. */
-const getCityName = (timeZone: string): string =>
-  timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+/** "New York time" for `America/New_York`. */
+export const formatZoneName = (timeZone: string, { t }: Formatter): string =>
+  t('history.entry.zoneName', {
+    city: timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' '),
+  });
 
 /** "Thu 14 Jan, 20:00 Berlin time". Empty where the phone's zone shows the same time. */
 export function describeLogTimeZone(log: RecordTime, formatter: Formatter): string {
@@ -15,6 +17,6 @@ export function describeLogTimeZone(log: RecordTime, formatter: Formatter): stri
   return formatter.t('history.entry.otherTimeZone', {
     date: formatter.formatDate(getLocalDate(takenAtMs, timeZone), 'short'),
     time: formatter.formatTime(getLocalTime(takenAtMs, timeZone)),
-    city: getCityName(timeZone),
+    zone: formatZoneName(timeZone, formatter),
   });
 }

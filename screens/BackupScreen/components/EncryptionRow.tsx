@@ -18,8 +18,7 @@ export function EncryptionRow() {
       <Row
         icon={KeyRound}
         label={t('recoveryKey.row.label')}
-        caption={isEncrypted ? t('recoveryKey.row.caption') : undefined}
-        value={t(isEncrypted ? 'recoveryKey.row.on' : 'recoveryKey.row.off')}
+        caption={t(isEncrypted ? 'recoveryKey.row.on' : 'recoveryKey.row.off')}
         onPress={() => navigation.navigate('BackupEncryption')}
       />
     </RowGroup>
