@@ -121,7 +121,7 @@ export function findVialToReplace(statuses: VialStatus[]): VialStatus | null {
 }
 
 /**
- * `drawnMl` includes the dead space. Until it is known, the compound's last dose stands for it. A
+ * `drawnMl` includes the dead space. Null stands for the compound's last dose. A
  * log from before the vial's reading takes nothing from what is left.
  */
 export function hasEnoughLeft(

@@ -91,3 +91,12 @@ test('a volume above the remainder offers the spare', async () => {
   await pressSave();
   expect(app.readStoredLogs()).toMatchObject([{ vialId: 'spare', volumeMl: 0.5 }]);
 });
+
+test('a remainder below the last dose is named before an amount is typed', async () => {
+  await renderAppWithRecords({
+    vials: [buildVial({ totalMl: 0.7 })],
+    logs: [buildLog({ vialId: 'vial-1' })],
+  });
+  openLogForm();
+  expect(screen.getByText('Only 0.20 ml is left in the vial')).toBeOnTheScreen();
+});

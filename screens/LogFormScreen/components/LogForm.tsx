@@ -80,6 +80,14 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
           concentrationMgPerMl={form.amountRules.concentrationMgPerMl}
         />
       )}
+      {/* Above the amount, where the keyboard cannot cover them. */}
+      <VialBanners
+        compoundId={compound.id}
+        selection={vialSelection}
+        logDate={form.logDate}
+        drawnMl={form.volumeMl === null ? null : form.volumeMl + form.amountRules.deadSpaceMl}
+        onChange={updateDraft}
+      />
       <Card style={styles.amountCard}>
         <CompoundHeader
           compound={compound}
@@ -97,13 +105,6 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
           <PeptideFields key={compound.id} {...amountProps} />
         )}
       </Card>
-      <VialBanners
-        compoundId={compound.id}
-        selection={vialSelection}
-        logDate={form.logDate}
-        drawnMl={form.volumeMl === null ? null : form.volumeMl + form.amountRules.deadSpaceMl}
-        onChange={updateDraft}
-      />
       <SiteCard
         siteId={draft.siteId}
         compound={compound}

@@ -68,7 +68,11 @@ export function VialBanners(props: VialBannersProps) {
     onPress: () => chooseVial(spareVial.vial.id),
   };
   const { useByDate, remainingAmount } = status;
-  const shortageKey = drawnMl === null ? 'belowLastDose' : 'exceedsRemainder';
+  const { takenAtMs, isPreselected } = selection;
+  const exceedsRemainder = drawnMl !== null && !hasEnoughLeft(status, { takenAtMs, drawnMl });
+  // Independent of the typed amount, so that the banner does not come and go with each digit.
+  const isBelowLastDose = isPreselected && !hasEnoughLeft(status, { takenAtMs, drawnMl: null });
+  const shortageKey = exceedsRemainder ? 'exceedsRemainder' : 'belowLastDose';
   return (
     <>
       {useByDate !== null && useByDate < logDate && (
@@ -79,10 +83,10 @@ export function VialBanners(props: VialBannersProps) {
           text={t('logForm.vial.checkLabel')}
         />
       )}
-      {!hasEnoughLeft(status, { takenAtMs: selection.takenAtMs, drawnMl }) && (
+      {(exceedsRemainder || isBelowLastDose) && (
         <Banner
           title={t(`logForm.vial.${shortageKey}`, { volume: formatNumber(remainingAmount, 2) })}
-          text={t('logForm.vial.countsAsEmpty')}
+          text={exceedsRemainder ? t('logForm.vial.countsAsEmpty') : undefined}
           {...(spareOffer ?? sealedOffer)}
         />
       )}
