@@ -9,7 +9,7 @@ export const REMINDER_LOG_COUNT = 20;
 export const REMINDER_DAY_COUNT = 90;
 const POSTPONE_DAY_COUNT = 14;
 
-export type BackupReminderReason = 'logCount' | 'age';
+type BackupReminderReason = 'logCount' | 'age';
 
 const countElapsedDays = (timestamp: string, nowMs: number): number =>
   (nowMs - Date.parse(timestamp)) / DAY_MS;

@@ -1,5 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +23,9 @@ export function StorageNoticeScreen({ navigation }: RootScreenProps<'StorageNoti
   const problems = useAppState((state) => state.storageProblems);
   const { submit, isBusy } = useSubmitWithSnackbar();
   const isBlocked = problems.some(isBlocking);
+  const hasSnapshot = useAppState((state) => state.snapshotOffer.status === 'available');
+
+  const openBackup = () => navigation.navigate('Backup', undefined, { pop: true });
 
   const acknowledgeProblems = () =>
     submit(async () => {
@@ -35,7 +39,7 @@ export function StorageNoticeScreen({ navigation }: RootScreenProps<'StorageNoti
         icon={ArchiveRestore}
         label={t('storage.restore')}
         caption={isBlocked ? t('storage.restoreBlockedCaption') : t('storage.restoreCaption')}
-        onPress={() => navigation.navigate('Backup', undefined, { pop: true })}
+        onPress={openBackup}
       />
     </RowGroup>
   );
@@ -61,6 +65,15 @@ export function StorageNoticeScreen({ navigation }: RootScreenProps<'StorageNoti
         <Button label={t('storage.continue')} isBusy={isBusy} onPress={acknowledgeProblems} />
       }
     >
+      {hasSnapshot && (
+        <Banner
+          tone="info"
+          icon={LifeBuoy}
+          title={t('today.notice.safetyCopy.title')}
+          text={t('today.notice.safetyCopy.text')}
+          onPress={openBackup}
+        />
+      )}
       {groupProblems(problems).map((group) => (
         <ProblemCard key={group.id} group={group} />
       ))}

@@ -132,6 +132,13 @@ describe('the safety copy', () => {
     expect(app.services.snapshotFiles.textsByName.size).toBe(0);
   });
 
+  test('is offered on the Storage notice', async () => {
+    await renderApp({ scenario: 'hormone,snapshot,corruptLogs' });
+    await pressButton(/^Some records couldn’t be read/);
+    await pressButton(/^Lost records can be brought back/);
+    expect(screen.getByRole('button', { name: 'See what it brings back' })).toBeOnTheScreen();
+  });
+
   test('brings damaged entries back from a notice on Today', async () => {
     const app = await renderApp({ scenario: 'hormone,snapshot,corruptLogs' });
     await pressButton(/^Lost records can be brought back/);

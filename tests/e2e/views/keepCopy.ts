@@ -88,6 +88,14 @@ export const KEEP_COPY_VIEWS: View[] = [
     open: (page, t) => waitForText(page, t('today.notice.safetyCopy.title')),
   },
   {
+    name: 'safety-copy-storage-notice',
+    scenario: 'hormone,snapshot,corruptLogs',
+    async open(page, t) {
+      await tapButton(page, t('today.notice.storageProblem.title'));
+      await waitForText(page, t('storage.safeTitle'));
+    },
+  },
+  {
     name: 'safety-copy-offer',
     scenario: 'hormone,snapshot,corruptLogs',
     async open(page, t) {
