@@ -1,6 +1,7 @@
 const { readdirSync, readFileSync } = require('node:fs');
 const { availableParallelism } = require('node:os');
 const path = require('node:path');
+const expoPreset = require('jest-expo/jest-preset');
 
 const TEST_FILE = '**/*.test.{ts,tsx}';
 const UNIT_DIRECTORIES = ['domain', 'store', 'utils', 'dev', 'tests/faults', 'tests/simulation'];
@@ -17,6 +18,9 @@ const BOTH_PLATFORM_DIRECTORIES = ['tests/acceptance/checks', 'services', 'compo
 /** Each worker holds up to `workerIdleMemoryLimit`. */
 const MAX_WORKER_COUNT = 4;
 
+/** d3 and its dependency `internmap` are published only as ES modules. */
+const D3_PACKAGES = 'd3-|internmap';
+
 const createTestPatterns = (directories) =>
   directories.map((directory) => `<rootDir>/${directory}/${TEST_FILE}`);
 
@@ -29,7 +33,7 @@ const listPlatformSpecificTests = () =>
   );
 
 const createTransform = (caller) => ({
-  '\\.[jt]sx?$': ['<rootDir>/tests/helpers/setup/babelTransformer.js', caller],
+  '\\.m?[jt]sx?$': ['<rootDir>/tests/helpers/setup/babelTransformer.js', caller],
 });
 
 const createPhoneProject = (platform, testMatch) => ({
@@ -37,6 +41,9 @@ const createPhoneProject = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   testMatch,
   transform: createTransform({ platform }),
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${D3_PACKAGES}|`),
+  ),
   // The package points the `react-native` export condition at files that Jest cannot load.
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':
@@ -62,6 +69,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: [...createTestPatterns(UNIT_DIRECTORIES), '<rootDir>/tests/*.test.ts'],
       transform: createTransform({ platform: 'ios', isServer: true }),
+      transformIgnorePatterns: [`/node_modules/(?!${D3_PACKAGES})`],
     },
     createPhoneProject('ios', createTestPatterns(PHONE_DIRECTORIES)),
     createPhoneProject('android', [

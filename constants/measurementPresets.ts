@@ -28,3 +28,6 @@ export const MEASUREMENT_UNITS: Record<(typeof MEASUREMENT_PRESET_KEYS)[number],
   igf1: ['ng/ml', 'nmol/l'],
   waist: ['cm', 'in'],
 };
+
+/** The colour of every measurement's tile and line. */
+export const MEASUREMENT_COLOR = 'blue';

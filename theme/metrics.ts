@@ -25,4 +25,14 @@ export const SIZES = {
   floatingButtonClearance: 84,
 } as const;
 
+export const CHART_SIZES = {
+  amountPlotHeight: 96,
+  measurementPlotHeight: 128,
+  sparklineHeight: 28,
+  lineWidth: 2,
+  selectionRadius: 6,
+  dashLength: 3,
+  bandRadius: 6,
+} as const;
+
 export const MOTION_MS = { short: 150, medium: 200, long: 250 } as const;

@@ -12,12 +12,18 @@ import { Touchable } from './Touchable';
 const THUMB_INSET = 3;
 const MIN_SEGMENT_WIDTH = 78;
 
+type SegmentedControlProps<Value> = SingleChoiceProps<Value> & {
+  /** Narrow segments, for labels of a few characters. */
+  isCompact?: boolean;
+};
+
 export function SegmentedControl<Value extends string | number>({
   accessibilityLabel,
   options,
   value,
   onChange,
-}: SingleChoiceProps<Value>) {
+  isCompact,
+}: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const { colors } = useTheme();
   const trackFill = useNeutralFill();
@@ -37,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.accessibilityLabel}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isCompact && styles.compactSegment]}
           >
             {isSelected && <View style={[styles.thumb, { backgroundColor: thumbColor }]} />}
             <AppText
@@ -67,6 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.field,
   },
+  compactSegment: { minWidth: SIZES.touchTarget, paddingHorizontal: SPACING.sm },
   thumb: {
     position: 'absolute',
     inset: THUMB_INSET,

@@ -77,7 +77,7 @@ export const limitValue = (result: FieldResult<number>, maxValue: number): Field
     ? { ok: false, errorCode: 'aboveMaximum', maxValue }
     : result;
 
-const normalizeName = (name: string): string =>
+export const normalizeName = (name: string): string =>
   name.normalize().trim().replace(/\s+/g, ' ').toLowerCase();
 
 /** Ignores case and spacing. */

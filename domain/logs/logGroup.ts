@@ -1,14 +1,19 @@
+import minBy from 'lodash/minBy';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 
 import type { InjectionLog } from '../../types/injectionLog';
+import type { RecordTime } from '../../types/recordTime';
 import type { TimeRange } from '../../types/slot';
 import { toTimestamp } from '../time/localTime';
 
 /** Logs ordered by `takenAt`, oldest first. */
 export type LogGroup = readonly InjectionLog[];
 
+/** The queries by time also apply to measurements and notes in this order. */
+type SortedRecords = readonly RecordTime[];
+
 /** The number of logs taken before `instantMs`, which is the index of the first later one. */
-export const countLogsBefore = (group: LogGroup, instantMs: number): number =>
+export const countLogsBefore = (group: SortedRecords, instantMs: number): number =>
   sortedIndexBy<Pick<InjectionLog, 'takenAt'>>(
     group,
     { takenAt: toTimestamp(instantMs) },
@@ -16,7 +21,10 @@ export const countLogsBefore = (group: LogGroup, instantMs: number): number =>
   );
 
 /** The logs taken in `range`, or all of them, oldest first. */
-export const listLogs = (group: LogGroup, range?: TimeRange): InjectionLog[] =>
+export const listLogs = <Item extends RecordTime>(
+  group: readonly Item[],
+  range?: TimeRange,
+): Item[] =>
   range
     ? group.slice(countLogsBefore(group, range.fromMs), countLogsBefore(group, range.toMs))
     : [...group];
@@ -26,15 +34,25 @@ export const countLogs = (group: LogGroup, range?: TimeRange): number =>
 
 export const getFirstTakenAt = (group: LogGroup): string | null => group[0]?.takenAt ?? null;
 
-export const getLastTakenAt = (group: LogGroup): string | null => group.at(-1)?.takenAt ?? null;
+export const getLastTakenAt = (group: SortedRecords): string | null =>
+  group.at(-1)?.takenAt ?? null;
 
 /** The `count`th log before `instantMs`, or the `count`th from it on. */
-export function findNthLog(
-  group: LogGroup,
+export function findNthLog<Item extends RecordTime>(
+  group: readonly Item[],
   count: number,
   direction: 'before' | 'from',
   instantMs: number,
-): InjectionLog | undefined {
+): Item | undefined {
   const index = countLogsBefore(group, instantMs);
   return group[direction === 'before' ? index - count : index + count - 1];
+}
+
+export function findNearestRecord<Item extends RecordTime>(
+  group: readonly Item[],
+  instantMs: number,
+): Item | undefined {
+  const index = countLogsBefore(group, instantMs);
+  const neighbors = group.slice(Math.max(0, index - 1), index + 1);
+  return minBy(neighbors, ({ takenAt }) => Math.abs(Date.parse(takenAt) - instantMs));
 }

@@ -7,7 +7,9 @@ import type { LogGroup } from './logGroup';
 
 type LogGroups = ReadonlyMap<string, LogGroup>;
 type GroupField = 'compoundId' | 'siteId' | 'vialId' | 'scheduleId';
-type LogComparator = (first: InjectionLog, second: InjectionLog) => number;
+type Comparator<Item> = (first: Item, second: Item) => number;
+type LogComparator = Comparator<InjectionLog>;
+type Times = Pick<InjectionLog, 'takenAt' | 'createdAt'>;
 
 /** The logs as sorted arrays, so that a screen finds its logs by binary search. */
 export type LogIndex = {
@@ -27,17 +29,21 @@ const compareText = (first: string, second: string): number =>
   Number(first > second) - Number(first < second);
 
 /** Logs taken at the same time keep the order in which they were created. */
-const compareTimes: LogComparator = (first, second) =>
+const compareTimes: Comparator<Times> = (first, second) =>
   compareText(first.takenAt, second.takenAt) || compareText(first.createdAt, second.createdAt);
 
 const compareSlotKeys: LogComparator = (first, second) =>
   compareText(first.slotKey ?? '', second.slotKey ?? '');
 
 /** Stored logs are usually in order, and Hermes's sort is no faster on sorted input. */
-function sortLogs(logs: LogGroup, compare: LogComparator): LogGroup {
+function sortLogs<Item>(logs: readonly Item[], compare: Comparator<Item>): readonly Item[] {
   const isSorted = logs.every((log, index) => compare(logs[index - 1] ?? log, log) <= 0);
   return isSorted ? logs : [...logs].sort(compare);
 }
+
+/** Logs, measurements or notes, oldest first. */
+export const sortByTime = <Item extends Times>(records: readonly Item[]): readonly Item[] =>
+  sortLogs<Item>(records, compareTimes);
 
 function groupLogs(logs: LogGroup, field: GroupField): Map<string, InjectionLog[]> {
   const groups = new Map<string, InjectionLog[]>();
@@ -52,7 +58,7 @@ function groupLogs(logs: LogGroup, field: GroupField): Map<string, InjectionLog[
 }
 
 export function createLogIndex(logs: readonly InjectionLog[]): LogIndex {
-  const all = sortLogs(logs, compareTimes);
+  const all = sortByTime(logs);
   const scheduleGroups = [...groupLogs(all, 'scheduleId')];
   return {
     all,

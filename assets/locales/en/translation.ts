@@ -4,6 +4,7 @@ import format from './format.json';
 import history from './history.json';
 import legal from './legal.json';
 import logForm from './logForm.json';
+import measurements from './measurements.json';
 import notification from './notification.json';
 import paywall from './paywall.json';
 import recoveryKey from './recoveryKey.json';
@@ -28,6 +29,7 @@ export const en = {
   history,
   legal,
   logForm,
+  measurements,
   notification,
   paywall,
   recoveryKey,
