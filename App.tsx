@@ -28,17 +28,17 @@ export function App({ services }: { services: AppServices }) {
             <I18nextProvider i18n={appStore.i18n}>
               <ThemeProvider>
                 <StartupGate>
-                  <ErrorBoundary onError={(error) => services.telemetry.captureError(error)}>
-                    <AppLock>
-                      <SnackbarProvider>
-                        <DialogProvider>
+                  <AppLock>
+                    <SnackbarProvider>
+                      <DialogProvider>
+                        <ErrorBoundary onError={(error) => services.telemetry.captureError(error)}>
                           <SnapshotGate>
                             <RootNavigator />
                           </SnapshotGate>
-                        </DialogProvider>
-                      </SnackbarProvider>
-                    </AppLock>
-                  </ErrorBoundary>
+                        </ErrorBoundary>
+                      </DialogProvider>
+                    </SnackbarProvider>
+                  </AppLock>
                 </StartupGate>
               </ThemeProvider>
             </I18nextProvider>

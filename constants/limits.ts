@@ -13,8 +13,8 @@ export const MAX_CYCLE_DAY_COUNT = 365;
 
 export const MAX_FUTURE_LOG_MINUTES = 5;
 
-/** The dates that a picker offers and a backup may hold. */
-export const MIN_DATE = '1970-01-01';
+/** The dates that a picker offers and a backup may hold. A reset clock shows the first, west of UTC. */
+export const MIN_DATE = '1969-12-31';
 export const MAX_DATE = '2099-12-31';
 
 /** Android cannot read back a value over 2 MB. */

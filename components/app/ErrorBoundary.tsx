@@ -1,13 +1,13 @@
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { Component, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { FullScreenMessage } from '../layout/FullScreenMessage';
+import { RecoveryScreen } from './RecoveryScreen';
 
 type ErrorBoundaryProps = PropsWithChildren<{ onError(error: unknown): void }>;
 
-/** Trying again mounts `children` anew. The store lives above the boundary and keeps its records. */
+/**
+ * Trying again mounts `children` anew. The store lives above the boundary and keeps its records. So
+ * does the app lock, because the recovery screen can share them.
+ */
 export class ErrorBoundary extends Component<ErrorBoundaryProps> {
   override state = { hasError: false };
 
@@ -23,18 +23,4 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps> {
     if (!this.state.hasError) return this.props.children;
     return <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />;
   }
-}
-
-function RecoveryScreen({ onRetry }: { onRetry(): void }) {
-  const { t } = useTranslation();
-  useAnnouncement(t('settings.crash.title'));
-  return (
-    <FullScreenMessage
-      icon={LifeBuoy}
-      tone="warning"
-      title={t('settings.crash.title')}
-      message={t('settings.crash.message')}
-      action={{ label: t('ui.tryAgain'), onPress: onRetry }}
-    />
-  );
 }

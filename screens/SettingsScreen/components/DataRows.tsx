@@ -11,14 +11,19 @@ import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { useTheme } from '../../../theme/themeContext';
-import { useDeleteAllData } from '../useDeleteAllData';
+import { useDeleteAllData } from '../../../hooks/useDeleteAllData';
+import { useSnackbar } from '../../../hooks/useSnackbar';
 
 export function DataRows() {
   const { t, timeZone, formatRelativeDate } = useFormatter();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const today = useToday();
-  const { confirmDeletion, isDeleting } = useDeleteAllData();
+  const showSnackbar = useSnackbar();
+  const { confirmDeletion, isDeleting } = useDeleteAllData({
+    onBackUp: () => navigation.navigate('Backup'),
+    onFailure: (message) => showSnackbar({ message }),
+  });
   const lastBackupAt = useAppState((state) => state.settings.lastBackupAt);
   const lastBackupDate = lastBackupAt && getLocalDate(Date.parse(lastBackupAt), timeZone);
 

@@ -3,6 +3,9 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { DEFAULT_SETTINGS } from '../../../constants/defaultSettings';
+import { serializeBackup } from '../../../domain/backup/backup';
+import { BACKUP as MIGRATED_BACKUP } from '../../helpers/backupFixture';
 import { expireSnackbar } from '../helpers/snackbar';
 import { tapButton, waitForText } from '../helpers/steps';
 import type { View } from './view';
@@ -117,8 +120,19 @@ const BACKUP_VIEWS: View[] = [
         { ...first, archivedAt },
         ...others.map((item) => ({ ...item, defaultAmount: '5' })),
       ];
-      await restoreFile(page, t, { createdAt: archivedAt, compounds, logs: BACKUP.logs.slice(1) });
+      await restoreFile(page, t, { createdAt: archivedAt, compounds });
       await openPreview(page, t);
+    },
+  },
+  {
+    name: 'restore-app-lock-dialog',
+    scenario: 'empty',
+    async open(page, t) {
+      await openBackup(page, t);
+      const preferences = { ...DEFAULT_SETTINGS, appLockEnabled: true };
+      await pickFile(page, t, serializeBackup({ ...MIGRATED_BACKUP, preferences }));
+      await tapButton(page, t('restore.action'));
+      await waitForText(page, t('restore.appLock.message'));
     },
   },
   {

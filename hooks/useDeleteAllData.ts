@@ -1,15 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useActions } from '../../hooks/useAppStore';
-import { useConfirm, useDialog } from '../../hooks/useConfirm';
-import { useSnackbar } from '../../hooks/useSnackbar';
+import { useActions } from './useAppStore';
+import { useConfirm, useDialog } from './useConfirm';
+import { useSnackbar } from './useSnackbar';
+
+type DeletionHandlers = {
+  /** The user wants a backup first. */
+  onBackUp(): void;
+  onDeleted?(): void;
+  onFailure(message: string): void;
+};
 
 /** Deleting clears the accepted disclaimer, which makes the navigator return to Welcome. */
-export function useDeleteAllData() {
+export function useDeleteAllData({ onBackUp, onDeleted, onFailure }: DeletionHandlers) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const actions = useActions();
   const showDialog = useDialog();
   const confirm = useConfirm();
@@ -31,8 +36,9 @@ export function useDeleteAllData() {
         if (!(await confirmRetry())) return;
       }
       showSnackbar({ message: t('settings.deleteAll.done') });
+      onDeleted?.();
     } catch {
-      showSnackbar({ message: t('settings.deleteAll.failed') });
+      onFailure(t('settings.deleteAll.failed'));
     } finally {
       setIsDeleting(false);
     }
@@ -46,7 +52,7 @@ export function useDeleteAllData() {
       confirmLabel: t('settings.deleteAll.confirm'),
       isDestructive: true,
     });
-    if (choice === 'alternative') navigation.navigate('Backup');
+    if (choice === 'alternative') onBackUp();
     if (choice === 'confirm') await deleteAllData();
   }
 
