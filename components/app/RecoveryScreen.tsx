@@ -2,10 +2,12 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDeleteAllData } from '../../hooks/useDeleteAllData';
 import { useMakeBackup } from '../../hooks/useMakeBackup';
+import { SPACING } from '../../theme/metrics';
 import { Button } from '../controls/Button';
 import { FieldError } from '../fields/FieldError';
 import { FullScreenMessage } from '../layout/FullScreenMessage';
@@ -30,20 +32,24 @@ export function RecoveryScreen({ onRetry }: { onRetry(): void }) {
       message={t('settings.crash.message')}
       action={{ label: t('ui.tryAgain'), onPress: onRetry }}
     >
-      <Button
-        label={t('backup.create.action')}
-        icon={Share}
-        variant="tinted"
-        isBusy={backup.isBusy}
-        onPress={() => backup.makeBackup()}
-      />
-      <Button
-        label={t('settings.deleteAll.label')}
-        variant="dangerText"
-        isBusy={isDeleting}
-        onPress={confirmDeletion}
-      />
-      <FieldError message={backup.errorMessage ?? deletionError} />
+      <View style={styles.actions}>
+        <Button
+          label={t('backup.create.action')}
+          icon={Share}
+          variant="tinted"
+          isBusy={backup.isBusy}
+          onPress={() => backup.makeBackup()}
+        />
+        <Button
+          label={t('settings.deleteAll.label')}
+          variant="dangerText"
+          isBusy={isDeleting}
+          onPress={confirmDeletion}
+        />
+        <FieldError message={backup.errorMessage ?? deletionError} />
+      </View>
     </FullScreenMessage>
   );
 }
+
+const styles = StyleSheet.create({ actions: { marginTop: SPACING.xs, gap: SPACING.xs } });

@@ -19,7 +19,8 @@ import { InvalidBackupError, parseCollections } from './backupRecords';
 import type { Backup, BackupResult } from './backupTypes';
 import { isPlausibleDate } from './implausibleDates';
 
-export const MAX_BACKUP_SIZE_BYTES = 100_000_000;
+/** What restores within a heap of 256 MB, as `benchmarks/restoreMemory.ts` checks. */
+export const MAX_BACKUP_SIZE_BYTES = 40_000_000;
 
 const BACKUP_FORMAT = 'pinwheel-backup';
 const FILE_SIGNATURE = `{"format":"${BACKUP_FORMAT}"`;

@@ -89,10 +89,10 @@ describe('shareBackup', () => {
 });
 
 describe('pickBackup', () => {
-  test('refuses a file over 100 MB without reading it', async () => {
+  test('refuses a file over 40 MB without reading it', async () => {
     const { actions, services } = await startStore({ scenario: 'empty' });
     const readText = jest.fn();
-    services.files.pickFile = async () => ({ name: 'video', sizeBytes: 100_000_001, readText });
+    services.files.pickFile = async () => ({ name: 'video', sizeBytes: 40_000_001, readText });
     expect(await actions.pickBackup()).toEqual({ ok: false, errorCode: 'tooLarge' });
     expect(readText).not.toHaveBeenCalled();
   });

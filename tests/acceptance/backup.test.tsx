@@ -55,10 +55,10 @@ test('a file with an impossible date is refused with the entry that has it', asy
   );
 });
 
-test('a file over 100 MB is refused with its size', async () => {
+test('a file over 40 MB is refused with its size', async () => {
   const app = await openBackup({ scenario: 'empty' });
   await chooseBackupFile(app, BACKUP_TEXT, 150_000_000);
-  expect(screen.getByRole('alert')).toHaveTextContent(/over 100 MB/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/over 40 MB/);
 });
 
 test('a restore that cannot be saved keeps the preview, and a second try finishes it', async () => {

@@ -11,18 +11,18 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import { useTranslation } from 'react-i18next';
 
 import type { IconComponent } from '../../../components/content/Icon';
-import { Note } from '../../../components/content/Note';
+import { Banner } from '../../../components/feedback/Banner';
 import { SectionLabel } from '../../../components/layout/SectionLabel';
 import { Row } from '../../../components/rows/Row';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import type { RestorePlan } from '../../../domain/backup/backupMerge';
 import {
   CHANGE_KINDS,
-  VISIBLE_COLLECTION_NAMES,
   type VisibleCollectionName,
 } from '../../../domain/backup/merge/changeCounts';
 import { joinDetails } from '../../../utils/format/joinDetails';
 
+/** In the order of the rows. */
 const ICONS: Record<VisibleCollectionName, IconComponent> = {
   compounds: Syringe,
   schedules: CalendarClock,
@@ -44,7 +44,7 @@ export function RestoreChanges({ plan: { counts, changesPreferences } }: { plan:
           counts[name][kind] > 0 && t(`restore.changes.${kind}`, { number: counts[name][kind] }),
       ),
     );
-  const names = VISIBLE_COLLECTION_NAMES.filter(describeCounts);
+  const names = (Object.keys(ICONS) as VisibleCollectionName[]).filter(describeCounts);
   if (names.length === 0 && !changesPreferences) return null;
 
   return (
@@ -56,19 +56,19 @@ export function RestoreChanges({ plan: { counts, changesPreferences } }: { plan:
             key={name}
             icon={ICONS[name]}
             label={t(`storage.collection.${name}`)}
-            caption={describeCounts(name)}
+            value={describeCounts(name)}
           />
         ))}
         {changesPreferences && (
           <Row
             icon={Settings}
             label={t('storage.collection.settings')}
-            caption={t('restore.changes.preferences')}
+            value={t('restore.changes.preferences')}
           />
         )}
       </RowGroup>
       {names.some((name) => counts[name].removed > 0) && (
-        <Note text={t('restore.changes.removedNote')} />
+        <Banner title={t('restore.changes.removedNote')} />
       )}
     </>
   );

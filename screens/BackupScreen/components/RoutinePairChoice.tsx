@@ -35,17 +35,17 @@ export function RoutinePairChoice({ pair, choice, onChange }: RoutinePairChoiceP
   const isMerged = choice !== 'keepBoth';
   const question = t('restore.sameName.question');
 
-  const describeRoutine = ({ compound, schedule, nextDueAtMs }: Routine) =>
-    joinDetails([
-      compound.concentrationMgPerMl !== null && formatConcentration(compound.concentrationMgPerMl),
+  function describeRoutine({ compound, schedule, nextDueAtMs }: Routine): string {
+    const { concentrationMgPerMl } = compound;
+    const details = joinDetails([
+      concentrationMgPerMl !== null && formatConcentration(concentrationMgPerMl),
       formatSchedule(schedule, formatter),
-      schedule &&
-        (nextDueAtMs === null
-          ? t('restore.sameName.nonePlanned')
-          : t('restore.sameName.next', {
-              when: formatRelativeDateTime(nextDueAtMs, today, { isInline: true }),
-            })),
     ]);
+    if (!schedule) return details;
+    if (nextDueAtMs === null) return `${details}\n${t('restore.sameName.nonePlanned')}`;
+    const when = formatRelativeDateTime(nextDueAtMs, today, { isInline: true });
+    return `${details}\n${t('restore.sameName.next', { when })}`;
+  }
 
   return (
     <>
