@@ -97,10 +97,12 @@ export async function parseBackup(text: string, options: ParseOptions): Promise<
   if (!v.is(FormatSchema, value)) return { ok: false, errorCode: 'foreign' };
   if (v.is(NewerFormatSchema, value)) return { ok: false, errorCode: 'newerVersion' };
 
-  try {
-    return { ok: true, backup: await parseContents(value, options) };
-  } catch (error) {
-    if (error instanceof InvalidBackupError) return { ok: false, ...error.details };
-    throw error;
-  }
+  // Without an `await` here, the text is freed before the records are copied.
+  return parseContents(value, options).then(
+    (backup): BackupResult => ({ ok: true, backup }),
+    (error: unknown): BackupResult => {
+      if (error instanceof InvalidBackupError) return { ok: false, ...error.details };
+      throw error;
+    },
+  );
 }

@@ -35,9 +35,11 @@ export function createBackupOpener({ store, services, commit, reportError }: Sto
         ? { ok: false, errorCode: 'keyRequired', envelope }
         : decrypted;
     }
-    const result = await parseText(decrypted.backupText, onProgress);
-    if (result.ok) await adoptKey(backupKey);
-    return result;
+    // Without an `await` here, both texts are freed before the records are copied.
+    return parseText(decrypted.backupText, onProgress).then(async (result) => {
+      if (result.ok) await adoptKey(backupKey);
+      return result;
+    });
   }
 
   /** Tries the phone's own key on an encrypted file. */
