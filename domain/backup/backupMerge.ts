@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import { PREFERENCE_NAMES } from '../../types/settings';
 import type { Collections, StoredRecords } from '../records/collections';
 import { getSlotId, toSlotReference } from '../schedules/slots';
-import { isOpen, listPendingSlots } from '../schedules/slotStatus';
+import { isOpen, listPendingSlots, type SlotContext } from '../schedules/slotStatus';
 import type { Backup } from './backupTypes';
 import { countChanges } from './merge/changeCounts';
 import { createSlotContext, type MergeContext } from './merge/derivedChanges';
@@ -34,7 +34,7 @@ function listUnconfirmedSlotIds(
 export function planRestore(
   local: StoredRecords,
   backup: Backup,
-  context: MergeContext,
+  context: SlotContext,
   choices?: MergeChoices,
 ) {
   const { records: merged, deleted, routinePairs } = mergeRecords(local, backup, context, choices);
@@ -49,9 +49,13 @@ export function planRestore(
   );
   const records: StoredRecords = {
     ...merged,
-    settings: changesRecords
-      ? { ...settings, unconfirmedSlotIds: listUnconfirmedSlotIds(local, merged, backup, context) }
-      : settings,
+    settings:
+      changesRecords || context.hasLostLogs
+        ? {
+            ...settings,
+            unconfirmedSlotIds: listUnconfirmedSlotIds(local, merged, backup, context),
+          }
+        : settings,
   };
   return { records, counts, deleted, routinePairs, changesRecords, changesPreferences };
 }

@@ -9,7 +9,7 @@ import type { Site } from '../../types/site';
 import type { TrackedSlot } from '../../types/slot';
 import type { SnoozedSlot } from '../../types/snoozedSlot';
 import { addDays, getLocalDate, toEpochDay, toWeekday } from '../time/localTime';
-import { findLatestLog, type LogIndex } from '../logs/logIndex';
+import { findLatestLog } from '../logs/logIndex';
 import { getReminderTimeMs } from '../reminders/reminderTime';
 import { suggestSite } from '../sites/rotation';
 import { findFutureLog, findRecentLog } from '../schedules/recentLog';
@@ -20,7 +20,7 @@ import {
   listPendingSlots,
   type SlotContext,
 } from '../schedules/slotStatus';
-import { findCurrentSchedule, getScheduleState } from '../schedules/timing';
+import { findCurrentSchedule } from '../schedules/timing';
 
 /** Most urgent first. `unconfirmed` is a past slot whose injection may have been taken already. */
 export const URGENCIES = ['overdue', 'dueNow', 'unconfirmed', 'dueToday', 'dueLater'] as const;

@@ -1,5 +1,6 @@
 import { buildTiming, buildVial } from '../../dev/sampleData/recordBuilders';
 import { getTodayPlan } from '../../domain/history/today';
+import { toHundredths } from '../../domain/logs/volume';
 import { BACKUP } from '../../tests/helpers/backupFixture';
 import { mutateValue } from '../../tests/helpers/faultCases';
 import { startPhone, toPhone } from '../../tests/helpers/phones';
@@ -49,6 +50,13 @@ describe('the later change wins', () => {
       schedules: [{ reminderTime: '20:00' }],
       logs: [{ note: 'Sore' }],
     });
+  });
+
+  test('100 mg are 0.40 ml after the backup with the later strength', async () => {
+    const { first, second } = await makeTwoBackups();
+    const phone = await startPhone(LATER);
+    for (const backup of [first, second]) await phone.restore(backup);
+    expect(toHundredths(100, phone.getState().compounds[0].concentrationMgPerMl)).toBe(0.4);
   });
 
   test('the plan counts what a later backup changes', async () => {
@@ -281,6 +289,16 @@ describe('after damage', () => {
     expect(damagedPhone.getState().storageProblems).toMatchObject([{ isAcknowledged: true }]);
     expect(getDueItem(await damagedPhone.restart()).urgency).toBe('overdue');
   });
+});
+
+test('a lost entry that the backup lacks is asked about, although nothing is restored', async () => {
+  const phone = await startPhoneWithRoutine();
+  const backup = await phone.makeBackup();
+  await phone.saveLog('2027-01-14');
+  await phone.setTime(LATER);
+  const damagedPhone = await restartWithDamage(phone, 'pinwheel:logs:0');
+  await damagedPhone.restore(backup);
+  expect(getDueItem(damagedPhone).question).toMatchObject({ type: 'afterBackup' });
 });
 
 describe('on a new phone', () => {
