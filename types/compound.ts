@@ -13,7 +13,9 @@ import {
 } from './fields';
 
 export const RouteSchema = v.picklist(['IM', 'SC']);
-export const SyringeMlSchema = v.picklist([1, 3]);
+export const SyringeMlSchema = v.picklist([0.3, 0.5, 1, 3]);
+/** `u100` is an insulin syringe, marked with 100 units per ml. */
+export const SyringeScaleSchema = v.picklist(['ml', 'u100']);
 
 /** Applies from `startDate` until the next one starts. An empty `amountText` means no amount. */
 const PlannedAmountSchema = v.object({
@@ -37,6 +39,9 @@ export const CompoundSchema = v.object({
   plannedAmounts: v.array(PlannedAmountSchema),
   defaultRoute: v.nullable(RouteSchema),
   defaultSyringeMl: v.nullable(SyringeMlSchema),
+  defaultSyringeScale: SyringeScaleSchema,
+  /** Changes the icon and the word for its vials. A pen has no default syringe. */
+  isPen: v.boolean(),
   /** Lost in each syringe. It is copied into each new log. */
   deadSpaceMl: NonNegativeNumberSchema,
   /** The rotation in its order, resting sites included. */
@@ -61,3 +66,5 @@ export type CompoundKind = Compound['kind'];
 export type PresetKey = NonNullable<Compound['presetKey']>;
 export type InjectionRoute = v.InferOutput<typeof RouteSchema>;
 export type SyringeMl = v.InferOutput<typeof SyringeMlSchema>;
+export type SyringeScale = v.InferOutput<typeof SyringeScaleSchema>;
+export type Syringe = { syringeMl: SyringeMl | null; syringeScale: SyringeScale };

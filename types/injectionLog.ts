@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { MAX_AMOUNT_LENGTH, MAX_NOTE_LENGTH, MAX_UNIT_LENGTH } from '../constants/limits';
-import { RouteSchema, SyringeMlSchema } from './compound';
+import { RouteSchema, SyringeMlSchema, SyringeScaleSchema } from './compound';
 import {
   createTextSchema,
   IdSchema,
@@ -29,6 +29,7 @@ export const InjectionLogSchema = v.object({
   unit: createTextSchema(MAX_UNIT_LENGTH),
   route: v.nullable(RouteSchema),
   syringeMl: v.nullable(SyringeMlSchema),
+  syringeScale: SyringeScaleSchema,
   siteId: v.nullable(IdSchema),
   note: createTextSchema(MAX_NOTE_LENGTH),
   createdAt: TimestampSchema,

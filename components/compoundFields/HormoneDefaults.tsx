@@ -10,7 +10,13 @@ export function HormoneDefaults({ state }: { state: CompoundDraftState }) {
   return (
     <>
       <SectionLabel label={t('routines.compound.defaults')} />
-      <MethodFields route={draft.route} syringeMl={draft.syringeMl} onChange={updateDraft} />
+      <MethodFields
+        route={draft.route}
+        syringeMl={draft.syringeMl}
+        syringeScale={draft.syringeScale}
+        hasSyringe={!draft.isPen}
+        onChange={updateDraft}
+      />
     </>
   );
 }

@@ -1,27 +1,26 @@
+import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SYRINGES } from '../../constants/syringes';
 import { useFormatter } from '../../hooks/useFormatter';
-import {
-  type InjectionRoute,
-  RouteSchema,
-  type SyringeMl,
-  SyringeMlSchema,
-} from '../../types/compound';
+import { type InjectionRoute, RouteSchema, type Syringe } from '../../types/compound';
 import { FieldPair } from '../fields/FieldPair';
 import { SelectField } from '../fields/SelectField';
 
-type Method = { route: InjectionRoute | null; syringeMl: SyringeMl | null };
+type Method = Syringe & { route: InjectionRoute | null };
 
-type MethodFieldsProps = Method & { onChange(changes: Partial<Method>): void };
+type MethodFieldsProps = Method & { hasSyringe: boolean; onChange(changes: Partial<Method>): void };
 
 /** The route and the syringe of a hormone. */
 export const MethodFields = memo(function MethodFields({
   route,
   syringeMl,
+  syringeScale,
+  hasSyringe,
   onChange,
 }: MethodFieldsProps) {
-  const { t } = useFormatter();
+  const { t, formatNumber } = useFormatter();
   return (
     <FieldPair>
       <SelectField
@@ -34,16 +33,21 @@ export const MethodFields = memo(function MethodFields({
         onChange={(value) => onChange({ route: value })}
         style={styles.select}
       />
-      <SelectField
-        label={t('logForm.syringe')}
-        options={SyringeMlSchema.options.map((value) => ({
-          value,
-          label: t('logForm.milliliters', { volume: value }),
-        }))}
-        value={syringeMl}
-        onChange={(value) => onChange({ syringeMl: value })}
-        style={styles.select}
-      />
+      {hasSyringe && (
+        <SelectField
+          label={t('logForm.syringe')}
+          options={SYRINGES.map((syringe, index) => ({
+            value: index,
+            label: t(
+              syringe.syringeScale === 'u100' ? 'format.insulinSyringe' : 'logForm.milliliters',
+              { volume: formatNumber(syringe.syringeMl) },
+            ),
+          }))}
+          value={SYRINGES.findIndex((syringe) => isEqual(syringe, { syringeMl, syringeScale }))}
+          onChange={(index) => onChange({ ...SYRINGES[index] })}
+          style={styles.select}
+        />
+      )}
     </FieldPair>
   );
 });

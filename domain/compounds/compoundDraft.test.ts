@@ -26,6 +26,8 @@ describe('parseCompoundDraft', () => {
       defaultUnit: 'mg',
       defaultRoute: 'IM',
       defaultSyringeMl: 1,
+      defaultSyringeScale: 'ml',
+      isPen: false,
       deadSpaceMl: 0,
       siteIds: ['thigh-L', 'thigh-R'],
       color: null,

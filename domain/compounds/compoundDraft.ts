@@ -9,6 +9,7 @@ import type {
   InjectionRoute,
   PresetKey,
   SyringeMl,
+  SyringeScale,
 } from '../../types/compound';
 import { type DecimalSeparator, formatDecimal, parseDecimal } from '../input/decimal';
 import {
@@ -30,6 +31,8 @@ export type CompoundDraft = {
   peptideUnit: string;
   route: InjectionRoute | null;
   syringeMl: SyringeMl | null;
+  syringeScale: SyringeScale;
+  isPen: boolean;
   deadSpaceText: string;
   /** Null until the user chooses, which leaves the default of the route. */
   siteIds: string[] | null;
@@ -56,6 +59,8 @@ export const createCompoundDraft = (kind: CompoundKind): CompoundDraft => ({
   peptideUnit: '',
   route: 'IM',
   syringeMl: 1,
+  syringeScale: 'ml',
+  isPen: false,
   deadSpaceText: '',
   siteIds: null,
   color: null,
@@ -71,7 +76,9 @@ export function toCompoundDraft(compound: Compound, separator: DecimalSeparator)
     amountText: compound.defaultAmount,
     peptideUnit: isOil ? '' : compound.defaultUnit,
     route: isOil ? compound.defaultRoute : 'IM',
-    syringeMl: isOil ? compound.defaultSyringeMl : 1,
+    syringeMl: isOil && !compound.isPen ? compound.defaultSyringeMl : 1,
+    syringeScale: compound.defaultSyringeScale,
+    isPen: compound.isPen,
     deadSpaceText: formatDecimal(compound.deadSpaceMl || null, separator),
     siteIds: compound.siteIds,
     color: compound.color,
@@ -127,6 +134,7 @@ export function parseCompoundDraft(draft: CompoundDraft, id: string, separator: 
   const fields = { name, concentration, amount, deadSpace };
   if (!name.ok || !concentration.ok || !amount.ok || !deadSpace.ok) return { fields, input: null };
 
+  const hasSyringe = isOil && !draft.isPen;
   const input: CompoundInput = {
     id,
     kind: draft.kind,
@@ -136,7 +144,9 @@ export function parseCompoundDraft(draft: CompoundDraft, id: string, separator: 
     defaultAmount: amount.value,
     defaultUnit: isOil ? HORMONE_UNIT : draft.peptideUnit,
     defaultRoute: isOil ? draft.route : null,
-    defaultSyringeMl: isOil ? draft.syringeMl : null,
+    defaultSyringeMl: hasSyringe ? draft.syringeMl : null,
+    defaultSyringeScale: hasSyringe ? draft.syringeScale : 'ml',
+    isPen: draft.isPen,
     deadSpaceMl: deadSpace.value,
     siteIds: getDraftSiteIds(draft),
     color: draft.color,

@@ -32,6 +32,8 @@ function createPlaceholder(id: string, records: ReferencingRecords, nowMs: numbe
     defaultUnit: '',
     defaultRoute: null,
     defaultSyringeMl: null,
+    defaultSyringeScale: 'ml',
+    isPen: false,
     deadSpaceMl: 0,
     siteIds: [],
     restingSiteIds: [],

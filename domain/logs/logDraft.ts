@@ -3,7 +3,7 @@ import minBy from 'lodash/minBy';
 
 import { MAX_AMOUNT_LENGTH, MAX_NOTE_LENGTH } from '../../constants/limits';
 import { HORMONE_UNIT } from '../../constants/presets';
-import type { Compound, InjectionRoute, SyringeMl } from '../../types/compound';
+import type { Compound, InjectionRoute, SyringeMl, SyringeScale } from '../../types/compound';
 import type { InjectionLog, InjectionLogInput } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';
 import type { SlotReference } from '../../types/slot';
@@ -23,6 +23,7 @@ export type LogDraft = {
   unit: string;
   route: InjectionRoute | null;
   syringeMl: SyringeMl | null;
+  syringeScale: SyringeScale;
   siteId: string | null;
   /** Null is the moment of saving. */
   takenAtMs: number | null;
@@ -45,7 +46,7 @@ type AmountRules = {
   decimalSeparator: DecimalSeparator;
 };
 
-type Amount = Pick<
+export type Amount = Pick<
   InjectionLog,
   'amountText' | 'amountMg' | 'concentrationMgPerMl' | 'volumeMl' | 'deadSpaceMl'
 >;
@@ -59,6 +60,7 @@ export function getCompoundFields(compound: Compound, suggestedSiteId: string | 
     unit: isHormone ? HORMONE_UNIT : compound.defaultUnit,
     route: isHormone ? compound.defaultRoute : null,
     syringeMl: isHormone ? compound.defaultSyringeMl : null,
+    syringeScale: compound.defaultSyringeScale,
     siteId: suggestedSiteId,
     answerId: null,
     chosenVialId: undefined,
@@ -86,6 +88,7 @@ export const toLogDraft = (log: InjectionLog, decimalSeparator: DecimalSeparator
   unit: log.unit,
   route: log.route,
   syringeMl: log.syringeMl,
+  syringeScale: log.syringeScale,
   siteId: log.siteId,
   takenAtMs: Date.parse(log.takenAt),
   isTimeKnown: log.isTimeKnown,
@@ -195,6 +198,7 @@ export const toLogInput = (draft: LogDraft, fields: ResolvedFields): InjectionLo
   unit: draft.unit,
   route: draft.route,
   syringeMl: draft.syringeMl,
+  syringeScale: draft.syringeScale,
   siteId: draft.siteId,
   note: fields.note,
 });

@@ -4,6 +4,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import type { TextFieldHandle } from '../../components/fields/TextField';
 import { getLocalDate } from '../../domain/time/localTime';
+import { findUsualAmountMg } from '../../domain/logs/amountWarnings';
 import {
   getAmountRules,
   hasFutureTime,
@@ -12,7 +13,7 @@ import {
   parseNote,
   toLogInput,
 } from '../../domain/logs/logDraft';
-import { removeFromLogIndex } from '../../domain/logs/logIndex';
+import { getLogGroup, removeFromLogIndex } from '../../domain/logs/logIndex';
 import type { SlotContext } from '../../domain/schedules/slotStatus';
 import { useAppState, useServices } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -107,7 +108,11 @@ export function useLogForm({ start, newVialId, slotContext }: LogFormProps) {
     takenAtMs,
     logDate,
     amountRules,
-    volumeMl: amount.ok && concentration.ok ? amount.value.volumeMl : null,
+    amount: amount.ok && concentration.ok ? amount.value : null,
+    usualAmountMg: findUsualAmountMg(
+      getLogGroup(otherLogs.byCompoundId, compound.id),
+      draft.takenAtMs,
+    ),
     slotSelection,
     vialSelection,
     errors: {

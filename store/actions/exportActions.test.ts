@@ -51,6 +51,7 @@ describe('CSV', () => {
       'Counts for': '2027-01-04',
       Note: '',
       'Time zone': '',
+      'Syringe scale': '',
       Entered: '2027-01-04T08:05:00+01:00',
       'Last edited': '2027-01-04T08:05:00+01:00',
       'Lost in syringe (ml)': '',

@@ -75,6 +75,7 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
     updatedAt: (log) => formatInstant(log, 'updatedAt'),
     deadSpaceMl: (log) => log.deadSpaceMl || null,
     timeZone: (log) => log.timeZone,
+    syringeScale: (log) => (log.syringeScale === 'u100' ? 'U-100' : null),
   } satisfies Record<
     Exclude<keyof InjectionLog, 'id' | 'isTimeKnown'>,
     (log: InjectionLog) => CsvCell

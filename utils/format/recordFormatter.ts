@@ -12,6 +12,7 @@ import type { DateFormatter } from './dateFormatter';
 import type { DisplayOptions } from '../i18n/displayOptions';
 
 const SMALLEST_VOLUME_ML = 0.01;
+const SMALLEST_UNIT_COUNT = 0.5;
 
 const appendUnit = (amountText: string, unit: string): string =>
   unit === '' || hasOwnUnit(amountText) ? amountText : `${amountText} ${unit}`;
@@ -25,6 +26,16 @@ export function createRecordFormatter(t: TFunction, options: DisplayOptions, dat
     volumeMl < SMALLEST_VOLUME_ML
       ? `< ${formatNumber(SMALLEST_VOLUME_ML)}`
       : formatNumber(volumeMl, 2);
+
+  /** A reading on an insulin syringe: "12.5 units" or "< 0.5 units". */
+  const formatSyringeUnits = (unitCount: number): string =>
+    t('format.syringeUnits', {
+      count: unitCount,
+      units:
+        unitCount < SMALLEST_UNIT_COUNT
+          ? `< ${formatNumber(SMALLEST_UNIT_COUNT)}`
+          : formatNumber(unitCount),
+    });
 
   const formatConcentration = (concentrationMgPerMl: number): string =>
     `${formatNumber(concentrationMgPerMl)} mg/ml`;
@@ -90,6 +101,7 @@ export function createRecordFormatter(t: TFunction, options: DisplayOptions, dat
   return {
     formatNumber,
     formatVolume,
+    formatSyringeUnits,
     formatConcentration,
     formatUnit,
     formatAmount,

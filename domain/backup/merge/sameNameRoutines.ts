@@ -33,6 +33,8 @@ const REGIMEN_FIELDS = [
   'defaultUnit',
   'defaultRoute',
   'defaultSyringeMl',
+  'defaultSyringeScale',
+  'isPen',
   'deadSpaceMl',
 ] as const;
 

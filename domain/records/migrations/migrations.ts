@@ -1,4 +1,5 @@
 import { addBackupSettings } from './format2/addBackupSettings';
+import { addInjectionDevices } from './format2/addInjectionDevices';
 import { addLogTimeZones } from './format2/addLogTimeZones';
 import { addNotificationIds } from './format2/addNotificationIds';
 import { addPlannedAmounts } from './format2/addPlannedAmounts';
@@ -28,6 +29,7 @@ const MIGRATIONS: MigrationStep[][] = [
     convertSchedules,
     measureVials,
     addSupplyFields,
+    addInjectionDevices,
     addRestoreSettings,
     // Last, so that it also dates the records that other steps create.
     addUpdateTimes,

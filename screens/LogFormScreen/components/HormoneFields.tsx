@@ -1,22 +1,24 @@
 import { type Ref } from 'react';
 
-import { Banner } from '../../../components/feedback/Banner';
 import { FieldError } from '../../../components/fields/FieldError';
 import { FieldPair, usePairedFieldStyle } from '../../../components/fields/FieldPair';
 import { MethodFields } from '../../../components/compoundFields/MethodFields';
 import { TextField, type TextFieldHandle } from '../../../components/fields/TextField';
 import { HORMONE_UNIT } from '../../../constants/presets';
-import type { LogDraft } from '../../../domain/logs/logDraft';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import type { Amount, LogDraft } from '../../../domain/logs/logDraft';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { UpdateLogDraft } from '../useLogDraft';
+import { AmountWarnings } from './AmountWarnings';
 import { SyringeDrawing } from './SyringeDrawing';
 import { VolumeTile } from './VolumeTile';
 
 type HormoneFieldsProps = {
   draft: LogDraft;
   concentrationMgPerMl: number | null;
-  volumeMl: number | null;
+  /** Null while the typed amount is empty or invalid. */
+  amount: Amount | null;
+  usualAmountMg: number | null;
+  isPen: boolean;
   error: string | undefined;
   autoFocus: boolean;
   amountRef: Ref<TextFieldHandle>;
@@ -24,21 +26,18 @@ type HormoneFieldsProps = {
 };
 
 export function HormoneFields({
-  draft: { amountText, route, syringeMl },
+  draft: { amountText, route, syringeMl, syringeScale },
   concentrationMgPerMl,
-  volumeMl,
+  amount,
+  usualAmountMg,
+  isPen,
   error,
   autoFocus,
   amountRef,
   onChange,
 }: HormoneFieldsProps) {
-  const { t, formatVolume } = useFormatter();
+  const { t } = useFormatter();
   const fieldStyle = usePairedFieldStyle();
-  const capacityWarning =
-    volumeMl !== null && syringeMl !== null && volumeMl > syringeMl
-      ? t('logForm.exceedsSyringe', { volume: formatVolume(volumeMl), size: syringeMl })
-      : null;
-  useAnnouncement(capacityWarning);
 
   return (
     <>
@@ -58,19 +57,25 @@ export function HormoneFields({
         />
         {concentrationMgPerMl !== null && (
           <VolumeTile
-            volumeMl={volumeMl}
+            amount={amount}
             concentrationMgPerMl={concentrationMgPerMl}
-            isOverCapacity={capacityWarning !== null}
+            syringeMl={syringeMl}
+            syringeScale={syringeScale}
           />
         )}
       </FieldPair>
       <FieldError message={error} />
-      {capacityWarning && <Banner title={capacityWarning} text={t('logForm.checkAmount')} />}
-      {volumeMl === 0 && <Banner title={t('logForm.amountInMg')} text={t('logForm.checkAmount')} />}
+      <AmountWarnings amount={amount} syringeMl={syringeMl} usualAmountMg={usualAmountMg} />
       {concentrationMgPerMl !== null && syringeMl !== null && (
-        <SyringeDrawing volumeMl={volumeMl ?? 0} syringeMl={syringeMl} />
+        <SyringeDrawing amount={amount} syringeMl={syringeMl} syringeScale={syringeScale} />
       )}
-      <MethodFields route={route} syringeMl={syringeMl} onChange={onChange} />
+      <MethodFields
+        route={route}
+        syringeMl={syringeMl}
+        syringeScale={syringeScale}
+        hasSyringe={!isPen || syringeMl !== null}
+        onChange={onChange}
+      />
     </>
   );
 }

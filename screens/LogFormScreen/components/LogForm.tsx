@@ -34,6 +34,7 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
   const { draft, compound, otherLogs, errors, slotSelection, vialSelection, updateDraft } = form;
   const { editedLog } = props.start;
   const isNewLog = editedLog === null;
+  const volumeMl = form.amount?.volumeMl ?? null;
   const amountProps = {
     draft,
     amountRef,
@@ -85,7 +86,7 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
         compoundId={compound.id}
         selection={vialSelection}
         logDate={form.logDate}
-        drawnMl={form.volumeMl === null ? null : form.volumeMl + form.amountRules.deadSpaceMl}
+        drawnMl={volumeMl === null ? null : volumeMl + form.amountRules.deadSpaceMl}
         onChange={updateDraft}
       />
       <Card style={styles.amountCard}>
@@ -99,7 +100,9 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
           <HormoneFields
             {...amountProps}
             concentrationMgPerMl={form.amountRules.concentrationMgPerMl}
-            volumeMl={form.volumeMl}
+            amount={form.amount}
+            usualAmountMg={form.usualAmountMg}
+            isPen={compound.isPen}
           />
         ) : (
           <PeptideFields key={compound.id} {...amountProps} />

@@ -3,10 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Line, Rect } from 'react-native-svg';
 
 import { AppText } from '../../../components/content/AppText';
+import { U100_UNITS_PER_ML } from '../../../constants/syringes';
+import { exceedsSyringe } from '../../../domain/logs/amountWarnings';
+import type { Amount } from '../../../domain/logs/logDraft';
+import { calculateSyringeUnits } from '../../../domain/logs/volume';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useTheme } from '../../../theme/themeContext';
 import { COLUMN_MAX_FONT_SCALE } from '../../../theme/typography';
-import type { SyringeMl } from '../../../types/compound';
+import type { SyringeMl, SyringeScale } from '../../../types/compound';
 
 const WIDTH = 326;
 const HEIGHT = 38;
@@ -15,23 +19,38 @@ const BARREL = { x: 36, y: 7, width: 236, height: 24, rx: 6 };
 /** The scale ends before the barrel does, to leave room for the stopper. */
 const SCALE_WIDTH = 220;
 const STOPPER_WIDTH = 7;
-const TICK_COUNTS = { 1: 10, 3: 6 };
+/** The intervals between labels, and the ticks in each of them. */
+const GRADUATIONS = {
+  0.3: { intervalCount: 3, ticksPerInterval: 10 },
+  0.5: { intervalCount: 5, ticksPerInterval: 5 },
+  1: { intervalCount: 2, ticksPerInterval: 5 },
+  3: { intervalCount: 2, ticksPerInterval: 3 },
+};
 
 const toPercent = (x: number) => `${(x / WIDTH) * 100}%` as const;
 
-type SyringeDrawingProps = { volumeMl: number; syringeMl: SyringeMl };
+type SyringeDrawingProps = {
+  amount: Amount | null;
+  syringeMl: SyringeMl;
+  syringeScale: SyringeScale;
+};
 
 /** Decorative: the volume and the syringe size are both stated in text beside it. */
-export function SyringeDrawing({ volumeMl, syringeMl }: SyringeDrawingProps) {
+export function SyringeDrawing({ amount, syringeMl, syringeScale }: SyringeDrawingProps) {
   const { colors } = useTheme();
-  const { t, formatNumber } = useFormatter();
-  const fillWidth = Math.min(1, volumeMl / syringeMl) * SCALE_WIDTH;
+  const { t, formatNumber, formatSyringeUnits } = useFormatter();
+  const hasUnitScale = syringeScale === 'u100';
+  const capacity = hasUnitScale ? syringeMl * U100_UNITS_PER_ML : syringeMl;
+  const reading = (amount && (hasUnitScale ? calculateSyringeUnits(amount) : amount.volumeMl)) ?? 0;
+  const fillWidth = Math.min(1, reading / capacity) * SCALE_WIDTH;
   const stopperX = BARREL.x + fillWidth;
-  const tickCount = TICK_COUNTS[syringeMl];
+  const { intervalCount, ticksPerInterval } = GRADUATIONS[syringeMl];
+  const tickCount = intervalCount * ticksPerInterval;
   const labels = [
-    formatNumber(0),
-    formatNumber(syringeMl / 2),
-    t('logForm.milliliters', { volume: syringeMl }),
+    ...range(intervalCount).map((index) => formatNumber((capacity * index) / intervalCount)),
+    hasUnitScale
+      ? formatSyringeUnits(capacity)
+      : t('logForm.milliliters', { volume: formatNumber(capacity) }),
   ];
 
   return (
@@ -61,7 +80,11 @@ export function SyringeDrawing({ volumeMl, syringeMl }: SyringeDrawingProps) {
               {...BARREL}
               rx={0}
               width={fillWidth}
-              fill={volumeMl > syringeMl ? colors.warningAccent : colors.accent}
+              fill={
+                exceedsSyringe(amount?.volumeMl ?? null, syringeMl)
+                  ? colors.warningAccent
+                  : colors.accent
+              }
               opacity={0.75}
             />
             <Rect
@@ -74,7 +97,7 @@ export function SyringeDrawing({ volumeMl, syringeMl }: SyringeDrawingProps) {
           </G>
           {range(1, tickCount + 1).map((tickIndex) => {
             const x = BARREL.x + (tickIndex / tickCount) * SCALE_WIDTH;
-            const length = tickIndex % (tickCount / 2) === 0 ? 11 : 6;
+            const length = tickIndex % ticksPerInterval === 0 ? 11 : 6;
             return (
               <Line
                 key={tickIndex}

@@ -2,30 +2,45 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/content/AppText';
 import { usePairedFieldStyle } from '../../../components/fields/FieldPair';
+import { exceedsSyringe } from '../../../domain/logs/amountWarnings';
+import type { Amount } from '../../../domain/logs/logDraft';
+import { calculateSyringeUnits } from '../../../domain/logs/volume';
 import { useChangeAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SIZES, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/themeContext';
 import { useToneColors } from '../../../theme/tones';
 import { LONG_AMOUNT_FONT_SIZE } from '../../../theme/typography';
+import type { Syringe } from '../../../types/compound';
+import { joinDetails } from '../../../utils/format/joinDetails';
 
 /** A longer volume, such as "< 0.01", does not fit the tile of a small phone in display type. */
 const MAX_LARGE_TEXT_LENGTH = 4;
 
-type VolumeTileProps = {
-  volumeMl: number | null;
+type VolumeTileProps = Syringe & {
+  /** Null while the typed amount is empty or invalid. */
+  amount: Amount | null;
   concentrationMgPerMl: number;
-  isOverCapacity: boolean;
 };
 
-export function VolumeTile({ volumeMl, concentrationMgPerMl, isOverCapacity }: VolumeTileProps) {
-  const { t, formatConcentration, formatVolume } = useFormatter();
+export function VolumeTile({
+  amount,
+  concentrationMgPerMl,
+  syringeMl,
+  syringeScale,
+}: VolumeTileProps) {
+  const { t, formatConcentration, formatSyringeUnits, formatVolume } = useFormatter();
+  const volumeMl = amount?.volumeMl ?? null;
+  const isOverCapacity = exceedsSyringe(volumeMl, syringeMl);
   const { colors } = useTheme();
   const { fill, foreground } = useToneColors(isOverCapacity ? 'warning' : 'primary');
   const fieldStyle = usePairedFieldStyle();
   const volumeText = volumeMl === null ? '–' : formatVolume(volumeMl);
   const isLong = volumeText.length > MAX_LARGE_TEXT_LENGTH;
-  useChangeAnnouncement(volumeMl === null ? null : `${volumeText} ml`);
+  const hasUnitScale = syringeScale === 'u100';
+  const unitCount = amount && hasUnitScale ? calculateSyringeUnits(amount) : null;
+  const unitText = unitCount === null ? null : formatSyringeUnits(unitCount);
+  useChangeAnnouncement(volumeMl === null ? null : joinDetails([`${volumeText} ml`, unitText]));
 
   return (
     <View accessible style={[styles.tile, fieldStyle, { backgroundColor: colors[fill] }]}>
@@ -38,6 +53,11 @@ export function VolumeTile({ volumeMl, concentrationMgPerMl, isOverCapacity }: V
           {' ml'}
         </AppText>
       </AppText>
+      {hasUnitScale && (
+        <AppText variant="cardTitle" color={foreground} isTabular>
+          {unitText ?? `– ${t('format.unit.units')}`}
+        </AppText>
+      )}
     </View>
   );
 }

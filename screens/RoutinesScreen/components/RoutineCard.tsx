@@ -26,14 +26,19 @@ type RoutineCardProps = {
 };
 
 /** "200 mg/ml · IM · 1 ml syringe" or "Peptide" */
-function formatDetails(compound: Compound, { t, formatConcentration }: Formatter): string {
+function formatDetails(
+  compound: Compound,
+  { t, formatConcentration, formatNumber }: Formatter,
+): string {
   if (isPlaceholderCompound(compound)) return t('routines.card.incomplete');
   if (compound.kind === 'peptide') return t('format.kind.peptide');
   const { concentrationMgPerMl, defaultRoute, defaultSyringeMl } = compound;
+  const syringeKey = compound.defaultSyringeScale === 'u100' ? 'insulinSyringe' : 'syringe';
   return joinDetails([
     concentrationMgPerMl !== null && formatConcentration(concentrationMgPerMl),
     defaultRoute && t(`format.routeShort.${defaultRoute}`),
-    defaultSyringeMl && t('routines.card.syringe', { volume: defaultSyringeMl }),
+    defaultSyringeMl &&
+      t(`routines.card.${syringeKey}`, { volume: formatNumber(defaultSyringeMl) }),
   ]);
 }
 

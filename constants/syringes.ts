@@ -1,0 +1,10 @@
+/** The syringes on offer, in order. `u100` is the scale of an insulin syringe. */
+export const SYRINGES = [
+  { syringeMl: 1, syringeScale: 'ml' },
+  { syringeMl: 3, syringeScale: 'ml' },
+  { syringeMl: 0.3, syringeScale: 'u100' },
+  { syringeMl: 0.5, syringeScale: 'u100' },
+  { syringeMl: 1, syringeScale: 'u100' },
+] as const;
+
+export const U100_UNITS_PER_ML = 100;
