@@ -16,7 +16,7 @@ const MIN_SWIPE_DISTANCE = 48;
 type WeekStripProps = { selectedDate: LocalDate; onSelectDate(date: LocalDate): void };
 
 export function WeekStrip({ selectedDate, onSelectDate }: WeekStripProps) {
-  const { t, firstWeekday, formatDate } = useFormatter();
+  const { t, firstWeekday, formatDate, formatNearbyDate } = useFormatter();
   const today = useToday();
   const firstDate = getWeekStartDate(selectedDate, firstWeekday);
   const statuses = useWeekStatuses(firstDate);
@@ -39,7 +39,7 @@ export function WeekStrip({ selectedDate, onSelectDate }: WeekStripProps) {
             <DayCell
               key={dayIndex}
               date={date}
-              accessibilityLabel={formatDate(date, 'long')}
+              accessibilityLabel={formatNearbyDate(date, today, 'long')}
               weekdayLabel={formatDate(date, 'shortWeekday')}
               status={status}
               isSelected={date === selectedDate}

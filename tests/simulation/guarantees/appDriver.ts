@@ -127,7 +127,8 @@ export async function submitScheduleForm(store: TestStore, mode: string, fields)
 
   const { timing } = result;
   const showsNextDate = mode === 'resume' || (mode === 'edit' && schedule.active);
-  const promisedNextDate = showsNextDate ? findNextDate(timing, schedule, context) : undefined;
+  const nextDate = showsNextDate ? findNextDate(timing, schedule, context) : undefined;
+  const promisedNextDate = timing.endDate && timing.endDate < nextDate ? undefined : nextDate;
   if (mode === 'add') await actions.addSchedule(COMPOUND_ID, timing);
   else if (mode === 'resume') await actions.resumeSchedule(schedule.id, timing);
   else await actions.updateSchedule(schedule.id, timing);

@@ -20,6 +20,8 @@ const listReminders = ({ pendingRequests }: Observation, slotKey?: string) =>
     (request) => request.kind === 'reminder' && (!slotKey || request.slotKey === slotKey),
   );
 
+const findNextReminderMs = (view: Observation) => listReminders(view)[0]?.fireAtMs ?? Infinity;
+
 const findLastLog = ({ logs, nowMs }: Observation) =>
   logs.findLast(({ takenAtMs }) => takenAtMs <= nowMs + CLOCK_TOLERANCE_MS);
 
@@ -122,7 +124,7 @@ function* checkPastStays(step: Step, steps: Step[]) {
   }
 }
 
-/** One interval, where a pause or a cycle's days off follow `slot`. A clock change adds an hour. */
+/** One interval, where a pause, days off or the end follow `slot`. A clock change adds an hour. */
 function getBreakLimitMs(
   slot: ObservedSlot,
   nextSlot: ObservedSlot | undefined,
@@ -137,7 +139,9 @@ function getBreakLimitMs(
   );
   const isCycle = timingStep?.hasCycle && laterSteps.every(({ hasCycle }) => hasCycle !== false);
   const hasDaysOff = isCycle && nextSlot?.dueAtMs - slot.dueAtMs > 2 * DAY_MS;
-  return timingStep && (isPaused || hasDaysOff) ? timingStep.maxDistanceMs + HOUR_MS : Infinity;
+  return timingStep && (isPaused || hasDaysOff || !nextSlot)
+    ? timingStep.maxDistanceMs + HOUR_MS
+    : Infinity;
 }
 
 function* checkOverduePeriod({ after }: Step, steps: Step[]) {
@@ -237,9 +241,9 @@ function* checkWrongClock({ type, before, after }: Step) {
   }
   if (type !== 'wrongClock') return;
 
-  const findNextReminderMs = (view: Observation) => listReminders(view)[0]?.fireAtMs ?? Infinity;
-  const latestReminderMs = Math.max(nowMs, findNextReminderMs(before)) + MAX_INTERVAL_MS;
-  if (!after.isPaused && findNextReminderMs(after) > latestReminderMs) yield 'no reminder is near';
+  const previousReminderMs = before.slots.length > 0 ? findNextReminderMs(before) : nowMs;
+  const isHeldBack = findNextReminderMs(after) > previousReminderMs + MAX_INTERVAL_MS;
+  if (isHeldBack && !after.isPaused) yield 'the next reminder is held back';
   if (card && before.card && card.nextSiteId !== before.card.nextSiteId) yield 'the site has moved';
   yield* checkChangeKeepsPast({ type, before, after });
   for (const { key } of after.slots.filter(({ status }) => status === 'missed')) {

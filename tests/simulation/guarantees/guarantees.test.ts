@@ -1,10 +1,10 @@
 import { createRandom } from '../../../dev/sampleData/random';
 import { startStoreWithRecords } from '../../helpers/startStoreWithRecords';
 import { getRunCount } from '../runCount';
-import { observeApp, submitScheduleForm } from './appDriver';
+import { observeApp } from './appDriver';
 import { listViolations } from './checks';
 import type { Action, Step } from './observation';
-import { performRandomAction, SCHEDULE_KINDS } from './userActions';
+import { addRoutine, performRandomAction, SCHEDULE_KINDS } from './userActions';
 import { toWallClock } from './wallClock';
 
 const STEP_COUNT = 50;
@@ -34,10 +34,7 @@ test.each(CASES)(
       return listViolations(steps);
     }
 
-    let violations = await recordStep({
-      type: 'add',
-      ...(await submitScheduleForm(store, 'add', SCHEDULE_KINDS[kind])),
-    });
+    let violations = await recordStep(await addRoutine({ store, random, view, steps }, kind));
     while (violations.length === 0 && steps.length < STEP_COUNT) {
       violations = await recordStep(await performRandomAction({ store, random, view, steps }));
     }

@@ -106,6 +106,13 @@ const changeTime: UserAction = ({ store, random }) =>
 const changeKind: UserAction = ({ store, random }) =>
   submitScheduleForm(store, 'edit', pickItem(Object.values(SCHEDULE_KINDS), random));
 
+const changeEndDate: UserAction = (user) => {
+  const hasEndDate = user.store.getState().schedules[0].endDate !== null;
+  return submitScheduleForm(user.store, 'edit', {
+    endDate: hasEndDate ? null : pickDate(user, 0, 12),
+  });
+};
+
 const move: UserAction = async (user) =>
   user.view.isPaused
     ? null
@@ -140,20 +147,36 @@ const fly: UserAction = async ({ store, random, view }) => {
   return { description: timeZone };
 };
 
-/** Sets the clock wrong, performs one action, and corrects the clock. */
-const useWrongClock: UserAction = async (user) => {
-  const { store, random, view, steps } = user;
-  if (steps.some(({ type }) => type === 'wrongClock')) return null;
-  const isAhead = random.nextInteger(3) > 0;
-  const actions = isAhead ? { log, skip, changeTime, pause } : { changeTime, pause };
+/** Sets the clock wrong, performs one of `actions`, and corrects the clock. */
+async function performUnderWrongClock(
+  user: User,
+  isAhead: boolean,
+  actions: Record<string, UserAction>,
+) {
+  const { store, random, view } = user;
   const [type, performAction] = pickItem(Object.entries(actions), random);
   await setClock(store, isAhead ? view.nowMs + 365 * DAY_MS : Date.UTC(2020, 0, 1, 12));
   const action = await performAction(user);
   await store.waitUntilIdle();
   await setClock(store, view.nowMs);
-  const description = `${type} ${action?.description ?? ''} ${isAhead ? 'a year ahead' : 'in 2020'}`;
-  return { description };
-};
+  return {
+    description: `${type} ${action?.description ?? ''} ${isAhead ? 'a year ahead' : 'in 2020'}`,
+  };
+}
+
+const useWrongClock: UserAction = (user) =>
+  user.random.nextInteger(3) > 0
+    ? performUnderWrongClock(user, true, { log, skip, changeTime, pause })
+    : performUnderWrongClock(user, false, { changeTime, pause });
+
+/** One routine in three is added under a wrong clock. */
+export async function addRoutine(user: User, kind: string): Promise<Action> {
+  const add: UserAction = ({ store }) => submitScheduleForm(store, 'add', SCHEDULE_KINDS[kind]);
+  const choice = user.random.nextInteger(6);
+  return choice < 2
+    ? { type: 'wrongClock', ...(await performUnderWrongClock(user, choice === 0, { add })) }
+    : { type: 'add', ...(await add(user)) };
+}
 
 const WEIGHTED_ACTIONS: [string, UserAction, number][] = [
   ['wait', wait, 14],
@@ -165,6 +188,7 @@ const WEIGHTED_ACTIONS: [string, UserAction, number][] = [
   ['snooze', snooze, 2],
   ['edit', changeTime, 2],
   ['edit', changeKind, 1],
+  ['edit', changeEndDate, 1],
   ['move', move, 2],
   ['restart', restart, 1],
   ['pause', pause, 1],
