@@ -2,6 +2,7 @@ import type { Random } from '../../../dev/sampleData/random';
 import type { TestStore } from '../../helpers/startStoreWithRecords';
 import { pickItem } from '../simulatedUser';
 import {
+  getCard,
   getCardSlot,
   listOfferedSnoozeMinutes,
   submitLogForm,
@@ -83,8 +84,8 @@ const editLog: UserAction = async (user) => {
   return submitLog(user, { takenAtMs, editedLogId: lastLog.id });
 };
 
-const skip: UserAction = async ({ store, view }) => {
-  if (!view.card) return null;
+const skip: UserAction = async ({ store }) => {
+  if (!getCard(store)) return null;
   const slot = getCardSlot(store);
   await store.actions.skipSlot(slot);
   return { description: slot.slotKey, undo: () => store.actions.undoSkip(slot) };
@@ -124,8 +125,10 @@ const restart: UserAction = async (user) =>
     : submitScheduleForm(user.store, 'restart', { firstDate: pickDate(user, -2, 5) });
 
 const pause: UserAction = async ({ store, view }) => {
-  if (view.isPaused) return null;
-  const [schedule] = store.getState().schedules;
+  const { schedules, nowMs } = store.getState();
+  const [schedule] = schedules;
+  const hasEnded = schedule.endDate !== null && schedule.endDate < toDate(nowMs, view.timeZone);
+  if (view.isPaused || hasEnded) return null;
   await store.actions.pauseSchedule(schedule.id);
   return { undo: () => store.actions.restoreSchedule(schedule) };
 };
