@@ -67,8 +67,11 @@ const TimelineSchema = v.object({
   ...StartSchema.entries,
   active: v.boolean(),
   revisions: v.array(RevisionSchema),
-  /** This slot and those before it were over at the last change, and never open again. */
-  lastClosedSlotKey: v.nullable(SlotKeySchema),
+  /**
+   * The latest slot that was over at each change, oldest first. The last and those before it never
+   * open again. The earlier keys take its place when a change turns out to have a wrong date.
+   */
+  closedSlotKeys: v.array(SlotKeySchema),
   movedSlotKeys: v.array(SlotKeySchema),
   /** The slots that a zone change put right after an injection. */
   droppedSlotKeys: v.array(SlotKeySchema),

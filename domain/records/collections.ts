@@ -49,7 +49,7 @@ const COLLECTION_TABLE = {
     getParentId: getCompoundId,
     localFields: { notificationIds: [] },
     // A zone or clock change sets these without the user.
-    bookkeepingFields: ['changedAt', 'lastClosedSlotKey', 'droppedSlotKeys', 'clockJump'],
+    bookkeepingFields: ['changedAt', 'closedSlotKeys', 'droppedSlotKeys', 'clockJump'],
   }),
   sites: defineCollection({
     schema: SiteSchema,

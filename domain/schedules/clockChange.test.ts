@@ -50,6 +50,17 @@ describe('after a clock that was a year ahead', () => {
     expect(user.listStatuses('01-13', '01-21')).toEqual(['01-21#0 08:00 upcoming']);
   });
 
+  test('an injection that was missed on a journey stays missed', async () => {
+    const user = await startScheduleUser(DAILY, '01-12 23:00');
+    await user.openAt('01-13 11:00', 'Pacific/Auckland');
+    await user.openAt('01-12 23:05', 'Europe/Berlin');
+    await user.openAt(YEAR_AHEAD);
+    await user.edit({ reminderTime: '09:00' });
+    await user.openAt('01-12 23:10');
+
+    expect(user.listStatuses('01-12')).toEqual(['01-12#0 08:00 missed']);
+  });
+
   test('the days since the correction stay through a second wrong clock', async () => {
     const user = await actUnderWrongClock(YEAR_AHEAD, ({ log }) => log());
     await user.pause();

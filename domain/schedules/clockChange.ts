@@ -73,13 +73,12 @@ function rewindSchedule(schedule: Schedule, context: SlotContext): Schedule {
   const { nowMs, scheduleTimeZone } = context;
   if (!isAheadOfClock(schedule.changedAt, nowMs)) return schedule;
 
-  const { lastClosedSlotKey: closedKey } = schedule;
   const isPast = (key: string) => isSlotPast(schedule, key, nowMs, scheduleTimeZone);
   const rewound = {
     ...recordBackwardJump(schedule, context),
     createdAt: toTimestamp(Math.min(nowMs, Date.parse(schedule.createdAt))),
     archivedAt: schedule.archivedAt && toTimestamp(nowMs),
-    lastClosedSlotKey: closedKey && isPast(closedKey) ? closedKey : null,
+    closedSlotKeys: schedule.closedSlotKeys.filter(isPast),
     movedSlotKeys: schedule.movedSlotKeys.filter(isPast),
     droppedSlotKeys: schedule.droppedSlotKeys.filter(isPast),
   };

@@ -36,7 +36,7 @@ export function createSchedule(
     firstDayIndexOffset: 0,
     active: true,
     revisions: [],
-    lastClosedSlotKey: null,
+    closedSlotKeys: [],
     movedSlotKeys: [],
     droppedSlotKeys: [],
     createdAt: toTimestamp(nowMs),
@@ -66,15 +66,16 @@ export function startSchedule(
 const findLastKey = (slotKeys: (string | null | undefined)[]): string | null =>
   maxBy(slotKeys, (key) => (key ? getSlotOrdinal(key) : undefined)) ?? null;
 
-/** The key of the latest slot that is over, so that a change can keep it from opening again. */
-export function findLastClosedKey(schedule: Schedule, context: SlotContext): string | null {
+/** Adds the key of the latest slot that is over, so that a change can keep it from opening again. */
+export function listClosedKeys(schedule: Schedule, context: SlotContext): string[] {
   const { nowMs, scheduleTimeZone } = context;
   const today = getLocalEpochDay(nowMs, scheduleTimeZone);
   const closedSlot = findFirst(iterateSlotsBackward(schedule, today, scheduleTimeZone), (slot) => {
     const trackedSlot = findTrackedSlot([schedule], toSlotReference(slot), context);
     return !trackedSlot || trackedSlot.status === 'missed' || trackedSlot.closesAtMs <= nowMs;
   });
-  return findLastKey([schedule.lastClosedSlotKey, closedSlot?.key]);
+  const lastKey = findLastKey([schedule.closedSlotKeys.at(-1), closedSlot?.key]);
+  return union(schedule.closedSlotKeys, lastKey ? [lastKey] : []);
 }
 
 /** Drops every slot after `lastSlotKey`. */
@@ -121,7 +122,7 @@ export function reviseSchedule(
     revisions: lastKeptKey
       ? truncateRevisions(listRevisions(schedule), lastKeptKey, endsInPause)
       : [],
-    lastClosedSlotKey: findLastClosedKey(schedule, context),
+    closedSlotKeys: listClosedKeys(schedule, context),
     movedSlotKeys: union(
       schedule.movedSlotKeys,
       movedSlots.map(({ key }) => key),

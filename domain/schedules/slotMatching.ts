@@ -27,7 +27,7 @@ export type MatchRequest = {
 };
 
 /** Its slots are ordered earliest first, and have their status at the time of the log. */
-export type SlotMatch = {
+type SlotMatch = {
   slotsInRange: TrackedSlot[];
   /** What the user may choose: `slotsInRange`, and the unlogged slots on either side of the log. */
   candidateSlots: TrackedSlot[];

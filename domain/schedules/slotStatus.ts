@@ -65,7 +65,8 @@ function trackSlot(
 ): TrackedSlot | null {
   const { slot, nextSlot } = neighbors;
   const { scheduleId, key, dueAtMs } = slot;
-  const { compoundId, lastClosedSlotKey } = schedule;
+  const { compoundId } = schedule;
+  const lastClosedSlotKey = schedule.closedSlotKeys.at(-1);
   const fields = {
     scheduleId,
     key,

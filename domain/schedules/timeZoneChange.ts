@@ -5,7 +5,7 @@ import type { Schedule } from '../../types/schedule';
 import type { TrackedSlot } from '../../types/slot';
 import { toTimestamp } from '../time/localTime';
 import { findLogSince } from './recentLog';
-import { findLastClosedKey } from './scheduleRevision';
+import { listClosedKeys } from './scheduleRevision';
 import { findSlot, isSlotPast } from './slots';
 import { listTrackedSlots, type SlotContext } from './slotStatus';
 
@@ -45,7 +45,7 @@ export function applyTimeZoneChange(
   const current = { ...schedule, droppedSlotKeys: schedule.droppedSlotKeys.filter(isPast) };
   return {
     ...current,
-    lastClosedSlotKey: findLastClosedKey(current, {
+    closedSlotKeys: listClosedKeys(current, {
       ...context,
       scheduleTimeZone: previousTimeZone,
     }),

@@ -68,7 +68,7 @@ export const convertSchedules: MigrationStep = ({ schedules, settings }) => ({
         ...revision,
         ...convertTiming(revision),
       })),
-      lastClosedSlotKey: null,
+      closedSlotKeys: [],
       movedSlotKeys: [],
       droppedSlotKeys: [],
       changedAt: schedule.createdAt,
