@@ -73,7 +73,7 @@ const TimelineSchema = v.object({
    */
   closedSlotKeys: v.array(SlotKeySchema),
   movedSlotKeys: v.array(SlotKeySchema),
-  /** The slots that a zone change put right after an injection. */
+  /** Slots that count only where logged: those in a pause, or put right after a log by travel. */
   droppedSlotKeys: v.array(SlotKeySchema),
   createdAt: TimestampSchema,
   /** The time of the last edit, restart, pause, resume or zone change. */

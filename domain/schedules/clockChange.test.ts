@@ -50,6 +50,14 @@ describe('after a clock that was a year ahead', () => {
     expect(user.listStatuses('01-13', '01-21')).toEqual(['01-21#0 08:00 upcoming']);
   });
 
+  test('a routine added then to start in one interval reminds within one', async () => {
+    const user = await startScheduleUser(null, YEAR_AHEAD);
+    await user.add({ frequency: 'custom', intervalHours: 240, firstDate: '2028-01-22' });
+    await user.openAt(CORRECTED);
+
+    expect(user.listReminders()).toEqual(['01-17 08:00']);
+  });
+
   test('an injection that was missed on a journey stays missed', async () => {
     const user = await startScheduleUser(DAILY, '01-12 23:00');
     await user.openAt('01-13 11:00', 'Pacific/Auckland');

@@ -51,7 +51,9 @@ function getRewoundAnchorDate(schedule: Schedule, context: SlotContext): LocalDa
     (isAheadOfClock(schedule.createdAt, nowMs) || anchorDay >= changedDay - MAX_ANCHOR_AGE_DAYS);
   if (!isMisdated) return schedule.anchorDate;
   const dayCount = Math.max(0, changedDay - today);
-  return addDays(schedule.anchorDate, -(dayCount - (dayCount % getPhaseDayCount(schedule))));
+  const phaseDayCount = getPhaseDayCount(schedule);
+  // Rounding down would put the next slot further off than the user chose.
+  return addDays(schedule.anchorDate, -Math.ceil(dayCount / phaseDayCount) * phaseDayCount);
 }
 
 /** Keeps the timeline where the clock has gone far behind the schedule's records. */

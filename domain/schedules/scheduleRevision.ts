@@ -11,6 +11,7 @@ import {
   getSlotDay,
   getSlotIndex,
   getSlotOrdinal,
+  isSlotPast,
   iterateSlots,
   iterateSlotsBackward,
   listRevisions,
@@ -72,7 +73,8 @@ export function listClosedKeys(schedule: Schedule, context: SlotContext): string
   const today = getLocalEpochDay(nowMs, scheduleTimeZone);
   const closedSlot = findFirst(iterateSlotsBackward(schedule, today, scheduleTimeZone), (slot) => {
     const trackedSlot = findTrackedSlot([schedule], toSlotReference(slot), context);
-    return !trackedSlot || trackedSlot.status === 'missed' || trackedSlot.closesAtMs <= nowMs;
+    if (!trackedSlot) return slot.dueAtMs <= nowMs;
+    return trackedSlot.status === 'missed' || trackedSlot.closesAtMs <= nowMs;
   });
   const lastKey = findLastKey([schedule.closedSlotKeys.at(-1), closedSlot?.key]);
   return union(schedule.closedSlotKeys, lastKey ? [lastKey] : []);
@@ -112,6 +114,11 @@ export function reviseSchedule(
   const { keptSlots, firstNewSlot, movedSlots } = planHandover({ schedule, proposal, context });
   const lastKeptKey = findLastKey(keptSlots.map(({ key }) => key));
 
+  const isPast = (key: string) =>
+    isSlotPast(schedule, key, context.nowMs, context.scheduleTimeZone);
+  // A slot that was logged early stays in a pause only for as long as its log does.
+  const pausedKeys = active ? [] : keptSlots.map(({ key }) => key).filter((key) => !isPast(key));
+
   const today = getLocalDate(context.nowMs, context.scheduleTimeZone);
   const endsInPause = !active || getScheduleState(schedule, today) === 'ended';
   return {
@@ -127,6 +134,7 @@ export function reviseSchedule(
       schedule.movedSlotKeys,
       movedSlots.map(({ key }) => key),
     ),
+    droppedSlotKeys: union(schedule.droppedSlotKeys.filter(isPast), pausedKeys),
     changedAt: toTimestamp(context.nowMs),
   };
 }

@@ -1,4 +1,5 @@
 import { createScheduleHistory } from '../../tests/helpers/scheduleHistory';
+import { startScheduleUser } from '../../tests/helpers/scheduleUser';
 import { DAILY, EVERY_3_5_DAYS, TWICE_DAILY, TWICE_WEEKLY } from '../../tests/helpers/slotFixtures';
 
 describe('every 3.5 days, moved from Mon 08:00 and Thu 20:00 to Mon 20:00 and Fri 08:00', () => {
@@ -193,5 +194,29 @@ describe('a restart or a change of days', () => {
     history.edit('01-05 07:00', { reminderTime: '20:00' });
 
     expect(history.listPending(1)).toEqual(['01-05#0 20:00']);
+  });
+});
+
+describe('where an early log is deleted during a pause', () => {
+  async function pauseAndDeleteLog() {
+    const user = await startScheduleUser({}, '01-04 07:00');
+    await user.log();
+    await user.pause();
+    await user.store.actions.deleteLog(user.store.getState().logs[0].id);
+    return user;
+  }
+
+  test('its slot is not missed', async () => {
+    const user = await pauseAndDeleteLog();
+    await user.openAt('01-20 08:00');
+
+    expect(user.listStatuses('01-04', '01-20')).toEqual([]);
+  });
+
+  test('its slot is reminded after a resume that precedes it', async () => {
+    const user = await pauseAndDeleteLog();
+    await user.resume();
+
+    expect(user.listReminders()).toEqual(['01-04 08:00']);
   });
 });

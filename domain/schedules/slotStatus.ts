@@ -57,7 +57,7 @@ function getOpenStatus(slot: Omit<TrackedSlot, 'status'>, context: SlotContext):
   return isOnTime || mayBeTaken || isUnconfirmed(slot, context) ? 'due' : 'overdue';
 }
 
-/** Null for an unlogged slot that was over when the schedule was created, or that travel dropped. */
+/** Null for an unlogged slot that was over when the schedule was created, or that was dropped. */
 function trackSlot(
   schedule: Schedule,
   neighbors: SlotNeighbors,

@@ -42,7 +42,9 @@ export function applyTimeZoneChange(
   // A dropped slot that the flight back makes upcoming again is planned as before.
   const isPast = (key: string) =>
     isSlotPast(schedule, key, context.nowMs, context.scheduleTimeZone);
-  const current = { ...schedule, droppedSlotKeys: schedule.droppedSlotKeys.filter(isPast) };
+  const current = schedule.active
+    ? { ...schedule, droppedSlotKeys: schedule.droppedSlotKeys.filter(isPast) }
+    : schedule;
   return {
     ...current,
     closedSlotKeys: listClosedKeys(current, {

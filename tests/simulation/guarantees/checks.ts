@@ -234,20 +234,23 @@ function* checkTravel(step: Step, steps: Step[]) {
   }
 }
 
-function* checkWrongClock({ type, before, after }: Step) {
+function* checkWrongClock({ type, before, after }: Step, steps: Step[]) {
   const { card, nowMs } = after;
   if (hasFutureLog(after) && card && (card.isRed || !card.asksWhenTaken)) {
     yield 'the card does not ask about the future log';
   }
   if (type !== 'wrongClock') return;
 
-  const previousReminderMs = before.slots.length > 0 ? findNextReminderMs(before) : nowMs;
+  const previousReminderMs = steps.length > 1 ? findNextReminderMs(before) : nowMs;
   const isHeldBack = findNextReminderMs(after) > previousReminderMs + MAX_INTERVAL_MS;
   if (isHeldBack && !after.isPaused) yield 'the next reminder is held back';
   if (card && before.card && card.nextSiteId !== before.card.nextSiteId) yield 'the site has moved';
   yield* checkChangeKeepsPast({ type, before, after });
   for (const { key } of after.slots.filter(({ status }) => status === 'missed')) {
-    if (findSlot(before, key)?.status !== 'missed') yield `${key} has turned missed`;
+    const oldSlot = findSlot(before, key);
+    // A pause shortens the time for which a slot is overdue.
+    const isClosedByPause = after.isPaused && isOpen(oldSlot);
+    if (oldSlot?.status !== 'missed' && !isClosedByPause) yield `${key} has turned missed`;
   }
 }
 
