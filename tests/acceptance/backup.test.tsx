@@ -1,21 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { BACKUP_TEXT } from '../helpers/backupFixture';
-import type { PrepareOptions } from '../helpers/prepareServices';
 import { renderApp } from '../helpers/renderApp';
 import {
   chooseBackupFile,
   makeFirstBackup,
+  openBackup,
   pressFileButton,
   restoreBackupFile,
 } from '../helpers/userSteps/dataFiles';
-import { openSettingsRow } from '../helpers/userSteps/settings';
-
-async function openBackup(options: PrepareOptions) {
-  const app = await renderApp(options);
-  await openSettingsRow('Back up and restore');
-  return app;
-}
 
 test('making a backup shares one file and shows when it was made', async () => {
   const app = await openBackup({ scenario: 'hormone' });

@@ -3,21 +3,13 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { seedStorage } from '../../dev/sampleData/seedStorage';
 import { serializeBackup } from '../../domain/backup/backup';
 import { BACKUP, BACKUP_TEXT, STORED_VALUES } from '../helpers/backupFixture';
-import type { PrepareOptions } from '../helpers/prepareServices';
-import { renderApp } from '../helpers/renderApp';
 import { toggleSwitch } from '../helpers/userSteps/controls';
 import {
   chooseBackupFile,
+  openBackup,
   pressFileButton,
   restoreBackupFile,
 } from '../helpers/userSteps/dataFiles';
-import { openSettingsRow } from '../helpers/userSteps/settings';
-
-async function openBackup(options: PrepareOptions) {
-  const app = await renderApp(options);
-  await openSettingsRow('Back up and restore');
-  return app;
-}
 
 test('the preview counts the changes and writes nothing', async () => {
   const app = await openBackup({ scenario: 'empty' });

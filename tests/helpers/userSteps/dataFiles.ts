@@ -1,6 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import type { renderApp } from '../renderApp';
+import type { PrepareOptions } from '../prepareServices';
+import { renderApp } from '../renderApp';
+import { openSettingsRow } from './settings';
 import { chooseOption, pressButton } from './controls';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
@@ -32,4 +34,10 @@ export async function chooseBackupFile(app: App, text: string, sizeBytes?: numbe
 export async function restoreBackupFile(app: App, text: string): Promise<void> {
   await chooseBackupFile(app, text);
   await pressFileButton(app, 'Restore');
+}
+
+export async function openBackup(options: PrepareOptions) {
+  const app = await renderApp(options);
+  await openSettingsRow('Back up and restore');
+  return app;
 }
