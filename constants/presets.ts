@@ -7,5 +7,14 @@ export const PRESETS = {
   ev: { name: 'Estradiol valerate', concentrationMgPerMl: 40 },
 } as const;
 
+/** Names on offer for another hormone. They have no concentration, because it varies by maker. */
+export const SUGGESTED_HORMONE_KEYS = [
+  'estradiolEnanthate',
+  'estradiolCypionate',
+  'estradiolUndecylate',
+  'testosteroneUndecanoate',
+  'testosteronePropionate',
+] as const;
+
 export const HORMONE_UNIT = 'mg';
 export const PEPTIDE_UNITS = ['mcg', 'mg', 'IU', 'units', 'ml'] as const;

@@ -1,6 +1,7 @@
 import type { InjectionLog } from '../types/injectionLog';
 import { findById } from '../store/recordLists';
 import { selectToday } from '../store/selectors';
+import { applyPenWording } from '../utils/format/penWording';
 import { useAppStore } from './useAppStore';
 import { useConfirm } from './useConfirm';
 import { useFormatter } from './useFormatter';
@@ -12,22 +13,25 @@ import { useSubmitWithSnackbar } from './useSubmit';
  * deleted, and shows a failure in the snackbar.
  */
 export function useDeleteLog(): (log: InjectionLog) => Promise<boolean> {
-  const { t, formatCompoundName, formatRecordTime } = useFormatter();
+  const formatter = useFormatter();
+  const { t, formatCompoundName, formatRecordTime } = formatter;
   const { state, actions } = useAppStore();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const { submit } = useSubmitWithSnackbar();
 
   function confirmDeletion(log: InjectionLog) {
+    const compound = findById(state.getState().compounds, log.compoundId);
+    const messageKey = log.vialId ? 'history.delete.messageWithVial' : 'history.delete.message';
     const values = {
-      name: formatCompoundName(findById(state.getState().compounds, log.compoundId)),
+      name: formatCompoundName(compound),
       time: formatRecordTime(log, selectToday(state.getState()), {
         isInline: true,
       }),
     };
     return confirm({
       title: t('history.delete.title'),
-      message: t(log.vialId ? 'history.delete.messageWithVial' : 'history.delete.message', values),
+      message: applyPenWording(formatter, compound).t(messageKey, values),
       confirmLabel: t('ui.delete'),
       isDestructive: true,
     });

@@ -11,6 +11,7 @@ import { useDiscardGuard } from './useDiscardGuard';
 import { useFormatter } from './useFormatter';
 import { useSnackbar } from './useSnackbar';
 import { useSubmit } from './useSubmit';
+import { useVialFormatter } from './useVialFormatter';
 
 type Focusable = { focus(): void };
 
@@ -26,17 +27,20 @@ export type FieldProps = { error: string | undefined; ref(handle: Focusable | nu
 export function useDraftForm<Draft extends object, Field extends string, Input>(
   createDraft: (separator: DecimalSeparator) => Draft,
   parseDraft: (draft: Draft, separator: DecimalSeparator) => ParsedDraft<Field, Input>,
+  /** For a form about vials: their compound, whose wording the errors follow. */
+  getCompoundId?: (draft: Draft) => string | undefined,
 ) {
-  const formatter = useFormatter();
+  const { decimalSeparator } = useFormatter();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const [initialDraft] = useState(() => createDraft(formatter.decimalSeparator));
+  const [initialDraft] = useState(() => createDraft(decimalSeparator));
   const [draft, setDraft] = useState(initialDraft);
+  const formatter = useVialFormatter(getCompoundId?.(draft));
   const [isSaveRefused, setIsSaveRefused] = useState(false);
   const [handles] = useState(() => new Map<string, Focusable | null>());
   const { allowLeaving } = useDiscardGuard(!isEqual(draft, initialDraft));
   const { submit, isBusy, errorMessage } = useSubmit();
-  const { fields, input } = parseDraft(draft, formatter.decimalSeparator);
+  const { fields, input } = parseDraft(draft, decimalSeparator);
 
   const getFieldProps = (field: Field): FieldProps => ({
     error: isSaveRefused ? formatFieldError(fields[field], formatter) : undefined,

@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
-
 import type { VialStatus } from '../domain/supplies/vials';
 import type { Vial } from '../types/vial';
 import { useAppStore } from './useAppStore';
 import { useConfirm } from './useConfirm';
 import { type SnackbarOptions, useSnackbar } from './useSnackbar';
 import { useSubmitWithSnackbar } from './useSubmit';
+import { useVialFormatter } from './useVialFormatter';
 import { useVialLimit } from './useVialLimit';
 
 type VialAction = () => Promise<void>;
 
-export function useVialCommands() {
-  const { t } = useTranslation();
+export function useVialCommands(compoundId: string) {
+  const { t } = useVialFormatter(compoundId);
   const { state, actions } = useAppStore();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();

@@ -7,22 +7,25 @@ import { HORMONE_UNIT, PEPTIDE_UNITS } from '../../constants/presets';
 import { selectPreset } from '../../domain/compounds/compoundDraft';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useInvalidSubmitEffect } from '../../hooks/useInvalidSubmitEffect';
+import { applyPenWording } from '../../utils/format/penWording';
 import { SelectField } from '../fields/SelectField';
 import { TextField, type TextFieldHandle } from '../fields/TextField';
 import { HormoneDefaults } from './HormoneDefaults';
+import { HormoneSuggestions } from './HormoneSuggestions';
+import { PenField } from './PenField';
 import { PresetField } from './PresetField';
 import type { CompoundDraftState } from './useCompoundDraft';
 
 type CompoundFieldsProps = {
   state: CompoundDraftState;
   isPresetFixed?: boolean;
-  /** Setup leaves this out, to stay short. */
-  hasDeadSpaceField?: boolean;
+  /** Leaves out the dead space and collapses the pen switch, so that Setup stays short. */
+  isShort?: boolean;
 };
 
 /** The name, concentration, planned amount and defaults of a compound. */
-export function CompoundFields({ state, isPresetFixed, hasDeadSpaceField }: CompoundFieldsProps) {
-  const { t, formatUnit } = useFormatter();
+export function CompoundFields({ state, isPresetFixed, isShort }: CompoundFieldsProps) {
+  const { t, formatUnit } = applyPenWording(useFormatter(), state.draft);
   const { draft, errors, updateDraft } = state;
   const nameRef = useRef<TextFieldHandle>(null);
   const concentrationRef = useRef<TextFieldHandle>(null);
@@ -60,6 +63,9 @@ export function CompoundFields({ state, isPresetFixed, hasDeadSpaceField }: Comp
           onSubmitEditing={() => (isOil ? concentrationRef : amountRef).current?.focus()}
         />
       )}
+      {isOil && !draft.presetKey && !isPresetFixed && (
+        <HormoneSuggestions name={draft.name} onSelect={(name) => updateDraft({ name })} />
+      )}
       {isOil && (
         <TextField
           ref={concentrationRef}
@@ -86,7 +92,7 @@ export function CompoundFields({ state, isPresetFixed, hasDeadSpaceField }: Comp
         autoCorrect={false}
       />
       {isOil && <HormoneDefaults state={state} />}
-      {isOil && hasDeadSpaceField && (
+      {isOil && !isShort && !draft.isPen && (
         <TextField
           ref={deadSpaceRef}
           label={t('routines.compound.deadSpace')}
@@ -109,6 +115,11 @@ export function CompoundFields({ state, isPresetFixed, hasDeadSpaceField }: Comp
           onChange={(unit) => updateDraft({ peptideUnit: unit ?? '' })}
         />
       )}
+      <PenField
+        isPen={draft.isPen}
+        startsCollapsed={isShort}
+        onChange={(isPen) => updateDraft({ isPen })}
+      />
     </>
   );
 }

@@ -1,12 +1,12 @@
-import type { LucideIcon } from 'lucide-react-native';
-import { memo } from 'react';
+import { type ComponentType, memo } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken } from '../../theme/colors';
 import { SIZES } from '../../theme/metrics';
 import { useTheme } from '../../theme/themeContext';
 
-export type IconComponent = LucideIcon;
+export type GlyphProps = { color: string; size: number; strokeWidth?: number };
+export type IconComponent = ComponentType<GlyphProps>;
 
 type IconProps = { icon: IconComponent; color?: ColorToken; size?: number; strokeWidth?: number };
 

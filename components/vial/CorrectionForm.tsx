@@ -8,6 +8,8 @@ import { TextField } from '../fields/TextField';
 import { FormScreen } from '../layout/FormScreen';
 
 type CorrectionFormProps = {
+  /** That of the vial. A counted supply has none. */
+  compoundId?: string;
   remainingAmount: number;
   isMl?: boolean;
   texts: { label: string; hint: string; saved: string };
@@ -28,6 +30,7 @@ export function CorrectionForm(props: CorrectionFormProps) {
       const amount = parseAmount(text, separator);
       return { fields: { amount }, input: amount.ok ? amount.value : null };
     },
+    () => props.compoundId,
   );
 
   const handleSave = () =>

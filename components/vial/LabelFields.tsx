@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { HORMONE_UNIT } from '../../constants/presets';
 import type { LabelDraft } from '../../domain/supplies/vialDraft';
 import type { FieldProps } from '../../hooks/useDraftForm';
+import { useVialFormatter } from '../../hooks/useVialFormatter';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { TextField } from '../fields/TextField';
 
@@ -17,7 +16,7 @@ type LabelFieldsProps = {
 
 /** A vial's size and, for a hormone, its concentration. */
 export function LabelFields({ form, isUnitFixed }: LabelFieldsProps) {
-  const { t } = useTranslation();
+  const { t } = useVialFormatter(form.draft.compoundId);
   const { draft, updateDraft, getFieldProps } = form;
   const isMl = draft.unit === 'ml';
   return (

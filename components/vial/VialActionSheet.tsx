@@ -4,30 +4,30 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
-import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import compact from 'lodash/compact';
 
+import { useVialFormatter } from '../../hooks/useVialFormatter';
 import { ActionSheet, type SheetAction } from '../overlays/ActionSheet';
 import { isUsable, type VialStatus } from '../../domain/supplies/vials';
 import { useAppState } from '../../hooks/useAppStore';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { findById } from '../../store/recordLists';
 import { joinDetails } from '../../utils/format/joinDetails';
 import { formatVialConcentration, formatVialDates } from '../../utils/format/vialText';
 import { useVialCommands } from '../../hooks/useVialCommands';
+import { getVialIcon } from '../routine/routineIcons';
 
 type VialActionSheetProps = { status: VialStatus; onClose(): void };
 
 export function VialActionSheet({ status, onClose }: VialActionSheetProps) {
   const { vial, lastUsedAt } = status;
-  const formatter = useFormatter();
+  const formatter = useVialFormatter(vial.compoundId);
   const { t, formatCompoundName, formatVialRemainder } = formatter;
   const today = useToday();
   const navigation = useNavigation();
   const compound = useAppState((state) => findById(state.compounds, vial.compoundId));
-  const { resealVial, archiveVial, unarchiveVial, deleteVial } = useVialCommands();
+  const { resealVial, archiveVial, unarchiveVial, deleteVial } = useVialCommands(vial.compoundId);
   const isArchived = vial.archivedAt !== null;
 
   const actions = compact<SheetAction>([
@@ -73,7 +73,7 @@ export function VialActionSheet({ status, onClose }: VialActionSheetProps) {
     <ActionSheet
       isOpen
       onClose={onClose}
-      icon={PillBottle}
+      icon={getVialIcon(compound)}
       iconTone={compound?.color}
       title={formatCompoundName(compound)}
       subtitle={joinDetails([

@@ -13,6 +13,7 @@ import { listVialLines } from '../../utils/format/vialText';
 import { AppText } from '../content/AppText';
 import { Badge } from '../content/Badge';
 import { Card } from '../layout/Card';
+import { PenDrawing } from './PenDrawing';
 import { VialDrawing } from './VialDrawing';
 
 /** An active vial has a badge only when it is time to reorder. */
@@ -31,6 +32,7 @@ export function VialCard({ status, isReorderDue, onPress }: VialCardProps) {
   const formatter = useFormatter();
   const { t, formatCompoundName, formatNumber, formatVialRemainder } = formatter;
   const compound = useAppState(({ compounds }) => findById(compounds, vial.compoundId));
+  const Drawing = compound?.isPen ? PenDrawing : VialDrawing;
   const liquidColor = isUsable(status) ? compound?.color : 'outline';
   const remaining = formatNumber(remainingAmount, unit === 'ml' ? 2 : 0);
   const name = formatCompoundName(compound);
@@ -45,7 +47,7 @@ export function VialCard({ status, isReorderDue, onPress }: VialCardProps) {
       onPress={onPress}
       style={styles.card}
     >
-      <VialDrawing fillRatio={remainingAmount / totalAmount} liquidColor={liquidColor} />
+      <Drawing fillRatio={remainingAmount / totalAmount} liquidColor={liquidColor} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <AppText variant="cardTitle" style={styles.name}>

@@ -114,10 +114,10 @@ function parsePlannedAmount(
 }
 
 const parseDeadSpace = (
-  { kind, deadSpaceText }: CompoundDraft,
+  { kind, isPen, deadSpaceText }: CompoundDraft,
   separator: DecimalSeparator,
 ): FieldResult<number> =>
-  kind === 'peptide' || deadSpaceText.trim() === ''
+  kind === 'peptide' || isPen || deadSpaceText.trim() === ''
     ? { ok: true, value: 0 }
     : limitValue(parseVolume(deadSpaceText, separator, { allowsZero: true }), MAX_DEAD_SPACE_ML);
 

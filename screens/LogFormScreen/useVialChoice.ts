@@ -6,7 +6,7 @@ import type { UpdateLogDraft } from './useLogDraft';
 /** The ways to give the log another vial. Each drops a concentration that was typed for the log. */
 export function useVialChoice(compoundId: string, updateDraft: UpdateLogDraft) {
   const navigateWithinLimit = useLimitedNavigation();
-  const { openVial } = useVialCommands();
+  const { openVial } = useVialCommands(compoundId);
   const chooseVial = (chosenVialId: string | null) =>
     updateDraft({ chosenVialId, concentrationText: undefined });
 

@@ -1,11 +1,11 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Syringe from 'lucide-react-native/icons/syringe';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { MissingRecord } from '../../components/feedback/MissingRecord';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { SectionLabel } from '../../components/layout/SectionLabel';
+import { getRoutineIcon } from '../../components/routine/routineIcons';
 import { DateRow } from '../../components/rows/DateRow';
 import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
@@ -13,6 +13,7 @@ import { LabelFields } from '../../components/vial/LabelFields';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
+import { useVialFormatter } from '../../hooks/useVialFormatter';
 import type { RootScreenProps } from '../../navigation/routes';
 import { findById } from '../../store/recordLists';
 import type { Compound } from '../../types/compound';
@@ -33,7 +34,7 @@ export function RefillFormScreen({ route: { params } }: RootScreenProps<'RefillF
 }
 
 function RefillForm({ compound, vialId }: { compound: Compound; vialId: string | undefined }) {
-  const { t, formatCompoundName } = useFormatter();
+  const { t, formatCompoundName } = useVialFormatter(compound.id);
   const today = useToday();
   const form = useRefillForm(compound, vialId);
   const { draft, updateDraft } = form;
@@ -44,7 +45,7 @@ function RefillForm({ compound, vialId }: { compound: Compound; vialId: string |
       onSave={form.handleSave}
     >
       <RowGroup>
-        <Row icon={Syringe} label={formatCompoundName(compound)} />
+        <Row icon={getRoutineIcon(compound)} label={formatCompoundName(compound)} />
       </RowGroup>
       <TextField
         label={t('supplies.refill.count')}

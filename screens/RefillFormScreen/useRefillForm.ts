@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   createRefillDraft,
@@ -11,10 +10,11 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useSubmitWithSnackbar } from '../../hooks/useSubmit';
+import { useVialFormatter } from '../../hooks/useVialFormatter';
 import type { Compound } from '../../types/compound';
 
 export function useRefillForm(compound: Compound, vialId: string | undefined) {
-  const { t } = useTranslation();
+  const { t } = useVialFormatter(compound.id);
   const { state, actions } = useAppStore();
   const confirm = useConfirm();
   const { submit } = useSubmitWithSnackbar();

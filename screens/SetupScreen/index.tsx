@@ -91,7 +91,7 @@ export function SetupScreen({ navigation, route }: RootScreenProps<'Setup'>) {
           <RestoreButton />
         </>
       )}
-      {question === 'compound' && <CompoundFields state={compoundState} />}
+      {question === 'compound' && <CompoundFields isShort state={compoundState} />}
       {question === 'timing' && (
         <>
           <TimingFields

@@ -1,22 +1,21 @@
-import { useTranslation } from 'react-i18next';
-
 import { MissingRecord } from '../../components/feedback/MissingRecord';
 import { CorrectionForm } from '../../components/vial/CorrectionForm';
 import { VialCard } from '../../components/vial/VialCard';
 import { parseRemainingAmount } from '../../domain/supplies/vialDraft';
 import { correctVial, getVialStatus } from '../../domain/supplies/vials';
 import { useActions, useAppState } from '../../hooks/useAppStore';
+import { useVialFormatter } from '../../hooks/useVialFormatter';
 import { useVialLimit } from '../../hooks/useVialLimit';
 import { useVialStatus } from '../../hooks/useVialStatus';
 import type { RootScreenProps } from '../../navigation/routes';
 import { selectStockContext } from '../../store/stockSelectors';
 
 export function VialCorrectionScreen({ route }: RootScreenProps<'VialCorrection'>) {
-  const { t } = useTranslation();
   const actions = useActions();
   const runWithinLimit = useVialLimit();
   const context = useAppState(selectStockContext);
   const status = useVialStatus(route.params.vialId);
+  const { t } = useVialFormatter(status?.vial.compoundId);
 
   if (!status) {
     return (
@@ -30,6 +29,7 @@ export function VialCorrectionScreen({ route }: RootScreenProps<'VialCorrection'
   const { vial, unit, remainingAmount } = status;
   return (
     <CorrectionForm
+      compoundId={vial.compoundId}
       remainingAmount={remainingAmount}
       isMl={unit === 'ml'}
       texts={{

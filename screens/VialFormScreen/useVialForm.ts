@@ -8,6 +8,7 @@ import { useDialog } from '../../hooks/useConfirm';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
+import { useVialFormatter } from '../../hooks/useVialFormatter';
 import { useVialLimit } from '../../hooks/useVialLimit';
 import { findById } from '../../store/recordLists';
 import type { Compound } from '../../types/compound';
@@ -20,7 +21,7 @@ export type VialFormOptions = {
 };
 
 export function useVialForm({ editedVial, initialCompound, returnsToLogForm }: VialFormOptions) {
-  const { t, decimalSeparator, formatConcentration } = useFormatter();
+  const { decimalSeparator } = useFormatter();
   const navigation = useNavigation();
   const { state, actions } = useAppStore();
   const { generateId } = useServices();
@@ -38,7 +39,9 @@ export function useVialForm({ editedVial, initialCompound, returnsToLogForm }: V
         ? toVialDraft(editedVial.vial, initialCompound, separator)
         : createDraft(initialCompound),
     (draft, separator) => parseVialDraft(draft, { id, stored: editedVial }, separator),
+    (draft) => draft.compoundId,
   );
+  const { t, formatConcentration } = useVialFormatter(form.draft.compoundId);
 
   function changeCompound(compoundId: string) {
     const compound = findById(compounds, compoundId);

@@ -10,6 +10,7 @@ export const loadGerman = once(() => ({
   measurements: require('./measurements.json'),
   notification: require('./notification.json'),
   paywall: require('./paywall.json'),
+  pens: require('./pens.json'),
   recoveryKey: require('./recoveryKey.json'),
   reminders: require('./reminders.json'),
   restore: require('./restore.json'),

@@ -7,6 +7,7 @@ import logForm from './logForm.json';
 import measurements from './measurements.json';
 import notification from './notification.json';
 import paywall from './paywall.json';
+import pens from './pens.json';
 import recoveryKey from './recoveryKey.json';
 import reminders from './reminders.json';
 import restore from './restore.json';
@@ -32,6 +33,7 @@ export const en = {
   measurements,
   notification,
   paywall,
+  pens,
   recoveryKey,
   reminders,
   restore,

@@ -65,7 +65,7 @@ export function CompoundForm({ compound }: { compound: Compound | undefined }) {
           onChange={(kind) => updateDraft(selectKind(draft, kind))}
         />
       )}
-      <CompoundFields hasDeadSpaceField state={state} isPresetFixed={hasLogs && !isPlaceholder} />
+      <CompoundFields state={state} isPresetFixed={hasLogs && !isPlaceholder} />
       <SitesField state={state} />
       <ColorField state={state} />
       {hasLogs && draft.kind === 'oil' && <Note text={t('routines.compound.forwardOnly')} />}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { TextField } from '../../../components/fields/TextField';
 import { Row } from '../../../components/rows/Row';
 import { HORMONE_UNIT } from '../../../constants/presets';
-import { useFormatter } from '../../../hooks/useFormatter';
+import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import { SPACING } from '../../../theme/metrics';
 import type { Vial } from '../../../types/vial';
 import type { UpdateLogDraft } from '../useLogDraft';
@@ -22,7 +22,7 @@ type ConcentrationRowProps = {
 /** The log's concentration. A tap turns it into a field that changes it for this log only. */
 export const ConcentrationRow = memo(function ConcentrationRow(props: ConcentrationRowProps) {
   const { concentrationMgPerMl, typedText, vial, error, onChange } = props;
-  const { t, formatConcentration, formatNumber } = useFormatter();
+  const { t, formatConcentration, formatNumber } = useVialFormatter(vial?.compoundId);
   const vialValue = vial?.concentrationMgPerMl;
   const mismatchText =
     vialValue && vialValue !== concentrationMgPerMl

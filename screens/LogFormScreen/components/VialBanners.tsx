@@ -1,6 +1,6 @@
 import { Banner } from '../../../components/feedback/Banner';
 import { hasEnoughLeft } from '../../../domain/logs/logVial';
-import { useFormatter } from '../../../hooks/useFormatter';
+import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import type { LocalDate } from '../../../types/fields';
 import { joinDetails } from '../../../utils/format/joinDetails';
 import {
@@ -26,7 +26,7 @@ export function VialBanners(props: VialBannersProps) {
   const { compoundId, selection, logDate, drawnMl, onChange } = props;
   const { statusWithoutLog: status, spareVial, sealedVials, vialToReplace } = selection;
   const { today } = selection.context;
-  const formatter = useFormatter();
+  const formatter = useVialFormatter(compoundId);
   const { t, formatNumber, formatNearbyDate, formatVialRemainder } = formatter;
   const { chooseVial, openSealedVial, addVial } = useVialChoice(compoundId, onChange);
 

@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 
 import { Banner } from '../../../components/feedback/Banner';
 import { findVialChange } from '../../../domain/supplies/vialChange';
-import { useFormatter } from '../../../hooks/useFormatter';
+import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import { formatVialChange } from '../../../utils/format/vialText';
 import type { VialSelection } from '../useVialSelection';
 
@@ -16,7 +16,7 @@ type VialChangeBannerProps = {
 export function VialChangeBanner(props: VialChangeBannerProps) {
   const { compoundId, selection, concentrationMgPerMl } = props;
   const { vialId, statuses, context, isPreselected, isEarlierVial } = selection;
-  const formatter = useFormatter();
+  const formatter = useVialFormatter(compoundId);
   const change = findVialChange({ compoundId, vialId, concentrationMgPerMl }, statuses, context);
   if (!change) return null;
   // Without a vial, the banner about an empty or expired one says it already.

@@ -1,16 +1,18 @@
 import PackageOpen from 'lucide-react-native/icons/package-open';
-import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/controls/Button';
+import { getVialIcon } from '../../../components/routine/routineIcons';
 import { RadioRow } from '../../../components/rows/RadioRow';
 import { Row } from '../../../components/rows/Row';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { Sheet, SHEET_ROWS_STYLE } from '../../../components/overlays/Sheet';
-import { useFormatter } from '../../../hooks/useFormatter';
+import { useAppState } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
+import { useVialFormatter } from '../../../hooks/useVialFormatter';
+import { findById } from '../../../store/recordLists';
 import { joinDetails } from '../../../utils/format/joinDetails';
 import { formatVialConcentration, formatVialDates } from '../../../utils/format/vialText';
 import type { UpdateLogDraft } from '../useLogDraft';
@@ -25,8 +27,9 @@ export const VialRow = memo(function VialRow({ compoundId, selection, onChange }
     linkableVials,
     sealedVials: [sealedVial],
   } = selection;
-  const formatter = useFormatter();
+  const formatter = useVialFormatter(compoundId);
   const { t, formatVialRemainder } = formatter;
+  const compound = useAppState((state) => findById(state.compounds, compoundId));
   const today = useToday();
   const choice = useVialChoice(compoundId, onChange);
   const [isPicking, setIsPicking] = useState(false);
@@ -45,7 +48,7 @@ export const VialRow = memo(function VialRow({ compoundId, selection, onChange }
   return (
     <>
       <Row
-        icon={PillBottle}
+        icon={getVialIcon(compound)}
         label={t('logForm.vial.label')}
         value={formatValue()}
         onPress={() => setIsPicking(true)}

@@ -31,7 +31,8 @@ function formatDetails(
   { t, formatConcentration, formatNumber }: Formatter,
 ): string {
   if (isPlaceholderCompound(compound)) return t('routines.card.incomplete');
-  if (compound.kind === 'peptide') return t('format.kind.peptide');
+  const pen = compound.isPen && t('routines.card.pen');
+  if (compound.kind === 'peptide') return joinDetails([t('format.kind.peptide'), pen]);
   const { concentrationMgPerMl, defaultRoute, defaultSyringeMl } = compound;
   const syringeKey = compound.defaultSyringeScale === 'u100' ? 'insulinSyringe' : 'syringe';
   return joinDetails([
@@ -39,6 +40,7 @@ function formatDetails(
     defaultRoute && t(`format.routeShort.${defaultRoute}`),
     defaultSyringeMl &&
       t(`routines.card.${syringeKey}`, { volume: formatNumber(defaultSyringeMl) }),
+    pen,
   ]);
 }
 

@@ -1,6 +1,5 @@
-import Syringe from 'lucide-react-native/icons/syringe';
-
 import { ActionSheet } from '../../../components/overlays/ActionSheet';
+import { getRoutineIcon } from '../../../components/routine/routineIcons';
 import { listPendingSlots } from '../../../domain/schedules/slotStatus';
 import { getScheduleState } from '../../../domain/schedules/timing';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -35,7 +34,7 @@ export function RoutineSheet({ compound, schedule, onClose }: RoutineSheetProps)
     <ActionSheet
       isOpen
       onClose={onClose}
-      icon={Syringe}
+      icon={getRoutineIcon(compound)}
       iconTone={compound.color}
       title={formatCompoundName(compound)}
       subtitle={formatSubtitle()}

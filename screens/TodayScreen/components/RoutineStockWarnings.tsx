@@ -6,10 +6,10 @@ import { findCurrentSchedule, getScheduleState } from '../../../domain/schedules
 import { hasFutureOpening, type RoutineStock } from '../../../domain/supplies/routineStock';
 import { isExpiringSoon, type VialStatus } from '../../../domain/supplies/vials';
 import { useAppState } from '../../../hooks/useAppStore';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
 import { useToday } from '../../../hooks/useToday';
 import { useVialCommands } from '../../../hooks/useVialCommands';
+import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import { selectVialForecasts } from '../../../store/stockSelectors';
 import { joinDetails } from '../../../utils/format/joinDetails';
 import {
@@ -21,12 +21,12 @@ import {
 export function RoutineStockWarnings({ stock }: { stock: RoutineStock }) {
   const { compound, usableVials, sealedVials, vialToOpen, vialToReplace, change } = stock;
   const { id: compoundId } = compound;
-  const formatter = useFormatter();
+  const formatter = useVialFormatter(compoundId);
   const { t, formatCompoundName, formatRelativeDate, formatVialRemainder } = formatter;
   const navigation = useNavigation();
   const navigateWithinLimit = useLimitedNavigation();
   const today = useToday();
-  const { openVial } = useVialCommands();
+  const { openVial } = useVialCommands(compoundId);
   const forecast = useAppState((state) => selectVialForecasts(state)[compoundId]);
   const isScheduled = useAppState(({ schedules }) => {
     const schedule = findCurrentSchedule(schedules, compoundId);

@@ -1,23 +1,23 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Syringe from 'lucide-react-native/icons/syringe';
 
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { SectionLabel } from '../../../components/layout/SectionLabel';
+import { getRoutineIcon } from '../../../components/routine/routineIcons';
 import { DateRow } from '../../../components/rows/DateRow';
 import { Row } from '../../../components/rows/Row';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { LabelFields } from '../../../components/vial/LabelFields';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
+import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import { useVialForm, type VialFormOptions } from '../useVialForm';
 
 export function VialForm(options: VialFormOptions) {
-  const { t, formatCompoundName } = useFormatter();
   const today = useToday();
   const form = useVialForm(options);
   const { draft, compound, compoundOptions, hasLogs, updateDraft, getFieldProps } = form;
+  const { t, formatCompoundName } = useVialFormatter(compound.id);
   const isCompoundFixed = hasLogs || options.returnsToLogForm || compoundOptions.length === 1;
 
   return (
@@ -29,7 +29,7 @@ export function VialForm(options: VialFormOptions) {
       {isCompoundFixed ? (
         <RowGroup>
           <Row
-            icon={Syringe}
+            icon={getRoutineIcon(compound)}
             label={formatCompoundName(compound)}
             caption={hasLogs ? t('vials.form.fixedFields') : undefined}
           />

@@ -7,14 +7,15 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/content/Icon';
 import { Button } from '../../../components/controls/Button';
 import { RowGroup } from '../../../components/rows/RowGroup';
+import { PenDrawing } from '../../../components/vial/PenDrawing';
 import { StockRow } from '../../../components/vial/StockRow';
 import { VialCard } from '../../../components/vial/VialCard';
 import { VialDrawing } from '../../../components/vial/VialDrawing';
 import type { RoutineStock } from '../../../domain/supplies/routineStock';
 import { useAppState } from '../../../hooks/useAppStore';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { useVialCommands } from '../../../hooks/useVialCommands';
+import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import { selectVialForecasts } from '../../../store/stockSelectors';
 import { SPACING } from '../../../theme/metrics';
 import { formatMissingVial, formatRoutineRunOut } from '../../../utils/format/vialText';
@@ -25,14 +26,15 @@ type RoutineStockCardProps = { stock: RoutineStock; onPressVial(vialId: string):
 /** A routine's open vials, above one row for its sealed ones and its run-out date. */
 export function RoutineStockCard({ stock, onPressVial }: RoutineStockCardProps) {
   const { compound, usableVials, sealedVials, refills, vialToOpen, vialToReplace } = stock;
-  const formatter = useFormatter();
+  const formatter = useVialFormatter(compound.id);
   const { t, formatCompoundName } = formatter;
   const navigation = useNavigation();
   const today = useToday();
-  const { openVial } = useVialCommands();
+  const { openVial } = useVialCommands(compound.id);
   const forecast = useAppState((state) => selectVialForecasts(state)[compound.id]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const name = formatCompoundName(compound);
+  const Drawing = compound.isPen ? PenDrawing : VialDrawing;
   const runOutText =
     forecast?.runOut && formatRoutineRunOut(stock, forecast.runOut, today, formatter);
   const runOutProps = { caption: runOutText, isCaptionWarning: forecast?.isReorderDue };
@@ -71,7 +73,7 @@ export function RoutineStockCard({ stock, onPressVial }: RoutineStockCardProps) 
       ) : (
         <View>
           <StockRow
-            leading={<VialDrawing fillRatio={1} liquidColor={compound.color} isSmall />}
+            leading={<Drawing fillRatio={1} liquidColor={compound.color} isSmall />}
             title={
               sealedVials.length > 0
                 ? t('supplies.sealedCount', { count: sealedVials.length })

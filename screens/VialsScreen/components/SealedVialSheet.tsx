@@ -8,8 +8,8 @@ import { Sheet, SHEET_ROWS_STYLE } from '../../../components/overlays/Sheet';
 import { Row } from '../../../components/rows/Row';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import type { RoutineStock } from '../../../domain/supplies/routineStock';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
+import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import type { Vial } from '../../../types/vial';
 import { formatVialLabel } from '../../../utils/format/vialText';
 
@@ -24,7 +24,7 @@ type SealedVialSheetProps = {
 export function SealedVialSheet(props: SealedVialSheetProps) {
   const { stock, isOpen, onClose, onOpenVial, onAddRefill } = props;
   const { compound, refills, sealedVials } = stock;
-  const formatter = useFormatter();
+  const formatter = useVialFormatter(compound.id);
   const { t, formatCompoundName } = formatter;
   const navigation = useNavigation();
   const today = useToday();
