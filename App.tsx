@@ -13,12 +13,12 @@ import { StartupGate } from './components/app/StartupGate';
 import { ThemeProvider } from './components/app/ThemeProvider';
 import { AppStoreContext } from './hooks/useAppStore';
 import { RootNavigator } from './navigation/RootNavigator';
-import type { AppServices } from './services/appServices';
-import { createAppStore } from './store/createAppStore';
+import type { StoreHost } from './store/createStoreHost';
 
-export function App({ services }: { services: AppServices }) {
-  const [appStore] = useState(() => createAppStore(services));
-  useEffect(() => appStore.start(), [appStore]);
+export function App({ storeHost }: { storeHost: StoreHost }) {
+  const [appStore] = useState(storeHost.createStore);
+  useEffect(() => storeHost.startStore(appStore), [storeHost, appStore]);
+  const { telemetry } = appStore.services;
 
   return (
     <GestureHandlerRootView>
@@ -31,7 +31,7 @@ export function App({ services }: { services: AppServices }) {
                   <AppLock>
                     <SnackbarProvider>
                       <DialogProvider>
-                        <ErrorBoundary onError={(error) => services.telemetry.captureError(error)}>
+                        <ErrorBoundary onError={(error) => telemetry.captureError(error)}>
                           <SnapshotGate>
                             <RootNavigator />
                           </SnapshotGate>

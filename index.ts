@@ -4,9 +4,10 @@ import { createElement } from 'react';
 
 import { App } from './App';
 import { createDeviceServices } from './services/deviceServices';
+import { createStoreHost } from './store/createStoreHost';
 
 void preventAutoHideAsync();
 
-const services = createDeviceServices();
+const storeHost = createStoreHost(createDeviceServices());
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(App, { storeHost }));

@@ -2,7 +2,7 @@ import type { Settings } from '../types/settings';
 
 export const DEFAULT_SETTINGS: Settings = {
   showNamesInNotifications: false,
-  followUpMinutes: null,
+  followUpMinutes: 120,
   reorderLeadDayCount: 14,
   colorScheme: 'system',
   timeFormat: 'system',

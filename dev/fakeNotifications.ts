@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import type { Clock } from '../services/clock';
+import type { BackgroundResponseHandler } from '../services/notificationResponses';
 import type { NotificationLabels, NotificationService } from '../services/notifications';
 import type {
   NotificationPermission,
@@ -17,8 +18,14 @@ const PLATFORM_LIMITS = {
 
 type NotificationMethod = Exclude<
   keyof NotificationService,
-  'maxPendingCount' | 'hasDeliveryRestrictions' | 'canScheduleExactAlarms' | 'subscribeToResponses'
+  | 'maxPendingCount'
+  | 'hasDeliveryRestrictions'
+  | 'canScheduleExactAlarms'
+  | 'setBackgroundResponseHandler'
+  | 'subscribeToResponses'
 >;
+
+type ResponseListener = (response: NotificationResponse) => void;
 
 /** What the operating system keeps while the app is closed. */
 export type NotificationSystemState = {
@@ -50,7 +57,10 @@ export interface FakeNotifications extends NotificationService {
   /** Rejects every call of `method` until `clearFailures`. */
   failCalls(method: NotificationMethod): void;
   clearFailures(): void;
-  /** Without a subscriber, `response` becomes the one that launches the app. */
+  /**
+   * Without a subscriber, `response` becomes the one that launches the app. Android's Snooze goes
+   * to the background handler instead: from the task, and again from the subscription.
+   */
   emitResponse(response: NotificationResponse): void;
 }
 
@@ -64,12 +74,13 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
   const fired: NotificationRequest[] = [];
   const callCounts = new Map<NotificationMethod, number>();
   const failingMethods = new Set<NotificationMethod>();
-  const listeners = new Set<(response: NotificationResponse) => void>();
+  const listeners = new Set<ResponseListener>();
   let permission = options.permission ?? 'undetermined';
   let promptResult: NotificationPermission = 'granted';
   let areExactAlarmsAllowed = true;
   let labels: NotificationLabels | null = null;
   let launchResponse: NotificationResponse | null = null;
+  let backgroundHandler: BackgroundResponseHandler | null = null;
 
   const sortPending = () => sortBy([...pending.values()], 'fireAtMs');
 
@@ -110,6 +121,14 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
     return permission;
   }
 
+  const isBackgroundResponse = ({ action }: NotificationResponse) =>
+    platform === 'android' && action === 'snooze';
+
+  function deliverResponse(response: NotificationResponse, listener: ResponseListener): void {
+    if (isBackgroundResponse(response)) void backgroundHandler?.(response);
+    else listener(response);
+  }
+
   return {
     maxPendingCount: appBudget,
     hasDeliveryRestrictions: platform === 'android',
@@ -131,9 +150,12 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
     listDeliveredIds: () => handleCall('listDeliveredIds', () => [...delivered.keys()]),
     dismiss: (id) => handleCall('dismiss', () => void delivered.delete(id)),
     dismissAll: () => handleCall('dismissAll', () => delivered.clear()),
+    setBackgroundResponseHandler(handler) {
+      backgroundHandler = handler;
+    },
     subscribeToResponses(listener) {
       listeners.add(listener);
-      if (launchResponse) listener(launchResponse);
+      if (launchResponse) deliverResponse(launchResponse, listener);
       launchResponse = null;
       return () => listeners.delete(listener);
     },
@@ -166,8 +188,9 @@ export function createFakeNotifications(options: FakeNotificationOptions): FakeN
     },
     clearFailures: () => failingMethods.clear(),
     emitResponse(response) {
+      if (isBackgroundResponse(response)) void backgroundHandler?.(response);
       if (listeners.size === 0) launchResponse = response;
-      listeners.forEach((listener) => listener(response));
+      listeners.forEach((listener) => deliverResponse(response, listener));
     },
   };
 }

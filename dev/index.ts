@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { App } from '../App';
 import type { AppServices } from '../services/appServices';
 import { createDeviceServices } from '../services/deviceServices';
+import { createStoreHost } from '../store/createStoreHost';
 import { createBrowserServices } from './browser/browserServices';
 import { installPhoneBehavior } from './browser/phoneBehavior';
 import { showStartupError } from './browser/startupError';
@@ -22,7 +23,8 @@ function createPhoneServices(): AppServices {
 }
 
 function registerApp(services: AppServices): void {
-  registerRootComponent(() => createElement(App, { services }));
+  const storeHost = createStoreHost(services);
+  registerRootComponent(() => createElement(App, { storeHost }));
 }
 
 if (Platform.OS === 'web') {

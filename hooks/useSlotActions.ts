@@ -9,7 +9,7 @@ import { useFormatter } from './useFormatter';
 import { useSnackbar } from './useSnackbar';
 import { useSubmitWithSnackbar } from './useSubmit';
 
-/** Skips or snoozes a slot, and shows the result or the failure in the snackbar. */
+/** Skips or snoozes, and shows the result or the failure in the snackbar. */
 export function useSlotActions() {
   const { state: store, actions } = useAppStore();
   const formatter = useFormatter();
@@ -31,14 +31,16 @@ export function useSlotActions() {
       });
     });
 
-  const snoozeSlot = (slot: TrackedSlot, minutes: number) =>
+  const snoozeSlots = (slots: TrackedSlot[], minutes: number) =>
     submit(async () => {
-      await actions.snoozeSlot(toSlotReference(slot), minutes);
+      await actions.snoozeSlots(slots.map(toSlotReference), minutes);
       const state = store.getState();
-      const reminderTimeMs = getReminderTimeMs(slot, state.snoozedSlots);
+      const reminderTimeMs = Math.min(
+        ...slots.map((slot) => getReminderTimeMs(slot, state.snoozedSlots)),
+      );
       const when = formatNearbyTime(reminderTimeMs, selectToday(state), formatter);
       showSnackbar({ message: t('today.snoozed', { when }) });
     });
 
-  return { skipSlot, snoozeSlot };
+  return { skipSlot, snoozeSlots };
 }

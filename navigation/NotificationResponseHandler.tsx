@@ -27,12 +27,13 @@ export function NotificationResponseHandler({ navigation }: NotificationResponse
   const { state: store, actions } = useAppStore();
   const { t, formatRelativeDate, formatTimeOf, timeZone } = useFormatter();
   const showSnackbar = useSnackbar();
-  const { skipSlot, snoozeSlot } = useSlotActions();
+  const { skipSlot, snoozeSlots } = useSlotActions();
   const { dismissAll: dismissSheets } = useBottomSheetModal();
   const pendingResponse = useAppState(selectActionableResponse);
 
   /** `navigate` would replace the parameters of a log form that is already open. */
-  function openLogForm(slot: TrackedSlot) {
+  function openLogForm([slot]: TrackedSlot[]) {
+    if (!slot) return;
     const params = { compoundId: slot.compoundId, slot: toSlotReference(slot) };
     const route = navigation.getCurrentRoute();
     if (route?.name === 'LogForm' && isEqual(route.params, params)) return;
@@ -67,9 +68,9 @@ export function NotificationResponseHandler({ navigation }: NotificationResponse
     if (!outcome) return;
     switch (outcome.type) {
       case 'openLogForm':
-        return openLogForm(outcome.slot);
+        return openLogForm(outcome.slots);
       case 'snooze':
-        return void snoozeSlot(outcome.slot, NOTIFICATION_SNOOZE_MINUTES);
+        return void snoozeSlots(outcome.slots, NOTIFICATION_SNOOZE_MINUTES);
       case 'skip':
         return void skipSlot(outcome.slot);
       case 'openVial':

@@ -72,3 +72,12 @@ test.each([
     target: APP_TARGET,
   });
 });
+
+test('a group is time-sensitive and has the category without Skip', () => {
+  const target = { type: 'slotGroup', slots: [] };
+
+  expect(createNativeRequest({ id: 'group', fireAtMs: 1, target }).content).toMatchObject({
+    interruptionLevel: 'timeSensitive',
+    categoryIdentifier: 'slotGroup',
+  });
+});

@@ -4,7 +4,11 @@ import * as v from 'valibot';
 import { NotificationTargetSchema, type NotificationRequest } from '../types/notification';
 import { CHANNELS } from './notificationChannels';
 
-export const SLOT_CATEGORY_ID = 'slot';
+/** The buttons of each category, in display order. A category's id is the type of its target. */
+export const CATEGORY_ACTIONS = {
+  slot: ['log', 'snooze', 'skip'],
+  slotGroup: ['log', 'snooze'],
+} as const;
 
 /**
  * The fire time travels in the data because iOS cannot read a date trigger back. Unrecognised data
@@ -29,7 +33,7 @@ export function createNativeRequest(
       // Only a time-sensitive notification passes iOS's Focus.
       interruptionLevel: isWarning ? 'active' : 'timeSensitive',
       data: { fireAtMs, target },
-      ...(target.type === 'slot' && { categoryIdentifier: SLOT_CATEGORY_ID }),
+      ...(target.type in CATEGORY_ACTIONS && { categoryIdentifier: target.type }),
     },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,

@@ -6,6 +6,7 @@ import * as exactAlarm from '../modules/exact-alarm/exactAlarmModule';
 import { createDeviceNotifications } from './notifications';
 
 jest.mock('expo-constants', () => ({ expoConfig: require('../app.json').expo }));
+jest.mock('expo-task-manager', () => ({}));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(), sendIntent: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { NONE: 2, DEFAULT: 5, HIGH: 6 },
@@ -20,6 +21,7 @@ jest.mock('expo-notifications', () => ({
   getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
+  registerTaskAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationCategoryAsync: jest.fn(),
@@ -66,13 +68,32 @@ test('shows notifications with sound while the app is open', async () => {
 });
 
 describe('configure', () => {
-  test('registers three buttons that each open the app', async () => {
+  test('registers three buttons, of which only Android’s Snooze does not open the app', async () => {
     await notifications.configure(LABELS);
     expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith('slot', [
       { identifier: 'log', buttonTitle: 'Log', options: { opensAppToForeground: true } },
-      { identifier: 'snooze', buttonTitle: 'Snooze', options: { opensAppToForeground: true } },
+      {
+        identifier: 'snooze',
+        buttonTitle: 'Snooze',
+        options: { opensAppToForeground: Platform.OS === 'ios' },
+      },
       { identifier: 'skip', buttonTitle: 'Skip', options: { opensAppToForeground: true } },
     ]);
+  });
+
+  test('gives a group no Skip', async () => {
+    await notifications.configure(LABELS);
+    expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith('slotGroup', [
+      expect.objectContaining({ identifier: 'log' }),
+      expect.objectContaining({ identifier: 'snooze' }),
+    ]);
+  });
+
+  test('registers the response task, on Android only', async () => {
+    await notifications.configure(LABELS);
+    expect(Notifications.registerTaskAsync.mock.calls).toEqual(
+      Platform.select({ ios: [], android: [['notificationResponse']] }),
+    );
   });
 
   test('creates both channels with vibration, on Android only', async () => {

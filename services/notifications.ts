@@ -14,8 +14,13 @@ import {
   isReminderChannelDisabled,
   openReminderChannelSettings,
 } from './notificationChannels';
-import { createNativeRequest, parseNativeRequest, SLOT_CATEGORY_ID } from './notificationRequests';
-import { BUTTON_ACTIONS, subscribeToResponses } from './notificationResponses';
+import { CATEGORY_ACTIONS, createNativeRequest, parseNativeRequest } from './notificationRequests';
+import {
+  type BackgroundResponseHandler,
+  createResponseSource,
+  isBackgroundAction,
+  registerResponseTask,
+} from './notificationResponses';
 
 /** Translated names of the Android channels and of the action buttons. */
 export type NotificationLabels = {
@@ -52,7 +57,12 @@ export interface NotificationService {
   listDeliveredIds(): Promise<string[]>;
   dismiss(id: string): Promise<void>;
   dismissAll(): Promise<void>;
-  /** Delivers each response once, including the one that launched the app. */
+  /**
+   * Receives Android's Snooze, which does not open the app, possibly twice for one tap. Call it
+   * while the entry point runs: a killed app is started without a component.
+   */
+  setBackgroundResponseHandler(handler: BackgroundResponseHandler): void;
+  /** Delivers every other response once, including the one that launched the app. */
   subscribeToResponses(listener: (response: NotificationResponse) => void): () => void;
 }
 
@@ -69,15 +79,16 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldSetBadge: false,
 };
 
-const createSlotCategory = (labels: NotificationLabels) =>
-  Notifications.setNotificationCategoryAsync(
-    SLOT_CATEGORY_ID,
-    BUTTON_ACTIONS.map((action) => ({
-      identifier: action,
-      buttonTitle: labels[`${action}Action`],
-      // A killed app receives no event for an action that does not open it.
-      options: { opensAppToForeground: true },
-    })),
+const createCategories = (labels: NotificationLabels) =>
+  Object.entries(CATEGORY_ACTIONS).map(([categoryId, actions]) =>
+    Notifications.setNotificationCategoryAsync(
+      categoryId,
+      actions.map((action) => ({
+        identifier: action,
+        buttonTitle: labels[`${action}Action`],
+        options: { opensAppToForeground: !isBackgroundAction(action) },
+      })),
+    ),
   );
 
 async function configure(labels: NotificationLabels): Promise<void> {
@@ -85,7 +96,8 @@ async function configure(labels: NotificationLabels): Promise<void> {
   const results = await Promise.allSettled([
     createChannel(CHANNELS.reminder, labels.reminderChannel, HIGH),
     createChannel(CHANNELS.warning, labels.warningChannel, DEFAULT),
-    createSlotCategory(labels),
+    ...createCategories(labels),
+    registerResponseTask(),
   ]);
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) throw failure.reason;
@@ -105,7 +117,6 @@ async function resolvePermission(
 
 export function createDeviceNotifications(): NotificationService {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
-  const deliveredResponseKeys = new Set<string>();
 
   return {
     maxPendingCount: Platform.OS === 'ios' ? IOS_MAX_PENDING_COUNT : ANDROID_MAX_PENDING_COUNT,
@@ -132,6 +143,6 @@ export function createDeviceNotifications(): NotificationService {
     },
     dismiss: (id) => Notifications.dismissNotificationAsync(id),
     dismissAll: () => Notifications.dismissAllNotificationsAsync(),
-    subscribeToResponses: (listener) => subscribeToResponses(listener, deliveredResponseKeys),
+    ...createResponseSource(),
   };
 }

@@ -1,10 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { AppServices } from '../services/appServices';
+import type { NotificationResponse } from '../types/notification';
 import { createI18n } from '../utils/i18n/i18n';
 import type { AppState } from './appState';
 import { createAppActions } from './createAppActions';
 import { createInitialState } from './initialState';
+import { snoozeInBackground } from './reminders/snoozeInBackground';
 import { createFormatterSelector } from './selectors';
 import { subscribeToSnapshotChanges } from './snapshots/subscribeToSnapshotChanges';
 import { createStoreContext } from './storeContext';
@@ -26,8 +28,11 @@ export function createAppStore(services: AppServices) {
     await actions.refreshBillingStatus();
   }
 
-  /** Loads the records and follows the device. Returns the function that stops following it. */
-  function start(): () => void {
+  /**
+   * Follows the device, and loads the records once `storageRelease` resolves. Returns the function
+   * that stops following it.
+   */
+  function start(storageRelease: Promise<void>): () => void {
     const subscriptions = [
       subscribeToState(context, actions, i18n),
       subscribeToDevice(context, actions),
@@ -39,11 +44,20 @@ export function createAppStore(services: AppServices) {
         services.telemetry.captureError(error),
       ),
     ];
-    void launchApp();
+    void storageRelease.then(launchApp);
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { state, actions, services, i18n, selectFormatter, start };
+  return {
+    state,
+    actions,
+    services,
+    i18n,
+    selectFormatter,
+    start,
+    snoozeInBackground: (response: NotificationResponse) =>
+      snoozeInBackground(context, actions, response),
+  };
 }
 
 export type AppStore = ReturnType<typeof createAppStore>;

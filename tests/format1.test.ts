@@ -93,7 +93,7 @@ describe.each([
 
     const fireTimes = services.notifications
       .getPendingRequests()
-      .filter(({ id }) => id.startsWith('reminder/'))
+      .filter(({ body }) => body.includes('Planned for') && !body.startsWith('Not logged yet'))
       .map(({ fireAtMs }) => toMinute(fireAtMs));
 
     expect([...new Set(fireTimes)].slice(0, 8)).toEqual([

@@ -131,6 +131,10 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
+  test('declares no background mode', () => {
+    expect(ios.infoPlist).not.toHaveProperty('UIBackgroundModes');
+  });
+
   test('has the entitlement for time-sensitive notifications, and none for push', () => {
     expect(ios.entitlements).toEqual({
       'com.apple.developer.usernotifications.time-sensitive': true,

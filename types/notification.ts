@@ -1,8 +1,11 @@
 import * as v from 'valibot';
 
+const SlotReferenceSchema = v.object({ scheduleId: v.string(), slotKey: v.string() });
+
 /** What a notification is about. It travels in the notification's data. */
 export const NotificationTargetSchema = v.variant('type', [
-  v.object({ type: v.literal('slot'), scheduleId: v.string(), slotKey: v.string() }),
+  v.object({ type: v.literal('slot'), ...SlotReferenceSchema.entries }),
+  v.object({ type: v.literal('slotGroup'), slots: v.array(SlotReferenceSchema) }),
   v.object({ type: v.literal('vial'), vialId: v.string() }),
   v.object({ type: v.literal('supplies') }),
   v.object({ type: v.literal('app') }),
@@ -21,6 +24,8 @@ export type NotificationRequest = {
 export type NotificationResponse = {
   /** `open` is a tap on the notification itself. */
   action: 'open' | 'log' | 'snooze' | 'skip';
+  /** The planned time of the tapped notification. */
+  fireAtMs: number;
   target: NotificationTarget;
 };
 

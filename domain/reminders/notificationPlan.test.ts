@@ -25,10 +25,18 @@ const formatFireTime = ({ fireAtMs }) =>
   `${getLocalDate(fireAtMs, BERLIN).slice(5)} ${getLocalTime(fireAtMs, BERLIN)}`;
 
 const listFireTimes = (items, kind) =>
-  items.filter((item) => item.kind === kind).map(formatFireTime);
+  items
+    .filter((item) => (item.prompts ?? [item]).some((part) => part.kind === kind))
+    .map(formatFireTime);
 
+/** They are due a minute apart from 08:00, so that no two share a notification. */
 const buildDailySchedules = (count) =>
-  Array.from({ length: count }, (_, index) => buildSchedule(DAILY, { id: `daily-${index}` }));
+  Array.from({ length: count }, (_, index) =>
+    buildSchedule(
+      { ...DAILY, reminderTime: `08:${String(index).padStart(2, '0')}` },
+      { id: `daily-${index}` },
+    ),
+  );
 
 const buildSnooze = (until) => ({
   scheduleId: 'schedule-1',
@@ -100,6 +108,73 @@ describe('follow-ups', () => {
       '01-04 10:30',
     );
   });
+
+  const listFollowUps = (timing, options) => {
+    const schedules = [buildSchedule(timing)];
+    const plan = createPlan('01-04 07:00', { schedules, followUpMinutes: 120, ...options });
+    return listFireTimes(plan.upcoming, 'followUp');
+  };
+
+  test.each([
+    [60, ['01-04 10:00', '01-06 22:00']],
+    [72, ['01-04 10:00', '01-05 08:00', '01-07 10:00', '01-08 08:00']],
+  ])('at an interval of %i hours fire at %j', (intervalHours, expected) => {
+    expect(listFollowUps({ frequency: 'custom', intervalHours })).toEqual(expected);
+  });
+
+  test('come the next day where a clock change shortens a gap of three days', () => {
+    const timing = { frequency: 'custom', intervalHours: 72, firstDate: '2027-03-26' };
+
+    expect(listFollowUps(timing)).toContain('03-27 08:00');
+  });
+
+  test('of the next day count from the end of a snooze', () => {
+    const snoozedSlots = [buildSnooze('01-04 10:00')];
+
+    expect(listFollowUps({}, { snoozedSlots }).slice(0, 2)).toEqual(['01-04 12:00', '01-05 10:00']);
+  });
+
+  test('never reach the next slot', () => {
+    const snoozedSlots = [buildSnooze('01-10 08:00')];
+
+    expect(listFollowUps({}, { snoozedSlots }).slice(0, 2)).toEqual(['01-10 10:00', '01-11 10:00']);
+  });
+
+  test('of the next day are off with the others', () => {
+    expect(listFollowUps({}, { followUpMinutes: null })).toEqual([]);
+  });
+});
+
+describe('slots with the same fire time', () => {
+  const schedules = [buildSchedule(DAILY), buildSchedule(DAILY, { id: 'schedule-2' })];
+  const describePrompts = ({ prompts }) =>
+    prompts.map(({ kind, slot }) => `${kind} ${slot.scheduleId}`);
+
+  test('share one notification', () => {
+    const { upcoming } = createPlan('01-04 07:00', { schedules });
+
+    expect(listFireTimes(upcoming, 'reminder')).toHaveLength(30);
+    expect(describePrompts(upcoming[0])).toEqual(['reminder schedule-1', 'reminder schedule-2']);
+  });
+
+  test('share it where one is a follow-up', () => {
+    const later = buildSchedule({ ...DAILY, reminderTime: '10:00' }, { id: 'schedule-2' });
+    const options = { schedules: [schedules[0], later], followUpMinutes: 120 };
+
+    expect(describePrompts(createPlan('01-04 09:00', options).upcoming[0])).toEqual([
+      'followUp schedule-1',
+      'reminder schedule-2',
+    ]);
+  });
+
+  test('leave a reminder of its own once the other is logged', () => {
+    const { upcoming } = createPlan('01-04 07:59', {
+      schedules,
+      logs: [buildSlotLog('2027-01-04#0')],
+    });
+
+    expect(upcoming[0].id).toBe('reminder/schedule-2/2027-01-04#0');
+  });
 });
 
 describe('the cap', () => {
@@ -133,16 +208,19 @@ describe('the cap', () => {
   test('ends the covered period at the first reminder that it leaves out', () => {
     const plan = createPlan('01-04 07:00', { schedules: buildDailySchedules(5) });
 
-    expect(plan.coveredUntilMs).toBe(toInstantMs('01-16 08:00'));
+    expect(plan.coveredUntilMs).toBe(toInstantMs('01-15 08:04'));
   });
 });
 
 describe('the renewal notice', () => {
-  test("fires once, when the first schedule's reminders run out", () => {
+  test("fires when the first schedule's reminders run out, and 1, 3 and 7 days later", () => {
     const schedules = [buildSchedule(), ...buildDailySchedules(1)];
 
     expect(listFireTimes(createPlan('01-04 07:00', { schedules }).upcoming, 'renewal')).toEqual([
       '02-03 08:00',
+      '02-04 08:00',
+      '02-06 08:00',
+      '02-10 08:00',
     ]);
   });
 

@@ -1,36 +1,28 @@
+import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 
-import { MINUTE_MS } from '../../constants/time';
-import type { InjectionLog } from '../../types/injectionLog';
+import { DAY_MS } from '../../constants/time';
 import type { Schedule } from '../../types/schedule';
-import type { Settings } from '../../types/settings';
-import type { TrackedSlot } from '../../types/slot';
-import type { SnoozedSlot } from '../../types/snoozedSlot';
-import { getReminderTimeMs } from './reminderTime';
-import { findRecentLog } from '../schedules/recentLog';
-import { getSlotId, toSlotReference } from '../schedules/slots';
-import { isUnconfirmed, iteratePendingSlots, type SlotContext } from '../schedules/slotStatus';
+import type { SlotContext } from '../schedules/slotStatus';
 import {
   planStockNotifications,
   type StockNotification,
   type StockRecords,
 } from '../supplies/stockNotifications';
+import { planSlotPrompts, type PromptRecords, type SlotPrompt } from './slotPrompts';
 
 export const TEST_NOTIFICATION_ID = 'test';
 
-const REMINDERS_PER_SCHEDULE = 30;
-const FOLLOW_UPS_PER_SCHEDULE = 2;
-const CATCH_UP_DELAY_MS = MINUTE_MS;
-/** Held back from the platform's cap: the renewal notice and the test reminder. */
-const RESERVED_REQUEST_COUNT = 2;
+/** The days after the end of the covered period on which the renewal notice fires. */
+const RENEWAL_DAY_OFFSETS = [0, 1, 3, 7];
+/** Held back from the platform's cap: the renewal notices and the test reminder. */
+const RESERVED_REQUEST_COUNT = RENEWAL_DAY_OFFSETS.length + 1;
 
 export type PlannedNotification = { id: string; fireAtMs: number } & (
-  | { kind: 'reminder'; slot: TrackedSlot; recentLog: InjectionLog | null }
-  | { kind: 'followUp'; slot: TrackedSlot }
-  | StockNotification
-  | { kind: 'renewal' }
+  { kind: 'slots'; prompts: SlotPrompt[] } | StockNotification | { kind: 'renewal' }
 );
 
 type NotificationPlan = {
@@ -42,55 +34,27 @@ type NotificationPlan = {
   coveredUntilMs: number | null;
 };
 
-type PlanRecords = StockRecords & {
-  schedules: Schedule[];
-  snoozedSlots: SnoozedSlot[];
-  settings: Pick<Settings, 'followUpMinutes' | 'lastTimeZoneChange'>;
-};
+type PlanRecords = StockRecords & PromptRecords & { schedules: Schedule[] };
 
-/** A reminder whose time a zone change passed over fires just after that change. */
-function getFireTimeMs(slot: TrackedSlot, { snoozedSlots, settings }: PlanRecords): number {
-  const reminderTimeMs = getReminderTimeMs(slot, snoozedSlots);
-  if (!settings.lastTimeZoneChange || reminderTimeMs !== slot.dueAtMs) return reminderTimeMs;
-
-  const { changedAt, offsetChangeMs } = settings.lastTimeZoneChange;
-  const changedAtMs = Date.parse(changedAt);
-  const isPassedOver = slot.dueAtMs <= changedAtMs && changedAtMs < slot.dueAtMs + offsetChangeMs;
-  const catchUpAtMs = changedAtMs + CATCH_UP_DELAY_MS;
-  return isPassedOver && catchUpAtMs < slot.closesAtMs ? catchUpAtMs : slot.dueAtMs;
+/**
+ * One notification for each fire time. A group's id changes with its size, so that a delivered one
+ * is dismissed as soon as it names a slot that is logged.
+ */
+function groupPrompts(allPrompts: SlotPrompt[]): PlannedNotification[] {
+  const promptsByTime = groupBy(allPrompts, 'fireAtMs');
+  return uniqBy(allPrompts, 'fireAtMs').map(({ id, fireAtMs }) => {
+    const prompts = promptsByTime[fireAtMs] ?? [];
+    const groupId = `group/${fireAtMs}/${prompts.length}`;
+    return { id: prompts.length === 1 ? id : groupId, fireAtMs, kind: 'slots', prompts };
+  });
 }
 
-function planSchedule(schedule: Schedule, records: PlanRecords, context: SlotContext) {
-  const { followUpMinutes } = records.settings;
-  const notifications: PlannedNotification[] = [];
-  let reminderCount = 0;
-  let followUpCount = 0;
-
-  for (const slot of iteratePendingSlots(schedule, context)) {
-    const slotId = getSlotId(toSlotReference(slot));
-    const fireAtMs = getFireTimeMs(slot, records);
-    if (reminderCount === REMINDERS_PER_SCHEDULE) return { notifications, omittedAtMs: fireAtMs };
-
-    const recentLog = findRecentLog(slot, context.logIndex, fireAtMs);
-    notifications.push({ id: `reminder/${slotId}`, fireAtMs, kind: 'reminder', slot, recentLog });
-    if (fireAtMs > context.nowMs) reminderCount++;
-
-    if (followUpMinutes === null || followUpCount === FOLLOW_UPS_PER_SCHEDULE) continue;
-    if (isUnconfirmed(slot, context)) continue;
-    const followUpAtMs = fireAtMs + followUpMinutes * MINUTE_MS;
-    if (followUpAtMs >= slot.closesAtMs || findRecentLog(slot, context.logIndex, followUpAtMs)) {
-      continue;
-    }
-    notifications.push({
-      id: `followUp/${slotId}`,
-      fireAtMs: followUpAtMs,
-      kind: 'followUp',
-      slot,
-    });
-    if (followUpAtMs > context.nowMs) followUpCount++;
-  }
-  return { notifications, omittedAtMs: Infinity };
-}
+const planRenewals = (coveredUntilMs: number): PlannedNotification[] =>
+  RENEWAL_DAY_OFFSETS.map((dayOffset) => ({
+    id: `renewal/${dayOffset}`,
+    fireAtMs: coveredUntilMs + dayOffset * DAY_MS,
+    kind: 'renewal',
+  }));
 
 /** Over the cap, each schedule keeps its next reminder and the soonest of the rest follow. */
 export function planNotifications(
@@ -98,27 +62,29 @@ export function planNotifications(
   context: SlotContext,
   maxPendingCount: number,
 ): NotificationPlan {
-  const isUpcoming = ({ fireAtMs }: PlannedNotification) => fireAtMs > context.nowMs;
+  const isUpcoming = ({ fireAtMs }: { fireAtMs: number }) => fireAtMs > context.nowMs;
   const schedulePlans = records.schedules.map((schedule) =>
-    planSchedule(schedule, records, context),
+    planSlotPrompts(schedule, records, context),
   );
   const [candidates, elapsed] = partition(
     [
-      ...schedulePlans.flatMap(({ notifications }) => notifications),
+      ...groupPrompts(schedulePlans.flatMap(({ prompts }) => prompts)),
       ...planStockNotifications(records, context),
     ],
     isUpcoming,
   );
 
   const nextReminders = new Set(
-    schedulePlans.map(({ notifications }) =>
+    schedulePlans.map(({ prompts }) =>
       minBy(
-        notifications.filter((item) => item.kind === 'reminder' && isUpcoming(item)),
+        prompts.filter((prompt) => prompt.kind === 'reminder' && isUpcoming(prompt)),
         'fireAtMs',
       ),
     ),
   );
-  const ranking = sortBy(candidates, (item) => !nextReminders.has(item), 'fireAtMs');
+  const hasNextReminder = (item: PlannedNotification) =>
+    item.kind === 'slots' && item.prompts.some((prompt) => nextReminders.has(prompt));
+  const ranking = sortBy(candidates, (item) => !hasNextReminder(item), 'fireAtMs');
   const capacity = maxPendingCount - RESERVED_REQUEST_COUNT;
   const upcoming = ranking.slice(0, capacity);
 
@@ -127,6 +93,6 @@ export function planNotifications(
     ...ranking.slice(capacity).map(({ fireAtMs }) => fireAtMs),
   );
   const coveredUntilMs = Number.isFinite(omittedAtMs) ? omittedAtMs : null;
-  if (coveredUntilMs) upcoming.push({ id: 'renewal', fireAtMs: coveredUntilMs, kind: 'renewal' });
+  if (coveredUntilMs) upcoming.push(...planRenewals(coveredUntilMs));
   return { upcoming: sortBy(upcoming, 'fireAtMs'), elapsed, coveredUntilMs };
 }

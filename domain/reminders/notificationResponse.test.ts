@@ -23,8 +23,8 @@ function getOutcomeType(
     context = buildContext('01-04 08:05'),
   }: Options = {},
 ) {
-  const records = { schedules: [schedule], vials: [] };
-  return resolveNotificationResponse({ action, target }, records, context)?.type;
+  const records = { schedules: [schedule], snoozedSlots: [], vials: [] };
+  return resolveNotificationResponse({ action, fireAtMs: 0, target }, records, context)?.type;
 }
 
 test.each([
@@ -83,4 +83,34 @@ test('a deleted vial is missing', () => {
 
 test('a notification about the app has no outcome', () => {
   expect(getOutcomeType('open', { target: { type: 'app' } })).toBeUndefined();
+});
+
+describe('a group', () => {
+  const schedules = [buildSchedule(), buildSchedule({}, { id: 'schedule-2' })];
+  const slots = schedules.map(({ id }) => ({ scheduleId: id, slotKey: SLOT_KEY }));
+  const resolveGroup = (action, contextOptions?) =>
+    resolveNotificationResponse(
+      { action, fireAtMs: 0, target: { type: 'slotGroup', slots } },
+      { schedules, snoozedSlots: [], vials: [] },
+      buildContext('01-04 08:05', contextOptions),
+    );
+
+  test.each([
+    ['open', 'openLogForm'],
+    ['snooze', 'snooze'],
+  ])('applies %s to each of its slots', (action, type) => {
+    expect(resolveGroup(action)).toMatchObject({
+      type,
+      slots: [{ scheduleId: 'schedule-1' }, { scheduleId: 'schedule-2' }],
+    });
+  });
+
+  test.each([
+    ['logged', { logs: [buildSlotLog(SLOT_KEY)] }],
+    ['skipped', { skippedKeys: [SLOT_KEY] }],
+  ])('opens the form without a %s slot', (_status, contextOptions) => {
+    expect(resolveGroup('log', contextOptions)).toMatchObject({
+      slots: [{ scheduleId: 'schedule-2' }],
+    });
+  });
 });

@@ -1,5 +1,5 @@
 import { buildHormone, buildSchedule } from '../../dev/sampleData/recordBuilders';
-import { listPendingIds, startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
+import { startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
 
 const grantPro = ({ billing }) => billing.grantSubscription('monthly');
 const getSettings = (store) => store.getState().settings;
@@ -100,9 +100,9 @@ test('after a lapse every schedule keeps reminding', async () => {
 
   await lapseSubscription(store);
 
-  expect(listPendingIds(store).slice(0, 2)).toEqual([
-    'reminder/a/2027-01-18#0',
-    'reminder/b/2027-01-18#0',
+  expect(store.services.notifications.getPendingRequests()[0].target.slots).toEqual([
+    { scheduleId: 'a', slotKey: '2027-01-18#0' },
+    { scheduleId: 'b', slotKey: '2027-01-18#0' },
   ]);
 });
 

@@ -146,7 +146,7 @@ describe('deletions', () => {
       await phone.actions.saveVial(buildVial({ totalMl: 10 }));
       if (hasLog) await phone.saveLog('2027-01-14');
       const backup = await phone.makeBackup();
-      const reminderIds = listPendingIds(phone);
+      const reminderIds = listPendingIds(phone).filter((id) => id.startsWith('reminder/'));
       await phone.actions.deleteCompound('compound-1');
       return { phone, backup, reminderIds };
     }
@@ -166,7 +166,7 @@ describe('deletions', () => {
         vials: [{ archivedAt: null }],
         tombstones: [],
       });
-      expect(listPendingIds(phone)).toEqual(reminderIds);
+      expect(listPendingIds(phone)).toEqual(expect.arrayContaining(reminderIds));
     });
   });
 });

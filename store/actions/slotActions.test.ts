@@ -49,17 +49,20 @@ describe('a skip', () => {
   });
 });
 
-test.each(['skipSlot', 'snoozeSlot'])('%s refuses a logged slot', async (actionName) => {
+test.each([
+  ['skipSlot', (actions) => actions.skipSlot(SLOT)],
+  ['snoozeSlots', (actions) => actions.snoozeSlots([SLOT], 15)],
+])('%s refuses a logged slot', async (_actionName, runAction) => {
   const { actions } = await startStoreWithRecords({ logs: [buildSlotLog(SLOT.slotKey)] });
 
-  await expect(actions[actionName](SLOT, 15)).rejects.toMatchObject({ code: 'slotAlreadyLogged' });
+  await expect(runAction(actions)).rejects.toMatchObject({ code: 'slotAlreadyLogged' });
 });
 
 describe('a snooze', () => {
   async function snoozeAt(time, minutes = 30) {
     const store = await startStoreWithRecords();
     await store.setTime(`2027-01-14T${time}:00+01:00`);
-    await store.actions.snoozeSlot(SLOT, minutes);
+    await store.actions.snoozeSlots([SLOT], minutes);
     await store.waitUntilIdle();
     return store;
   }
@@ -90,7 +93,7 @@ describe('a snooze', () => {
   test('replaces an earlier snooze of the slot', async () => {
     const store = await snoozeAt('08:05');
 
-    await store.actions.snoozeSlot(SLOT, 120);
+    await store.actions.snoozeSlots([SLOT], 120);
     await store.waitUntilIdle();
 
     expect(findFireTime(store, REMINDER_ID)).toBe('2027-01-14T09:05:00.000Z');
@@ -129,7 +132,7 @@ describe('a snooze', () => {
     const store = await snoozeAt('08:05');
     await store.setTime('2027-01-15T08:05:00+01:00');
 
-    await store.actions.snoozeSlot({ ...SLOT, slotKey: '2027-01-15#0' }, 15);
+    await store.actions.snoozeSlots([{ ...SLOT, slotKey: '2027-01-15#0' }], 15);
 
     expect(store.getState().snoozedSlots).toMatchObject([{ slotKey: '2027-01-15#0' }]);
   });

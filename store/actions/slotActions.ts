@@ -31,19 +31,23 @@ export function createSlotActions({ commit }: StoreContext) {
     undoSkip: (reference: SlotReference) =>
       commit(({ skippedSlots }) => ({ skippedSlots: omitSlot(skippedSlots, reference) })),
 
-    /** Also drops the snoozes of slots that are over. */
-    snoozeSlot: (reference: SlotReference, minutes: number) =>
+    /** Snoozes all of `references` or none. Also drops the snoozes of slots that are over. */
+    snoozeSlots: (references: SlotReference[], minutes: number) =>
       commit((state) => {
-        const slot = findActionableSlot(state, reference);
-        if (!slot || !canSnooze(slot, minutes, state.nowMs)) throw new ActionError('snoozeTooLate');
+        const snoozes = references.map((reference) => {
+          const slot = findActionableSlot(state, reference);
+          if (!slot || !canSnooze(slot, minutes, state.nowMs))
+            throw new ActionError('snoozeTooLate');
+          return createSnooze(slot, minutes, state.nowMs);
+        });
         if (selectAreRemindersOff(state)) throw new ActionError('remindersOff');
-        const pendingSnoozes = omitSlot(state.snoozedSlots, reference).filter((snooze) => {
+        const pendingSnoozes = references.reduce(omitSlot, state.snoozedSlots).filter((snooze) => {
           const snoozedSlot = findTrackedSlot(state.schedules, snooze, selectSlotContext(state));
           // The slots of a paused schedule return with an undo.
           const isPaused = findById(state.schedules, snooze.scheduleId)?.active === false;
           return isPaused || (snoozedSlot !== null && isPending(snoozedSlot));
         });
-        return { snoozedSlots: [...pendingSnoozes, createSnooze(slot, minutes, state.nowMs)] };
+        return { snoozedSlots: [...pendingSnoozes, ...snoozes] };
       }),
   };
 }

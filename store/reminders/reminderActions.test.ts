@@ -11,8 +11,8 @@ import { getPageKey } from '../persistence/storageKeys';
 
 const TODAY_SLOT = { scheduleId: 'schedule-1', slotKey: '2027-01-14#0' };
 const TODAY_ID = 'reminder/schedule-1/2027-01-14#0';
-/** 30 reminders and the renewal notice. */
-const FULL_COUNT = 31;
+/** 30 reminders, 2 follow-ups and 4 renewal notices. */
+const FULL_COUNT = 36;
 
 const countChangingCalls = ({ services: { notifications } }) => ({
   schedule: notifications.getCallCount('schedule'),
@@ -24,11 +24,11 @@ beforeEach(() => {
 });
 
 describe('a launch', () => {
-  test('stores the ids of the 30 pending reminders', async () => {
+  test('stores the ids of the 30 pending reminders and their 2 follow-ups', async () => {
     const store = await startStoreWithRecords();
     const { notificationIds } = store.getState().schedules[0];
 
-    expect([notificationIds.length, notificationIds[0]]).toEqual([30, TODAY_ID]);
+    expect([notificationIds.length, notificationIds[0]]).toEqual([32, TODAY_ID]);
   });
 
   test('submits every request again, because Android can list dead alarms', async () => {
@@ -99,9 +99,9 @@ describe('a foreground', () => {
 
     await store.moveToForeground();
 
-    expect(listPendingIds(store).slice(29)).toEqual([
+    expect(listPendingIds(store).slice(31, 33)).toEqual([
       'reminder/schedule-1/2027-02-23#0',
-      'renewal',
+      'renewal/0',
     ]);
   });
 

@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual';
 
 import { getUtcOffsetMs, isKnownTimeZone, toTimestamp } from '../../domain/time/localTime';
 import { countActiveSchedules } from '../../domain/subscription/limits';
+import { listTargetSlots } from '../../domain/reminders/notificationTarget';
 import { isSnoozeAheadOfClock } from '../../domain/reminders/reminderTime';
 import { reconcileWithClock } from '../../domain/schedules/clockChange';
 import { findTrackedSlot } from '../../domain/schedules/slotStatus';
@@ -74,7 +75,9 @@ export function computeNotificationIdChanges(
   return {
     schedules: state.schedules.map((schedule) => {
       const notificationIds = pendingRequests
-        .filter(({ target }) => target.type === 'slot' && target.scheduleId === schedule.id)
+        .filter(({ target }) =>
+          listTargetSlots(target).some(({ scheduleId }) => scheduleId === schedule.id),
+        )
         .map(({ id }) => id);
       return isEqual(notificationIds, schedule.notificationIds)
         ? schedule

@@ -76,7 +76,7 @@ test('a follow-up is scheduled after the chosen delay', async () => {
   await app.runTimers();
   expect(app.services.notifications.getPendingRequests()[1]).toMatchObject({
     fireAtMs: Date.parse('2027-01-14T08:00Z'),
-    body: 'Planned for 08:00 and not logged yet',
+    body: 'Not logged yet. Planned for 08:00',
   });
 });
 

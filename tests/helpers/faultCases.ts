@@ -75,7 +75,7 @@ export const WRITING_ACTIONS: [string, (actions: AppActions) => Promise<unknown>
     deleteSchedule: (actions) => actions.deleteSchedule('schedule-1'),
     skipSlot: (actions) => actions.skipSlot(OVERDUE_SLOT),
     undoSkip: (actions) => actions.undoSkip(SKIPPED_SLOT),
-    snoozeSlot: (actions) => actions.snoozeSlot(OVERDUE_SLOT, 30),
+    snoozeSlots: (actions) => actions.snoozeSlots([OVERDUE_SLOT], 30),
     'saveLog of a new log': (actions) =>
       actions.saveLog(buildLog({ id: 'log-2', ...OVERDUE_SLOT })),
     'saveLog of an edit': (actions) => actions.saveLog(buildLog({ note: 'Edited' })),

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { App } from '../../App';
 import type { FakeServices } from '../../dev/fakeServices';
+import { createStoreHost } from '../../store/createStoreHost';
 import type { NotificationResponse } from '../../types/notification';
 import { type PrepareOptions, prepareServices } from './prepareServices';
 import { TextInputPicker } from './TextInputPicker';
@@ -17,7 +18,7 @@ const applyChange: ApplyChange = (change, timerDurationMs = 0) =>
   });
 
 async function launchApp(services: FakeServices): Promise<void> {
-  render(<App services={services} />);
+  render(<App storeHost={createStoreHost(services)} />);
   // React commits when `act` ends: first the loaded records, then what the screens' effects start.
   await applyChange(() => {});
   await applyChange(() => {}, STARTUP_TIMER_DURATION_MS);

@@ -80,7 +80,9 @@ export async function startScheduleUser(options, startTime: string, timeZone = '
     pause: withSync(() => actions.pauseSchedule(getSchedule().id)),
     restore: withSync(actions.restoreSchedule),
     skip: withSync(() => actions.skipSlot(toSlotReference(getPendingSlot()))),
-    snooze: withSync((minutes) => actions.snoozeSlot(toSlotReference(getPendingSlot()), minutes)),
+    snooze: withSync((minutes) =>
+      actions.snoozeSlots([toSlotReference(getPendingSlot())], minutes),
+    ),
     log: withSync(() =>
       actions.saveLog(
         buildLog({

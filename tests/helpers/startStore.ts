@@ -1,5 +1,5 @@
 import type { FakeServices } from '../../dev/fakeServices';
-import { createAppStore } from '../../store/createAppStore';
+import { createStoreHost, type StoreHost } from '../../store/createStoreHost';
 import { type PrepareOptions, prepareServices } from './prepareServices';
 import { type ApplyChange, createTimeControls } from './timeControls';
 
@@ -17,12 +17,13 @@ const applyChange: ApplyChange = async (change, timerDurationMs = 0) => {
 /** Resolves once the store has loaded and synced. It switches Jest to fake timers. */
 export async function startStore(options: PrepareOptions = {}) {
   jest.useFakeTimers({ advanceTimers: true });
-  return launchStore(await prepareServices(options));
+  return launchStore(createStoreHost(await prepareServices(options)));
 }
 
-async function launchStore(services: FakeServices) {
-  const { start, ...appStore } = createAppStore(services);
-  const stopSubscriptions = start();
+async function launchStore(storeHost: StoreHost) {
+  const appStore = storeHost.createStore();
+  const services = appStore.services as FakeServices;
+  const stopSubscriptions = storeHost.startStore(appStore);
   function stopStore(): void {
     if (stopFunctions.delete(stopStore)) stopSubscriptions();
   }
@@ -35,6 +36,7 @@ async function launchStore(services: FakeServices) {
   return {
     ...timeControls,
     ...appStore,
+    services,
     getState: appStore.state.getState,
     /** Resolves once the notification sync that follows an action has finished. */
     waitUntilIdle,
@@ -42,7 +44,7 @@ async function launchStore(services: FakeServices) {
     /** Stops this store and returns a new one on the same services. */
     restart() {
       stopStore();
-      return launchStore(services);
+      return launchStore(storeHost);
     },
   };
 }

@@ -21,7 +21,7 @@ function delayCalls(notifications, random) {
 
 async function startStoreDuringSync(seed) {
   const random = createRandom(seed);
-  const store = await startStoreWithRecords();
+  const store = await startStoreWithRecords({ settings: { followUpMinutes: null } });
   delayCalls(store.services.notifications, random);
   const changeTime = async (reminderTime) => {
     const timing = buildTiming({ ...DAILY, firstDate: '2027-01-14', reminderTime });
@@ -40,12 +40,16 @@ test.each(SEEDS)('overlapping syncs leave exactly the planned set (seed %i)', as
   await store.actions.saveLog(buildSlotLog('2027-01-14#0', '01-14 07:20'));
   await store.runTimers(SETTLE_DURATION_MS);
 
-  const expectedRequests = Array.from({ length: 31 }, (_, index) => {
+  const expectedRequests = Array.from({ length: 30 }, (_, index) => {
     const fireAt = new Date(Date.UTC(2027, 0, 15 + index, 9));
     const slotKey = `${fireAt.toISOString().slice(0, 10)}#0`;
-    return { id: index < 30 ? `reminder/schedule-1/${slotKey}` : 'renewal', fireAtMs: +fireAt };
+    return { id: `reminder/schedule-1/${slotKey}`, fireAtMs: +fireAt };
   });
-  expect(store.services.notifications.getPendingRequests()).toMatchObject(expectedRequests);
+  const renewals = [0, 1, 3, 7].map((dayOffset) => ({ id: `renewal/${dayOffset}` }));
+  expect(store.services.notifications.getPendingRequests()).toMatchObject([
+    ...expectedRequests,
+    ...renewals,
+  ]);
 });
 
 test.each(SEEDS)('Delete all data during a sync leaves no request (seed %i)', async (seed) => {

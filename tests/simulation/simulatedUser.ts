@@ -55,7 +55,7 @@ export async function performRandomAction(store: TestStore, random: Random) {
       ),
     skip: () => actions.skipSlot(slot),
     snooze: () =>
-      snoozeMinutes.length > 0 && actions.snoozeSlot(slot, pickItem(snoozeMinutes, random)),
+      snoozeMinutes.length > 0 && actions.snoozeSlots([slot], pickItem(snoozeMinutes, random)),
     edit: () =>
       actions.updateSchedule(schedule.id, buildRandomTiming(schedule, selectToday(state), random)),
     pause: () => actions.pauseSchedule(schedule.id),

@@ -11,26 +11,30 @@ import { composeRequest, composeTestRequest, getNotificationLabels } from './not
 const KINDS = ['reminder', 'followUp', 'vialLow', 'vialExpiry', 'reorder', 'renewal'];
 const englishFormatter = buildFormatter();
 
-/** The slot is due at 08:00 and the notification fires at 09:00. */
-const composeKind = (kind, namedCompounds = [], formatter = englishFormatter) =>
-  composeRequest(
-    {
-      id: kind,
-      kind,
-      fireAtMs: toInstantMs('01-04 09:00'),
-      slot: {
-        scheduleId: 'schedule-1',
-        compoundId: 'compound-1',
-        key: '2027-01-04#0',
-        dueAtMs: toInstantMs('01-04 08:00'),
-      },
-      vialStatus: { vial: buildVial(), useByDate: '2027-01-07' },
-      sealedCount: 0,
-      compoundId: 'compound-1',
-    },
-    namedCompounds,
-    formatter,
-  );
+/** The slot is due at 08:00 and the prompt fires at 09:00. */
+const buildPrompt = (kind, { compoundId = 'compound-1', ...fields } = {}) => ({
+  kind,
+  fireAtMs: toInstantMs('01-04 09:00'),
+  slot: {
+    scheduleId: 'schedule-1',
+    compoundId,
+    key: '2027-01-04#0',
+    dueAtMs: toInstantMs('01-04 08:00'),
+  },
+  ...fields,
+});
+
+const composePrompts = (prompts, namedCompounds = [], formatter = englishFormatter) =>
+  composeRequest({ kind: 'slots', prompts }, namedCompounds, formatter);
+
+function composeKind(kind, namedCompounds = [], formatter = englishFormatter) {
+  if (kind === 'reminder' || kind === 'followUp') {
+    return composePrompts([buildPrompt(kind)], namedCompounds, formatter);
+  }
+  const vialStatus = { vial: buildVial(), useByDate: '2027-01-07' };
+  const notification = { kind, vialStatus, sealedCount: 0, compoundId: 'compound-1' };
+  return composeRequest(notification, namedCompounds, formatter);
+}
 
 const joinTexts = (requests, formatter) =>
   [
@@ -51,9 +55,7 @@ test('a reminder soon after a log gives its time, relative to the day that it fi
     recentLog: buildLog({ takenAt: '2027-01-04T20:00:00.000Z' }),
   };
 
-  expect(composeRequest(reminder, [], englishFormatter).body).toBe(
-    'Planned for 08:00. Last logged yesterday, 21:00',
-  );
+  expect(composePrompts([reminder]).body).toBe('Planned for 08:00. Last logged yesterday, 21:00');
 });
 
 test.each([
@@ -87,7 +89,7 @@ test.each([
 
 test.each([
   ['reminder', 'Planned for 08:00'],
-  ['followUp', 'Planned for 08:00 and not logged yet'],
+  ['followUp', 'Not logged yet. Planned for 08:00'],
   ['vialLow', 'This vial is running low.'],
   ['reorder', 'It’s time to reorder.'],
   ['vialExpiry', expect.stringMatching(/^This vial expires on Thu,? 7 Jan\.$/)],
@@ -110,4 +112,33 @@ test.each([
   ['renewal', { type: 'app' }],
 ])('a %s carries its own target', (kind, target) => {
   expect(composeKind(kind).target).toEqual(target);
+});
+
+test('a follow-up on the next day names the planned day', () => {
+  const prompt = buildPrompt('followUp', { fireAtMs: toInstantMs('01-05 08:00') });
+
+  expect(composePrompts([prompt]).body).toBe('Not logged yet. Planned for yesterday, 08:00');
+});
+
+describe('a group', () => {
+  const compounds = [buildPeptide(), buildPeptide({ id: 'compound-2', name: 'TB-500' })];
+  const buildPrompts = (secondKind) => [
+    buildPrompt('reminder'),
+    buildPrompt(secondKind, { compoundId: 'compound-2' }),
+  ];
+
+  test('gives its size and no name by default', () => {
+    expect(composePrompts(buildPrompts('reminder'))).toMatchObject({
+      title: '2 reminders',
+      body: 'Planned for 08:00',
+      target: { type: 'slotGroup' },
+    });
+  });
+
+  test('with names shown says which text is for which compound', () => {
+    expect(composePrompts(buildPrompts('followUp'), compounds)).toMatchObject({
+      title: 'BPC-157 and TB-500',
+      body: 'BPC-157 · Planned for 08:00\nTB-500 · Not logged yet. Planned for 08:00',
+    });
+  });
 });

@@ -1,15 +1,17 @@
+import groupBy from 'lodash/groupBy';
+
 import {
   TEST_NOTIFICATION_ID,
   type PlannedNotification,
 } from '../../domain/reminders/notificationPlan';
+import { createSlotTarget } from '../../domain/reminders/notificationTarget';
+import type { SlotPrompt } from '../../domain/reminders/slotPrompts';
 import { toSlotReference } from '../../domain/schedules/slots';
 import { getLocalDate } from '../../domain/time/localTime';
 import type { NotificationLabels } from '../../services/notifications';
 import type { Compound } from '../../types/compound';
 import type { NotificationRequest } from '../../types/notification';
 import type { Formatter } from './formatter';
-
-type SlotNotification = Extract<PlannedNotification, { kind: 'reminder' | 'followUp' }>;
 
 export const getNotificationLabels = ({ t }: Formatter): NotificationLabels => ({
   reminderChannel: t('notification.reminderChannel'),
@@ -19,17 +21,45 @@ export const getNotificationLabels = ({ t }: Formatter): NotificationLabels => (
   skipAction: t('notification.skipAction'),
 });
 
-/** The date of a recent log is relative to the day on which the reminder fires. */
-function formatSlotBody(notification: SlotNotification, formatter: Formatter): string {
+/** Dates are relative to the day on which the prompt fires. */
+function formatPrompt({ kind, fireAtMs, slot, recentLog }: SlotPrompt, formatter: Formatter) {
   const { t, timeZone, formatRelativeDateTime, formatTimeOf } = formatter;
-  const time = formatTimeOf(notification.slot.dueAtMs);
-  if (notification.kind === 'followUp') return t('notification.followUp', { time });
-  if (!notification.recentLog) return t('notification.reminder', { time });
+  const getFireDate = () => getLocalDate(fireAtMs, timeZone);
+  const formatWhen = (instantMs: number) =>
+    formatRelativeDateTime(instantMs, getFireDate(), { isInline: true });
 
-  const fireDate = getLocalDate(notification.fireAtMs, timeZone);
-  const takenAtMs = Date.parse(notification.recentLog.takenAt);
-  const when = formatRelativeDateTime(takenAtMs, fireDate, { isInline: true });
-  return t('notification.reminderAfterLog', { time, when });
+  const isSameDay =
+    fireAtMs === slot.dueAtMs || getFireDate() === getLocalDate(slot.dueAtMs, timeZone);
+  const planned = isSameDay
+    ? t('notification.reminder', { time: formatTimeOf(slot.dueAtMs) })
+    : t('notification.earlierReminder', { when: formatWhen(slot.dueAtMs) });
+  if (kind === 'followUp') return t('notification.followUp', { planned });
+  if (!recentLog) return planned;
+  const when = formatWhen(Date.parse(recentLog.takenAt));
+  return t('notification.reminderAfterLog', { planned, when });
+}
+
+/** Prompts with the same text share a line. Where the lines differ, each names its compounds. */
+function formatPrompts(
+  prompts: SlotPrompt[],
+  findName: (compoundId: string) => string | null,
+  formatter: Formatter,
+) {
+  const { t, formatList } = formatter;
+  const formatNames = (items: SlotPrompt[]) => {
+    const names = items.flatMap(({ slot }) => findName(slot.compoundId) ?? []);
+    return names.length > 0 ? formatList(names) : null;
+  };
+  const groups = Object.entries(groupBy(prompts, (prompt) => formatPrompt(prompt, formatter)));
+  const lines = groups.map(([text, items]) => {
+    const names = groups.length > 1 && formatNames(items);
+    return names ? `${names} · ${text}` : text;
+  });
+  const neutralTitle =
+    prompts.length > 1
+      ? t('notification.groupTitle', { total: prompts.length })
+      : t('notification.title');
+  return { title: formatNames(prompts) ?? neutralTitle, body: lines.join('\n') };
 }
 
 /** Only a compound in `namedCompounds` is named; every other notification is neutral. */
@@ -46,16 +76,10 @@ export function composeRequest(
   };
 
   switch (notification.kind) {
-    case 'reminder':
-    case 'followUp': {
-      const { slot } = notification;
-      return {
-        id,
-        fireAtMs,
-        title: findName(slot.compoundId) ?? t('notification.title'),
-        body: formatSlotBody(notification, formatter),
-        target: { type: 'slot', ...toSlotReference(slot) },
-      };
+    case 'slots': {
+      const { prompts } = notification;
+      const target = createSlotTarget(prompts.map(({ slot }) => toSlotReference(slot)));
+      return { id, fireAtMs, ...formatPrompts(prompts, findName, formatter), target };
     }
     case 'vialLow':
     case 'vialExpiry': {
@@ -102,5 +126,18 @@ export const composeTestRequest = (fireAtMs: number, { t }: Formatter): Notifica
   fireAtMs,
   title: t('notification.title'),
   body: t('notification.test'),
+  target: { type: 'app' },
+});
+
+/** Answers a Snooze that failed while the app was closed. The next sync removes it. */
+export const composeSnoozeFailureRequest = (
+  reason: 'snoozeUnavailable' | 'snoozeFailed',
+  fireAtMs: number,
+  { t }: Formatter,
+): NotificationRequest => ({
+  id: 'snoozeFailure',
+  fireAtMs,
+  title: t('notification.title'),
+  body: t(`today.response.${reason}`),
   target: { type: 'app' },
 });

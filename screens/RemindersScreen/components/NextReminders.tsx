@@ -5,6 +5,7 @@ import { Row } from '../../../components/rows/Row';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { SectionLabel } from '../../../components/layout/SectionLabel';
 import { getLocalDate } from '../../../domain/time/localTime';
+import { listTargetSlots } from '../../../domain/reminders/notificationTarget';
 import {
   findLastCoveredReminder,
   listNextReminders,
@@ -21,7 +22,7 @@ import type { NotificationTarget } from '../../../types/notification';
 const VISIBLE_REMINDER_COUNT = 5;
 
 export function NextReminders() {
-  const { t, timeZone, formatCompoundName, formatNearbyDate, formatRelativeDateTime } =
+  const { t, timeZone, formatCompoundName, formatList, formatNearbyDate, formatRelativeDateTime } =
     useFormatter();
   const today = useToday();
   const nowMs = useAppState((state) => state.nowMs);
@@ -39,9 +40,12 @@ export function NextReminders() {
 
   function formatTarget(target: NotificationTarget): string {
     if (target.type === 'supplies') return t('reminders.next.supplyNotice');
-    if (target.type !== 'slot') return t('reminders.next.vialNotice');
-    const schedule = findById(schedules, target.scheduleId);
-    return formatCompoundName(schedule && findById(compounds, schedule.compoundId));
+    if (target.type === 'vial') return t('reminders.next.vialNotice');
+    const names = listTargetSlots(target).map(({ scheduleId }) => {
+      const schedule = findById(schedules, scheduleId);
+      return formatCompoundName(schedule && findById(compounds, schedule.compoundId));
+    });
+    return formatList(names);
   }
 
   function formatCoverage(): string | null {

@@ -21,7 +21,7 @@ type CardMenuProps = { menu: MenuState | null; onChange(menu: MenuState | null):
 export function CardMenu({ menu, onChange }: CardMenuProps) {
   const { t, formatCompoundName } = useFormatter();
   const { formatDueTime } = useCardText();
-  const { skipSlot, snoozeSlot } = useSlotActions();
+  const { skipSlot, snoozeSlots } = useSlotActions();
   const openLimitedRoute = useLimitedNavigation();
   const nowMs = useAppState((state) => state.nowMs);
   const areRemindersOff = useAppState(selectAreRemindersOff);
@@ -56,7 +56,7 @@ export function CardMenu({ menu, onChange }: CardMenuProps) {
         ? t('today.menu.minutes', { count: minutes })
         : t('today.menu.hours', { count: minutes / 60 }),
     icon: AlarmClock,
-    onPress: () => snoozeSlot(item.slot, minutes),
+    onPress: () => snoozeSlots([item.slot], minutes),
   }));
 
   const content =

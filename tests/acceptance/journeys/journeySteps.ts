@@ -10,7 +10,7 @@ export type App = Awaited<ReturnType<typeof renderApp>>;
 const ENGLISH_LOG_FORM_LABELS = { amount: 'Amount', save: 'Save' };
 
 const listReminders = (app: App) =>
-  app.services.notifications.getPendingRequests().filter(({ target }) => target.type === 'slot');
+  app.services.notifications.getPendingRequests().filter(({ id }) => id.startsWith('reminder/'));
 
 /** The fire time of each pending reminder in UTC, as `2027-01-04T07:00Z`. */
 export const listReminderTimes = (app: App): string[] =>

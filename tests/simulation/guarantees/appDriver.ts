@@ -57,7 +57,7 @@ export function observeApp(store: TestStore): Observation {
       .getPendingRequests()
       .filter(({ target }) => target.type === 'slot')
       .map(({ id, target, fireAtMs, body }) => ({
-        kind: id.split('/')[0],
+        kind: id.startsWith('reminder/') ? 'reminder' : 'followUp',
         slotKey: target.slotKey,
         fireAtMs,
         body,

@@ -22,7 +22,7 @@ test.each(CASES)(
   'the guarantees hold after every step: $kind, seed $seed',
   async ({ kind, seed }) => {
     const random = createRandom(seed * SEED_STRIDE);
-    const store = await startStoreWithRecords({ schedules: [], settings: { followUpMinutes: 60 } });
+    const store = await startStoreWithRecords({ schedules: [] });
     const steps: Step[] = [];
     let view = observeApp(store);
 

@@ -97,7 +97,7 @@ const snooze: UserAction = async ({ store, random, view }) => {
   const minutes = pickItem(offeredMinutes, random);
   const { dueAtMs } = view.slots.find(({ key }) => key === view.card.slotKey) ?? {};
   if (!dueAtMs) return null;
-  await store.actions.snoozeSlot(getCardSlot(store), minutes);
+  await store.actions.snoozeSlots([getCardSlot(store)], minutes);
   return { promisedReminderAtMs: Math.max(view.nowMs, dueAtMs) + minutes * MINUTE_MS };
 };
 

@@ -6,9 +6,10 @@ import { type MigrationStep, updateRecords } from '../migrationStep';
 
 const ZERO_TIMESTAMP = '1970-01-01T00:00:00.000Z';
 
+/** Format 2's defaults. A value that differs is dated, so that it outlasts a move to a new phone. */
 const DEFAULT_PREFERENCES = {
   showNamesInNotifications: false,
-  followUpMinutes: null,
+  followUpMinutes: 120,
   colorScheme: 'system',
   timeFormat: 'system',
   firstWeekday: 'system',
