@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +10,9 @@ import { SelectField } from '../fields/SelectField';
 type Method = Syringe & { route: InjectionRoute | null };
 
 type MethodFieldsProps = Method & { hasSyringe: boolean; onChange(changes: Partial<Method>): void };
+
+const getSyringeId = ({ syringeMl, syringeScale }: Syringe): string =>
+  syringeScale === 'u100' ? `${syringeMl}-u100` : `${syringeMl}`;
 
 /** The route and the syringe of a hormone. */
 export const MethodFields = memo(function MethodFields({
@@ -36,15 +38,17 @@ export const MethodFields = memo(function MethodFields({
       {hasSyringe && (
         <SelectField
           label={t('logForm.syringe')}
-          options={SYRINGES.map((syringe, index) => ({
-            value: index,
+          options={SYRINGES.map((syringe) => ({
+            value: getSyringeId(syringe),
             label: t(
               syringe.syringeScale === 'u100' ? 'format.insulinSyringe' : 'logForm.milliliters',
               { volume: formatNumber(syringe.syringeMl) },
             ),
           }))}
-          value={SYRINGES.findIndex((syringe) => isEqual(syringe, { syringeMl, syringeScale }))}
-          onChange={(index) => onChange({ ...SYRINGES[index] })}
+          value={getSyringeId({ syringeMl, syringeScale })}
+          onChange={(id) =>
+            onChange({ ...SYRINGES.find((syringe) => getSyringeId(syringe) === id) })
+          }
           style={styles.select}
         />
       )}
