@@ -15,6 +15,7 @@ import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { RefillFormScreen } from '../screens/RefillFormScreen';
 import { RemindersScreen } from '../screens/RemindersScreen';
 import { ReorderWarningScreen } from '../screens/ReorderWarningScreen';
+import { RoutineScreen } from '../screens/RoutineScreen';
 import { ScheduleFormScreen } from '../screens/ScheduleFormScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SetupScreen } from '../screens/SetupScreen';
@@ -46,6 +47,7 @@ export function RootStack({ isDisclaimerAccepted }: { isDisclaimerAccepted: bool
       {isDisclaimerAccepted ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Routine" getComponent={() => RoutineScreen} />
           <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
           <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
           <Stack.Screen name="Appearance" getComponent={() => AppearanceScreen} />

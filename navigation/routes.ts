@@ -7,7 +7,7 @@ import type { SlotReference } from '../types/slot';
 export type TabParamList = {
   Today: undefined;
   History: undefined;
-  Sites: undefined;
+  Sites: { compoundId?: string } | undefined;
   Routines: undefined;
   Vials: { vialId?: string } | undefined;
 };
@@ -39,6 +39,7 @@ declare global {
             newVialId?: string;
           }
         | undefined;
+      Routine: { compoundId: string };
       CompoundForm: { compoundId?: string } | undefined;
       ScheduleForm: ScheduleFormParams;
       SiteForm: { siteId?: string; compoundId?: string } | undefined;

@@ -8,6 +8,7 @@ export const RADIUS = {
   field: 14,
   tile: 12,
   badge: 8,
+  cell: 6,
   pill: 999,
 } as const;
 

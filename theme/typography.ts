@@ -13,6 +13,7 @@ const { regular, medium, semibold, bold } = FONT_FAMILIES;
 export const TYPOGRAPHY = {
   display: { fontFamily: bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.5 },
   title: { fontFamily: bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
+  figure: { fontFamily: bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
   heading: { fontFamily: bold, fontSize: 18, lineHeight: 24 },
   cardTitle: { fontFamily: semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 20 },
@@ -34,6 +35,7 @@ export const LONG_WORD_MAX_FONT_SCALE = 2;
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.4,
   title: 1.4,
+  figure: 1.5,
   heading: 1.8,
 };
 

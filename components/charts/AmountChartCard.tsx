@@ -10,12 +10,14 @@ import type { Compound } from '../../types/compound';
 import type { InjectionLog } from '../../types/injectionLog';
 import { createAmountChart } from '../../utils/charts/createCharts';
 import { AppText } from '../content/AppText';
+import { Button } from '../controls/Button';
 import { Card } from '../layout/Card';
+import { AmountRunList } from './AmountRunList';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartHeader } from './ChartHeader';
 import { useChartOptions } from './useChartOptions';
 
-/** The logged amounts of a hormone. A peptide's are text, which `listAmountRuns` lists. */
+/** The logged amounts of a hormone. A peptide's are text, which `AmountRunsCard` lists. */
 export function AmountChartCard({ compound }: { compound: Compound }) {
   const { t, formatAmount, formatRecordTime } = useFormatter();
   const today = useToday();
@@ -27,6 +29,7 @@ export function AmountChartCard({ compound }: { compound: Compound }) {
   const chart = useMemo(() => createAmountChart(logs, options), [logs, options]);
   const [touchedLog, setTouchedLog] = useState<InjectionLog>();
   const selectedLog = touchedLog && chart.records.includes(touchedLog) ? touchedLog : undefined;
+  const [isListVisible, setIsListVisible] = useState(false);
   const title = t('measurements.chart.amounts');
 
   return (
@@ -49,8 +52,19 @@ export function AmountChartCard({ compound }: { compound: Compound }) {
         onSelect={setTouchedLog}
         onWidthChange={changeWidth}
       />
+      {isListVisible && <AmountRunList logs={logs} range={options.range} color={compound.color} />}
+      <Button
+        label={t(isListVisible ? 'routinePage.hideList' : 'routinePage.showList')}
+        variant="text"
+        isCompact
+        onPress={() => setIsListVisible(!isListVisible)}
+        style={styles.listButton}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm, paddingTop: SPACING.md } });
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: 0 },
+  listButton: { marginTop: -SPACING.sm },
+});

@@ -20,6 +20,10 @@ const STATUS_PRECEDENCE: SlotStatus[] = [
   'moved',
 ];
 
+/** The one status that stands for all `events` of a day. */
+export const getDayStatus = (events: readonly { status: SlotStatus }[]): SlotStatus | null =>
+  STATUS_PRECEDENCE.find((status) => events.some((event) => event.status === status)) ?? null;
+
 export type DayStatus = { date: LocalDate; status: SlotStatus | null; loggedCompoundIds: string[] };
 
 /** One status for each day from `firstDate` through `lastDate`. A log marks the day it was taken. */
@@ -37,10 +41,9 @@ export function listDayStatuses(
   return times(countDaysBetween(firstDate, lastDate) + 1, (index) => {
     const date = addDays(firstDate, index);
     const entries = entriesByDate[date] ?? [];
-    const statuses = entries.map(({ status }) => status);
     return {
       date,
-      status: STATUS_PRECEDENCE.find((status) => statuses.includes(status)) ?? null,
+      status: getDayStatus(entries),
       loggedCompoundIds: uniq(
         entries.filter(({ status }) => status === 'logged').map(({ compoundId }) => compoundId),
       ),
@@ -48,16 +51,16 @@ export function listDayStatuses(
   });
 }
 
-/** Counts the slots in `range`. Upcoming and moved slots and logs without a slot are in neither count. */
-export function countLoggedSlots(
+/** Upcoming and moved slots are in neither count. */
+export const countSlots = (slots: readonly { status: SlotStatus }[]) => ({
+  loggedCount: slots.filter(({ status }) => status === 'logged').length,
+  plannedCount: slots.filter(({ status }) => status !== 'upcoming' && status !== 'moved').length,
+});
+
+/** Counts the slots in `range`. A log without a slot is in neither count. */
+export const countLoggedSlots = (
   schedules: readonly Schedule[],
   range: TimeRange,
   context: SlotContext,
   filter: CompoundFilter = {},
-): { loggedCount: number; plannedCount: number } {
-  const slots = listTrackedSlots(filterSchedules(schedules, filter), range, context);
-  return {
-    loggedCount: slots.filter(({ status }) => status === 'logged').length,
-    plannedCount: slots.filter(({ status }) => status !== 'upcoming' && status !== 'moved').length,
-  };
-}
+) => countSlots(listTrackedSlots(filterSchedules(schedules, filter), range, context));

@@ -13,7 +13,9 @@ const MAX_PAUSE_MS = 180 * DAY_MS;
 
 /** Consecutive logs of one amount, with no pause between them. */
 export type AmountRun = TimeRange & {
+  /** The first log in the range, or the one before the range where the run has none in it. */
   firstLog: InjectionLog;
+  lastLog: InjectionLog;
   logCount: number;
   /** Whether a pause, or the end of the logs, follows. Otherwise the next run starts at `toMs`. */
   isFollowedByPause: boolean;
@@ -52,12 +54,14 @@ export function listAmountRuns(logs: LogGroup, range: TimeRange): AmountRun[] {
     const gapMs = nextLog ? Date.parse(nextLog.takenAt) - takenAtMs : Infinity;
     const isFollowedByPause = isPause(logs, index, gapMs);
     const durationMs = isFollowedByPause ? Math.min(getUsualGapMs(logs, index), gapMs) : gapMs;
-    const end = { toMs: Math.min(takenAtMs + durationMs, range.toMs), isFollowedByPause };
+    const toMs = Math.min(takenAtMs + durationMs, range.toMs);
+    const end = { toMs, lastLog: log, isFollowedByPause };
     const logCount = takenAtMs < range.fromMs ? 0 : 1;
 
     const run = runs.at(-1);
     if (run && !run.isFollowedByPause && hasSameAmount(run.firstLog, log)) {
-      Object.assign(run, end, { logCount: run.logCount + logCount });
+      const firstLog = run.logCount > 0 ? run.firstLog : log;
+      Object.assign(run, end, { firstLog, logCount: run.logCount + logCount });
     } else if (logCount > 0 || end.toMs > range.fromMs) {
       runs.push({ firstLog: log, logCount, fromMs: Math.max(takenAtMs, range.fromMs), ...end });
     }

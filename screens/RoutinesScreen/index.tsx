@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/controls/Button';
@@ -13,10 +13,8 @@ import { useAppState } from '../../hooks/useAppStore';
 import { useLimitedNavigation } from '../../hooks/useLimitedNavigation';
 import { useToday } from '../../hooks/useToday';
 import type { TabRouteProps } from '../../navigation/routes';
-import { findById } from '../../store/recordLists';
 import { AddCompoundRow } from './components/AddCompoundRow';
 import { RoutineCard } from './components/RoutineCard';
-import { RoutineSheet } from './components/RoutineSheet';
 
 export function RoutinesScreen({ navigation }: TabRouteProps<'Routines'>) {
   const { t } = useTranslation();
@@ -24,9 +22,11 @@ export function RoutinesScreen({ navigation }: TabRouteProps<'Routines'>) {
   const today = useToday();
   const schedules = useAppState((state) => state.schedules);
   const compounds = useAppState((state) => state.compounds).filter(({ archivedAt }) => !archivedAt);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const selectedCompound = findById(compounds, selectedId);
 
+  const openRoutine = useCallback(
+    (compoundId: string) => navigation.navigate('Routine', { compoundId }),
+    [navigation],
+  );
   const addRoutine = () => navigateWithinLimits({ name: 'Setup' });
   const addCompound = () => navigation.navigate('CompoundForm');
 
@@ -56,17 +56,10 @@ export function RoutinesScreen({ navigation }: TabRouteProps<'Routines'>) {
           key={compound.id}
           compound={compound}
           schedule={findCurrentSchedule(schedules, compound.id)}
-          onPress={setSelectedId}
+          onPress={openRoutine}
         />
       ))}
       <AddCompoundRow onPress={addCompound} />
-      {selectedCompound && (
-        <RoutineSheet
-          compound={selectedCompound}
-          schedule={findCurrentSchedule(schedules, selectedCompound.id)}
-          onClose={() => setSelectedId(null)}
-        />
-      )}
     </TabScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import { TabScreen } from '../../components/layout/TabScreen';
 import { RoutineFilter } from '../../components/routine/RoutineFilter';
 import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
+import type { TabRouteProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { NoSitesState } from './components/NoSitesState';
 import { RotationList } from './components/RotationList';
@@ -26,12 +26,11 @@ const MAX_DIAGRAM_HEIGHT = 350;
 /** Leaves the top of the list in view on a short screen. */
 const DIAGRAM_WINDOW_FRACTION = 0.45;
 
-export function SitesScreen() {
+export function SitesScreen({ route, navigation }: TabRouteProps<'Sites'>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { height: windowHeight } = useWindowDimensions();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const { compounds, compound, groups, ...rotation } = useSiteRotation();
+  const { compounds, compound, groups, ...rotation } = useSiteRotation({ route, navigation });
   const rotationIds = groups.rotation.map(({ site }) => site.id);
   const commands = useSiteCommands(compound, rotationIds);
   const [selectedSiteId, setSelectedSiteId] = useState<string | null>(null);

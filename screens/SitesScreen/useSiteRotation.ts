@@ -4,15 +4,16 @@ import { type BodyView, SITE_POSITIONS } from '../../components/body/bodyGeometr
 import { listBodyMarkers } from '../../components/body/bodyMarkers';
 import { useAppState } from '../../hooks/useAppStore';
 import { useSiteGroups } from '../../hooks/useSiteGroups';
+import type { TabRouteProps } from '../../navigation/routes';
 import { findById } from '../../store/recordLists';
 
 /**
  * The sites on display. `compound` is null for all routines, which is the first view of a user who
  * has several. The diagram shows the next site's side until the user picks a view.
  */
-export function useSiteRotation() {
+export function useSiteRotation({ route, navigation }: TabRouteProps<'Sites'>) {
   const compounds = useAppState((state) => state.compounds).filter(({ archivedAt }) => !archivedAt);
-  const [selectedCompoundId, setSelectedCompoundId] = useState<string | null>(null);
+  const selectedCompoundId = route.params?.compoundId;
   const [selectedView, setSelectedView] = useState<BodyView | null>(null);
 
   const compound =
@@ -23,7 +24,7 @@ export function useSiteRotation() {
   const nextMarker = markers.find(({ variant }) => variant === 'next');
 
   function selectCompound(compoundId: string | null) {
-    setSelectedCompoundId(compoundId);
+    navigation.setParams({ compoundId: compoundId ?? undefined });
     setSelectedView(null);
   }
 

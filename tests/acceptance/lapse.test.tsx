@@ -25,7 +25,7 @@ describe('after a subscription lapses', () => {
 
   test('a routine beyond the limit can be logged', async () => {
     await renderLapsedUser();
-    await chooseRoutineAction('TB-500', 'Log an injection');
+    await chooseRoutineAction('BPC-157', 'Log an injection');
     await saveAmount('2');
     expect(screen.getByText('Injection logged')).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import { renderApp } from '../helpers/renderApp';
 import { buildSlotLog, DAILY, EVERY_3_5_DAYS, TWICE_WEEKLY } from '../helpers/slotFixtures';
 import { chooseOption, pressButton, setPickerRow } from '../helpers/userSteps/controls';
 import { selectOption } from '../helpers/userSteps/logForm';
-import { chooseRoutineAction } from '../helpers/userSteps/routines';
+import { chooseRoutineAction, closeRoutine, openRoutine } from '../helpers/userSteps/routines';
 
 const NAME = 'Testosterone cypionate';
 
@@ -23,7 +23,40 @@ const renderRoutine = (records: SampleRecords = {}) =>
       }),
   });
 
-describe('the action sheet', () => {
+describe('the page', () => {
+  test('states the week, the logged share and the next injection', async () => {
+    await renderRoutine();
+    await openRoutine(NAME);
+    for (const text of ['Week 1', 'since 11 Jan', '1 of 2 logged', '1 missed', 'next, 08:00']) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test("lists a peptide's amounts as runs of identical text", async () => {
+    const logs = ['2.5 mg', '2.5 mg', '2.50 mg'].map((amountText, index) =>
+      buildLog({
+        id: `log-${index}`,
+        takenAt: `2027-01-1${index}T07:00:00.000Z`,
+        amountMg: null,
+        amountText,
+      }),
+    );
+    await renderRoutine({ compounds: [buildHormone({ kind: 'peptide' })], logs });
+    await openRoutine(NAME);
+    expect(screen.getByText('2.5 mg × 2')).toBeOnTheScreen();
+    expect(screen.getByText('10 Jan – 11 Jan')).toBeOnTheScreen();
+    expect(screen.getByText('2.50 mg × 1')).toBeOnTheScreen();
+  });
+
+  test('its Sites row opens the Sites tab at that routine', async () => {
+    await renderApp({ scenario: 'mixed' });
+    await openRoutine('BPC-157');
+    await pressButton(/^Sites, /);
+    expect(await screen.findByRole('radio', { name: 'BPC-157' })).toBeChecked();
+  });
+});
+
+describe('the menu', () => {
   test('pausing cancels the reminders', async () => {
     const app = await renderRoutine();
     await chooseRoutineAction(NAME, 'Pause routine');
@@ -35,7 +68,7 @@ describe('the action sheet', () => {
     await renderRoutine();
     await chooseRoutineAction(NAME, 'Pause routine');
     await pressButton('Undo');
-    expect(await screen.findByText('1 active')).toBeOnTheScreen();
+    expect(await screen.findByText('next, 08:00')).toBeOnTheScreen();
   });
 
   test('deleting the schedule leaves an as-needed routine', async () => {
@@ -128,6 +161,7 @@ describe('the schedule form', () => {
     await chooseRoutineAction(NAME, 'Edit schedule');
     await setPickerRow('Next injection', '2027-01-15');
     await pressButton('Save');
+    await closeRoutine();
     await userEvent.press(await screen.findByRole('tab', { name: 'History' }));
     expect(screen.getByText('Moved')).toBeOnTheScreen();
   });
@@ -169,6 +203,7 @@ describe('the schedule form', () => {
     await chooseRoutineAction(NAME, 'Edit schedule');
     await chooseOption('Daily');
     await pressButton('Save');
+    await closeRoutine();
     expect(
       await screen.findByRole('button', { name: /, Paused, Daily · 08:00,/ }),
     ).toBeOnTheScreen();
@@ -179,6 +214,7 @@ describe('the schedule form', () => {
     await chooseRoutineAction(NAME, 'Resume routine');
     await setPickerRow('Next injection', '2027-01-20');
     await pressButton('Resume');
+    await closeRoutine();
     expect(
       await screen.findByRole('button', { name: /cypionate, Weekly · Wed 08:00,/ }),
     ).toBeOnTheScreen();

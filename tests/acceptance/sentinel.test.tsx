@@ -6,7 +6,7 @@ import { renderApp } from '../helpers/renderApp';
 import { chooseOption, pressButton } from '../helpers/userSteps/controls';
 import { makeFirstBackup } from '../helpers/userSteps/dataFiles';
 import { pressSave } from '../helpers/userSteps/logForm';
-import { chooseRoutineAction } from '../helpers/userSteps/routines';
+import { chooseRoutineAction, closeRoutine } from '../helpers/userSteps/routines';
 import { deleteAllData, openSettingsRow } from '../helpers/userSteps/settings';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
@@ -80,6 +80,7 @@ async function logInjection(compoundName: string, amountText: string): Promise<v
   await pressButton(/^Note/);
   fillField('Note', `${SENTINEL_TEXT} note`);
   await pressSave();
+  await closeRoutine();
 }
 
 async function editPeptideLog(): Promise<void> {

@@ -36,12 +36,9 @@ export const SCREEN_PATHS: ScreenPath[] = [
   createPath('Sites', [SITES], /^Rotation order$/),
   createPath('SiteForm', [SITES, button(/^Add your own site/)], /^New site$/),
   createPath('Routines', [ROUTINES], /^1 active$/),
+  createPath('Routine', [ROUTINES, ROUTINE_CARD], /^Last 12 weeks$/),
   createPath('CompoundForm', [ROUTINES, button(/^Add compound/)], /^Planned amount/),
-  createPath(
-    'ScheduleForm',
-    [ROUTINES, ROUTINE_CARD, button(/^Edit schedule$/)],
-    /^Next injection$/,
-  ),
+  createPath('ScheduleForm', [ROUTINES, ROUTINE_CARD, button(/^Schedule, /)], /^Next injection$/),
   createPath('Vials', [VIALS], /^1 in use$/),
   createPath('VialForm', [VIALS, button(/^Add vial$/)], /^Total volume$/),
   createPath(

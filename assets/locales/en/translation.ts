@@ -11,6 +11,7 @@ import pens from './pens.json';
 import recoveryKey from './recoveryKey.json';
 import reminders from './reminders.json';
 import restore from './restore.json';
+import routinePage from './routinePage.json';
 import routines from './routines.json';
 import safetyCopy from './safetyCopy.json';
 import settings from './settings.json';
@@ -37,6 +38,7 @@ export const en = {
   recoveryKey,
   reminders,
   restore,
+  routinePage,
   routines,
   safetyCopy,
   settings,

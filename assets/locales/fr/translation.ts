@@ -14,6 +14,7 @@ export const loadFrench = once(() => ({
   recoveryKey: require('./recoveryKey.json'),
   reminders: require('./reminders.json'),
   restore: require('./restore.json'),
+  routinePage: require('./routinePage.json'),
   routines: require('./routines.json'),
   safetyCopy: require('./safetyCopy.json'),
   settings: require('./settings.json'),

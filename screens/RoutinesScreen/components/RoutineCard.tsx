@@ -8,15 +8,13 @@ import { Badge } from '../../../components/content/Badge';
 import { Card } from '../../../components/layout/Card';
 import { Icon } from '../../../components/content/Icon';
 import { RoutineTile } from '../../../components/routine/RoutineTile';
-import { isPlaceholderCompound } from '../../../domain/compounds/placeholderCompounds';
 import { getScheduleState } from '../../../domain/schedules/timing';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';
 import type { Compound } from '../../../types/compound';
 import type { Schedule } from '../../../types/schedule';
-import type { Formatter } from '../../../utils/format/formatter';
-import { joinDetails } from '../../../utils/format/joinDetails';
+import { formatRoutineDetails } from '../../../utils/format/routineText';
 import { formatSchedule } from '../../../utils/format/scheduleText';
 
 type RoutineCardProps = {
@@ -24,25 +22,6 @@ type RoutineCardProps = {
   schedule: Schedule | null;
   onPress(compoundId: string): void;
 };
-
-/** "200 mg/ml · IM · 1 ml syringe" or "Peptide" */
-function formatDetails(
-  compound: Compound,
-  { t, formatConcentration, formatNumber }: Formatter,
-): string {
-  if (isPlaceholderCompound(compound)) return t('routines.card.incomplete');
-  const pen = compound.isPen && t('routines.card.pen');
-  if (compound.kind === 'peptide') return joinDetails([t('format.kind.peptide'), pen]);
-  const { concentrationMgPerMl, defaultRoute, defaultSyringeMl } = compound;
-  const syringeKey = compound.defaultSyringeScale === 'u100' ? 'insulinSyringe' : 'syringe';
-  return joinDetails([
-    concentrationMgPerMl !== null && formatConcentration(concentrationMgPerMl),
-    defaultRoute && t(`format.routeShort.${defaultRoute}`),
-    defaultSyringeMl &&
-      t(`routines.card.${syringeKey}`, { volume: formatNumber(defaultSyringeMl) }),
-    pen,
-  ]);
-}
 
 export const RoutineCard = memo(function RoutineCard({
   compound,
@@ -56,13 +35,7 @@ export const RoutineCard = memo(function RoutineCard({
   const name = formatter.formatCompoundName(compound);
   const badge = state === 'paused' || state === 'ended' ? t(`routines.card.${state}`) : null;
   const times = formatSchedule(schedule, formatter);
-  const details = joinDetails([
-    formatDetails(compound, formatter),
-    schedule?.endDate &&
-      t('routines.card.endsOn', {
-        date: formatter.formatNearbyDate(schedule.endDate, today, 'dayMonth'),
-      }),
-  ]);
+  const details = formatRoutineDetails({ compound, schedule }, today, formatter);
 
   return (
     <Card

@@ -5,7 +5,11 @@ import { chooseOption, pressButton } from '../../helpers/userSteps/controls';
 import { makeFirstBackup, restoreBackupFile } from '../../helpers/userSteps/dataFiles';
 import { listEntryNames, openHistory } from '../../helpers/userSteps/history';
 import { pressSave, saveAmount } from '../../helpers/userSteps/logForm';
-import { chooseRoutineAction, openTimingQuestion } from '../../helpers/userSteps/routines';
+import {
+  chooseRoutineAction,
+  closeRoutine,
+  openTimingQuestion,
+} from '../../helpers/userSteps/routines';
 import { openSettingsRow } from '../../helpers/userSteps/settings';
 import { chooseCardAction, pressLogNow } from '../../helpers/userSteps/today';
 import { chooseVialAction, openFinishedVials, openVials } from '../../helpers/userSteps/vials';
@@ -45,6 +49,7 @@ async function changeConcentration(): Promise<void> {
   await chooseRoutineAction(COMPOUND_NAME, 'Edit details');
   fireEvent.changeText(screen.getByLabelText('Concentration'), '250');
   await pressSave();
+  await closeRoutine();
   await addVial('Total volume', '10');
 }
 

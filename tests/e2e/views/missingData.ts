@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { tapExactButton, tapTab, waitForText } from '../helpers/steps';
+import { tapExactButton, tapButton, waitForText } from '../helpers/steps';
 import { chooseRoutineAction } from './routines';
 import type { View } from './view';
 
@@ -35,7 +35,7 @@ export const MISSING_DATA_VIEWS: View[] = [
       const resumeWrites = await suspendWrites(page);
       await chooseRoutineAction(page, t, t('routines.sheet.deleteRoutine'));
       await confirmDialog(page);
-      await chooseRoutineAction(page, t, t('routines.sheet.editSchedule'));
+      await tapButton(page, `${t('routinePage.schedule')},`);
       await resumeWrites();
       await waitForText(page, t('routines.missing.title'));
     },
@@ -47,8 +47,7 @@ export const MISSING_DATA_VIEWS: View[] = [
       const resumeWrites = await suspendWrites(page);
       await chooseRoutineAction(page, t, t('routines.sheet.deleteRoutine'));
       await confirmDialog(page);
-      await tapTab(page, t('ui.tabs.today'));
-      await tapExactButton(page, t('today.addEntry'));
+      await tapExactButton(page, t('routines.sheet.log'));
       await resumeWrites();
       await waitForText(page, t('logForm.noCompounds.title'));
     },

@@ -18,25 +18,34 @@ async function openSetup(page: Page, t: TFunction, questionNumber: number) {
 
 const openRoutines = (page: Page, t: TFunction) => tapTab(page, t('ui.tabs.routines'));
 
-async function openSheet(page: Page, t: TFunction, name: string = t('format.preset.cyp')) {
+export async function openRoutine(page: Page, t: TFunction, name: string = t('format.preset.cyp')) {
   await openRoutines(page, t);
   await page
     .getByRole('button', { name: new RegExp(`^${name}, `) })
     .last()
     .tap();
-  await page.getByRole('dialog').waitFor();
+  await page.getByRole('button', { name: t('routinePage.menu'), exact: true }).waitFor();
+}
+
+/** On a routine's page. */
+export async function chooseMenuAction(page: Page, t: TFunction, label: string) {
+  await tapExactButton(page, t('routinePage.menu'));
+  await tapExactButton(page, label);
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
 export async function chooseRoutineAction(page: Page, t: TFunction, label: string, name?: string) {
-  await openSheet(page, t, name);
-  await tapExactButton(page, label);
-  await page
-    .getByRole('button', { name: t('routines.sheet.log'), exact: true })
-    .waitFor({ state: 'hidden' });
+  await openRoutine(page, t, name);
+  await chooseMenuAction(page, t, label);
+}
+
+export async function openScheduleForm(page: Page, t: TFunction, name?: string) {
+  await openRoutine(page, t, name);
+  await tapButton(page, `${t('routinePage.schedule')},`);
 }
 
 async function chooseNextDate(page: Page, t: TFunction, date: string, name?: string) {
-  await chooseRoutineAction(page, t, t('routines.sheet.editSchedule'), name);
+  await openScheduleForm(page, t, name);
   await tapButton(page, `${t('routines.schedule.edit.date')},`);
   await page.getByTestId('date-time-picker').fill(date);
   await tapExactButton(page, t('ui.done'));
@@ -105,14 +114,46 @@ export const ROUTINE_VIEWS: View[] = [
   { name: 'routines-empty', scenario: 'empty', open: openRoutines },
   { name: 'routines', scenario: 'peptides', open: openRoutines },
   { name: 'routines-long-names', scenario: 'longNames', open: openRoutines },
-  { name: 'routines-sheet', scenario: 'mixed', open: openSheet },
+  { name: 'routine-hormone', scenario: 'hormone', open: openRoutine },
   {
-    name: 'routines-paused',
+    name: 'routine-amount-list',
+    scenario: 'hormone',
+    async open(page, t) {
+      await openRoutine(page, t);
+      await tapExactButton(page, t('routinePage.showList'));
+    },
+  },
+  {
+    name: 'routine-peptide',
+    scenario: 'mixed',
+    open: (page, t) => openRoutine(page, t, 'BPC-157'),
+  },
+  {
+    name: 'routine-overdue',
+    scenario: 'overdue',
+    open: (page, t) => openRoutine(page, t, t('format.preset.ev')),
+  },
+  {
+    name: 'routine-as-needed',
+    scenario: 'peptides',
+    open: (page, t) => openRoutine(page, t, 'PT-141'),
+  },
+  {
+    name: 'routine-menu',
+    scenario: 'mixed',
+    async open(page, t) {
+      await openRoutine(page, t);
+      await tapExactButton(page, t('routinePage.menu'));
+      await page.getByRole('dialog').waitFor();
+    },
+  },
+  {
+    name: 'routine-paused',
     scenario: 'mixed',
     open: (page, t) => chooseRoutineAction(page, t, t('routines.sheet.pause'), 'BPC-157'),
   },
   {
-    name: 'routines-delete',
+    name: 'routine-delete',
     scenario: 'mixed',
     open: (page, t) => chooseRoutineAction(page, t, t('routines.sheet.deleteRoutine')),
   },
@@ -132,12 +173,12 @@ export const ROUTINE_VIEWS: View[] = [
   {
     name: 'schedule-add',
     scenario: 'peptides,pro',
-    open: (page, t) => chooseRoutineAction(page, t, t('routines.sheet.addSchedule'), 'PT-141'),
+    open: (page, t) => openScheduleForm(page, t, 'PT-141'),
   },
   {
     name: 'schedule-edit',
     scenario: 'mixed',
-    open: (page, t) => chooseRoutineAction(page, t, t('routines.sheet.editSchedule')),
+    open: (page, t) => openScheduleForm(page, t),
   },
   {
     name: 'schedule-date-passed',
@@ -156,6 +197,7 @@ export const ROUTINE_VIEWS: View[] = [
       await chooseNextDate(page, t, '2027-01-15', t('format.preset.ev'));
       await tapExactButton(page, t('routines.schedule.edit.submit'));
       await page.getByText(t('routines.schedule.edit.done')).waitFor();
+      await tapExactButton(page, t('ui.back'));
       await tapTab(page, t('ui.tabs.history'));
     },
   },
@@ -170,7 +212,7 @@ export const ROUTINE_VIEWS: View[] = [
     scenario: 'hormone',
     async open(page, t) {
       await chooseRoutineAction(page, t, t('routines.sheet.pause'));
-      await chooseRoutineAction(page, t, t('routines.sheet.resume'));
+      await chooseMenuAction(page, t, t('routines.sheet.resume'));
     },
   },
 ];

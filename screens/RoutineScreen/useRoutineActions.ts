@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import compact from 'lodash/compact';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
@@ -20,7 +17,7 @@ import type { Compound } from '../../types/compound';
 import type { Schedule } from '../../types/schedule';
 import { useRoutineCommands } from './useRoutineCommands';
 
-/** The rows of a routine's action sheet, which depend on the state of its schedule. */
+/** The rows of a routine's menu, which depend on the state of its schedule. */
 export function useRoutineActions(compound: Compound, schedule: Schedule | null): SheetAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -35,19 +32,9 @@ export function useRoutineActions(compound: Compound, schedule: Schedule | null)
 
   return compact<SheetAction>([
     {
-      label: t('routines.sheet.log'),
-      icon: Check,
-      onPress: () => navigation.navigate('LogForm', { compoundId }),
-    },
-    {
       label: t('routines.sheet.editDetails'),
       icon: Pencil,
       onPress: () => navigation.navigate('CompoundForm', { compoundId }),
-    },
-    {
-      label: t(schedule ? 'routines.sheet.editSchedule' : 'routines.sheet.addSchedule'),
-      icon: schedule ? CalendarClock : CalendarPlus,
-      onPress: () => openScheduleForm(schedule ? 'edit' : 'add'),
     },
     (state === 'active' || state === 'ended') && {
       label: t('routines.sheet.restart'),

@@ -1,0 +1,93 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import PillBottle from 'lucide-react-native/icons/pill-bottle';
+
+import { Row } from '../../../components/rows/Row';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { suggestSite } from '../../../domain/sites/rotation';
+import { isUntracked, type RoutineStock } from '../../../domain/supplies/routineStock';
+import { useAppState } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
+import { useRoutineStock } from '../../../hooks/useRoutineStock';
+import { useToday } from '../../../hooks/useToday';
+import { selectVialForecasts } from '../../../store/stockSelectors';
+import type { Compound } from '../../../types/compound';
+import type { Schedule } from '../../../types/schedule';
+import { formatSchedule } from '../../../utils/format/scheduleText';
+import { formatMissingVial } from '../../../utils/format/vialText';
+
+type RoutineRowsProps = { compound: Compound; schedule: Schedule | null };
+
+export function RoutineRows({ compound, schedule }: RoutineRowsProps) {
+  const formatter = useFormatter();
+  const { t, formatNearbyDate, formatPlannedAmount, formatSiteName } = formatter;
+  const navigation = useNavigation();
+  const navigateWithinLimits = useLimitedNavigation();
+  const today = useToday();
+  const compoundId = compound.id;
+  const stock = useRoutineStock(compoundId);
+  const runOut = useAppState((state) => selectVialForecasts(state)[compoundId]?.runOut);
+  const nextSite = useAppState((state) => suggestSite(compound, state));
+
+  function formatSupply({ usableVials: [currentVial], vialToReplace }: RoutineStock): string {
+    if (!currentVial) return formatMissingVial(vialToReplace, formatter);
+    const date = runOut?.projectedDepletionDate;
+    return date
+      ? t('routinePage.lastsThrough', { date: formatNearbyDate(date, today, 'dayMonth') })
+      : formatter.formatVialRemainder(currentVial);
+  }
+
+  return (
+    <RowGroup>
+      <Row
+        icon={CalendarClock}
+        label={t('routinePage.schedule')}
+        value={formatSchedule(schedule, formatter)}
+        onPress={() =>
+          navigateWithinLimits({
+            name: 'ScheduleForm',
+            params: { compoundId, mode: schedule ? 'edit' : 'add' },
+          })
+        }
+      />
+      <Row
+        icon={ClipboardList}
+        label={t('routinePage.plan')}
+        value={formatPlannedAmount(compound) ?? t('ui.notSet')}
+        onPress={() => navigation.navigate('CompoundForm', { compoundId })}
+      />
+      {stock && !isUntracked(stock) ? (
+        <Row
+          icon={PillBottle}
+          label={t('routinePage.supply')}
+          value={formatSupply(stock)}
+          onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Vials' }))}
+        />
+      ) : (
+        <Row
+          icon={PillBottle}
+          label={t('routinePage.supply')}
+          value={t('vials.add')}
+          onPress={() => navigateWithinLimits({ name: 'VialForm', params: { compoundId } })}
+        />
+      )}
+      <Row
+        icon={PersonStanding}
+        label={t('ui.tabs.sites')}
+        value={
+          nextSite
+            ? t('routinePage.nextSite', { name: formatSiteName(nextSite) })
+            : t('today.card.noSite')
+        }
+        onPress={() =>
+          navigation.dispatch(
+            StackActions.popTo('Tabs', { screen: 'Sites', params: { compoundId } }),
+          )
+        }
+      />
+    </RowGroup>
+  );
+}
