@@ -7,9 +7,13 @@ export const MIN_CONCENTRATION_MG_PER_ML = 1;
 export const MAX_CONCENTRATION_MG_PER_ML = 1000;
 
 export const MIN_INTERVAL_HOURS = 24;
-export const MAX_INTERVAL_HOURS = 720;
+export const MAX_CUSTOM_INTERVAL_HOURS = 720;
+export const MAX_LONG_INTERVAL_COUNTS = { days: 365, weeks: 52, months: 12 };
 export const INTERVAL_STEP_HOURS = 12;
 export const MAX_CYCLE_DAY_COUNT = 365;
+export const MAX_CYCLE_WEEK_COUNT = 52;
+export const MAX_TIMES_PER_DAY = 4;
+export const MAX_ADVANCE_REMINDER_DAY_COUNT = 90;
 
 export const MAX_FUTURE_LOG_MINUTES = 5;
 

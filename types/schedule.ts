@@ -2,8 +2,11 @@ import * as v from 'valibot';
 
 import {
   INTERVAL_STEP_HOURS,
+  MAX_ADVANCE_REMINDER_DAY_COUNT,
   MAX_CYCLE_DAY_COUNT,
-  MAX_INTERVAL_HOURS,
+  MAX_CYCLE_WEEK_COUNT,
+  MAX_LONG_INTERVAL_COUNTS,
+  MAX_TIMES_PER_DAY,
   MIN_INTERVAL_HOURS,
 } from '../constants/limits';
 import { DAYS_PER_WEEK } from '../constants/time';
@@ -16,32 +19,66 @@ import {
   TimestampSchema,
 } from './fields';
 
-const CycleDayCountSchema = v.pipe(
-  v.number(),
-  v.integer(),
-  v.minValue(1),
-  v.maxValue(MAX_CYCLE_DAY_COUNT),
-);
+export const INTERVAL_UNITS = ['days', 'weeks', 'months'] as const;
+
+const createCountSchema = (maxCount: number) =>
+  v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(maxCount));
+
+const CycleDayCountSchema = createCountSchema(MAX_CYCLE_DAY_COUNT);
+const CycleWeekCountSchema = createCountSchema(MAX_CYCLE_WEEK_COUNT);
+/** 1 is Monday and 7 is Sunday. */
+const WeekdaySchema = v.picklist([1, 2, 3, 4, 5, 6, 7]);
 
 export const TimingSchema = v.object({
-  frequency: v.picklist(['weekly', 'twiceWeekly', 'every3_5', 'daily', 'custom', 'weekdays']),
-  /** Nominal where `weekdays` is set. */
+  frequency: v.picklist([
+    'weekly',
+    'twiceWeekly',
+    'every3_5',
+    'daily',
+    'custom',
+    'weekdays',
+    'long',
+    'once',
+  ]),
+  /** Nominal for weekdays, months and a single injection. */
   intervalHours: v.pipe(
     v.number(),
     v.minValue(MIN_INTERVAL_HOURS),
-    v.maxValue(MAX_INTERVAL_HOURS),
+    v.maxValue(MAX_LONG_INTERVAL_COUNTS.days * 24),
     v.multipleOf(INTERVAL_STEP_HOURS),
   ),
-  /** The day from which the interval and the cycle count. No slot precedes it. */
-  anchorDate: LocalDateSchema,
-  reminderTime: LocalTimeSchema,
-  /** 1 is Monday and 7 is Sunday. */
-  weekdays: v.nullable(
-    v.pipe(v.array(v.picklist([1, 2, 3, 4, 5, 6, 7])), v.nonEmpty(), v.maxLength(DAYS_PER_WEEK)),
+  /** The interval of the frequency `long`, as the user entered it. */
+  longInterval: v.nullable(
+    v.object({
+      count: createCountSchema(MAX_LONG_INTERVAL_COUNTS.days),
+      unit: v.picklist(INTERVAL_UNITS),
+    }),
   ),
-  secondReminderTime: v.nullable(LocalTimeSchema),
+  /** The first planned day, from which the interval and `cycle` count. */
+  anchorDate: LocalDateSchema,
+  /** Each log of a slot from the anchor on restarts the interval. */
+  countsFromLastLog: v.boolean(),
+  /** The log that the anchor was counted from, with its date at that time. */
+  startLog: v.nullable(v.object({ id: IdSchema, date: LocalDateSchema })),
+  reminderTime: LocalTimeSchema,
+  weekdays: v.nullable(v.pipe(v.array(WeekdaySchema), v.nonEmpty(), v.maxLength(DAYS_PER_WEEK))),
+  extraReminderTimes: v.pipe(v.array(LocalTimeSchema), v.maxLength(MAX_TIMES_PER_DAY - 1)),
+  /** Each replaces `reminderTime` on its weekday. */
+  weekdayTimes: v.pipe(
+    v.array(v.object({ weekday: WeekdaySchema, time: LocalTimeSchema })),
+    v.maxLength(DAYS_PER_WEEK),
+  ),
+  advanceReminderDayCount: v.nullable(createCountSchema(MAX_ADVANCE_REMINDER_DAY_COUNT)),
   cycle: v.nullable(
     v.object({ onDayCount: CycleDayCountSchema, offDayCount: CycleDayCountSchema }),
+  ),
+  /** It has its own start, so that moving an injection does not go back to week 1. */
+  weekCycle: v.nullable(
+    v.object({
+      onWeekCount: CycleWeekCountSchema,
+      offWeekCount: CycleWeekCountSchema,
+      startDate: LocalDateSchema,
+    }),
   ),
   endDate: v.nullable(LocalDateSchema),
 });
@@ -105,3 +142,5 @@ export type Revision = v.InferOutput<typeof RevisionSchema>;
 export type Schedule = v.InferOutput<typeof ScheduleSchema>;
 export type Frequency = Timing['frequency'];
 export type Weekday = NonNullable<Timing['weekdays']>[number];
+export type WeekCycle = NonNullable<Timing['weekCycle']>;
+export type IntervalUnit = (typeof INTERVAL_UNITS)[number];

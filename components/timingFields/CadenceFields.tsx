@@ -1,75 +1,84 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { hasWeekdays } from '../../domain/schedules/timingDraft';
-import { useInvalidSubmitEffect } from '../../hooks/useInvalidSubmitEffect';
-import { SPACING } from '../../theme/metrics';
-import { TextField, type TextFieldHandle } from '../fields/TextField';
+import { INTERVAL_UNITS } from '../../types/schedule';
+import { SegmentedControl } from '../controls/SegmentedControl';
+import { FieldPair, usePairedFieldStyle } from '../fields/FieldPair';
+import { SectionLabel } from '../layout/SectionLabel';
+import { NumberField } from './NumberField';
 import type { TimingDraftState } from './useTimingDraft';
 import { WeekdaysField } from './WeekdaysField';
 
 /** The fields that the selected pattern needs: its weekdays, interval or cycle. */
 export function CadenceFields({ state }: { state: TimingDraftState }) {
   const { t } = useTranslation();
+  const pairedStyle = usePairedFieldStyle();
   const { draft, getError, updateDraft } = state;
-  const intervalRef = useRef<TextFieldHandle>(null);
-  const onDaysRef = useRef<TextFieldHandle>(null);
-  const offDaysRef = useRef<TextFieldHandle>(null);
-
-  useInvalidSubmitEffect(state.invalidSubmitCount, () => {
-    if (getError('interval')) intervalRef.current?.focus();
-    else if (getError('onDays')) onDaysRef.current?.focus();
-    else if (getError('offDays')) offDaysRef.current?.focus();
-  });
 
   return (
     <>
       {hasWeekdays(draft.pattern) && (
-        <WeekdaysField
-          weekdays={state.weekdays}
-          onChange={(weekdays) => updateDraft({ weekdays })}
-          error={getError('weekdays')}
-        />
+        <>
+          <SectionLabel label={t('routines.timing.days')} />
+          <WeekdaysField
+            accessibilityLabel={t('routines.timing.days')}
+            weekdays={state.weekdays}
+            onChange={(weekdays) => updateDraft({ weekdays })}
+            error={getError('weekdays')}
+          />
+        </>
       )}
       {draft.pattern === 'custom' && (
-        <TextField
-          ref={intervalRef}
+        <NumberField
+          state={state}
+          name="interval"
           label={t('routines.timing.interval')}
-          value={draft.intervalDaysText}
-          onChangeText={(intervalDaysText) => updateDraft({ intervalDaysText })}
-          error={getError('interval')}
           hint={t('routines.timing.intervalHint')}
-          inputMode="decimal"
         />
       )}
+      {draft.pattern === 'long' && (
+        <>
+          <SegmentedControl
+            accessibilityLabel={t('routines.timing.unit.label')}
+            options={INTERVAL_UNITS.map((value) => ({
+              value,
+              label: t(`routines.timing.unit.${value}`),
+            }))}
+            value={draft.longIntervalUnit}
+            onChange={(longIntervalUnit) => updateDraft({ longIntervalUnit })}
+          />
+          <NumberField
+            state={state}
+            name="longInterval"
+            label={t(`routines.timing.longInterval.${draft.longIntervalUnit}`)}
+            hint={t('routines.timing.longIntervalHint')}
+          />
+        </>
+      )}
       {draft.pattern === 'cycle' && (
-        <View style={styles.columns}>
-          <TextField
-            ref={onDaysRef}
+        <FieldPair>
+          <NumberField
+            state={state}
+            name="onDays"
             label={t('routines.timing.onDays')}
-            value={draft.onDaysText}
-            onChangeText={(onDaysText) => updateDraft({ onDaysText })}
-            error={getError('onDays')}
-            inputMode="numeric"
-            style={styles.column}
+            style={pairedStyle}
           />
-          <TextField
-            ref={offDaysRef}
+          <NumberField
+            state={state}
+            name="offDays"
             label={t('routines.timing.offDays')}
-            value={draft.offDaysText}
-            onChangeText={(offDaysText) => updateDraft({ offDaysText })}
-            error={getError('offDays')}
-            inputMode="numeric"
-            style={styles.column}
+            style={pairedStyle}
           />
-        </View>
+        </FieldPair>
+      )}
+      {state.allowedOptions.advanceReminder && (
+        <NumberField
+          state={state}
+          name="advanceDays"
+          label={t('routines.timing.advanceDays')}
+          hint={t('routines.timing.advanceDaysHint')}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: SPACING.sm },
-  column: { flex: 1 },
-});

@@ -3,7 +3,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { OptionGrid } from '../controls/OptionGrid';
 
 const COMMON_PATTERNS: TimingPattern[] = ['weekly', 'twiceWeekly', 'every3_5', 'daily', 'custom'];
-const FURTHER_PATTERNS: TimingPattern[] = ['weekdays', 'cycle', 'asNeeded'];
+const FURTHER_PATTERNS: TimingPattern[] = ['long', 'weekdays', 'cycle', 'once', 'asNeeded'];
 
 type PatternFieldProps = {
   pattern: TimingPattern;
@@ -28,6 +28,8 @@ export function PatternField({
     every3_5: t('format.frequency.everyDays', { days: formatNumber(3.5) }),
     daily: t('format.frequency.daily'),
     custom: t('routines.timing.custom'),
+    long: t('routines.timing.long'),
+    once: t('format.frequency.once'),
     weekdays: t('routines.timing.weekdays'),
     cycle: t('routines.timing.cycle'),
     asNeeded: t('format.frequency.asNeeded'),

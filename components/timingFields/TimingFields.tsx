@@ -1,22 +1,23 @@
 import Bell from 'lucide-react-native/icons/bell';
-import BellPlus from 'lucide-react-native/icons/bell-plus';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import History from 'lucide-react-native/icons/history';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { allowsSecondTime } from '../../domain/schedules/timingDraft';
 import { useInvalidSubmitEffect } from '../../hooks/useInvalidSubmitEffect';
 import { Banner } from '../feedback/Banner';
 import { DateRow } from '../rows/DateRow';
 import { RowGroup } from '../rows/RowGroup';
+import { SwitchRow } from '../rows/SwitchRow';
 import { TimeRow } from '../rows/TimeRow';
 import { CadenceFields } from './CadenceFields';
+import { EXTRA_TIMES, ExtraTimeRow } from './ExtraTimeRow';
 import { PatternField } from './PatternField';
 import { TimingPreview } from './TimingPreview';
 import type { TimingDraftState } from './useTimingDraft';
-
-const DEFAULT_SECOND_TIME = '20:00';
+import { WeekCycleRows } from './WeekCycleRows';
+import { WeekdayTimeRows } from './WeekdayTimeRows';
 
 type TimingFieldsProps = {
   state: TimingDraftState;
@@ -35,16 +36,22 @@ export function TimingFields({
   onScrollRequest,
 }: TimingFieldsProps) {
   const { t } = useTranslation();
-  const { draft, getError, updateDraft } = state;
+  const { draft, allowedOptions, getError, updateDraft } = state;
   const [isExpanded, setIsExpanded] = useState(false);
   const cadenceOffsetRef = useRef(0);
   const rowsOffsetRef = useRef(0);
 
   useInvalidSubmitEffect(state.invalidSubmitCount, () => {
     if (getError('weekdays')) onScrollRequest(cadenceOffsetRef.current);
-    else if (getError('firstDate') ?? getError('secondTime') ?? getError('endDate'))
-      onScrollRequest(rowsOffsetRef.current);
+    else if (!state.firstRefusedNumber) onScrollRequest(rowsOffsetRef.current);
   });
+
+  /** An option that is in use stays visible while the further options are collapsed. */
+  const isShown = (option: keyof typeof allowedOptions, isInUse: boolean) =>
+    allowedOptions[option] && (isExpanded || isInUse);
+  const extraTimeRowCount = allowedOptions.extraTimes
+    ? draft.extraReminderTimes.length + Number(isExpanded)
+    : 0;
 
   return (
     <>
@@ -72,7 +79,7 @@ export function TimingFields({
         <View onLayout={({ nativeEvent }) => (rowsOffsetRef.current = nativeEvent.layout.y)}>
           <RowGroup>
             <DateRow
-              label={dateLabel}
+              label={draft.pattern === 'once' ? t('routines.timing.onceDate') : dateLabel}
               value={state.displayedDate}
               onChange={state.selectDate}
               error={getError('firstDate')}
@@ -83,19 +90,23 @@ export function TimingFields({
               value={draft.reminderTime}
               onChange={(reminderTime) => updateDraft({ reminderTime })}
             />
-            {allowsSecondTime(draft.pattern) &&
-              (isExpanded || draft.secondReminderTime !== null) && (
-                <TimeRow
-                  label={t('routines.timing.secondReminder')}
-                  icon={BellPlus}
-                  value={draft.secondReminderTime}
-                  defaultValue={DEFAULT_SECOND_TIME}
-                  onChange={(secondReminderTime) => updateDraft({ secondReminderTime })}
-                  onClear={() => updateDraft({ secondReminderTime: null })}
-                  error={getError('secondTime')}
-                />
-              )}
-            {(isExpanded || draft.endDate !== null) && (
+            {EXTRA_TIMES.slice(0, extraTimeRowCount).map((extraTime, index) => (
+              <ExtraTimeRow key={index} state={state} index={index} {...extraTime} />
+            ))}
+            {isShown('weekdayTimes', draft.weekdayTimes.length > 0) && (
+              <WeekdayTimeRows state={state} />
+            )}
+            {isShown('countsFromLastLog', draft.countsFromLastLog) && (
+              <SwitchRow
+                label={t('routines.timing.countsFromLastLog')}
+                caption={t('routines.timing.countsFromLastLogCaption')}
+                icon={History}
+                isOn={draft.countsFromLastLog}
+                onChange={state.setCountsFromLastLog}
+              />
+            )}
+            {isShown('weekCycle', draft.hasWeekCycle) && <WeekCycleRows state={state} />}
+            {isShown('endDate', draft.endDate !== null) && (
               <DateRow
                 label={t('routines.timing.endDate')}
                 icon={CalendarOff}

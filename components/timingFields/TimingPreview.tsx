@@ -4,8 +4,11 @@ import type { SchedulePreview } from '../../domain/schedules/schedulePreview';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../theme/metrics';
+import type { LocalDate } from '../../types/fields';
 import { AppText } from '../content/AppText';
 import { PreviewTiles } from './PreviewTiles';
+
+type DatedMessageKey = `preview${'Counted' | 'CountPassed' | 'Covered' | 'Moved'}`;
 
 type TimingPreviewProps = {
   /** Null while the timing is incomplete or refused. */
@@ -18,25 +21,29 @@ export function TimingPreview({ preview, isPaused }: TimingPreviewProps) {
   const today = useToday();
   const slots = isPaused ? [] : (preview?.slots ?? []);
 
+  const describeDate = (key: DatedMessageKey, date: LocalDate) =>
+    t(`routines.timing.${key}`, { date: formatRelativeDate(date, today, { isInline: true }) });
+
   function getMessage(): string | null {
     if (isPaused) return t('routines.timing.previewPaused');
     if (!preview) return t('routines.timing.previewIncomplete');
-    if (preview.coveredDate) {
-      const date = formatRelativeDate(preview.coveredDate, today, { isInline: true });
-      return t('routines.timing.previewCovered', { date });
-    }
-    if (preview.movedDate) {
-      const date = formatRelativeDate(preview.movedDate, today, { isInline: true });
-      return t('routines.timing.previewMoved', { date });
-    }
+    if (preview.passedDate) return describeDate('previewCountPassed', preview.passedDate);
+    if (preview.coveredDate) return describeDate('previewCovered', preview.coveredDate);
+    if (preview.movedDate) return describeDate('previewMoved', preview.movedDate);
     if (slots[0]?.status === 'overdue') return t('routines.timing.previewOverdue');
     return slots.length === 0 ? t('routines.timing.previewEmpty') : null;
   }
 
   const message = getMessage();
+  const startLogDate = isPaused ? null : preview?.startLogDate;
   return (
     <View style={styles.preview}>
       {slots.length > 0 && <PreviewTiles slots={slots} />}
+      {startLogDate ? (
+        <AppText variant="caption" color="textSecondary">
+          {describeDate('previewCounted', startLogDate)}
+        </AppText>
+      ) : null}
       {message ? (
         <AppText variant="caption" color="textSecondary">
           {message}

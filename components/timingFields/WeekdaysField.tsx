@@ -1,14 +1,14 @@
-import range from 'lodash/range';
 import xor from 'lodash/xor';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { listWeekdays } from '../../domain/time/calendarMonth';
 import { useFormatter } from '../../hooks/useFormatter';
 import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
+import { useNeutralFill } from '../../theme/tones';
 import { COLUMN_MAX_FONT_SCALE } from '../../theme/typography';
 import type { Weekday } from '../../types/schedule';
 import { AppText } from '../content/AppText';
 import { FieldError } from '../fields/FieldError';
-import { SectionLabel } from '../layout/SectionLabel';
 import { Touchable } from '../controls/Touchable';
 
 const DAY_GAP = 3;
@@ -16,22 +16,34 @@ const DAY_GAP = 3;
 const SINGLE_ROW_MIN_WIDTH = 7 * SIZES.touchTarget + 6 * DAY_GAP + 2 * SPACING.lg;
 
 type WeekdaysFieldProps = {
+  accessibilityLabel: string;
+  /** All seven unless given. */
+  offeredWeekdays?: Weekday[];
   weekdays: Weekday[];
   onChange(weekdays: Weekday[]): void;
   error?: string;
+  /** The width that padding takes besides that of the screen. */
+  insetWidth?: number;
 };
 
-const listWeekdaysFrom = (firstWeekday: Weekday) =>
-  range(7).map((offset) => (((firstWeekday - 1 + offset) % 7) + 1) as Weekday);
-
-export function WeekdaysField({ weekdays, onChange, error }: WeekdaysFieldProps) {
-  const { t, firstWeekday, formatWeekday } = useFormatter();
-  const hasTwoRows = useWindowDimensions().width < SINGLE_ROW_MIN_WIDTH;
+export function WeekdaysField({
+  accessibilityLabel,
+  offeredWeekdays,
+  weekdays,
+  onChange,
+  error,
+  insetWidth = 0,
+}: WeekdaysFieldProps) {
+  const { firstWeekday, formatWeekday } = useFormatter();
+  const hasTwoRows = useWindowDimensions().width - insetWidth < SINGLE_ROW_MIN_WIDTH;
+  const neutralFill = useNeutralFill();
+  const shownWeekdays = listWeekdays(firstWeekday).filter(
+    (weekday) => offeredWeekdays?.includes(weekday) ?? true,
+  );
   return (
     <>
-      <SectionLabel label={t('routines.timing.days')} />
-      <View role="group" aria-label={t('routines.timing.days')} style={styles.week}>
-        {listWeekdaysFrom(firstWeekday).map((weekday) => {
+      <View role="group" aria-label={accessibilityLabel} style={styles.week}>
+        {shownWeekdays.map((weekday) => {
           const isSelected = weekdays.includes(weekday);
           return (
             <Touchable
@@ -40,7 +52,7 @@ export function WeekdaysField({ weekdays, onChange, error }: WeekdaysFieldProps)
               aria-label={formatWeekday(weekday, 'long')}
               aria-checked={isSelected}
               onPress={() => onChange(xor(weekdays, [weekday]))}
-              fill={isSelected ? 'primary' : 'card'}
+              fill={isSelected ? 'primary' : neutralFill}
               style={[styles.day, hasTwoRows ? styles.quarterWidth : styles.sharedWidth]}
             >
               <AppText

@@ -1,17 +1,25 @@
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 
+import { parseCadence } from '../../domain/schedules/cadenceParser';
 import {
   findNextDate,
   previewSchedule,
   type ScheduleTarget,
 } from '../../domain/schedules/schedulePreview';
 import {
+  getAllowedOptions,
   resolveFirstDate,
+  resolveTimes,
+  resolveWeekCycleStart,
   resolveWeekdays,
   type TimingDraft,
 } from '../../domain/schedules/timingDraft';
-import { parseTimingDraft, type TimingErrors } from '../../domain/schedules/timingParser';
+import {
+  getMaxAdvanceDayCount,
+  parseTimingDraft,
+  type TimingErrors,
+} from '../../domain/schedules/timingParser';
 import {
   createValidationContext,
   validateTimingDraft,
@@ -20,8 +28,18 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useSlotContext } from '../../hooks/useSlotContext';
 import type { LocalDate } from '../../types/fields';
 
-/** A number is incomplete while it is being typed, so its error waits for an attempt to save. */
-const TEXT_FIELDS: (keyof TimingErrors)[] = ['interval', 'onDays', 'offDays'];
+/** The draft's text for each typed number, in the order of the form. */
+export const NUMBER_FIELDS = {
+  interval: 'intervalDaysText',
+  longInterval: 'longIntervalText',
+  onDays: 'onDaysText',
+  offDays: 'offDaysText',
+  advanceDays: 'advanceDaysText',
+  onWeeks: 'onWeeksText',
+  offWeeks: 'offWeeksText',
+} as const satisfies Partial<Record<keyof TimingErrors, keyof TimingDraft>>;
+
+export type NumberFieldName = keyof typeof NUMBER_FIELDS;
 
 /** With `isRestart` the date is the day to count from. Otherwise it is that of the next injection. */
 export function useTimingDraft(
@@ -36,7 +54,7 @@ export function useTimingDraft(
   const [draft, setDraft] = useState(initialDraft);
   const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
 
-  const context = createValidationContext(schedule, slotContext, decimalSeparator);
+  const context = createValidationContext(target, slotContext, decimalSeparator);
   const weekdays = resolveWeekdays(draft, context);
   const result = validateTimingDraft(draft, target, context);
   const timing = result.ok ? result.timing : null;
@@ -44,9 +62,8 @@ export function useTimingDraft(
   /** The date of the next injection under `candidate`, or the chosen one where that is refused. */
   function getNextDate(candidate: TimingDraft): LocalDate {
     const parsed = parseTimingDraft(candidate, context);
-    return schedule && parsed.ok && parsed.timing
-      ? findNextDate(parsed.timing, schedule, slotContext)
-      : resolveFirstDate(candidate, context);
+    if (!parsed.ok || !parsed.timing) return resolveFirstDate(candidate, context);
+    return schedule ? findNextDate(parsed.timing, schedule, slotContext) : parsed.timing.anchorDate;
   }
 
   const showsChosenDate = draft.firstDate !== null && (isRestart || !result.ok);
@@ -62,11 +79,19 @@ export function useTimingDraft(
     updateDraft({ firstDate: isUnchanged ? null : date });
   }
 
+  /** Switching it on starts from the latest log, in place of a date that was chosen before. */
+  function setCountsFromLastLog(countsFromLastLog: boolean) {
+    const startsFromLog = countsFromLastLog && context.lastLog !== null && !isRestart;
+    updateDraft({ countsFromLastLog, ...(startsFromLog && { firstDate: null }) });
+  }
+
   function getError(field: keyof TimingErrors): string | undefined {
-    if (result.ok || (invalidSubmitCount === 0 && TEXT_FIELDS.includes(field))) return undefined;
+    // A number is incomplete while it is being typed, so its error waits for an attempt to save.
+    if (result.ok || (invalidSubmitCount === 0 && field in NUMBER_FIELDS)) return undefined;
     const errorCode = result.errors[field];
     const days = formatList(weekdays.map((weekday) => formatWeekday(weekday, 'long')));
-    return errorCode && t(`routines.timing.errors.${errorCode}`, { days });
+    const maxDayCount = getMaxAdvanceDayCount(parseCadence(draft, context).cadence);
+    return errorCode && t(`routines.timing.errors.${errorCode}`, { days, maxDayCount });
   }
 
   return {
@@ -74,12 +99,18 @@ export function useTimingDraft(
     result,
     invalidSubmitCount,
     weekdays,
+    weekdayTimes: resolveTimes(draft, context).weekdayTimes,
+    allowedOptions: getAllowedOptions(draft, decimalSeparator),
     displayedDate,
+    weekCycleStartDate:
+      timing?.weekCycle?.startDate ?? resolveWeekCycleStart(draft, displayedDate, context),
+    firstRefusedNumber: (Object.keys(NUMBER_FIELDS) as NumberFieldName[]).find(getError),
     preview: timing && previewSchedule(timing, target, slotContext),
     isDirty: !isEqual(draft, initialDraft),
     getError,
     updateDraft,
     selectDate,
+    setCountsFromLastLog,
     /** Shows the errors and brings the first into view. */
     revealErrors: () => setInvalidSubmitCount((count) => count + 1),
   };

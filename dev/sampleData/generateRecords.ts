@@ -4,6 +4,7 @@ import sortBy from 'lodash/sortBy';
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 import { addDays, getLocalDate, toTimestamp } from '../../domain/time/localTime';
 import { listSlots, toSlotReference } from '../../domain/schedules/slots';
+import { createLogIndex } from '../../domain/logs/logIndex';
 import { calculateVolumeMl } from '../../domain/logs/volume';
 import type { Clock } from '../../services/clock';
 import type { Compound } from '../../types/compound';
@@ -49,7 +50,12 @@ function buildRoutineLog(compound: Compound, fields: Partial<InjectionLog>): Inj
 function generateHistory(routine: SampleRoutine, schedule: Schedule, clock: Clock, random: Random) {
   const { compound, unloggedHourCount = 0 } = routine;
   const range = { fromMs: 0, toMs: clock.getNowMs() - unloggedHourCount * HOUR_MS };
-  const slots = listSlots(schedule, range, clock.getTimeZone());
+  const slots = listSlots(schedule, range, {
+    nowMs: clock.getNowMs(),
+    scheduleTimeZone: clock.getTimeZone(),
+    logIndex: createLogIndex([]),
+    skippedSlotIds: new Set(),
+  });
   const logs: InjectionLog[] = [];
   const skippedSlots: SkippedSlot[] = [];
 

@@ -34,7 +34,7 @@ const EVENING_PEPTIDE: SampleRoutine = {
 const listPeptideRoutines = (startedDaysAgo: number): SampleRoutine[] => [
   {
     ...EVENING_PEPTIDE,
-    timing: { ...DAILY, secondReminderTime: '21:00', startedDaysAgo },
+    timing: { ...DAILY, extraReminderTimes: ['21:00'], startedDaysAgo },
     dosesPerVial: 40,
   },
   {

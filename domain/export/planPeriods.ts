@@ -29,11 +29,18 @@ export type PlanPeriod = {
   isFollowedByPause: boolean;
 };
 
-/** The report prints times of day only for two injections a day, so no other time starts a period. */
+/** The report prints times of day only for several a day, so no other time starts a period. */
 const getPrintedFields = (revision: Revision | null) =>
   revision && {
-    ...omit(getTiming(revision), ['anchorDate', 'endDate']),
-    reminderTime: revision.secondReminderTime && revision.reminderTime,
+    ...omit(getTiming(revision), [
+      'anchorDate',
+      'startLog',
+      'endDate',
+      'weekdayTimes',
+      'advanceReminderDayCount',
+      'weekCycle.startDate',
+    ]),
+    reminderTime: revision.extraReminderTimes.length > 0 && revision.reminderTime,
   };
 
 const hasSameFrequency = (first: Revision | null, second: Revision | null): boolean =>

@@ -46,7 +46,7 @@ function findPageStartMs(
   const slots = filterSchedules(schedules, query).map(
     (schedule) =>
       takeWhile(
-        iterateSlotsBackward(schedule, lastDay, context.scheduleTimeZone),
+        iterateSlotsBackward(schedule, lastDay, context),
         (slot, index) => index < entryCount && slot.dueAtMs >= Date.parse(schedule.createdAt),
       )[entryCount - 1],
   );
@@ -107,17 +107,13 @@ export function findNewerDate(
   context: SlotContext,
 ): LocalDate | null {
   const { selectedDate, entryCount } = query;
-  const { nowMs, displayTimeZone, scheduleTimeZone } = context;
+  const { nowMs, displayTimeZone } = context;
   const fromMs = getDateRange(selectedDate, selectedDate, displayTimeZone).toMs;
   const log = findNthLog(filterLogs(context, query), entryCount, 'from', fromMs);
   const slots = filterSchedules(schedules, query).map(
     (schedule) =>
       takeWhile(
-        iterateSlotsFrom(
-          schedule,
-          Math.max(fromMs, Date.parse(schedule.createdAt)),
-          scheduleTimeZone,
-        ),
+        iterateSlotsFrom(schedule, Math.max(fromMs, Date.parse(schedule.createdAt)), context),
         (_slot, index) => index < entryCount,
       )[entryCount - 1],
   );

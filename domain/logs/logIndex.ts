@@ -95,7 +95,7 @@ function updateGroupsOfLog(
   };
 }
 
-const insertLog = (index: LogIndex, log: InjectionLog): LogIndex =>
+export const insertLog = (index: LogIndex, log: InjectionLog): LogIndex =>
   updateGroupsOfLog(index, log, (group, compare) => {
     const insertIndex = group.findLastIndex((other) => compare(other, log) <= 0) + 1;
     return group.slice(0, insertIndex).concat(log, group.slice(insertIndex));

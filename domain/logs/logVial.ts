@@ -5,7 +5,7 @@ import min from 'lodash/min';
 import minBy from 'lodash/minBy';
 import orderBy from 'lodash/orderBy';
 
-import { MAX_FUTURE_LOG_MINUTES, MAX_INTERVAL_HOURS } from '../../constants/limits';
+import { MAX_CUSTOM_INTERVAL_HOURS, MAX_FUTURE_LOG_MINUTES } from '../../constants/limits';
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 import type { LocalDate } from '../../types/fields';
 import type { Vial } from '../../types/vial';
@@ -35,7 +35,7 @@ function isFinishedLater(status: VialStatus, { takenAtMs }: LogTime, nowMs: numb
 
 /**
  * A forgotten log between a vial's last log and the opening of the next one came from the earlier
- * vial, although that counts as finished. The limit is the longest interval of a schedule.
+ * vial, although that counts as finished. The limit is the longest custom interval.
  */
 function isAwaitingSuccessor(
   status: VialStatus,
@@ -44,7 +44,10 @@ function isAwaitingSuccessor(
   today: LocalDate,
 ): boolean {
   const finishedAt = getFinishedAt(status);
-  if (!finishedAt || time.takenAtMs > Date.parse(finishedAt) + MAX_INTERVAL_HOURS * HOUR_MS) {
+  if (
+    !finishedAt ||
+    time.takenAtMs > Date.parse(finishedAt) + MAX_CUSTOM_INTERVAL_HOURS * HOUR_MS
+  ) {
     return false;
   }
   const openingDates = statuses.map(({ vial }) => vial.openedAt);

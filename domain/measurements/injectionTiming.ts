@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import { MAX_INTERVAL_HOURS } from '../../constants/limits';
+import { MAX_CUSTOM_INTERVAL_HOURS } from '../../constants/limits';
 import { DAY_MS, HOUR_MS } from '../../constants/time';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { RecordTime } from '../../types/recordTime';
@@ -35,10 +35,17 @@ function findLastLogIndex(logs: LogGroup, record: RecordTime, timeZone: string):
   return index;
 }
 
-function isPlannedAt(schedule: Schedule, instantMs: number, timeZone: string): boolean {
+function isPlannedAt(schedule: Schedule, instantMs: number, source: TimingSource): boolean {
   if (instantMs < Date.parse(schedule.createdAt)) return false;
-  const [nextSlot] = iterateSlotsFrom(schedule, instantMs, timeZone);
-  return nextSlot !== undefined && nextSlot.dueAtMs - instantMs <= MAX_INTERVAL_HOURS * HOUR_MS;
+  const [nextSlot] = iterateSlotsFrom(schedule, instantMs, {
+    nowMs: instantMs,
+    scheduleTimeZone: source.displayTimeZone,
+    logIndex: source.logIndex,
+    skippedSlotIds: new Set(),
+  });
+  if (!nextSlot) return false;
+  const maxHours = Math.max(MAX_CUSTOM_INTERVAL_HOURS, nextSlot.revision.intervalHours);
+  return nextSlot.dueAtMs - instantMs <= maxHours * HOUR_MS;
 }
 
 /**
@@ -57,7 +64,7 @@ export function listInjectionTimings(record: RecordTime, source: TimingSource): 
       !isPause(logs, index, elapsedMs) ||
       schedules.some(
         (schedule) =>
-          schedule.compoundId === compoundId && isPlannedAt(schedule, instantMs, displayTimeZone),
+          schedule.compoundId === compoundId && isPlannedAt(schedule, instantMs, source),
       );
     if (!isInUse) return [];
     const dayCount = countDaysBetween(

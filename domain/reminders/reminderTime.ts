@@ -5,7 +5,7 @@ import type { Slot, TrackedSlot } from '../../types/slot';
 import type { SnoozedSlot } from '../../types/snoozedSlot';
 import { isAheadOfClock } from '../schedules/recentLog';
 import { findSlot, isSameSlot, toSlotReference } from '../schedules/slots';
-import { isPending } from '../schedules/slotStatus';
+import { isPending, type SlotContext } from '../schedules/slotStatus';
 import { toTimestamp } from '../time/localTime';
 
 const SNOOZE_MINUTES = [15, 30, 60, 120];
@@ -44,11 +44,11 @@ export const isSnoozeAheadOfClock = (snooze: SnoozedSlot, slot: Slot, nowMs: num
 export function listRetainedSnoozes(
   snoozedSlots: SnoozedSlot[],
   { before, after }: { before: Schedule; after: Schedule },
-  timeZone: string,
+  context: SlotContext,
 ): SnoozedSlot[] {
   return snoozedSlots.filter(({ scheduleId, slotKey }) => {
     if (scheduleId !== after.id) return true;
-    const slot = findSlot(after, slotKey, timeZone);
-    return slot !== null && slot.dueAtMs === findSlot(before, slotKey, timeZone)?.dueAtMs;
+    const slot = findSlot(after, slotKey, context);
+    return slot !== null && slot.dueAtMs === findSlot(before, slotKey, context)?.dueAtMs;
   });
 }

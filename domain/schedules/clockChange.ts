@@ -33,9 +33,12 @@ const isFarAhead = (timestamp: string, nowMs: number): boolean =>
 const getTimeline = (schedule: Schedule): ClockJump['timeline'] =>
   omit(schedule, 'id', 'compoundId', 'clockJump', 'notificationIds', 'updatedAt');
 
-/** The days by which an anchor can move without changing the weekday or time of a slot. */
+/**
+ * The days by which an anchor can move without changing the weekday or time of a slot. A long
+ * interval or a single date keeps its distance from today instead.
+ */
 function getPhaseDayCount(timing: Timing): number {
-  if (getWeekdays(timing)) return 1;
+  if (getWeekdays(timing) || timing.longInterval || timing.frequency === 'once') return 1;
   const intervalDays = timing.intervalHours / 24;
   return Number.isInteger(intervalDays) ? intervalDays : 2 * intervalDays;
 }
@@ -56,6 +59,19 @@ function getRewoundAnchorDate(schedule: Schedule, context: SlotContext): LocalDa
   return addDays(schedule.anchorDate, -Math.ceil(dayCount / phaseDayCount) * phaseDayCount);
 }
 
+/** The timing of `schedule` with its anchor on `anchorDate`, and the dates that go with that. */
+function moveAnchor(schedule: Schedule, anchorDate: LocalDate): Timing {
+  const { weekCycle, frequency, endDate } = schedule;
+  const movesCycle = weekCycle !== null && weekCycle.startDate === schedule.anchorDate;
+  return {
+    ...getTiming(schedule),
+    anchorDate,
+    weekCycle: movesCycle ? { ...weekCycle, startDate: anchorDate } : weekCycle,
+    startLog: anchorDate === schedule.anchorDate ? schedule.startLog : null,
+    endDate: frequency === 'once' ? anchorDate : endDate,
+  };
+}
+
 /** Keeps the timeline where the clock has gone far behind the schedule's records. */
 function recordBackwardJump(schedule: Schedule, context: SlotContext): Schedule {
   const takenAt = findLatestLog(context.logIndex.byCompoundId, schedule.compoundId)?.takenAt ?? '';
@@ -72,10 +88,10 @@ function recordBackwardJump(schedule: Schedule, context: SlotContext): Schedule 
 
 /** Applies the current timing from now on, in place of any changes that are dated after now. */
 function rewindSchedule(schedule: Schedule, context: SlotContext): Schedule {
-  const { nowMs, scheduleTimeZone } = context;
+  const { nowMs } = context;
   if (!isAheadOfClock(schedule.changedAt, nowMs)) return schedule;
 
-  const isPast = (key: string) => isSlotPast(schedule, key, nowMs, scheduleTimeZone);
+  const isPast = (key: string) => isSlotPast(schedule, key, context);
   const rewound = {
     ...recordBackwardJump(schedule, context),
     createdAt: toTimestamp(Math.min(nowMs, Date.parse(schedule.createdAt))),
@@ -84,7 +100,7 @@ function rewindSchedule(schedule: Schedule, context: SlotContext): Schedule {
     movedSlotKeys: schedule.movedSlotKeys.filter(isPast),
     droppedSlotKeys: schedule.droppedSlotKeys.filter(isPast),
   };
-  const timing = { ...getTiming(schedule), anchorDate: getRewoundAnchorDate(schedule, context) };
+  const timing = moveAnchor(schedule, getRewoundAnchorDate(schedule, context));
   return reviseSchedule(rewound, { timing, active: schedule.active }, context);
 }
 
@@ -96,7 +112,7 @@ function restoreTimeline(schedule: Schedule, jump: ClockJump, context: SlotConte
 
   const isRestarted = schedule.anchorDate !== jump.anchorDate;
   const anchorDate = isRestarted ? getRewoundAnchorDate(schedule, context) : restored.anchorDate;
-  const timing = { ...getTiming(schedule), anchorDate };
+  const timing = moveAnchor(schedule, anchorDate);
   return reviseSchedule(restored, { timing, active: schedule.active }, context);
 }
 

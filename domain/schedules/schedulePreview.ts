@@ -6,7 +6,7 @@ import { isSkipReplaced, reviseSchedule, startSchedule } from './scheduleRevisio
 import { repeatsLog } from './slotHandover';
 import { getSlotDate, parseSlotId } from './slots';
 import { findNextSlot, listPendingSlots, type SlotContext } from './slotStatus';
-import { getShortestGapMs } from './timing';
+import { getCoveringGapMs } from './timing';
 
 const PREVIEW_SLOT_COUNT = 4;
 const PREVIEW_SCHEDULE_ID = 'preview';
@@ -20,6 +20,10 @@ export type SchedulePreview = {
   coveredDate: LocalDate | null;
   /** The date of the open slot whose injection the change moves. */
   movedDate: LocalDate | null;
+  /** The date of the log that a new count starts from. */
+  startLogDate: LocalDate | null;
+  /** The day that such a count gives, where it has passed and so gets no slot. */
+  passedDate: LocalDate | null;
 };
 
 /** The schedule after saving `timing`, once it is active, and the context that then applies. */
@@ -42,7 +46,7 @@ export function isAnchorCovered(timing: Timing, compoundId: string, context: Slo
     timing.reminderTime,
     context.scheduleTimeZone,
   );
-  return repeatsLog({ compoundId, dueAtMs, gapMs: getShortestGapMs(timing) }, context);
+  return repeatsLog({ compoundId, dueAtMs, gapMs: getCoveringGapMs(timing) }, context);
 }
 
 /** The pending slots after saving `timing`, in `schedule` once active or else in a new schedule. */
@@ -54,14 +58,20 @@ export function previewSchedule(
   const saved = simulateSave(timing, target, context);
   const slots = listPendingSlots(saved.schedule, PREVIEW_SLOT_COUNT, saved.context);
   const { anchorDate } = timing;
+  const today = getLocalDate(context.nowMs, context.scheduleTimeZone);
   const isCovered =
-    anchorDate >= getLocalDate(context.nowMs, context.scheduleTimeZone) &&
+    anchorDate >= today &&
     !slots.some(({ key }) => getSlotDate(key) === anchorDate) &&
     isAnchorCovered(timing, target.compoundId, context);
   const [openSlot] = target.schedule ? listPendingSlots(target.schedule, 1, context) : [];
   const isMoved = openSlot && saved.schedule.movedSlotKeys.includes(openSlot.key);
+  const startLog = anchorDate === target.schedule?.anchorDate ? null : timing.startLog;
+  const isPassed =
+    startLog && slots[0]?.status === 'upcoming' && getSlotDate(slots[0].key) > anchorDate;
   return {
     slots,
+    startLogDate: startLog?.date ?? null,
+    passedDate: isPassed && !isCovered && anchorDate <= today ? anchorDate : null,
     coveredDate: isCovered ? anchorDate : null,
     movedDate: isMoved ? getSlotDate(openSlot.key) : null,
   };

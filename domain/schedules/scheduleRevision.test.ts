@@ -67,9 +67,9 @@ describe('an edit', () => {
     const history = createScheduleHistory({
       ...DAILY,
       reminderTime: '02:30',
-      secondReminderTime: '03:00',
+      extraReminderTimes: ['03:00'],
     });
-    history.edit('03-29 12:00', { secondReminderTime: null });
+    history.edit('03-29 12:00', { extraReminderTimes: [] });
 
     expect(history.listStatuses('03-28')).toEqual(['03-28#1 03:00 missed', '03-28#0 03:30 missed']);
   });

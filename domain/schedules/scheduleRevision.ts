@@ -1,13 +1,16 @@
 import maxBy from 'lodash/maxBy';
 import union from 'lodash/union';
 
+import { MIN_DATE } from '../../constants/limits';
 import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { Revision, Schedule, Timing } from '../../types/schedule';
 import type { SlotReference } from '../../types/slot';
-import { getLocalDate, getLocalEpochDay, toTimestamp } from '../time/localTime';
+import { getLocalDate, getLocalEpochDay, toEpochDay, toTimestamp } from '../time/localTime';
+import { addIntervals } from './interval';
 import { findFirst } from './sequence';
 import { planHandover, repeatsLog } from './slotHandover';
 import {
+  getSlotDate,
   getSlotDay,
   getSlotIndex,
   getSlotOrdinal,
@@ -15,12 +18,13 @@ import {
   iterateSlots,
   iterateSlotsBackward,
   listRevisions,
+  parseSlotId,
   type ScheduledSlot,
   toSlotKey,
   toSlotReference,
 } from './slots';
 import { findTrackedSlot, type SlotContext } from './slotStatus';
-import { getScheduleState, getShortestGapMs, getTiming } from './timing';
+import { getAnchorDay, getScheduleState, getCoveringGapMs, getTiming } from './timing';
 
 export type ScheduleChange = { timing: Timing; active: boolean };
 
@@ -56,12 +60,12 @@ export function startSchedule(
   context: SlotContext,
 ): Schedule {
   const schedule = createSchedule(ids, timing, context.nowMs);
-  const gapMs = getShortestGapMs(timing);
+  const gapMs = getCoveringGapMs(timing);
   const firstSlot = findFirst(
-    iterateSlots({ ...schedule, endDate: null }, -Infinity, context.scheduleTimeZone),
+    iterateSlots({ ...schedule, endDate: null }, -Infinity, context),
     ({ dueAtMs }) => !repeatsLog({ compoundId: ids.compoundId, dueAtMs, gapMs }, context),
   );
-  return { ...schedule, firstSlotKey: firstSlot?.key ?? null };
+  return { ...schedule, ...getStart(timing, firstSlot, null, -Infinity) };
 }
 
 const findLastKey = (slotKeys: (string | null | undefined)[]): string | null =>
@@ -71,7 +75,7 @@ const findLastKey = (slotKeys: (string | null | undefined)[]): string | null =>
 export function listClosedKeys(schedule: Schedule, context: SlotContext): string[] {
   const { nowMs, scheduleTimeZone } = context;
   const today = getLocalEpochDay(nowMs, scheduleTimeZone);
-  const closedSlot = findFirst(iterateSlotsBackward(schedule, today, scheduleTimeZone), (slot) => {
+  const closedSlot = findFirst(iterateSlotsBackward(schedule, today, context), (slot) => {
     const trackedSlot = findTrackedSlot([schedule], toSlotReference(slot), context);
     if (!trackedSlot) return slot.dueAtMs <= nowMs;
     return trackedSlot.status === 'missed' || trackedSlot.closesAtMs <= nowMs;
@@ -92,10 +96,41 @@ function truncateRevisions(revisions: Revision[], lastSlotKey: string, endsInPau
     });
 }
 
+/** An edited log can bring a counted slot forward, so that timing starts up to an interval sooner. */
+function getFirstKey(timing: Timing, { key }: ScheduledSlot, firstFreeDay: number): string {
+  const slotDay = getSlotDay(key);
+  if (!timing.countsFromLastLog || slotDay <= firstFreeDay) return key;
+  return toSlotKey(Math.max(addIntervals(timing, slotDay, -1) + 1, firstFreeDay), 0);
+}
+
+/** The new timing as a schedule. Its earlier timings have no slots, and only date the logs. */
+const createProposal = (schedule: Schedule, change: ScheduleChange, nowMs: number): Schedule => ({
+  ...createSchedule(schedule, change.timing, nowMs),
+  active: change.active,
+  revisions: listRevisions(schedule).map((revision) => ({ ...revision, endDate: MIN_DATE })),
+});
+
+/** A restart replaces the skips of days to come, which would otherwise hold a counted slot's day. */
+function omitReplacedSkips(schedule: Schedule, timing: Timing, context: SlotContext) {
+  if (schedule.anchorDate === timing.anchorDate) return context.skippedSlotIds;
+  const today = getLocalDate(context.nowMs, context.scheduleTimeZone);
+  const isReplaced = (date: string) => date > today && date >= timing.anchorDate;
+  return new Set(
+    [...context.skippedSlotIds].filter((id) => !isReplaced(getSlotDate(parseSlotId(id).slotKey))),
+  );
+}
+
 /** The new timing's keys follow those of the kept slots, also within one day. */
-function getStart(firstNewSlot: ScheduledSlot | null, lastKeptKey: string | null) {
-  if (!firstNewSlot) return { firstSlotKey: null, firstDayIndexOffset: 0 };
-  const { key } = firstNewSlot;
+function getStart(
+  timing: Timing,
+  firstNewSlot: ScheduledSlot | null,
+  lastKeptKey: string | null,
+  earliestDay: number,
+) {
+  const firstFreeDay = Math.max(earliestDay, lastKeptKey ? getSlotDay(lastKeptKey) + 1 : -Infinity);
+  const key = firstNewSlot
+    ? getFirstKey(timing, firstNewSlot, firstFreeDay)
+    : toSlotKey(Math.max(getAnchorDay(timing) + 1, firstFreeDay), 0);
   const firstDayIndexOffset = lastKeptKey
     ? Math.max(0, getSlotOrdinal(lastKeptKey) + 1 - getSlotOrdinal(key))
     : 0;
@@ -110,21 +145,24 @@ export function reviseSchedule(
   currentContext: SlotContext,
 ): Schedule {
   const context = { ...currentContext, hasLostLogs: false };
-  const proposal = { ...createSchedule(schedule, timing, context.nowMs), active };
-  const { keptSlots, firstNewSlot, movedSlots } = planHandover({ schedule, proposal, context });
+  const { keptSlots, firstNewSlot, movedSlots } = planHandover({
+    schedule,
+    proposal: createProposal(schedule, { timing, active }, context.nowMs),
+    context: { ...context, skippedSlotIds: omitReplacedSkips(schedule, timing, context) },
+  });
   const lastKeptKey = findLastKey(keptSlots.map(({ key }) => key));
 
-  const isPast = (key: string) =>
-    isSlotPast(schedule, key, context.nowMs, context.scheduleTimeZone);
+  const isPast = (key: string) => isSlotPast(schedule, key, context);
   // A slot that was logged early stays in a pause only for as long as its log does.
   const pausedKeys = active ? [] : keptSlots.map(({ key }) => key).filter((key) => !isPast(key));
 
   const today = getLocalDate(context.nowMs, context.scheduleTimeZone);
+  const wasRunning = getScheduleState(schedule, today) === 'active';
   const endsInPause = !active || getScheduleState(schedule, today) === 'ended';
   return {
     ...schedule,
     ...getTiming(timing),
-    ...getStart(firstNewSlot, lastKeptKey),
+    ...getStart(timing, firstNewSlot, lastKeptKey, wasRunning ? -Infinity : toEpochDay(today) + 1),
     active,
     revisions: lastKeptKey
       ? truncateRevisions(listRevisions(schedule), lastKeptKey, endsInPause)

@@ -93,7 +93,7 @@ describe('a second time', () => {
   test('added before a logged time leaves nothing open today', () => {
     const history = createScheduleHistory({ ...DAILY, reminderTime: '20:00' });
     history.log('01-05#0', '01-05 20:00');
-    history.edit('01-05 21:00', { secondReminderTime: '08:00' });
+    history.edit('01-05 21:00', { extraReminderTimes: ['08:00'] });
 
     expect(history.listStatuses('01-05', '01-06')).toEqual([
       '01-05#0 20:00 logged',
@@ -105,7 +105,7 @@ describe('a second time', () => {
   test('added after a logged time is open today', () => {
     const history = createScheduleHistory(DAILY);
     history.log('01-05#0');
-    history.edit('01-05 12:00', { secondReminderTime: '20:00' });
+    history.edit('01-05 12:00', { extraReminderTimes: ['20:00'] });
 
     expect(history.listPending(1)).toEqual(['01-05#1 20:00']);
   });
@@ -113,8 +113,8 @@ describe('a second time', () => {
   test('added and removed on one day leaves only the logged slot', () => {
     const history = createScheduleHistory(DAILY);
     history.log('01-05#0');
-    history.edit('01-05 12:00', { secondReminderTime: '20:00' });
-    history.edit('01-05 12:05', { secondReminderTime: null });
+    history.edit('01-05 12:00', { extraReminderTimes: ['20:00'] });
+    history.edit('01-05 12:05', { extraReminderTimes: [] });
 
     expect(history.listStatuses('01-05')).toEqual(['01-05#0 08:00 logged']);
   });
@@ -122,7 +122,7 @@ describe('a second time', () => {
   test('stays open today when the logged first time is removed', () => {
     const history = createScheduleHistory(TWICE_DAILY);
     history.log('01-05#0');
-    history.edit('01-05 12:00', { reminderTime: '20:00', secondReminderTime: null });
+    history.edit('01-05 12:00', { reminderTime: '20:00', extraReminderTimes: [] });
 
     expect(history.listPending(2)).toEqual(['01-05#1 20:00', '01-06#0 20:00']);
   });
@@ -130,7 +130,7 @@ describe('a second time', () => {
   test('stays logged when it is removed', () => {
     const history = createScheduleHistory(TWICE_DAILY);
     history.log('01-05#1', '01-05 20:00');
-    history.edit('01-05 21:00', { secondReminderTime: null });
+    history.edit('01-05 21:00', { extraReminderTimes: [] });
 
     expect(history.listStatuses('01-05')).toEqual(['01-05#0 08:00 missed', '01-05#1 20:00 logged']);
   });
@@ -138,7 +138,7 @@ describe('a second time', () => {
   test('moves today while it is open', () => {
     const history = createScheduleHistory(TWICE_DAILY);
     history.log('01-05#0');
-    history.edit('01-05 12:00', { secondReminderTime: '21:00' });
+    history.edit('01-05 12:00', { extraReminderTimes: ['21:00'] });
 
     expect(history.listPending(1)).toEqual(['01-05#1 21:00']);
   });
@@ -146,7 +146,7 @@ describe('a second time', () => {
   test('moved to before the logged first time keeps its old time today', () => {
     const history = createScheduleHistory(TWICE_DAILY);
     history.log('01-05#0');
-    history.edit('01-05 12:00', { secondReminderTime: '06:00' });
+    history.edit('01-05 12:00', { extraReminderTimes: ['06:00'] });
 
     expect(history.listPending(2)).toEqual(['01-05#1 20:00', '01-06#0 06:00']);
   });

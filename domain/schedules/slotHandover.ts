@@ -20,7 +20,7 @@ import {
   toSlotReference,
 } from './slots';
 import { findTrackedSlot, isOpen, type SlotContext } from './slotStatus';
-import { getShortestGapMs, hasSameCadence } from './timing';
+import { getCoveringGapMs, hasSameCadence } from './timing';
 
 type HandoverInput = {
   /** The schedule before the change. */
@@ -48,8 +48,8 @@ function getStatus(slot: ScheduledSlot, { schedule, context }: HandoverInput): S
   return findTrackedSlot([schedule], toSlotReference(slot), context)?.status ?? 'missed';
 }
 
-function listCadenceSlots(schedule: Schedule, cadenceDay: number, timeZone: string) {
-  const slots = iterateSlots(schedule, Math.floor(cadenceDay), timeZone);
+function listCadenceSlots(schedule: Schedule, cadenceDay: number, context: SlotContext) {
+  const slots = iterateSlots(schedule, Math.floor(cadenceDay), context);
   return takeWhile(slots, (slot) => slot.cadenceDay <= cadenceDay).filter(
     (slot) => slot.cadenceDay === cadenceDay && !schedule.movedSlotKeys.includes(slot.key),
   );
@@ -63,10 +63,10 @@ function findCounterpart(
   slot: ScheduledSlot,
   source: Schedule,
   target: Schedule,
-  timeZone: string,
+  context: SlotContext,
 ) {
-  const sourceSlots = listCadenceSlots(source, slot.cadenceDay, timeZone);
-  const targetSlots = listCadenceSlots(target, slot.cadenceDay, timeZone);
+  const sourceSlots = listCadenceSlots(source, slot.cadenceDay, context);
+  const targetSlots = listCadenceSlots(target, slot.cadenceDay, context);
   if (sourceSlots.length === targetSlots.length) {
     return targetSlots[sourceSlots.findIndex(({ key }) => key === slot.key)] ?? null;
   }
@@ -93,16 +93,17 @@ function isKept(slot: ScheduledSlot, keptUntilMs: number, input: HandoverInput):
   if (!proposal.active || (proposal.endDate && date > proposal.endDate)) return false;
   if (status === 'skipped') return !isRestart(input) || date < proposal.anchorDate;
   // An injection whose new time has already passed stays at its old time, or it would be lost.
-  const counterpart = findCounterpart(slot, schedule, proposal, context.scheduleTimeZone);
+  const counterpart = findCounterpart(slot, schedule, proposal, context);
   return counterpart !== null && counterpart.dueAtMs <= keptUntilMs;
 }
 
 function listKeptSlots(input: HandoverInput): ScheduledSlot[] {
-  const { nowMs, scheduleTimeZone } = input.context;
-  const latestSlot = findLatestSlot(input.schedule, nowMs, scheduleTimeZone);
+  const { context } = input;
+  const { nowMs } = context;
+  const latestSlot = findLatestSlot(input.schedule, nowMs, context);
   const keptSlots = latestSlot ? [latestSlot] : [];
   let keptUntilMs = nowMs;
-  for (const slot of iterateSlotsFrom(input.schedule, nowMs + 1, scheduleTimeZone)) {
+  for (const slot of iterateSlotsFrom(input.schedule, nowMs + 1, context)) {
     if (!isKept(slot, keptUntilMs, input)) break;
     keptSlots.push(slot);
     keptUntilMs = slot.dueAtMs;
@@ -131,36 +132,41 @@ export function repeatsLog(
 /** Whether `slot` of the new timing is an injection that has not been dealt with. */
 function isStillToCome(slot: ScheduledSlot, keptUntilMs: number, input: HandoverInput): boolean {
   const { schedule, proposal, context } = input;
-  const oldSlot = findCounterpart(slot, toEndless(proposal), schedule, context.scheduleTimeZone);
+  const oldSlot = findCounterpart(slot, toEndless(proposal), schedule, context);
   if (oldSlot && oldSlot.dueAtMs > keptUntilMs) return true;
 
   const status = oldSlot && getStatus(oldSlot, input);
   if (status && isOpen({ status })) return true;
   if (status && !(isRestart(input) && status === 'skipped')) return false;
-  const gapMs = Math.min(getShortestGapMs(schedule), getShortestGapMs(proposal));
+  const gapMs = Math.min(getCoveringGapMs(schedule), getCoveringGapMs(proposal));
   return !repeatsLog({ compoundId: schedule.compoundId, dueAtMs: slot.dueAtMs, gapMs }, context);
 }
 
 /** Whether the change gives the next injection another day, or the open slot a later time. */
 function isMoved(openSlot: ScheduledSlot, firstNewSlot: ScheduledSlot, input: HandoverInput) {
-  const { schedule, proposal } = input;
-  const { nowMs, scheduleTimeZone } = input.context;
-  const counterpart = findCounterpart(openSlot, schedule, toEndless(proposal), scheduleTimeZone);
+  const { schedule, proposal, context } = input;
+  const { nowMs } = context;
+  const counterpart = findCounterpart(openSlot, schedule, toEndless(proposal), context);
   if (counterpart?.key === firstNewSlot.key) return true;
   if (hasSameCadence(schedule, proposal) && !isRestart(input)) return false;
+  // A skip that stands for a slot of the new timing has to go on doing so.
+  if (counterpart && counterpart.dueAtMs > nowMs && !isRestart(input)) return false;
+  // A count from the last log by which an injection is due already leaves the open one in place.
+  if (proposal.startLog && findLatestSlot(toEndless(proposal), nowMs, context)) return false;
 
-  const [oldNextSlot] = iterateSlotsFrom(toEndless(schedule), nowMs + 1, scheduleTimeZone);
+  const [oldNextSlot] = iterateSlotsFrom(toEndless(schedule), nowMs + 1, context);
   if (oldNextSlot?.cadenceDay !== firstNewSlot.cadenceDay) return true;
   // A restart from the day that was next anyway still gives up the open slot's day.
   return hasSameCadence(schedule, proposal) && counterpart === null;
 }
 
 export function planHandover(input: HandoverInput): Handover {
-  const { nowMs, scheduleTimeZone } = input.context;
+  const { context } = input;
+  const { nowMs } = context;
   const keptSlots = listKeptSlots(input);
   const keptUntilMs = Math.max(nowMs, ...keptSlots.map(({ dueAtMs }) => dueAtMs));
   const firstNewSlot = findFirst(
-    iterateSlotsFrom(toEndless(input.proposal), keptUntilMs + 1, scheduleTimeZone),
+    iterateSlotsFrom(toEndless(input.proposal), keptUntilMs + 1, context),
     (slot) => isStillToCome(slot, keptUntilMs, input),
   );
   // A skipped slot counts, so that undoing the skip does not prompt the injection a second time.

@@ -87,7 +87,7 @@ function findConflictingLog(slots: TrackedSlot[], { nowMs, logIndex }: SlotConte
 /** `currentContext.logIndex` must not hold `request.editedLog`. */
 export function matchLogToSlots(request: MatchRequest, currentContext: SlotContext): SlotMatch {
   const { schedules, takenAtMs, editedLog } = request;
-  const context = { ...currentContext, nowMs: takenAtMs };
+  const context = { ...currentContext, nowMs: takenAtMs, clockMs: currentContext.nowMs };
   const { previousSlot, nextSlot, nextUnloggedSlot } = findAdjacentSlots(schedules, context);
 
   const getDate = (instantMs: number) => getLocalDate(instantMs, context.displayTimeZone);

@@ -2,8 +2,9 @@ import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule, Timing } from '../../types/schedule';
 import type { SlotReference, TrackedSlot } from '../../types/slot';
 import type { SnoozedSlot } from '../../types/snoozedSlot';
+import { insertLog } from '../logs/logIndex';
 import { getReminderTimeMs } from '../reminders/reminderTime';
-import { getLocalDate, getToday } from '../time/localTime';
+import { getLocalDate, getToday, toTimestamp } from '../time/localTime';
 import { getTimingCountedFrom } from './countFromToday';
 import { findFirst } from './sequence';
 import { type MatchRequest, matchLogToSlots, ON_TIME_TOLERANCE_MS } from './slotMatching';
@@ -56,23 +57,38 @@ const getAnswerId = (slot: SlotReference | null) =>
 
 export const getAnswerSlot = ({ slot }: SlotAnswer) => slot && toSlotReference(slot);
 
+/** The context after a log has filled `slot`, which moves the slots that are counted from it. */
+function addPlannedLog(slot: TrackedSlot, takenAtMs: number, context: SlotContext): SlotContext {
+  const takenAt = toTimestamp(takenAtMs);
+  const { compoundId } = slot;
+  // Slots read no other field of a log.
+  const log = { ...toSlotReference(slot), compoundId, takenAt, createdAt: takenAt, timeZone: null };
+  return { ...context, logIndex: insertLog(context.logIndex, log as InjectionLog) };
+}
+
 function createAnswer(
   slot: TrackedSlot | null,
-  { schedules, snoozedSlots }: SelectionRequest,
+  request: SelectionRequest,
   context: SlotContext,
 ): SlotAnswer {
+  const { schedules, snoozedSlots } = request;
   const reference = slot && toSlotReference(slot);
   const schedule = schedules.find(({ archivedAt }) => !archivedAt);
-  const findOtherPendingSlot = (isMatch: (other: TrackedSlot) => boolean) =>
+  const savedContext =
+    slot && schedule?.countsFromLastLog ? addPlannedLog(slot, request.takenAtMs, context) : context;
+  const findOtherPendingSlot = (
+    isMatch: (other: TrackedSlot) => boolean,
+    slotContext = savedContext,
+  ) =>
     findFirst(
-      schedule ? iteratePendingSlots(schedule, context) : [],
+      schedule ? iteratePendingSlots(schedule, slotContext) : [],
       (other) => !isSameSlot(reference, toSlotReference(other)) && isMatch(other),
     );
   const turnsMissed = (other: TrackedSlot) =>
     slot !== null && isOpen(other) && other.dueAtMs < slot.dueAtMs;
 
   const firstSlot = findOtherPendingSlot(() => true);
-  const openSlot = firstSlot && isOpen(firstSlot) ? firstSlot : null;
+  const previousFirstSlot = findOtherPendingSlot(() => true, context);
   const remindedSlot = findOtherPendingSlot(
     (other) => !turnsMissed(other) && getReminderTimeMs(other, snoozedSlots) > context.nowMs,
   );
@@ -81,8 +97,8 @@ function createAnswer(
     slot: reference && (findTrackedSlot(schedules, reference, context) ?? slot),
     restart: null,
     nextReminderAtMs: remindedSlot && getReminderTimeMs(remindedSlot, snoozedSlots),
-    newlyMissedSlot: openSlot && turnsMissed(openSlot) ? openSlot : null,
-    remainingSlot: openSlot && !turnsMissed(openSlot) ? openSlot : null,
+    newlyMissedSlot: previousFirstSlot && turnsMissed(previousFirstSlot) ? previousFirstSlot : null,
+    remainingSlot: firstSlot && isOpen(firstSlot) && !turnsMissed(firstSlot) ? firstSlot : null,
   };
 }
 

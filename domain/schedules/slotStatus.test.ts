@@ -40,7 +40,7 @@ test.each([
   ['01-04 08:59', 'due'],
   ['01-04 09:00', 'overdue'],
 ])('at %s a slot with a gap of four hours is %s', (now, expected) => {
-  const schedule = buildSchedule({ ...DAILY, secondReminderTime: '12:00' });
+  const schedule = buildSchedule({ ...DAILY, extraReminderTimes: ['12:00'] });
 
   expect(getStatus(schedule, buildContext(now))).toBe(expected);
 });

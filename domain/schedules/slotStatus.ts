@@ -1,7 +1,8 @@
 import { HOUR_MS } from '../../constants/time';
 import type { Schedule } from '../../types/schedule';
 import type { Slot, SlotReference, SlotStatus, TimeRange, TrackedSlot } from '../../types/slot';
-import { findSlotLog, type LogIndex } from '../logs/logIndex';
+import { findSlotLog } from '../logs/logIndex';
+import type { SlotSource } from './countedDays';
 import { findFutureLog, findRecentLog, isAheadOfClock } from './recentLog';
 import { findFirst, takeWhile } from './sequence';
 import { getClosesAtMs, getGapMs, type SlotNeighbors } from './slotWindow';
@@ -25,14 +26,9 @@ export const isPending = (slot: { status: SlotStatus }): boolean =>
   slot.status === 'upcoming' || isOpen(slot);
 
 /** Everything besides the schedule that decides a slot's status. */
-export type SlotContext = {
-  nowMs: number;
-  /** The zone in which a schedule's dates and times of day resolve to instants. */
-  scheduleTimeZone: string;
+export type SlotContext = SlotSource & {
   /** The phone's zone, in which instants are shown and grouped into days. */
   displayTimeZone: string;
-  logIndex: LogIndex;
-  skippedSlotIds: ReadonlySet<string>;
   /** The slots that fell due after a restored backup was made, and may have been injected. */
   unconfirmedSlotIds: readonly string[];
   /** A lost log may have filled any slot, so an overdue slot is reported as upcoming. */
@@ -97,9 +93,9 @@ function trackSlot(
 }
 
 function* iterateTrackedSlots(schedule: Schedule, fromMs: number, context: SlotContext) {
-  const slots = iterateSlotsFrom(schedule, fromMs, context.scheduleTimeZone);
+  const slots = iterateSlotsFrom(schedule, fromMs, context);
   let slot = slots.next().value ?? null;
-  let previousSlot = slot && findLatestSlot(schedule, slot.dueAtMs - 1, context.scheduleTimeZone);
+  let previousSlot = slot && findLatestSlot(schedule, slot.dueAtMs - 1, context);
   while (slot) {
     const nextSlot = slots.next().value ?? null;
     const trackedSlot = trackSlot(schedule, { previousSlot, slot, nextSlot }, context);
@@ -131,7 +127,7 @@ export function findTrackedSlot(
   context: SlotContext,
 ): TrackedSlot | null {
   const schedule = schedules.find(({ id }) => id === scheduleId);
-  const slot = schedule && findSlot(schedule, slotKey, context.scheduleTimeZone);
+  const slot = schedule && findSlot(schedule, slotKey, context);
   if (!slot) return null;
   const range = { fromMs: slot.dueAtMs, toMs: slot.dueAtMs + 1 };
   return listTrackedSlots([schedule], range, context).find(({ key }) => key === slotKey) ?? null;
@@ -139,7 +135,7 @@ export function findTrackedSlot(
 
 /** The latest slot that is due by `context.nowMs`, and every slot after it. */
 export function iterateCurrentSlots(schedule: Schedule, context: SlotContext) {
-  const latestSlot = findLatestSlot(schedule, context.nowMs, context.scheduleTimeZone);
+  const latestSlot = findLatestSlot(schedule, context.nowMs, context);
   return iterateTrackedSlots(schedule, latestSlot?.dueAtMs ?? context.nowMs, context);
 }
 

@@ -15,7 +15,7 @@ export type SlotNeighbors = {
 function isBeforeBreak(slot: ScheduledSlot, nextSlot: ScheduledSlot | null): boolean {
   if (!nextSlot) return true;
   const { revision } = slot;
-  if (revision.isFollowedByPause && slot.key === revision.lastSlotKey) return true;
+  if (revision.isFollowedByPause && nextSlot.revision !== revision) return true;
   return getSlotDay(nextSlot.key) > getNextOffDay(revision, getSlotDay(slot.key));
 }
 

@@ -1,6 +1,7 @@
 import { buildSchedule } from '../../dev/sampleData/recordBuilders';
 import {
   BERLIN,
+  buildZoneContext,
   DAILY,
   describeSlots,
   EVERY_3_5_DAYS,
@@ -16,7 +17,7 @@ function listUtcTimes(options, firstDate, lastDate, timeZone) {
     fromMs: toInstantMs(`${firstDate} 00:00`, timeZone),
     toMs: toInstantMs(`${lastDate} 23:59`, timeZone),
   };
-  return listSlots(schedule, range, timeZone).map(({ dueAtMs }) =>
+  return listSlots(schedule, range, buildZoneContext(timeZone)).map(({ dueAtMs }) =>
     toTimestamp(dueAtMs).slice(0, 16),
   );
 }
@@ -65,7 +66,7 @@ describe('frequencies', () => {
     ],
     [
       'two times of a day are indexed in time order',
-      { ...DAILY, reminderTime: '20:00', secondReminderTime: '08:00', firstDate: '2027-01-14' },
+      { ...DAILY, reminderTime: '20:00', extraReminderTimes: ['08:00'], firstDate: '2027-01-14' },
       ['01-14#0 08:00', '01-14#1 20:00'],
     ],
     [
@@ -125,7 +126,7 @@ describe('travel', () => {
 test('a range includes its start and excludes its end', () => {
   const range = { fromMs: toInstantMs('01-04 08:00'), toMs: toInstantMs('01-11 08:00') };
 
-  expect(listSlots(buildSchedule(), range, BERLIN)).toEqual([
+  expect(listSlots(buildSchedule(), range, buildZoneContext())).toEqual([
     { scheduleId: 'schedule-1', key: '2027-01-04#0', dueAtMs: Date.parse('2027-01-04T07:00Z') },
   ]);
 });
@@ -133,6 +134,6 @@ test('a range includes its start and excludes its end', () => {
 test.each(['2027-01-05#0', '2027-01-04#1', '2026-12-28#0'])(
   'a weekly schedule from 4 January has no slot %s',
   (slotKey) => {
-    expect(findSlot(buildSchedule(), slotKey, BERLIN)).toBeNull();
+    expect(findSlot(buildSchedule(), slotKey, buildZoneContext())).toBeNull();
   },
 );

@@ -1,43 +1,33 @@
-import type { LocalDate } from '../../types/fields';
 import type { InjectionLogInput } from '../../types/injectionLog';
 import type { Revision, Schedule } from '../../types/schedule';
 import type { Slot, SlotReference, TimeRange } from '../../types/slot';
-import { getLocalEpochDay, resolveWallClock, toEpochDay, toLocalDate } from '../time/localTime';
+import { getLocalEpochDay, resolveWallClock } from '../time/localTime';
+import { createCountedDays, type SlotSource } from './countedDays';
+import type { Direction } from './interval';
 import { findFirst, takeWhile } from './sequence';
-import { getAnchorDay, getTiming, listOccurrences, type Occurrence } from './timing';
+import { getSlotDay, getSlotOrdinal, toSlotKey } from './slotKey';
+import {
+  createFixedDays,
+  getFirstDay,
+  getLastDay,
+  getTiming,
+  listOccurrences,
+  type Occurrence,
+  type PlannedDays,
+} from './timing';
 
-const MAX_SLOTS_PER_DAY = 100;
+export * from './slotKey';
+
 const UNBOUNDED_SLOT_KEY = '9999-12-31#0';
 
 export type ScheduledSlot = Slot & Occurrence & { revision: Revision };
 
-type Period = { revision: Revision; anchorDay: number; firstDay: number; lastDay: number };
-
-export const getSlotDate = (slotKey: string): LocalDate => slotKey.slice(0, 10);
-
-export const getSlotDay = (slotKey: string): number => toEpochDay(getSlotDate(slotKey));
-
-export const getSlotIndex = (slotKey: string): number => Number(slotKey.slice(11));
-
-export const toSlotKey = (epochDay: number, index: number): string =>
-  `${toLocalDate(epochDay)}#${index}`;
-
-/** A number that orders the keys of one schedule. */
-export const getSlotOrdinal = (slotKey: string): number =>
-  getSlotDay(slotKey) * MAX_SLOTS_PER_DAY + getSlotIndex(slotKey);
+type Period = PlannedDays & { revision: Revision; firstDay: number; lastDay: number };
 
 export const toSlotReference = (slot: Slot): SlotReference => ({
   scheduleId: slot.scheduleId,
   slotKey: slot.key,
 });
-
-/** Identifies a slot among those of all schedules. */
-export const getSlotId = (slot: SlotReference): string => `${slot.scheduleId}/${slot.slotKey}`;
-
-export function parseSlotId(slotId: string): SlotReference {
-  const separatorIndex = slotId.lastIndexOf('/');
-  return { scheduleId: slotId.slice(0, separatorIndex), slotKey: slotId.slice(separatorIndex + 1) };
-}
 
 export const isSameSlot = (first: SlotReference | null, second: SlotReference | null): boolean =>
   first !== null && first.scheduleId === second?.scheduleId && first.slotKey === second.slotKey;
@@ -59,25 +49,30 @@ export function listRevisions(schedule: Schedule): Revision[] {
   return [...schedule.revisions, currentRevision];
 }
 
-function toPeriod(revision: Revision): Period {
-  const { firstSlotKey, lastSlotKey, endDate } = revision;
-  const anchorDay = getAnchorDay(revision);
-  return {
-    revision,
-    anchorDay,
-    firstDay: Math.max(anchorDay, firstSlotKey ? getSlotDay(firstSlotKey) : -Infinity),
-    lastDay: Math.min(getSlotDay(lastSlotKey), endDate ? toEpochDay(endDate) : Infinity),
-  };
-}
+const listPeriods = (schedule: Schedule, source: SlotSource): Period[] =>
+  listRevisions(schedule).map((revision) => {
+    const { firstSlotKey, lastSlotKey, countsFromLastLog } = revision;
+    return {
+      ...(countsFromLastLog
+        ? createCountedDays(schedule, revision, source)
+        : createFixedDays(revision)),
+      revision,
+      firstDay: Math.max(
+        getFirstDay(revision),
+        firstSlotKey ? getSlotDay(firstSlotKey) : -Infinity,
+      ),
+      lastDay: Math.min(getLastDay(revision), getSlotDay(lastSlotKey)),
+    };
+  });
 
 function listDaySlots(scheduleId: string, periods: Period[], epochDay: number, timeZone: string) {
   const slots: ScheduledSlot[] = [];
-  for (const { revision, anchorDay, firstDay, lastDay } of periods) {
-    if (epochDay < firstDay || epochDay > lastDay) continue;
+  for (const { revision, firstDay, lastDay, isPlanned } of periods) {
+    if (epochDay < firstDay || epochDay > lastDay || !isPlanned(epochDay)) continue;
     const { firstSlotKey, lastSlotKey } = revision;
     const isFirstDay = firstSlotKey !== null && epochDay === firstDay;
     const indexOffset = isFirstDay ? revision.firstDayIndexOffset : 0;
-    listOccurrences(revision, anchorDay, epochDay).forEach(({ minuteOfDay, cadenceDay }, index) => {
+    listOccurrences(revision, epochDay).forEach(({ minuteOfDay, cadenceDay }, index) => {
       const key = toSlotKey(epochDay, index + indexOffset);
       if (isFirstDay && getSlotOrdinal(key) < getSlotOrdinal(firstSlotKey)) return;
       if (epochDay === lastDay && getSlotOrdinal(key) > getSlotOrdinal(lastSlotKey)) return;
@@ -88,54 +83,71 @@ function listDaySlots(scheduleId: string, periods: Period[], epochDay: number, t
   return slots.sort((first, second) => first.dueAtMs - second.dueAtMs);
 }
 
-/** The slots from `startDay` on. The sequence is endless unless the schedule ends or is paused. */
-export function* iterateSlots(schedule: Schedule, startDay: number, timeZone: string) {
-  const periods = listRevisions(schedule).map(toPeriod);
-  const firstDay = Math.min(...periods.map((period) => period.firstDay));
-  const lastDay = Math.max(...periods.map((period) => period.lastDay));
-  for (let epochDay = Math.max(startDay, firstDay); epochDay <= lastDay; epochDay++) {
-    yield* listDaySlots(schedule.id, periods, epochDay, timeZone);
+/** The nearest day from `fromDay` on in `direction` that can have a slot. Infinite where none can. */
+function findCandidateDay(periods: Period[], fromDay: number, direction: Direction): number {
+  const days = periods.flatMap((period) => {
+    const { firstDay, lastDay } = period;
+    const isWithin = (day: number) => firstDay <= day && day <= lastDay;
+    const startDay = direction === 1 ? Math.max(fromDay, firstDay) : Math.min(fromDay, lastDay);
+    return isWithin(startDay)
+      ? [period.findCandidateDay(startDay, direction)].filter(isWithin)
+      : [];
+  });
+  return direction === 1 ? Math.min(...days) : Math.max(...days);
+}
+
+/** The slots from `startDay` on in `direction`. Only `MAX_DATE` ends those of a running schedule. */
+export function* iterateSlots(
+  schedule: Schedule,
+  startDay: number,
+  source: SlotSource,
+  direction: Direction = 1,
+) {
+  const periods = listPeriods(schedule, source);
+  let epochDay = findCandidateDay(periods, startDay, direction);
+  while (Number.isFinite(epochDay)) {
+    const slots = listDaySlots(schedule.id, periods, epochDay, source.scheduleTimeZone);
+    yield* direction === 1 ? slots : slots.reverse();
+    epochDay = findCandidateDay(periods, epochDay + direction, direction);
   }
 }
 
 /** The slots from `startDay` back to the schedule's first, latest first. */
-export function* iterateSlotsBackward(schedule: Schedule, startDay: number, timeZone: string) {
-  const periods = listRevisions(schedule).map(toPeriod);
-  const firstDay = Math.min(...periods.map((period) => period.firstDay));
-  const lastDay = Math.max(...periods.map((period) => period.lastDay));
-  for (let epochDay = Math.min(startDay, lastDay); epochDay >= firstDay; epochDay--) {
-    yield* listDaySlots(schedule.id, periods, epochDay, timeZone).reverse();
-  }
-}
+export const iterateSlotsBackward = (schedule: Schedule, startDay: number, source: SlotSource) =>
+  iterateSlots(schedule, startDay, source, -1);
 
 /** The slots due at or after `fromMs`. */
-export function* iterateSlotsFrom(schedule: Schedule, fromMs: number, timeZone: string) {
+export function* iterateSlotsFrom(schedule: Schedule, fromMs: number, source: SlotSource) {
   // A clock change can move a slot of the previous day past midnight.
-  const startDay = getLocalEpochDay(fromMs, timeZone) - 1;
-  for (const slot of iterateSlots(schedule, startDay, timeZone)) {
+  const startDay = getLocalEpochDay(fromMs, source.scheduleTimeZone) - 1;
+  for (const slot of iterateSlots(schedule, startDay, source)) {
     if (slot.dueAtMs >= fromMs) yield slot;
   }
 }
 
-export function listSlots(schedule: Schedule, range: TimeRange, timeZone: string): Slot[] {
-  const slots = iterateSlotsFrom(schedule, range.fromMs, timeZone);
+export function listSlots(schedule: Schedule, range: TimeRange, source: SlotSource): Slot[] {
+  const slots = iterateSlotsFrom(schedule, range.fromMs, source);
   return takeWhile(slots, (slot) => slot.dueAtMs < range.toMs).map(
     ({ scheduleId, key, dueAtMs }) => ({ scheduleId, key, dueAtMs }),
   );
 }
 
-export function findSlot(schedule: Schedule, slotKey: string, timeZone: string) {
-  const periods = listRevisions(schedule).map(toPeriod);
-  const slots = listDaySlots(schedule.id, periods, getSlotDay(slotKey), timeZone);
+export function findSlot(schedule: Schedule, slotKey: string, source: SlotSource) {
+  const periods = listPeriods(schedule, source);
+  const slots = listDaySlots(schedule.id, periods, getSlotDay(slotKey), source.scheduleTimeZone);
   return slots.find((slot) => slot.key === slotKey) ?? null;
 }
 
 /** False where the schedule has no slot with `slotKey`. */
-export const isSlotPast = (schedule: Schedule, slotKey: string, nowMs: number, timeZone: string) =>
-  (findSlot(schedule, slotKey, timeZone)?.dueAtMs ?? Infinity) <= nowMs;
+export const isSlotPast = (schedule: Schedule, slotKey: string, source: SlotSource) =>
+  (findSlot(schedule, slotKey, source)?.dueAtMs ?? Infinity) <= source.nowMs;
 
 /** The latest slot due at or before `instantMs`. */
-export function findLatestSlot(schedule: Schedule, instantMs: number, timeZone: string) {
-  const slots = iterateSlotsBackward(schedule, getLocalEpochDay(instantMs, timeZone), timeZone);
+export function findLatestSlot(schedule: Schedule, instantMs: number, source: SlotSource) {
+  const slots = iterateSlotsBackward(
+    schedule,
+    getLocalEpochDay(instantMs, source.scheduleTimeZone),
+    source,
+  );
   return findFirst(slots, (slot) => slot.dueAtMs <= instantMs);
 }

@@ -16,13 +16,14 @@ const MAX_ZONE_DIFFERENCE_MS = 2 * DAY_MS;
 /** The unlogged slots that the change has put in the past, right after the last injection. */
 function listDroppedKeys(schedule: Schedule, previousTimeZone: string, context: SlotContext) {
   const { nowMs } = context;
+  const previousContext = { ...context, scheduleTimeZone: previousTimeZone };
   const lastLog = findLogSince(schedule.compoundId, 0, context);
   if (!lastLog) return [];
   const takenAtMs = Date.parse(lastLog.takenAt);
 
   function isDropped({ key, dueAtMs, gapMs, log }: TrackedSlot): boolean {
     const limitMs = takenAtMs + Math.min(MAX_DROP_DISTANCE_MS, gapMs / 2);
-    const previousDueAtMs = findSlot(schedule, key, previousTimeZone)?.dueAtMs ?? dueAtMs;
+    const previousDueAtMs = findSlot(schedule, key, previousContext)?.dueAtMs ?? dueAtMs;
     return !log && dueAtMs <= limitMs && previousDueAtMs > Math.min(nowMs, limitMs);
   }
 
@@ -40,8 +41,7 @@ export function applyTimeZoneChange(
 ): Schedule {
   if (schedule.archivedAt) return schedule;
   // A dropped slot that the flight back makes upcoming again is planned as before.
-  const isPast = (key: string) =>
-    isSlotPast(schedule, key, context.nowMs, context.scheduleTimeZone);
+  const isPast = (key: string) => isSlotPast(schedule, key, context);
   const current = schedule.active
     ? { ...schedule, droppedSlotKeys: schedule.droppedSlotKeys.filter(isPast) }
     : schedule;

@@ -5,7 +5,7 @@ import {
   findCurrentSchedule,
   getDefaultWeekdayPair,
   getScheduleState,
-  getShortestGapMs,
+  getCoveringGapMs,
 } from './timing';
 
 const ARCHIVED_AT = '2027-01-10T00:00:00.000Z';
@@ -24,8 +24,10 @@ test.each([
   [{ weekdays: [1, 7] }, 1],
   [{ weekdays: [3] }, 7],
   [{ intervalHours: 84 }, 3.5],
-])('the shortest gap of %j is %d days', (fields, expected) => {
-  expect(getShortestGapMs(buildTiming(fields))).toBe(expected * DAY_MS);
+  [{ intervalHours: 12 * 168 }, 30],
+  [{ frequency: 'once' }, 1],
+])('the covering gap of %j is %d days', (fields, expected) => {
+  expect(getCoveringGapMs(buildTiming(fields))).toBe(expected * DAY_MS);
 });
 
 test.each([

@@ -1,9 +1,12 @@
 import isEqual from 'lodash/isEqual';
 
+import { MAX_CUSTOM_INTERVAL_HOURS, MAX_DATE } from '../../constants/limits';
 import { DAY_MS, HOUR_MS, MINUTES_PER_DAY } from '../../constants/time';
-import type { LocalDate } from '../../types/fields';
+import type { LocalDate, LocalTime } from '../../types/fields';
 import type { Schedule, Timing, Weekday } from '../../types/schedule';
 import { toEpochDay, toMinuteOfDay, toWeekday } from '../time/localTime';
+import { type Direction, findIntervalDay, hasSameInterval } from './interval';
+import { getBreakStartDay } from './weekCycle';
 
 const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 const MONDAY = 1;
@@ -18,6 +21,15 @@ export type Occurrence = {
    */
   cadenceDay: number;
 };
+
+/** The days on which a timing has its times of day. */
+export type PlannedDays = {
+  /** A day from `fromDay` on in `direction`, with no planned day between the two. */
+  findCandidateDay(fromDay: number, direction: Direction): number;
+  isPlanned(epochDay: number): boolean;
+};
+
+export type TimesOfDay = Pick<Timing, 'reminderTime' | 'extraReminderTimes' | 'weekdayTimes'>;
 
 type ScheduleState = 'active' | 'paused' | 'ended' | 'archived';
 
@@ -36,15 +48,31 @@ export const findCurrentSchedule = (schedules: Schedule[], compoundId: string): 
 export const getTiming = (timing: Timing): Timing => ({
   frequency: timing.frequency,
   intervalHours: timing.intervalHours,
+  longInterval: timing.longInterval,
   anchorDate: timing.anchorDate,
+  countsFromLastLog: timing.countsFromLastLog,
+  startLog: timing.startLog,
   reminderTime: timing.reminderTime,
   weekdays: timing.weekdays,
-  secondReminderTime: timing.secondReminderTime,
+  extraReminderTimes: timing.extraReminderTimes,
+  weekdayTimes: timing.weekdayTimes,
+  advanceReminderDayCount: timing.advanceReminderDayCount,
   cycle: timing.cycle,
+  weekCycle: timing.weekCycle,
   endDate: timing.endDate,
 });
 
 export const getAnchorDay = (timing: Timing): number => toEpochDay(timing.anchorDate);
+
+/** An edit of the log that a count started from can put a slot before the anchor. */
+export const getFirstDay = (timing: Timing): number =>
+  timing.startLog ? toEpochDay(timing.startLog.date) + 1 : getAnchorDay(timing);
+
+export const getLastDay = (timing: Timing): number =>
+  Math.min(
+    toEpochDay(timing.endDate ?? MAX_DATE),
+    timing.frequency === 'once' ? getAnchorDay(timing) : Infinity,
+  );
 
 export function getDefaultWeekdayPair(firstDay: number): Weekday[] {
   const weekday = toWeekday(firstDay);
@@ -57,36 +85,53 @@ export function getWeekdays(timing: Timing): Weekday[] | null {
   return timing.frequency === 'twiceWeekly' ? getDefaultWeekdayPair(getAnchorDay(timing)) : null;
 }
 
-/** The fields of a timing that, with its anchor, decide which days are planned. */
-export type Cadence = Pick<Timing, 'frequency' | 'intervalHours' | 'weekdays' | 'cycle'>;
+/** The fields of a timing that, with its anchor, decide the distances between its planned days. */
+export type Cadence = Pick<
+  Timing,
+  'frequency' | 'intervalHours' | 'longInterval' | 'weekdays' | 'cycle'
+>;
 
 export const hasSameCadence = (first: Timing, second: Timing): boolean =>
-  first.intervalHours === second.intervalHours &&
+  hasSameInterval(first, second) &&
+  (first.frequency === 'once') === (second.frequency === 'once') &&
+  first.countsFromLastLog === second.countsFromLastLog &&
   isEqual(getWeekdays(first), getWeekdays(second)) &&
   isEqual(first.cycle, second.cycle);
 
-const countTimesPerDay = (timing: Timing): number => (timing.secondReminderTime ? 2 : 1);
+export const countTimesPerDay = (timing: Timing): number => 1 + timing.extraReminderTimes.length;
 
 /** The average distance between two slots, ignoring breaks. */
 export const getIntervalMs = (timing: Timing): number =>
   (timing.intervalHours * HOUR_MS) / countTimesPerDay(timing);
 
-/** The shortest distance between two planned days, shared among the times of a day. */
-export function getShortestGapMs(timing: Timing): number {
+/**
+ * The gap by which a log can stand for a newly planned slot: the shortest distance between two
+ * planned days, shared among the times of a day. A single date or a long interval would otherwise
+ * give up a date that the user chose days or months after the log.
+ */
+export function getCoveringGapMs(timing: Timing): number {
+  if (timing.frequency === 'once') return DAY_MS;
   const weekdays = getWeekdays(timing);
-  if (!weekdays) return getIntervalMs(timing);
+  if (!weekdays) return Math.min(getIntervalMs(timing), MAX_CUSTOM_INTERVAL_HOURS * HOUR_MS);
   const dayCounts = weekdays.flatMap((from) => weekdays.map((to) => (to - from + 7) % 7 || 7));
   return (Math.min(...dayCounts) * DAY_MS) / countTimesPerDay(timing);
 }
 
-/** The first of the cycle's off days after `epochDay`, which must be an on day. */
-export function getNextOffDay(timing: Timing, epochDay: number): number {
+function getNextCycleOffDay(timing: Timing, epochDay: number): number {
   if (!timing.cycle) return Infinity;
   const { onDayCount, offDayCount } = timing.cycle;
   return epochDay + onDayCount - ((epochDay - getAnchorDay(timing)) % (onDayCount + offDayCount));
 }
 
-function listHalfDayOccurrences(timing: Timing, anchorDay: number, epochDay: number): Occurrence[] {
+/** The first of the days or weeks off that hold or follow `epochDay`. */
+export const getNextOffDay = (timing: Timing, epochDay: number): number =>
+  Math.min(getNextCycleOffDay(timing, epochDay), getBreakStartDay(timing.weekCycle, epochDay));
+
+export const hasHalfDayInterval = (timing: Timing): boolean =>
+  !getWeekdays(timing) && timing.intervalHours % 24 !== 0;
+
+function listHalfDayOccurrences(timing: Timing, epochDay: number): Occurrence[] {
+  const anchorDay = getAnchorDay(timing);
   const intervalDays = timing.intervalHours / 24;
   return [-1, 0, 1]
     .map((halfDayCount) => ({
@@ -97,25 +142,33 @@ function listHalfDayOccurrences(timing: Timing, anchorDay: number, epochDay: num
     .filter(({ cadenceDay }) => (cadenceDay - anchorDay) % intervalDays === 0);
 }
 
-function isInActivePhase({ cycle }: Timing, elapsedDayCount: number): boolean {
-  return !cycle || elapsedDayCount % (cycle.onDayCount + cycle.offDayCount) < cycle.onDayCount;
-}
-
-/** The occurrences on `epochDay`, earliest first. `epochDay` must not precede `anchorDay`. */
-export function listOccurrences(timing: Timing, anchorDay: number, epochDay: number): Occurrence[] {
+/** The planned days of a timing that does not count from the last log. */
+export function createFixedDays(timing: Timing): PlannedDays {
+  const anchorDay = getAnchorDay(timing);
   const weekdays = getWeekdays(timing);
-  const intervalDays = timing.intervalHours / 24;
-  if (!weekdays && !Number.isInteger(intervalDays)) {
-    return listHalfDayOccurrences(timing, anchorDay, epochDay);
-  }
-
-  const elapsedDayCount = epochDay - anchorDay;
-  const isPlannedDay = weekdays
-    ? weekdays.includes(toWeekday(epochDay))
-    : elapsedDayCount % intervalDays === 0 && isInActivePhase(timing, elapsedDayCount);
-  if (!isPlannedDay) return [];
-
-  const { reminderTime, secondReminderTime } = timing;
-  const times = secondReminderTime ? [reminderTime, secondReminderTime].sort() : [reminderTime];
-  return times.map((time) => ({ minuteOfDay: toMinuteOfDay(time), cadenceDay: epochDay }));
+  const visitsEveryDay = weekdays !== null || hasHalfDayInterval(timing);
+  const findCandidateDay = (fromDay: number, direction: Direction) =>
+    visitsEveryDay ? fromDay : findIntervalDay(timing, anchorDay, fromDay, direction);
+  return {
+    findCandidateDay,
+    isPlanned: (epochDay) =>
+      findCandidateDay(epochDay, 1) === epochDay &&
+      (!weekdays || weekdays.includes(toWeekday(epochDay))) &&
+      epochDay < getNextOffDay(timing, epochDay),
+  };
 }
+
+/** The times of day on `epochDay`, earliest first. A half-day interval has only its first. */
+export function listTimesOfDay(timing: TimesOfDay, epochDay: number): LocalTime[] {
+  const weekdayTime = timing.weekdayTimes.find(({ weekday }) => weekday === toWeekday(epochDay));
+  return [weekdayTime?.time ?? timing.reminderTime, ...timing.extraReminderTimes].sort();
+}
+
+/** The occurrences on `epochDay`, which must be a planned day, earliest first. */
+export const listOccurrences = (timing: Timing, epochDay: number): Occurrence[] =>
+  hasHalfDayInterval(timing)
+    ? listHalfDayOccurrences(timing, epochDay)
+    : listTimesOfDay(timing, epochDay).map((time) => ({
+        minuteOfDay: toMinuteOfDay(time),
+        cadenceDay: epochDay,
+      }));

@@ -18,6 +18,7 @@ const buildDraftContext = (time = '07:00'): TimingDraftContext => ({
   scheduleTimeZone: BERLIN,
   decimalSeparator: '.',
   previous: null,
+  lastLog: null,
 });
 
 describe('resolveFirstDate', () => {
@@ -30,7 +31,7 @@ describe('resolveFirstDate', () => {
   });
 
   it('is tomorrow once an earlier second time has passed', () => {
-    const draft = buildDraft({ pattern: 'daily', secondReminderTime: '06:00' });
+    const draft = buildDraft({ pattern: 'daily', extraReminderTimes: ['06:00'] });
     expect(resolveFirstDate(draft, buildDraftContext())).toBe('2027-01-13');
   });
 

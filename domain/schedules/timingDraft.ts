@@ -1,11 +1,18 @@
 import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 
 import type { LocalDate, LocalTime } from '../../types/fields';
-import type { Frequency, Timing, Weekday } from '../../types/schedule';
-import { type DecimalSeparator, formatDecimal } from '../input/decimal';
-import { getLocalDate, getLocalTime, toEpochDay, toLocalDate, toWeekday } from '../time/localTime';
-import { getAnchorDay, getDefaultWeekdayPair, getWeekdays } from './timing';
+import type { Frequency, IntervalUnit, Timing, Weekday } from '../../types/schedule';
+import { type DecimalSeparator, formatDecimal, parseDecimal } from '../input/decimal';
+import {
+  getLocalEpochDay,
+  getLocalTime,
+  toEpochDay,
+  toLocalDate,
+  toWeekday,
+} from '../time/localTime';
+import { getAnchorDay, getDefaultWeekdayPair, getWeekdays, listTimesOfDay } from './timing';
 
 const MONDAY_AND_THURSDAY: Weekday[] = [1, 4];
 
@@ -15,14 +22,24 @@ export type TimingPattern = Frequency | 'cycle' | 'asNeeded';
 export type TimingDraft = {
   pattern: TimingPattern;
   intervalDaysText: string;
+  longIntervalText: string;
+  longIntervalUnit: IntervalUnit;
+  advanceDaysText: string;
+  countsFromLastLog: boolean;
   onDaysText: string;
   offDaysText: string;
+  hasWeekCycle: boolean;
+  onWeeksText: string;
+  offWeeksText: string;
+  /** Null until the user chooses; `resolveWeekCycleStart` gives the default. */
+  weekCycleStartDate: LocalDate | null;
   /** Null until the user chooses; `resolveWeekdays` gives the default. */
   weekdays: Weekday[] | null;
   /** Null until the user chooses; `resolveFirstDate` gives the default. */
   firstDate: LocalDate | null;
   reminderTime: LocalTime;
-  secondReminderTime: LocalTime | null;
+  extraReminderTimes: LocalTime[];
+  weekdayTimes: Timing['weekdayTimes'];
   endDate: LocalDate | null;
 };
 
@@ -32,43 +49,88 @@ export type TimingDraftContext = {
   decimalSeparator: DecimalSeparator;
   /** The timing that the draft replaces, and the date of its next slot. */
   previous: { timing: Timing; nextDate: LocalDate } | null;
+  /** The compound's latest log, with the date that an interval after it counts from. */
+  lastLog: Timing['startLog'];
 };
 
 export const NEW_TIMING_DRAFT: TimingDraft = {
   pattern: 'weekly',
   intervalDaysText: '',
+  longIntervalText: '',
+  longIntervalUnit: 'weeks',
+  advanceDaysText: '',
+  countsFromLastLog: false,
   onDaysText: '',
   offDaysText: '',
+  hasWeekCycle: false,
+  onWeeksText: '',
+  offWeeksText: '',
+  weekCycleStartDate: null,
   weekdays: null,
   firstDate: null,
   reminderTime: '08:00',
-  secondReminderTime: null,
+  extraReminderTimes: [],
+  weekdayTimes: [],
   endDate: null,
 };
 
 export const hasWeekdays = (pattern: TimingPattern): boolean =>
   pattern === 'twiceWeekly' || pattern === 'weekdays';
 
-export const allowsSecondTime = (pattern: TimingPattern): boolean =>
-  pattern === 'daily' || pattern === 'cycle' || pattern === 'weekdays';
+/** Which of the further options apply to the pattern of `draft`. */
+export function getAllowedOptions(draft: TimingDraft, separator: DecimalSeparator) {
+  const { pattern } = draft;
+  const dayCount = parseDecimal(draft.intervalDaysText, separator);
+  const hasWholeDays = pattern === 'custom' && (!dayCount.ok || Number.isInteger(dayCount.value));
+  const isDaily = pattern === 'daily' || pattern === 'cycle';
+  const isRepeated = pattern !== 'once' && pattern !== 'asNeeded';
+  return {
+    countsFromLastLog: pattern === 'weekly' || pattern === 'long' || hasWholeDays,
+    extraTimes: isDaily || hasWeekdays(pattern),
+    weekdayTimes: isDaily || hasWeekdays(pattern) || hasWholeDays,
+    advanceReminder: pattern === 'long' || pattern === 'once',
+    weekCycle: isRepeated,
+    endDate: isRepeated,
+  };
+}
 
-export const getSecondTime = (draft: TimingDraft): LocalTime | null =>
-  allowsSecondTime(draft.pattern) ? draft.secondReminderTime : null;
+/** The times of day that the pattern of `draft` uses. */
+export function resolveTimes(draft: TimingDraft, context: TimingDraftContext) {
+  const allowed = getAllowedOptions(draft, context.decimalSeparator);
+  const weekdays = hasWeekdays(draft.pattern) ? resolveWeekdays(draft, context) : null;
+  const weekdayTimes = draft.weekdayTimes.filter(
+    ({ weekday }) => allowed.weekdayTimes && (!weekdays || weekdays.includes(weekday)),
+  );
+  return {
+    reminderTime: draft.reminderTime,
+    extraReminderTimes: allowed.extraTimes ? draft.extraReminderTimes : [],
+    weekdayTimes: sortBy(weekdayTimes, 'weekday'),
+  };
+}
 
 export const toTimingDraft = (timing: Timing, separator: DecimalSeparator): TimingDraft => ({
   pattern: timing.cycle ? 'cycle' : timing.frequency,
   intervalDaysText:
     timing.frequency === 'custom' ? formatDecimal(timing.intervalHours / 24, separator) : '',
+  longIntervalText: String(timing.longInterval?.count ?? ''),
+  longIntervalUnit: timing.longInterval?.unit ?? NEW_TIMING_DRAFT.longIntervalUnit,
+  advanceDaysText: String(timing.advanceReminderDayCount ?? ''),
+  countsFromLastLog: timing.countsFromLastLog,
+  hasWeekCycle: timing.weekCycle !== null,
+  onWeeksText: String(timing.weekCycle?.onWeekCount ?? ''),
+  offWeeksText: String(timing.weekCycle?.offWeekCount ?? ''),
+  weekCycleStartDate: timing.weekCycle?.startDate ?? null,
   onDaysText: String(timing.cycle?.onDayCount ?? ''),
   offDaysText: String(timing.cycle?.offDayCount ?? ''),
   weekdays: getWeekdays(timing),
   firstDate: null,
   reminderTime: timing.reminderTime,
-  secondReminderTime: timing.secondReminderTime,
-  endDate: timing.endDate,
+  extraReminderTimes: timing.extraReminderTimes,
+  weekdayTimes: timing.weekdayTimes,
+  endDate: timing.frequency === 'once' ? null : timing.endDate,
 });
 
-/** A default twice-weekly pair follows the restart date. A pair that the user chose stays. */
+/** Week 1 and a default twice-weekly pair follow the restart date. A pair that the user chose stays. */
 export function toRestartDraft(
   timing: Timing,
   firstDate: LocalDate,
@@ -78,7 +140,8 @@ export function toRestartDraft(
   const hasDefaultPair =
     draft.pattern === 'twiceWeekly' &&
     isEqual(draft.weekdays, getDefaultWeekdayPair(getAnchorDay(timing)));
-  return { ...draft, firstDate, weekdays: hasDefaultPair ? null : draft.weekdays };
+  const weekdays = hasDefaultPair ? null : draft.weekdays;
+  return { ...draft, firstDate, weekdays, weekCycleStartDate: null };
 }
 
 const getFixedDate = (draft: TimingDraft, { previous }: TimingDraftContext): LocalDate | null =>
@@ -96,13 +159,27 @@ export function resolveFirstDate(draft: TimingDraft, context: TimingDraftContext
   if (fixedDate) return fixedDate;
 
   const { nowMs, scheduleTimeZone } = context;
-  const hasTimePassed = [draft.reminderTime, getSecondTime(draft)].some(
-    (time) => time !== null && time <= getLocalTime(nowMs, scheduleTimeZone),
+  const today = getLocalEpochDay(nowMs, scheduleTimeZone);
+  const hasTimePassed = listTimesOfDay(resolveTimes(draft, context), today).some(
+    (time) => time <= getLocalTime(nowMs, scheduleTimeZone),
   );
-  const earliestDay = toEpochDay(getLocalDate(nowMs, scheduleTimeZone)) + (hasTimePassed ? 1 : 0);
+  const earliestDay = today + (hasTimePassed ? 1 : 0);
   const weekdays = hasWeekdays(draft.pattern) ? resolveWeekdays(draft, context) : [];
   const firstDay = range(earliestDay, earliestDay + 7).find((epochDay) =>
     weekdays.includes(toWeekday(epochDay)),
   );
   return toLocalDate(firstDay ?? earliestDay);
+}
+
+/** A cycle that has not begun starts with the first injection, wherever that is moved. */
+export function resolveWeekCycleStart(
+  draft: TimingDraft,
+  firstDate: LocalDate,
+  { previous, nowMs, scheduleTimeZone }: TimingDraftContext,
+): LocalDate {
+  const { weekCycleStartDate: startDate } = draft;
+  const followsFirstDate =
+    startDate === previous?.timing.anchorDate &&
+    toEpochDay(startDate) > getLocalEpochDay(nowMs, scheduleTimeZone);
+  return startDate === null || followsFirstDate ? firstDate : startDate;
 }

@@ -20,6 +20,7 @@ const CONTEXT: TimingDraftContext = {
   scheduleTimeZone: BERLIN,
   decimalSeparator: '.',
   previous: null,
+  lastLog: null,
 };
 
 const parseNewDraft = (fields: Partial<TimingDraft>) =>
@@ -36,16 +37,7 @@ describe('a new timing', () => {
   it('is anchored at the first date and reminder time in the current zone', () => {
     expect(parseNewDraft({ pattern: 'every3_5' })).toEqual({
       ok: true,
-      timing: {
-        frequency: 'every3_5',
-        intervalHours: 84,
-        anchorDate: '2027-01-12',
-        reminderTime: '08:00',
-        weekdays: null,
-        secondReminderTime: null,
-        cycle: null,
-        endDate: null,
-      },
+      timing: buildTiming({ ...EVERY_3_5_DAYS, firstDate: '2027-01-12' }),
     });
   });
 
@@ -92,8 +84,8 @@ describe('a new timing', () => {
   });
 
   it('drops the second time of a pattern that has none', () => {
-    expect(parseNewDraft({ pattern: 'weekly', secondReminderTime: '20:00' })).toMatchObject({
-      timing: { secondReminderTime: null },
+    expect(parseNewDraft({ pattern: 'weekly', extraReminderTimes: ['20:00'] })).toMatchObject({
+      timing: { extraReminderTimes: [] },
     });
   });
 
@@ -106,7 +98,7 @@ describe('a new timing', () => {
     [{ pattern: 'weekdays', weekdays: [] }, { weekdays: 'weekdayRequired' }],
     [{ pattern: 'cycle', onDaysText: '1.5', offDaysText: '2' }, { onDays: 'cycleRange' }],
     [{ pattern: 'cycle', onDaysText: '5', offDaysText: '366' }, { offDays: 'cycleRange' }],
-    [{ pattern: 'daily', secondReminderTime: '08:00' }, { secondTime: 'sameTime' }],
+    [{ pattern: 'daily', extraReminderTimes: ['08:00'] }, { extraTimes: 'sameTime' }],
     [{ firstDate: '2027-01-20', endDate: '2027-01-19' }, { endDate: 'endBeforeStart' }],
     [{ firstDate: '2027-01-04', endDate: '2027-01-11' }, { endDate: 'endPassed' }],
   ])('refuses %j', (fields, errors) => {

@@ -1,34 +1,36 @@
 import isEqual from 'lodash/isEqual';
+import pickBy from 'lodash/pickBy';
+import range from 'lodash/range';
+import uniq from 'lodash/uniq';
 
-import {
-  INTERVAL_STEP_HOURS,
-  MAX_CYCLE_DAY_COUNT,
-  MAX_INTERVAL_HOURS,
-  MIN_INTERVAL_HOURS,
-} from '../../constants/limits';
+import { MAX_ADVANCE_REMINDER_DAY_COUNT, MAX_CYCLE_WEEK_COUNT } from '../../constants/limits';
+import { DAYS_PER_WEEK } from '../../constants/time';
+import type { LocalDate } from '../../types/fields';
 import type { Timing } from '../../types/schedule';
-import { parseDecimal, type DecimalSeparator } from '../input/decimal';
-import { parseWholeNumber } from '../input/fieldValidation';
-import { getLocalDate, toEpochDay, toWeekday } from '../time/localTime';
-import { type Cadence, getWeekdays } from './timing';
+import { getLocalDate, toEpochDay, toLocalDate, toWeekday } from '../time/localTime';
+import { type CadenceErrors, parseCadence, parseCount } from './cadenceParser';
+import { addIntervals, hasSameInterval } from './interval';
+import { type Cadence, getWeekdays, listTimesOfDay, type TimesOfDay } from './timing';
 import {
-  getSecondTime,
+  getAllowedOptions,
   resolveFirstDate,
-  resolveWeekdays,
+  resolveTimes,
+  resolveWeekCycleStart,
   type TimingDraft,
   type TimingDraftContext,
 } from './timingDraft';
+import { isInBreak } from './weekCycle';
 
-const WEEK_HOURS = 168;
-const FIXED_INTERVAL_HOURS = { weekly: WEEK_HOURS, twiceWeekly: 84, every3_5: 84, daily: 24 };
+const SHORTEST_MONTH_DAY_COUNT = 28;
 
-export type TimingErrors = {
-  interval?: 'intervalRange';
-  onDays?: 'cycleRange';
-  offDays?: 'cycleRange';
-  weekdays?: 'pairRequired' | 'weekdayRequired';
-  firstDate?: 'weekdayNotChosen' | 'timePassed';
-  secondTime?: 'sameTime';
+export type TimingErrors = CadenceErrors & {
+  advanceDays?: 'advanceRange';
+  onWeeks?: 'weeksRange';
+  offWeeks?: 'weeksRange';
+  weekCycleStart?: 'cycleStartsLater' | 'alwaysInBreak';
+  firstDate?: 'weekdayNotChosen' | 'timePassed' | 'dateInBreak' | 'nothingToCome';
+  extraTimes?: 'sameTime';
+  weekdayTimes?: 'sameTime';
   endDate?: 'endBeforeStart' | 'endPassed';
 };
 
@@ -36,111 +38,134 @@ export type TimingErrors = {
 export type TimingResult =
   { ok: true; timing: Timing | null } | { ok: false; errors: TimingErrors };
 
-type CadenceResult = { cadence: Cadence | null; errors?: TimingErrors };
-
-const acceptCadence = (
-  frequency: Cadence['frequency'],
-  intervalHours: number,
-  fields: Partial<Cadence> = {},
-): CadenceResult => ({
-  cadence: { frequency, intervalHours, weekdays: null, cycle: null, ...fields },
-});
-
-const refuseCadence = (errors: TimingErrors): CadenceResult => ({ cadence: null, errors });
-
-function parseCustomInterval(text: string, separator: DecimalSeparator): CadenceResult {
-  const dayCount = parseDecimal(text, separator);
-  const intervalHours = dayCount.ok ? dayCount.value * 24 : 0;
-  const isValid =
-    intervalHours >= MIN_INTERVAL_HOURS &&
-    intervalHours <= MAX_INTERVAL_HOURS &&
-    intervalHours % INTERVAL_STEP_HOURS === 0;
-  return isValid
-    ? acceptCadence('custom', intervalHours)
-    : refuseCadence({ interval: 'intervalRange' });
-}
-
-function parseCycleDayCount(text: string, separator: DecimalSeparator): number | null {
-  const dayCount = parseWholeNumber(text, separator);
-  return dayCount.ok && dayCount.value <= MAX_CYCLE_DAY_COUNT ? dayCount.value : null;
-}
-
-function parseCycle(draft: TimingDraft, separator: DecimalSeparator): CadenceResult {
-  const onDayCount = parseCycleDayCount(draft.onDaysText, separator);
-  const offDayCount = parseCycleDayCount(draft.offDaysText, separator);
-  if (onDayCount && offDayCount) {
-    const cycle = { onDayCount, offDayCount };
-    return acceptCadence('daily', FIXED_INTERVAL_HOURS.daily, { cycle });
-  }
-  return refuseCadence({
-    onDays: onDayCount ? undefined : 'cycleRange',
-    offDays: offDayCount ? undefined : 'cycleRange',
-  });
-}
-
-const getNominalIntervalHours = (weekdayCount: number): number =>
-  Math.round(WEEK_HOURS / weekdayCount / INTERVAL_STEP_HOURS) * INTERVAL_STEP_HOURS;
-
-function parseCadence(draft: TimingDraft, context: TimingDraftContext): CadenceResult {
-  const { pattern } = draft;
-  const weekdays = resolveWeekdays(draft, context);
-  switch (pattern) {
-    case 'asNeeded':
-      return { cadence: null };
-    case 'custom':
-      return parseCustomInterval(draft.intervalDaysText, context.decimalSeparator);
-    case 'cycle':
-      return parseCycle(draft, context.decimalSeparator);
-    case 'twiceWeekly':
-      return weekdays.length === 2
-        ? acceptCadence(pattern, FIXED_INTERVAL_HOURS.twiceWeekly, { weekdays })
-        : refuseCadence({ weekdays: 'pairRequired' });
-    case 'weekdays':
-      return weekdays.length > 0
-        ? acceptCadence(pattern, getNominalIntervalHours(weekdays.length), { weekdays })
-        : refuseCadence({ weekdays: 'weekdayRequired' });
-    default:
-      return acceptCadence(pattern, FIXED_INTERVAL_HOURS[pattern]);
-  }
-}
+type Start = Pick<Timing, 'anchorDate' | 'countsFromLastLog' | 'startLog'>;
 
 /** Whether the anchor of `timing` gives `cadence` the same phase. Weekdays have no phase. */
 function hasSamePhase(cadence: Cadence, timing: Timing): boolean {
   if (getWeekdays(timing)) return cadence.weekdays !== null;
   return (
     !cadence.weekdays &&
-    cadence.intervalHours === timing.intervalHours &&
+    hasSameInterval(cadence, timing) &&
+    (cadence.frequency === 'once') === (timing.frequency === 'once') &&
     isEqual(cadence.cycle, timing.cycle)
   );
 }
 
 /**
  * With the date untouched, an edit keeps the stored anchor: moving it to the next slot would shift
- * a half-day interval by 12 hours and restart a cycle.
+ * a half-day interval by 12 hours and restart a cycle. A new count starts from the latest log.
  */
+function resolveStart(draft: TimingDraft, cadence: Cadence, context: TimingDraftContext): Start {
+  const { previous, lastLog, decimalSeparator } = context;
+  const countsFromLastLog =
+    draft.countsFromLastLog && getAllowedOptions(draft, decimalSeparator).countsFromLastLog;
+  const start = { anchorDate: resolveFirstDate(draft, context), countsFromLastLog, startLog: null };
+  if (draft.firstDate) return start;
+
+  const kept = previous && hasSamePhase(cadence, previous.timing) ? previous.timing : null;
+  if (kept?.countsFromLastLog === countsFromLastLog) {
+    return { ...start, anchorDate: kept.anchorDate, startLog: kept.startLog };
+  }
+  if (!countsFromLastLog) return start;
+  if (!lastLog) return { ...start, anchorDate: kept?.anchorDate ?? start.anchorDate };
+  const anchorDate = toLocalDate(addIntervals(cadence, toEpochDay(lastLog.date), 1));
+  return { ...start, anchorDate, startLog: lastLog };
+}
+
+/** An advance reminder comes after the injection before its own. */
+export function getMaxAdvanceDayCount(cadence: Cadence | null): number {
+  if (!cadence?.longInterval) return MAX_ADVANCE_REMINDER_DAY_COUNT;
+  const { count, unit } = cadence.longInterval;
+  const dayCount =
+    unit === 'months' ? count * SHORTEST_MONTH_DAY_COUNT : cadence.intervalHours / 24;
+  return Math.max(1, Math.min(MAX_ADVANCE_REMINDER_DAY_COUNT, dayCount - 1));
+}
+
+function parseAdvanceReminder(
+  draft: TimingDraft,
+  cadence: Cadence | null,
+  context: TimingDraftContext,
+) {
+  const { decimalSeparator } = context;
+  const text = getAllowedOptions(draft, decimalSeparator).advanceReminder
+    ? draft.advanceDaysText
+    : '';
+  const dayCount = parseCount(text, getMaxAdvanceDayCount(cadence), decimalSeparator);
+  const errors: TimingErrors = text.trim() && !dayCount ? { advanceDays: 'advanceRange' } : {};
+  return { advanceReminderDayCount: dayCount, errors };
+}
+
+function parseWeekCycle(
+  draft: TimingDraft,
+  firstDate: LocalDate,
+  context: TimingDraftContext,
+): { weekCycle: Timing['weekCycle']; errors?: TimingErrors } {
+  const { decimalSeparator } = context;
+  if (!draft.hasWeekCycle || !getAllowedOptions(draft, decimalSeparator).weekCycle) {
+    return { weekCycle: null };
+  }
+  const onWeekCount = parseCount(draft.onWeeksText, MAX_CYCLE_WEEK_COUNT, decimalSeparator);
+  const offWeekCount = parseCount(draft.offWeeksText, MAX_CYCLE_WEEK_COUNT, decimalSeparator);
+  if (!onWeekCount || !offWeekCount) {
+    const onWeeks = onWeekCount ? undefined : 'weeksRange';
+    return {
+      weekCycle: null,
+      errors: { onWeeks, offWeeks: offWeekCount ? undefined : 'weeksRange' },
+    };
+  }
+  const startDate = resolveWeekCycleStart(draft, firstDate, context);
+  const weekCycle = { onWeekCount, offWeekCount, startDate };
+  const isStartChanged = startDate !== context.previous?.timing.weekCycle?.startDate;
+  if (isStartChanged && startDate > firstDate) {
+    return { weekCycle, errors: { weekCycleStart: 'cycleStartsLater' } };
+  }
+  const isDateInBreak = draft.firstDate !== null && isInBreak(weekCycle, toEpochDay(firstDate));
+  return { weekCycle, errors: isDateInBreak ? { firstDate: 'dateInBreak' } : {} };
+}
+
+function validateTimes(times: TimesOfDay): TimingErrors {
+  const hasDuplicate = (list: string[]) => uniq(list).length < list.length;
+  if (hasDuplicate([times.reminderTime, ...times.extraReminderTimes])) {
+    return { extraTimes: 'sameTime' };
+  }
+  const isRefused = range(DAYS_PER_WEEK).some((day) => hasDuplicate(listTimesOfDay(times, day)));
+  return isRefused ? { weekdayTimes: 'sameTime' } : {};
+}
+
 export function parseTimingDraft(draft: TimingDraft, context: TimingDraftContext): TimingResult {
   if (draft.pattern === 'asNeeded') return { ok: true, timing: null };
 
   const { nowMs, scheduleTimeZone, previous } = context;
-  const { reminderTime, endDate } = draft;
   const { cadence, errors: cadenceErrors } = parseCadence(draft, context);
-  const firstDate = resolveFirstDate(draft, context);
-  const secondReminderTime = getSecondTime(draft);
-  const keepsAnchor =
-    previous && cadence && draft.firstDate === null && hasSamePhase(cadence, previous.timing);
+  const start = cadence && resolveStart(draft, cadence, context);
+  const keepsAnchor = !draft.firstDate && start?.anchorDate === previous?.timing.anchorDate;
+  const firstDate = start && !keepsAnchor ? start.anchorDate : resolveFirstDate(draft, context);
+  const times = resolveTimes(draft, context);
+  const { weekCycle, errors: weekCycleErrors } = parseWeekCycle(draft, firstDate, context);
+  const { errors: advanceErrors, ...advanceReminder } = parseAdvanceReminder(
+    draft,
+    cadence,
+    context,
+  );
 
-  const errors: TimingErrors = { ...cadenceErrors };
+  const errors: TimingErrors = pickBy({
+    ...cadenceErrors,
+    ...weekCycleErrors,
+    ...advanceErrors,
+    ...validateTimes(times),
+  });
   if (draft.firstDate && cadence?.weekdays?.includes(toWeekday(toEpochDay(firstDate))) === false) {
     errors.firstDate = 'weekdayNotChosen';
   }
-  if (secondReminderTime === reminderTime) errors.secondTime = 'sameTime';
-  if (endDate && endDate < getLocalDate(nowMs, scheduleTimeZone)) errors.endDate = 'endPassed';
-  else if (endDate && endDate < firstDate && !keepsAnchor) errors.endDate = 'endBeforeStart';
-  if (!cadence || Object.keys(errors).length > 0) return { ok: false, errors };
+  const chosenEndDate = draft.pattern === 'once' ? null : draft.endDate;
+  if (chosenEndDate && chosenEndDate < getLocalDate(nowMs, scheduleTimeZone)) {
+    errors.endDate = 'endPassed';
+  } else if (chosenEndDate && chosenEndDate < firstDate && !keepsAnchor) {
+    errors.endDate = 'endBeforeStart';
+  }
+  if (!cadence || !start || Object.keys(errors).length > 0) return { ok: false, errors };
 
-  const anchorDate = keepsAnchor ? previous.timing.anchorDate : firstDate;
-  return {
-    ok: true,
-    timing: { ...cadence, anchorDate, reminderTime, secondReminderTime, endDate },
-  };
+  const endDate = draft.pattern === 'once' ? start.anchorDate : chosenEndDate;
+  const timing = { ...cadence, ...start, ...times, ...advanceReminder, weekCycle, endDate };
+  return { ok: true, timing };
 }

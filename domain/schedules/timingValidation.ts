@@ -4,31 +4,37 @@ import { DAYS_PER_WEEK } from '../../constants/time';
 import type { LocalDate } from '../../types/fields';
 import type { Schedule, Timing } from '../../types/schedule';
 import type { DecimalSeparator } from '../input/decimal';
-import { addDays, getLocalDate } from '../time/localTime';
+import { addDays, getLocalDate, toLocalDate } from '../time/localTime';
+import { getCountedDay } from './countedDays';
+import { findLogSince } from './recentLog';
 import {
   findNextDate,
   isAnchorCovered,
   previewSchedule,
   type ScheduleTarget,
 } from './schedulePreview';
-import type { SlotContext } from './slotStatus';
+import { isOpen, type SlotContext } from './slotStatus';
 import { type TimingDraft, type TimingDraftContext, toRestartDraft } from './timingDraft';
-import { parseTimingDraft, type TimingResult } from './timingParser';
+import { parseTimingDraft, type TimingErrors, type TimingResult } from './timingParser';
 
 type ValidationContext = SlotContext & TimingDraftContext;
 
 const getScheduleToday = ({ nowMs, scheduleTimeZone }: SlotContext): LocalDate =>
   getLocalDate(nowMs, scheduleTimeZone);
 
-export const createValidationContext = (
-  schedule: Schedule | null,
+export function createValidationContext(
+  { compoundId, schedule }: ScheduleTarget,
   context: SlotContext,
   decimalSeparator: DecimalSeparator,
-): ValidationContext => ({
-  ...context,
-  decimalSeparator,
-  previous: schedule && { timing: schedule, nextDate: findNextDate(schedule, schedule, context) },
-});
+): ValidationContext {
+  const log = findLogSince(compoundId, -Infinity, context);
+  return {
+    ...context,
+    decimalSeparator,
+    previous: schedule && { timing: schedule, nextDate: findNextDate(schedule, schedule, context) },
+    lastLog: log && { id: log.id, date: toLocalDate(getCountedDay(log, schedule, context)) },
+  };
+}
 
 /**
  * A change adds no slot in the past. So a chosen date needs a slot that is still to come, unless
@@ -38,7 +44,7 @@ function canStartOnAnchor(timing: Timing, schedule: Schedule, context: SlotConte
   const today = getScheduleToday(context);
   return (
     timing.anchorDate > today ||
-    (timing.anchorDate < today && timing.cycle !== null) ||
+    (timing.anchorDate < today && (timing.cycle ?? timing.weekCycle) !== null) ||
     findNextDate(timing, schedule, context) === timing.anchorDate ||
     isAnchorCovered(timing, schedule.compoundId, context)
   );
@@ -55,6 +61,20 @@ function endsBeforeFirstSlot(timing: Timing, target: ScheduleTarget, context: Sl
   return previewSchedule(timing, target, context).slots.length === 0;
 }
 
+/** The reason that `timing` would plan no injection, or null where it does. */
+function findEmptyScheduleErrors(
+  timing: Timing,
+  target: ScheduleTarget,
+  context: SlotContext,
+): TimingErrors | null {
+  const listSlots = () => previewSchedule({ ...timing, endDate: null }, target, context).slots;
+  if (timing.frequency === 'once') {
+    return listSlots().length === 0 ? { firstDate: 'nothingToCome' } : null;
+  }
+  if (timing.weekCycle && listSlots().every(isOpen)) return { weekCycleStart: 'alwaysInBreak' };
+  return endsBeforeFirstSlot(timing, target, context) ? { endDate: 'endBeforeStart' } : null;
+}
+
 /** Parses `draft`, and refuses the dates that the schedule of `target` could not honour. */
 export function validateTimingDraft(
   draft: TimingDraft,
@@ -67,9 +87,8 @@ export function validateTimingDraft(
   if (schedule && draft.firstDate && !canStartOnAnchor(result.timing, schedule, context)) {
     return { ok: false, errors: { firstDate: 'timePassed' } };
   }
-  return endsBeforeFirstSlot(result.timing, target, context)
-    ? { ok: false, errors: { endDate: 'endBeforeStart' } }
-    : result;
+  const errors = findEmptyScheduleErrors(result.timing, target, context);
+  return errors ? { ok: false, errors } : result;
 }
 
 /** A restart from the first day that allows one, which is usually today. */
@@ -79,7 +98,7 @@ export function createRestartDraft(
   decimalSeparator: DecimalSeparator,
 ): TimingDraft {
   const target = { compoundId: schedule.compoundId, schedule };
-  const context = createValidationContext(schedule, slotContext, decimalSeparator);
+  const context = createValidationContext(target, slotContext, decimalSeparator);
   const createDraft = (dayCount: number) =>
     toRestartDraft(schedule, addDays(getScheduleToday(context), dayCount), decimalSeparator);
   const firstValidDraft = range(DAYS_PER_WEEK + 1)

@@ -13,18 +13,18 @@ import { findCurrentSchedule } from '../../domain/schedules/timing';
 import type { Schedule, Timing } from '../../types/schedule';
 import type { AppState, RecordChanges } from '../appState';
 import { findById, upsertById } from '../recordLists';
-import { selectScheduleTimeZone, selectSlotContext } from '../selectors';
+import { selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
 import { assertWithinScheduleLimit } from './scheduleLimit';
 
 /** Also drops the snoozes and skips of the slots that the change replaces. */
 function computeRevisionChanges(before: Schedule, change: ScheduleChange, state: AppState) {
-  const after = reviseSchedule(before, change, selectSlotContext(state));
+  const context = selectSlotContext(state);
+  const after = reviseSchedule(before, change, context);
   assertWithinScheduleLimit(after, state);
-  const timeZone = selectScheduleTimeZone(state);
   return {
     schedules: upsertById(state.schedules, after),
-    snoozedSlots: listRetainedSnoozes(state.snoozedSlots, { before, after }, timeZone),
+    snoozedSlots: listRetainedSnoozes(state.snoozedSlots, { before, after }, context),
     skippedSlots: state.skippedSlots.filter((skip) => !isSkipReplaced(skip, { before, after })),
   };
 }

@@ -88,7 +88,11 @@ describe('Setup', () => {
     await chooseOption('Custom interval');
     fireEvent.changeText(screen.getByLabelText('Days between injections'), '31');
     await pressButton('Start my routine');
-    expect(screen.getByText('Enter 1 to 30 days, in whole or half days.')).toBeOnTheScreen();
+    expect(
+      screen.getByText(
+        /^Enter 1 to 30 days, in whole or half days. For more, choose “Longer interval”/,
+      ),
+    ).toBeOnTheScreen();
   });
 
   test('chosen weekdays with a second time become the routine', async () => {

@@ -51,10 +51,11 @@ export async function startScheduleUser(options, startTime: string, timeZone = '
   /** The schedule form's result for the stored timing with `changes`. */
   function validateForm(changes = {}) {
     const schedule = getSchedule();
+    const target = { compoundId: schedule.compoundId, schedule };
     return validateTimingDraft(
       { ...toTimingDraft(schedule, '.'), ...changes },
-      { compoundId: schedule.compoundId, schedule },
-      createValidationContext(schedule, getContext(), '.'),
+      target,
+      createValidationContext(target, getContext(), '.'),
     );
   }
 
@@ -83,15 +84,21 @@ export async function startScheduleUser(options, startTime: string, timeZone = '
     snooze: withSync((minutes) =>
       actions.snoozeSlots([toSlotReference(getPendingSlot())], minutes),
     ),
-    log: withSync(() =>
+    /** Logs the first pending slot now, unless `fields` differ. */
+    log: withSync((fields = {}) =>
       actions.saveLog(
         buildLog({
-          ...toSlotReference(getPendingSlot()),
+          ...(getPendingSlot() && toSlotReference(getPendingSlot())),
           id: services.generateId(),
           takenAt: toTimestamp(services.clock.getNowMs()),
+          ...fields,
         }),
       ),
     ),
+    redateLastLog: withSync((time) =>
+      actions.saveLog({ ...store.getState().logs.at(-1), takenAt: toTimestamp(toInstantMs(time)) }),
+    ),
+    deleteLastLog: withSync(() => actions.deleteLog(store.getState().logs.at(-1).id)),
     /** The times of the first `count` pending reminders. */
     listReminders: (count = 1) =>
       services.notifications

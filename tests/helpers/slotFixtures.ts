@@ -10,12 +10,28 @@ import type { Slot } from '../../types/slot';
 export const BERLIN = 'Europe/Berlin';
 
 export const DAILY: TimingOptions = { frequency: 'daily', intervalHours: 24 };
-export const TWICE_DAILY: TimingOptions = { ...DAILY, secondReminderTime: '20:00' };
+export const TWICE_DAILY: TimingOptions = { ...DAILY, extraReminderTimes: ['20:00'] };
 export const EVERY_3_5_DAYS: TimingOptions = { frequency: 'every3_5', intervalHours: 84 };
 export const TWICE_WEEKLY: TimingOptions = {
   frequency: 'twiceWeekly',
   intervalHours: 84,
   weekdays: [1, 4],
+};
+
+export const EVERY_12_WEEKS: TimingOptions = {
+  frequency: 'long',
+  intervalHours: 12 * 168,
+  longInterval: { count: 12, unit: 'weeks' },
+};
+export const MONTHLY: TimingOptions = {
+  frequency: 'long',
+  intervalHours: 720,
+  longInterval: { count: 1, unit: 'months' },
+};
+export const EVERY_5_DAYS_COUNTED: TimingOptions = {
+  frequency: 'custom',
+  intervalHours: 120,
+  countsFromLastLog: true,
 };
 
 /** `dateTime` is a wall-clock time in 2027, as `MM-DD HH:mm`. */
@@ -54,6 +70,9 @@ export function buildContext(dateTime: string, options: ContextOptions = {}): Sl
   };
 }
 
+/** For the slots of a schedule that no log moves. */
+export const buildZoneContext = (timeZone = BERLIN) => buildContext('01-01 00:00', { timeZone });
+
 /** `01-04#0 08:00`: the key without its year, and the wall-clock due time. */
 export const describeSlot = (slot: Slot, timeZone = BERLIN) =>
   `${slot.key.slice(5)} ${getLocalTime(slot.dueAtMs, timeZone)}`;
@@ -69,5 +88,7 @@ export function describeSlots(
     fromMs: toInstantMs(`${firstDate} 00:00`, timeZone),
     toMs: toInstantMs(`${lastDate} 23:59`, timeZone),
   };
-  return listSlots(schedule, range, timeZone).map((slot) => describeSlot(slot, timeZone));
+  return listSlots(schedule, range, buildZoneContext(timeZone)).map((slot) =>
+    describeSlot(slot, timeZone),
+  );
 }

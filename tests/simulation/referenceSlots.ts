@@ -1,5 +1,5 @@
 // A second calculation of slots that imports nothing from the app. It steps from one injection to
-// the next, where the app tests each day, and reads the zone's rules from Intl.
+// the next, where the app computes each day, and reads the zone's rules from Intl.
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -14,6 +14,12 @@ export type ReferenceTiming = {
   weekdays?: number[];
   cycle?: { onDayCount: number; offDayCount: number };
   endDate?: string;
+  frequency?: string;
+  longInterval?: { count: number; unit: string };
+  weekCycle?: { onWeekCount: number; offWeekCount: number; startDate: string };
+  weekdayTimes?: { weekday: number; time: string }[];
+  /** Counts from the last log. Each slot in turn is logged this late, or not at all for null. */
+  logDelayHours?: (number | null)[];
 };
 
 type OffsetPeriod = { fromMs: number; offsetMs: number };
@@ -48,22 +54,75 @@ function toInstantMs(wallClockMs: number, periods: OffsetPeriod[]): number {
   return wallClockMs - periods[isSkipped ? index - 1 : index].offsetMs;
 }
 
-function isPlanned({ weekdays, cycle }: ReferenceTiming, wallClockMs: number, stepIndex: number) {
-  if (weekdays) return weekdays.includes(new Date(wallClockMs).getUTCDay() || 7);
+const toDate = (wallClockMs: number) => new Date(wallClockMs).toISOString().slice(0, 10);
+
+const getWeekday = (wallClockMs: number) => new Date(wallClockMs).getUTCDay() || 7;
+
+/** Counts the days of each month, and stops at the day number of the start or at the month's end. */
+function addMonths(wallClockMs: number, monthCount: number): number {
+  const dayNumber = new Date(wallClockMs).getUTCDate();
+  let currentMs = wallClockMs - (dayNumber - 1) * DAY_MS;
+  for (let count = 0; count < monthCount; currentMs += DAY_MS) {
+    if (new Date(currentMs + DAY_MS).getUTCDate() === 1) count++;
+  }
+  for (let day = 1; day < dayNumber && new Date(currentMs + DAY_MS).getUTCDate() !== 1; day++) {
+    currentMs += DAY_MS;
+  }
+  return currentMs;
+}
+
+function addSteps(timing: ReferenceTiming, wallClockMs: number, stepCount: number): number {
+  if (timing.longInterval?.unit === 'months') {
+    return addMonths(wallClockMs, stepCount * timing.longInterval.count);
+  }
+  return wallClockMs + stepCount * (timing.weekdays ? DAY_MS : timing.intervalHours * HOUR_MS);
+}
+
+function isPlanned(timing: ReferenceTiming, wallClockMs: number, stepIndex: number) {
+  const { weekdays, cycle, weekCycle } = timing;
+  if (weekCycle) {
+    const weekIndex = Math.floor((wallClockMs - Date.parse(weekCycle.startDate)) / (7 * DAY_MS));
+    const { onWeekCount, offWeekCount } = weekCycle;
+    if (weekIndex % (onWeekCount + offWeekCount) >= onWeekCount) return false;
+  }
+  if (timing.frequency === 'once') return stepIndex === 0;
+  if (weekdays) return weekdays.includes(getWeekday(wallClockMs));
   return !cycle || stepIndex % (cycle.onDayCount + cycle.offDayCount) < cycle.onDayCount;
 }
 
+/** The wall-clock times of the step at `wallClockMs`, which has the first of `timing.times`. */
+function listStepTimes({ times, weekdayTimes = [] }: ReferenceTiming, wallClockMs: number) {
+  const atTime = (time: string) => Date.parse(`${toDate(wallClockMs)}T${time}Z`);
+  const replacement = weekdayTimes.find(({ weekday }) => weekday === getWeekday(wallClockMs));
+  const firstMs = replacement ? atTime(replacement.time) : wallClockMs;
+  return [firstMs, ...times.slice(1).map(atTime)].sort((first, second) => first - second);
+}
+
+function toWallClockMs(instantMs: number, periods: OffsetPeriod[]): number {
+  return instantMs + periods.findLast(({ fromMs }) => fromMs <= instantMs).offsetMs;
+}
+
+/** With `timing.logDelayHours`, a slot has the `takenAtMs` of the log that fills it. */
 export function listReferenceSlots(timing: ReferenceTiming, periods: OffsetPeriod[]) {
-  const stepMs = timing.weekdays ? DAY_MS : timing.intervalHours * HOUR_MS;
+  const { times, logDelayHours = [null] } = timing;
   const endMs = timing.endDate ? Date.parse(timing.endDate) + DAY_MS : TABLE_END_MS;
   const slots = [];
-  [...timing.times].sort().forEach((time, timeIndex) => {
-    let wallClockMs = Date.parse(`${timing.firstDate}T${time}Z`);
-    for (let stepIndex = 0; wallClockMs < endMs; stepIndex++, wallClockMs += stepMs) {
-      if (!isPlanned(timing, wallClockMs, stepIndex)) continue;
-      const key = `${new Date(wallClockMs).toISOString().slice(0, 10)}#${timeIndex}`;
-      slots.push({ key, dueAtMs: toInstantMs(wallClockMs, periods) });
-    }
-  });
+  let originMs = Date.parse(`${timing.firstDate}T${times[0]}Z`);
+  for (let stepIndex = 0; addSteps(timing, originMs, stepIndex) < endMs; stepIndex++) {
+    const wallClockMs = addSteps(timing, originMs, stepIndex);
+    if (!isPlanned(timing, wallClockMs, stepIndex)) continue;
+    listStepTimes(timing, wallClockMs).forEach((timeMs, index) => {
+      slots.push({ key: `${toDate(timeMs)}#${index}`, dueAtMs: toInstantMs(timeMs, periods) });
+    });
+
+    const delayHours = logDelayHours[slots.length % logDelayHours.length];
+    if (delayHours === null) continue;
+    const slot = slots.at(-1);
+    slot.takenAtMs = slot.dueAtMs + delayHours * HOUR_MS;
+    const keepsDate = delayHours >= 0 && delayHours <= 6;
+    const countedDate = toDate(keepsDate ? wallClockMs : toWallClockMs(slot.takenAtMs, periods));
+    originMs = Date.parse(`${countedDate}T${times[0]}Z`);
+    stepIndex = 0;
+  }
   return slots.sort((first, second) => first.dueAtMs - second.dueAtMs);
 }

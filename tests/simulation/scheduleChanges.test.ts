@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 
 import { DAY_MS, HOUR_MS } from '../../constants/time';
 import { buildLog, buildSchedule, buildTiming } from '../../dev/sampleData/recordBuilders';
@@ -9,7 +11,15 @@ import { pauseSchedule, reviseSchedule } from '../../domain/schedules/scheduleRe
 import { findSlot, getSlotId, listSlots, toSlotReference } from '../../domain/schedules/slots';
 import { listPendingSlots, listTrackedSlots } from '../../domain/schedules/slotStatus';
 import { applyTimeZoneChange } from '../../domain/schedules/timeZoneChange';
-import { BERLIN, buildContext, DAILY, EVERY_3_5_DAYS, TWICE_WEEKLY } from '../helpers/slotFixtures';
+import { getTiming } from '../../domain/schedules/timing';
+import {
+  BERLIN,
+  buildContext,
+  DAILY,
+  EVERY_3_5_DAYS,
+  MONTHLY,
+  TWICE_WEEKLY,
+} from '../helpers/slotFixtures';
 import { getRunCount } from './runCount';
 
 // The sequences run through Berlin's clock change on 28 March, which skips 02:30.
@@ -26,13 +36,18 @@ const timingArbitrary = fc
       { frequency: 'custom', intervalHours: 36 },
       { frequency: 'weekdays', intervalHours: 24, weekdays: [1, 3, 7] },
       { ...DAILY, cycle: { onDayCount: 2, offDayCount: 1 } },
+      { ...DAILY, weekdayTimes: [{ weekday: 6, time: '10:00' }] },
+      { ...DAILY, weekCycle: { onWeekCount: 1, offWeekCount: 1, startDate: '2027-03-20' } },
+      { frequency: 'custom', intervalHours: 72, countsFromLastLog: true },
+      { frequency: 'once', intervalHours: 168 },
+      MONTHLY,
     ),
-    fc.shuffledSubarray(TIMES, { minLength: 1, maxLength: 2 }),
+    fc.shuffledSubarray(TIMES, { minLength: 1, maxLength: 4 }),
   )
-  .map(([fields, [reminderTime, secondTime = null]]) => ({
+  .map(([fields, [reminderTime, ...extraTimes]]) => ({
     ...fields,
     reminderTime,
-    secondReminderTime: fields.intervalHours === 24 ? secondTime : null,
+    extraReminderTimes: fields.intervalHours === 24 ? extraTimes : [],
   }));
 
 const dayOffsetArbitrary = fc.option(fc.integer({ min: -3, max: 5 }), { freq: 2 });
@@ -56,14 +71,12 @@ const commandArbitrary = fc.oneof(
 
 function buildChangedTiming(schedule, command, today) {
   const { fields, keepsFrequency, firstDayOffset, endDayOffset } = command;
-  const { frequency, intervalHours, weekdays, cycle } = schedule;
-  const timing = {
-    ...fields,
-    ...(keepsFrequency && { frequency, intervalHours, weekdays, cycle }),
-  };
+  const timing = keepsFrequency
+    ? { ...getTiming(schedule), ...pick(fields, 'reminderTime', 'extraReminderTimes') }
+    : fields;
   return buildTiming({
-    ...timing,
-    secondReminderTime: timing.intervalHours === 24 ? timing.secondReminderTime : null,
+    ...omit(timing, 'anchorDate'),
+    extraReminderTimes: timing.intervalHours === 24 ? timing.extraReminderTimes : [],
     firstDate: firstDayOffset === null ? schedule.anchorDate : addDays(today, firstDayOffset),
     endDate: endDayOffset === null ? null : addDays(today, endDayOffset),
   });
@@ -123,8 +136,8 @@ function runCommands(initialFields, commands) {
   return changes;
 }
 
-const listAllSlots = (schedule, { nowMs, scheduleTimeZone }) =>
-  listSlots(schedule, { fromMs: 0, toMs: nowMs + 12 * DAY_MS }, scheduleTimeZone);
+const listAllSlots = (schedule, context) =>
+  listSlots(schedule, { fromMs: 0, toMs: context.nowMs + 12 * DAY_MS }, context);
 
 function assertForEachChange(assertChange) {
   const commandsArbitrary = fc.array(commandArbitrary, { maxLength: 25, size: 'max' });
@@ -167,7 +180,7 @@ test('no change repeats a slot key', () => {
 test('a logged slot keeps its key and its due time', () => {
   assertForEachChange(({ before, after, context, loggedKeys }) => {
     const listDueTimes = (schedule) =>
-      loggedKeys.map((key) => findSlot(schedule, key, context.scheduleTimeZone)?.dueAtMs);
+      loggedKeys.map((key) => findSlot(schedule, key, context)?.dueAtMs);
 
     expect(listDueTimes(after)).toEqual(listDueTimes(before));
   });
@@ -177,7 +190,9 @@ test('no change opens a slot at or before a logged one', () => {
   assertForEachChange(({ before, after, context, loggedKeys }) => {
     // UTC has no clock change that could reorder two times of one day.
     const utcContext = { ...context, scheduleTimeZone: 'UTC', displayTimeZone: 'UTC' };
-    const lastLoggedMs = Math.max(...loggedKeys.map((key) => findSlot(before, key, 'UTC').dueAtMs));
+    const lastLoggedMs = Math.max(
+      ...loggedKeys.map((key) => findSlot(before, key, utcContext).dueAtMs),
+    );
     const listSlotsUntilLogged = (schedule) =>
       listAllSlots(schedule, utcContext).filter(({ dueAtMs }) => dueAtMs <= lastLoggedMs);
 

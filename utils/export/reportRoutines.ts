@@ -6,6 +6,7 @@ import type { ReportRoutine } from '../../domain/export/report';
 import { getSlotDate } from '../../domain/schedules/slots';
 import type { Formatter } from '../format/formatter';
 import { joinDetails } from '../format/joinDetails';
+import { listScheduleOptions } from '../format/scheduleText';
 import type { createNameLookups } from './exportNames';
 import { type Cell, renderParagraph, renderRow, renderTable } from './reportMarkup';
 
@@ -29,10 +30,12 @@ function describeSchedule(period: PlanPeriod, hasSchedule: boolean, context: Rep
   const { t, formatFrequency, formatList, formatTime } = context;
   const { revision, isFollowedByPause } = period;
   if (!revision) return hasSchedule ? t('export.report.unscheduled') : formatFrequency(null);
-  const { reminderTime, secondReminderTime } = revision;
-  // A frequency such as "Mon and Thu" does not say that each of those days has two injections.
+  const { reminderTime, extraReminderTimes } = revision;
+  // A frequency such as "Mon and Thu" does not say that each of those days has several injections.
   const details = joinDetails([
-    secondReminderTime && formatList([reminderTime, secondReminderTime].sort().map(formatTime)),
+    extraReminderTimes.length > 0 &&
+      formatList([reminderTime, ...extraReminderTimes].sort().map(formatTime)),
+    ...listScheduleOptions(revision, context),
     isFollowedByPause && t('export.report.thenPaused'),
   ]);
   return [formatFrequency(revision), details];

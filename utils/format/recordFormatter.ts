@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { formatDecimal } from '../../domain/input/decimal';
 import { hasOwnUnit } from '../../domain/logs/amountUnit';
-import { getWeekdays } from '../../domain/schedules/timing';
+import { countTimesPerDay, getWeekdays } from '../../domain/schedules/timing';
 import type { VialStatus } from '../../domain/supplies/vials';
 import type { Compound } from '../../types/compound';
 import type { InjectionLog } from '../../types/injectionLog';
@@ -81,7 +81,11 @@ export function createRecordFormatter(t: TFunction, options: DisplayOptions, dat
   /** "Weekly", "Every 3.5 days", "Mon and Thu" or "5 days on, 2 off". Null is "As needed". */
   function formatFrequency(timing: Timing | null): string {
     if (!timing) return t('format.frequency.asNeeded');
-    const { cycle, intervalHours, secondReminderTime } = timing;
+    const { cycle, intervalHours, longInterval } = timing;
+    if (timing.frequency === 'once') return t('format.frequency.once');
+    if (longInterval && longInterval.unit !== 'days') {
+      return t(`format.frequency.${longInterval.unit}`, { count: longInterval.count });
+    }
     const weekdays = getWeekdays(timing);
     if (weekdays)
       return formatList(weekdays.map((weekday) => dates.formatWeekday(weekday, 'short')));
@@ -95,7 +99,9 @@ export function createRecordFormatter(t: TFunction, options: DisplayOptions, dat
     if (intervalDays === 7) return t('format.frequency.weekly');
     if (intervalDays > 1)
       return t('format.frequency.everyDays', { days: formatNumber(intervalDays) });
-    return secondReminderTime ? t('format.frequency.twiceDaily') : t('format.frequency.daily');
+    const times = countTimesPerDay(timing);
+    if (times > 2) return t('format.frequency.timesDaily', { times });
+    return t(times === 2 ? 'format.frequency.twiceDaily' : 'format.frequency.daily');
   }
 
   return {

@@ -1,47 +1,93 @@
+import compact from 'lodash/compact';
+import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
-import uniq from 'lodash/uniq';
 
 import { MINUTE_MS } from '../../constants/time';
+import {
+  getAnchorDay,
+  getWeekdays,
+  hasHalfDayInterval,
+  listOccurrences,
+} from '../../domain/schedules/timing';
 import { toTimestamp, toWeekday } from '../../domain/time/localTime';
-import { getAnchorDay, getWeekdays, listOccurrences } from '../../domain/schedules/timing';
-import type { Timing } from '../../types/schedule';
+import type { LocalTime } from '../../types/fields';
+import type { Timing, Weekday } from '../../types/schedule';
 import type { Formatter } from './formatter';
 import { joinDetails } from './joinDetails';
 
 const WEEK_HOURS = 168;
 
-/** The weekday and time of each injection in the first `dayCount` days of `timing`. */
-function listFirstOccurrences(timing: Timing, dayCount: number) {
+/** The weekday and time of the two injections between which a half-day interval alternates. */
+function listAlternatingOccurrences(timing: Timing) {
   const anchorDay = getAnchorDay(timing);
-  return range(anchorDay, anchorDay + dayCount).flatMap((epochDay) =>
-    listOccurrences(timing, anchorDay, epochDay).map(({ minuteOfDay }) => ({
-      weekday: toWeekday(epochDay),
-      time: toTimestamp(minuteOfDay * MINUTE_MS).slice(11, 16),
-    })),
-  );
+  return range(anchorDay, anchorDay + timing.intervalHours / 24 + 1)
+    .flatMap((epochDay) =>
+      listOccurrences(timing, epochDay).map(({ minuteOfDay }) => ({
+        weekday: toWeekday(epochDay),
+        time: toTimestamp(minuteOfDay * MINUTE_MS).slice(11, 16),
+      })),
+    )
+    .slice(0, 2);
 }
 
-/** "Thu 08:00 and Sun 20:00", "Weekly · Mon 08:00" or "Daily · 21:00". Null is "As needed". */
-export function formatSchedule(timing: Timing | null, formatter: Formatter): string {
-  const { t, formatFrequency, formatList, formatTime, formatWeekday } = formatter;
-  const frequency = formatFrequency(timing);
-  if (!timing) return frequency;
+const formatWeekdayTime = (weekdays: Weekday[], time: LocalTime, formatter: Formatter) =>
+  formatter.t('routines.card.weekdayTime', {
+    weekday: formatter.formatList(weekdays.map((day) => formatter.formatWeekday(day, 'short'))),
+    time: formatter.formatTime(time),
+  });
 
-  const { intervalHours } = timing;
-  if (!getWeekdays(timing) && [WEEK_HOURS, WEEK_HOURS / 2].includes(intervalHours)) {
-    const weekdayTimes = formatList(
-      listFirstOccurrences(timing, 7).map(({ weekday, time }) =>
-        t('routines.card.weekdayTime', {
-          weekday: formatWeekday(weekday, 'short'),
-          time: formatTime(time),
-        }),
-      ),
-    );
-    return intervalHours === WEEK_HOURS ? joinDetails([frequency, weekdayTimes]) : weekdayTimes;
+/** The frequency and the times of day. */
+function listMainDetails(timing: Timing, formatter: Formatter): string[] {
+  const { formatFrequency, formatList, formatTime } = formatter;
+  const { intervalHours, reminderTime } = timing;
+  const frequency = formatFrequency(timing);
+  if (hasHalfDayInterval(timing)) {
+    const occurrences = listAlternatingOccurrences(timing);
+    return intervalHours === WEEK_HOURS / 2
+      ? [
+          formatList(
+            occurrences.map(({ weekday, time }) => formatWeekdayTime([weekday], time, formatter)),
+          ),
+        ]
+      : [frequency, formatList(occurrences.map(({ time }) => formatTime(time)))];
   }
 
-  // A week beyond one interval holds every weekday and both times of a half-day interval.
-  const occurrences = listFirstOccurrences(timing, Math.ceil(intervalHours / 24) + 7);
-  const times = uniq(occurrences.map(({ time }) => time)).map((time) => formatTime(time));
-  return joinDetails([frequency, formatList(times)]);
+  const weekdayTimes = Object.entries(groupBy(timing.weekdayTimes, 'time')).map(([time, entries]) =>
+    formatWeekdayTime(
+      entries.map(({ weekday }) => weekday),
+      time,
+      formatter,
+    ),
+  );
+  const hasFixedWeekday =
+    intervalHours === WEEK_HOURS &&
+    timing.frequency !== 'once' &&
+    !getWeekdays(timing) &&
+    !timing.countsFromLastLog;
+  const times = hasFixedWeekday
+    ? formatWeekdayTime([toWeekday(getAnchorDay(timing))], reminderTime, formatter)
+    : formatList(
+        [reminderTime, ...timing.extraReminderTimes].sort().map((time) => formatTime(time)),
+      );
+  return [frequency, times, ...weekdayTimes];
 }
+
+/** "from the last injection" and "8 weeks on, 4 off", where they apply. */
+export const listScheduleOptions = ({ countsFromLastLog, weekCycle }: Timing, { t }: Formatter) =>
+  compact([
+    countsFromLastLog && t('format.frequency.fromLastLog'),
+    weekCycle &&
+      t('format.frequency.weekCycle', {
+        count: weekCycle.onWeekCount,
+        offWeekCount: weekCycle.offWeekCount,
+      }),
+  ]);
+
+/** "Thu 08:00 and Sun 20:00", "Weekly · Mon 08:00" or "Daily · 21:00". Null is "As needed". */
+export const formatSchedule = (timing: Timing | null, formatter: Formatter): string =>
+  timing
+    ? joinDetails([
+        ...listMainDetails(timing, formatter),
+        ...listScheduleOptions(timing, formatter),
+      ])
+    : formatter.formatFrequency(null);

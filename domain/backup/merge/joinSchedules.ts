@@ -9,6 +9,7 @@ import { reviseSchedule } from '../../schedules/scheduleRevision';
 import { takeWhile } from '../../schedules/sequence';
 import { matchLogToSlots } from '../../schedules/slotMatching';
 import { findSlot, getSlotId, iterateSlotsFrom } from '../../schedules/slots';
+import type { SlotContext } from '../../schedules/slotStatus';
 import {
   createSlotContext,
   dateAfter,
@@ -18,14 +19,14 @@ import {
 
 const COMPARED_SLOT_COUNT = 60;
 
-export const listNextDueTimes = (schedule: Schedule, context: MergeContext): number[] =>
+export const listNextDueTimes = (schedule: Schedule, context: SlotContext): number[] =>
   takeWhile(
-    iterateSlotsFrom(schedule, context.nowMs, context.scheduleTimeZone),
+    iterateSlotsFrom(schedule, context.nowMs, context),
     (_slot, index) => index < COMPARED_SLOT_COUNT,
   ).map(({ dueAtMs }) => dueAtMs);
 
 /** Whether both plan the same injections from now on. */
-export const hasSameSlots = (first: Schedule, second: Schedule, context: MergeContext): boolean =>
+export const hasSameSlots = (first: Schedule, second: Schedule, context: SlotContext): boolean =>
   first.endDate === second.endDate &&
   isEqual(listNextDueTimes(first, context), listNextDueTimes(second, context));
 
@@ -53,8 +54,9 @@ function moveLogs(
   removed: Schedule,
   context: MergeContext,
 ) {
+  const allLogsContext = createSlotContext(records, context);
   const hasSlot = ({ slotKey }: InjectionLog) =>
-    slotKey !== null && findSlot(joined, slotKey, context.scheduleTimeZone) !== null;
+    slotKey !== null && findSlot(joined, slotKey, allLogsContext) !== null;
   const needsSlot = (log: InjectionLog) =>
     log.scheduleId === removed.id ||
     (log.scheduleId === joined.id && log.createdAt >= joined.changedAt && !hasSlot(log));
@@ -82,13 +84,14 @@ export function joinSchedules(
   context: MergeContext,
 ): Collections {
   const [older = continuing, newer = other] = sortByAge([continuing, other]);
-  const keepsTiming = continuing === older || hasSameSlots(older, newer, context);
+  const slotContext = createSlotContext(records, context);
+  const keepsTiming = continuing === older || hasSameSlots(older, newer, slotContext);
   const joined = keepsTiming ? older : adoptTiming(records, older, newer, context);
 
   const isOfNewer = ({ scheduleId }: { scheduleId: string }) => scheduleId === newer.id;
   const newerSkips = records.skippedSlots.filter(isOfNewer);
   const movedSkips = newerSkips
-    .filter(({ slotKey }) => findSlot(joined, slotKey, context.scheduleTimeZone))
+    .filter(({ slotKey }) => findSlot(joined, slotKey, slotContext))
     .map((skip) => ({ ...skip, scheduleId: joined.id }));
 
   let result: Collections = {

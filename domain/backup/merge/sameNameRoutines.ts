@@ -1,4 +1,5 @@
 import differenceBy from 'lodash/differenceBy';
+import once from 'lodash/once';
 import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
@@ -8,8 +9,14 @@ import { isPlaceholderCompound } from '../../compounds/placeholderCompounds';
 import { setPlannedAmount } from '../../compounds/plannedAmounts';
 import { isDuplicateName } from '../../input/fieldValidation';
 import { type Collections, mapCollections } from '../../records/collections';
+import type { SlotContext } from '../../schedules/slotStatus';
 import { findCurrentSchedule } from '../../schedules/timing';
-import { dateAfter, type MergeContext, removeJoinedRecords } from './derivedChanges';
+import {
+  createSlotContext,
+  dateAfter,
+  type MergeContext,
+  removeJoinedRecords,
+} from './derivedChanges';
 import { hasSameSlots, joinSchedules, listNextDueTimes, sortByAge } from './joinSchedules';
 
 export type Routine = { compound: Compound; schedule: Schedule | null; nextDueAtMs: number | null };
@@ -44,7 +51,7 @@ const listCurrentCompounds = ({ compounds }: Collections): Compound[] =>
 const hasSameName = (first: Compound, second: Compound): boolean =>
   first.kind === second.kind && isDuplicateName(first.name, [second.name]);
 
-function createPair(local: Routine, incoming: Routine, context: MergeContext): RoutinePair {
+function createPair(local: Routine, incoming: Routine, context: SlotContext): RoutinePair {
   const [older = local.compound] = sortByAge([local.compound, incoming.compound]);
   const hasOtherSlots =
     local.schedule !== null &&
@@ -60,12 +67,13 @@ export function listRoutinePairs(
   { local, incoming, merged }: Record<'local' | 'incoming' | 'merged', Collections>,
   context: MergeContext,
 ): RoutinePair[] {
+  const getSlotContext = once(() => createSlotContext(merged, context));
   const listMissingFrom = (side: Collections) =>
     sortByAge(differenceBy(listCurrentCompounds(merged), listCurrentCompounds(side), 'id'));
 
   function toRoutine(compound: Compound): Routine {
     const schedule = findCurrentSchedule(merged.schedules, compound.id);
-    const [nextDueAtMs = null] = schedule ? listNextDueTimes(schedule, context) : [];
+    const [nextDueAtMs = null] = schedule ? listNextDueTimes(schedule, getSlotContext()) : [];
     return { compound, schedule, nextDueAtMs };
   }
 
@@ -74,7 +82,7 @@ export function listRoutinePairs(
     const match = [...unpairedCompounds].find((other) => hasSameName(compound, other));
     if (!match) return [];
     unpairedCompounds.delete(match);
-    return createPair(toRoutine(compound), toRoutine(match), context);
+    return createPair(toRoutine(compound), toRoutine(match), getSlotContext());
   });
 }
 

@@ -118,10 +118,11 @@ export async function submitScheduleForm(store: TestStore, mode: string, fields)
     if (mode === 'restart') return createRestartDraft(schedule, context, '.');
     return toTimingDraft(schedule, '.');
   };
+  const target = { compoundId: COMPOUND_ID, schedule };
   const result = validateTimingDraft(
     { ...createDraft(), ...fields },
-    { compoundId: COMPOUND_ID, schedule },
-    createValidationContext(schedule, context, '.'),
+    target,
+    createValidationContext(target, context, '.'),
   );
   if (!result.ok) return null;
 

@@ -11,7 +11,7 @@ import {
 import type { Action, Observation, Step } from './observation';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toDate } from './wallClock';
 
-const ONE_TIME = { secondReminderTime: null };
+const ONE_TIME = { extraReminderTimes: [] };
 
 /** The fields of the schedule form for every kind of schedule. */
 export const SCHEDULE_KINDS = {
@@ -21,7 +21,7 @@ export const SCHEDULE_KINDS = {
   'every 1.5 days': { pattern: 'custom', intervalDaysText: '1.5' },
   'every 10 days': { pattern: 'custom', intervalDaysText: '10' },
   daily: { pattern: 'daily', ...ONE_TIME },
-  'twice daily': { pattern: 'daily', secondReminderTime: '20:00' },
+  'twice daily': { pattern: 'daily', extraReminderTimes: ['20:00'] },
   weekdays: { pattern: 'weekdays', weekdays: [1, 2, 5], ...ONE_TIME },
   '5 on, 2 off': { pattern: 'cycle', onDaysText: '5', offDaysText: '2', ...ONE_TIME },
 };

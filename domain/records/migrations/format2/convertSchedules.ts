@@ -23,6 +23,7 @@ const TimingSchema = v.object({
   ),
   anchorTimeZone: v.string(),
   reminderTime: v.pipe(v.string(), v.isoTime()),
+  secondReminderTime: v.optional(v.unknown()),
 });
 
 const ScheduleSchema = v.object({
@@ -60,6 +61,13 @@ export const convertSchedules: MigrationStep = ({ schedules, settings }) => ({
     const convertTiming = (timing: Timing) => ({
       anchorDate: getAnchorDate(timing, [...schedule.revisions, schedule]),
       firstDayIndexOffset: 0,
+      extraReminderTimes: timing.secondReminderTime ? [timing.secondReminderTime] : [],
+      weekdayTimes: [],
+      longInterval: null,
+      countsFromLastLog: false,
+      startLog: null,
+      advanceReminderDayCount: null,
+      weekCycle: null,
     });
     return {
       ...convertTiming(schedule),

@@ -1,0 +1,164 @@
+// The planned days of a timing that counts from the last injection. Nothing is stored for them: a
+// logged, skipped or moved slot keeps its day, and the others lie whole intervals after the log
+// before them. Each query reads only the logs around its day, however long the history is.
+
+import sortedIndexBy from 'lodash/sortedIndexBy';
+
+import { HOUR_MS } from '../../constants/time';
+import type { InjectionLog } from '../../types/injectionLog';
+import type { Revision, Schedule, Timing } from '../../types/schedule';
+import { countLogsBefore, type LogGroup } from '../logs/logGroup';
+import { getLogGroup, type LogIndex } from '../logs/logIndex';
+import { getLogTimeZone } from '../logs/logTimeZone';
+import { getLocalEpochDay, resolveLocalTime, toEpochDay, toLocalDate } from '../time/localTime';
+import { addIntervals, type Direction, findIntervalDay } from './interval';
+import { isAheadOfClock } from './recentLog';
+import { getSlotDate, getSlotDay, getSlotOrdinal, parseSlotId } from './slotKey';
+import { getAnchorDay, getFirstDay, listTimesOfDay, type PlannedDays } from './timing';
+import { isInBreak } from './weekCycle';
+
+/** A log this soon after its slot counts as of the slot's date, even past midnight. */
+const MAX_SAME_DATE_DELAY_MS = 6 * HOUR_MS;
+
+/** Everything besides the schedule that decides which slots it has, and when they are due. */
+export type SlotSource = {
+  nowMs: number;
+  /** The clock's time, where `nowMs` has been set back to that of a log. */
+  clockMs?: number;
+  /** The zone in which a schedule's dates and times of day resolve to instants. */
+  scheduleTimeZone: string;
+  logIndex: LogIndex;
+  skippedSlotIds: ReadonlySet<string>;
+};
+
+/** The timing that planned the slot with `slotKey`. */
+const getSlotTiming = (schedule: Schedule, slotKey: string): Timing =>
+  schedule.revisions.find(
+    ({ lastSlotKey }) => getSlotOrdinal(slotKey) <= getSlotOrdinal(lastSlotKey),
+  ) ?? schedule;
+
+/** The day that the next interval counts from. It is read in the log's zone, so travel keeps it. */
+export function getCountedDay(log: InjectionLog, schedule: Schedule | null, source: SlotSource) {
+  const timeZone = getLogTimeZone(log, source.scheduleTimeZone);
+  const takenAtMs = Date.parse(log.takenAt);
+  const takenDay = getLocalEpochDay(takenAtMs, timeZone);
+  const { slotKey } = log;
+  if (!slotKey || log.scheduleId !== schedule?.id) return takenDay;
+
+  const slotDay = getSlotDay(slotKey);
+  const followsSlot = listTimesOfDay(getSlotTiming(schedule, slotKey), slotDay).some((time) => {
+    const delayMs = takenAtMs - resolveLocalTime(getSlotDate(slotKey), time, timeZone);
+    return delayMs >= 0 && delayMs <= MAX_SAME_DATE_DELAY_MS;
+  });
+  return followsSlot ? slotDay : takenDay;
+}
+
+/** The first of `logs` from `startIndex` on in `direction` that a wrong clock has not dated ahead. */
+function findPastLog(logs: LogGroup, startIndex: number, direction: Direction, clockMs: number) {
+  for (let index = startIndex; ; index += direction) {
+    const log = logs[index];
+    if (!log || !isAheadOfClock(log.takenAt, clockMs)) return log;
+  }
+}
+
+const getLogSlotDay = (log: InjectionLog | undefined, fallback: number): number =>
+  log?.slotKey ? getSlotDay(log.slotKey) : fallback;
+
+/** The days of the skipped slots, and of those that were moved out of `revision`. */
+function listSettledDays(schedule: Schedule, revision: Revision, source: SlotSource): number[] {
+  const skippedKeys = [...source.skippedSlotIds]
+    .map(parseSlotId)
+    .flatMap(({ scheduleId, slotKey }) => (scheduleId === schedule.id ? slotKey : []));
+  const movedKeys = schedule.movedSlotKeys.filter(
+    (key) => getSlotTiming(schedule, key) === revision,
+  );
+  return [...skippedKeys, ...movedKeys]
+    .map(getSlotDay)
+    .filter((day) => day >= getFirstDay(revision));
+}
+
+export function createCountedDays(
+  schedule: Schedule,
+  revision: Revision,
+  source: SlotSource,
+): PlannedDays {
+  const { logIndex, nowMs, clockMs = nowMs } = source;
+  const logsByKey = getLogGroup(logIndex.byScheduleId, schedule.id);
+  const logsByTime = getLogGroup(logIndex.byCompoundId, schedule.compoundId);
+  const firstDay = getFirstDay(revision);
+  const settledDays = listSettledDays(schedule, revision, source);
+  const halfIntervalDays = revision.intervalHours / 24 / 2;
+
+  /** The day of the log that the count started from, or of the one before it once that is deleted. */
+  function findStartDay(): number | null {
+    const { startLog } = revision;
+    if (!startLog) return null;
+    const getDay = (log: InjectionLog) => getCountedDay(log, schedule, source);
+    const log =
+      logsByTime.findLast(({ id }) => id === startLog.id) ??
+      logsByTime.findLast((other) => getDay(other) <= toEpochDay(startLog.date));
+    return log && !isAheadOfClock(log.takenAt, clockMs) ? getDay(log) : toEpochDay(startLog.date);
+  }
+
+  /** A log for an older slot can have been taken after `previousLog`, and is then the last one. */
+  function findLastTakenLog(previousLog: InjectionLog, nextLog: InjectionLog | undefined) {
+    const untilMs = nextLog ? Date.parse(nextLog.takenAt) : clockMs + 1;
+    const laterLogs = logsByTime.slice(
+      countLogsBefore(logsByTime, Date.parse(previousLog.takenAt)),
+      countLogsBefore(logsByTime, untilMs),
+    );
+    const isCounted = (log: InjectionLog) =>
+      log.scheduleId === schedule.id &&
+      getLogSlotDay(log, Infinity) <= getLogSlotDay(previousLog, 0);
+    return laterLogs.findLast(isCounted) ?? previousLog;
+  }
+
+  /** The logged days around `epochDay`, and the day from which the slots between them count. */
+  function getSegment(epochDay: number) {
+    const index = sortedIndexBy<Pick<InjectionLog, 'slotKey'>>(
+      logsByKey,
+      { slotKey: toLocalDate(epochDay) },
+      ({ slotKey }) => slotKey,
+    );
+    const previousLog = findPastLog(logsByKey, index - 1, -1, clockMs);
+    const nextLog = findPastLog(logsByKey, index, 1, clockMs);
+    const previousLoggedDay = getLogSlotDay(previousLog, -Infinity);
+    const countedDay =
+      previousLog && previousLoggedDay >= firstDay
+        ? getCountedDay(findLastTakenLog(previousLog, nextLog), schedule, source)
+        : findStartDay();
+    return {
+      previousLoggedDay,
+      nextLoggedDay: getLogSlotDay(nextLog, Infinity),
+      originDay: countedDay ?? getAnchorDay(revision),
+      firstIntervalDay:
+        countedDay === null ? getAnchorDay(revision) : addIntervals(revision, countedDay, 1),
+    };
+  }
+
+  return {
+    findCandidateDay(fromDay, direction) {
+      const { previousLoggedDay, nextLoggedDay, originDay } = getSegment(fromDay);
+      const intervalDay = findIntervalDay(revision, originDay, fromDay, direction);
+      const distances = [previousLoggedDay, nextLoggedDay, intervalDay, ...settledDays]
+        .map((day) => (day - fromDay) * direction)
+        .filter((distance) => distance >= 0);
+      return fromDay + Math.min(...distances) * direction;
+    },
+
+    isPlanned(epochDay) {
+      const { nextLoggedDay, originDay, firstIntervalDay } = getSegment(epochDay);
+      if (epochDay === nextLoggedDay || settledDays.includes(epochDay)) return true;
+      // An edited log shifts the intervals, and a slot that kept its day then stands for the nearest.
+      const isReplaced = [nextLoggedDay, ...settledDays].some(
+        (day) => day - halfIntervalDays <= epochDay && epochDay < day + halfIntervalDays,
+      );
+      return (
+        epochDay >= firstIntervalDay &&
+        epochDay === findIntervalDay(revision, originDay, epochDay, 1) &&
+        !isReplaced &&
+        !isInBreak(revision.weekCycle, epochDay)
+      );
+    },
+  };
+}
