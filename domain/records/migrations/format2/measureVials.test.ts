@@ -5,6 +5,7 @@ const LAST_TAKEN_AT = '2027-01-11T07:00:00.000Z';
 const LOGS = [LAST_TAKEN_AT, '2027-01-04T07:00:00.000Z'].map((takenAt) => ({
   vialId: 'vial-1',
   takenAt,
+  concentrationMgPerMl: 200,
   volumeMl: 0.29,
 }));
 
@@ -17,6 +18,7 @@ function migrateVial(fields, logs = LOGS) {
     concentrationMgPerMl: null,
     correctionAmount: 0,
     createdAt: CREATED_AT,
+    archivedAt: null,
     ...fields,
   };
   const compounds = [{ id: 'compound-1', concentrationMgPerMl: 200 }];
@@ -29,6 +31,15 @@ test.each([
   ['kept an earlier one keeps that', 100, 100],
 ])('the concentration: a vial that %s', (_name, concentrationMgPerMl, expected) => {
   expect(migrateVial({ concentrationMgPerMl })).toMatchObject({ concentrationMgPerMl: expected });
+});
+
+test.each([
+  ['an empty', { totalMl: 0.58 }, 100],
+  ['an archived', { archivedAt: LAST_TAKEN_AT }, 100],
+  ['a usable', {}, 200],
+])('%s vial, logged at 100 mg/ml before the compound changed to 200', (_name, fields, expected) => {
+  const logs = LOGS.map((log) => ({ ...log, concentrationMgPerMl: 100 }));
+  expect(migrateVial(fields, logs)).toMatchObject({ concentrationMgPerMl: expected });
 });
 
 test('a vial without a correction gets no reading', () => {
