@@ -60,3 +60,12 @@ test.each([
   const settings = { backupReminderPostponedAt: AFTER_BACKUP };
   expect(findReason(date, { settings, logs: buildLogs(20, AFTER_BACKUP) })).toBe(expected);
 });
+
+test.each(['lastBackupAt', 'backupReminderPostponedAt'])(
+  'a %s that is ahead of the clock holds back no reminder',
+  (name) => {
+    const settings = { [name]: '2028-02-01T00:00:00.000Z' };
+    const logs = buildLogs(20, AFTER_BACKUP);
+    expect(findReason('2027-02-03', { logs, settings })).toBe('logCount');
+  },
+);
