@@ -5,7 +5,10 @@ import sumBy from 'lodash/sumBy';
 import * as v from 'valibot';
 
 import { RECORDS_PER_PAGE } from '../../constants/limits';
+import type { Schedule } from '../../types/schedule';
 import { PREFERENCE_NAMES, type Settings, SettingsSchema } from '../../types/settings';
+import { isPlaceholderCompound } from '../compounds/placeholderCompounds';
+import { createLogIndex, findSlotLog } from '../logs/logIndex';
 import {
   COLLECTION_NAMES,
   type CollectionName,
@@ -13,6 +16,8 @@ import {
   type StoredRecords,
 } from '../records/collections';
 import { getTombstoneId } from '../records/recordVersions';
+import { getSlotId, toSlotReference } from '../schedules/slots';
+import { listPendingSlots, type SlotContext } from '../schedules/slotStatus';
 import { createBackup, parseBackup, serializeBackup } from './backup';
 import type { Backup } from './backupTypes';
 
@@ -35,9 +40,25 @@ export type Snapshot = {
 
 export const getDeviceSettings = (settings: Settings) => v.parse(DeviceSettingsSchema, settings);
 
-/** Tombstones count too, so deleting a record does not lower the result. */
+/** Counts tombstones and no placeholders, so that a loss lowers the result and a deletion does not. */
 export const countRecords = (collections: Collections): number =>
-  sumBy(COLLECTION_NAMES, (name) => collections[name].length);
+  sumBy(COLLECTION_NAMES, (name) => collections[name].length) -
+  collections.compounds.filter(isPlaceholderCompound).length;
+
+/** Every phone has sites, and tombstones alone restore nothing. */
+export const needsSnapshot = (collections: Collections): boolean =>
+  COLLECTION_NAMES.some(
+    (name) => name !== 'sites' && name !== 'tombstones' && collections[name].length > 0,
+  );
+
+/** The ids of the current slots that the phone has pending and `backup` has logged. */
+export function listLostSlotIds(schedules: Schedule[], backup: Backup, context: SlotContext) {
+  const logIndex = createLogIndex(backup.logs);
+  return schedules
+    .flatMap((schedule) => listPendingSlots(schedule, 1, context).map(toSlotReference))
+    .filter((slot) => findSlotLog(logIndex, slot))
+    .map(getSlotId);
+}
 
 /** Yields the file in parts: a line of device settings, then the text of a plain backup. */
 export function* serializeSnapshot(records: StoredRecords, nowMs: number): Generator<string> {

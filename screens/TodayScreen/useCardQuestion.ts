@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { CardQuestion } from '../../domain/history/today';
 import { toSlotReference } from '../../domain/schedules/slots';
-import { useActions } from '../../hooks/useAppStore';
+import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSubmitWithSnackbar } from '../../hooks/useSubmit';
 import { useToday } from '../../hooks/useToday';
@@ -19,13 +19,14 @@ export function useCardQuestion(question: CardQuestion): QuestionContent {
   const actions = useActions();
   const { submit } = useSubmitWithSnackbar();
   const today = useToday();
+  const hasLostRecords = useAppState((state) => state.snapshotOffer.status === 'available');
 
   switch (question.type) {
     case 'afterBackup': {
       const slot = toSlotReference(question.slot);
       return {
         title: t('today.injected.title'),
-        message: t('restore.question.message'),
+        message: t(hasLostRecords ? 'restore.question.lostMessage' : 'restore.question.message'),
         answers: [
           {
             label: t('today.injected.yes'),

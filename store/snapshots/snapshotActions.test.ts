@@ -1,8 +1,10 @@
-import { buildHormone, buildLog } from '../../dev/sampleData/recordBuilders';
+import { buildHormone, buildLog, buildMeasurement } from '../../dev/sampleData/recordBuilders';
 import { parseSnapshot } from '../../domain/backup/snapshot';
+import { getTodayPlan } from '../../domain/history/today';
 import { BACKUP } from '../../tests/helpers/backupFixture';
 import { startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
 import { getPageKey } from '../persistence/storageKeys';
+import { selectSlotContext } from '../selectors';
 import { SNAPSHOT_DELAY_MS } from './subscribeToSnapshotChanges';
 
 const KEY = '00112233445566778899aabbccddeeff';
@@ -162,6 +164,24 @@ describe('with damaged storage', () => {
     expect(getOffer(store).status).toBe('available');
   });
 
+  test('vanished compounds are noticed, although placeholders replace them', async () => {
+    const store = await restartAfter(await startWithSnapshot(), (storage) =>
+      storage.values.delete(getPageKey('compounds')),
+    );
+    expect(getOffer(store).status).toBe('available');
+  });
+
+  test('a slot whose entry only the snapshot has is asked about, not overdue', async () => {
+    const log = buildLog({ scheduleId: 'schedule-1', slotKey: '2027-01-14#0' });
+    const original = await startWithSnapshot({ logs: [log] });
+    original.services.clock.setTime('2027-01-14T15:00:00+01:00');
+    const { actions, getState } = await restartAfter(original, corruptLogs);
+    await actions.acknowledgeStorageProblems();
+    expect(getTodayPlan(getState(), selectSlotContext(getState())).dueItems).toMatchObject([
+      { urgency: 'unconfirmed' },
+    ]);
+  });
+
   test('repeated launches with unresolved damage keep two files', async () => {
     let store = await restartAfter(await startWithSnapshot(), corruptLogs);
     for (let count = 0; count < 3; count++) store = await restartAfter(store, () => {});
@@ -240,6 +260,13 @@ describe('deleting', () => {
     const store = await startWithSnapshot();
     store.services.snapshotFiles.failCalls('deleteFile');
     await expect(store.actions.deleteAllData()).rejects.toMatchObject({ code: 'writeFailed' });
+  });
+
+  test('measurements keep their snapshot when the only routine is deleted', async () => {
+    const store = await startWithSnapshot({ logs: [], measurements: [buildMeasurement()] });
+    await store.actions.deleteCompound(buildHormone().id);
+    await waitForSnapshot(store);
+    expect((await readOnlySnapshot(store)).backup.measurements).toHaveLength(1);
   });
 
   test('deleting the only routine removes its snapshot', async () => {

@@ -1,15 +1,21 @@
+import difference from 'lodash/difference';
 import noop from 'lodash/noop';
 import pLimit from 'p-limit';
 
 import { RECOVERY_SETTINGS } from '../../constants/defaultSettings';
-import { countRecords, hasLostChanges, type Snapshot } from '../../domain/backup/snapshot';
+import {
+  countRecords,
+  hasLostChanges,
+  listLostSlotIds,
+  type Snapshot,
+} from '../../domain/backup/snapshot';
 import type { SnapshotFile } from '../../domain/backup/snapshotFile';
 import { hasChangesAfter } from '../../domain/records/hasChangesAfter';
 import { toTimestamp } from '../../domain/time/localTime';
 import { ActionError } from '../actionError';
 import type { AppState, SnapshotOffer } from '../appState';
 import { isBlocking } from '../persistence/storageProblems';
-import { isStorageEmpty } from '../selectors';
+import { isStorageEmpty, selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
 import { createSnapshotDirectory } from './snapshotDirectory';
 
@@ -78,6 +84,16 @@ export function createSnapshotActions(
     ).catch(reportError);
   }
 
+  /** Today then asks about such a slot, where it would prompt a second injection. */
+  const markLostSlotsUnconfirmed = ({ backup }: Snapshot) =>
+    commit((state) => {
+      const { schedules, settings } = state;
+      const lostIds = listLostSlotIds(schedules, backup, selectSlotContext(state));
+      const newIds = difference(lostIds, settings.unconfirmedSlotIds);
+      const unconfirmedSlotIds = [...settings.unconfirmedSlotIds, ...newIds];
+      return newIds.length > 0 ? { settings: { ...settings, unconfirmedSlotIds } } : {};
+    }).catch(reportError);
+
   /** Deletes the newer files that hold nothing more than the phone. */
   async function findSnapshotWithLostChanges(files: SnapshotFile[]) {
     for (const file of files) {
@@ -94,6 +110,7 @@ export function createSnapshotActions(
     const files = await directory.listFiles('retained');
     if (files[0] && isStorageEmpty(store.getState())) return offerInPlaceOfWelcome(files[0]);
     retained = await findSnapshotWithLostChanges(files);
+    if (retained) await markLostSlotsUnconfirmed(retained.snapshot);
     setOffer(retained ? { status: 'available', snapshot: retained.snapshot } : { status: 'none' });
   }
 

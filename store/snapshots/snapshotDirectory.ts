@@ -1,4 +1,9 @@
-import { countRecords, parseSnapshot, serializeSnapshot } from '../../domain/backup/snapshot';
+import {
+  countRecords,
+  needsSnapshot,
+  parseSnapshot,
+  serializeSnapshot,
+} from '../../domain/backup/snapshot';
 import {
   getSnapshotFileName,
   parseSnapshotFileNames,
@@ -50,11 +55,11 @@ export function createSnapshotDirectory({ store, services, getCurrentState }: St
     await setStatus(file, 'latest');
   }
 
-  /** Deletes the previous snapshot only once the new one is complete. No routines need no copy. */
+  /** Deletes the previous snapshot only once the new one is complete. */
   async function replaceLatest(): Promise<void> {
     await deleteFiles(await listFiles('partial'));
     const previousFiles = await listFiles('latest');
-    if (store.getState().compounds.length > 0) await writeSnapshot();
+    if (needsSnapshot(store.getState())) await writeSnapshot();
     await deleteFiles(previousFiles);
   }
 
