@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import { canUndoMerge } from '../domain/backup/merge/undoMerge';
 import type { StoredRecords } from '../domain/records/collections';
 import { stampChanges } from '../domain/records/stampChanges';
 import type { AppServices } from '../services/appServices';
@@ -35,8 +36,11 @@ export function createStoreContext(
     });
 
   /** Computes changes from the latest state once all earlier writes have finished, and saves them. */
-  const commit = (computeChanges: (state: AppState) => RecordChanges) =>
-    commitStamped((state) => stampChanges(state, computeChanges(state), state.nowMs));
+  async function commit(computeChanges: (state: AppState) => RecordChanges): Promise<void> {
+    await commitStamped((state) => stampChanges(state, computeChanges(state), state.nowMs));
+    const { lastMerge, ...records } = store.getState();
+    if (lastMerge && !canUndoMerge(records, lastMerge)) store.setState({ lastMerge: null });
+  }
 
   /** Records a failure of background work, which has no screen to show it on. */
   function reportError(error: unknown): void {

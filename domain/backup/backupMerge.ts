@@ -1,16 +1,30 @@
 import isEqual from 'lodash/isEqual';
 
 import { PREFERENCE_NAMES } from '../../types/settings';
+import type { TrackedSlot } from '../../types/slot';
 import type { Collections, StoredRecords } from '../records/collections';
-import { getSlotId, toSlotReference } from '../schedules/slots';
-import { isOpen, listPendingSlots, type SlotContext } from '../schedules/slotStatus';
+import { findLogSince } from '../schedules/recentLog';
+import { getLogSlot, getSlotId, toSlotReference } from '../schedules/slots';
+import {
+  findTrackedSlot,
+  isOpen,
+  listPendingSlots,
+  type SlotContext,
+} from '../schedules/slotStatus';
 import type { Backup } from './backupTypes';
 import { countChanges } from './merge/changeCounts';
 import { createSlotContext, type MergeContext } from './merge/derivedChanges';
 import { type MergeChoices, mergeRecords } from './merge/mergeRecords';
 import { mergeSettings } from './merge/mergeSettings';
 
-/** The open slots that the old phone may have logged after it made the backup. */
+/** Whether a log near `slot` counts for a slot that only the other phone's timing had. */
+function hasLogOfReplacedSlot(slot: TrackedSlot, merged: Collections, context: SlotContext) {
+  const log = findLogSince(slot.compoundId, slot.dueAtMs - slot.gapMs / 2, context);
+  const logSlot = log && getLogSlot(log);
+  return logSlot !== null && findTrackedSlot(merged.schedules, logSlot, context) === null;
+}
+
+/** The open slots that the old phone may have logged: after the backup, or under another timing. */
 function listUnconfirmedSlotIds(
   local: StoredRecords,
   merged: Collections,
@@ -26,7 +40,11 @@ function listUnconfirmedSlotIds(
       const isAfterBackup =
         slot.dueAtMs > Date.parse(backup.createdAt) &&
         backup.compounds.some(({ id }) => id === slot.compoundId);
-      return isAfterBackup || local.settings.unconfirmedSlotIds.includes(slotId) ? slotId : [];
+      const isUnconfirmed =
+        isAfterBackup ||
+        local.settings.unconfirmedSlotIds.includes(slotId) ||
+        hasLogOfReplacedSlot(slot, merged, slotContext);
+      return isUnconfirmed ? slotId : [];
     });
 }
 

@@ -33,6 +33,16 @@ function listRemovedRecords(merged: Collections, incoming: Collections): Collect
   });
 }
 
+/** A skip that was removed before its schedule was undone, and would cancel a reminder again. */
+function listSkipsOfRemovedSchedules({ tombstones }: Collections, removed: Collections) {
+  const deletionTimes = mapDeletionTimes(tombstones);
+  return removed.skippedSlots.filter((skip) => {
+    const schedule = removed.schedules.find(({ id }) => id === skip.scheduleId);
+    const skipRemovedAt = deletionTimes.get(getTombstoneId('skippedSlots', skip));
+    return schedule && skipRemovedAt === deletionTimes.get(getTombstoneId('schedules', schedule));
+  });
+}
+
 /**
  * What the file has in use and the phone has deleted. A compound, schedule or site that was deleted
  * by archiving is listed as the phone has it, with the changes made before that.
@@ -59,6 +69,7 @@ export function listDeletedRecords(merged: Collections, incoming: Collections): 
     ...removed,
     compounds: [...removed.compounds, ...compounds],
     schedules: [...removed.schedules, ...schedules],
+    skippedSlots: listSkipsOfRemovedSchedules(merged, removed),
     sites: [...removed.sites, ...listArchivedSince(merged.sites, incoming.sites)],
     vials: [...removed.vials, ...merged.vials.filter(isArchivedWithCompound)],
   };

@@ -1,8 +1,10 @@
+import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 
 import type { Settings } from '../../../types/settings';
 import {
+  COLLECTION_NAMES,
   type CollectionName,
   type Collections,
   mapCollections,
@@ -15,6 +17,36 @@ import { removeUnreferencedRecords } from './references';
 
 /** The records on either side of a restore or an import. */
 export type MergeUndo = Record<'before' | 'after', StoredRecords>;
+
+/** The records of `next` that are new or have another `updatedAt` than in `previous`. */
+function listChangedRecords<Name extends CollectionName>(
+  name: Name,
+  previous: Collections,
+  next: Collections,
+): RecordOf<Name>[] {
+  const { removed, added } = diffRecords(previous[name], next[name]);
+  return differenceBy(added, removed, (record) => getTombstoneId(name, record) + record.updatedAt);
+}
+
+/**
+ * False once the user has changed or referred to a schedule or vial that the merge added or changed.
+ * An undo would keep that record without its logs: a slot would open again, or a vial fill up.
+ */
+export function canUndoMerge(current: Collections, { before, after }: MergeUndo): boolean {
+  const mergedIds = new Set<string | null>(
+    (['schedules', 'vials'] as const).flatMap((name) =>
+      listChangedRecords(name, before, after).map(({ id }) => id),
+    ),
+  );
+  return !COLLECTION_NAMES.some((name) =>
+    listChangedRecords(name, after, current).some(
+      (record) =>
+        ('id' in record && mergedIds.has(record.id)) ||
+        ('scheduleId' in record && mergedIds.has(record.scheduleId)) ||
+        ('vialId' in record && mergedIds.has(record.vialId)),
+    ),
+  );
+}
 
 function revertSettings(current: Settings, { before, after }: MergeUndo): Settings {
   const names = Object.keys(current) as (keyof Settings)[];
