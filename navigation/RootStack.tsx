@@ -11,6 +11,8 @@ import { FinishedVialsScreen } from '../screens/FinishedVialsScreen';
 import { LanguageScreen } from '../screens/LanguageScreen';
 import { LogFormScreen } from '../screens/LogFormScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
+import { PlannedAmountFormScreen } from '../screens/PlannedAmountFormScreen';
+import { PlanScreen } from '../screens/PlanScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { RefillFormScreen } from '../screens/RefillFormScreen';
 import { RemindersScreen } from '../screens/RemindersScreen';
@@ -54,6 +56,7 @@ export function RootStack({ isDisclaimerAccepted }: { isDisclaimerAccepted: bool
           <Stack.Screen name="Language" getComponent={() => LanguageScreen} />
           <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
           <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
+          <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
           <Stack.Screen name="Export" getComponent={() => ExportScreen} />
           <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
           <Stack.Screen name="BackupEncryption" getComponent={() => BackupEncryptionScreen} />
@@ -66,6 +69,7 @@ export function RootStack({ isDisclaimerAccepted }: { isDisclaimerAccepted: bool
             <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
             <Stack.Screen name="LogForm" getComponent={() => LogFormScreen} />
             <Stack.Screen name="CompoundForm" getComponent={() => CompoundFormScreen} />
+            <Stack.Screen name="PlannedAmountForm" getComponent={() => PlannedAmountFormScreen} />
             <Stack.Screen name="ScheduleForm" getComponent={() => ScheduleFormScreen} />
             <Stack.Screen name="SiteForm" getComponent={() => SiteFormScreen} />
             <Stack.Screen name="VialForm" getComponent={() => VialFormScreen} />

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { LocalDate } from '../types/fields';
 import type { SlotReference } from '../types/slot';
 
 export type TabParamList = {
@@ -41,6 +42,8 @@ declare global {
         | undefined;
       Routine: { compoundId: string };
       CompoundForm: { compoundId?: string } | undefined;
+      Plan: { compoundId: string };
+      PlannedAmountForm: { compoundId: string; startDate?: LocalDate };
       ScheduleForm: ScheduleFormParams;
       SiteForm: { siteId?: string; compoundId?: string } | undefined;
       VialForm: VialFormParams;

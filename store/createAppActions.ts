@@ -5,6 +5,7 @@ import { createDeleteAllData } from './actions/deleteAllData';
 import { createExportActions } from './actions/exportActions';
 import { createLockActions } from './actions/lockActions';
 import { createLogActions } from './actions/logActions';
+import { createPlanActions } from './actions/planActions';
 import { createRestoreActions } from './actions/restoreActions';
 import { createScheduleActions } from './actions/scheduleActions';
 import { createSettingsActions } from './actions/settingsActions';
@@ -38,6 +39,7 @@ export function createAppActions(context: StoreContext) {
 
   return {
     ...createCompoundActions(context),
+    ...createPlanActions(context),
     ...createScheduleActions(context),
     ...createSlotActions(context),
     ...createLogActions(context),

@@ -22,6 +22,8 @@ const PlannedAmountSchema = v.object({
   startDate: LocalDateSchema,
   amountText: createTextSchema(MAX_AMOUNT_LENGTH),
   unit: createTextSchema(MAX_UNIT_LENGTH),
+  /** The routine was set up with it, or had it before amounts were dated. */
+  isInitial: v.boolean(),
 });
 
 export const CompoundSchema = v.object({
@@ -32,10 +34,8 @@ export const CompoundSchema = v.object({
   presetKey: v.nullable(v.picklist(PRESET_KEYS)),
   /** The default for a new vial, and for a log without one. */
   concentrationMgPerMl: v.nullable(PositiveNumberSchema),
-  /** The user's planned amount. It is shown as a label and never copied into a log. */
-  defaultAmount: createTextSchema(MAX_AMOUNT_LENGTH),
   defaultUnit: createTextSchema(MAX_UNIT_LENGTH),
-  /** Each value that `defaultAmount` has had, in order of `startDate`. */
+  /** In order of `startDate`. They are shown as labels and never copied into a log. */
   plannedAmounts: v.array(PlannedAmountSchema),
   defaultRoute: v.nullable(RouteSchema),
   defaultSyringeMl: v.nullable(SyringeMlSchema),
@@ -55,11 +55,15 @@ export const CompoundSchema = v.object({
 });
 
 export type Compound = v.InferOutput<typeof CompoundSchema>;
-/** A null `color` is the next one in turn. */
 export type CompoundInput = Omit<
   Compound,
   'plannedAmounts' | 'restingSiteIds' | 'color' | 'createdAt' | 'archivedAt' | 'updatedAt'
-> & { color: Compound['color'] | null };
+> & {
+  /** Null is the next one in turn. */
+  color: Compound['color'] | null;
+  /** The amount planned from today on. Undefined leaves the plan as it is. */
+  defaultAmount?: string;
+};
 export type PlannedAmount = v.InferOutput<typeof PlannedAmountSchema>;
 export type Rotation = Pick<Compound, 'siteIds' | 'restingSiteIds'>;
 export type CompoundKind = Compound['kind'];

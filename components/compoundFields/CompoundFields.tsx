@@ -21,10 +21,12 @@ type CompoundFieldsProps = {
   isPresetFixed?: boolean;
   /** Leaves out the dead space and collapses the pen switch, so that Setup stays short. */
   isShort?: boolean;
+  /** Replaces the hint of the planned amount. */
+  amountHint?: string;
 };
 
 /** The name, concentration, planned amount and defaults of a compound. */
-export function CompoundFields({ state, isPresetFixed, isShort }: CompoundFieldsProps) {
+export function CompoundFields({ state, isPresetFixed, isShort, amountHint }: CompoundFieldsProps) {
   const { t, formatUnit } = applyPenWording(useFormatter(), state.draft);
   const { draft, errors, updateDraft } = state;
   const nameRef = useRef<TextFieldHandle>(null);
@@ -84,7 +86,7 @@ export function CompoundFields({ state, isPresetFixed, isShort }: CompoundFields
         value={draft.amountText}
         onChangeText={(amountText) => updateDraft({ amountText })}
         error={errors.amount}
-        hint={t('routines.compound.plannedAmountHint')}
+        hint={amountHint ?? t('routines.compound.plannedAmountHint')}
         suffix={isOil ? HORMONE_UNIT : undefined}
         characterLimit={MAX_AMOUNT_LENGTH}
         inputMode={isOil ? 'decimal' : 'text'}

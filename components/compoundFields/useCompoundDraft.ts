@@ -7,6 +7,8 @@ import { useServices } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatFieldError } from '../../utils/i18n/fieldError';
 
+const AMOUNT_FIELDS = ['kind', 'amountText', 'peptideUnit'] as const;
+
 /** The state of the compound fields. A new compound gets one id for the life of the form. */
 export function useCompoundDraft(createDraft: () => CompoundDraft, compoundId?: string) {
   const formatter = useFormatter();
@@ -26,6 +28,7 @@ export function useCompoundDraft(createDraft: () => CompoundDraft, compoundId?: 
       invalidSubmitCount > 0 ? formatFieldError(field, formatter) : undefined,
     ),
     isDirty: !isEqual(draft, initialDraft),
+    isAmountEdited: AMOUNT_FIELDS.some((field) => draft[field] !== initialDraft[field]),
     updateDraft: (changes: Partial<CompoundDraft>) =>
       setDraft((current) => ({ ...current, ...changes })),
     /** Shows the errors and focuses the first refused field. */

@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk';
 import sortBy from 'lodash/sortBy';
 
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
+import { findPlannedAmount } from '../../domain/compounds/plannedAmounts';
 import { addDays, getLocalDate, toTimestamp } from '../../domain/time/localTime';
 import { listSlots, toSlotReference } from '../../domain/schedules/slots';
 import { createLogIndex } from '../../domain/logs/logIndex';
@@ -33,13 +34,12 @@ export type SampleRoutine = {
   unloggedHourCount?: number;
 };
 
-function buildRoutineLog(compound: Compound, fields: Partial<InjectionLog>): InjectionLog {
-  const {
-    id: compoundId,
-    defaultAmount: amountText,
-    defaultUnit: unit,
-    concentrationMgPerMl,
-  } = compound;
+function buildRoutineLog(
+  compound: Compound,
+  fields: Partial<InjectionLog> & { takenAt: string },
+): InjectionLog {
+  const { id: compoundId, defaultUnit: unit, concentrationMgPerMl } = compound;
+  const amountText = findPlannedAmount(compound, fields.takenAt.slice(0, 10))?.amountText ?? '';
   if (!concentrationMgPerMl) return buildPeptideLog({ compoundId, amountText, unit, ...fields });
   const amountMg = Number(amountText);
   const volumeMl = calculateVolumeMl(amountMg, concentrationMgPerMl);

@@ -1,7 +1,7 @@
 import { PRESETS } from '../../constants/presets';
 import { resolveLocalTime } from '../../domain/time/localTime';
 import { createSchedule } from '../../domain/schedules/scheduleRevision';
-import type { Compound } from '../../types/compound';
+import type { Compound, PlannedAmount } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Measurement } from '../../types/measurement';
@@ -15,20 +15,27 @@ const CREATED_AT = '2027-01-01T00:00:00.000Z';
 
 export type TimingOptions = Partial<Timing> & { firstDate?: LocalDate };
 
-export const buildHormone = (fields: Partial<Compound> = {}): Compound => ({
+export const buildPlannedAmount = (
+  startDate: LocalDate,
+  amountText: string,
+  fields: Partial<PlannedAmount> = {},
+): PlannedAmount => ({ startDate, amountText, unit: 'mg', isInitial: false, ...fields });
+
+/** `defaultAmount` is an amount that has always been planned. */
+type CompoundOptions = Partial<Compound> & { defaultAmount?: string };
+
+export const buildHormone = ({ defaultAmount, ...fields }: CompoundOptions = {}): Compound => ({
   id: 'compound-1',
   kind: 'oil',
   presetKey: 'cyp',
   ...PRESETS[fields.presetKey ?? 'cyp'],
-  defaultAmount: '',
   defaultUnit: 'mg',
-  plannedAmounts: fields.defaultAmount
+  plannedAmounts: defaultAmount
     ? [
-        {
-          startDate: '2000-01-01',
-          amountText: fields.defaultAmount,
+        buildPlannedAmount('2000-01-01', defaultAmount, {
           unit: fields.defaultUnit ?? 'mg',
-        },
+          isInitial: true,
+        }),
       ]
     : [],
   defaultRoute: 'IM',
@@ -45,7 +52,7 @@ export const buildHormone = (fields: Partial<Compound> = {}): Compound => ({
   ...fields,
 });
 
-export const buildPeptide = (fields: Partial<Compound> = {}): Compound =>
+export const buildPeptide = (fields: CompoundOptions = {}): Compound =>
   buildHormone({
     kind: 'peptide',
     name: 'BPC-157',

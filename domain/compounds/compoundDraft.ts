@@ -1,4 +1,4 @@
-import { MAX_AMOUNT_LENGTH, MAX_DEAD_SPACE_ML } from '../../constants/limits';
+import { MAX_DEAD_SPACE_ML } from '../../constants/limits';
 import { HORMONE_UNIT, PRESETS } from '../../constants/presets';
 import type { RoutineColor } from '../../constants/routineColors';
 import { DEFAULT_SITE_IDS } from '../../constants/siteCatalog';
@@ -11,15 +11,15 @@ import type {
   SyringeMl,
   SyringeScale,
 } from '../../types/compound';
-import { type DecimalSeparator, formatDecimal, parseDecimal } from '../input/decimal';
+import { type DecimalSeparator, formatDecimal } from '../input/decimal';
 import {
   limitValue,
   parseConcentration,
   parseName,
-  parseText,
   parseVolume,
   type FieldResult,
 } from '../input/fieldValidation';
+import { parsePlannedAmount } from './plannedAmountDraft';
 
 /** A compound as typed. Fields that its `kind` does not use are kept, and ignored when parsing. */
 export type CompoundDraft = {
@@ -66,14 +66,19 @@ export const createCompoundDraft = (kind: CompoundKind): CompoundDraft => ({
   color: null,
 });
 
-export function toCompoundDraft(compound: Compound, separator: DecimalSeparator): CompoundDraft {
+/** `amountText` is today's planned amount. */
+export function toCompoundDraft(
+  compound: Compound,
+  separator: DecimalSeparator,
+  amountText = '',
+): CompoundDraft {
   const isOil = compound.kind === 'oil';
   return {
     kind: compound.kind,
     presetKey: compound.presetKey,
     name: compound.presetKey ? '' : compound.name,
     concentrationText: formatDecimal(compound.concentrationMgPerMl, separator),
-    amountText: compound.defaultAmount,
+    amountText,
     peptideUnit: isOil ? '' : compound.defaultUnit,
     route: isOil ? compound.defaultRoute : 'IM',
     syringeMl: isOil && !compound.isPen ? compound.defaultSyringeMl : 1,
@@ -100,17 +105,6 @@ export function selectPreset(draft: CompoundDraft, presetKey: PresetKey | null):
     ? draft.concentrationText
     : getPresetConcentrationText(presetKey);
   return { ...draft, presetKey, concentrationText };
-}
-
-/** A hormone's planned amount must be a number of mg. A peptide's is any text. */
-function parsePlannedAmount(
-  { kind, amountText }: CompoundDraft,
-  separator: DecimalSeparator,
-): FieldResult<string> {
-  const text = parseText(amountText, MAX_AMOUNT_LENGTH);
-  if (!text.ok || text.value === '' || kind === 'peptide') return text;
-  const amountMg = parseDecimal(text.value, separator);
-  return amountMg.ok ? text : amountMg;
 }
 
 const parseDeadSpace = (

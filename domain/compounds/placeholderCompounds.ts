@@ -27,7 +27,6 @@ function createPlaceholder(id: string, records: ReferencingRecords, nowMs: numbe
     name: '',
     presetKey: null,
     concentrationMgPerMl: null,
-    defaultAmount: '',
     plannedAmounts: [],
     defaultUnit: '',
     defaultRoute: null,

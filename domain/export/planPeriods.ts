@@ -4,7 +4,7 @@ import omit from 'lodash/omit';
 import type { Compound, PlannedAmount } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
 import type { Revision } from '../../types/schedule';
-import { findPlannedAmount } from '../compounds/plannedAmounts';
+import { findPlannedAmount, isSameAmount } from '../compounds/plannedAmounts';
 import { getTiming } from '../schedules/timing';
 
 /** A due slot, or a log of a routine that had none. */
@@ -54,7 +54,7 @@ export function listPlanPeriods(compound: Compound, events: PlanEvent[]): PlanPe
     const lastPeriod = periods.at(-1);
     const continuesPeriod =
       lastPeriod?.isFollowedByPause === false &&
-      lastPeriod.plannedAmount === plannedAmount &&
+      isSameAmount(lastPeriod.plannedAmount, plannedAmount) &&
       hasSameFrequency(lastPeriod.revision, revision);
     const { firstDate, plannedCount, loggedCount } = continuesPeriod
       ? lastPeriod

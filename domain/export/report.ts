@@ -5,6 +5,7 @@ import type { Compound } from '../../types/compound';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';
 import type { SlotReference, TrackedSlot } from '../../types/slot';
+import { listPlanChanges, type PlanChange } from '../compounds/planChanges';
 import { filterSchedules } from '../history/timeline';
 import { getLogDate } from '../logs/logTimeZone';
 import { getLogSlot, getSlotDate, listRevisions, toSlotReference } from '../schedules/slots';
@@ -18,6 +19,7 @@ export type ReportRoutine = {
   hasSchedule: boolean;
   /** What applied in the report's period, oldest first. */
   planPeriods: PlanPeriod[];
+  planChanges: PlanChange[];
   logs: InjectionLog[];
   missedSlotKeys: string[];
   skippedSlotKeys: string[];
@@ -77,7 +79,7 @@ function listPlanEvents(
   });
 }
 
-/** Lists the compounds that have a log or a due slot in the period. */
+/** Lists the compounds that have a log, a due slot or a plan change in the period. */
 export function createReport(
   filter: ExportFilter,
   records: ExportRecords,
@@ -99,6 +101,9 @@ export function createReport(
       compound,
       hasSchedule: schedules.length > 0,
       planPeriods: listPlanPeriods(compound, events),
+      planChanges: listPlanChanges(compound).filter(
+        ({ startDate }) => startDate >= filter.firstDate && startDate <= filter.lastDate,
+      ),
       logs,
       missedSlotKeys: listSlotKeys('missed'),
       skippedSlotKeys: listSlotKeys('skipped'),
@@ -108,6 +113,6 @@ export function createReport(
   const routines = records.compounds
     .filter(({ id }) => filter.compoundId === null || id === filter.compoundId)
     .map(createRoutine)
-    .filter(({ planPeriods }) => planPeriods.length > 0);
+    .filter(({ planPeriods, planChanges }) => planPeriods.length + planChanges.length > 0);
   return { filter, routines, siteUses: listSiteUses(periodLogs), logs: periodLogs };
 }

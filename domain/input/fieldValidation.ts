@@ -23,6 +23,7 @@ export type FieldErrorCode =
   | 'aboveTotal'
   | 'belowRemainder'
   | 'aboveMaximum'
+  | 'startDateTaken'
   | 'expiryBeforeOpening';
 
 /** A typed value, or the reason that it is refused. `errorCode` is a key of the validation text. */

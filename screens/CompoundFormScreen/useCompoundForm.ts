@@ -1,25 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
+import omit from 'lodash/omit';
 
 import { useCompoundDraft } from '../../components/compoundFields/useCompoundDraft';
 import { createCompoundDraft, toCompoundDraft } from '../../domain/compounds/compoundDraft';
+import { findPlannedAmount } from '../../domain/compounds/plannedAmounts';
 import { useActions } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSubmit } from '../../hooks/useSubmit';
+import { useToday } from '../../hooks/useToday';
 import type { Compound } from '../../types/compound';
 
 /** Edits `compound`, or without one adds an as-needed compound. */
 export function useCompoundForm(compound: Compound | undefined) {
-  const { t, decimalSeparator } = useFormatter();
+  const { t, decimalSeparator, formatPlannedAmount } = useFormatter();
   const navigation = useNavigation();
   const actions = useActions();
   const showSnackbar = useSnackbar();
   const { submit, isBusy, errorMessage } = useSubmit();
-  const state = useCompoundDraft(
-    () => (compound ? toCompoundDraft(compound, decimalSeparator) : createCompoundDraft('oil')),
-    compound?.id,
-  );
+  const today = useToday();
+
+  function createDraft() {
+    if (!compound) return createCompoundDraft('oil');
+    const planned = findPlannedAmount(compound, today);
+    // An amount that was planned in another unit than the form's has to name it.
+    const amountText =
+      planned?.unit === compound.defaultUnit ? planned.amountText : formatPlannedAmount(planned);
+    return toCompoundDraft(compound, decimalSeparator, amountText ?? '');
+  }
+
+  const state = useCompoundDraft(createDraft, compound?.id);
   const { allowLeaving } = useDiscardGuard(state.isDirty);
 
   async function saveCompound() {
@@ -27,7 +38,9 @@ export function useCompoundForm(compound: Compound | undefined) {
     if (!input) return state.revealErrors();
     if (compound && !state.isDirty) return navigation.goBack();
     await submit(async () => {
-      await (compound ? actions.updateCompound(input) : actions.addRoutine(input, null));
+      await (compound
+        ? actions.updateCompound(state.isAmountEdited ? input : omit(input, 'defaultAmount'))
+        : actions.addRoutine(input, null));
       allowLeaving();
       navigation.goBack();
       showSnackbar({ message: t('routines.compound.saved') });

@@ -1,4 +1,6 @@
 import { DAYS_PER_WEEK } from '../../constants/time';
+import { getPlanDate } from '../../domain/compounds/planChanges';
+import { findPlannedAmount } from '../../domain/compounds/plannedAmounts';
 import { countDaysBetween, getLocalDate } from '../../domain/time/localTime';
 import {
   type CompoundSummary,
@@ -72,8 +74,10 @@ export function createCardText(formatter: Formatter, nowMs: number) {
   }
 
   /** "Every 3.5 days · your plan: 100 mg" */
-  function formatScheduleDetails({ compound, schedule, followingSlot }: DueItem): string {
-    const amount = formatter.formatPlannedAmount(compound);
+  function formatScheduleDetails({ compound, schedule, slot, followingSlot }: DueItem): string {
+    const amount = formatter.formatPlannedAmount(
+      findPlannedAmount(compound, getPlanDate(today, slot.key)),
+    );
     const when = followingSlot && formatRelativeDateTime(followingSlot.dueAtMs, today, INLINE);
     return joinDetails([
       formatter.formatFrequency(schedule),

@@ -1,3 +1,5 @@
+import omit from 'lodash/omit';
+
 import { toTimestamp } from '../../domain/time/localTime';
 import { isPlaceholderCompound } from '../../domain/compounds/placeholderCompounds';
 import { removeCompoundRecords } from '../../domain/records/collections';
@@ -7,7 +9,7 @@ import { selectRotationSites } from '../../domain/sites/rotation';
 import { archiveSchedule, createSchedule } from '../../domain/schedules/scheduleRevision';
 import { findCurrentSchedule } from '../../domain/schedules/timing';
 import type { Compound, CompoundInput } from '../../types/compound';
-import { ZERO_TIMESTAMP } from '../../types/fields';
+import { type LocalDate, ZERO_TIMESTAMP } from '../../types/fields';
 import type { Timing } from '../../types/schedule';
 import type { AppState, RecordChanges } from '../appState';
 import { isCollectionBlocked } from '../persistence/storageProblems';
@@ -20,24 +22,38 @@ const hasLogs = (state: AppState, compoundId: string): boolean =>
   state.logIndex.byCompoundId.has(compoundId);
 
 /** What a compound's logs record an injection of. A typed name can still be corrected. */
-function getFixedFields(compound: Compound): Partial<Compound> {
+function getFixedFields(compound: Compound) {
   const { kind, presetKey, name } = compound;
   if (isPlaceholderCompound(compound)) return { kind };
   return presetKey ? { kind, presetKey, name } : { kind, presetKey };
 }
 
+function computePlannedAmounts(
+  stored: Compound | undefined,
+  input: CompoundInput,
+  today: LocalDate,
+) {
+  // The amounts of another kind have another unit. Only a compound without logs changes its kind.
+  const isNewPlan = stored?.kind !== input.kind;
+  const plannedAmounts = isNewPlan ? [] : stored.plannedAmounts;
+  if (input.defaultAmount === undefined) return plannedAmounts;
+  const replaced = plannedAmounts.find(({ startDate }) => startDate === today);
+  return setPlannedAmount(plannedAmounts, {
+    startDate: today,
+    amountText: input.defaultAmount,
+    unit: input.defaultUnit,
+    isInitial: replaced?.isInitial ?? isNewPlan,
+  });
+}
+
 function computeSaveChanges(state: AppState, input: CompoundInput): RecordChanges {
   const stored = findById(state.compounds, input.id);
+  const fields = { ...input, ...(stored && hasLogs(state, stored.id) && getFixedFields(stored)) };
   const compounds = upsertById(state.compounds, {
-    ...input,
+    ...omit(fields, 'defaultAmount'),
     ...selectRotationSites(stored, input.siteIds, state.compounds),
-    plannedAmounts: setPlannedAmount(stored?.plannedAmounts ?? [], {
-      startDate: selectToday(state),
-      amountText: input.defaultAmount,
-      unit: input.defaultUnit,
-    }),
+    plannedAmounts: computePlannedAmounts(stored, fields, selectToday(state)),
     color: input.color ?? getNextRoutineColor(state.compounds),
-    ...(stored && hasLogs(state, stored.id) && getFixedFields(stored)),
     createdAt: stored?.createdAt ?? toTimestamp(state.nowMs),
     archivedAt: stored?.archivedAt ?? null,
     updatedAt: ZERO_TIMESTAMP,

@@ -3,6 +3,7 @@ import { parse } from 'papaparse';
 import {
   buildHormone,
   buildLog,
+  buildPlannedAmount,
   buildSchedule,
   buildTiming,
 } from '../../dev/sampleData/recordBuilders';
@@ -60,6 +61,17 @@ describe('the plan in a PDF report', () => {
   test('a period with a change has a row for each plan', async () => {
     const rows = await exportReportRows(await startWithChangedPlan(), { lastDate: '2027-02-20' });
     expect(rows[1]).toBe('2027-02-01 –\n2027-02-15 | Weekly | 100 mg | 0 of 3');
+  });
+
+  test('a change of the planned amount is listed with its own date', async () => {
+    const store = await startWithChangedPlan();
+    await store.actions.savePlannedAmount('compound-1', buildPlannedAmount('2027-02-17', '80'));
+    expect(await exportReportRows(store, { lastDate: '2027-02-20' })).toEqual(
+      expect.arrayContaining([
+        'Testosterone cypionate | 2027-02-01 | 50 mg | 100 mg',
+        '2027-02-17 | 100 mg | 80 mg',
+      ]),
+    );
   });
 
   test('missed and skipped dates are listed', async () => {

@@ -46,9 +46,9 @@ export function toPhone(store: Awaited<ReturnType<typeof startStore>>) {
     findSchedule,
 
     /** Weekly on Thursday at 08:00 from 2027-01-14, unless `timing` differs. */
-    addRoutine: (compound = {}, timing = {}) =>
+    addRoutine: ({ defaultAmount = '', ...compound } = {}, timing = {}) =>
       actions.addRoutine(
-        buildHormone(compound),
+        { ...buildHormone(compound), defaultAmount },
         buildTiming({ firstDate: '2027-01-14', ...timing }),
       ),
 

@@ -12,7 +12,12 @@ import type { Formatter } from '../format/formatter';
 import { joinDetails } from '../format/joinDetails';
 import { formatZoneName } from '../format/logZoneText';
 import { type Cell, renderDocument, renderRow, renderTable } from './reportMarkup';
-import { renderRoutines, renderUnloggedDates, type ReportContext } from './reportRoutines';
+import {
+  renderPlanChanges,
+  renderRoutines,
+  renderUnloggedDates,
+  type ReportContext,
+} from './reportRoutines';
 
 function renderSiteUses({ siteUses }: Report, context: ReportContext): string {
   const { t, timeZone } = context;
@@ -99,6 +104,7 @@ export async function createReportHtml(
   return renderDocument(
     { language, title: t('export.report.title'), subtitle, notes },
     renderRoutines(report.routines, context) +
+      renderPlanChanges(report.routines, context) +
       renderUnloggedDates(report.routines, context) +
       renderSiteUses(report, context) +
       logsHtml,

@@ -46,17 +46,11 @@ function renderRoutineRows(routine: ReportRoutine, context: ReportContext): stri
   const { t } = context;
   return routine.planPeriods.map((period, index) => {
     const { firstDate, lastDate, plannedAmount, loggedCount, plannedCount } = period;
-    const amountText =
-      plannedAmount &&
-      context.formatPlannedAmount({
-        defaultAmount: plannedAmount.amountText,
-        defaultUnit: plannedAmount.unit,
-      });
     return renderRow([
       index === 0 ? describeCompound(routine, context) : '',
       firstDate === lastDate ? firstDate : `${firstDate} –\n${lastDate}`,
       describeSchedule(period, routine.hasSchedule, context),
-      amountText ?? EMPTY_CELL,
+      context.formatPlannedAmount(plannedAmount) ?? EMPTY_CELL,
       plannedCount ? t('export.report.loggedOfPlanned', { loggedCount, plannedCount }) : EMPTY_CELL,
     ]);
   });
@@ -76,6 +70,28 @@ export function renderRoutines(routines: ReportRoutine[], context: ReportContext
     renderTable(t('export.report.routines'), columns, rows) +
     renderParagraph(t('export.report.routinesNote'))
   );
+}
+
+/** Empty where no planned amount changed in the period. */
+export function renderPlanChanges(routines: ReportRoutine[], context: ReportContext): string {
+  const { t, formatPlannedAmount } = context;
+  const rows = routines.flatMap(({ compound, planChanges }) =>
+    planChanges.map(({ startDate, previous, next }, index) =>
+      renderRow([
+        index === 0 ? context.getCompoundName(compound.id) : '',
+        startDate,
+        formatPlannedAmount(previous) ?? EMPTY_CELL,
+        formatPlannedAmount(next) ?? EMPTY_CELL,
+      ]),
+    ),
+  );
+  const columns = [
+    { header: t('export.report.column.compound'), widthPercent: 32 },
+    { header: t('plan.report.startDate'), widthPercent: 16 },
+    { header: t('plan.report.previous'), widthPercent: 19 },
+    { header: t('export.report.column.plannedAmount'), widthPercent: 33 },
+  ];
+  return rows.length ? renderTable(t('plan.report.title'), columns, rows) : '';
 }
 
 /** A day with two such injections is listed twice. Empty where nothing was missed or skipped. */

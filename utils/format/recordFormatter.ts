@@ -4,7 +4,7 @@ import { formatDecimal } from '../../domain/input/decimal';
 import { hasOwnUnit } from '../../domain/logs/amountUnit';
 import { countTimesPerDay, getWeekdays } from '../../domain/schedules/timing';
 import type { VialStatus } from '../../domain/supplies/vials';
-import type { Compound } from '../../types/compound';
+import type { Compound, PlannedAmount } from '../../types/compound';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Timing } from '../../types/schedule';
 import type { Site } from '../../types/site';
@@ -47,11 +47,8 @@ export function createRecordFormatter(t: TFunction, options: DisplayOptions, dat
   const formatAmount = ({ amountMg, amountText, unit }: InjectionLog): string =>
     appendUnit(amountMg === null ? amountText : formatNumber(amountMg), formatUnit(unit));
 
-  const formatPlannedAmount = ({
-    defaultAmount,
-    defaultUnit,
-  }: Pick<Compound, 'defaultAmount' | 'defaultUnit'>): string | null =>
-    defaultAmount === '' ? null : appendUnit(defaultAmount, formatUnit(defaultUnit));
+  const formatPlannedAmount = (planned: PlannedAmount | null): string | null =>
+    planned?.amountText ? appendUnit(planned.amountText, formatUnit(planned.unit)) : null;
 
   /** "2 doses left" or "6.20 ml left" */
   const formatVialRemainder = ({ unit, remainingAmount }: VialStatus): string =>

@@ -11,6 +11,7 @@ export const loadGerman = once(() => ({
   notification: require('./notification.json'),
   paywall: require('./paywall.json'),
   pens: require('./pens.json'),
+  plan: require('./plan.json'),
   recoveryKey: require('./recoveryKey.json'),
   reminders: require('./reminders.json'),
   restore: require('./restore.json'),

@@ -8,6 +8,7 @@ import measurements from './measurements.json';
 import notification from './notification.json';
 import paywall from './paywall.json';
 import pens from './pens.json';
+import plan from './plan.json';
 import recoveryKey from './recoveryKey.json';
 import reminders from './reminders.json';
 import restore from './restore.json';
@@ -35,6 +36,7 @@ export const en = {
   notification,
   paywall,
   pens,
+  plan,
   recoveryKey,
   reminders,
   restore,

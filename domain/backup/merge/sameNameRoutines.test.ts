@@ -104,7 +104,7 @@ test('the planned amount follows the schedule that continues', async () => {
   const { phone, backup } = await setUpAgain({ defaultAmount: '50' }, { reminderTime: '20:00' });
   await phone.restore(backup, { routines: { 'compound-1': 'local' } });
   expect(phone.getState().compounds).toMatchObject([
-    { defaultAmount: '50', plannedAmounts: [{ startDate: '2027-01-21', amountText: '50' }] },
+    { plannedAmounts: [{ startDate: '2027-01-21', amountText: '50' }] },
   ]);
 });
 

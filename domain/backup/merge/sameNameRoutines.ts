@@ -36,7 +36,6 @@ export type RoutineChoice = 'local' | 'incoming' | 'keepBoth';
 /** These belong to the strength and the schedule that they were chosen for. */
 const REGIMEN_FIELDS = [
   'concentrationMgPerMl',
-  'defaultAmount',
   'defaultUnit',
   'defaultRoute',
   'defaultSyringeMl',
@@ -110,9 +109,13 @@ function adoptRegimen(older: Compound, newer: Compound): Compound {
     startDate: newer.createdAt.slice(0, 10),
     amountText: '',
     unit: newer.defaultUnit,
+    isInitial: true,
   };
-  const laterAmounts = newer.plannedAmounts.length > 0 ? newer.plannedAmounts : [noAmount];
-  const plannedAmounts = laterAmounts.reduce(setPlannedAmount, older.plannedAmounts);
+  const [firstAmount = noAmount, ...laterAmounts] = newer.plannedAmounts;
+  const earlierAmounts = older.plannedAmounts.filter(
+    ({ startDate }) => startDate < firstAmount.startDate,
+  );
+  const plannedAmounts = [...setPlannedAmount(earlierAmounts, firstAmount), ...laterAmounts];
   return dateAfter({ ...older, ...pick(newer, REGIMEN_FIELDS), plannedAmounts }, newer);
 }
 

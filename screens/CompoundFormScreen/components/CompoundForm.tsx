@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Banner } from '../../../components/feedback/Banner';
 import { Button } from '../../../components/controls/Button';
 import { ColorField } from '../../../components/compoundFields/ColorField';
@@ -14,17 +12,23 @@ import { StackScreen } from '../../../components/layout/StackScreen';
 import { selectKind } from '../../../domain/compounds/compoundDraft';
 import { isPlaceholderCompound } from '../../../domain/compounds/placeholderCompounds';
 import { useAppState } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useToday';
 import { type Compound, CompoundSchema } from '../../../types/compound';
+import { formatUpcomingAmount } from '../../../utils/format/planText';
 import { useCompoundForm } from '../useCompoundForm';
 
 export function CompoundForm({ compound }: { compound: Compound | undefined }) {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const today = useToday();
   const { state, isBusy, errorMessage, saveCompound } = useCompoundForm(compound);
   const { draft, updateDraft } = state;
   const isPlaceholder = compound !== undefined && isPlaceholderCompound(compound);
   const hasLogs = useAppState(({ logIndex }) =>
     Boolean(compound && logIndex.byCompoundId.has(compound.id)),
   );
+  const amountHint = compound && formatUpcomingAmount(compound, today, formatter);
 
   return (
     <StackScreen
@@ -65,7 +69,11 @@ export function CompoundForm({ compound }: { compound: Compound | undefined }) {
           onChange={(kind) => updateDraft(selectKind(draft, kind))}
         />
       )}
-      <CompoundFields state={state} isPresetFixed={hasLogs && !isPlaceholder} />
+      <CompoundFields
+        amountHint={amountHint}
+        state={state}
+        isPresetFixed={hasLogs && !isPlaceholder}
+      />
       <SitesField state={state} />
       <ColorField state={state} />
       {hasLogs && draft.kind === 'oil' && <Note text={t('routines.compound.forwardOnly')} />}

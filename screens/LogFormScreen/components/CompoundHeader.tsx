@@ -7,6 +7,7 @@ import { Icon } from '../../../components/content/Icon';
 import { RadioRowGroup } from '../../../components/rows/RadioRowGroup';
 import { Sheet, SHEET_ROWS_STYLE } from '../../../components/overlays/Sheet';
 import { Touchable } from '../../../components/controls/Touchable';
+import { findPlannedAmount } from '../../../domain/compounds/plannedAmounts';
 import { findLatestLog, type LogIndex } from '../../../domain/logs/logIndex';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -14,12 +15,14 @@ import { useToday } from '../../../hooks/useToday';
 import { findById } from '../../../store/recordLists';
 import { RADIUS, SIZES, SPACING } from '../../../theme/metrics';
 import type { Compound } from '../../../types/compound';
+import type { LocalDate } from '../../../types/fields';
 import { joinDetails } from '../../../utils/format/joinDetails';
 
 type CompoundHeaderProps = {
   compound: Compound;
   otherLogs: LogIndex;
   isNewLog: boolean;
+  planDate: LocalDate;
   onChange(compound: Compound): void;
 };
 
@@ -27,6 +30,7 @@ export const CompoundHeader = memo(function CompoundHeader({
   compound,
   otherLogs,
   isNewLog,
+  planDate,
   onChange,
 }: CompoundHeaderProps) {
   const { t, formatCompoundName, formatPlannedAmount, formatRecordTime } = useFormatter();
@@ -44,7 +48,7 @@ export const CompoundHeader = memo(function CompoundHeader({
   }
 
   function formatCaption(): string | null {
-    const amount = formatPlannedAmount(compound);
+    const amount = formatPlannedAmount(findPlannedAmount(compound, planDate));
     if (!isNewLog) return amount && t('logForm.compound.planAlone', { amount });
     const plan = amount && t('logForm.compound.plan', { amount });
     return joinDetails([formatLastLogged(compound), plan]);

@@ -8,6 +8,7 @@ import { Card } from '../../../components/layout/Card';
 import { IconButton } from '../../../components/controls/IconButton';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { StackScreen } from '../../../components/layout/StackScreen';
+import { getPlanDate } from '../../../domain/compounds/planChanges';
 import { useDeleteLog } from '../../../hooks/useDeleteLog';
 import { SPACING } from '../../../theme/metrics';
 import type { InjectionLog } from '../../../types/injectionLog';
@@ -94,6 +95,7 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
           compound={compound}
           otherLogs={otherLogs}
           isNewLog={isNewLog}
+          planDate={getPlanDate(form.logDate, slotSelection.selectedSlot?.slotKey)}
           onChange={form.changeCompound}
         />
         {form.amountRules.isHormone ? (

@@ -2,10 +2,11 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
-import PillBottle from 'lucide-react-native/icons/pill-bottle';
 
+import { getVialIcon } from '../../../components/routine/routineIcons';
 import { Row } from '../../../components/rows/Row';
 import { RowGroup } from '../../../components/rows/RowGroup';
+import { findPlannedAmount } from '../../../domain/compounds/plannedAmounts';
 import { suggestSite } from '../../../domain/sites/rotation';
 import { isUntracked, type RoutineStock } from '../../../domain/supplies/routineStock';
 import { useAppState } from '../../../hooks/useAppStore';
@@ -16,6 +17,7 @@ import { useToday } from '../../../hooks/useToday';
 import { selectVialForecasts } from '../../../store/stockSelectors';
 import type { Compound } from '../../../types/compound';
 import type { Schedule } from '../../../types/schedule';
+import { formatUpcomingAmount } from '../../../utils/format/planText';
 import { formatSchedule } from '../../../utils/format/scheduleText';
 import { formatMissingVial } from '../../../utils/format/vialText';
 
@@ -55,20 +57,21 @@ export function RoutineRows({ compound, schedule }: RoutineRowsProps) {
       />
       <Row
         icon={ClipboardList}
-        label={t('routinePage.plan')}
-        value={formatPlannedAmount(compound) ?? t('ui.notSet')}
-        onPress={() => navigation.navigate('CompoundForm', { compoundId })}
+        label={t('plan.title')}
+        value={formatPlannedAmount(findPlannedAmount(compound, today)) ?? t('ui.notSet')}
+        caption={formatUpcomingAmount(compound, today, formatter)}
+        onPress={() => navigation.navigate('Plan', { compoundId })}
       />
       {stock && !isUntracked(stock) ? (
         <Row
-          icon={PillBottle}
+          icon={getVialIcon(compound)}
           label={t('routinePage.supply')}
           value={formatSupply(stock)}
           onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Vials' }))}
         />
       ) : (
         <Row
-          icon={PillBottle}
+          icon={getVialIcon(compound)}
           label={t('routinePage.supply')}
           value={t('vials.add')}
           onPress={() => navigateWithinLimits({ name: 'VialForm', params: { compoundId } })}

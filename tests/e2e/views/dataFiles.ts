@@ -118,7 +118,7 @@ const BACKUP_VIEWS: View[] = [
       const [first, ...others] = BACKUP.compounds;
       const compounds = [
         { ...first, archivedAt },
-        ...others.map((item) => ({ ...item, defaultAmount: '5' })),
+        ...others.map((item) => ({ ...item, defaultUnit: 'IU' })),
       ];
       await restoreFile(page, t, { createdAt: archivedAt, compounds });
       await openPreview(page, t);

@@ -27,6 +27,7 @@ export async function openRoutine(compoundName: string): Promise<void> {
 const PAGE_BUTTON_NAMES: Record<string, string | RegExp> = {
   'Log an injection': 'Log an injection',
   'Add schedule': 'Schedule, As needed',
+  'Your plan': /^Your plan, /,
   'Edit schedule': /^Schedule, /,
 };
 

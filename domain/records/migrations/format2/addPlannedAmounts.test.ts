@@ -3,12 +3,12 @@ import { addPlannedAmounts } from './addPlannedAmounts';
 const migrateAmount = (defaultAmount) =>
   addPlannedAmounts(
     { compounds: [{ defaultAmount, defaultUnit: 'mg' }] },
-    { timestamp: '2027-01-14T06:20:00.000Z' },
+    { timestamp: '2027-01-15T02:20:00.000Z', timeZone: 'America/New_York' },
   ).compounds[0].plannedAmounts;
 
-test('the planned amount is on record from the day of the migration', () => {
+test('the planned amount is on record from the local day of the migration', () => {
   expect(migrateAmount('100')).toEqual([
-    { startDate: '2027-01-14', amountText: '100', unit: 'mg' },
+    { startDate: '2027-01-14', amountText: '100', unit: 'mg', isInitial: true },
   ]);
 });
 
