@@ -17,7 +17,7 @@ type Focusable = { focus(): void };
 
 /** `fields` are in the order of the form. `input` is null while any of them is refused. */
 type ParsedDraft<Field extends string, Input> = {
-  fields: Record<Field, FieldResult<unknown>>;
+  fields: Partial<Record<Field, FieldResult<unknown>>>;
   input: Input | null;
 };
 
@@ -43,7 +43,7 @@ export function useDraftForm<Draft extends object, Field extends string, Input>(
   const { fields, input } = parseDraft(draft, decimalSeparator);
 
   const getFieldProps = (field: Field): FieldProps => ({
-    error: isSaveRefused ? formatFieldError(fields[field], formatter) : undefined,
+    error: isSaveRefused && fields[field] ? formatFieldError(fields[field], formatter) : undefined,
     ref: (handle) => void handles.set(field, handle),
   });
 
@@ -51,15 +51,15 @@ export function useDraftForm<Draft extends object, Field extends string, Input>(
   function submitInput(saveInput: (validInput: Input) => Promise<unknown>) {
     if (input !== null) return void submit(() => saveInput(input));
     setIsSaveRefused(true);
-    const handle = handles.get(findKey(fields, ({ ok }) => !ok) ?? '');
+    const handle = handles.get(findKey(fields, (result) => result?.ok === false) ?? '');
     if (handle) handle.focus();
     else Keyboard.dismiss();
   }
 
-  function closeForm(message: string) {
+  function closeForm(message: string, action?: { label: string; onPress(): void }) {
     allowLeaving();
     navigation.goBack();
-    showSnackbar({ message });
+    showSnackbar({ message, action });
   }
 
   return {

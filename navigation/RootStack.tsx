@@ -10,6 +10,10 @@ import { ExportScreen } from '../screens/ExportScreen';
 import { FinishedVialsScreen } from '../screens/FinishedVialsScreen';
 import { LanguageScreen } from '../screens/LanguageScreen';
 import { LogFormScreen } from '../screens/LogFormScreen';
+import { MeasurementFormScreen } from '../screens/MeasurementFormScreen';
+import { MeasurementScreen } from '../screens/MeasurementScreen';
+import { MeasurementsScreen } from '../screens/MeasurementsScreen';
+import { NoteFormScreen } from '../screens/NoteFormScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PlannedAmountFormScreen } from '../screens/PlannedAmountFormScreen';
 import { PlanScreen } from '../screens/PlanScreen';
@@ -61,13 +65,19 @@ export function RootStack({ isDisclaimerAccepted }: { isDisclaimerAccepted: bool
           <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
           <Stack.Screen name="BackupEncryption" getComponent={() => BackupEncryptionScreen} />
           <Stack.Screen name="FinishedVials" getComponent={() => FinishedVialsScreen} />
+          <Stack.Screen name="Measurements" getComponent={() => MeasurementsScreen} />
+          <Stack.Screen name="Measurement" getComponent={() => MeasurementScreen} />
           <Stack.Screen name="StorageNotice" getComponent={() => StorageNoticeScreen} />
           {/* Forms are cards, because sheets would render beneath a native modal. */}
           <Stack.Group
-            screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+            screenOptions={({ route: { params = {} } }) => ({
+              animation: isMotionReduced || 'isSwitched' in params ? 'fade' : 'slide_from_bottom',
+            })}
           >
             <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
             <Stack.Screen name="LogForm" getComponent={() => LogFormScreen} />
+            <Stack.Screen name="MeasurementForm" getComponent={() => MeasurementFormScreen} />
+            <Stack.Screen name="NoteForm" getComponent={() => NoteFormScreen} />
             <Stack.Screen name="CompoundForm" getComponent={() => CompoundFormScreen} />
             <Stack.Screen name="PlannedAmountForm" getComponent={() => PlannedAmountFormScreen} />
             <Stack.Screen name="ScheduleForm" getComponent={() => ScheduleFormScreen} />

@@ -18,6 +18,9 @@ type ScheduleFormParams = { compoundId: string; mode: 'add' | 'edit' | 'resume' 
 type VialFormParams =
   { vialId?: string; compoundId?: string; returnsToLogForm?: boolean } | undefined;
 
+/** Shared by the forms that Today's + offers. `isSwitched` is set where one replaced another. */
+type NewRecordParams = { takenAtMs?: number; offersKinds?: boolean; isSwitched?: boolean };
+
 /** A route that the free plan's limits can stand in front of. */
 export type LimitedRoute =
   | { name: 'Setup'; params?: SetupParams }
@@ -31,16 +34,20 @@ declare global {
       Tabs: NavigatorScreenParams<TabParamList> | undefined;
       Setup: SetupParams;
       LogForm:
-        | {
+        | (NewRecordParams & {
             logId?: string;
             compoundId?: string;
             slot?: SlotReference;
-            takenAtMs?: number;
             opensTimePicker?: boolean;
             newVialId?: string;
-          }
+          })
         | undefined;
       Routine: { compoundId: string };
+      MeasurementForm:
+        (NewRecordParams & { measurementId?: string; seriesId?: string }) | undefined;
+      NoteForm: (NewRecordParams & { noteId?: string }) | undefined;
+      Measurements: undefined;
+      Measurement: { seriesId: string };
       CompoundForm: { compoundId?: string } | undefined;
       Plan: { compoundId: string };
       PlannedAmountForm: { compoundId: string; startDate?: LocalDate };

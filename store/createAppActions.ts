@@ -6,6 +6,7 @@ import { createExportActions } from './actions/exportActions';
 import { createLockActions } from './actions/lockActions';
 import { createLogActions } from './actions/logActions';
 import { createPlanActions } from './actions/planActions';
+import { createObservationActions } from './actions/observationActions';
 import { createRestoreActions } from './actions/restoreActions';
 import { createScheduleActions } from './actions/scheduleActions';
 import { createSettingsActions } from './actions/settingsActions';
@@ -43,6 +44,7 @@ export function createAppActions(context: StoreContext) {
     ...createScheduleActions(context),
     ...createSlotActions(context),
     ...createLogActions(context),
+    ...createObservationActions(context),
     ...createSiteActions(context),
     ...createVialActions(context),
     ...createSupplyActions(context),

@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 type IconButtonProps = {
   icon: IconComponent;
   accessibilityLabel: string;
+  accessibilityHint?: string;
   onPress(): void;
   /** Draws the icon without its circle. */
   isPlain?: boolean;
@@ -20,6 +21,7 @@ type IconButtonProps = {
 export function IconButton({
   icon,
   accessibilityLabel,
+  accessibilityHint,
   onPress,
   isPlain,
   isExpanded,
@@ -31,6 +33,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={accessibilityLabel}
+      accessibilityHint={accessibilityHint}
       aria-expanded={isExpanded}
       disabled={isDisabled}
       onPress={() => onPress()}

@@ -7,18 +7,20 @@ import { StackScreen } from './StackScreen';
 
 type FormScreenProps = {
   title: string;
+  headerTrailing?: ReactNode;
   form: { isBusy: boolean; saveError: string | null };
   onSave(): void;
   children: ReactNode;
 };
 
 /** A screen with a close button, and Save below the reason that the last attempt failed. */
-export function FormScreen({ title, form, onSave, children }: FormScreenProps) {
+export function FormScreen({ title, headerTrailing, form, onSave, children }: FormScreenProps) {
   const { t } = useTranslation();
   return (
     <StackScreen
       title={title}
       leadingButton="close"
+      headerTrailing={headerTrailing}
       footer={
         <>
           <FieldError message={form.saveError} />

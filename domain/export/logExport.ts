@@ -4,18 +4,13 @@ import min from 'lodash/min';
 import { HOUR_MS } from '../../constants/time';
 import type { Compound } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
+import type { RecordTime } from '../../types/recordTime';
 import type { Schedule } from '../../types/schedule';
 import type { Site } from '../../types/site';
 import type { TimeRange } from '../../types/slot';
 import type { Vial } from '../../types/vial';
 import { addDays, getDateRange } from '../time/localTime';
-import {
-  countLogs,
-  getFirstTakenAt,
-  getLastTakenAt,
-  listLogs,
-  type LogGroup,
-} from '../logs/logGroup';
+import { countLogs, getFirstTakenAt, getLastTakenAt, listLogs } from '../logs/logGroup';
 import type { LogIndex } from '../logs/logIndex';
 import { getLogDate } from '../logs/logTimeZone';
 import { filterLogs } from '../history/timeline';
@@ -24,7 +19,7 @@ export const EXPORT_PRESETS = ['allTime', 'last30Days', 'last90Days', 'lastYear'
 const PRESET_DAY_COUNTS = { last30Days: 30, last90Days: 90, lastYear: 365 };
 
 export type ExportPreset = (typeof EXPORT_PRESETS)[number];
-export type ExportFormat = 'csv' | 'pdf';
+export type ExportFormat = 'csv' | 'pdf' | 'observationCsv';
 export type ExportPeriod = { firstDate: LocalDate; lastDate: LocalDate };
 /** A null `compoundId` selects every compound. */
 export type ExportFilter = ExportPeriod & { compoundId: string | null };
@@ -49,7 +44,7 @@ const getRangeAround = (instantMs: number) => ({
 /** After travel, the latest of `logs` can lie past `today`. */
 export function getPresetPeriod(
   preset: ExportPreset,
-  logs: LogGroup,
+  logs: readonly RecordTime[],
   today: LocalDate,
   displayTimeZone: string,
 ): ExportPeriod {
@@ -77,33 +72,46 @@ export function movePeriodEnd(period: ExportPeriod, end: keyof ExportPeriod, dat
 }
 
 /** Only the logs near either end of the period need their zone looked up. */
-function splitPeriod(filter: ExportFilter, source: LogSource) {
-  const { firstDate, lastDate } = filter;
-  const logs = filterLogs(source, filter);
-  const { fromMs, toMs } = getDateRange(firstDate, lastDate, source.displayTimeZone);
+function splitPeriod<Item extends RecordTime>(
+  logs: readonly Item[],
+  { firstDate, lastDate }: ExportPeriod,
+  displayTimeZone: string,
+) {
+  const { fromMs, toMs } = getDateRange(firstDate, lastDate, displayTimeZone);
   const start = getRangeAround(fromMs);
   const end = getRangeAround(toMs);
   const innerRange = { fromMs: start.toMs, toMs: Math.max(start.toMs, end.fromMs) };
   const listEdgeLogs = (range: TimeRange) =>
     listLogs(logs, range).filter((log) => {
-      const date = getLogDate(log, source.displayTimeZone);
+      const date = getLogDate(log, displayTimeZone);
       return date >= firstDate && date <= lastDate;
     });
   return {
-    logs,
     innerRange,
     firstLogs: listEdgeLogs(start),
     lastLogs: listEdgeLogs({ fromMs: innerRange.toMs, toMs: end.toMs }),
   };
 }
 
-export function countExportedLogs(filter: ExportFilter, source: LogSource): number {
-  const { logs, innerRange, firstLogs, lastLogs } = splitPeriod(filter, source);
-  return firstLogs.length + countLogs(logs, innerRange) + lastLogs.length;
+/** `records` are logs, measurements or notes, ordered by `takenAt`. */
+export function countInPeriod(
+  records: readonly RecordTime[],
+  period: ExportPeriod,
+  displayTimeZone: string,
+): number {
+  const { innerRange, firstLogs, lastLogs } = splitPeriod(records, period, displayTimeZone);
+  return firstLogs.length + countLogs(records, innerRange) + lastLogs.length;
 }
 
-/** The logs whose date, in their own zone, is in the period. Oldest first. */
-export function listExportedLogs(filter: ExportFilter, source: LogSource) {
-  const { logs, innerRange, firstLogs, lastLogs } = splitPeriod(filter, source);
-  return firstLogs.concat(listLogs(logs, innerRange), lastLogs);
+/** The records whose date, in their own zone, is in the period. Oldest first. */
+export function listInPeriod<Item extends RecordTime>(
+  records: readonly Item[],
+  period: ExportPeriod,
+  displayTimeZone: string,
+): Item[] {
+  const { innerRange, firstLogs, lastLogs } = splitPeriod(records, period, displayTimeZone);
+  return firstLogs.concat(listLogs(records, innerRange), lastLogs);
 }
+
+export const listExportedLogs = (filter: ExportFilter, source: LogSource) =>
+  listInPeriod(filterLogs(source, filter), filter, source.displayTimeZone);

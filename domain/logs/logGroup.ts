@@ -29,10 +29,10 @@ export const listLogs = <Item extends RecordTime>(
     ? group.slice(countLogsBefore(group, range.fromMs), countLogsBefore(group, range.toMs))
     : [...group];
 
-export const countLogs = (group: LogGroup, range?: TimeRange): number =>
+export const countLogs = (group: SortedRecords, range?: TimeRange): number =>
   range ? countLogsBefore(group, range.toMs) - countLogsBefore(group, range.fromMs) : group.length;
 
-export const getFirstTakenAt = (group: LogGroup): string | null => group[0]?.takenAt ?? null;
+export const getFirstTakenAt = (group: SortedRecords): string | null => group[0]?.takenAt ?? null;
 
 export const getLastTakenAt = (group: SortedRecords): string | null =>
   group.at(-1)?.takenAt ?? null;

@@ -36,7 +36,7 @@ export function ExportScreen({ route, navigation }: RootScreenProps<'Export'>) {
     />
   );
 
-  if (!form.hasLogs) {
+  if (!form.hasRecords) {
     return (
       <StackScreen title={t('export.title')}>
         {incompleteBanner}
@@ -76,20 +76,26 @@ export function ExportScreen({ route, navigation }: RootScreenProps<'Export'>) {
   return (
     <StackScreen title={t('export.title')} footer={footer}>
       {incompleteBanner}
-      <SelectField
-        label={t('export.compound')}
-        options={[
-          { value: null, label: t('export.allCompounds') },
-          ...form.compounds.map((compound) => ({
-            value: compound.id,
-            label: formatCompoundName(compound),
-          })),
-        ]}
-        value={form.compoundId}
-        onChange={form.setCompoundId}
-      />
+      {form.format !== 'observationCsv' && (
+        <SelectField
+          label={t('export.compound')}
+          options={[
+            { value: null, label: t('export.allCompounds') },
+            ...form.compounds.map((compound) => ({
+              value: compound.id,
+              label: formatCompoundName(compound),
+            })),
+          ]}
+          value={form.compoundId}
+          onChange={form.setCompoundId}
+        />
+      )}
       <PeriodFields period={form.period} preset={form.preset} onChange={form.setPeriodChoice} />
-      <FormatField value={form.format} onChange={form.setFormat} />
+      <FormatField
+        hasObservations={form.hasObservations}
+        value={form.format}
+        onChange={form.setFormat}
+      />
     </StackScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import {
-  countExportedLogs,
+  countInPeriod,
   type ExportFormat,
   type ExportPeriod,
   type ExportPreset,
@@ -12,6 +12,7 @@ import { filterLogs } from '../../domain/history/timeline';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useProgressSubmit } from '../../hooks/useProgressSubmit';
 import { useToday } from '../../hooks/useToday';
+import { selectObservations } from '../../store/measurementSelectors';
 import { findById } from '../../store/recordLists';
 
 export function useExportForm(initialCompoundId: string | undefined) {
@@ -21,14 +22,17 @@ export function useExportForm(initialCompoundId: string | undefined) {
   const logIndex = useAppState((state) => state.logIndex);
   const displayTimeZone = useAppState((state) => state.displayTimeZone);
   const { submit, ...status } = useProgressSubmit();
-  const [format, setFormat] = useState<ExportFormat>('csv');
+  const observations = useAppState(selectObservations);
+  const hasLogs = countLogs(logIndex.all) > 0;
+  const [format, setFormat] = useState<ExportFormat>(hasLogs ? 'csv' : 'observationCsv');
   const [periodChoice, setPeriodChoice] = useState<ExportPreset | ExportPeriod>('allTime');
   const [compoundId, setCompoundId] = useState(findById(compounds, initialCompoundId)?.id ?? null);
 
   const isPreset = typeof periodChoice === 'string';
-  const compoundLogs = filterLogs({ logIndex }, { compoundId });
+  const records =
+    format === 'observationCsv' ? observations : filterLogs({ logIndex }, { compoundId });
   const period = isPreset
-    ? getPresetPeriod(periodChoice, compoundLogs, today, displayTimeZone)
+    ? getPresetPeriod(periodChoice, records, today, displayTimeZone)
     : periodChoice;
   const filter = { ...period, compoundId };
 
@@ -42,9 +46,10 @@ export function useExportForm(initialCompoundId: string | undefined) {
     compounds,
     compoundId,
     setCompoundId,
-    hasLogs: countLogs(logIndex.all) > 0,
-    hasCompoundLogs: countLogs(compoundLogs) > 0,
-    logCount: countExportedLogs(filter, { logIndex, displayTimeZone }),
+    hasRecords: hasLogs || observations.length > 0,
+    hasObservations: observations.length > 0,
+    hasCompoundLogs: countLogs(records) > 0,
+    logCount: countInPeriod(records, period, displayTimeZone),
     exportLogs: () => submit((onProgress) => actions.exportLogs(format, filter, onProgress)),
   };
 }

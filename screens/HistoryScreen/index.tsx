@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Share from 'lucide-react-native/icons/share';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,6 +39,11 @@ export function HistoryScreen() {
       isScrollable={false}
       headerButtons={
         <>
+          <IconButton
+            icon={ChartLine}
+            accessibilityLabel={t('measurements.title')}
+            onPress={() => navigation.navigate('Measurements')}
+          />
           <IconButton
             icon={CalendarDays}
             accessibilityLabel={t('history.calendar.label')}

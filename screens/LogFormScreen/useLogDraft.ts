@@ -32,7 +32,8 @@ export function useLogDraft(initialDraft: LogDraft, newVialId: string | undefine
   );
 
   const changeTime = useCallback(
-    (takenAtMs: number) => updateDraft({ takenAtMs, isTimeKnown: true, isTimeEdited: true }),
+    (takenAtMs: number, isTimeKnown: boolean) =>
+      updateDraft({ takenAtMs, isTimeKnown, isTimeEdited: true }),
     [updateDraft],
   );
 

@@ -1,3 +1,4 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
@@ -11,18 +12,24 @@ import type { ExportFormat } from '../../../domain/export/logExport';
 const FORMATS = [
   { format: 'csv', icon: FileSpreadsheet },
   { format: 'pdf', icon: FileText },
+  { format: 'observationCsv', icon: ChartLine },
 ] as const;
 
-type FormatFieldProps = { value: ExportFormat; onChange(format: ExportFormat): void };
+type FormatFieldProps = {
+  value: ExportFormat;
+  hasObservations: boolean;
+  onChange(format: ExportFormat): void;
+};
 
-export function FormatField({ value, onChange }: FormatFieldProps) {
+export function FormatField({ value, hasObservations, onChange }: FormatFieldProps) {
   const { t } = useTranslation();
+  const formats = FORMATS.filter(({ format }) => hasObservations || format !== 'observationCsv');
   return (
     <>
       <SectionLabel label={t('export.format')} />
       <View role="radiogroup" aria-label={t('export.format')}>
         <RowGroup>
-          {FORMATS.map(({ format, icon }) => (
+          {formats.map(({ format, icon }) => (
             <RadioRow
               key={format}
               icon={icon}

@@ -6,7 +6,9 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/layout/Card';
 import { IconButton } from '../../../components/controls/IconButton';
+import { RecordKindSwitch } from '../../../components/measurement/RecordKindSwitch';
 import { RowGroup } from '../../../components/rows/RowGroup';
+import { WhenRow } from '../../../components/rows/WhenRow';
 import { StackScreen } from '../../../components/layout/StackScreen';
 import { getPlanDate } from '../../../domain/compounds/planChanges';
 import { useDeleteLog } from '../../../hooks/useDeleteLog';
@@ -25,7 +27,6 @@ import { SiteCard } from './SiteCard';
 import { VialBanners } from './VialBanners';
 import { VialChangeBanner } from './VialChangeBanner';
 import { VialRow } from './VialRow';
-import { WhenRow } from './WhenRow';
 
 export const LogForm = memo(function LogForm(props: LogFormProps) {
   const { t } = useTranslation();
@@ -74,6 +75,7 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
         />
       }
     >
+      <RecordKindSwitch />
       <AlreadyLoggedBanner selection={slotSelection} />
       {isNewLog && draft.concentrationText === undefined && (
         <VialChangeBanner

@@ -20,8 +20,12 @@ export function HeaderButtons({ selectedDate }: { selectedDate: LocalDate }) {
   const addAction = hasCompound
     ? {
         accessibilityLabel: t('today.addEntry'),
+        accessibilityHint: t('measurements.kind.hint'),
         onPress: () =>
-          navigation.navigate('LogForm', getLogFormParams(selectedDate, state.getState())),
+          navigation.navigate('LogForm', {
+            ...getLogFormParams(selectedDate, state.getState()),
+            offersKinds: true,
+          }),
       }
     : {
         accessibilityLabel: t('today.addFirstRoutine'),

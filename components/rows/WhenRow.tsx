@@ -2,14 +2,14 @@ import Clock from 'lucide-react-native/icons/clock';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DateTimePickerPrompt } from '../../../components/fields/DateTimePickerPrompt';
-import { FieldError } from '../../../components/fields/FieldError';
-import { Row } from '../../../components/rows/Row';
-import { getLocalDate, getLocalTime, resolveLocalTime } from '../../../domain/time/localTime';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { useToday } from '../../../hooks/useToday';
-import { SPACING } from '../../../theme/metrics';
-import type { LocalDate, LocalTime } from '../../../types/fields';
+import { DateTimePickerPrompt } from '../fields/DateTimePickerPrompt';
+import { FieldError } from '../fields/FieldError';
+import { Row } from './Row';
+import { getLocalDate, getLocalTime, resolveLocalTime } from '../../domain/time/localTime';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
+import { SPACING } from '../../theme/metrics';
+import type { LocalDate, LocalTime } from '../../types/fields';
 
 type PickerStep = { mode: 'date' } | { mode: 'time'; pickedDate: LocalDate };
 
@@ -18,10 +18,13 @@ type WhenRowProps = {
   isTimeKnown: boolean;
   error: string | undefined;
   startsOpen?: boolean;
-  onChange(takenAtMs: number): void;
+  onChange(takenAtMs: number, isTimeKnown: boolean): void;
 };
 
-/** Asks for the date, then the time. Confirming both unchanged keeps the exact instant. */
+/**
+ * Asks for the date, then the time. Confirming both unchanged keeps the exact instant, and an
+ * unknown time stays unknown until another is picked.
+ */
 export const WhenRow = memo(function WhenRow({
   takenAtMs,
   isTimeKnown,
@@ -38,7 +41,10 @@ export const WhenRow = memo(function WhenRow({
   function confirmTime(pickedDate: LocalDate, pickedTime: LocalTime) {
     setStep(null);
     if (pickedDate === date && pickedTime === time) return;
-    onChange(resolveLocalTime(pickedDate, pickedTime, timeZone));
+    onChange(
+      resolveLocalTime(pickedDate, pickedTime, timeZone),
+      isTimeKnown || pickedTime !== time,
+    );
   }
 
   return (
