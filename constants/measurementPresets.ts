@@ -31,3 +31,6 @@ export const MEASUREMENT_UNITS: Record<(typeof MEASUREMENT_PRESET_KEYS)[number],
 
 /** The colour of every measurement's tile and line. */
 export const MEASUREMENT_COLOR = 'blue';
+
+/** These can be recorded daily, so History leaves their timing to their own page. */
+export const BODY_PRESET_KEYS: readonly (string | null)[] = ['weight', 'waist'];

@@ -1,5 +1,6 @@
 import { getPageKey } from '../store/persistence/storageKeys';
 import type { FakeServices } from './fakeServices';
+import { createLargeMeasurements, createMeasuringUser } from './sampleData/sampleMeasurements';
 import {
   createEndedScheduleUser,
   createHormoneUser,
@@ -30,6 +31,8 @@ const SCENARIOS: Record<string, Scenario> = {
   endedSchedule: ({ storage, clock }) => seedStorage(storage, createEndedScheduleUser(clock)),
   vials: ({ storage, clock }) => seedStorage(storage, createVialStateUser(clock)),
   supplies: ({ storage, clock }) => seedStorage(storage, createSupplyUser(clock)),
+  measurements: ({ storage, clock }) => seedStorage(storage, createMeasuringUser(clock)),
+  largeMeasurements: ({ storage, clock }) => seedStorage(storage, createLargeMeasurements(clock)),
   withoutVials({ storage, clock }) {
     const { logs, ...records } = createHormoneUser(clock);
     const unlinkedLogs = logs.map((log) => ({ ...log, vialId: null }));

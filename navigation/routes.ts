@@ -7,8 +7,8 @@ import type { SlotReference } from '../types/slot';
 
 export type TabParamList = {
   Today: undefined;
-  History: undefined;
   Sites: { compoundId?: string } | undefined;
+  History: { compoundId: string } | undefined;
   Routines: undefined;
   Vials: { vialId?: string } | undefined;
 };

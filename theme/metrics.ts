@@ -17,6 +17,7 @@ export const SIZES = {
   control: 52,
   touchTarget: 44,
   iconTile: 48,
+  smallIconTile: 40,
   icon: 20,
   smallIcon: 16,
   selectedBorder: 2,

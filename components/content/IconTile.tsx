@@ -7,7 +7,7 @@ import { type Tone, useToneColors } from '../../theme/tones';
 import { Icon, type IconComponent } from './Icon';
 
 const DIMENSIONS = {
-  small: { tileSize: 40, iconSize: SIZES.icon, borderRadius: RADIUS.tile },
+  small: { tileSize: SIZES.smallIconTile, iconSize: SIZES.icon, borderRadius: RADIUS.tile },
   medium: { tileSize: SIZES.iconTile, iconSize: 24, borderRadius: RADIUS.tile },
   large: { tileSize: 64, iconSize: 32, borderRadius: RADIUS.card },
 };

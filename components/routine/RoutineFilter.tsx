@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useRoutineOptions } from '../../hooks/useRoutineOptions';
@@ -12,6 +13,8 @@ type RoutineFilterProps = {
   compounds: Compound[];
   compoundId: string | null;
   onChange(compoundId: string | null): void;
+  /** Precedes the chips. */
+  children?: ReactNode;
 };
 
 /** One line of chips that scrolls to the edges of the panel. */
@@ -19,16 +22,19 @@ export function RoutineFilter({
   allLabel,
   compounds,
   compoundId,
+  children,
   ...groupProps
 }: RoutineFilterProps) {
   const options = [{ value: null, label: allLabel }, ...useRoutineOptions(compounds)];
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.line}
       contentContainerStyle={styles.content}
     >
+      {children}
       <ChipGroup options={options} value={compoundId} {...groupProps} />
     </ScrollView>
   );
@@ -36,5 +42,5 @@ export function RoutineFilter({
 
 const styles = StyleSheet.create({
   line: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  content: { paddingHorizontal: SPACING.lg },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

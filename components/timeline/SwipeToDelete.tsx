@@ -6,11 +6,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { MOTION_MS, RADIUS, SIZES, SPACING } from '../../theme/metrics';
+import { MOTION_MS, SIZES } from '../../theme/metrics';
 import { Icon } from '../content/Icon';
 
 const ACTION_WIDTH = 72;
-const OPEN_OFFSET = -(ACTION_WIDTH + SPACING.sm);
 /** A release counts as if the finger had moved on for this long, so that a flick opens the row. */
 const VELOCITY_PROJECTION_SECONDS = 0.05;
 const TIMING_CONFIG = { duration: MOTION_MS.medium };
@@ -43,7 +42,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const projectedX = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
       const isOpen = isCompleted && projectedX < -ACTION_WIDTH;
-      offsetX.set(withTiming(isOpen ? OPEN_OFFSET : 0, TIMING_CONFIG));
+      offsetX.set(withTiming(isOpen ? -ACTION_WIDTH : 0, TIMING_CONFIG));
       if (isOpen) scheduleOnRN(requestDeletion);
     });
 
@@ -62,7 +61,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { overflow: 'hidden', borderRadius: RADIUS.card },
+  container: { overflow: 'hidden' },
   // As wide as the row, so that it fills the gap of a longer swipe.
   action: {
     position: 'absolute',
@@ -71,9 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     left: '100%',
     width: '100%',
     justifyContent: 'center',
-    marginLeft: SPACING.sm,
     paddingLeft: (ACTION_WIDTH - SIZES.icon) / 2,
-    borderRadius: RADIUS.card,
     backgroundColor: colors.danger,
   },
 }));

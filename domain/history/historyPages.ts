@@ -3,6 +3,8 @@ import max from 'lodash/max';
 import min from 'lodash/min';
 
 import type { LocalDate } from '../../types/fields';
+import type { Observation } from '../../types/observation';
+import type { RecordTime } from '../../types/recordTime';
 import type { Schedule } from '../../types/schedule';
 import { getDateRange, getLocalDate, getLocalEpochDay, getToday } from '../time/localTime';
 import { findNthLog, getLastTakenAt } from '../logs/logGroup';
@@ -10,12 +12,13 @@ import { takeWhile } from '../schedules/sequence';
 import { getSlotDate, iterateSlotsBackward, iterateSlotsFrom } from '../schedules/slots';
 import type { SlotContext } from '../schedules/slotStatus';
 import {
+  addObservationEntries,
   type CompoundFilter,
   filterLogs,
   filterSchedules,
+  type HistoryEntry,
   listDayEntries,
   listTimelineEntries,
-  type TimelineEntry,
 } from './timeline';
 
 /** Precedes every record. */
@@ -25,14 +28,35 @@ export type HistoryQuery = CompoundFilter & {
   /** The first day of the list. Null starts at the latest entry. */
   selectedDate: LocalDate | null;
   entryCount: number;
+  /** Oldest first. They belong to no compound, so a `compoundId` leaves them out. */
+  observations?: readonly Observation[];
 };
 
-export type HistoryDay = { date: LocalDate; entries: TimelineEntry[] };
+export type HistoryDay = { date: LocalDate; entries: HistoryEntry[] };
+export type HistoryPage = { days: HistoryDay[]; hasOlderEntries: boolean };
+
+const filterObservations = ({ compoundId, observations = [] }: HistoryQuery) =>
+  compoundId ? [] : observations;
+
+const listRecordGroups = (query: HistoryQuery, context: SlotContext): (readonly RecordTime[])[] => [
+  filterLogs(context, query),
+  filterObservations(query),
+];
+
+const getInstantMs = (record: RecordTime | undefined) => record && Date.parse(record.takenAt);
+
+/** Turns `entries`, earliest first, into days and entries that are newest first. */
+export function groupByDay(entries: HistoryEntry[], timeZone: string): HistoryDay[] {
+  const entriesByDate = groupBy([...entries].reverse(), ({ instantMs }) =>
+    getLocalDate(instantMs, timeZone),
+  );
+  return Object.entries(entriesByDate).map(([date, dayEntries]) => ({ date, entries: dayEntries }));
+}
 
 /**
- * The latest instant from which the logs, or the slots of one schedule, number `entryCount` before
- * `toMs`. Undefined where none has that many. Counting records and not days keeps a page the same
- * size across any gap.
+ * The latest instant from which the logs, the observations or the slots of one schedule number
+ * `entryCount` before `toMs`. Undefined where none has that many. Counting records and not days
+ * keeps a page the same size across any gap.
  */
 function findPageStartMs(
   schedules: readonly Schedule[],
@@ -41,7 +65,9 @@ function findPageStartMs(
   context: SlotContext,
 ): number | undefined {
   const { entryCount } = query;
-  const log = findNthLog(filterLogs(context, query), entryCount, 'before', toMs);
+  const records = listRecordGroups(query, context).map((group) =>
+    findNthLog(group, entryCount, 'before', toMs),
+  );
   const lastDay = getLocalEpochDay(Math.min(toMs - 1, context.nowMs), context.scheduleTimeZone);
   const slots = filterSchedules(schedules, query).map(
     (schedule) =>
@@ -50,10 +76,10 @@ function findPageStartMs(
         (slot, index) => index < entryCount && slot.dueAtMs >= Date.parse(schedule.createdAt),
       )[entryCount - 1],
   );
-  return max([log && Date.parse(log.takenAt), ...slots.map((slot) => slot?.dueAtMs)]);
+  return max([...records.map(getInstantMs), ...slots.map((slot) => slot?.dueAtMs)]);
 }
 
-/** The end of today, or of the latest log or skipped slot where that is dated later. */
+/** The end of today, or of the latest record or skipped slot where that is dated later. */
 function getHistoryEndMs(query: HistoryQuery, context: SlotContext): number {
   const today = getToday(context);
   const skippedDates = [...context.skippedSlotIds].map((slotId) =>
@@ -64,7 +90,7 @@ function getHistoryEndMs(query: HistoryQuery, context: SlotContext): number {
     max([today, ...skippedDates]) ?? today,
     context.displayTimeZone,
   );
-  const lastTakenAt = getLastTakenAt(filterLogs(context, query));
+  const lastTakenAt = max(listRecordGroups(query, context).map(getLastTakenAt).filter(Boolean));
   return lastTakenAt ? Math.max(toMs, Date.parse(lastTakenAt) + 1) : toMs;
 }
 
@@ -76,26 +102,31 @@ export function listHistoryDays(
   schedules: readonly Schedule[],
   query: HistoryQuery,
   context: SlotContext,
-): { days: HistoryDay[]; hasOlderEntries: boolean } {
+): HistoryPage {
   const { selectedDate, compoundId } = query;
+  const observations = filterObservations(query);
   const days: HistoryDay[] = [];
   let toMs = getHistoryEndMs(query, context);
 
   if (selectedDate) {
     const range = getDateRange(selectedDate, selectedDate, context.displayTimeZone);
-    const entries = listDayEntries(schedules, selectedDate, context, { compoundId }).reverse();
-    days.push({ date: selectedDate, entries });
+    const entries = listDayEntries(schedules, selectedDate, context, { compoundId });
+    days.push({
+      date: selectedDate,
+      entries: addObservationEntries(entries, observations, range).reverse(),
+    });
     toMs = Math.min(toMs, range.fromMs);
   }
 
   const pageStartMs = findPageStartMs(schedules, toMs, query, context);
   const range = { fromMs: pageStartMs ?? EARLIEST_INSTANT_MS, toMs };
-  const entriesByDate = groupBy(
-    listTimelineEntries(schedules, range, context, { compoundId }).reverse(),
-    ({ instantMs }) => getLocalDate(instantMs, context.displayTimeZone),
+  const entries = addObservationEntries(
+    listTimelineEntries(schedules, range, context, { compoundId }),
+    observations,
+    range,
   );
   return {
-    days: [...days, ...Object.entries(entriesByDate).map(([date, entries]) => ({ date, entries }))],
+    days: [...days, ...groupByDay(entries, context.displayTimeZone)],
     hasOlderEntries: pageStartMs !== undefined,
   };
 }
@@ -109,7 +140,9 @@ export function findNewerDate(
   const { selectedDate, entryCount } = query;
   const { nowMs, displayTimeZone } = context;
   const fromMs = getDateRange(selectedDate, selectedDate, displayTimeZone).toMs;
-  const log = findNthLog(filterLogs(context, query), entryCount, 'from', fromMs);
+  const records = listRecordGroups(query, context).map((group) =>
+    findNthLog(group, entryCount, 'from', fromMs),
+  );
   const slots = filterSchedules(schedules, query).map(
     (schedule) =>
       takeWhile(
@@ -117,7 +150,7 @@ export function findNewerDate(
         (_slot, index) => index < entryCount,
       )[entryCount - 1],
   );
-  const instantMs = min([log && Date.parse(log.takenAt), ...slots.map((slot) => slot?.dueAtMs)]);
+  const instantMs = min([...records.map(getInstantMs), ...slots.map((slot) => slot?.dueAtMs)]);
   const date = getLocalDate(instantMs ?? nowMs, displayTimeZone);
   return date < getLocalDate(nowMs, displayTimeZone) ? date : null;
 }

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
+import type { Observation } from '../../types/observation';
 import type { Schedule } from '../../types/schedule';
 import type { SlotReference, SlotStatus, TimeRange, TrackedSlot } from '../../types/slot';
 import { listLogs } from '../logs/logGroup';
@@ -24,6 +25,15 @@ export type PlannedLogEntry = EntryFields & { status: 'loggedOnOtherDay'; log: I
 /** A log at the time it was taken, or a slot at the time it is due. */
 export type TimelineEntry = LogEntry | SlotEntry | PlannedLogEntry;
 
+export type ObservationEntry = {
+  id: string;
+  instantMs: number;
+  status: 'observed';
+  observation: Observation;
+};
+
+export type HistoryEntry = TimelineEntry | ObservationEntry;
+
 /** Without a `compoundId`, every compound is included. */
 export type CompoundFilter = { compoundId?: string | null };
 
@@ -35,13 +45,28 @@ export const filterLogs = (
   { compoundId }: CompoundFilter,
 ) => (compoundId ? getLogGroup(logIndex.byCompoundId, compoundId) : logIndex.all);
 
-const toLogEntry = (log: InjectionLog): LogEntry => ({
+export const toLogEntry = (log: InjectionLog): LogEntry => ({
   id: log.id,
   compoundId: log.compoundId,
   instantMs: Date.parse(log.takenAt),
   status: 'logged',
   log,
 });
+
+export const toObservationEntry = (observation: Observation): ObservationEntry => ({
+  id: observation.id,
+  instantMs: Date.parse(observation.takenAt),
+  status: 'observed',
+  observation,
+});
+
+/** `entries` and those of `observations` that are in `range`, earliest first. */
+export const addObservationEntries = (
+  entries: TimelineEntry[],
+  observations: readonly Observation[],
+  range: TimeRange,
+): HistoryEntry[] =>
+  sortBy([...listLogs(observations, range).map(toObservationEntry), ...entries], 'instantMs');
 
 /** Null for a logged slot, which its log represents. */
 function toSlotEntry(trackedSlot: TrackedSlot): SlotEntry | null {

@@ -36,14 +36,14 @@ export function listNameSuggestions(
 export const findNameSuggestion = (suggestions: NameSuggestion[], nameText: string) =>
   suggestions.find(({ label }) => normalizeName(label) === normalizeName(nameText));
 
-/** A unit that came with the previous name does not carry over to another suggested name. */
+/** A suggested name brings its unit, unless a value has already been entered in another. */
 export function renameResult(
   result: ResultDraft,
   nameText: string,
   suggestions: NameSuggestion[],
 ): ResultDraft {
   const suggestion = findNameSuggestion(suggestions, nameText);
-  const keepsUnit = !suggestion || suggestion.units.includes(result.unit);
+  const keepsUnit = !suggestion || (result.valueText !== '' && result.unit !== '');
   return {
     ...result,
     nameText,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Share from 'lucide-react-native/icons/share';
@@ -8,6 +7,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '../../components/controls/IconButton';
 import { TabScreen } from '../../components/layout/TabScreen';
+import type { TabRouteProps } from '../../navigation/routes';
 import type { LocalDate } from '../../types/fields';
 import { HistoryEmptyState } from './components/HistoryEmptyState';
 import { HistoryFilters } from './components/HistoryFilters';
@@ -18,12 +18,11 @@ import { useHistoryList } from './useHistoryList';
 /** In a shorter window the open calendar leaves no room for the selected day's entries. */
 const MIN_HEIGHT_FOR_CALENDAR_AND_LIST = 760;
 
-export function HistoryScreen() {
+export function HistoryScreen({ route, navigation }: TabRouteProps<'History'>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isWindowShort = useWindowDimensions().height < MIN_HEIGHT_FOR_CALENDAR_AND_LIST;
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const { listRef, compound, selectedDate, selectDate, ...history } = useHistoryList();
+  const { listRef, compound, selectedDate, selectDate, ...history } = useHistoryList(route.params);
 
   const handleSelectDate = useCallback(
     (date: LocalDate) => {
@@ -76,6 +75,9 @@ export function HistoryScreen() {
             compounds={history.compounds}
             compoundId={compound?.id ?? null}
             selectedDate={selectedDate}
+            searchText={history.searchText}
+            isSearchable={history.items.length > 0 || history.searchText !== null}
+            onSearchTextChange={history.changeSearchText}
             onSelectCompound={history.selectCompound}
             onShowNewer={history.showNewerEntries}
             onShowLatest={() => selectDate(null)}
@@ -83,6 +85,7 @@ export function HistoryScreen() {
         }
         emptyState={
           <HistoryEmptyState
+            searchedText={history.searchedText}
             compound={compound}
             hasCompounds={history.compounds.some(({ archivedAt }) => !archivedAt)}
             onShowAll={() => history.selectCompound(null)}

@@ -7,7 +7,7 @@ import {
   buildSchedule,
   buildTiming,
 } from '../../dev/sampleData/recordBuilders';
-import { countExportedLogs, getPresetPeriod } from '../../domain/export/logExport';
+import { countInPeriod, getPresetPeriod } from '../../domain/export/logExport';
 import { listReportRows } from '../../tests/helpers/reportRows';
 import { startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
 
@@ -112,7 +112,10 @@ describe('an entry of 14 January in Berlin, exported from Tokyo', () => {
 
   test('is not in a period that starts on 15 January', async () => {
     const store = await startInTokyo();
-    expect(countExportedLogs({ ...JANUARY, firstDate: '2027-01-15' }, store.getState())).toBe(0);
+    const { logIndex, displayTimeZone } = store.getState();
+    expect(
+      countInPeriod(logIndex.all, { ...JANUARY, firstDate: '2027-01-15' }, displayTimeZone),
+    ).toBe(0);
   });
 
   test('starts "All time" on 14 January', async () => {

@@ -83,6 +83,25 @@ async function logInjection(compoundName: string, amountText: string): Promise<v
   await closeRoutine();
 }
 
+async function addMeasurementAndNote(): Promise<void> {
+  await openTab('Today');
+  await pressButton('Log an injection');
+  await chooseOption('Measurement');
+  fillField('Name', `${SENTINEL_TEXT} result`);
+  fillField('Value', SENTINEL_NUMBER);
+  fillField('Unit', SENTINEL_TEXT);
+  await pressSave();
+  await pressButton('Log an injection');
+  await chooseOption('Note');
+  fillField('What did you notice?', `${SENTINEL_TEXT} side effect`);
+  await pressSave();
+}
+
+async function searchHistory(): Promise<void> {
+  await pressButton('Search');
+  fillField('Search', SENTINEL_TEXT);
+}
+
 async function editPeptideLog(): Promise<void> {
   await openTab('History');
   await pressButton(new RegExp(`${PEPTIDE_NAME}.*${SENTINEL_TEXT} note`));
@@ -98,6 +117,8 @@ async function pressAndWait(app: App, buttonName: string): Promise<void> {
 async function exportAndBackUp(app: App): Promise<void> {
   await openTab('Today');
   await openSettingsRow('Export log');
+  await pressAndWait(app, 'Export CSV');
+  await chooseOption(/^Measurements and notes/);
   await pressAndWait(app, 'Export CSV');
   await userEvent.press(screen.getByRole('radio', { name: /^PDF report/ }));
   await pressAndWait(app, 'Export PDF');
@@ -133,7 +154,9 @@ async function walkEveryFlow() {
   await subscribeAndSetUpHormone(app);
   await logInjection(PEPTIDE_NAME, SENTINEL_TEXT);
   await logInjection(HORMONE_NAME, SENTINEL_NUMBER);
+  await addMeasurementAndNote();
   await editPeptideLog();
+  await searchHistory();
   await exportAndBackUp(app);
   await deleteAndRestore(app);
   lifecycle.emitUncaughtError(new Error(`Cannot read "${PEPTIDE_NAME}"`));

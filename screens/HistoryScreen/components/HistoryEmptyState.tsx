@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../../components/controls/Button';
@@ -12,13 +13,37 @@ type HistoryEmptyStateProps = {
   /** The compound of the filter. */
   compound: Compound | undefined;
   hasCompounds: boolean;
+  /** Empty unless a search found nothing. */
+  searchedText: string;
   onShowAll(): void;
 };
 
-export function HistoryEmptyState({ compound, hasCompounds, onShowAll }: HistoryEmptyStateProps) {
+export function HistoryEmptyState({
+  compound,
+  hasCompounds,
+  searchedText,
+  onShowAll,
+}: HistoryEmptyStateProps) {
   const { t, formatCompoundName } = useFormatter();
   const navigation = useNavigation();
   const navigateWithinLimits = useLimitedNavigation();
+
+  const showAllButton = compound && (
+    <Button label={t('history.emptyFilter.showAll')} variant="text" onPress={onShowAll} />
+  );
+
+  if (searchedText) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title={t('history.search.emptyTitle')}
+        message={t('history.search.emptyMessage')}
+      >
+        {showAllButton}
+      </EmptyState>
+    );
+  }
 
   const logAction = {
     label: t('history.empty.log'),
@@ -42,9 +67,7 @@ export function HistoryEmptyState({ compound, hasCompounds, onShowAll }: History
       }
       action={hasCompounds ? logAction : addRoutineAction}
     >
-      {compound && (
-        <Button label={t('history.emptyFilter.showAll')} variant="text" onPress={onShowAll} />
-      )}
+      {showAllButton}
     </EmptyState>
   );
 }

@@ -1,19 +1,26 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
 import { RoutineFilter } from '../../../components/routine/RoutineFilter';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';
 import type { Compound } from '../../../types/compound';
 import type { LocalDate } from '../../../types/fields';
+import { HistorySearchField } from './HistorySearchField';
 
 type HistoryFiltersProps = {
   compounds: Compound[];
   compoundId: string | null;
   selectedDate: LocalDate | null;
+  /** Null while the user is not searching. */
+  searchText: string | null;
+  isSearchable: boolean;
+  onSearchTextChange(text: string | null): void;
   onSelectCompound(compoundId: string | null): void;
   onShowNewer(): void;
   onShowLatest(): void;
@@ -23,15 +30,26 @@ export function HistoryFilters({
   compounds,
   compoundId,
   selectedDate,
+  searchText,
+  isSearchable,
+  onSearchTextChange,
   onSelectCompound,
   onShowNewer,
   onShowLatest,
 }: HistoryFiltersProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const hasFilter = compounds.length > 1;
+  // Beside the filter's chips, the field waits behind a button.
+  const hasSearchButton = hasFilter && searchText === null;
   return (
     <>
-      {compounds.length > 1 && (
+      {isSearchable && !hasSearchButton && (
+        <View style={styles.section}>
+          <HistorySearchField text={searchText} onChange={onSearchTextChange} />
+        </View>
+      )}
+      {hasFilter && (
         <View style={styles.section}>
           <RoutineFilter
             accessibilityLabel={t('history.filter.label')}
@@ -39,7 +57,15 @@ export function HistoryFilters({
             compounds={compounds}
             compoundId={compoundId}
             onChange={onSelectCompound}
-          />
+          >
+            {hasSearchButton && (
+              <IconButton
+                icon={Search}
+                accessibilityLabel={t('history.search.label')}
+                onPress={() => onSearchTextChange('')}
+              />
+            )}
+          </RoutineFilter>
         </View>
       )}
       {selectedDate && selectedDate !== today && (

@@ -12,7 +12,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';
 import type { LocalDate } from '../../../types/fields';
-import type { HistoryItem } from '../useHistoryList';
+import type { HistoryItem } from '../useHistoryPage';
 
 /** Keeping the position would leave a new first entry hidden above the viewport. */
 const CONTENT_POSITION = { disabled: true };
@@ -43,6 +43,8 @@ export function HistoryList({
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={CONTENT_POSITION}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       contentContainerStyle={styles.content}
@@ -51,11 +53,20 @@ export function HistoryList({
 }
 
 function renderItem({ item }: { item: HistoryItem }) {
+  if ('entry' in item) {
+    return (
+      <View style={item.isLast && styles.item}>
+        <TimelineRow entry={item.entry} isFirst={item.isFirst} isLast={item.isLast} />
+      </View>
+    );
+  }
   return (
     <View style={styles.item}>
-      {'entry' in item && <TimelineRow entry={item.entry} />}
-      {item.type === 'heading' && <DayHeading date={item.date} />}
-      {item.type === 'emptyDay' && <EmptyDayCard date={item.date} />}
+      {item.type === 'heading' ? (
+        <DayHeading date={item.date} />
+      ) : (
+        <EmptyDayCard date={item.date} />
+      )}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { DATA_FILE_VIEWS } from './dataFiles';
 import { HISTORY_VIEWS } from './history';
 import { KEEP_COPY_VIEWS } from './keepCopy';
 import { LOG_FORM_VIEWS } from './logForm';
+import { MEASUREMENT_VIEWS } from './measurements';
 import { MISSING_DATA_VIEWS } from './missingData';
 import { REMINDERS_VIEWS } from './reminders';
 import { ROUTINE_VIEWS } from './routines';
@@ -18,6 +19,7 @@ export const ALL_VIEWS = [
   ...CARD_STATE_VIEWS,
   ...LOG_FORM_VIEWS,
   ...HISTORY_VIEWS,
+  ...MEASUREMENT_VIEWS,
   ...SITES_VIEWS,
   ...ROUTINE_VIEWS,
   ...VIAL_VIEWS,

@@ -1,23 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 
 import type { LogEntry } from '../../domain/history/timeline';
 import { useAppState } from '../../hooks/useAppStore';
 import { useDeleteLog } from '../../hooks/useDeleteLog';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findById } from '../../store/recordLists';
-import { SPACING } from '../../theme/metrics';
+import { joinDetails } from '../../utils/format/joinDetails';
 import { describeLogTimeZone } from '../../utils/format/logZoneText';
-import { AppText } from '../content/AppText';
-import { EntryCard } from './EntryCard';
+import { RoutineTile } from '../routine/RoutineTile';
+import { EntryDetail, EntryRow } from './EntryRow';
 import { SwipeToDelete } from './SwipeToDelete';
 
-export function LogEntryCard({ entry }: { entry: LogEntry }) {
+/** Keeps the last word of `text` on the line of the word before it. */
+const bindUnit = (text: string): string => text.replace(/ (?=\S+$)/, '\u00a0');
+
+export function LogEntryRow({ entry }: { entry: LogEntry }) {
   const { log } = entry;
   const formatter = useFormatter();
   const { t, formatAmount, formatConcentration, formatSiteName, formatVolume } = formatter;
   const navigation = useNavigation();
   const deleteLog = useDeleteLog();
+  const compound = useAppState(({ compounds }) => findById(compounds, log.compoundId));
   const siteName = useAppState(({ sites }) =>
     log.siteId === null ? '' : formatSiteName(findById(sites, log.siteId)),
   );
@@ -41,41 +44,27 @@ export function LogEntryCard({ entry }: { entry: LogEntry }) {
           volume: formatVolume(log.volumeMl),
           concentration: formatConcentration(log.concentrationMgPerMl),
         });
+  const shortVolume = log.volumeMl !== null && `${formatVolume(log.volumeMl)} ml`;
 
   return (
     <SwipeToDelete itemId={log.id} onDelete={() => deleteLog(log)}>
-      <EntryCard
-        entry={entry}
+      <EntryRow
+        tile={<RoutineTile compound={compound} size="small" />}
+        title={formatter.formatCompoundName(compound)}
+        instantMs={log.isTimeKnown ? entry.instantMs : null}
         badge={isUnscheduled ? t('history.entry.extra') : undefined}
+        spokenStatus={t('ui.dayStatus.logged')}
         spokenDetails={[amount, volume, siteName, zoneNote, log.note]}
         onPress={() => navigation.navigate('LogForm', { logId: log.id })}
         accessibilityActions={[{ name: 'delete', label: t('ui.delete') }]}
         onAccessibilityAction={() => void deleteLog(log)}
       >
-        <AppText variant="caption" color="textSecondary">
-          <AppText variant="caption" weight="semibold" color="primary">
-            {amount}
-          </AppText>
-          {siteName ? ` · ${siteName}` : null}
-        </AppText>
-        {volume ? (
-          <AppText variant="caption" color="textSecondary">
-            {volume}
-          </AppText>
-        ) : null}
-        {zoneNote ? (
-          <AppText variant="caption" color="textSecondary">
-            {zoneNote}
-          </AppText>
-        ) : null}
-        {log.note ? (
-          <AppText variant="caption" style={styles.note}>
-            {log.note}
-          </AppText>
-        ) : null}
-      </EntryCard>
+        <EntryDetail
+          text={joinDetails([bindUnit(amount), shortVolume && bindUnit(shortVolume), siteName])}
+        />
+        <EntryDetail text={zoneNote} />
+        <EntryDetail text={log.note} color="text" />
+      </EntryRow>
     </SwipeToDelete>
   );
 }
-
-const styles = StyleSheet.create({ note: { marginTop: SPACING.xs } });
