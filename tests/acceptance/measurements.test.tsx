@@ -1,23 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  buildHormone,
-  buildLog,
-  buildMeasurement,
-  buildNote,
-} from '../../dev/sampleData/recordBuilders';
+import { buildLog, buildMeasurement, buildNote } from '../../dev/sampleData/recordBuilders';
 import { pickDateTime } from '../helpers/pickDateTime';
 import { renderAppWithRecords } from '../helpers/renderAppWithRecords';
 import { chooseOption, pressButton, toggleSwitch } from '../helpers/userSteps/controls';
 import { openHistory, requestEntryDeletion } from '../helpers/userSteps/history';
 import { pressSave } from '../helpers/userSteps/logForm';
 
-const NOW = '2027-01-07T09:00';
+const NOW = '2027-01-07T09:00:00+01:00';
 const RESULT_ROW =
   'Total testosterone, 07:40, 712 ng/dl, 2 days 23 h after Testosterone cypionate, 100 mg';
 
 const renderRoutine = (records = {}) =>
-  renderAppWithRecords(NOW, { compounds: [buildHormone()], logs: [buildLog()], ...records });
+  renderAppWithRecords({ logs: [buildLog()], ...records }, NOW);
 
 const fillLastField = (label, text) =>
   fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
