@@ -32,7 +32,6 @@ export const CHART_SIZES = {
   measurementPlotHeight: 128,
   sparklineHeight: 28,
   lineWidth: 2,
-  selectionRadius: 6,
   dashLength: 3,
   bandRadius: 6,
 } as const;

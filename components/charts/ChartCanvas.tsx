@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Line, Path } from 'react-native-svg';
 
 import type { RoutineColor } from '../../constants/routineColors';
 import { findNearestRecord } from '../../domain/logs/logGroup';
@@ -23,7 +23,7 @@ type ChartCanvasProps<Item> = {
 
 /** A tap or a sideways drag selects the nearest record. A vertical drag scrolls the screen. */
 export function ChartCanvas<Item extends RecordTime>({
-  chart: { geometry, records, getValue, summary },
+  chart: { geometry, records, toPoint, summary },
   title,
   color,
   selectedRecord,
@@ -31,7 +31,7 @@ export function ChartCanvas<Item extends RecordTime>({
   onWidthChange,
 }: ChartCanvasProps<Item>) {
   const { colors } = useTheme();
-  const { width, height, plot, getX, getY } = geometry;
+  const { width, height, plot, getX } = geometry;
   const selectAt = ({ x }: { x: number }) => onSelect(findNearestRecord(records, getX.invert(x)));
   const gesture = Gesture.Race(
     Gesture.Pan()
@@ -41,10 +41,7 @@ export function ChartCanvas<Item extends RecordTime>({
       .onUpdate(selectAt),
     Gesture.Tap().runOnJS(true).maxDistance(SIZES.swipeSlop).onStart(selectAt),
   );
-  const selection = selectedRecord && {
-    x: getX(Date.parse(selectedRecord.takenAt)),
-    y: getY(getValue(selectedRecord)),
-  };
+  const selection = selectedRecord && geometry.createSelectedMarker(toPoint(selectedRecord));
 
   return (
     <GestureDetector gesture={gesture}>
@@ -67,12 +64,7 @@ export function ChartCanvas<Item extends RecordTime>({
                 stroke={colors[color]}
                 strokeDasharray={CHART_SIZES.dashLength}
               />
-              <Circle
-                cx={selection.x}
-                cy={selection.y}
-                r={CHART_SIZES.selectionRadius}
-                fill={colors[color]}
-              />
+              <Path d={selection.path} transform={selection.transform} fill={colors[color]} />
             </>
           )}
         </Svg>

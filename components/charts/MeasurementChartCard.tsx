@@ -42,15 +42,17 @@ export function MeasurementChartCard({ series }: { series: MeasurementSeries }) 
 
   return (
     <Card style={styles.card}>
-      <ChartHeader period={period} onPeriodChange={setPeriod}>
-        <ResultText measurement={shownResult} variant="title" />
+      <View>
+        <ChartHeader period={period} onPeriodChange={setPeriod}>
+          <ResultText measurement={shownResult} variant="title" />
+        </ChartHeader>
         <AppText variant="caption" color="textSecondary">
           {joinDetails([
             shownResult === series.latest && t('measurements.chart.latest'),
             formatNearbyDate(getLogDate(shownResult, timeZone), today, 'dayMonth'),
           ])}
         </AppText>
-      </ChartHeader>
+      </View>
       <ChartCanvas
         chart={chart}
         title={formatMeasurementName(series.latest, formatter)}
@@ -74,7 +76,7 @@ export function MeasurementChartCard({ series }: { series: MeasurementSeries }) 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
+  card: { gap: SPACING.md, paddingTop: SPACING.md },
   legendLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   legendText: { flex: 1 },
 });

@@ -3,9 +3,14 @@ import { View } from 'react-native';
 import { MAX_FONT_SCALES } from '../../theme/typography';
 import { AppText } from '../content/AppText';
 
-type ScreenTitleProps = { title: string; eyebrow?: string };
+type ScreenTitleProps = {
+  title: string;
+  eyebrow?: string;
+  /** Shrinks the title to one line, beside a header's buttons. */
+  isSingleLine?: boolean;
+};
 
-export function ScreenTitle({ title, eyebrow }: ScreenTitleProps) {
+export function ScreenTitle({ title, eyebrow, isSingleLine }: ScreenTitleProps) {
   return (
     <View>
       {eyebrow ? (
@@ -18,7 +23,12 @@ export function ScreenTitle({ title, eyebrow }: ScreenTitleProps) {
           {eyebrow}
         </AppText>
       ) : null}
-      <AppText role="heading" variant="title">
+      <AppText
+        role="heading"
+        variant="title"
+        adjustsFontSizeToFit={isSingleLine}
+        numberOfLines={isSingleLine ? 1 : undefined}
+      >
         {title}
       </AppText>
     </View>

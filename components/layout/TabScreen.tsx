@@ -38,7 +38,7 @@ export function TabScreen({
     <ScreenFrame>
       <View style={styles.header}>
         <View style={styles.title}>
-          <ScreenTitle title={title} eyebrow={eyebrow} />
+          <ScreenTitle title={title} eyebrow={eyebrow} isSingleLine />
         </View>
         {headerButtons}
       </View>

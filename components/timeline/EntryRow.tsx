@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
@@ -7,6 +7,9 @@ import { COLUMN_MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../content/AppText';
 import { Badge } from '../content/Badge';
 import { Touchable } from '../controls/Touchable';
+
+/** The mean width of a character of the title, at the default text size. */
+const TITLE_CHARACTER_WIDTH = 9;
 
 type EntryRowProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
   tile: ReactNode;
@@ -36,6 +39,10 @@ export function EntryRow({
   ...actionProps
 }: EntryRowProps) {
   const { formatTimeOf } = useFormatter();
+  const { fontScale } = useWindowDimensions();
+  // The time moves to a line of its own rather than break the title's longest word.
+  const maxWordLength = Math.max(...title.split(/\s/).map((word) => word.length));
+  const flexBasis = maxWordLength * TITLE_CHARACTER_WIDTH * fontScale;
   const time = instantMs === null ? '' : formatTimeOf(instantMs);
   const label = [title, spokenStatus, time, ...spokenDetails, badge].filter(Boolean).join(', ');
 
@@ -44,7 +51,7 @@ export function EntryRow({
       {tile}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <View style={styles.title}>
+          <View style={[styles.title, { flexBasis }]}>
             <AppText variant="cardTitle" style={styles.name}>
               {title}
             </AppText>
@@ -75,6 +82,8 @@ export function EntryRow({
   );
 }
 
+type EntryDetailProps = { text: string; color?: 'text' | 'textSecondary' | 'danger' };
+
 /** A line below the title. Draws nothing without `text`. */
 export function EntryDetail({ text, color = 'textSecondary' }: EntryDetailProps) {
   return text ? (
@@ -83,8 +92,6 @@ export function EntryDetail({ text, color = 'textSecondary' }: EntryDetailProps)
     </AppText>
   ) : null;
 }
-
-type EntryDetailProps = { text: string; color?: 'text' | 'textSecondary' | 'danger' };
 
 const styles = StyleSheet.create({
   row: {
@@ -95,9 +102,15 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flex: 1, alignSelf: 'center' },
-  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
   title: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

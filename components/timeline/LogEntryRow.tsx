@@ -5,14 +5,12 @@ import { useAppState } from '../../hooks/useAppStore';
 import { useDeleteLog } from '../../hooks/useDeleteLog';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findById } from '../../store/recordLists';
+import { bindUnit } from '../../utils/format/bindUnit';
 import { joinDetails } from '../../utils/format/joinDetails';
 import { describeLogTimeZone } from '../../utils/format/logZoneText';
 import { RoutineTile } from '../routine/RoutineTile';
 import { EntryDetail, EntryRow } from './EntryRow';
 import { SwipeToDelete } from './SwipeToDelete';
-
-/** Keeps the last word of `text` on the line of the word before it. */
-const bindUnit = (text: string): string => text.replace(/ (?=\S+$)/, '\u00a0');
 
 export function LogEntryRow({ entry }: { entry: LogEntry }) {
   const { log } = entry;

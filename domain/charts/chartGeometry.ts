@@ -20,6 +20,8 @@ import { reducePoints } from './reducePoints';
 
 /** The mean width of a character in units of the font size, since no text can be measured here. */
 const CHARACTER_WIDTH_EM = 0.58;
+/** A digit is wider than the mean. */
+const DIGIT_WIDTH_EM = 0.68;
 /** The room that a date label takes, with the space to the next one. */
 const DATE_LABEL_WIDTH_EM = 4.5;
 /** Keeps a marker at either end of the range inside the drawing. */
@@ -28,6 +30,7 @@ const GAP = 8;
 const BAND_GAP = 2;
 const MIN_BAND_WIDTH = 6;
 const MARKER_AREA = 44;
+const SELECTED_MARKER_AREA = 100;
 /** With less room for each point, markers would hide the line. */
 const MIN_MARKER_SPACING = 10;
 
@@ -54,10 +57,10 @@ const estimateTextWidth = (text: string, fontSize: number): number =>
   text.length * fontSize * CHARACTER_WIDTH_EM;
 
 /** A limit such as `<5` is a triangle that points to where the value lies. */
-function createMarker({ x, y, comparator }: ChartPoint & Position) {
+function createMarker({ x, y, comparator }: ChartPoint & Position, markerArea: number) {
   const angle = comparator === '<' || comparator === '≤' ? 180 : 0;
   return {
-    path: symbol(comparator ? symbolTriangle : symbolCircle, MARKER_AREA)() ?? '',
+    path: symbol(comparator ? symbolTriangle : symbolCircle, markerArea)() ?? '',
     transform: `translate(${x} ${y}) rotate(${angle})`,
   };
 }
@@ -91,7 +94,7 @@ export function computeChartGeometry(input: ChartInput) {
     isStep,
   );
   const labelWidth = max(
-    tickValues.map((value) => estimateTextWidth(input.formatValue(value), fontSize)),
+    tickValues.map((value) => input.formatValue(value).length * fontSize * DIGIT_WIDTH_EM),
   );
   const left = labelWidth === undefined ? 0 : labelWidth + GAP;
   const plot = { left, right: width, top: GAP, bottom: GAP + plotHeight };
@@ -101,11 +104,12 @@ export function computeChartGeometry(input: ChartInput) {
   );
   const getY = scaleLinear([tickValues[0] ?? 0, tickValues.at(-1) ?? 1], [plot.bottom, plot.top]);
 
-  const lines = segments.map((points) =>
-    reducePoints(
-      points.map((point) => ({ ...point, x: getX(point.timeMs), y: getY(point.value) })),
-    ),
-  );
+  const locatePoint = (point: ChartPoint) => ({
+    ...point,
+    x: getX(point.timeMs),
+    y: getY(point.value),
+  });
+  const lines = segments.map((points) => reducePoints(points.map(locatePoint)));
   const curve = isStep ? curveStepAfter : curveLinear;
   const drawLine = line<Position>(
     ({ x }) => x,
@@ -132,6 +136,10 @@ export function computeChartGeometry(input: ChartInput) {
     plot,
     getX,
     getY,
+    createSelectedMarker(point: ChartPoint) {
+      const position = locatePoint(point);
+      return { ...position, ...createMarker(position, SELECTED_MARKER_AREA) };
+    },
     linePath: lines.map(drawLine).join(''),
     areaPath: isStep ? lines.map(drawArea).join('') : '',
     /** A line without length, as that of a single log, shows only as its marker. */
@@ -140,7 +148,7 @@ export function computeChartGeometry(input: ChartInput) {
       : lines.flatMap((positions) =>
           positions[0]?.x === positions.at(-1)?.x ? positions.slice(-1) : [],
         )
-    ).map(createMarker),
+    ).map((point) => createMarker(point, MARKER_AREA)),
     /** The label ends at `x`. */
     valueTicks: tickValues.map((value) => ({
       label: input.formatValue(value),

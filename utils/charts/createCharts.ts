@@ -26,7 +26,7 @@ import { formatResult } from '../format/measurementText';
 export type Chart<Item> = {
   geometry: ChartGeometry;
   records: Item[];
-  getValue(record: Item): number;
+  toPoint(record: Item): ChartPoint;
   summary: string;
 };
 
@@ -82,7 +82,7 @@ export function createAmountChart(logs: LogGroup, options: ChartOptions): Chart<
       bandRows: [],
     }),
     records,
-    getValue: getAmountMg,
+    toPoint: (log) => ({ timeMs: Date.parse(log.takenAt), value: getAmountMg(log) }),
     summary: summarizeRecords(records, getAmountMg, formatter.formatAmount, formatter),
   };
 }
@@ -115,7 +115,7 @@ export function createMeasurementChart(
       bandRows,
     }),
     records,
-    getValue,
+    toPoint: toChartPoint,
     summary: summarizeRecords(records, getValue, formatValue, formatter),
     bandCompounds: bandRows.map(({ compound }) => compound),
   };

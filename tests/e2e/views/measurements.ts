@@ -14,7 +14,7 @@ async function openList(page: Page, t: TFunction) {
   await page.getByRole('button', { name: t('measurements.measurements.add') }).waitFor();
 }
 
-export async function openSeries(page: Page, t: TFunction, name: string) {
+async function openSeries(page: Page, t: TFunction, name: string) {
   await openList(page, t);
   await page.getByRole('button', { name: new RegExp(`^${name}, `) }).tap();
   await page.getByRole('heading', { name: t('measurements.results') }).waitFor();
@@ -65,6 +65,17 @@ export const MEASUREMENT_VIEWS: View[] = [
     async open(page, t) {
       await openSeries(page, t, t('measurements.preset.weight'));
       await page.getByRole('radio', { name: t('measurements.chart.spokenPeriod.all') }).tap();
+    },
+  },
+  {
+    name: 'measurement-missing',
+    scenario,
+    async open(page, t) {
+      await openSeries(page, t, 'Ferritin');
+      await page.getByRole('button', { name: /^96 / }).tap();
+      await tapExactButton(page, t('measurements.measurements.delete'));
+      await tapExactButton(page, t('ui.delete'));
+      await page.getByText(t('measurements.missing.title')).waitFor();
     },
   },
   {
