@@ -7,8 +7,8 @@ import * as v from 'valibot';
 import { RECORDS_PER_PAGE } from '../../constants/limits';
 import type { Schedule } from '../../types/schedule';
 import { PREFERENCE_NAMES, type Settings, SettingsSchema } from '../../types/settings';
+import type { SlotReference } from '../../types/slot';
 import { isPlaceholderCompound } from '../compounds/placeholderCompounds';
-import { createLogIndex, findSlotLog } from '../logs/logIndex';
 import {
   COLLECTION_NAMES,
   type CollectionName,
@@ -16,7 +16,7 @@ import {
   type StoredRecords,
 } from '../records/collections';
 import { getTombstoneId } from '../records/recordVersions';
-import { getSlotId, toSlotReference } from '../schedules/slots';
+import { getLogSlot, getSlotId, isSameSlot, toSlotReference } from '../schedules/slots';
 import { listPendingSlots, type SlotContext } from '../schedules/slotStatus';
 import { createBackup, parseBackup, serializeBackup } from './backup';
 import type { Backup } from './backupTypes';
@@ -51,14 +51,15 @@ export const needsSnapshot = (collections: Collections): boolean =>
     (name) => name !== 'sites' && name !== 'tombstones' && collections[name].length > 0,
   );
 
+export const hasSlotLog = ({ logs }: Backup, slot: SlotReference): boolean =>
+  logs.some((log) => isSameSlot(getLogSlot(log), slot));
+
 /** The ids of the current slots that the phone has pending and `backup` has logged. */
-export function listLostSlotIds(schedules: Schedule[], backup: Backup, context: SlotContext) {
-  const logIndex = createLogIndex(backup.logs);
-  return schedules
+export const listLostSlotIds = (schedules: Schedule[], backup: Backup, context: SlotContext) =>
+  schedules
     .flatMap((schedule) => listPendingSlots(schedule, 1, context).map(toSlotReference))
-    .filter((slot) => findSlotLog(logIndex, slot))
+    .filter((slot) => hasSlotLog(backup, slot))
     .map(getSlotId);
-}
 
 /** Yields the file in parts: a line of device settings, then the text of a plain backup. */
 export function* serializeSnapshot(records: StoredRecords, nowMs: number): Generator<string> {

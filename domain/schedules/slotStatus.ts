@@ -85,7 +85,8 @@ function trackSlot(
     if (context.nowMs < dueAtMs) return 'upcoming';
     if (context.nowMs >= fields.closesAtMs) return 'missed';
     if (nextSlot && isLogged(nextSlot, context)) return 'missed';
-    return context.hasLostLogs ? 'upcoming' : getOpenStatus(fields, context);
+    if (context.hasLostLogs && !isUnconfirmed(fields, context)) return 'upcoming';
+    return getOpenStatus(fields, context);
   };
 
   const status = getStatus();

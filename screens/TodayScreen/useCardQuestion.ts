@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { hasSlotLog } from '../../domain/backup/snapshot';
 import type { CardQuestion } from '../../domain/history/today';
 import { toSlotReference } from '../../domain/schedules/slots';
 import { useActions, useAppState } from '../../hooks/useAppStore';
@@ -19,20 +20,27 @@ export function useCardQuestion(question: CardQuestion): QuestionContent {
   const actions = useActions();
   const { submit } = useSubmitWithSnackbar();
   const today = useToday();
-  const hasLostRecords = useAppState((state) => state.snapshotOffer.status === 'available');
+  const snapshotOffer = useAppState((state) => state.snapshotOffer);
 
   switch (question.type) {
     case 'afterBackup': {
       const slot = toSlotReference(question.slot);
+      // Logging the slot again would double its entry once the snapshot is restored.
+      const isInSnapshot =
+        snapshotOffer.status === 'available' && hasSlotLog(snapshotOffer.snapshot.backup, slot);
+      const reviewAnswer = {
+        label: t('safetyCopy.review'),
+        onPress: () => navigation.navigate('Backup'),
+      };
+      const logAnswer = {
+        label: t('today.injected.yes'),
+        onPress: () => navigation.navigate('LogForm', { slot, takenAtMs: question.slot.dueAtMs }),
+      };
       return {
         title: t('today.injected.title'),
-        message: t(hasLostRecords ? 'restore.question.lostMessage' : 'restore.question.message'),
+        message: t(isInSnapshot ? 'restore.question.lostMessage' : 'restore.question.message'),
         answers: [
-          {
-            label: t('today.injected.yes'),
-            onPress: () =>
-              navigation.navigate('LogForm', { slot, takenAtMs: question.slot.dueAtMs }),
-          },
+          isInSnapshot ? reviewAnswer : logAnswer,
           {
             label: t('restore.question.no'),
             onPress: () => submit(() => actions.confirmUnloggedSlot(slot)),

@@ -171,15 +171,26 @@ describe('with damaged storage', () => {
     expect(getOffer(store).status).toBe('available');
   });
 
-  test('a slot whose entry only the snapshot has is asked about, not overdue', async () => {
-    const log = buildLog({ scheduleId: 'schedule-1', slotKey: '2027-01-14#0' });
-    const original = await startWithSnapshot({ logs: [log] });
-    original.services.clock.setTime('2027-01-14T15:00:00+01:00');
-    const { actions, getState } = await restartAfter(original, corruptLogs);
-    await actions.acknowledgeStorageProblems();
-    expect(getTodayPlan(getState(), selectSlotContext(getState())).dueItems).toMatchObject([
-      { urgency: 'unconfirmed' },
-    ]);
+  describe('a slot whose entry only the snapshot has', () => {
+    async function loseTodaysLog() {
+      const log = buildLog({ scheduleId: 'schedule-1', slotKey: '2027-01-14#0' });
+      const store = await startWithSnapshot({ logs: [log] });
+      store.services.clock.setTime('2027-01-14T15:00:00+01:00');
+      return restartAfter(store, corruptLogs);
+    }
+
+    const findQuestion = ({ getState }) =>
+      getTodayPlan(getState(), selectSlotContext(getState())).dueItems[0].question;
+
+    test('is asked about', async () => {
+      expect(findQuestion(await loseTodaysLog())).toMatchObject({ slot: { key: '2027-01-14#0' } });
+    });
+
+    test('is not overdue after the notice is dismissed', async () => {
+      const store = await loseTodaysLog();
+      await store.actions.acknowledgeStorageProblems();
+      expect(findQuestion(store)).toMatchObject({ slot: { status: 'due' } });
+    });
   });
 
   test('repeated launches with unresolved damage keep two files', async () => {
