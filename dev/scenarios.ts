@@ -1,6 +1,7 @@
 import { getPageKey } from '../store/persistence/storageKeys';
 import type { FakeServices } from './fakeServices';
 import { createLargeMeasurements, createMeasuringUser } from './sampleData/sampleMeasurements';
+import { createPlanUser } from './sampleData/planUser';
 import {
   createEndedScheduleUser,
   createHormoneUser,
@@ -33,6 +34,7 @@ const SCENARIOS: Record<string, Scenario> = {
   supplies: ({ storage, clock }) => seedStorage(storage, createSupplyUser(clock)),
   measurements: ({ storage, clock }) => seedStorage(storage, createMeasuringUser(clock)),
   largeMeasurements: ({ storage, clock }) => seedStorage(storage, createLargeMeasurements(clock)),
+  plans: ({ storage, clock }) => seedStorage(storage, createPlanUser(clock)),
   withoutVials({ storage, clock }) {
     const { logs, ...records } = createHormoneUser(clock);
     const unlinkedLogs = logs.map((log) => ({ ...log, vialId: null }));

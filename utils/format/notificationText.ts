@@ -12,6 +12,7 @@ import type { NotificationLabels } from '../../services/notifications';
 import type { Compound } from '../../types/compound';
 import type { NotificationRequest } from '../../types/notification';
 import type { Formatter } from './formatter';
+import { applyPenWording } from './penWording';
 
 export const getNotificationLabels = ({ t }: Formatter): NotificationLabels => ({
   reminderChannel: t('notification.reminderChannel'),
@@ -86,10 +87,12 @@ export function composeRequest(
       const { kind, vialStatus, sealedCount } = notification;
       const { vial, useByDate } = vialStatus;
       const name = findName(vial.compoundId);
+      const compound = namedCompounds.find((candidate) => candidate.id === vial.compoundId);
+      const wording = applyPenWording(formatter, compound);
       const detail =
         kind === 'vialExpiry' && useByDate
-          ? t('notification.vialExpiry', { date: formatDate(useByDate, 'short') })
-          : t('notification.vialLow');
+          ? wording.t('notification.vialExpiry', { date: formatDate(useByDate, 'short') })
+          : wording.t('notification.vialLow');
       const sealedText =
         sealedCount > 0 ? ` ${t('notification.sealed', { count: sealedCount })}` : '';
       return {

@@ -6,6 +6,7 @@ import { KEEP_COPY_VIEWS } from './keepCopy';
 import { LOG_FORM_VIEWS } from './logForm';
 import { MEASUREMENT_VIEWS } from './measurements';
 import { MISSING_DATA_VIEWS } from './missingData';
+import { PLAN_VIEWS } from './plans';
 import { REMINDERS_VIEWS } from './reminders';
 import { ROUTINE_VIEWS } from './routines';
 import { SETTINGS_VIEWS } from './settings';
@@ -22,6 +23,7 @@ export const ALL_VIEWS = [
   ...MEASUREMENT_VIEWS,
   ...SITES_VIEWS,
   ...ROUTINE_VIEWS,
+  ...PLAN_VIEWS,
   ...VIAL_VIEWS,
   ...SUPPLY_VIEWS,
   ...CONCENTRATION_VIEWS,

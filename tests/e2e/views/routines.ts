@@ -6,7 +6,7 @@ import type { View } from './view';
 
 const tapRadio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).tap();
 
-async function openSetup(page: Page, t: TFunction, questionNumber: number) {
+export async function openSetup(page: Page, t: TFunction, questionNumber: number) {
   await tapExactButton(page, t('welcome.accept'));
   for (let number = 1; number < questionNumber; number++) {
     await tapExactButton(page, t('routines.setup.continue'));
