@@ -8,3 +8,5 @@ export const SYRINGES = [
 ] as const;
 
 export const U100_UNITS_PER_ML = 100;
+/** As printed on the syringe, in every language. */
+export const U100_SCALE_NAME = 'U-100';

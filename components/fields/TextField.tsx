@@ -93,6 +93,7 @@ export function TextField({
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: SPACING.xs },
   box: {
+    flexGrow: 1,
     minHeight: SIZES.control,
     paddingHorizontal: SPACING.lg - SIZES.selectedBorder,
     paddingVertical: SPACING.sm,

@@ -5,12 +5,14 @@ import type { HistoryEntry } from '../../domain/history/timeline';
 import { GroupedRow, type GroupPosition } from '../rows/GroupedRow';
 import { LogEntryRow } from './LogEntryRow';
 import { ObservationEntryRow } from './ObservationEntryRow';
+import { PlanChangeRow } from './PlanChangeRow';
 import { PlannedLogRow } from './PlannedLogRow';
 import { SlotEntryRow } from './SlotEntryRow';
 
 function renderEntry(entry: HistoryEntry) {
   if (entry.status === 'logged') return <LogEntryRow entry={entry} />;
   if (entry.status === 'observed') return <ObservationEntryRow entry={entry} />;
+  if (entry.status === 'planChanged') return <PlanChangeRow entry={entry} />;
   if (entry.status === 'loggedOnOtherDay') return <PlannedLogRow entry={entry} />;
   return <SlotEntryRow entry={entry} />;
 }

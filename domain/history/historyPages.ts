@@ -2,15 +2,18 @@ import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
 import min from 'lodash/min';
 
+import type { Compound } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
 import type { Observation } from '../../types/observation';
 import type { RecordTime } from '../../types/recordTime';
 import type { Schedule } from '../../types/schedule';
+import type { TimeRange } from '../../types/slot';
 import { getDateRange, getLocalDate, getLocalEpochDay, getToday } from '../time/localTime';
 import { findNthLog, getLastTakenAt } from '../logs/logGroup';
 import { takeWhile } from '../schedules/sequence';
 import { getSlotDate, iterateSlotsBackward, iterateSlotsFrom } from '../schedules/slots';
 import type { SlotContext } from '../schedules/slotStatus';
+import { listPlanChangeEntries } from './planChangeEntries';
 import {
   addObservationEntries,
   type CompoundFilter,
@@ -30,6 +33,8 @@ export type HistoryQuery = CompoundFilter & {
   entryCount: number;
   /** Oldest first. They belong to no compound, so a `compoundId` leaves them out. */
   observations?: readonly Observation[];
+  /** Those whose plan changes are listed. */
+  compounds?: readonly Compound[];
 };
 
 export type HistoryDay = { date: LocalDate; entries: HistoryEntry[] };
@@ -104,7 +109,13 @@ export function listHistoryDays(
   context: SlotContext,
 ): HistoryPage {
   const { selectedDate, compoundId } = query;
-  const observations = filterObservations(query);
+  const compounds = (query.compounds ?? []).filter(({ id }) => !compoundId || id === compoundId);
+  const addOtherEntries = (entries: HistoryEntry[], range: TimeRange) =>
+    addObservationEntries(
+      [...listPlanChangeEntries(compounds, range, context.displayTimeZone), ...entries],
+      filterObservations(query),
+      range,
+    );
   const days: HistoryDay[] = [];
   let toMs = getHistoryEndMs(query, context);
 
@@ -113,16 +124,15 @@ export function listHistoryDays(
     const entries = listDayEntries(schedules, selectedDate, context, { compoundId });
     days.push({
       date: selectedDate,
-      entries: addObservationEntries(entries, observations, range).reverse(),
+      entries: addOtherEntries(entries, range).reverse(),
     });
     toMs = Math.min(toMs, range.fromMs);
   }
 
   const pageStartMs = findPageStartMs(schedules, toMs, query, context);
   const range = { fromMs: pageStartMs ?? EARLIEST_INSTANT_MS, toMs };
-  const entries = addObservationEntries(
+  const entries = addOtherEntries(
     listTimelineEntries(schedules, range, context, { compoundId }),
-    observations,
     range,
   );
   return {

@@ -10,6 +10,7 @@ import { getLogGroup } from '../logs/logIndex';
 import { getSlotId, toSlotReference } from '../schedules/slots';
 import { listTrackedSlots, type SlotContext } from '../schedules/slotStatus';
 import { getDateRange } from '../time/localTime';
+import type { PlanChangeEntry } from './planChangeEntries';
 
 type EntryFields = { id: string; compoundId: string; instantMs: number };
 
@@ -32,7 +33,7 @@ export type ObservationEntry = {
   observation: Observation;
 };
 
-export type HistoryEntry = TimelineEntry | ObservationEntry;
+export type HistoryEntry = TimelineEntry | ObservationEntry | PlanChangeEntry;
 
 /** Without a `compoundId`, every compound is included. */
 export type CompoundFilter = { compoundId?: string | null };
@@ -62,7 +63,7 @@ export const toObservationEntry = (observation: Observation): ObservationEntry =
 
 /** `entries` and those of `observations` that are in `range`, earliest first. */
 export const addObservationEntries = (
-  entries: TimelineEntry[],
+  entries: HistoryEntry[],
   observations: readonly Observation[],
   range: TimeRange,
 ): HistoryEntry[] =>

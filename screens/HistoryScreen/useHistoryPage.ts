@@ -61,15 +61,19 @@ const createIndexSelector = (formatter: Formatter) =>
   );
 
 /** The rows of History, or with `searchText` its matches. The first search builds the index. */
-export function useHistoryPage(query: Omit<HistoryQuery, 'observations'>, searchText: string) {
+export function useHistoryPage(
+  query: Omit<HistoryQuery, 'observations' | 'compounds'>,
+  searchText: string,
+) {
   const { compoundId, selectedDate, entryCount } = query;
   const formatter = useFormatter();
   const observations = useAppState(selectObservations);
+  const compounds = useAppState((state) => state.compounds);
   const selectIndex = useMemo(() => createIndexSelector(formatter), [formatter]);
 
   const selectPage = useMemo(() => {
     if (searchText === '') {
-      const pageQuery = { compoundId, selectedDate, entryCount, observations };
+      const pageQuery = { compoundId, selectedDate, entryCount, observations, compounds };
       return createSlotSelector((schedules, context) =>
         toItemPage(listHistoryDays(schedules, pageQuery, context)),
       );
@@ -80,7 +84,16 @@ export function useHistoryPage(query: Omit<HistoryQuery, 'observations'>, search
       ({ index }) => toItemPage(searchHistory(index, searchQuery, formatter.timeZone)),
       isEqual,
     );
-  }, [compoundId, selectedDate, entryCount, observations, searchText, selectIndex, formatter]);
+  }, [
+    compoundId,
+    selectedDate,
+    entryCount,
+    observations,
+    compounds,
+    searchText,
+    selectIndex,
+    formatter,
+  ]);
 
   return useAppState(selectPage);
 }

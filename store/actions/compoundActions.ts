@@ -70,7 +70,13 @@ function computeArchiveChanges(state: AppState, { id }: Compound) {
       isCurrent(schedule) ? archiveSchedule(schedule, selectSlotContext(state)) : schedule,
     ),
     vials: state.vials.map((vial) => (isCurrent(vial) ? { ...vial, archivedAt } : vial)),
-    compounds: updateById(state.compounds, id, (compound) => ({ ...compound, archivedAt })),
+    compounds: updateById(state.compounds, id, (compound) => ({
+      ...compound,
+      plannedAmounts: compound.plannedAmounts.filter(
+        ({ startDate }) => startDate <= selectToday(state),
+      ),
+      archivedAt,
+    })),
   };
 }
 

@@ -1,5 +1,6 @@
 import {
   buildHormone,
+  buildLog,
   buildPeptide,
   buildPlannedAmount,
 } from '../../dev/sampleData/recordBuilders';
@@ -60,4 +61,11 @@ test('an amount corrected on the day of setup is no change', async () => {
   await store.actions.addRoutine({ ...HORMONE, defaultAmount: '500' }, null);
   await store.actions.updateCompound({ ...HORMONE, defaultAmount: '50' });
   expect(listPlanChanges(store.getState().compounds[0])).toEqual([]);
+});
+
+test('a deleted routine keeps no amount that has not started', async () => {
+  const store = await startWithPlan();
+  await store.actions.saveLog(buildLog());
+  await store.actions.deleteCompound(HORMONE.id);
+  expect(listAmounts(store)).toEqual(['2000-01-01 50']);
 });

@@ -72,3 +72,10 @@ test('an earlier entry shows the plan of its own date', async () => {
 
   expect(screen.getByText('Your plan: 4 mg')).toBeOnTheScreen();
 });
+
+test('History shows the change', async () => {
+  await renderAppWithRecords(RECORDS, FEBRUARY_FIRST);
+  fireEvent.press(screen.getByRole('tab', { name: 'History' }));
+
+  expect(screen.getByText('Plan changed: 5 mg (was 4 mg)')).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import memoize from 'lodash/memoize';
 
+import { U100_SCALE_NAME } from '../../constants/syringes';
 import {
   type CsvCell,
   serializeCsv,
@@ -75,7 +76,7 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
     updatedAt: (log) => formatInstant(log, 'updatedAt'),
     deadSpaceMl: (log) => log.deadSpaceMl || null,
     timeZone: (log) => log.timeZone,
-    syringeScale: (log) => (log.syringeScale === 'u100' ? 'U-100' : null),
+    syringeScale: (log) => (log.syringeScale === 'u100' ? U100_SCALE_NAME : null),
   } satisfies Record<
     Exclude<keyof InjectionLog, 'id' | 'isTimeKnown'>,
     (log: InjectionLog) => CsvCell

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Line, Rect } from 'react-native-svg';
 
 import { AppText } from '../../../components/content/AppText';
-import { U100_UNITS_PER_ML } from '../../../constants/syringes';
+import { U100_SCALE_NAME, U100_UNITS_PER_ML } from '../../../constants/syringes';
 import { exceedsSyringe } from '../../../domain/logs/amountWarnings';
 import type { Amount } from '../../../domain/logs/logDraft';
 import { calculateSyringeUnits } from '../../../domain/logs/volume';
@@ -38,7 +38,7 @@ type SyringeDrawingProps = {
 /** Decorative: the volume and the syringe size are both stated in text beside it. */
 export function SyringeDrawing({ amount, syringeMl, syringeScale }: SyringeDrawingProps) {
   const { colors } = useTheme();
-  const { t, formatNumber, formatSyringeUnits } = useFormatter();
+  const { t, formatNumber } = useFormatter();
   const hasUnitScale = syringeScale === 'u100';
   const capacity = hasUnitScale ? syringeMl * U100_UNITS_PER_ML : syringeMl;
   const reading = (amount && (hasUnitScale ? calculateSyringeUnits(amount) : amount.volumeMl)) ?? 0;
@@ -49,7 +49,7 @@ export function SyringeDrawing({ amount, syringeMl, syringeScale }: SyringeDrawi
   const labels = [
     ...range(intervalCount).map((index) => formatNumber((capacity * index) / intervalCount)),
     hasUnitScale
-      ? formatSyringeUnits(capacity)
+      ? formatNumber(capacity)
       : t('logForm.milliliters', { volume: formatNumber(capacity) }),
   ];
 
@@ -133,6 +133,16 @@ export function SyringeDrawing({ amount, syringeMl, syringeScale }: SyringeDrawi
           </AppText>
         ))}
       </View>
+      {hasUnitScale && (
+        <AppText
+          variant="badge"
+          color="textSecondary"
+          maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}
+          style={styles.scaleName}
+        >
+          {U100_SCALE_NAME}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -147,6 +157,7 @@ const styles = StyleSheet.create({
     marginLeft: toPercent(BARREL.x),
     width: toPercent(SCALE_WIDTH),
   },
+  scaleName: { position: 'absolute', right: 0, bottom: 0 },
   // The negative margins centre each label on its tick.
   label: { width: LABEL_WIDTH, marginHorizontal: -LABEL_WIDTH / 2 },
 });
