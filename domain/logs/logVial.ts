@@ -5,8 +5,8 @@ import min from 'lodash/min';
 import minBy from 'lodash/minBy';
 import orderBy from 'lodash/orderBy';
 
-import { MAX_CUSTOM_INTERVAL_HOURS, MAX_FUTURE_LOG_MINUTES } from '../../constants/limits';
-import { HOUR_MS, MINUTE_MS } from '../../constants/time';
+import { MAX_CUSTOM_INTERVAL_HOURS } from '../../constants/limits';
+import { HOUR_MS } from '../../constants/time';
 import type { LocalDate } from '../../types/fields';
 import type { Vial } from '../../types/vial';
 import { isAheadOfClock } from '../schedules/recentLog';
@@ -19,6 +19,7 @@ import {
   type VialStatus,
 } from '../supplies/vials';
 import { findNthLog } from './logGroup';
+import { getLatestPresentMs } from '../schedules/recentLog';
 import { getLogGroup } from './logIndex';
 import { toHundredths } from './volume';
 
@@ -82,7 +83,7 @@ function findLastUsedVial(candidates: VialStatus[], instantMs: number, context: 
 
 /** The usable vial that a log made now comes from. */
 export function findCurrentVial(statuses: VialStatus[], context: StockContext): VialStatus | null {
-  const latestMs = context.nowMs + MAX_FUTURE_LOG_MINUTES * MINUTE_MS;
+  const latestMs = getLatestPresentMs(context.nowMs);
   return findLastUsedVial(statuses.filter(isUsable), latestMs, context);
 }
 

@@ -12,6 +12,7 @@ import {
   type StockNotification,
   type StockRecords,
 } from '../supplies/stockNotifications';
+import { type AdvanceReminder, planAdvanceReminders } from './advanceReminders';
 import { planSlotPrompts, type PromptRecords, type SlotPrompt } from './slotPrompts';
 
 export const TEST_NOTIFICATION_ID = 'test';
@@ -22,7 +23,10 @@ const RENEWAL_DAY_OFFSETS = [0, 1, 3, 7];
 const RESERVED_REQUEST_COUNT = RENEWAL_DAY_OFFSETS.length + 1;
 
 export type PlannedNotification = { id: string; fireAtMs: number } & (
-  { kind: 'slots'; prompts: SlotPrompt[] } | StockNotification | { kind: 'renewal' }
+  | { kind: 'slots'; prompts: SlotPrompt[] }
+  | AdvanceReminder
+  | StockNotification
+  | { kind: 'renewal' }
 );
 
 type NotificationPlan = {
@@ -63,12 +67,17 @@ export function planNotifications(
   maxPendingCount: number,
 ): NotificationPlan {
   const isUpcoming = ({ fireAtMs }: { fireAtMs: number }) => fireAtMs > context.nowMs;
-  const schedulePlans = records.schedules.map((schedule) =>
-    planSlotPrompts(schedule, records, context),
-  );
+  const schedulePlans = records.schedules.map((schedule) => {
+    const plan = planSlotPrompts(schedule, records, context);
+    return {
+      ...plan,
+      advanceReminders: planAdvanceReminders(schedule, plan.prompts, records, context),
+    };
+  });
   const [candidates, elapsed] = partition(
     [
       ...groupPrompts(schedulePlans.flatMap(({ prompts }) => prompts)),
+      ...schedulePlans.flatMap(({ advanceReminders }) => advanceReminders),
       ...planStockNotifications(records, context),
     ],
     isUpcoming,

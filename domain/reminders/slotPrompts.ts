@@ -29,16 +29,20 @@ export type PromptRecords = {
   settings: Pick<Settings, 'followUpMinutes' | 'lastTimeZoneChange'>;
 };
 
-/** A reminder whose time a zone change passed over fires just after that change. */
-function getFireTimeMs(slot: TrackedSlot, { snoozedSlots, settings }: PromptRecords): number {
-  const reminderTimeMs = getReminderTimeMs(slot, snoozedSlots);
-  if (!settings.lastTimeZoneChange || reminderTimeMs !== slot.dueAtMs) return reminderTimeMs;
-
+/** A local time that a zone change passed over is made up just after it, if that precedes `endMs`. */
+export function getCatchUpTimeMs(plannedAtMs: number, endMs: number, { settings }: PromptRecords) {
+  if (!settings.lastTimeZoneChange) return plannedAtMs;
   const { changedAt, offsetChangeMs } = settings.lastTimeZoneChange;
   const changedAtMs = Date.parse(changedAt);
-  const isPassedOver = slot.dueAtMs <= changedAtMs && changedAtMs < slot.dueAtMs + offsetChangeMs;
+  const isPassedOver = plannedAtMs <= changedAtMs && changedAtMs < plannedAtMs + offsetChangeMs;
   const catchUpAtMs = changedAtMs + CATCH_UP_DELAY_MS;
-  return isPassedOver && catchUpAtMs < slot.closesAtMs ? catchUpAtMs : slot.dueAtMs;
+  return isPassedOver && catchUpAtMs < endMs ? catchUpAtMs : plannedAtMs;
+}
+
+function getFireTimeMs(slot: TrackedSlot, records: PromptRecords): number {
+  const reminderTimeMs = getReminderTimeMs(slot, records.snoozedSlots);
+  const isSnoozed = reminderTimeMs !== slot.dueAtMs;
+  return isSnoozed ? reminderTimeMs : getCatchUpTimeMs(slot.dueAtMs, slot.closesAtMs, records);
 }
 
 function createReminder(slot: TrackedSlot, records: PromptRecords, context: SlotContext) {

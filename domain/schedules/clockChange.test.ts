@@ -69,6 +69,17 @@ describe('after a clock that was a year ahead', () => {
     expect(user.listStatuses('01-12')).toEqual(['01-12#0 08:00 missed']);
   });
 
+  test('an injection that was moved before a flight west stays moved', async () => {
+    const user = await startScheduleUser({}, '01-11 11:00');
+    await user.edit({ firstDate: '2027-01-13' });
+    await user.openAt('01-11 02:05', 'America/Los_Angeles');
+    await user.openAt(YEAR_AHEAD);
+    await user.edit({ reminderTime: '09:00' });
+    await user.openAt('01-11 02:10');
+
+    expect(user.listStatuses('01-11')).toEqual(['01-11#0 08:00 moved']);
+  });
+
   test('the days since the correction stay through a second wrong clock', async () => {
     const user = await actUnderWrongClock(YEAR_AHEAD, ({ log }) => log());
     await user.pause();
@@ -76,6 +87,17 @@ describe('after a clock that was a year ahead', () => {
     await user.openAt('01-14 12:05');
 
     expect(user.listStatuses('01-12', '01-20')).toEqual(['01-12#0 08:00 logged']);
+  });
+
+  test('an injection that was moved before a flight west stays moved', async () => {
+    const user = await startScheduleUser({}, '01-11 11:00');
+    await user.edit({ firstDate: '2027-01-13' });
+    await user.openAt('01-11 02:05', 'America/Los_Angeles');
+    await user.openAt(YEAR_AHEAD);
+    await user.edit({ reminderTime: '09:00' });
+    await user.openAt('01-11 02:10');
+
+    expect(user.listStatuses('01-11')).toEqual(['01-11#0 08:00 moved']);
   });
 
   test('the days since the correction stay when that year comes', async () => {

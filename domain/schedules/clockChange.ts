@@ -22,6 +22,7 @@ const MIN_JUMP_MS = 28 * DAY_MS;
 const JUMP_CONFIRMATION_MS = 7 * DAY_MS;
 /** An anchor this close before a change may have been chosen under the same wrong clock. */
 const MAX_ANCHOR_AGE_DAYS = 30;
+const EASTERNMOST_TIME_ZONE = 'Pacific/Kiritimati';
 
 type ClockJump = NonNullable<Schedule['clockJump']>;
 
@@ -33,12 +34,17 @@ const isFarAhead = (timestamp: string, nowMs: number): boolean =>
 const getTimeline = (schedule: Schedule): ClockJump['timeline'] =>
   omit(schedule, 'id', 'compoundId', 'clockJump', 'notificationIds', 'updatedAt');
 
-/**
- * The days by which an anchor can move without changing the weekday or time of a slot. A long
- * interval or a single date keeps its distance from today instead.
- */
+/** With a passed anchor, such a timing would have no slot for months, or none at all. */
+const isSparse = (timing: Timing): boolean =>
+  timing.longInterval !== null || timing.frequency === 'once';
+
+/** The days that put the anchor at least as far from now as it was from the last change. */
+const countJumpDays = ({ changedAt }: Schedule, nowMs: number): number =>
+  Math.ceil((nowMs - Date.parse(changedAt)) / DAY_MS);
+
+/** The days by which an anchor can move without changing the weekday or time of a slot. */
 function getPhaseDayCount(timing: Timing): number {
-  if (getWeekdays(timing) || timing.longInterval || timing.frequency === 'once') return 1;
+  if (getWeekdays(timing)) return 1;
   const intervalDays = timing.intervalHours / 24;
   return Number.isInteger(intervalDays) ? intervalDays : 2 * intervalDays;
 }
@@ -53,6 +59,9 @@ function getRewoundAnchorDate(schedule: Schedule, context: SlotContext): LocalDa
     anchorDay > today &&
     (isAheadOfClock(schedule.createdAt, nowMs) || anchorDay >= changedDay - MAX_ANCHOR_AGE_DAYS);
   if (!isMisdated) return schedule.anchorDate;
+  if (isSparse(schedule)) {
+    return addDays(schedule.anchorDate, Math.min(0, countJumpDays(schedule, nowMs)));
+  }
   const dayCount = Math.max(0, changedDay - today);
   const phaseDayCount = getPhaseDayCount(schedule);
   // Rounding down would put the next slot further off than the user chose.
@@ -92,12 +101,15 @@ function rewindSchedule(schedule: Schedule, context: SlotContext): Schedule {
   if (!isAheadOfClock(schedule.changedAt, nowMs)) return schedule;
 
   const isPast = (key: string) => isSlotPast(schedule, key, context);
+  // A flight west can make a slot upcoming again after it was moved under a correct clock.
+  const isPastSomewhere = (key: string) =>
+    isSlotPast(schedule, key, { ...context, scheduleTimeZone: EASTERNMOST_TIME_ZONE });
   const rewound = {
     ...recordBackwardJump(schedule, context),
     createdAt: toTimestamp(Math.min(nowMs, Date.parse(schedule.createdAt))),
     archivedAt: schedule.archivedAt && toTimestamp(nowMs),
     closedSlotKeys: schedule.closedSlotKeys.filter(isPast),
-    movedSlotKeys: schedule.movedSlotKeys.filter(isPast),
+    movedSlotKeys: schedule.movedSlotKeys.filter(isPastSomewhere),
     droppedSlotKeys: schedule.droppedSlotKeys.filter(isPast),
   };
   const timing = moveAnchor(schedule, getRewoundAnchorDate(schedule, context));
@@ -151,7 +163,15 @@ function redateCreation(schedule: Schedule, context: SlotContext): Schedule {
   const isMisdated = !isPlausible(schedule.changedAt) && !(lastLog && isPlausible(lastLog.takenAt));
   if (!isMisdated || !isPlausible(now) || schedule.archivedAt) return schedule;
   const withoutSlots = { ...schedule, revisions: [], active: false, createdAt: now };
-  return reviseSchedule(withoutSlots, { timing: schedule, active: schedule.active }, context);
+  const dayCount = isPlausible(schedule.anchorDate) ? 0 : countJumpDays(schedule, context.nowMs);
+  const phaseDayCount = isSparse(schedule) ? 1 : getPhaseDayCount(schedule);
+  const movesAnchor = isSparse(schedule) || schedule.weekCycle !== null;
+  const anchorDate = addDays(
+    schedule.anchorDate,
+    movesAnchor ? dayCount - (dayCount % phaseDayCount) : 0,
+  );
+  const timing = moveAnchor(schedule, anchorDate);
+  return reviseSchedule(withoutSlots, { timing, active: schedule.active }, context);
 }
 
 /** Returns `schedule` itself unless a wrong clock has left something in it to correct. */

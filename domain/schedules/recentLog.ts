@@ -4,11 +4,13 @@ import type { InjectionLog } from '../../types/injectionLog';
 import { findNthLog } from '../logs/logGroup';
 import { findLatestLog, getLogGroup, type LogIndex } from '../logs/logIndex';
 
-const FUTURE_TOLERANCE_MS = MAX_FUTURE_LOG_MINUTES * MINUTE_MS;
+/** The latest instant that another correct clock can show at `nowMs`. */
+export const getLatestPresentMs = (nowMs: number): number =>
+  nowMs + MAX_FUTURE_LOG_MINUTES * MINUTE_MS;
 
 /** Whether `timestamp` lies further ahead of `nowMs` than two correct clocks can differ. */
 export const isAheadOfClock = (timestamp: string, nowMs: number): boolean =>
-  Date.parse(timestamp) > nowMs + FUTURE_TOLERANCE_MS;
+  Date.parse(timestamp) > getLatestPresentMs(nowMs);
 
 /** The compound's latest log that precedes `instantMs` by less than `durationMs`. */
 export function findLogWithin(
@@ -17,7 +19,7 @@ export function findLogWithin(
   { instantMs, durationMs }: { instantMs: number; durationMs: number },
 ): InjectionLog | null {
   const logs = getLogGroup(logIndex.byCompoundId, compoundId);
-  const log = findNthLog(logs, 1, 'before', instantMs + FUTURE_TOLERANCE_MS + 1);
+  const log = findNthLog(logs, 1, 'before', getLatestPresentMs(instantMs) + 1);
   return log && Date.parse(log.takenAt) > instantMs - durationMs ? log : null;
 }
 

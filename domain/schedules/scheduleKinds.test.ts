@@ -55,6 +55,14 @@ describe('a longer interval', () => {
 });
 
 describe('once', () => {
+  test('set up under a clock in 2020, it keeps its distance from today', async () => {
+    const user = await startScheduleUser(null, '2020-01-01 12:00');
+    await user.add({ ...ONCE, firstDate: '2020-01-03', endDate: '2020-01-03' });
+    await user.openAt('01-14 12:00');
+
+    expect(user.listReminders()).toEqual(['01-16 08:00']);
+  });
+
   test('has one reminder', async () => {
     const user = await startScheduleUser(ONCE, '01-04 12:00');
 

@@ -3,13 +3,12 @@ import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
-import { MAX_FUTURE_LOG_MINUTES } from '../../constants/limits';
-import { HOUR_MS, MINUTE_MS } from '../../constants/time';
+import { HOUR_MS } from '../../constants/time';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';
 import type { SlotReference, TrackedSlot } from '../../types/slot';
 import { getLocalDate } from '../time/localTime';
-import { findLogWithin } from './recentLog';
+import { findLogWithin, getLatestPresentMs } from './recentLog';
 import { findFirst } from './sequence';
 import { getLogSlot, getSlotId, toSlotReference } from './slots';
 import { findTrackedSlot, isOpen, iterateCurrentSlots, type SlotContext } from './slotStatus';
@@ -39,7 +38,7 @@ type SlotMatch = {
 };
 
 export const isTooFarInFuture = (takenAtMs: number, nowMs: number): boolean =>
-  takenAtMs > nowMs + MAX_FUTURE_LOG_MINUTES * MINUTE_MS;
+  takenAtMs > getLatestPresentMs(nowMs);
 
 const isWithinHalfGap = (slot: TrackedSlot, instantMs: number): boolean =>
   Math.abs(instantMs - slot.dueAtMs) <= slot.gapMs / 2;

@@ -1,14 +1,14 @@
-import { MAX_FUTURE_LOG_MINUTES } from '../../constants/limits';
-import { DAY_MS, MINUTE_MS } from '../../constants/time';
+import { DAY_MS } from '../../constants/time';
 import { countLogs, findNthLog } from '../logs/logGroup';
 import { getLogGroup, type LogIndex } from '../logs/logIndex';
+import { getLatestPresentMs } from '../schedules/recentLog';
 
 export const RECENT_USE_WEEK_COUNT = 12;
 
 export type SiteLogs = { logIndex: LogIndex; nowMs: number };
 
 /** Exclusive. A later log was dated by a wrong clock, and is no use of its site. */
-const getUseEndMs = (nowMs: number): number => nowMs + MAX_FUTURE_LOG_MINUTES * MINUTE_MS + 1;
+const getUseEndMs = (nowMs: number): number => getLatestPresentMs(nowMs) + 1;
 
 export const getSiteLastUsedAt = (siteId: string, { logIndex, nowMs }: SiteLogs): string | null =>
   findNthLog(getLogGroup(logIndex.bySiteId, siteId), 1, 'before', getUseEndMs(nowMs))?.takenAt ??

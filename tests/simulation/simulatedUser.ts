@@ -6,7 +6,15 @@ import { toSlotReference } from '../../domain/schedules/slots';
 import { listPendingSlots } from '../../domain/schedules/slotStatus';
 import { getTiming } from '../../domain/schedules/timing';
 import { selectSlotContext, selectToday } from '../../store/selectors';
-import { DAILY, EVERY_3_5_DAYS, TWICE_DAILY, TWICE_WEEKLY } from '../helpers/slotFixtures';
+import {
+  DAILY,
+  EVERY_12_WEEKS,
+  EVERY_3_5_DAYS,
+  EVERY_5_DAYS_COUNTED,
+  MONTHLY,
+  TWICE_DAILY,
+  TWICE_WEEKLY,
+} from '../helpers/slotFixtures';
 import type { TestStore } from '../helpers/startStoreWithRecords';
 
 export const TIMINGS = [
@@ -15,6 +23,16 @@ export const TIMINGS = [
   TWICE_WEEKLY,
   { ...DAILY, cycle: { onDayCount: 5, offDayCount: 2 } },
   { frequency: 'custom', intervalHours: 36 },
+  { ...EVERY_12_WEEKS, advanceReminderDayCount: 7 },
+  { ...MONTHLY, countsFromLastLog: true, advanceReminderDayCount: 3 },
+  EVERY_5_DAYS_COUNTED,
+  { frequency: 'once' },
+  { ...TWICE_WEEKLY, weekCycle: { onWeekCount: 2, offWeekCount: 1, startDate: '2027-01-11' } },
+  {
+    ...DAILY,
+    extraReminderTimes: ['13:00', '17:00', '22:00'],
+    weekdayTimes: [{ weekday: 7, time: '10:00' }],
+  },
 ];
 
 const TIMES = ['00:00', '02:30', '07:40', '08:00', '12:00', '21:15', '23:30'];
@@ -61,6 +79,8 @@ export async function performRandomAction(store: TestStore, random: Random) {
     pause: () => actions.pauseSchedule(schedule.id),
     resume: () => actions.resumeSchedule(schedule.id, getTiming(schedule)),
   };
+  const needsSlot = ['skip', 'snooze'].includes(type);
+  if (needsSlot && !slot) return { type: 'none', scheduleId: schedule.id, slot };
   await handlers[type]();
   await store.waitUntilIdle();
   return { type, scheduleId: schedule.id, slot };

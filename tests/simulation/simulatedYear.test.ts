@@ -184,10 +184,12 @@ test.each(CASES)(
   async ({ platform, seed }) => {
     const random = createRandom(seed);
     const ledger = createReminderLedger();
+    // Each platform starts with half of the kinds, and an edit picks from all of them.
+    const timings = TIMINGS.filter((_, index) => index % 2 === seed % 2);
     let store = await startStoreWithRecords(
       {
-        compounds: TIMINGS.map((_, index) => buildHormone({ id: `compound-${index}` })),
-        schedules: TIMINGS.map((timing, index) =>
+        compounds: timings.map((_, index) => buildHormone({ id: `compound-${index}` })),
+        schedules: timings.map((timing, index) =>
           buildSchedule(
             { ...timing, firstDate: '2027-01-14' },
             { id: `schedule-${index}`, compoundId: `compound-${index}` },
@@ -222,6 +224,6 @@ test.each(CASES)(
     expect(peak.pendingCount).toBeLessThanOrEqual(MAX_PENDING_COUNTS[platform]);
     const firedIds = notifications.getFiredRequests().map(({ id }) => id.split('/')[0]);
     expect(firedIds.length).toBeGreaterThan(500);
-    expect(firedIds).toEqual(expect.arrayContaining(['group', 'followUp', 'nextDay']));
+    expect(firedIds).toEqual(expect.arrayContaining(['group', 'followUp', 'nextDay', 'advance']));
   },
 );

@@ -82,6 +82,18 @@ export function composeRequest(
       const target = createSlotTarget(prompts.map(({ slot }) => toSlotReference(slot)));
       return { id, fireAtMs, ...formatPrompts(prompts, findName, formatter), target };
     }
+    case 'advance': {
+      const { compoundId, dueAtMs } = notification.slot;
+      const fireDate = getLocalDate(fireAtMs, formatter.timeZone);
+      const when = formatter.formatRelativeDateTime(dueAtMs, fireDate, { isInline: true });
+      return {
+        id,
+        fireAtMs,
+        title: findName(compoundId) ?? t('notification.title'),
+        body: t('notification.advance', { when }),
+        target: { type: 'app' },
+      };
+    }
     case 'vialLow':
     case 'vialExpiry': {
       const { kind, vialStatus, sealedCount } = notification;

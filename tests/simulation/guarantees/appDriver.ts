@@ -101,7 +101,8 @@ export async function submitLogForm(store: TestStore, form, pickAnswer) {
   };
 }
 
-function getMaxDistanceMs({ weekdays, intervalHours }): number {
+function getMaxDistanceMs({ weekdays, intervalHours, longInterval }): number {
+  if (longInterval?.unit === 'months') return longInterval.count * 31 * DAY_MS;
   if (!weekdays) return intervalHours * HOUR_MS;
   const dayCounts = weekdays.map((day, index) => (weekdays[index + 1] ?? weekdays[0] + 7) - day);
   return Math.max(...dayCounts) * DAY_MS;
@@ -127,7 +128,9 @@ export async function submitScheduleForm(store: TestStore, mode: string, fields)
   if (!result.ok) return null;
 
   const { timing } = result;
-  const showsNextDate = mode === 'resume' || (mode === 'edit' && schedule.active);
+  // The date of a single injection is labelled "Date", and can have passed.
+  const showsNextDate =
+    timing.frequency !== 'once' && (mode === 'resume' || (mode === 'edit' && schedule.active));
   const nextDate = showsNextDate ? findNextDate(timing, schedule, context) : undefined;
   const promisedNextDate = timing.endDate && timing.endDate < nextDate ? undefined : nextDate;
   if (mode === 'add') await actions.addSchedule(COMPOUND_ID, timing);
@@ -137,7 +140,7 @@ export async function submitScheduleForm(store: TestStore, mode: string, fields)
     description: JSON.stringify(fields),
     promisedNextDate,
     maxDistanceMs: getMaxDistanceMs(timing),
-    hasCycle: timing.cycle !== null,
+    hasCycle: timing.cycle !== null || timing.weekCycle !== null,
   };
 }
 

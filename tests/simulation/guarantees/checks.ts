@@ -190,7 +190,8 @@ function* checkPromises({ type, after, promisedReminderAtMs, promisedNextDate }:
   }
   const nextSlot = after.slots.find(({ status }) => status === 'upcoming');
   const nextDate = nextSlot && toDate(nextSlot.dueAtMs, after.timeZone);
-  if (promisedNextDate && nextDate !== promisedNextDate) {
+  const isObserved = promisedNextDate < toDate(nowMs + HORIZON_MS, after.timeZone);
+  if (isObserved && nextDate !== promisedNextDate) {
     yield `the next injection is on ${nextDate}, not ${promisedNextDate}`;
   }
 }

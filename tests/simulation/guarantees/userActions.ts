@@ -1,3 +1,5 @@
+import mapValues from 'lodash/mapValues';
+
 import type { Random } from '../../../dev/sampleData/random';
 import type { TestStore } from '../../helpers/startStoreWithRecords';
 import { pickItem } from '../simulatedUser';
@@ -11,20 +13,60 @@ import {
 import type { Action, Observation, Step } from './observation';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toDate } from './wallClock';
 
-const ONE_TIME = { extraReminderTimes: [] };
+const NO_OPTIONS = {
+  extraReminderTimes: [],
+  weekdayTimes: [],
+  countsFromLastLog: false,
+  hasWeekCycle: false,
+};
+const WEEK_CYCLE = { hasWeekCycle: true, onWeeksText: '1', offWeeksText: '1' };
+const MONTHLY = { pattern: 'long', longIntervalText: '1', longIntervalUnit: 'months' };
 
 /** The fields of the schedule form for every kind of schedule. */
-export const SCHEDULE_KINDS = {
-  weekly: { pattern: 'weekly' },
-  'twice weekly': { pattern: 'twiceWeekly', weekdays: [1, 4] },
-  'every 3.5 days': { pattern: 'every3_5' },
-  'every 1.5 days': { pattern: 'custom', intervalDaysText: '1.5' },
-  'every 10 days': { pattern: 'custom', intervalDaysText: '10' },
-  daily: { pattern: 'daily', ...ONE_TIME },
-  'twice daily': { pattern: 'daily', extraReminderTimes: ['20:00'] },
-  weekdays: { pattern: 'weekdays', weekdays: [1, 2, 5], ...ONE_TIME },
-  '5 on, 2 off': { pattern: 'cycle', onDaysText: '5', offDaysText: '2', ...ONE_TIME },
-};
+export const SCHEDULE_KINDS = mapValues(
+  {
+    weekly: { pattern: 'weekly' },
+    'twice weekly': { pattern: 'twiceWeekly', weekdays: [1, 4] },
+    'every 3.5 days': { pattern: 'every3_5' },
+    'every 1.5 days': { pattern: 'custom', intervalDaysText: '1.5' },
+    'every 10 days': { pattern: 'custom', intervalDaysText: '10' },
+    daily: { pattern: 'daily' },
+    'twice daily': { pattern: 'daily', extraReminderTimes: ['20:00'] },
+    weekdays: { pattern: 'weekdays', weekdays: [1, 2, 5] },
+    '5 on, 2 off': { pattern: 'cycle', onDaysText: '5', offDaysText: '2' },
+    'every 5 weeks': {
+      pattern: 'long',
+      longIntervalText: '5',
+      longIntervalUnit: 'weeks',
+      advanceDaysText: '7',
+    },
+    monthly: MONTHLY,
+    once: { pattern: 'once' },
+    'weekly from the last': { pattern: 'weekly', countsFromLastLog: true },
+    'every 2 days from the last': {
+      pattern: 'custom',
+      intervalDaysText: '2',
+      countsFromLastLog: true,
+    },
+    'monthly from the last': { ...MONTHLY, countsFromLastLog: true },
+    'twice weekly, a week on and off': { pattern: 'twiceWeekly', weekdays: [1, 4], ...WEEK_CYCLE },
+    'every 3 days from the last, a week on and off': {
+      pattern: 'custom',
+      intervalDaysText: '3',
+      countsFromLastLog: true,
+      ...WEEK_CYCLE,
+    },
+    'four times daily': { pattern: 'daily', extraReminderTimes: ['13:00', '17:00', '21:00'] },
+    'later at the weekend': {
+      pattern: 'daily',
+      weekdayTimes: [
+        { weekday: 6, time: '11:00' },
+        { weekday: 7, time: '22:00' },
+      ],
+    },
+  },
+  (fields) => ({ ...NO_OPTIONS, ...fields }),
+);
 
 const TIMES = ['00:30', '06:00', '08:00', '12:00', '18:00', '23:30'];
 const TIME_ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Asia/Tokyo', 'Pacific/Auckland'];
