@@ -33,6 +33,8 @@ const SCENARIOS: Record<string, Scenario> = {
   vials: ({ storage, clock }) => seedStorage(storage, createVialStateUser(clock)),
   supplies: ({ storage, clock }) => seedStorage(storage, createSupplyUser(clock)),
   measurements: ({ storage, clock }) => seedStorage(storage, createMeasuringUser(clock)),
+  hormoneMeasurements: ({ storage, clock }) =>
+    seedStorage(storage, createMeasuringUser(clock, { hasPeptide: false })),
   largeMeasurements: ({ storage, clock }) => seedStorage(storage, createLargeMeasurements(clock)),
   plans: ({ storage, clock }) => seedStorage(storage, createPlanUser(clock)),
   withoutVials({ storage, clock }) {

@@ -3,7 +3,7 @@ import { selectRoutineStocks } from '../store/stockSelectors';
 import { useAppState } from './useAppStore';
 
 /** Undefined for a deleted routine. */
-export const useRoutineStock = (compoundId: string): RoutineStock | undefined =>
+export const useRoutineStock = (compoundId: string | null): RoutineStock | undefined =>
   useAppState((state) =>
     selectRoutineStocks(state).find(({ compound }) => compound.id === compoundId),
   );

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ColorToken } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { COLUMN_MAX_FONT_SCALE } from '../../theme/typography';
@@ -15,6 +16,8 @@ type DayCellProps = {
   /** The date in words. The status is appended to it. */
   accessibilityLabel: string;
   status: SlotStatus | null;
+  /** Replaces the colour of `status`. */
+  statusColor?: ColorToken;
   isSelected: boolean;
   isToday: boolean;
   weekdayLabel?: string;
@@ -28,6 +31,7 @@ export const DayCell = memo(function DayCell({
   date,
   accessibilityLabel,
   status,
+  statusColor,
   isSelected,
   isToday,
   weekdayLabel,
@@ -73,7 +77,7 @@ export const DayCell = memo(function DayCell({
       >
         {dayOfMonth}
       </AppText>
-      <DayStatusMark status={status} />
+      <DayStatusMark status={status} color={statusColor} />
       {children}
     </Touchable>
   );

@@ -3,7 +3,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { Measurement } from '../../types/measurement';
 import { AppText } from '../content/AppText';
 
-type ResultTextProps = { measurement: Measurement; variant: 'title' | 'heading' };
+type ResultTextProps = { measurement: Measurement; variant: 'title' | 'figure' };
 
 /** The value in large type, followed by its unit in body type. */
 export function ResultText({ measurement, variant }: ResultTextProps) {

@@ -7,16 +7,16 @@ import {
   getLiquidHeight,
   HEIGHT,
   LIQUID_OPACITY,
-  SMALL_SCALE,
+  SCALES,
   WIDTH,
 } from './drawingGeometry';
 
 const CARTRIDGE = { x: 18, y: 38, width: 20, height: 42 };
 
 /** Decorative: the text beside it states what is left. */
-export function PenDrawing({ fillRatio, liquidColor = 'primary', isSmall }: DrawingProps) {
+export function PenDrawing({ fillRatio, liquidColor = 'primary', size = 'large' }: DrawingProps) {
   const { colors } = useTheme();
-  const scale = isSmall ? SMALL_SCALE : 1;
+  const scale = SCALES[size];
   const liquidHeight = getLiquidHeight(fillRatio, CARTRIDGE.height);
   const outline = { fill: 'none', stroke: colors.outline, strokeWidth: 1.5 / scale };
   return (

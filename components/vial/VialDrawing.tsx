@@ -8,7 +8,7 @@ import {
   getLiquidHeight,
   HEIGHT,
   LIQUID_OPACITY,
-  SMALL_SCALE,
+  SCALES,
   WIDTH,
 } from './drawingGeometry';
 
@@ -18,10 +18,10 @@ const BOTTOM_Y = 93;
 const FULL_HEIGHT = 59;
 
 /** Decorative: the text beside it states what is left. */
-export function VialDrawing({ fillRatio, liquidColor = 'primary', isSmall }: DrawingProps) {
+export function VialDrawing({ fillRatio, liquidColor = 'primary', size = 'large' }: DrawingProps) {
   const { colors } = useTheme();
   const clipId = useId();
-  const scale = isSmall ? SMALL_SCALE : 1;
+  const scale = SCALES[size];
   const liquidHeight = getLiquidHeight(fillRatio, FULL_HEIGHT);
   return (
     <View aria-hidden>

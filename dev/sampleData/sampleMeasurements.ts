@@ -1,9 +1,11 @@
+import compact from 'lodash/compact';
+
 import { HOUR_MS } from '../../constants/time';
 import { addDays, getLocalDate, resolveLocalTime, toTimestamp } from '../../domain/time/localTime';
 import type { Clock } from '../../services/clock';
 import type { LocalTime } from '../../types/fields';
 import type { Measurement } from '../../types/measurement';
-import { generateRecords } from './generateRecords';
+import { generateRecords, type SampleRoutine } from './generateRecords';
 import { buildHormone, buildMeasurement, buildNote, buildPeptide } from './recordBuilders';
 import { createLargeHistory } from './sampleUsers';
 import type { SampleRecords } from './seedStorage';
@@ -12,25 +14,25 @@ const WEIGHT = { presetKey: 'weight', unit: 'kg' } as const;
 const LARGE_RECORD_COUNT = 20_000;
 
 /** Eight months of testosterone in three amounts, a recent peptide, blood draws and notes. */
-export function createMeasuringUser(clock: Clock): SampleRecords {
+export function createMeasuringUser(clock: Clock, { hasPeptide = true } = {}): SampleRecords {
   const timeZone = clock.getTimeZone();
   const today = getLocalDate(clock.getNowMs(), timeZone);
   const getTimestamp = (daysAgo: number, time: LocalTime) =>
     toTimestamp(resolveLocalTime(addDays(today, -daysAgo), time, timeZone));
 
   const records = generateRecords(
-    [
+    compact<SampleRoutine>([
       {
         compound: buildHormone({ id: 'testosterone', defaultAmount: '70' }),
         timing: { frequency: 'every3_5', intervalHours: 84, startedDaysAgo: 252 },
         dosesPerVial: 20,
       },
-      {
+      hasPeptide && {
         compound: buildPeptide({ id: 'hcg', name: 'hCG', defaultAmount: '250', defaultUnit: 'IU' }),
         timing: { startedDaysAgo: 58 },
         dosesPerVial: 20,
       },
-    ],
+    ]),
     clock,
   );
   const logs = records.logs.map((log) => {

@@ -136,6 +136,7 @@ describe('getTodayPlan', () => {
       dueItems: [],
       asNeededItems: [],
       hasInactiveSchedule: true,
+      onlyCompoundId: null,
     });
   });
 

@@ -22,8 +22,11 @@ import {
 } from '../schedules/slotStatus';
 import { findCurrentSchedule } from '../schedules/timing';
 
-/** Most urgent first. `unconfirmed` is a past slot whose injection may have been taken already. */
-export const URGENCIES = ['overdue', 'dueNow', 'unconfirmed', 'dueToday', 'dueLater'] as const;
+/** `unconfirmed` is a past slot whose injection may have been taken already. */
+export const PAST_URGENCIES = ['overdue', 'dueNow', 'unconfirmed'] as const;
+export const COMING_URGENCIES = ['dueToday', 'dueLater'] as const;
+/** Most urgent first. */
+const URGENCIES = [...PAST_URGENCIES, ...COMING_URGENCIES];
 
 type Urgency = (typeof URGENCIES)[number];
 
@@ -65,6 +68,8 @@ export type TodayPlan = {
   asNeededItems: CompoundSummary[];
   /** A schedule is paused or has no slot left. */
   hasInactiveSchedule: boolean;
+  /** Set where the two lists hold exactly one routine. */
+  onlyCompoundId: string | null;
 };
 
 function summarizeCompound(
@@ -129,10 +134,12 @@ export function getTodayPlan(records: TodayRecords, context: SlotContext): Today
     else if (schedule) hasInactiveSchedule = true;
     else asNeededItems.push(summary);
   }
+  const [firstItem, secondItem] = [...dueItems, ...asNeededItems];
   return {
     dueItems: sortBy(dueItems, ({ urgency }) => URGENCIES.indexOf(urgency), 'slot.dueAtMs'),
     asNeededItems,
     hasInactiveSchedule,
+    onlyCompoundId: firstItem && !secondItem ? firstItem.compound.id : null,
   };
 }
 

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK } from '../../constants/time';
+import { DAY_MS, DAYS_PER_WEEK, HOUR_MS } from '../../constants/time';
 import { getPlanDate } from '../../domain/compounds/planChanges';
 import { findPlannedAmount } from '../../domain/compounds/plannedAmounts';
 import { countDaysBetween, getLocalDate } from '../../domain/time/localTime';
@@ -15,7 +15,9 @@ import type { Formatter } from '../../utils/format/formatter';
 import { joinDetails } from '../../utils/format/joinDetails';
 
 const INLINE = { isInline: true };
-const NO_BREAK_SPACE = '\u00a0';
+
+/** Keeps a number on one line with its unit, and a time with its "AM". */
+const bindUnits = (text: string): string => text.replace(/(\d) (?!·)/g, '$1\u00a0');
 
 /** The text of the cards on Today at the instant `nowMs`. */
 export function createCardText(formatter: Formatter, nowMs: number) {
@@ -25,11 +27,11 @@ export function createCardText(formatter: Formatter, nowMs: number) {
   const formatCountdown = (dueAtMs: number) => formatDuration(getCountdownMs(dueAtMs, nowMs));
 
   /** "Last logged 11 h ago" */
-  function formatRecentLog({ takenAt }: InjectionLog): string {
+  function formatRecentLog({ takenAt }: InjectionLog, layout: 'card' | 'row'): string {
     const elapsedMs = getElapsedDurationMs(Date.parse(takenAt), nowMs);
     return elapsedMs === 0
-      ? t('today.card.loggedJustNow')
-      : t('today.card.loggedAgo', { duration: formatDuration(elapsedMs) });
+      ? t(`today.${layout}.loggedJustNow`)
+      : t(`today.${layout}.loggedAgo`, { duration: formatDuration(elapsedMs) });
   }
 
   /** "In 40 min", "Due now", "11 h overdue" or "Planned" */
@@ -58,19 +60,30 @@ export function createCardText(formatter: Formatter, nowMs: number) {
   const formatPlannedTime = ({ slot }: DueItem): string =>
     t('today.card.plannedFor', { when: formatRelativeDateTime(slot.dueAtMs, today, INLINE) });
 
-  /** "21:00 · in 13 h 40 min" */
-  function formatCompactTiming(item: DueItem): string {
-    const { slot, urgency } = item;
-    if (urgency === 'unconfirmed') return formatDueTime(item);
-    const time =
-      getLocalDate(slot.dueAtMs, timeZone) === today
-        ? formatter.formatTimeOf(slot.dueAtMs)
-        : formatRelativeDateTime(slot.dueAtMs, today);
-    const status =
-      slot.dueAtMs <= nowMs
-        ? formatStatus(item)
-        : t('today.card.countdownInline', { duration: formatCountdown(slot.dueAtMs) });
-    return joinDetails([time, status.replaceAll(' ', NO_BREAK_SPACE)]);
+  /** The largest unit of the time until `dueAtMs`: "40 min", "13 h", or calendar days from 24 h on. */
+  function formatRoundedCountdown(dueAtMs: number): string {
+    const countdownMs = getCountdownMs(dueAtMs, nowMs);
+    if (countdownMs < HOUR_MS) return formatDuration(countdownMs);
+    if (countdownMs < DAY_MS)
+      return t('format.hours', { hours: Math.round(countdownMs / HOUR_MS) });
+    return t('format.days', { count: countDaysBetween(today, getLocalDate(dueAtMs, timeZone)) });
+  }
+
+  /** "In 13 h · Left thigh", or "Logged 2 h ago · next in 13 h" after a recent log. */
+  function listCompactDetails(item: DueItem): (string | null)[] {
+    const { slot, urgency, recentLog, nextSite } = item;
+    const duration = slot.dueAtMs > nowMs ? formatRoundedCountdown(slot.dueAtMs) : null;
+    if (recentLog) {
+      return [
+        formatRecentLog(recentLog, 'row'),
+        duration ? t('today.row.next', { duration }) : formatPlannedTime(item),
+      ];
+    }
+    const pastStatus = urgency === 'unconfirmed' ? formatPlannedTime(item) : formatStatus(item);
+    return [
+      duration ? t('today.card.countdown', { duration }) : pastStatus,
+      nextSite && formatter.formatSiteName(nextSite),
+    ];
   }
 
   /** "Every 3.5 days · your plan: 100 mg" */
@@ -121,24 +134,22 @@ export function createCardText(formatter: Formatter, nowMs: number) {
   }
 
   const getHeroText = (item: DueItem) => ({
-    dueTime: item.recentLog ? formatPlannedTime(item) : formatDueTime(item),
-    headline: item.recentLog ? formatRecentLog(item.recentLog) : formatStatus(item),
-    scheduleDetails: formatScheduleDetails(item),
+    dueTime: bindUnits(item.recentLog ? formatPlannedTime(item) : formatDueTime(item)),
+    headline: bindUnits(
+      item.recentLog ? formatRecentLog(item.recentLog, 'card') : formatStatus(item),
+    ),
+    scheduleDetails: bindUnits(formatScheduleDetails(item)),
     snooze: formatSnooze(item),
-    lastLog: formatLastLog(item),
+    lastLog: bindUnits(formatLastLog(item)),
   });
 
-  /** `lead` follows the name, and `detail` stands beside the site. */
-  function getCompactText(item: DueItem | CompoundSummary) {
-    if (!('slot' in item)) return { lead: null, detail: formatLastLogSentence(item), snooze: null };
-    return {
-      lead: item.recentLog ? formatRecentLog(item.recentLog) : formatCompactTiming(item),
-      detail: item.recentLog ? formatPlannedTime(item) : formatLastLogSentence(item),
-      snooze: formatSnooze(item),
-    };
-  }
+  /** `lead` is the line below the name. */
+  const getCompactText = (item: DueItem | CompoundSummary) =>
+    'slot' in item
+      ? { lead: bindUnits(joinDetails(listCompactDetails(item))), snooze: formatSnooze(item) }
+      : { lead: bindUnits(formatLastLogSentence(item)), snooze: null };
 
-  return { formatDueTime, formatPlannedTime, getHeroText, getCompactText };
+  return { formatDueTime, formatPlannedTime, formatLastLogSentence, getHeroText, getCompactText };
 }
 
 type CardText = ReturnType<typeof createCardText>;

@@ -53,10 +53,7 @@ test('a minute tick renders only the cards of Today whose countdown changes', as
 
   const texts = await listRenderedTexts(() => app.advanceTime(MINUTE_MS));
 
-  expect(intersection(texts, ['BPC-157', 'Ipamorelin', 'TB-500', 'PT-141'])).toEqual([
-    'BPC-157',
-    'Ipamorelin',
-  ]);
+  expect(intersection(texts, ['BPC-157', 'Ipamorelin', 'TB-500', 'PT-141'])).toEqual(['BPC-157']);
 });
 
 test('a minute tick that changes no text renders nothing on Today', async () => {

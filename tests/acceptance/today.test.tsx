@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../constants/time';
-import { buildLog } from '../../dev/sampleData/recordBuilders';
+import {
+  buildLog,
+  buildMeasurement,
+  buildSchedule,
+  buildVial,
+} from '../../dev/sampleData/recordBuilders';
 import { pickDateTime } from '../helpers/pickDateTime';
 import { renderApp } from '../helpers/renderApp';
 import { renderAppWithRecords } from '../helpers/renderAppWithRecords';
+import { buildSlotLog } from '../helpers/slotFixtures';
 import { chooseOption, pressButton } from '../helpers/userSteps/controls';
 import { pressSave, saveAmount } from '../helpers/userSteps/logForm';
 import { chooseCardAction, pressLogNow } from '../helpers/userSteps/today';
@@ -103,6 +109,41 @@ describe('the cards', () => {
     await renderApp({ scenario: 'empty' });
     await pressButton(buttonName);
     expect(screen.getByText('Question 1 of 3')).toBeOnTheScreen();
+  });
+});
+
+describe('the layout', () => {
+  const listHeadings = () => screen.getAllByRole('heading').map(({ props }) => props.children);
+
+  test('one routine shows its vial, the latest measurement and its progress', async () => {
+    await renderAppWithRecords({
+      schedules: [buildSchedule()],
+      vials: [buildVial({ totalMl: 10 })],
+      logs: [buildSlotLog('2027-01-11#0')],
+      measurements: [buildMeasurement()],
+    });
+    expect(screen.getByRole('button', { name: 'Vial, 10.00 ml left' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Total testosterone, 712 ng/ })).toBeOnTheScreen();
+    await pressButton('Week 1, 1 of 2 logged in the last 12 weeks');
+    expect(screen.getByRole('heading', { name: 'Last 12 weeks' })).toBeOnTheScreen();
+  });
+
+  test('several routines show no vial tile', async () => {
+    await renderApp({ scenario: 'mixed' });
+    expect(screen.queryByRole('button', { name: /^Vial, / })).toBeNull();
+  });
+
+  test('"Done today" stands above what is coming', async () => {
+    await renderApp({ scenario: 'mixed' });
+    await pressLogNow(TESTOSTERONE);
+    await saveAmount('100');
+    expect(listHeadings().slice(0, 4)).toEqual(['Today', 'BPC-157', 'Done today', 'Coming up']);
+    expect(screen.getByText('Just logged · next in 3 days')).toBeOnTheScreen();
+  });
+
+  test('a row counts the calendar days to its injection', async () => {
+    await renderApp({ scenario: 'peptides' });
+    expect(screen.getByText(/^In 2 days · /)).toBeOnTheScreen();
   });
 });
 

@@ -18,13 +18,14 @@ import { selectVialForecasts } from '../../../store/stockSelectors';
 import type { Compound } from '../../../types/compound';
 import type { Schedule } from '../../../types/schedule';
 import { formatUpcomingAmount } from '../../../utils/format/planText';
+import { applyPenWording } from '../../../utils/format/penWording';
 import { formatSchedule } from '../../../utils/format/scheduleText';
 import { formatMissingVial } from '../../../utils/format/vialText';
 
 type RoutineRowsProps = { compound: Compound; schedule: Schedule | null };
 
 export function RoutineRows({ compound, schedule }: RoutineRowsProps) {
-  const formatter = useFormatter();
+  const formatter = applyPenWording(useFormatter(), compound);
   const { t, formatNearbyDate, formatPlannedAmount, formatSiteName } = formatter;
   const navigation = useNavigation();
   const navigateWithinLimits = useLimitedNavigation();

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import compact from 'lodash/compact';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Syringe from 'lucide-react-native/icons/syringe';
@@ -20,8 +22,9 @@ type CardMenuProps = { menu: MenuState | null; onChange(menu: MenuState | null):
 
 export function CardMenu({ menu, onChange }: CardMenuProps) {
   const { t, formatCompoundName } = useFormatter();
-  const { formatDueTime } = useCardText();
+  const { formatDueTime, formatLastLogSentence } = useCardText();
   const { skipSlot, snoozeSlots } = useSlotActions();
+  const navigation = useNavigation();
   const openLimitedRoute = useLimitedNavigation();
   const nowMs = useAppState((state) => state.nowMs);
   const areRemindersOff = useAppState(selectAreRemindersOff);
@@ -48,6 +51,11 @@ export function CardMenu({ menu, onChange }: CardMenuProps) {
           params: { compoundId: item.compound.id, mode: 'restart' },
         }),
     },
+    {
+      label: t('today.menu.open'),
+      icon: ChartLine,
+      onPress: () => navigation.navigate('Routine', { compoundId: item.compound.id }),
+    },
   ]);
 
   const snoozeActions = snoozeMinutes.map((minutes) => ({
@@ -64,7 +72,7 @@ export function CardMenu({ menu, onChange }: CardMenuProps) {
       ? { title: t('today.menu.snoozeTitle'), subtitle: name, actions: snoozeActions }
       : {
           title: name,
-          subtitle: formatDueTime(item),
+          subtitle: `${formatDueTime(item)}\n${formatLastLogSentence(item)}`,
           icon: Syringe,
           iconTone: item.compound.color,
           actions: mainActions,

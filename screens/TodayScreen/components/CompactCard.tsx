@@ -4,27 +4,23 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/content/AppText';
-import { Button } from '../../../components/controls/Button';
-import { Card } from '../../../components/layout/Card';
 import { IconTile } from '../../../components/content/IconTile';
-import { RoutineTile } from '../../../components/routine/RoutineTile';
+import { Button } from '../../../components/controls/Button';
 import { Touchable } from '../../../components/controls/Touchable';
+import { RoutineTile } from '../../../components/routine/RoutineTile';
 import type { CompoundSummary, DueItem } from '../../../domain/history/today';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { RADIUS, SPACING } from '../../../theme/metrics';
+import { SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/themeContext';
 import type { CompactText } from '../cardText';
 import { useIsNarrowLayout } from '../useIsNarrowLayout';
 import { SnoozeNote } from './SnoozeNote';
 
-const QUIET_APPEARANCE = {
-  fill: 'card',
-  lead: 'textSecondary',
-  button: 'tinted',
-} as const;
+const QUIET_APPEARANCE = { fill: 'card', lead: 'textSecondary', button: 'text' } as const;
 
 const APPEARANCES = {
-  overdue: { fill: 'dangerTint', lead: 'danger', button: 'danger' },
-  dueNow: { fill: 'primaryTint', lead: 'primary', button: 'primary' },
+  overdue: { fill: 'dangerTint', lead: 'danger', button: 'dangerText' },
+  dueNow: { fill: 'primaryTint', lead: 'primary', button: 'text' },
   unconfirmed: QUIET_APPEARANCE,
   dueToday: QUIET_APPEARANCE,
   dueLater: QUIET_APPEARANCE,
@@ -37,18 +33,22 @@ type CompactCardProps = {
   onOpenMenu(item: DueItem): void;
 };
 
-/** A tap beside the button opens the menu. Its target lies beneath the text, which passes taps on. */
+/**
+ * Two lines in a `RowGroup`. A tap beside the button opens the menu, whose target lies beneath the
+ * text.
+ */
 export const CompactCard = memo(function CompactCard({
   item,
   text,
   onLog,
   onOpenMenu,
 }: CompactCardProps) {
-  const { t, formatCompoundName, formatSiteName } = useFormatter();
+  const { t, formatCompoundName } = useFormatter();
+  const { colors } = useTheme();
   const isNarrow = useIsNarrowLayout();
   const dueItem = 'slot' in item ? item : null;
-  const isOverdue = dueItem?.urgency === 'overdue';
   const appearance = APPEARANCES[dueItem?.urgency ?? 'dueLater'];
+  const isTinted = appearance.fill !== 'card';
   const name = formatCompoundName(item.compound);
 
   const logButton = (
@@ -58,76 +58,54 @@ export const CompactCard = memo(function CompactCard({
       variant={appearance.button}
       isCompact
       onPress={() => onLog(item)}
+      style={isNarrow && styles.buttonBelow}
     />
   );
 
   return (
-    <Card fill={appearance.fill} style={styles.card}>
+    <View style={[styles.row, { backgroundColor: colors[appearance.fill] }]}>
       {dueItem && (
         <Touchable
           aria-label={t('today.card.moreActions', { name })}
           onPress={() => onOpenMenu(dueItem)}
-          style={styles.menuTarget}
+          style={StyleSheet.absoluteFill}
         />
       )}
-      <View style={styles.row}>
-        <View style={styles.passive}>
-          {isOverdue ? (
-            <IconTile icon={CircleAlert} tone="danger" fill="card" />
-          ) : (
-            <RoutineTile
-              compound={item.compound}
-              fill={appearance.fill === 'card' ? undefined : 'card'}
-            />
-          )}
-        </View>
-        <View style={styles.content}>
-          <View style={styles.row}>
-            <View accessible style={[styles.title, styles.passive]}>
-              <AppText variant="cardTitle">{name}</AppText>
-              {dueItem && (
-                <AppText
-                  variant="caption"
-                  color={appearance.lead}
-                  weight={appearance.fill === 'card' ? 'regular' : 'semibold'}
-                >
-                  {text.lead}
-                </AppText>
-              )}
-            </View>
-            {!isNarrow && logButton}
-          </View>
-          <View accessible style={styles.passive}>
-            <View style={styles.details}>
-              {item.nextSite && (
-                <AppText variant="caption" color="textSecondary">
-                  {formatSiteName(item.nextSite)}
-                </AppText>
-              )}
-              <AppText variant="caption" color="textSecondary">
-                {text.detail}
-              </AppText>
-            </View>
-            <SnoozeNote text={text.snooze} />
-          </View>
-        </View>
+      <View style={styles.passive}>
+        {dueItem?.urgency === 'overdue' ? (
+          <IconTile icon={CircleAlert} tone="danger" fill="card" size="small" />
+        ) : (
+          <RoutineTile compound={item.compound} fill={isTinted ? 'card' : undefined} size="small" />
+        )}
       </View>
-      {isNarrow && logButton}
-    </Card>
+      <View style={styles.content}>
+        <View accessible style={styles.passive}>
+          <AppText variant="cardTitle">{name}</AppText>
+          <AppText
+            variant="caption"
+            color={appearance.lead}
+            weight={isTinted ? 'medium' : 'regular'}
+          >
+            {text.lead}
+          </AppText>
+          <SnoozeNote text={text.snooze} />
+        </View>
+        {isNarrow && logButton}
+      </View>
+      {!isNarrow && logButton}
+    </View>
   );
 }, isEqual);
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm + 2 },
-  menuTarget: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.card },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, pointerEvents: 'box-none' },
-  content: { flex: 1, gap: 2, pointerEvents: 'box-none' },
-  title: { flex: 1 },
-  details: {
+  row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.md,
   },
+  content: { flex: 1, marginLeft: SPACING.md, pointerEvents: 'box-none' },
+  buttonBelow: { alignSelf: 'flex-start', marginLeft: -SPACING.md, marginBottom: -SPACING.sm },
   passive: { pointerEvents: 'none' },
 });

@@ -24,7 +24,7 @@ export const NoticeBanner = memo(function NoticeBanner({ notice }: { notice: Not
   const openReminders = () => navigation.navigate('Reminders');
 
   const optionsByNotice: Record<Notice, BannerOptions> = {
-    storageProblem: { tone: 'danger', onPress: openStorageNotice },
+    storageProblem: { tone: 'warning', onPress: openStorageNotice },
     safetyCopy: { tone: 'info', icon: LifeBuoy, onPress: () => navigation.navigate('Backup') },
     storageBlocked: { onPress: openStorageNotice },
     remindersOff: {
@@ -32,7 +32,7 @@ export const NoticeBanner = memo(function NoticeBanner({ notice }: { notice: Not
       actionLabel: t('today.notice.turnOn'),
       onPress: canPrompt ? () => submit(actions.requestNotificationPermission) : openReminders,
     },
-    schedulingFailed: { tone: 'danger', onPress: openReminders },
+    schedulingFailed: { tone: 'warning', onPress: openReminders },
     exactAlarmsOff: { icon: AlarmClock, onPress: openReminders },
     timeZoneChanged: {
       tone: 'info',

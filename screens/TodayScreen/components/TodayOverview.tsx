@@ -4,10 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { SectionLabel } from '../../../components/layout/SectionLabel';
-import { TimelineRow } from '../../../components/timeline/TimelineRow';
+import { RowGroup } from '../../../components/rows/RowGroup';
 import { toSlotReference } from '../../../domain/schedules/slots';
 import { isOpen } from '../../../domain/schedules/slotStatus';
-import { type CompoundSummary, type DueItem, URGENCIES } from '../../../domain/history/today';
+import {
+  COMING_URGENCIES,
+  type CompoundSummary,
+  type DueItem,
+  PAST_URGENCIES,
+} from '../../../domain/history/today';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
 import { selectNotices } from '../selectNotices';
@@ -17,11 +22,13 @@ import { useTodayPlan } from '../useTodayPlan';
 import { BackupReminder } from './BackupReminder';
 import { CardMenu, type MenuState } from './CardMenu';
 import { CompactCard } from './CompactCard';
+import { DoneToday } from './DoneToday';
 import { HeroCard } from './HeroCard';
 import { NoPlanState } from './NoPlanState';
 import { NoticeBanner } from './NoticeBanner';
 import { QuestionCard } from './QuestionCard';
 import { StockWarnings } from './StockWarnings';
+import { SummaryTiles } from './SummaryTiles';
 
 /** Only the first notice precedes the hero card, so that several cannot push it off the screen. */
 export function TodayOverview() {
@@ -32,7 +39,8 @@ export function TodayOverview() {
   const [firstNotice, ...otherNotices] = useAppState(useShallow(selectNotices));
   const [menu, setMenu] = useState<MenuState | null>(null);
   const [heroItem, ...compactItems] = plan.dueItems;
-  const loggedOrSkippedEntries = useDayEntries(useToday()).filter(
+  const isAnythingDueToday = heroItem !== undefined && heroItem.urgency !== 'dueLater';
+  const doneEntries = useDayEntries(useToday()).filter(
     ({ status }) => status !== 'upcoming' && status !== 'due' && status !== 'overdue',
   );
 
@@ -62,14 +70,19 @@ export function TodayOverview() {
     );
   }
 
+  const renderSection = (urgency: DueItem['urgency']) => (
+    <Section key={urgency} label={t(`today.section.${urgency}`)}>
+      {compactItems.filter((item) => item.urgency === urgency).map(renderCard)}
+    </Section>
+  );
+
   return (
     <>
       {firstNotice && <NoticeBanner notice={firstNotice} />}
+      {!isAnythingDueToday && <DoneToday entries={doneEntries} />}
       {heroItem?.urgency === 'dueLater' && (
         <SectionLabel
-          label={t(
-            `today.section.${loggedOrSkippedEntries.length ? 'nothingMoreDue' : 'nothingDue'}`,
-          )}
+          label={t(`today.section.${doneEntries.length ? 'nothingMoreDue' : 'nothingDue'}`)}
         />
       )}
       {heroItem && renderCard(heroItem)}
@@ -77,18 +90,12 @@ export function TodayOverview() {
         <NoticeBanner key={notice} notice={notice} />
       ))}
       {!heroItem && <NoPlanState plan={plan} />}
-      {URGENCIES.map((urgency) => (
-        <Section key={urgency} label={t(`today.section.${urgency}`)}>
-          {compactItems.filter((item) => item.urgency === urgency).map(renderCard)}
-        </Section>
-      ))}
+      {PAST_URGENCIES.map(renderSection)}
+      {isAnythingDueToday && <DoneToday entries={doneEntries} />}
+      {COMING_URGENCIES.map(renderSection)}
       <Section label={t('today.section.asNeeded')}>{plan.asNeededItems.map(renderCard)}</Section>
       <StockWarnings />
-      <Section label={t('today.section.soFar')}>
-        {loggedOrSkippedEntries.map((entry) => (
-          <TimelineRow key={entry.id} entry={entry} />
-        ))}
-      </Section>
+      <SummaryTiles compoundId={plan.onlyCompoundId} />
       <BackupReminder />
       <CardMenu menu={menu} onChange={setMenu} />
     </>
@@ -100,7 +107,7 @@ function Section({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
     <>
       <SectionLabel label={label} />
-      {children}
+      <RowGroup>{children}</RowGroup>
     </>
   );
 }

@@ -42,6 +42,8 @@ export function WeekStrip({ selectedDate, onSelectDate }: WeekStripProps) {
               accessibilityLabel={formatNearbyDate(date, today, 'long')}
               weekdayLabel={formatDate(date, 'shortWeekday')}
               status={status}
+              // Today keeps red for what is overdue.
+              statusColor={status === 'missed' ? 'textSecondary' : undefined}
               isSelected={date === selectedDate}
               isToday={date === today}
               onPress={onSelectDate}

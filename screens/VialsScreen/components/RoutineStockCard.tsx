@@ -73,7 +73,7 @@ export function RoutineStockCard({ stock, onPressVial }: RoutineStockCardProps) 
       ) : (
         <View>
           <StockRow
-            leading={<Drawing fillRatio={1} liquidColor={compound.color} isSmall />}
+            leading={<Drawing fillRatio={1} liquidColor={compound.color} size="small" />}
             title={
               sealedVials.length > 0
                 ? t('supplies.sealedCount', { count: sealedVials.length })

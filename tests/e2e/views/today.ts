@@ -22,8 +22,25 @@ async function openSnoozeMenu(page: Page, t: TFunction) {
   await page.getByRole('heading', { name: t('today.menu.snoozeTitle') }).waitFor();
 }
 
+async function logFirstRoutine(page: Page, t: TFunction) {
+  await page
+    .getByRole('button', { name: t('today.card.logNowFor', { name: '' }) })
+    .first()
+    .tap();
+  await page.getByRole('textbox', { name: t('logForm.amount') }).fill('100');
+  await page.getByRole('button', { name: t('ui.save'), exact: true }).tap();
+  await page.getByRole('heading', { name: t('today.section.done') }).waitFor();
+}
+
 export const TODAY_VIEWS: View[] = [
   { name: 'today', scenario: 'mixed,notificationsGranted' },
+  { name: 'today-one-routine', scenario: 'hormoneMeasurements,notificationsGranted' },
+  {
+    name: 'today-done',
+    scenario: 'hormone,notificationsGranted',
+    open: logFirstRoutine,
+  },
+  { name: 'today-done-several', scenario: 'peptides,notificationsGranted', open: logFirstRoutine },
   { name: 'today-empty', scenario: 'empty' },
   { name: 'today-overdue', scenario: 'overdue' },
   { name: 'today-several-overdue', scenario: 'severalOverdue,notificationsGranted' },
