@@ -21,8 +21,8 @@ const PRESET_DAY_COUNTS = { last30Days: 30, last90Days: 90, lastYear: 365 };
 export type ExportPreset = (typeof EXPORT_PRESETS)[number];
 export type ExportFormat = 'csv' | 'pdf' | 'observationCsv';
 export type ExportPeriod = { firstDate: LocalDate; lastDate: LocalDate };
-/** A null `compoundId` selects every compound. */
-export type ExportFilter = ExportPeriod & { compoundId: string | null };
+/** A null `compoundId` selects every compound. `includesNotes` applies to the PDF only. */
+export type ExportFilter = ExportPeriod & { compoundId: string | null; includesNotes?: boolean };
 
 export type ExportRecords = {
   compounds: Compound[];
@@ -62,6 +62,13 @@ export function getPresetPeriod(
     lastDate: max([today, ...listDatesNear(getLastTakenAt(logs))]) ?? today,
   };
 }
+
+/** The shortest period that covers all of `periods`, of which there must be at least one. */
+export const joinPeriods = (periods: ExportPeriod[]): ExportPeriod =>
+  periods.reduce((joined, { firstDate, lastDate }) => ({
+    firstDate: firstDate < joined.firstDate ? firstDate : joined.firstDate,
+    lastDate: lastDate > joined.lastDate ? lastDate : joined.lastDate,
+  }));
 
 /** Moves one end of `period`, and the other end with it where the two would cross. */
 export function movePeriodEnd(period: ExportPeriod, end: keyof ExportPeriod, date: LocalDate) {

@@ -1,18 +1,26 @@
 import memoize from 'lodash/memoize';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
+import { MAX_DATE, MIN_DATE } from '../../constants/limits';
 import type { Compound } from '../../types/compound';
 import type { InjectionLog } from '../../types/injectionLog';
+import type { Note } from '../../types/note';
+import { isMeasurement, type Observation } from '../../types/observation';
 import type { Schedule } from '../../types/schedule';
 import type { SlotReference, TrackedSlot } from '../../types/slot';
 import { listPlanChanges, type PlanChange } from '../compounds/planChanges';
 import { filterSchedules } from '../history/timeline';
+import { type AmountRun, listAmountRuns } from '../logs/amountRuns';
 import { getLogDate } from '../logs/logTimeZone';
+import { listMeasurementSeries, type MeasurementSeries } from '../measurements/measurementSeries';
 import { getLogSlot, getSlotDate, listRevisions, toSlotReference } from '../schedules/slots';
 import { listTrackedSlots, type SlotContext } from '../schedules/slotStatus';
 import { getDateRange } from '../time/localTime';
-import { type ExportFilter, type ExportRecords, listExportedLogs } from './logExport';
+import { type ExportFilter, type ExportRecords, listExportedLogs, listInPeriod } from './logExport';
 import { listPlanPeriods, type PlanEvent, type PlanPeriod } from './planPeriods';
+
+const ALL_TIME = { fromMs: Date.parse(MIN_DATE), toMs: Date.parse(MAX_DATE) };
 
 export type ReportRoutine = {
   compound: Compound;
@@ -21,6 +29,7 @@ export type ReportRoutine = {
   planPeriods: PlanPeriod[];
   planChanges: PlanChange[];
   logs: InjectionLog[];
+  amountRuns: AmountRun[];
   missedSlotKeys: string[];
   skippedSlotKeys: string[];
 };
@@ -33,6 +42,9 @@ export type Report = {
   routines: ReportRoutine[];
   siteUses: SiteUse[];
   logs: InjectionLog[];
+  /** The period's results of each name. */
+  series: MeasurementSeries[];
+  notes: Note[];
 };
 
 /** Most used first. `logs` must be ordered by `takenAt`. */
@@ -79,14 +91,19 @@ function listPlanEvents(
   });
 }
 
-/** Lists the compounds that have a log, a due slot or a plan change in the period. */
+/**
+ * Lists the compounds that have a log, a due slot or a plan change in the period. Unless
+ * `filter.includesNotes`, it has no notes, and its logs have none.
+ */
 export function createReport(
   filter: ExportFilter,
-  records: ExportRecords,
+  records: ExportRecords & { observations: readonly Observation[] },
   context: SlotContext,
 ): Report {
   const range = getDateRange(filter.firstDate, filter.lastDate, context.scheduleTimeZone);
-  const periodLogs = listExportedLogs(filter, context);
+  const periodLogs = listExportedLogs(filter, context).map((log) =>
+    filter.includesNotes || log.note === '' ? log : { ...log, note: '' },
+  );
 
   function createRoutine(compound: Compound): ReportRoutine {
     const schedules = filterSchedules(records.schedules, { compoundId: compound.id });
@@ -105,6 +122,7 @@ export function createReport(
         ({ startDate }) => startDate >= filter.firstDate && startDate <= filter.lastDate,
       ),
       logs,
+      amountRuns: listAmountRuns(logs, ALL_TIME),
       missedSlotKeys: listSlotKeys('missed'),
       skippedSlotKeys: listSlotKeys('skipped'),
     };
@@ -114,5 +132,16 @@ export function createReport(
     .filter(({ id }) => filter.compoundId === null || id === filter.compoundId)
     .map(createRoutine)
     .filter(({ planPeriods, planChanges }) => planPeriods.length + planChanges.length > 0);
-  return { filter, routines, siteUses: listSiteUses(periodLogs), logs: periodLogs };
+  const [measurements, notes] = partition(
+    listInPeriod(records.observations, filter, context.displayTimeZone),
+    isMeasurement,
+  );
+  return {
+    filter,
+    routines,
+    siteUses: listSiteUses(periodLogs),
+    logs: periodLogs,
+    series: listMeasurementSeries(measurements),
+    notes: filter.includesNotes ? notes : [],
+  };
 }

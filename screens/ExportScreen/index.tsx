@@ -1,4 +1,5 @@
 import FileDown from 'lucide-react-native/icons/file-down';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Share from 'lucide-react-native/icons/share';
 
 import { AppText } from '../../components/content/AppText';
@@ -8,6 +9,8 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { FieldError } from '../../components/fields/FieldError';
 import { SelectField } from '../../components/fields/SelectField';
 import { StackScreen } from '../../components/layout/StackScreen';
+import { RowGroup } from '../../components/rows/RowGroup';
+import { SwitchRow } from '../../components/rows/SwitchRow';
 import { TaskProgress } from '../../components/feedback/TaskProgress';
 import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppState } from '../../hooks/useAppStore';
@@ -96,6 +99,17 @@ export function ExportScreen({ route, navigation }: RootScreenProps<'Export'>) {
         value={form.format}
         onChange={form.setFormat}
       />
+      {form.format === 'pdf' && (
+        <RowGroup>
+          <SwitchRow
+            icon={NotebookPen}
+            label={t('export.notes.label')}
+            caption={t('export.notes.caption')}
+            isOn={form.includesNotes}
+            onChange={form.setIncludesNotes}
+          />
+        </RowGroup>
+      )}
     </StackScreen>
   );
 }

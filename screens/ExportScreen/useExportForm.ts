@@ -6,6 +6,7 @@ import {
   type ExportPeriod,
   type ExportPreset,
   getPresetPeriod,
+  joinPeriods,
 } from '../../domain/export/logExport';
 import { countLogs } from '../../domain/logs/logGroup';
 import { filterLogs } from '../../domain/history/timeline';
@@ -27,14 +28,19 @@ export function useExportForm(initialCompoundId: string | undefined) {
   const [format, setFormat] = useState<ExportFormat>(hasLogs ? 'csv' : 'observationCsv');
   const [periodChoice, setPeriodChoice] = useState<ExportPreset | ExportPeriod>('allTime');
   const [compoundId, setCompoundId] = useState(findById(compounds, initialCompoundId)?.id ?? null);
+  const [includesNotes, setIncludesNotes] = useState(true);
 
   const isPreset = typeof periodChoice === 'string';
   const records =
     format === 'observationCsv' ? observations : filterLogs({ logIndex }, { compoundId });
+  // A report also spans the results from before the first injection.
+  const recordLists = format === 'pdf' ? [records, observations] : [records];
   const period = isPreset
-    ? getPresetPeriod(periodChoice, records, today, displayTimeZone)
+    ? joinPeriods(
+        recordLists.map((list) => getPresetPeriod(periodChoice, list, today, displayTimeZone)),
+      )
     : periodChoice;
-  const filter = { ...period, compoundId };
+  const filter = { ...period, compoundId, includesNotes };
 
   return {
     ...status,
@@ -46,6 +52,8 @@ export function useExportForm(initialCompoundId: string | undefined) {
     compounds,
     compoundId,
     setCompoundId,
+    includesNotes,
+    setIncludesNotes,
     hasRecords: hasLogs || observations.length > 0,
     hasObservations: observations.length > 0,
     hasCompoundLogs: countLogs(records) > 0,

@@ -37,7 +37,11 @@ export function createExportActions(context: StoreContext, lockActions: LockActi
 
   function createPdfHtml(filter: ExportFilter, onProgress?: FractionListener) {
     const state = context.getCurrentState();
-    const report = createReport(filter, state, selectSlotContext(state));
+    const report = createReport(
+      filter,
+      { ...state, observations: selectObservations(state) },
+      selectSlotContext(state),
+    );
     return createReportHtml(report, state, context.getFormatter(), {
       today: selectToday(state),
       hasMissingRecords: state.storageProblems.some(isBlocking),

@@ -1,8 +1,16 @@
 import compact from 'lodash/compact';
+import sumBy from 'lodash/sumBy';
 
 import { getLocalTime, toEpochDay, toWeekday } from '../../domain/time/localTime';
 import type { ExportRecords } from '../../domain/export/logExport';
 import type { Report } from '../../domain/export/report';
+import {
+  groupResults,
+  listTimings,
+  type ReportSummary,
+  summarizeReport,
+} from '../../domain/export/reportSummary';
+import type { TimingSource } from '../../domain/measurements/injectionTiming';
 import { findDifferingTimeZone, getLogDate, getLogTimeZone } from '../../domain/logs/logTimeZone';
 import { type FractionListener, mapInChunks } from '../../domain/records/mapInChunks';
 import type { LocalDate } from '../../types/fields';
@@ -11,13 +19,16 @@ import { createNameLookups } from './exportNames';
 import type { Formatter } from '../format/formatter';
 import { joinDetails } from '../format/joinDetails';
 import { formatZoneName } from '../format/logZoneText';
+import { listChartFigures, renderFigures } from './reportCharts';
 import { type Cell, renderDocument, renderRow, renderTable } from './reportMarkup';
+import { renderNoteRow, renderObservationTable, renderResultRow } from './reportObservations';
 import {
   renderPlanChanges,
   renderRoutines,
   renderUnloggedDates,
   type ReportContext,
 } from './reportRoutines';
+import { renderSummary } from './reportSummary';
 
 function renderSiteUses({ siteUses }: Report, context: ReportContext): string {
   const { t, timeZone } = context;
@@ -76,6 +87,36 @@ async function renderLogs(
   return renderTable(t('export.report.logs'), columns, rows);
 }
 
+/** Every result, oldest first, unless the first page holds them all. */
+async function renderAllResults(
+  report: Report,
+  summary: ReportSummary,
+  source: TimingSource,
+  context: ReportContext,
+): Promise<string> {
+  const { t } = context;
+  const results = report.series.flatMap(({ measurements }) => measurements);
+  const summaryCount = sumBy(summary.resultGroups, ({ measurements }) => measurements.length);
+  if (summaryCount === results.length) return '';
+  const rows = await mapInChunks(groupResults(results).reverse(), (measurements) =>
+    renderResultRow(
+      { measurements, timings: listTimings(measurements[0], report, source) },
+      context,
+    ),
+  );
+  const labels = { title: t('export.report.results'), header: t('export.report.column.result') };
+  return renderObservationTable(labels, rows, context);
+}
+
+async function renderNotes(report: Report, source: TimingSource, context: ReportContext) {
+  const { t } = context;
+  const rows = await mapInChunks(report.notes, (note) =>
+    renderNoteRow(note, listTimings(note, report, source), context),
+  );
+  const labels = { title: t('export.report.notes'), header: t('export.csvColumn.note') };
+  return renderObservationTable(labels, rows, context);
+}
+
 type ReportOptions = {
   today: LocalDate;
   hasMissingRecords: boolean;
@@ -84,11 +125,15 @@ type ReportOptions = {
 
 export async function createReportHtml(
   report: Report,
-  records: ExportRecords,
+  records: ExportRecords & TimingSource,
   formatter: Formatter,
   { today, hasMissingRecords, onProgress }: ReportOptions,
 ): Promise<string> {
-  const context = { ...formatter, ...createNameLookups(records, formatter) };
+  const context = {
+    ...formatter,
+    ...createNameLookups(records, formatter),
+    compounds: records.compounds,
+  };
   const { t, language, timeZone } = formatter;
   const { firstDate, lastDate, compoundId } = report.filter;
   const formatDate = (date: LocalDate) => formatter.formatDate(date, 'dayMonthYear');
@@ -100,13 +145,19 @@ export async function createReportHtml(
   const notes = [t('export.report.source', { date: formatDate(today), timeZone })];
   if (hasMissingRecords) notes.push(t('export.report.missingRecords'));
 
-  const logsHtml = await renderLogs(report, context, onProgress);
-  return renderDocument(
-    { language, title: t('export.report.title'), subtitle, notes },
-    renderRoutines(report.routines, context) +
-      renderPlanChanges(report.routines, context) +
-      renderUnloggedDates(report.routines, context) +
-      renderSiteUses(report, context) +
-      logsHtml,
-  );
+  const figures = listChartFigures(report, records.logIndex, context);
+  const summary = summarizeReport(report, figures.length, records);
+  const sections = [
+    renderSummary(report, summary, figures.slice(0, summary.chartCount), context),
+    renderFigures(t('export.report.moreCharts'), figures.slice(summary.chartCount)),
+    await renderAllResults(report, summary, records, context),
+    await renderNotes(report, records, context),
+    renderRoutines(report.routines, context),
+    renderPlanChanges(report.routines, context),
+    renderUnloggedDates(report.routines, context),
+    renderSiteUses(report, context),
+    await renderLogs(report, context, onProgress),
+  ];
+  const heading = { language, title: t('export.report.title'), subtitle, notes };
+  return renderDocument(heading, sections.join(''));
 }

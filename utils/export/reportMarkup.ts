@@ -21,24 +21,41 @@ th { background: ${panel}; font-size: 8.5pt }
 td.note { padding-top: 0; font-style: italic }
 td { white-space: pre-wrap; font-variant-numeric: tabular-nums }
 span { white-space: nowrap }
-small { display: block; color: ${textSecondary}; font-size: 8.5pt }`;
+small { display: block; color: ${textSecondary}; font-size: 8.5pt }
+td div small { display: inline-block }
+.summary { break-after: page }
+.summary h2 { margin: 12pt 0 4pt }
+.figures { display: flex; flex-wrap: wrap; justify-content: space-between }
+figure { width: 48%; margin: 0 0 6pt; break-inside: avoid; overflow-wrap: anywhere }
+figure small { display: inline-block; margin-right: 8pt }
+figcaption { font-weight: 600 }
+svg { display: block; width: 100% }`;
+
+export const EMPTY_CELL = '–';
+
+export type Line = [mainText: string, detailText: string];
 
 /**
- * Plain text, a main line with a smaller second one, or a list that wraps only between its items.
- * Every function here escapes its text.
+ * Plain text, a main line with a smaller second one, a list that wraps only between its items, or
+ * lines that each end in their detail. Every function here escapes its text.
  */
-export type Cell = string | [mainText: string, detailText: string] | { items: string[] };
+export type Cell = string | Line | { items: string[] } | { lines: Line[] };
 
 type Column = { header: string; widthPercent: number };
 
+const renderLine = ([mainText, detailText]: Line, separator = ''): string =>
+  escape(mainText) + (detailText && `${mainText && separator}<small>${escape(detailText)}</small>`);
+
 function renderCell(cell: Cell): string {
+  if (typeof cell === 'object' && 'lines' in cell) {
+    const lines = cell.lines.map((line) => `<div dir="auto">${renderLine(line, ' ')}</div>`);
+    return `<td>${lines.join('')}</td>`;
+  }
   if (typeof cell === 'object' && 'items' in cell) {
     return `<td>${cell.items.map((item) => `<span>${escape(item)}</span>`).join(', ')}</td>`;
   }
-  const [mainText, detailText] = typeof cell === 'string' ? [cell, ''] : cell;
   // `dir` keeps a right-to-left name or note in reading order.
-  const detail = detailText && `<small>${escape(detailText)}</small>`;
-  return `<td dir="auto">${escape(mainText)}${detail}</td>`;
+  return `<td dir="auto">${renderLine(typeof cell === 'string' ? [cell, ''] : cell)}</td>`;
 }
 
 /** A note runs under all cells but the first. The `tbody` keeps it on the page of its row. */

@@ -4,18 +4,25 @@ import uniq from 'lodash/uniq';
 import type { PlanPeriod } from '../../domain/export/planPeriods';
 import type { ReportRoutine } from '../../domain/export/report';
 import { getSlotDate } from '../../domain/schedules/slots';
+import type { Compound } from '../../types/compound';
 import type { Formatter } from '../format/formatter';
 import { joinDetails } from '../format/joinDetails';
 import { listScheduleOptions } from '../format/scheduleText';
 import type { createNameLookups } from './exportNames';
-import { type Cell, renderParagraph, renderRow, renderTable } from './reportMarkup';
+import {
+  type Cell,
+  EMPTY_CELL,
+  type Line,
+  renderParagraph,
+  renderRow,
+  renderTable,
+} from './reportMarkup';
 
-export type ReportContext = Formatter & ReturnType<typeof createNameLookups>;
-
-const EMPTY_CELL = '–';
+export type ReportContext = Formatter &
+  ReturnType<typeof createNameLookups> & { compounds: Compound[] };
 
 /** The concentrations and routes are those of the period's logs, not today's defaults. */
-function describeCompound({ compound, logs }: ReportRoutine, context: ReportContext): Cell {
+export function describeCompound({ compound, logs }: ReportRoutine, context: ReportContext): Line {
   const concentrations = compact(uniq(logs.map((log) => log.concentrationMgPerMl)));
   const routes = compact(uniq(logs.map((log) => log.route)));
   const details = joinDetails([
@@ -26,10 +33,14 @@ function describeCompound({ compound, logs }: ReportRoutine, context: ReportCont
   return [context.getCompoundName(compound.id), details];
 }
 
-function describeSchedule(period: PlanPeriod, hasSchedule: boolean, context: ReportContext): Cell {
+export function describeSchedule(
+  period: PlanPeriod,
+  hasSchedule: boolean,
+  context: ReportContext,
+): Line {
   const { t, formatFrequency, formatList, formatTime } = context;
   const { revision, isFollowedByPause } = period;
-  if (!revision) return hasSchedule ? t('export.report.unscheduled') : formatFrequency(null);
+  if (!revision) return [hasSchedule ? t('export.report.unscheduled') : formatFrequency(null), ''];
   const { reminderTime, extraReminderTimes } = revision;
   // A frequency such as "Mon and Thu" does not say that each of those days has several injections.
   const details = joinDetails([
@@ -67,7 +78,7 @@ export function renderRoutines(routines: ReportRoutine[], context: ReportContext
   ];
   const rows = routines.flatMap((routine) => renderRoutineRows(routine, context));
   return (
-    renderTable(t('export.report.routines'), columns, rows) +
+    renderTable(t('export.report.plans'), columns, rows) +
     renderParagraph(t('export.report.routinesNote'))
   );
 }

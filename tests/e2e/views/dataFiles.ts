@@ -178,6 +178,15 @@ const BACKUP_VIEWS: View[] = [
 const EXPORT_VIEWS: View[] = [
   { name: 'export', scenario: 'mixed', open: openExport },
   {
+    name: 'export-pdf',
+    scenario: 'measurements',
+    async open(page, t) {
+      await openExport(page, t);
+      await page.getByRole('radio', { name: t('export.pdf.label') }).tap();
+      await page.getByText(t('export.notes.label')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'export-no-entries',
     scenario: 'empty',
     open: (page, t) => openExport(page, t, t('export.empty.title')),
