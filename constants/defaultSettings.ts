@@ -4,6 +4,7 @@ export const DEFAULT_SETTINGS: Settings = {
   showNamesInNotifications: false,
   followUpMinutes: 120,
   reorderLeadDayCount: 14,
+  sameSitePairs: [],
   colorScheme: 'system',
   timeFormat: 'system',
   firstWeekday: 'system',

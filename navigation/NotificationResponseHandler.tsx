@@ -1,6 +1,6 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { type NavigationContainerRef, StackActions } from '@react-navigation/native';
-import isEqual from 'lodash/isEqual';
+import isMatch from 'lodash/isMatch';
 import { useEffect, useEffectEvent } from 'react';
 
 import { getLocalDate } from '../domain/time/localTime';
@@ -32,11 +32,14 @@ export function NotificationResponseHandler({ navigation }: NotificationResponse
   const pendingResponse = useAppState(selectActionableResponse);
 
   /** `navigate` would replace the parameters of a log form that is already open. */
-  function openLogForm([slot]: TrackedSlot[]) {
-    if (!slot) return;
-    const params = { compoundId: slot.compoundId, slot: toSlotReference(slot) };
+  function openLogForm(slots: TrackedSlot[]) {
+    const group = slots.map((slot) => ({
+      compoundId: slot.compoundId,
+      slot: toSlotReference(slot),
+    }));
+    const params = group.length > 1 ? { group } : { ...group[0] };
     const route = navigation.getCurrentRoute();
-    if (route?.name === 'LogForm' && isEqual(route.params, params)) return;
+    if (route?.name === 'LogForm' && isMatch(route.params ?? {}, params)) return;
     dismissSheets();
     navigation.dispatch(StackActions.push('LogForm', params));
   }

@@ -13,6 +13,8 @@ export type TabParamList = {
   Vials: { vialId?: string } | undefined;
 };
 
+export type LoggedRoutine = { compoundId: string; slot?: SlotReference };
+
 type SetupParams = { isFirstRun?: boolean } | undefined;
 type ScheduleFormParams = { compoundId: string; mode: 'add' | 'edit' | 'resume' | 'restart' };
 type VialFormParams =
@@ -38,6 +40,10 @@ declare global {
             logId?: string;
             compoundId?: string;
             slot?: SlotReference;
+            /** Replaces the suggestion, where a group's card has shown another site. */
+            siteId?: string;
+            /** Opens the form for several routines. */
+            group?: LoggedRoutine[];
             opensTimePicker?: boolean;
             newVialId?: string;
           })

@@ -14,6 +14,8 @@ export const PreferencesSchema = v.object({
   followUpMinutes: v.nullable(v.picklist(FOLLOW_UP_MINUTES)),
   /** Days before a run-out date. 0 turns the reorder warning off. */
   reorderLeadDayCount: v.pipe(CountSchema, v.maxValue(MAX_REORDER_LEAD_DAY_COUNT)),
+  /** The compounds that are logged at the same site: two sorted ids, joined by a space. */
+  sameSitePairs: v.array(v.string()),
   colorScheme: v.picklist(['system', 'light', 'dark']),
   timeFormat: v.picklist(['system', '12h', '24h']),
   /** 1 is Monday, 6 is Saturday and 7 is Sunday. */

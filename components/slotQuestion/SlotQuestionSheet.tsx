@@ -15,6 +15,8 @@ import { useAnswerText } from './useAnswerText';
 type SlotQuestionSheetProps = {
   compoundName: string;
   answers: SlotAnswer[];
+  /** Another log's question follows, so this answer saves nothing yet. */
+  hasFurtherQuestion: boolean;
   onAnswer(answer: SlotAnswer): void;
   onClose(): void;
 };
@@ -28,6 +30,7 @@ function getIcon({ slot, restart }: SlotAnswer) {
 export function SlotQuestionSheet({
   compoundName,
   answers,
+  hasFurtherQuestion,
   onAnswer,
   onClose,
 }: SlotQuestionSheetProps) {
@@ -36,7 +39,9 @@ export function SlotQuestionSheet({
   return (
     <Sheet isOpen onClose={onClose} title={t('logForm.countsFor.question')}>
       <AppText color="textSecondary" style={styles.subtitle}>
-        {t('logForm.countsFor.questionHint', { name: compoundName })}
+        {hasFurtherQuestion
+          ? compoundName
+          : t('logForm.countsFor.questionHint', { name: compoundName })}
       </AppText>
       <View style={styles.answers}>
         {answers.map((answer) => {

@@ -62,6 +62,35 @@ export const createMixedUser = (clock: Clock) =>
 
 export const createPeptideUser = (clock: Clock) => generateRecords(listPeptideRoutines(56), clock);
 
+const MORNING_TIMING = { ...DAILY, startedDaysAgo: 16 };
+
+const TOGETHER_ROUTINES: SampleRoutine[] = [
+  {
+    compound: buildBellyPeptide('cjc', 'CJC-1295', '100', 'mcg'),
+    timing: MORNING_TIMING,
+    dosesPerVial: 30,
+  },
+  {
+    compound: { ...buildBellyPeptide('ipamorelin', 'Ipamorelin', '200', 'mcg'), color: 'teal' },
+    timing: MORNING_TIMING,
+    dosesPerVial: 25,
+  },
+];
+
+/** Two peptides are due daily at 08:00, and a third in the evening. */
+export const createTogetherUser = (clock: Clock) =>
+  generateRecords(
+    [
+      ...TOGETHER_ROUTINES,
+      { ...EVENING_PEPTIDE, compound: { ...EVENING_PEPTIDE.compound, color: 'pink' } },
+    ],
+    clock,
+  );
+
+/** Testosterone and two peptides are due at 08:00. */
+export const createMixedTogetherUser = (clock: Clock) =>
+  generateRecords([TESTOSTERONE, ...TOGETHER_ROUTINES], clock);
+
 /** Estradiol was due yesterday at 20:00. */
 export function createOverdueUser(clock: Clock) {
   const estradiol: SampleRoutine = {

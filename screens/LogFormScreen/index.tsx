@@ -11,15 +11,21 @@ import { useHasCompound } from '../../hooks/useHasCompound';
 import { useSlotContext } from '../../hooks/useSlotContext';
 import type { RootScreenProps } from '../../navigation/routes';
 import { LogForm } from './components/LogForm';
+import { GroupLogForm } from './group/GroupLogForm';
 import { getLogFormStart } from './logFormStart';
 
 type LogFormScreenProps = RootScreenProps<'LogForm'>;
 
 /** The form starts again when its route names another log or slot, or the first compound exists. */
 export function LogFormScreen(props: LogFormScreenProps) {
-  const { logId, compoundId, slot } = props.route.params ?? {};
+  const { logId, compoundId, slot, group } = props.route.params ?? {};
   const hasCompound = useHasCompound();
-  return <LogFormContent key={JSON.stringify([logId, compoundId, slot, hasCompound])} {...props} />;
+  return (
+    <LogFormContent
+      key={JSON.stringify([logId, compoundId, slot, group, hasCompound])}
+      {...props}
+    />
+  );
 }
 
 function LogFormContent({ route: { params = {} }, navigation }: LogFormScreenProps) {
@@ -29,6 +35,15 @@ function LogFormContent({ route: { params = {} }, navigation }: LogFormScreenPro
   // Deferred, so that the form does not render its own saved log just before it closes.
   const slotContext = useDeferredValue(useSlotContext());
 
+  if (params.group) {
+    return (
+      <GroupLogForm
+        routines={params.group}
+        newVialId={params.newVialId}
+        slotContext={slotContext}
+      />
+    );
+  }
   if (start)
     return <LogForm start={start} newVialId={params.newVialId} slotContext={slotContext} />;
   if (params.logId) {

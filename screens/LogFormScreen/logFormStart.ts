@@ -50,7 +50,7 @@ export function getLogFormStart(
     findById(state.compounds, params.compoundId ?? openedSchedule?.compoundId) ??
     findLikelyCompound(state.compounds, state.schedules, selectSlotContext(state));
   if (!compound) return null;
-  const suggestedSiteId = suggestSite(compound, state)?.id ?? null;
+  const suggestedSiteId = params.siteId ?? suggestSite(compound, state)?.id ?? null;
   const draft = createLogDraft(compound, suggestedSiteId, params.takenAtMs ?? null);
   return { compound, draft, editedLog: null, openedSlot: params.slot ?? null };
 }

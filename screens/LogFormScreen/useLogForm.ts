@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -13,26 +13,20 @@ import {
   parseNote,
   toLogInput,
 } from '../../domain/logs/logDraft';
-import { getLogGroup, removeFromLogIndex } from '../../domain/logs/logIndex';
+import { getLogGroup } from '../../domain/logs/logIndex';
 import type { SlotContext } from '../../domain/schedules/slotStatus';
 import { useAppState, useServices } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findById } from '../../store/recordLists';
-import type { InjectionLogInput } from '../../types/injectionLog';
 import type { SlotReference } from '../../types/slot';
 import { formatFieldError } from '../../utils/i18n/fieldError';
+import type { ValidLog } from './components/SaveFooter';
 import type { LogFormStart } from './logFormStart';
+import { useContextWithoutLogs } from './useContextWithoutLogs';
 import { useLogDraft } from './useLogDraft';
 import { useSlotSelection } from './useSlotSelection';
 import { useVialSelection } from './useVialSelection';
-
-/** The form's own log must count neither as a conflict nor as the last use of anything. */
-function useContextWithoutLog(context: SlotContext, logId: string) {
-  const { logIndex } = context;
-  const otherLogs = useMemo(() => removeFromLogIndex(logIndex, logId), [logIndex, logId]);
-  return useMemo(() => ({ ...context, logIndex: otherLogs }), [context, otherLogs]);
-}
 
 export type LogFormProps = {
   start: LogFormStart;
@@ -44,7 +38,8 @@ export function useLogForm({ start, newVialId, slotContext }: LogFormProps) {
   const { editedLog } = start;
   const services = useServices();
   const formatter = useFormatter();
-  const [logId] = useState(() => editedLog?.id ?? services.generateId());
+  const [logIds] = useState(() => [editedLog?.id ?? services.generateId()] as const);
+  const [logId] = logIds;
   const [isSaveRefused, setIsSaveRefused] = useState(false);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const amountRef = useRef<TextFieldHandle>(null);
@@ -54,7 +49,7 @@ export function useLogForm({ start, newVialId, slotContext }: LogFormProps) {
   const compound =
     useAppState((state) => findById(state.compounds, draft.compoundId)) ?? start.compound;
 
-  const context = useContextWithoutLog(slotContext, logId);
+  const context = useContextWithoutLogs(slotContext, logIds);
   const { logIndex } = slotContext;
   const otherLogs = context.logIndex;
   const takenAtMs = draft.takenAtMs ?? context.nowMs;
@@ -78,16 +73,18 @@ export function useLogForm({ start, newVialId, slotContext }: LogFormProps) {
   const note = parseNote(draft.note);
   const isTimeInFuture = hasFutureTime(draft, context.nowMs);
 
-  function validateDraft(slot: SlotReference | null): InjectionLogInput | null {
+  function validateForm(): ValidLog[] | null {
     if (amount.ok && concentration.ok && note.ok && !isTimeInFuture) {
-      return toLogInput(draft, {
-        id: logId,
-        amount: amount.value,
-        note: note.value,
-        slot,
-        vialId: vialSelection.vialId,
-        nowMs: services.clock.getNowMs(),
-      });
+      const createInput = (slot: SlotReference | null) =>
+        toLogInput(draft, {
+          id: logId,
+          amount: amount.value,
+          note: note.value,
+          slot,
+          vialId: vialSelection.vialId,
+          nowMs: services.clock.getNowMs(),
+        });
+      return [{ compound, selection: slotSelection, createInput }];
     }
     setIsSaveRefused(true);
     if (amount.ok) {
@@ -124,6 +121,6 @@ export function useLogForm({ start, newVialId, slotContext }: LogFormProps) {
     scrollRef,
     amountRef,
     allowLeaving,
-    validateDraft,
+    validateForm,
   };
 }

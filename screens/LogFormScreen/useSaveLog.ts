@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SlotAnswer } from '../../domain/schedules/slotSelection';
 import { useActions, useServices } from '../../hooks/useAppStore';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSubmit, useSubmitWithSnackbar } from '../../hooks/useSubmit';
-import type { InjectionLog, InjectionLogInput } from '../../types/injectionLog';
+import type { LogSave } from '../../store/actions/logActions';
+import type { InjectionLog } from '../../types/injectionLog';
 
-type Restart = SlotAnswer['restart'];
-
-/** Saves, leaves the form and offers Undo, which deletes a new log or restores `editedLog`. */
+/** Saves, leaves the form and offers Undo, which deletes the new logs or restores `editedLog`. */
 export function useSaveLog(editedLog: InjectionLog | null, allowLeaving: () => void) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -23,24 +21,20 @@ export function useSaveLog(editedLog: InjectionLog | null, allowLeaving: () => v
   // The previous log's confirmation would read as if this one were saved already.
   useEffect(() => showSnackbar(null), [showSnackbar]);
 
-  const undoSave = (logId: string, restart?: Restart) =>
-    submitUndo(async () => {
-      if (restart) await actions.restoreSchedule(restart.schedule);
-      await (editedLog ? actions.restoreLog(editedLog) : actions.deleteLog(logId));
-    });
+  const undoSave = (saves: LogSave[]) =>
+    submitUndo(() => (editedLog ? actions.restoreLog(editedLog) : actions.undoNewLogs(saves)));
 
-  const saveLog = (input: InjectionLogInput, restart?: Restart) =>
+  const saveLogs = (saves: LogSave[], message: string) =>
     submit(async () => {
-      await actions.saveLog(input);
-      if (restart) await actions.updateSchedule(restart.schedule.id, restart.timing);
+      await actions.saveLogs(saves);
       services.playSuccessHaptic();
       allowLeaving();
       navigation.goBack();
       showSnackbar({
-        message: t(editedLog ? 'logForm.updated' : 'logForm.logged'),
-        action: { label: t('ui.undo'), onPress: () => void undoSave(input.id, restart) },
+        message,
+        action: { label: t('ui.undo'), onPress: () => void undoSave(saves) },
       });
     });
 
-  return { saveLog, isBusy, errorMessage };
+  return { saveLogs, isBusy, errorMessage };
 }

@@ -1,6 +1,9 @@
 import { getLocalDate, toTimestamp } from '../../domain/time/localTime';
-import { findLogById, findSlotLog } from '../../domain/logs/logIndex';
+import { findLogById, findSlotLog, updateLogIndex } from '../../domain/logs/logIndex';
 import { isTooFarInFuture } from '../../domain/schedules/slotMatching';
+import type { Collections } from '../../domain/records/collections';
+import { diffRecords } from '../../domain/records/recordDiff';
+import type { SlotAnswer } from '../../domain/schedules/slotSelection';
 import { getLogSlot, isSameSlot } from '../../domain/schedules/slots';
 import { isVialEmptyAt } from '../../domain/logs/logVial';
 import { getStockContext } from '../../domain/supplies/stock';
@@ -10,6 +13,12 @@ import { ActionError } from '../actionError';
 import type { AppState } from '../appState';
 import { findById, removeById, updateById, upsertById } from '../recordLists';
 import type { StoreContext } from '../storeContext';
+import { computeScheduleRestore, computeTimingChanges } from './scheduleActions';
+
+/** A log, with the change that "Count from today" makes to its schedule. */
+export type LogSave = { input: InjectionLogInput; restart?: SlotAnswer['restart'] };
+
+type ChangeStep = (state: AppState) => Partial<Collections>;
 
 /** Checks only what `input` changes, so that a stored log always stays editable. */
 function assertCanSave(input: InjectionLogInput, storedLog: InjectionLog | null, state: AppState) {
@@ -30,22 +39,50 @@ function assertCanSave(input: InjectionLogInput, storedLog: InjectionLog | null,
   }
 }
 
+/** The changes of all `steps` as one. Each step sees the records that the earlier ones leave. */
+function combineSteps(state: AppState, steps: ChangeStep[]): Partial<Collections> {
+  return steps.reduce<Partial<Collections>>((changes, computeChanges) => {
+    const logIndex = changes.logs
+      ? updateLogIndex(state.logIndex, changes.logs, diffRecords(state.logs, changes.logs))
+      : state.logIndex;
+    return { ...changes, ...computeChanges({ ...state, ...changes, logIndex }) };
+  }, {});
+}
+
 export function createLogActions({ commit, services }: StoreContext) {
   /** Adds the log, or replaces the one with the same id, so saving twice stores one log. */
-  async function saveLog(input: InjectionLogInput): Promise<void> {
-    let isEdit = false;
+  function computeSaveChanges(state: AppState, input: InjectionLogInput): Partial<Collections> {
+    const storedLog = findLogById(state.logIndex, input.id);
+    assertCanSave(input, storedLog, state);
+    const createdAt = storedLog?.createdAt ?? toTimestamp(state.nowMs);
+    const timeZone = storedLog ? storedLog.timeZone : services.clock.getTimeZone();
+    const log = { ...input, timeZone, createdAt, updatedAt: ZERO_TIMESTAMP };
+    return { logs: storedLog ? updateById(state.logs, log.id, () => log) : state.logs.concat(log) };
+  }
+
+  /** Stores all of `saves` or none. */
+  async function saveLogs(saves: LogSave[]): Promise<void> {
+    const steps = saves.flatMap(({ input, restart }): ChangeStep[] => [
+      (state) => computeSaveChanges(state, input),
+      ...(restart
+        ? [(state: AppState) => computeTimingChanges(state, restart.schedule.id, restart.timing)]
+        : []),
+    ]);
+    let editFlags: boolean[] = [];
     await commit((state) => {
-      const storedLog = findLogById(state.logIndex, input.id);
-      assertCanSave(input, storedLog, state);
-      isEdit = storedLog !== null;
-      const createdAt = storedLog?.createdAt ?? toTimestamp(state.nowMs);
-      const timeZone = storedLog ? storedLog.timeZone : services.clock.getTimeZone();
-      const log = { ...input, timeZone, createdAt, updatedAt: ZERO_TIMESTAMP };
-      return {
-        logs: storedLog ? updateById(state.logs, log.id, () => log) : state.logs.concat(log),
-      };
+      editFlags = saves.map(({ input }) => findLogById(state.logIndex, input.id) !== null);
+      return combineSteps(state, steps);
     });
-    services.telemetry.track('log_saved', { isEdit });
+    editFlags.forEach((isEdit) => services.telemetry.track('log_saved', { isEdit }));
+  }
+
+  /** Reverts all of `saves` or none. */
+  function undoNewLogs(saves: LogSave[]): Promise<void> {
+    const steps = saves.flatMap(({ input, restart }): ChangeStep[] => [
+      ...(restart ? [(state: AppState) => computeScheduleRestore(state, restart.schedule)] : []),
+      ({ logs }) => ({ logs: removeById(logs, input.id) }),
+    ]);
+    return commit((state) => combineSteps(state, steps));
   }
 
   const deleteLog = (logId: string) => commit(({ logs }) => ({ logs: removeById(logs, logId) }));
@@ -58,5 +95,11 @@ export function createLogActions({ commit, services }: StoreContext) {
       return { logs: upsertById(state.logs, log) };
     });
 
-  return { saveLog, deleteLog, restoreLog };
+  return {
+    saveLogs,
+    saveLog: (input: InjectionLogInput) => saveLogs([{ input }]),
+    undoNewLogs,
+    deleteLog,
+    restoreLog,
+  };
 }

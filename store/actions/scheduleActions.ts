@@ -1,3 +1,4 @@
+import type { Collections } from '../../domain/records/collections';
 import { listRetainedSnoozes } from '../../domain/reminders/reminderTime';
 import { prepareForChange } from '../../domain/schedules/clockChange';
 import {
@@ -11,7 +12,7 @@ import {
 import type { SlotContext } from '../../domain/schedules/slotStatus';
 import { findCurrentSchedule } from '../../domain/schedules/timing';
 import type { Schedule, Timing } from '../../types/schedule';
-import type { AppState, RecordChanges } from '../appState';
+import type { AppState } from '../appState';
 import { findById, upsertById } from '../recordLists';
 import { selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
@@ -29,16 +30,34 @@ function computeRevisionChanges(before: Schedule, change: ScheduleChange, state:
   };
 }
 
+/** Nothing changes where the schedule is gone or deleted. */
+function computeScheduleChanges(
+  state: AppState,
+  scheduleId: string,
+  computeChanges: (schedule: Schedule, state: AppState) => Partial<Collections>,
+): Partial<Collections> {
+  const stored = findById(state.schedules, scheduleId);
+  if (!stored || stored.archivedAt) return {};
+  return computeChanges(prepareForChange(stored, selectSlotContext(state)), state);
+}
+
+/** An edit or a restart. A paused schedule stays paused. */
+export const computeTimingChanges = (state: AppState, scheduleId: string, timing: Timing) =>
+  computeScheduleChanges(state, scheduleId, (schedule) =>
+    computeRevisionChanges(schedule, { timing, active: schedule.active }, state),
+  );
+
+/** Undoes a change by storing the record from before it, whatever the free limit. */
+export const computeScheduleRestore = (state: AppState, schedule: Schedule) =>
+  computeScheduleChanges(state, schedule.id, () => ({
+    schedules: upsertById(state.schedules, schedule),
+  }));
+
 export function createScheduleActions({ commit, services }: StoreContext) {
   const changeSchedule = (
     scheduleId: string,
-    computeChanges: (schedule: Schedule, state: AppState) => RecordChanges,
-  ) =>
-    commit((state) => {
-      const stored = findById(state.schedules, scheduleId);
-      if (!stored || stored.archivedAt) return {};
-      return computeChanges(prepareForChange(stored, selectSlotContext(state)), state);
-    });
+    computeChanges: (schedule: Schedule, state: AppState) => Partial<Collections>,
+  ) => commit((state) => computeScheduleChanges(state, scheduleId, computeChanges));
 
   /** Leaves the snoozes and skips as they are, so that undoing a pause brings them back. */
   const replaceSchedule = (
@@ -60,11 +79,8 @@ export function createScheduleActions({ commit, services }: StoreContext) {
         return { schedules: [...schedules, schedule] };
       }),
 
-    /** An edit or a restart. A paused schedule stays paused. */
     updateSchedule: (scheduleId: string, timing: Timing) =>
-      changeSchedule(scheduleId, (schedule, state) =>
-        computeRevisionChanges(schedule, { timing, active: schedule.active }, state),
-      ),
+      commit((state) => computeTimingChanges(state, scheduleId, timing)),
 
     resumeSchedule: (scheduleId: string, timing: Timing) =>
       changeSchedule(scheduleId, (schedule, state) =>
@@ -73,8 +89,8 @@ export function createScheduleActions({ commit, services }: StoreContext) {
 
     pauseSchedule: (scheduleId: string) => replaceSchedule(scheduleId, pauseSchedule),
 
-    /** Undoes a change by storing the record from before it, whatever the free limit. */
-    restoreSchedule: (schedule: Schedule) => replaceSchedule(schedule.id, () => schedule),
+    restoreSchedule: (schedule: Schedule) =>
+      commit((state) => computeScheduleRestore(state, schedule)),
 
     deleteSchedule: (scheduleId: string) => replaceSchedule(scheduleId, archiveSchedule),
   };

@@ -9,7 +9,7 @@ test('a new user sets up a routine, logs an injection and finds it after a reloa
   const countPendingReminders = () =>
     page.evaluate(() => {
       const requests = pinwheelFakes.notifications.getPendingRequests();
-      return requests.filter(({ target }) => target.type === 'slot').length;
+      return requests.filter(({ id }) => id.startsWith('reminder/')).length;
     });
 
   await test.step('set up testosterone cypionate every 3.5 days at 08:00', async () => {

@@ -4,6 +4,7 @@ import format from './format.json';
 import history from './history.json';
 import legal from './legal.json';
 import logForm from './logForm.json';
+import logGroup from './logGroup.json';
 import measurements from './measurements.json';
 import notification from './notification.json';
 import paywall from './paywall.json';
@@ -32,6 +33,7 @@ export const en = {
   history,
   legal,
   logForm,
+  logGroup,
   measurements,
   notification,
   paywall,

@@ -7,6 +7,7 @@ export const loadPortuguese = once(() => ({
   history: require('./history.json'),
   legal: require('./legal.json'),
   logForm: require('./logForm.json'),
+  logGroup: require('./logGroup.json'),
   measurements: require('./measurements.json'),
   notification: require('./notification.json'),
   paywall: require('./paywall.json'),

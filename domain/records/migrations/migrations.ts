@@ -6,6 +6,7 @@ import { addPlannedAmounts } from './format2/addPlannedAmounts';
 import { addRestoreSettings } from './format2/addRestoreSettings';
 import { addRotations } from './format2/addRotations';
 import { addRoutineColors } from './format2/addRoutineColors';
+import { addSameSitePairs } from './format2/addSameSitePairs';
 import { addSupplyFields } from './format2/addSupplyFields';
 import { addTimeKnownFlags } from './format2/addTimeKnownFlags';
 import { measureVials } from './format2/measureVials';
@@ -31,6 +32,7 @@ const MIGRATIONS: MigrationStep[][] = [
     addSupplyFields,
     addInjectionDevices,
     addRestoreSettings,
+    addSameSitePairs,
     // Last, so that it also dates the records that other steps create.
     addUpdateTimes,
   ],

@@ -67,10 +67,9 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
       scrollRef={scrollRef}
       footer={
         <SaveFooter
-          compound={compound}
           editedLog={editedLog}
-          selection={slotSelection}
-          validateDraft={form.validateDraft}
+          savedMessage={t(isNewLog ? 'logForm.logged' : 'logForm.updated')}
+          validateForm={form.validateForm}
           allowLeaving={form.allowLeaving}
         />
       }

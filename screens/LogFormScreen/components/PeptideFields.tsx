@@ -10,6 +10,14 @@ import type { LogDraft } from '../../../domain/logs/logDraft';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { UpdateLogDraft } from '../useLogDraft';
 
+/** A peptide's amount is kept as typed, so the keyboard must not change it. */
+export const VERBATIM_INPUT_PROPS = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  spellCheck: false,
+  smartInsertDelete: false,
+} as const;
+
 type PeptideFieldsProps = {
   draft: LogDraft;
   error: string | undefined;
@@ -34,10 +42,7 @@ export function PeptideFields({
         value={draft.amountText}
         onChangeText={(amountText) => onChange({ amountText })}
         characterLimit={MAX_AMOUNT_LENGTH}
-        autoCapitalize="none"
-        autoCorrect={false}
-        spellCheck={false}
-        smartInsertDelete={false}
+        {...VERBATIM_INPUT_PROPS}
         autoFocus={autoFocus}
         isLarge
         error={error}

@@ -14,51 +14,75 @@ import type { InjectionLog, InjectionLogInput } from '../../../types/injectionLo
 import type { SlotReference } from '../../../types/slot';
 import { useSaveLog } from '../useSaveLog';
 
-type SaveFooterProps = {
+/** A log whose fields are valid. Its slot may still have to be asked for. */
+export type ValidLog = {
   compound: Compound;
-  editedLog: InjectionLog | null;
   selection: SlotSelection;
+  createInput(slot: SlotReference | null): InjectionLogInput;
+};
+
+type SaveFooterProps = {
+  editedLog: InjectionLog | null;
+  savedMessage: string;
   /** Returns null after it has shown the first invalid field. */
-  validateDraft(slot: SlotReference | null): InjectionLogInput | null;
+  validateForm(): ValidLog[] | null;
   allowLeaving(): void;
 };
 
-/** Holds the state of the save, so that starting one renders no field. */
+const hasQuestion = ({ selection }: ValidLog) => selection.questionAnswers !== null;
+
+const applyAnswer = (log: ValidLog, answer: SlotAnswer): ValidLog => ({
+  ...log,
+  selection: {
+    ...log.selection,
+    selectedAnswer: answer,
+    selectedSlot: getAnswerSlot(answer),
+    questionAnswers: null,
+  },
+});
+
+/**
+ * Asks each log's question in turn, and saves after the last answer. It holds the state of the
+ * save, so that starting one renders no field.
+ */
 export function SaveFooter({
-  compound,
   editedLog,
-  selection,
-  validateDraft,
+  savedMessage,
+  validateForm,
   allowLeaving,
 }: SaveFooterProps) {
   const { t, formatCompoundName } = useFormatter();
-  const { saveLog, isBusy, errorMessage } = useSaveLog(editedLog, allowLeaving);
+  const { saveLogs, isBusy, errorMessage } = useSaveLog(editedLog, allowLeaving);
   // A copy, so that a minute tick cannot rearrange the buttons under the user's finger.
-  const [askedAnswers, setAskedAnswers] = useState<SlotAnswer[] | null>(null);
+  const [waitingLogs, setWaitingLogs] = useState<ValidLog[]>([]);
+  const [askedLog, ...laterAskedLogs] = waitingLogs.filter(hasQuestion);
 
-  function handleSave() {
-    const input = validateDraft(selection.selectedSlot);
-    if (!input) return;
-    if (selection.questionAnswers) setAskedAnswers(selection.questionAnswers);
-    else void saveLog(input, selection.selectedAnswer?.restart);
+  function askOrSave(logs: ValidLog[] | null) {
+    if (!logs) return;
+    if (logs.some(hasQuestion)) return setWaitingLogs(logs);
+    setWaitingLogs([]);
+    const saves = logs.map(({ selection, createInput }) => ({
+      input: createInput(selection.selectedSlot),
+      restart: selection.selectedAnswer?.restart,
+    }));
+    void saveLogs(saves, savedMessage);
   }
 
-  function handleAnswer(answer: SlotAnswer) {
-    setAskedAnswers(null);
-    const input = validateDraft(getAnswerSlot(answer));
-    if (input) void saveLog(input, answer.restart);
-  }
+  const handleAnswer = (answer: SlotAnswer) =>
+    askOrSave(waitingLogs.map((log) => (log === askedLog ? applyAnswer(log, answer) : log)));
 
   return (
     <>
       <FieldError message={errorMessage} />
-      <Button label={t('ui.save')} isBusy={isBusy} onPress={handleSave} />
-      {askedAnswers && (
+      <Button label={t('ui.save')} isBusy={isBusy} onPress={() => askOrSave(validateForm())} />
+      {askedLog?.selection.questionAnswers && (
         <SlotQuestionSheet
-          compoundName={formatCompoundName(compound)}
-          answers={askedAnswers}
+          key={askedLog.compound.id}
+          compoundName={formatCompoundName(askedLog.compound)}
+          answers={askedLog.selection.questionAnswers}
+          hasFurtherQuestion={laterAskedLogs.length > 0}
           onAnswer={handleAnswer}
-          onClose={() => setAskedAnswers(null)}
+          onClose={() => setWaitingLogs([])}
         />
       )}
     </>

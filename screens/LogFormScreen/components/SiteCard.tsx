@@ -20,7 +20,11 @@ import { joinDetails } from '../../../utils/format/joinDetails';
 import type { UpdateLogDraft } from '../useLogDraft';
 
 type SiteCardProps = {
+  /** The routine's name, where the form has a site for each of several. */
+  label?: string;
   siteId: string | null;
+  /** Defaults to the compound's own suggestion. */
+  suggestedSiteId?: string | null;
   compound: Compound;
   otherLogs: LogIndex;
   isNewLog: boolean;
@@ -28,7 +32,9 @@ type SiteCardProps = {
 };
 
 export const SiteCard = memo(function SiteCard({
+  label,
   siteId,
+  suggestedSiteId,
   compound,
   otherLogs,
   isNewLog,
@@ -46,7 +52,7 @@ export const SiteCard = memo(function SiteCard({
   function formatCaption(): string | null {
     if (siteId === null) return t('logForm.site.choose');
     if (!isNewLog) return null;
-    const isNext = siteId === suggestSite(compound, records)?.id;
+    const isNext = siteId === (suggestedSiteId ?? suggestSite(compound, records)?.id);
     const lastUsedAt = getSiteLastUsedAt(siteId, records);
     if (!lastUsedAt) return t(isNext ? 'logForm.site.next' : 'logForm.site.neverUsed');
     const when = formatDaysAgo(Date.parse(lastUsedAt), today);
@@ -59,12 +65,19 @@ export const SiteCard = memo(function SiteCard({
   return (
     <>
       <Card
-        accessibilityLabel={[t('logForm.site.label'), name, caption].filter(Boolean).join(', ')}
+        accessibilityLabel={[t('logForm.site.label'), label, name, caption]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => setIsPicking(true)}
         style={styles.card}
       >
         <SiteThumbnail site={site} />
         <View style={styles.texts}>
+          {label ? (
+            <AppText variant="caption" weight="semibold" color={compound.color}>
+              {label}
+            </AppText>
+          ) : null}
           <AppText variant="cardTitle">{name}</AppText>
           {caption ? (
             <AppText variant="caption" color="textSecondary">
@@ -77,7 +90,7 @@ export const SiteCard = memo(function SiteCard({
       <SitePickerSheet
         isOpen={isPicking}
         onClose={() => setIsPicking(false)}
-        title={t('logForm.site.label')}
+        title={label ?? t('logForm.site.label')}
         siteId={siteId}
         compound={compound}
         logIndex={otherLogs}

@@ -1,5 +1,6 @@
 import { Banner } from '../../../components/feedback/Banner';
 import { hasEnoughLeft } from '../../../domain/logs/logVial';
+import type { VialSelection } from '../../../domain/logs/vialSelection';
 import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import type { LocalDate } from '../../../types/fields';
 import { joinDetails } from '../../../utils/format/joinDetails';
@@ -10,7 +11,6 @@ import {
 } from '../../../utils/format/vialText';
 import type { UpdateLogDraft } from '../useLogDraft';
 import { useVialChoice } from '../useVialChoice';
-import type { VialSelection } from '../useVialSelection';
 
 type VialBannersProps = {
   compoundId: string;

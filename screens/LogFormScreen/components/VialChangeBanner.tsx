@@ -2,9 +2,9 @@ import compact from 'lodash/compact';
 
 import { Banner } from '../../../components/feedback/Banner';
 import { findVialChange } from '../../../domain/supplies/vialChange';
+import type { VialSelection } from '../../../domain/logs/vialSelection';
 import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import { formatVialChange } from '../../../utils/format/vialText';
-import type { VialSelection } from '../useVialSelection';
 
 type VialChangeBannerProps = {
   compoundId: string;

@@ -9,6 +9,7 @@ import { RadioRow } from '../../../components/rows/RadioRow';
 import { Row } from '../../../components/rows/Row';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { Sheet, SHEET_ROWS_STYLE } from '../../../components/overlays/Sheet';
+import type { VialSelection } from '../../../domain/logs/vialSelection';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
 import { useVialFormatter } from '../../../hooks/useVialFormatter';
@@ -17,11 +18,21 @@ import { joinDetails } from '../../../utils/format/joinDetails';
 import { formatVialConcentration, formatVialDates } from '../../../utils/format/vialText';
 import type { UpdateLogDraft } from '../useLogDraft';
 import { useVialChoice } from '../useVialChoice';
-import type { VialSelection } from '../useVialSelection';
 
-type VialRowProps = { compoundId: string; selection: VialSelection; onChange: UpdateLogDraft };
+type VialRowProps = {
+  /** The routine's name, where the form has a vial for each of several. */
+  label?: string;
+  compoundId: string;
+  selection: VialSelection;
+  onChange: UpdateLogDraft;
+};
 
-export const VialRow = memo(function VialRow({ compoundId, selection, onChange }: VialRowProps) {
+export const VialRow = memo(function VialRow({
+  label,
+  compoundId,
+  selection,
+  onChange,
+}: VialRowProps) {
   const {
     vialId,
     linkableVials,
@@ -49,11 +60,15 @@ export const VialRow = memo(function VialRow({ compoundId, selection, onChange }
     <>
       <Row
         icon={getVialIcon(compound)}
-        label={t('logForm.vial.label')}
+        label={label ?? t('logForm.vial.label')}
         value={formatValue()}
         onPress={() => setIsPicking(true)}
       />
-      <Sheet isOpen={isPicking} onClose={() => setIsPicking(false)} title={t('logForm.vial.label')}>
+      <Sheet
+        isOpen={isPicking}
+        onClose={() => setIsPicking(false)}
+        title={label ?? t('logForm.vial.label')}
+      >
         <View role="radiogroup" aria-label={t('logForm.vial.label')} style={SHEET_ROWS_STYLE}>
           <RowGroup>
             {linkableVials.map((status) => {
