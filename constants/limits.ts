@@ -36,3 +36,9 @@ export const MAX_REORDER_LEAD_DAY_COUNT = 180;
 
 export const FREE_SCHEDULE_LIMIT = 1;
 export const FREE_VIAL_LIMIT = 2;
+
+export const MAX_IMPORT_SIZE_BYTES = 20_000_000;
+export const MAX_IMPORT_UNPACKED_BYTES = 100_000_000;
+export const MAX_IMPORT_ROW_COUNT = 100_000;
+/** Distinct compound or site names in one file. More than this means a wrongly matched column. */
+export const MAX_IMPORT_NAME_COUNT = 100;

@@ -17,6 +17,10 @@ const FORMULA_PATTERN = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
 /** Spreadsheets may also split an unquoted cell at these, and run the rest as a formula. */
 const OTHER_DELIMITER_PATTERN = /[,;\t]/;
 
+/** Removes the apostrophe with which `serializeCsv` keeps a cell from running as a formula. */
+export const unescapeFormula = (cell: string): string =>
+  cell.startsWith("'") && FORMULA_PATTERN.test(cell.slice(1)) ? cell.slice(1) : cell;
+
 export type CsvCell = string | number | null;
 type CsvColumn<Item> = { header: string; getCell(item: Item): CsvCell };
 

@@ -30,6 +30,10 @@ const RESOURCES: Record<Language, { translation: typeof en }> = {
   pt: createLazyResource(loadPortuguese),
 };
 
+export type Translation = typeof en;
+
+export const getTranslation = (language: Language): Translation => RESOURCES[language].translation;
+
 export function createI18n(): I18n {
   const i18n = createInstance();
   void i18n.init({

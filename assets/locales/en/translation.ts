@@ -2,6 +2,8 @@ import backup from './backup.json';
 import exportText from './export.json';
 import format from './format.json';
 import history from './history.json';
+import importText from './import.json';
+import importTerms from './importTerms.json';
 import legal from './legal.json';
 import logForm from './logForm.json';
 import logGroup from './logGroup.json';
@@ -31,6 +33,8 @@ export const en = {
   export: exportText,
   format,
   history,
+  import: importText,
+  importTerms,
   legal,
   logForm,
   logGroup,

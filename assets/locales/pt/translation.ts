@@ -5,6 +5,8 @@ export const loadPortuguese = once(() => ({
   export: require('./export.json'),
   format: require('./format.json'),
   history: require('./history.json'),
+  import: require('./import.json'),
+  importTerms: require('./importTerms.json'),
   legal: require('./legal.json'),
   logForm: require('./logForm.json'),
   logGroup: require('./logGroup.json'),

@@ -1,0 +1,81 @@
+import attempt from 'lodash/attempt';
+import isError from 'lodash/isError';
+import sumBy from 'lodash/sumBy';
+import * as v from 'valibot';
+
+import type { FractionListener } from '../records/mapInChunks';
+import { assertRowCount, ImportError } from './importError';
+import { type ImportContext, type ImportRow, omitRow, type ScheduleOffer } from './importRow';
+import { readCsv } from './readers/csvReader';
+import { MedTimerBackupSchema, readMedTimerBackup } from './readers/medTimerReader';
+import { readMonaBackup } from './readers/monaReader';
+import { MonaBackupSchema } from './readers/monaSchemas';
+import { readWorkbook } from './readers/workbookReader';
+import { findTable } from './table/findTable';
+import type { Sheet, Table } from './table/tableTypes';
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+/** An `.xls` file, or a workbook with a password. */
+const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+/** A plain or an encrypted backup, also one that is cut off. */
+const BACKUP_PATTERN = /"format"\s*:\s*"pinwheel-/;
+
+/** `tables` become rows once their columns and date order are settled. */
+export type ImportFile = {
+  format: 'spreadsheet' | 'mona' | 'medTimer';
+  tables: Table[];
+  rows: ImportRow[];
+  scheduleOffers: ScheduleOffer[];
+};
+
+const startsWith = (bytes: Uint8Array, signature: number[]): boolean =>
+  signature.every((byte, index) => bytes[index] === byte);
+
+function toSpreadsheetFile(sheets: Sheet[], { vocabulary }: ImportContext): ImportFile {
+  const results = sheets.map((sheet) => ({ sheet, table: findTable(sheet, vocabulary) }));
+  const tables = results.flatMap(({ table }) => table ?? []);
+  if (tables.length === 0) throw new ImportError('noTable');
+  const rowCount = sumBy(tables, ({ rows }) => rows.length);
+  assertRowCount(rowCount);
+  if (rowCount === 0) throw new ImportError('noRows');
+  const rows = results
+    .filter(({ table }) => !table)
+    .map(({ sheet }) => omitRow({ sheetName: sheet.name, rowNumber: 1 }, 'noTable'));
+  return { format: 'spreadsheet', tables, rows, scheduleOffers: [] };
+}
+
+async function readJson(text: string, context: ImportContext, onProgress?: FractionListener) {
+  if (BACKUP_PATTERN.test(text)) throw new ImportError('isBackup');
+  const value: unknown = attempt(JSON.parse, text);
+  if (isError(value)) throw new ImportError('invalidJson');
+
+  const mona = v.safeParse(MonaBackupSchema, value);
+  if (mona.success) {
+    return { format: 'mona', ...(await readMonaBackup(mona.output, context, onProgress)) } as const;
+  }
+  if (!v.is(MedTimerBackupSchema, value)) throw new ImportError('unknownJson');
+  const rows = await readMedTimerBackup(value, context, onProgress);
+  return { format: 'medTimer' as const, rows, scheduleOffers: [] };
+}
+
+/** Tells the format by the content, not the name. Rejects with an `ImportError`. */
+export async function readImportFile(
+  bytes: Uint8Array,
+  context: ImportContext,
+  onProgress?: FractionListener,
+): Promise<ImportFile> {
+  if (startsWith(bytes, ZIP_SIGNATURE))
+    return toSpreadsheetFile(await readWorkbook(bytes), context);
+  if (startsWith(bytes, COMPOUND_FILE_SIGNATURE)) throw new ImportError('notXlsx');
+
+  // Expo's `TextDecoder` knows no other encoding.
+  const text = attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  if (typeof text !== 'string') throw new ImportError('notUtf8');
+  if (text.trim() === '') throw new ImportError('empty');
+  if (!text.trimStart().startsWith('{')) {
+    return toSpreadsheetFile([readCsv(text, context.vocabulary)], context);
+  }
+  const contents = await readJson(text, context, onProgress);
+  if (contents.rows.length === 0) throw new ImportError('noRows');
+  return { ...contents, tables: [] };
+}
