@@ -13,8 +13,13 @@ export interface FakeFiles extends FileService {
   readonly sharedFiles: FileContent[];
   /** The written files that `deleteExportedFiles` has not removed yet. */
   getCachedFiles(): FileContent[];
-  /** Answers the next `pickFile` call. `sizeBytes` defaults to the size of `text`. */
-  setNextPickedFile(file: { name: string; text: string; sizeBytes?: number }): void;
+  /** Answers the next `pickFile` call. `bytes` default to those of `text`, and `sizeBytes` to their count. */
+  setNextPickedFile(file: {
+    name: string;
+    text?: string;
+    bytes?: Uint8Array;
+    sizeBytes?: number;
+  }): void;
   /** While true, a share never settles, as when the user leaves its sheet open. */
   setShareSheetKeptOpen(isKeptOpen: boolean): void;
   /** While true, sharing and picking reject. */
@@ -52,8 +57,18 @@ export function createFakeFiles(transport = NULL_TRANSPORT): FakeFiles {
 
     sharedFiles,
     getCachedFiles: () => cachedFiles,
-    setNextPickedFile({ name, text, sizeBytes = new TextEncoder().encode(text).length }) {
-      nextPickedFile = { name, sizeBytes, readText: async () => text };
+    setNextPickedFile({
+      name,
+      text,
+      bytes = new TextEncoder().encode(text),
+      sizeBytes = bytes.length,
+    }) {
+      nextPickedFile = {
+        name,
+        sizeBytes,
+        readText: async () => text ?? new TextDecoder().decode(bytes),
+        readBytes: async () => bytes,
+      };
     },
     setShareSheetKeptOpen(isKeptOpen) {
       isShareSheetKeptOpen = isKeptOpen;

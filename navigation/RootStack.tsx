@@ -6,8 +6,10 @@ import { BackupEncryptionScreen } from '../screens/BackupEncryptionScreen';
 import { BackupScreen } from '../screens/BackupScreen';
 import { CompoundFormScreen } from '../screens/CompoundFormScreen';
 import { DisclaimerScreen } from '../screens/DisclaimerScreen';
+import { EarlierInjectionsScreen } from '../screens/EarlierInjectionsScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { FinishedVialsScreen } from '../screens/FinishedVialsScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { LanguageScreen } from '../screens/LanguageScreen';
 import { LogFormScreen } from '../screens/LogFormScreen';
 import { MeasurementFormScreen } from '../screens/MeasurementFormScreen';
@@ -78,6 +80,8 @@ export function RootStack({ isDisclaimerAccepted }: { isDisclaimerAccepted: bool
             <Stack.Screen name="LogForm" getComponent={() => LogFormScreen} />
             <Stack.Screen name="MeasurementForm" getComponent={() => MeasurementFormScreen} />
             <Stack.Screen name="NoteForm" getComponent={() => NoteFormScreen} />
+            <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+            <Stack.Screen name="EarlierInjections" getComponent={() => EarlierInjectionsScreen} />
             <Stack.Screen name="CompoundForm" getComponent={() => CompoundFormScreen} />
             <Stack.Screen name="PlannedAmountForm" getComponent={() => PlannedAmountFormScreen} />
             <Stack.Screen name="ScheduleForm" getComponent={() => ScheduleFormScreen} />

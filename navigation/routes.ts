@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { LocalDate } from '../types/fields';
+import type { TimingDraft } from '../domain/schedules/timingDraft';
 import type { SlotReference } from '../types/slot';
 
 export type TabParamList = {
@@ -16,7 +17,14 @@ export type TabParamList = {
 export type LoggedRoutine = { compoundId: string; slot?: SlotReference };
 
 type SetupParams = { isFirstRun?: boolean } | undefined;
-type ScheduleFormParams = { compoundId: string; mode: 'add' | 'edit' | 'resume' | 'restart' };
+type ScheduleFormParams = {
+  compoundId: string;
+  mode: 'add' | 'edit' | 'resume' | 'restart';
+  /** What a new schedule starts from. */
+  draft?: TimingDraft;
+};
+/** `opensLastFile` opens the file that was just chosen on the other screen. */
+type FileScreenParams = { opensLastFile?: boolean } | undefined;
 type VialFormParams =
   { vialId?: string; compoundId?: string; returnsToLogForm?: boolean } | undefined;
 
@@ -80,7 +88,9 @@ declare global {
         closesOnPurchase?: boolean;
       };
       Export: { compoundId?: string } | undefined;
-      Backup: undefined;
+      Backup: FileScreenParams;
+      Import: FileScreenParams;
+      EarlierInjections: { compoundId: string };
       BackupEncryption: { makesBackup?: boolean } | undefined;
       StorageNotice: undefined;
     }

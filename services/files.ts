@@ -4,7 +4,12 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-export type PickedFile = { name: string; sizeBytes: number; readText(): Promise<string> };
+export type PickedFile = {
+  name: string;
+  sizeBytes: number;
+  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
+};
 
 /** The `text` of a PDF is the HTML that it is printed from. */
 export type FileContent = { baseName: string; type: 'csv' | 'json' | 'txt' | 'pdf'; text: string };
@@ -71,7 +76,7 @@ export function createDeviceFiles(): FileService {
         const copy = new File(createExportDirectory(), PICKED_FILE_COPY_NAME);
         await file.move(copy, { overwrite: true });
       }
-      return { name, sizeBytes: size, readText: () => file.text() };
+      return { name, sizeBytes: size, readText: () => file.text(), readBytes: () => file.bytes() };
     },
 
     async deleteExportedFiles() {

@@ -5,6 +5,7 @@ type ActionErrorCode =
   | 'slotAlreadyLogged'
   | 'vialEmpty'
   | 'vialLimit'
+  | 'backupLimit'
   | 'futureTime'
   | 'snoozeTooLate'
   | 'remindersOff'

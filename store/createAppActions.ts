@@ -3,6 +3,8 @@ import { createBillingActions } from './actions/billingActions';
 import { createCompoundActions } from './actions/compoundActions';
 import { createDeleteAllData } from './actions/deleteAllData';
 import { createExportActions } from './actions/exportActions';
+import { createFilePicker } from './actions/filePicker';
+import { createImportActions } from './actions/importActions';
 import { createLockActions } from './actions/lockActions';
 import { createLogActions } from './actions/logActions';
 import { createPlanActions } from './actions/planActions';
@@ -21,6 +23,7 @@ import type { StoreContext } from './storeContext';
 
 export function createAppActions(context: StoreContext) {
   const lockActions = createLockActions(context);
+  const pickFile = createFilePicker(context.services.files, lockActions);
   const billingActions = createBillingActions(context, lockActions);
   const { deleteStoredRecords, ...storageActions } = createStorageActions(context);
   const { deleteSnapshotsThen, ...snapshotActions } = createSnapshotActions(
@@ -52,10 +55,11 @@ export function createAppActions(context: StoreContext) {
     ...createBackupActions(context, lockActions),
     ...createRestoreActions(
       context,
-      lockActions,
+      pickFile,
       reminderActions.requestNotificationPermission,
       snapshotActions.saveSnapshot,
     ),
+    ...createImportActions(context, pickFile, snapshotActions.saveSnapshot),
     ...createExportActions(context, lockActions),
     ...lockActions,
     ...billingActions,

@@ -10,6 +10,13 @@ function downloadFile({ baseName, type, text }: FileContent): void {
   URL.revokeObjectURL(link.href);
 }
 
+const toPickedFile = (file: File): PickedFile => ({
+  name: file.name,
+  sizeBytes: file.size,
+  readText: () => file.text(),
+  readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+});
+
 function pickFile(): Promise<PickedFile | null> {
   return new Promise((resolve) => {
     const input = document.createElement('input');
@@ -17,7 +24,7 @@ function pickFile(): Promise<PickedFile | null> {
     input.addEventListener('cancel', () => resolve(null));
     input.addEventListener('change', () => {
       const file = input.files?.[0];
-      resolve(file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null);
+      resolve(file ? toPickedFile(file) : null);
     });
     input.click();
   });

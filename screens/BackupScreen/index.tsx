@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
+import { UndoMergeRow } from '../../components/rows/UndoMergeRow';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { useAppState } from '../../hooks/useAppStore';
 import type { Backup } from '../../domain/backup/backupTypes';
@@ -15,7 +16,6 @@ import { KeyPrompt } from './components/KeyPrompt';
 import { RestoreCard } from './components/RestoreCard';
 import { RestorePreview } from './components/RestorePreview';
 import { SnapshotCard } from './components/SnapshotCard';
-import { UndoRestoreRow } from './components/UndoRestoreRow';
 
 export function BackupScreen() {
   const { t } = useTranslation();
@@ -64,7 +64,7 @@ export function BackupScreen() {
         onKeyRequired={setEnvelope}
       />
       {!hasCompounds && backupSection}
-      <UndoRestoreRow />
+      <UndoMergeRow source="restore" />
       {hasStorageProblems && (
         <RowGroup>
           <Row

@@ -9,9 +9,9 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useProgressSubmit } from '../../hooks/useProgressSubmit';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useUndoMerge } from '../../hooks/useUndoMerge';
 import type { RootScreenProps } from '../../navigation/routes';
 import { selectSlotContext } from '../../store/selectors';
-import { useUndoRestore } from './useUndoRestore';
 
 /** Texts come from `i18n.t`, which follows a language that the backup has just set. */
 export function useRestore(backup: Backup) {
@@ -19,7 +19,7 @@ export function useRestore(backup: Backup) {
   const navigation = useNavigation<RootScreenProps<'Backup'>['navigation']>();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
-  const { undoRestore } = useUndoRestore();
+  const { undoMerge } = useUndoMerge('restore');
   const { submit, ...status } = useProgressSubmit();
   const [choices, setChoices] = useState(DEFAULT_MERGE_CHOICES);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -59,7 +59,7 @@ export function useRestore(backup: Backup) {
     void submit(async (onProgress) => {
       await actions.restoreBackup(backup, onProgress, choices);
       const lockMessage = lacksAppLock ? await offerAppLock() : null;
-      const action = { label: i18n.t('ui.undo'), onPress: undoRestore };
+      const action = { label: i18n.t('ui.undo'), onPress: undoMerge };
       if (lockMessage) showSnackbar({ message: lockMessage });
       else if (hasChanges) showSnackbar({ message: i18n.t('restore.restored'), action });
       if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Today' });

@@ -9,7 +9,7 @@ import { ScheduleForm } from './components/ScheduleForm';
 
 export function ScheduleFormScreen({ route }: RootScreenProps<'ScheduleForm'>) {
   const { t } = useTranslation();
-  const { compoundId, mode } = route.params;
+  const { compoundId, mode, draft } = route.params;
   const compound = useAppState((state) => findById(state.compounds, compoundId));
   const schedule = useAppState((state) =>
     mode === 'add' ? null : findCurrentSchedule(state.schedules, compoundId),
@@ -29,6 +29,7 @@ export function ScheduleFormScreen({ route }: RootScreenProps<'ScheduleForm'>) {
       mode={mode}
       compound={compound}
       schedule={schedule}
+      draft={draft}
     />
   );
 }

@@ -16,14 +16,13 @@ import type { RootStackParamList } from '../../navigation/routes';
 import type { Compound } from '../../types/compound';
 import type { Schedule, Timing } from '../../types/schedule';
 
-export type ScheduleFormProps = {
-  mode: RootStackParamList['ScheduleForm']['mode'];
+export type ScheduleFormProps = Pick<RootStackParamList['ScheduleForm'], 'mode' | 'draft'> & {
   compound: Compound;
   /** Null in the `add` mode. */
   schedule: Schedule | null;
 };
 
-export function useScheduleForm({ mode, compound, schedule }: ScheduleFormProps) {
+export function useScheduleForm({ mode, compound, schedule, draft }: ScheduleFormProps) {
   const { t, decimalSeparator } = useFormatter();
   const navigation = useNavigation();
   const actions = useActions();
@@ -39,7 +38,7 @@ export function useScheduleForm({ mode, compound, schedule }: ScheduleFormProps)
   const { allowLeaving } = useDiscardGuard(state.isDirty);
 
   function createDraft() {
-    if (!schedule) return NEW_TIMING_DRAFT;
+    if (!schedule) return draft ?? NEW_TIMING_DRAFT;
     return mode === 'restart'
       ? createRestartDraft(schedule, slotContext, decimalSeparator)
       : toTimingDraft(schedule, decimalSeparator);

@@ -18,6 +18,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { RootScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { AndroidBackHandler } from './components/AndroidBackHandler';
+import { ImportButton } from './components/ImportButton';
 import { KindQuestion } from './components/KindQuestion';
 import { ProgressBar } from './components/ProgressBar';
 import { RestoreButton } from './components/RestoreButton';
@@ -88,7 +89,10 @@ export function SetupScreen({ navigation, route }: RootScreenProps<'Setup'>) {
             kind={draft.kind}
             onChange={(kind) => updateDraft(selectKind(draft, kind))}
           />
-          <RestoreButton />
+          <View>
+            <ImportButton />
+            <RestoreButton />
+          </View>
         </>
       )}
       {question === 'compound' && <CompoundFields isShort state={compoundState} />}

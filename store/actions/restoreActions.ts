@@ -11,7 +11,7 @@ import type { SlotReference } from '../../types/slot';
 import type { AppState } from '../appState';
 import { selectSlotContext, selectToday } from '../selectors';
 import type { StoreContext } from '../storeContext';
-import type { LockActions } from './lockActions';
+import type { FileSource, PickFile } from './filePicker';
 import { createMergeActions } from './mergeActions';
 import { createBackupOpener, type OpenResult } from './openBackup';
 
@@ -38,20 +38,23 @@ function computeRestoredRecords(state: AppState, backup: Backup, choices?: Merge
 
 export function createRestoreActions(
   context: StoreContext,
-  lockActions: LockActions,
+  pickFile: PickFile,
   requestNotificationPermission: () => Promise<void>,
   saveSnapshot: () => Promise<void>,
 ) {
   const { store, commit, getCurrentState, services } = context;
-  const { files, telemetry } = services;
+  const { telemetry } = services;
   const { applyMerge, undoLastMerge } = createMergeActions(context, saveSnapshot);
   const { openBackup, openEncryptedBackup } = createBackupOpener(context);
 
   /** Opens the file picker and validates the file. Resolves to null when the user cancels. */
-  async function pickBackup(onProgress?: FractionListener): Promise<OpenResult | null> {
+  async function pickBackup(
+    onProgress?: FractionListener,
+    source: FileSource = 'picker',
+  ): Promise<OpenResult | null> {
     let text: string;
     try {
-      const file = await lockActions.runWithSystemUi(() => files.pickFile());
+      const file = await pickFile(source);
       if (!file) return null;
       if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) return { ok: false, errorCode: 'tooLarge' };
       text = await file.readText();

@@ -55,6 +55,12 @@ export const SCREEN_PATHS: ScreenPath[] = [
   createPath('Reminders', [SETTINGS, button(/^Notifications/)], /^Remind again/),
   createPath('Export', [SETTINGS, button(/^Export log/)], /^CSV spreadsheet$/),
   createPath('Backup', [SETTINGS, button(/^Back up and restore/)], /^No backup made yet$/),
+  createPath('Import', [SETTINGS, button(/^Import history/)], /^Bring your history$/),
+  createPath(
+    'EarlierInjections',
+    [ROUTINES, ROUTINE_CARD, button(/^Add earlier injections$/)],
+    /^Amount each time/,
+  ),
   createPath('Appearance', [SETTINGS, button(/^Appearance/)], /^Time format$/),
   createPath('Language', [SETTINGS, button(/^Language/)], /^Deutsch$/),
   createPath('Disclaimer', [SETTINGS, button(/^Disclaimer$/)], /^Not medical advice$/),

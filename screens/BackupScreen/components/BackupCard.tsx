@@ -6,6 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { StyleSheet } from 'react-native';
 
+import { NoteLine } from '../../../components/content/NoteLine';
 import { Button } from '../../../components/controls/Button';
 import { Card } from '../../../components/layout/Card';
 import { FieldError } from '../../../components/fields/FieldError';
@@ -16,7 +17,6 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useMakeBackup } from '../../../hooks/useMakeBackup';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';
-import { NoteLine } from './NoteLine';
 
 export function BackupCard({ isPrimary }: { isPrimary: boolean }) {
   const { t, formatRelativeDateTime } = useFormatter();

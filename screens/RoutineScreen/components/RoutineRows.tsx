@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 
@@ -92,6 +93,13 @@ export function RoutineRows({ compound, schedule }: RoutineRowsProps) {
           )
         }
       />
+      {schedule && schedule.frequency !== 'once' && (
+        <Row
+          icon={CalendarPlus}
+          label={t('import.earlier.title')}
+          onPress={() => navigation.navigate('EarlierInjections', { compoundId })}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import FileDown from 'lucide-react-native/icons/file-down';
+import FileInput from 'lucide-react-native/icons/file-input';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { ActivityIndicator } from 'react-native';
 
@@ -34,6 +35,12 @@ export function DataRows() {
         label={t('settings.export.label')}
         value={t('settings.export.formats')}
         onPress={() => navigation.navigate('Export')}
+      />
+      <Row
+        icon={FileInput}
+        label={t('import.title')}
+        caption={t('import.settingsCaption')}
+        onPress={() => navigation.navigate('Import')}
       />
       <Row
         icon={Archive}

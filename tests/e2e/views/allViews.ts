@@ -2,6 +2,7 @@ import { CARD_STATE_VIEWS } from './cardStates';
 import { CONCENTRATION_VIEWS } from './concentration';
 import { DATA_FILE_VIEWS } from './dataFiles';
 import { HISTORY_VIEWS } from './history';
+import { IMPORT_VIEWS } from './importHistory';
 import { KEEP_COPY_VIEWS } from './keepCopy';
 import { LOG_FORM_VIEWS } from './logForm';
 import { MEASUREMENT_VIEWS } from './measurements';
@@ -30,6 +31,7 @@ export const ALL_VIEWS = [
   ...SETTINGS_VIEWS,
   ...REMINDERS_VIEWS,
   ...DATA_FILE_VIEWS,
+  ...IMPORT_VIEWS,
   ...KEEP_COPY_VIEWS,
   ...MISSING_DATA_VIEWS,
 ];

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/content/AppText';
-import { Icon, type IconComponent } from '../../../components/content/Icon';
-import { SPACING } from '../../../theme/metrics';
+import { AppText } from './AppText';
+import { Icon, type IconComponent } from './Icon';
+import { SPACING } from '../../theme/metrics';
 
 export function NoteLine({ icon, text }: { icon: IconComponent; text: string }) {
   return (
