@@ -4,6 +4,7 @@ import { isTooFarInFuture } from '../../domain/schedules/slotMatching';
 import type { Collections } from '../../domain/records/collections';
 import { diffRecords } from '../../domain/records/recordDiff';
 import type { SlotAnswer } from '../../domain/schedules/slotSelection';
+import { findDisplacedLog, findReplacementLog } from '../../domain/schedules/slotRefill';
 import { getLogSlot, isSameSlot } from '../../domain/schedules/slots';
 import { isVialEmptyAt } from '../../domain/logs/logVial';
 import { getStockContext } from '../../domain/supplies/stock';
@@ -12,6 +13,7 @@ import type { InjectionLog, InjectionLogInput } from '../../types/injectionLog';
 import { ActionError } from '../actionError';
 import type { AppState } from '../appState';
 import { findById, removeById, updateById, upsertById } from '../recordLists';
+import { selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
 import { computeScheduleRestore, computeTimingChanges } from './scheduleActions';
 
@@ -85,14 +87,19 @@ export function createLogActions({ commit, services }: StoreContext) {
     return commit((state) => combineSteps(state, steps));
   }
 
-  const deleteLog = (logId: string) => commit(({ logs }) => ({ logs: removeById(logs, logId) }));
+  const deleteLog = (logId: string) =>
+    commit((state) => {
+      const replacementLog = findReplacementLog(logId, state.schedules, selectSlotContext(state));
+      const logs = removeById(state.logs, logId);
+      return { logs: replacementLog ? upsertById(logs, replacementLog) : logs };
+    });
 
   /** Undoes a deletion or an edit. Unlike a new log, it may be in the future or of an empty vial. */
   const restoreLog = (log: InjectionLog) =>
     commit((state) => {
-      const { scheduleId = null, slotKey = null } = findLogById(state.logIndex, log.id) ?? {};
-      assertCanSave(log, { ...log, scheduleId, slotKey }, state);
-      return { logs: upsertById(state.logs, log) };
+      const displacedLog = findDisplacedLog(log, state);
+      const logs = upsertById(state.logs, log);
+      return { logs: displacedLog ? upsertById(logs, displacedLog) : logs };
     });
 
   return {
