@@ -1,7 +1,11 @@
+import maxBy from 'lodash/maxBy';
+import uniq from 'lodash/uniq';
+
 import { DAY_MS, DAYS_PER_WEEK, HOUR_MS } from '../../constants/time';
 import { getPlanDate } from '../../domain/compounds/planChanges';
 import { findPlannedAmount } from '../../domain/compounds/plannedAmounts';
 import { countDaysBetween, getLocalDate } from '../../domain/time/localTime';
+import type { DueGroup } from '../../domain/history/dueGroups';
 import {
   type CompoundSummary,
   type DueItem,
@@ -149,10 +153,36 @@ export function createCardText(formatter: Formatter, nowMs: number) {
       ? { lead: bindUnits(joinDetails(listCompactDetails(item))), snooze: formatSnooze(item) }
       : { lead: bindUnits(formatLastLogSentence(item)), snooze: null };
 
-  return { formatDueTime, formatPlannedTime, formatLastLogSentence, getHeroText, getCompactText };
+  /** After an injection the card leads with the latest log of any of its routines. */
+  function getGroupText(group: DueGroup) {
+    const leadItem = maxBy(group, ({ recentLog }) => recentLog?.takenAt) ?? group[0];
+    const { dueTime, headline } = getHeroText(leadItem);
+    const snoozes = group.map(formatSnooze);
+    const sharedSnooze = uniq(snoozes).length === 1 ? formatSnooze(leadItem) : null;
+    const rows = group.map((item) => ({
+      detail: bindUnits(
+        joinDetails([
+          formatter.formatFrequency(item.schedule),
+          item.nextSite && formatter.formatSiteName(item.nextSite),
+        ]),
+      ),
+      snooze: sharedSnooze ? null : formatSnooze(item),
+    }));
+    return { dueTime, headline, snooze: sharedSnooze, rows };
+  }
+
+  return {
+    formatDueTime,
+    formatPlannedTime,
+    formatLastLogSentence,
+    getHeroText,
+    getGroupText,
+    getCompactText,
+  };
 }
 
 type CardText = ReturnType<typeof createCardText>;
 
 export type HeroText = ReturnType<CardText['getHeroText']>;
+export type GroupText = ReturnType<CardText['getGroupText']>;
 export type CompactText = ReturnType<CardText['getCompactText']>;

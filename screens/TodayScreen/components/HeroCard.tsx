@@ -12,24 +12,10 @@ import type { DueItem } from '../../../domain/history/today';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';
 import type { HeroText } from '../cardText';
+import { getHeroAppearance } from '../heroAppearance';
 import { CardEyebrow, CardMenuButton } from './CardHeader';
 import { SiteSummary } from './SiteSummary';
 import { SnoozeNote } from './SnoozeNote';
-
-const QUIET_APPEARANCE = {
-  fill: 'card',
-  accent: 'textSecondary',
-  headline: 'title',
-  button: 'tinted',
-} as const;
-
-const APPEARANCES = {
-  overdue: { fill: 'dangerTint', accent: 'danger', headline: 'display', button: 'danger' },
-  dueNow: { fill: 'primaryTint', accent: 'primary', headline: 'display', button: 'primary' },
-  dueToday: { fill: 'card', accent: 'primary', headline: 'display', button: 'primary' },
-  unconfirmed: QUIET_APPEARANCE,
-  dueLater: QUIET_APPEARANCE,
-} as const;
 
 type HeroCardProps = {
   item: DueItem;
@@ -41,9 +27,7 @@ type HeroCardProps = {
 /** Compares its props by value, because every minute tick rebuilds them. */
 export const HeroCard = memo(function HeroCard({ item, text, onLog, onOpenMenu }: HeroCardProps) {
   const { t, formatCompoundName } = useFormatter();
-  const { fill, accent, headline, button } = item.recentLog
-    ? QUIET_APPEARANCE
-    : APPEARANCES[item.urgency];
+  const { fill, accent, headline, button } = getHeroAppearance(item);
   const isOverdue = item.urgency === 'overdue';
   const name = formatCompoundName(item.compound);
 

@@ -5,8 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { SectionLabel } from '../../../components/layout/SectionLabel';
 import { RowGroup } from '../../../components/rows/RowGroup';
-import { toSlotReference } from '../../../domain/schedules/slots';
-import { isOpen } from '../../../domain/schedules/slotStatus';
+import type { DueGroup } from '../../../domain/history/dueGroups';
 import {
   COMING_URGENCIES,
   type CompoundSummary,
@@ -15,6 +14,7 @@ import {
 } from '../../../domain/history/today';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
+import { toLoggedRoutine } from '../logFormParams';
 import { selectNotices } from '../selectNotices';
 import { useCardText } from '../useCardText';
 import { useDayEntries } from '../useDayEntries';
@@ -23,6 +23,7 @@ import { BackupReminder } from './BackupReminder';
 import { CardMenu, type MenuState } from './CardMenu';
 import { CompactCard } from './CompactCard';
 import { DoneToday } from './DoneToday';
+import { GroupCard } from './GroupCard';
 import { HeroCard } from './HeroCard';
 import { NoPlanState } from './NoPlanState';
 import { NoticeBanner } from './NoticeBanner';
@@ -35,23 +36,27 @@ export function TodayOverview() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const plan = useTodayPlan();
-  const { formatPlannedTime, getHeroText, getCompactText } = useCardText();
+  const { formatPlannedTime, getHeroText, getGroupText, getCompactText } = useCardText();
   const [firstNotice, ...otherNotices] = useAppState(useShallow(selectNotices));
   const [menu, setMenu] = useState<MenuState | null>(null);
-  const [heroItem, ...compactItems] = plan.dueItems;
+  const [heroGroup, ...otherGroups] = plan.dueGroups;
+  const heroItem = heroGroup?.[0];
   const isAnythingDueToday = heroItem !== undefined && heroItem.urgency !== 'dueLater';
   const doneEntries = useDayEntries(useToday()).filter(
     ({ status }) => status !== 'upcoming' && status !== 'due' && status !== 'overdue',
   );
 
-  const openMenu = useCallback((item: DueItem) => setMenu({ item, page: 'actions' }), []);
+  const openMenu = useCallback((...group: DueGroup) => setMenu({ group, page: 'actions' }), []);
   const openLogForm = useCallback(
     (item: DueItem | CompoundSummary) =>
       navigation.navigate('LogForm', {
-        compoundId: item.compound.id,
-        // The form matches an early log itself, since it may be an extra one.
-        ...('slot' in item && isOpen(item.slot) && { slot: toSlotReference(item.slot) }),
+        ...toLoggedRoutine(item),
+        siteId: item.nextSite?.id,
       }),
+    [navigation],
+  );
+  const openGroupForm = useCallback(
+    (group: DueGroup) => navigation.navigate('LogForm', { group: group.map(toLoggedRoutine) }),
     [navigation],
   );
   const cardCallbacks = { onLog: openLogForm, onOpenMenu: openMenu };
@@ -70,9 +75,23 @@ export function TodayOverview() {
     );
   }
 
+  function renderGroup(group: DueGroup) {
+    if (group.length === 1) return renderCard(group[0]);
+    return (
+      <GroupCard
+        key={group[0].compound.id}
+        group={group}
+        text={getGroupText(group)}
+        isHero={group === heroGroup}
+        onLogAll={openGroupForm}
+        {...cardCallbacks}
+      />
+    );
+  }
+
   const renderSection = (urgency: DueItem['urgency']) => (
     <Section key={urgency} label={t(`today.section.${urgency}`)}>
-      {compactItems.filter((item) => item.urgency === urgency).map(renderCard)}
+      {otherGroups.filter(([item]) => item.urgency === urgency).map(renderGroup)}
     </Section>
   );
 
@@ -85,7 +104,7 @@ export function TodayOverview() {
           label={t(`today.section.${doneEntries.length ? 'nothingMoreDue' : 'nothingDue'}`)}
         />
       )}
-      {heroItem && renderCard(heroItem)}
+      {heroGroup && renderGroup(heroGroup)}
       {otherNotices.map((notice) => (
         <NoticeBanner key={notice} notice={notice} />
       ))}

@@ -14,10 +14,12 @@ import { SETTINGS_VIEWS } from './settings';
 import { SITES_VIEWS } from './sites';
 import { SUPPLY_VIEWS } from './supplies';
 import { TODAY_VIEWS } from './today';
+import { TOGETHER_VIEWS } from './together';
 import { VIAL_VIEWS } from './vials';
 
 export const ALL_VIEWS = [
   ...TODAY_VIEWS,
+  ...TOGETHER_VIEWS,
   ...CARD_STATE_VIEWS,
   ...LOG_FORM_VIEWS,
   ...HISTORY_VIEWS,
