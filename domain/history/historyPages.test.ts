@@ -1,5 +1,5 @@
 import { createFixedClock } from '../../dev/fakeClock';
-import { buildLog, buildSchedule } from '../../dev/sampleData/recordBuilders';
+import { buildLog, buildNote, buildSchedule } from '../../dev/sampleData/recordBuilders';
 import { createLargeHistory } from '../../dev/sampleData/sampleUsers';
 import { BERLIN, buildContext, DAILY, toBerlinTimestamp } from '../../tests/helpers/slotFixtures';
 import { findNewerDate, type HistoryDay, listHistoryDays } from './historyPages';
@@ -22,6 +22,25 @@ function createLargeUser(logCount: number) {
 }
 
 describe('listHistoryDays', () => {
+  const observations = ['01-11', '01-12', '01-13'].map((date) =>
+    buildNote({ id: date, takenAt: toBerlinTimestamp(`${date} 09:00`) }),
+  );
+
+  test('notes alone fill a page', () => {
+    const query = { selectedDate: null, entryCount: 2, observations };
+
+    expect(listHistoryDays([], query, buildContext(NOW))).toMatchObject({
+      days: [{ date: '2027-01-13' }, { date: '2027-01-12' }],
+      hasOlderEntries: true,
+    });
+  });
+
+  test('the routine filter leaves out notes', () => {
+    const query = { ...FIRST_PAGE, compoundId: 'compound-1', observations };
+
+    expect(listHistoryDays([], query, buildContext(NOW)).days).toEqual([]);
+  });
+
   test('groups entries by local day, newest first', () => {
     const logs = ['01-12 23:30', '01-13 00:30', '01-13 09:00'].map((dateTime) =>
       buildLog({ id: dateTime, takenAt: toBerlinTimestamp(dateTime) }),
