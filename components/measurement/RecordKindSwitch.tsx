@@ -1,4 +1,5 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RootScreenProps } from '../../navigation/routes';
@@ -7,7 +8,7 @@ import { SegmentedControl } from '../controls/SegmentedControl';
 const FORM_ROUTES = ['LogForm', 'MeasurementForm', 'NoteForm'] as const;
 
 /** Swaps a form that Today's + opened for another, so that an injection takes no extra tap. */
-export function RecordKindSwitch() {
+export const RecordKindSwitch = memo(function RecordKindSwitch() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, params } = useRoute<RootScreenProps<(typeof FORM_ROUTES)[number]>['route']>();
@@ -27,4 +28,4 @@ export function RecordKindSwitch() {
       onChange={switchForm}
     />
   );
-}
+});

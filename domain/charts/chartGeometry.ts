@@ -35,7 +35,7 @@ const SELECTED_MARKER_AREA = 100;
 const MIN_MARKER_SPACING = 10;
 
 export type ChartPoint = { timeMs: number; value: number } & Partial<MeasurementValue>;
-export type BandRow = { color: RoutineColor; bands: (TimeRange & { label: string })[] };
+type BandRow = { color: RoutineColor; bands: (TimeRange & { label: string })[] };
 export type ChartSize = { width: number; plotHeight: number; fontSize: number };
 
 type ChartInput = ChartSize & {

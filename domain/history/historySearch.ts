@@ -13,9 +13,9 @@ export type SearchedRecord = InjectionLog | Observation;
 type SearchGroup = { compoundId: string | null; records: SearchedRecord[]; getText(): string };
 
 /** The group with the latest record comes first. */
-export type SearchIndex = SearchGroup[];
+type SearchIndex = SearchGroup[];
 
-export type SearchQuery = CompoundFilter & { text: string; entryCount: number };
+type SearchQuery = CompoundFilter & { text: string; entryCount: number };
 
 export const isLog = (record: SearchedRecord): record is InjectionLog => 'compoundId' in record;
 

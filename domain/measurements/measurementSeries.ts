@@ -9,7 +9,7 @@ import { sortByTime } from '../logs/logIndex';
 export type MeasurementSeries = { id: string; latest: Measurement; measurements: Measurement[] };
 
 /** Ignores case and spacing, so that `ng/dL` and `ng/dl` are one unit. */
-export const getSeriesId = ({ presetKey, name, unit }: MeasurementName & { unit: string }) =>
+const getSeriesId = ({ presetKey, name, unit }: MeasurementName & { unit: string }) =>
   [presetKey, normalizeName(name), normalizeName(unit.normalize('NFKC'))].join('\n');
 
 /** The series with the latest result comes first. */
