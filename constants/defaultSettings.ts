@@ -9,6 +9,7 @@ export const DEFAULT_SETTINGS: Settings = {
   timeFormat: 'system',
   firstWeekday: 'system',
   language: 'system',
+  homeTimeZone: null,
   preferencesUpdatedAt: {},
   disclaimerAccepted: false,
   analyticsEnabled: true,

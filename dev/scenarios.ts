@@ -1,6 +1,7 @@
 import { getPageKey } from '../store/persistence/storageKeys';
 import type { FakeServices } from './fakeServices';
 import { createLargeMeasurements, createMeasuringUser } from './sampleData/sampleMeasurements';
+import { createCycleUser } from './sampleData/cycleUser';
 import { createPlanUser } from './sampleData/planUser';
 import {
   createEndedScheduleUser,
@@ -41,6 +42,7 @@ const SCENARIOS: Record<string, Scenario> = {
     seedStorage(storage, createMeasuringUser(clock, { hasPeptide: false })),
   largeMeasurements: ({ storage, clock }) => seedStorage(storage, createLargeMeasurements(clock)),
   plans: ({ storage, clock }) => seedStorage(storage, createPlanUser(clock)),
+  cycles: ({ storage, clock }) => seedStorage(storage, createCycleUser(clock)),
   withoutVials({ storage, clock }) {
     const { logs, ...records } = createHormoneUser(clock);
     const unlinkedLogs = logs.map((log) => ({ ...log, vialId: null }));
@@ -55,6 +57,8 @@ const SCENARIOS: Record<string, Scenario> = {
   locked: ({ storage }) => seedStorage(storage, { settings: { appLockEnabled: true } }),
   timeZoneChanged: ({ storage }) =>
     seedStorage(storage, { settings: { reminderTimeZone: 'Atlantic/Azores' } }),
+  awayFromHome: ({ storage }) =>
+    seedStorage(storage, { settings: { homeTimeZone: 'Europe/London' } }),
   loggedAbroad({ storage, clock }) {
     const { logs, ...records } = createHormoneUser(clock);
     const lastLogs = logs.splice(-2).map((log) => ({ ...log, timeZone: 'America/New_York' }));

@@ -2,6 +2,7 @@ import type { i18n as I18n } from 'i18next';
 import isEqual from 'lodash/isEqual';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { getHomeTimeZone } from '../domain/time/homeTime';
 import { getToday } from '../domain/time/localTime';
 import { isAheadOfClock } from '../domain/schedules/recentLog';
 import { getSlotId } from '../domain/schedules/slots';
@@ -40,8 +41,9 @@ export const selectToday = (state: AppState): LocalDate => getToday(state);
 export const selectAreRemindersOff = ({ reminderStatus: { permission } }: AppState): boolean =>
   permission === 'denied' || permission === 'undetermined';
 
-/** Schedules follow the phone's zone. */
-export const selectScheduleTimeZone = (state: AppState): string => state.displayTimeZone;
+/** Schedules follow the phone's zone, unless the user keeps home time. */
+export const selectScheduleTimeZone = (state: AppState): string =>
+  getHomeTimeZone(state.settings) ?? state.displayTimeZone;
 
 /** A skip that a wrong clock has dated in the future holds back no reminder. */
 const selectSkippedSlotIds = createSelector(

@@ -29,6 +29,7 @@ const selectPlanInputs = ({ settings, ...state }: AppState) => [
   settings.showNamesInNotifications,
   settings.followUpMinutes,
   settings.reorderLeadDayCount,
+  settings.homeTimeZone,
   settings.language,
   settings.timeFormat,
 ];

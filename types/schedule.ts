@@ -133,6 +133,8 @@ export const ScheduleSchema = v.object({
   compoundId: IdSchema,
   ...TimelineSchema.entries,
   clockJump: v.nullable(ClockJumpSchema),
+  /** The zones that the schedule has left, oldest first. */
+  earlierTimeZones: v.array(v.object({ timeZone: v.string(), until: TimestampSchema })),
   notificationIds: v.array(v.string()),
   updatedAt: TimestampSchema,
 });

@@ -21,6 +21,8 @@ export const PreferencesSchema = v.object({
   /** 1 is Monday, 6 is Saturday and 7 is Sunday. */
   firstWeekday: v.picklist(['system', 1, 6, 7]),
   language: v.picklist(['system', ...LANGUAGES]),
+  /** The zone that the schedules keep on a journey. Null follows the phone. */
+  homeTimeZone: v.nullable(v.string()),
 });
 
 export const PREFERENCE_NAMES = v.keyof(PreferencesSchema).options;
@@ -41,7 +43,11 @@ export const SettingsSchema = v.object({
   reminderTimeZone: v.nullable(v.string()),
   /** `offsetChangeMs` is positive for a move east. */
   lastTimeZoneChange: v.nullable(
-    v.object({ changedAt: TimestampSchema, offsetChangeMs: v.number() }),
+    v.object({
+      changedAt: TimestampSchema,
+      offsetChangeMs: v.number(),
+      previousTimeZone: v.string(),
+    }),
   ),
   hasTimeZoneNotice: v.boolean(),
   /** When the last backup that the user confirmed as saved was made. */

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../theme/metrics';
@@ -23,9 +24,19 @@ type BannerProps = {
   /** Makes the whole banner a button, which ends in `actionLabel` or else in a chevron. */
   onPress?(): void;
   actionLabel?: string;
+  /** Buttons below the text, for a banner with several actions and no `onPress`. */
+  children?: ReactNode;
 };
 
-export function Banner({ title, text, tone = 'warning', icon, onPress, actionLabel }: BannerProps) {
+export function Banner({
+  title,
+  text,
+  tone = 'warning',
+  icon,
+  onPress,
+  actionLabel,
+  children,
+}: BannerProps) {
   const { fill, foreground } = useToneColors(tone === 'info' ? 'primary' : tone);
   const { fontScale } = useWindowDimensions();
   return (
@@ -52,6 +63,7 @@ export function Banner({ title, text, tone = 'warning', icon, onPress, actionLab
             {actionLabel}
           </AppText>
         ) : null}
+        {children ? <View style={styles.buttons}>{children}</View> : null}
       </View>
       {onPress && !actionLabel && <Icon icon={ChevronRight} color={foreground} />}
     </Card>
@@ -75,5 +87,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   texts: { flexGrow: 1, flexShrink: 1 },
+  buttons: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   action: { flexShrink: 1 },
 });

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { StyleSheet, View } from 'react-native';
 
 import type { SchedulePreview } from '../../domain/schedules/schedulePreview';
@@ -5,6 +6,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../theme/metrics';
 import type { LocalDate } from '../../types/fields';
+import { formatZoneName } from '../../utils/format/logZoneText';
 import { AppText } from '../content/AppText';
 import { PreviewTiles } from './PreviewTiles';
 
@@ -17,7 +19,8 @@ type TimingPreviewProps = {
 };
 
 export function TimingPreview({ preview, isPaused }: TimingPreviewProps) {
-  const { t, formatRelativeDate } = useFormatter();
+  const formatter = useFormatter();
+  const { t, formatRelativeDate } = formatter;
   const today = useToday();
   const slots = isPaused ? [] : (preview?.slots ?? []);
 
@@ -34,21 +37,20 @@ export function TimingPreview({ preview, isPaused }: TimingPreviewProps) {
     return slots.length === 0 ? t('routines.timing.previewEmpty') : null;
   }
 
-  const message = getMessage();
-  const startLogDate = isPaused ? null : preview?.startLogDate;
+  const { startLogDate, homeTimeZone } = (isPaused ? null : preview) ?? {};
+  const notes = compact([
+    homeTimeZone && t('homeTime.formNote', { zone: formatZoneName(homeTimeZone, formatter) }),
+    startLogDate && describeDate('previewCounted', startLogDate),
+    getMessage(),
+  ]);
   return (
     <View style={styles.preview}>
       {slots.length > 0 && <PreviewTiles slots={slots} />}
-      {startLogDate ? (
-        <AppText variant="caption" color="textSecondary">
-          {describeDate('previewCounted', startLogDate)}
+      {notes.map((note) => (
+        <AppText key={note} variant="caption" color="textSecondary">
+          {note}
         </AppText>
-      ) : null}
-      {message ? (
-        <AppText variant="caption" color="textSecondary">
-          {message}
-        </AppText>
-      ) : null}
+      ))}
     </View>
   );
 }

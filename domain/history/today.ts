@@ -13,6 +13,7 @@ import { findLatestLog } from '../logs/logIndex';
 import { getReminderTimeMs } from '../reminders/reminderTime';
 import { suggestSite } from '../sites/rotation';
 import { findFutureLog, findRecentLog } from '../schedules/recentLog';
+import { type CycleStatus, findDifferingHomeZone, getCycleStatus } from '../schedules/slotNotes';
 import {
   findNextSlot,
   isOpen,
@@ -53,6 +54,9 @@ export type DueItem = CompoundSummary & {
   followingSlot: TrackedSlot | null;
   /** The time of a reminder that is still to come and differs from the due time. */
   snoozedUntilMs: number | null;
+  cycleStatus: CycleStatus | null;
+  /** The zone that the schedule keeps, where `slot` has another time there. */
+  homeTimeZone: string | null;
 };
 
 type TodayRecords = {
@@ -118,6 +122,8 @@ function findDueSlot(schedule: Schedule, snoozedSlots: SnoozedSlot[], context: S
     recentLog,
     followingSlot: isLate ? findNextSlot(schedule, context) : null,
     snoozedUntilMs: isSnoozed ? reminderTimeMs : null,
+    cycleStatus: getCycleStatus(schedule, slot, context),
+    homeTimeZone: findDifferingHomeZone(slot.dueAtMs, context),
   };
 }
 

@@ -1,12 +1,10 @@
-import { IANAZone } from 'luxon';
-
 import type { LocalDate } from '../../types/fields';
 import type { RecordTime } from '../../types/recordTime';
-import { getLocalDate, getUtcOffsetMs } from '../time/localTime';
+import { getLocalDate, getUtcOffsetMs, isKnownTimeZone } from '../time/localTime';
 
 /** `displayTimeZone` stands in where the log has no zone, or one that this phone does not know. */
 export const getLogTimeZone = ({ timeZone }: RecordTime, displayTimeZone: string): string =>
-  timeZone !== null && IANAZone.create(timeZone).isValid ? timeZone : displayTimeZone;
+  timeZone !== null && isKnownTimeZone(timeZone) ? timeZone : displayTimeZone;
 
 export const getLogDate = (log: RecordTime, displayTimeZone: string): LocalDate =>
   getLocalDate(Date.parse(log.takenAt), getLogTimeZone(log, displayTimeZone));

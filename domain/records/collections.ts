@@ -49,7 +49,13 @@ const COLLECTION_TABLE = {
     getParentId: getCompoundId,
     localFields: { notificationIds: [] },
     // A zone or clock change sets these without the user.
-    bookkeepingFields: ['changedAt', 'closedSlotKeys', 'droppedSlotKeys', 'clockJump'],
+    bookkeepingFields: [
+      'changedAt',
+      'closedSlotKeys',
+      'droppedSlotKeys',
+      'earlierTimeZones',
+      'clockJump',
+    ],
   }),
   sites: defineCollection({
     schema: SiteSchema,

@@ -32,7 +32,15 @@ const isFarAhead = (timestamp: string, nowMs: number): boolean =>
   Date.parse(timestamp) - nowMs > MIN_JUMP_MS;
 
 const getTimeline = (schedule: Schedule): ClockJump['timeline'] =>
-  omit(schedule, 'id', 'compoundId', 'clockJump', 'notificationIds', 'updatedAt');
+  omit(
+    schedule,
+    'id',
+    'compoundId',
+    'clockJump',
+    'earlierTimeZones',
+    'notificationIds',
+    'updatedAt',
+  );
 
 /** With a passed anchor, such a timing would have no slot for months, or none at all. */
 const isSparse = (timing: Timing): boolean =>
@@ -108,6 +116,11 @@ function rewindSchedule(schedule: Schedule, context: SlotContext): Schedule {
     ...recordBackwardJump(schedule, context),
     createdAt: toTimestamp(Math.min(nowMs, Date.parse(schedule.createdAt))),
     archivedAt: schedule.archivedAt && toTimestamp(nowMs),
+    earlierTimeZones: schedule.earlierTimeZones.map((entry) =>
+      isAheadOfClock(entry.until, nowMs) && isPlausible(toTimestamp(nowMs))
+        ? { ...entry, until: toTimestamp(nowMs) }
+        : entry,
+    ),
     closedSlotKeys: schedule.closedSlotKeys.filter(isPast),
     movedSlotKeys: schedule.movedSlotKeys.filter(isPastSomewhere),
     droppedSlotKeys: schedule.droppedSlotKeys.filter(isPast),

@@ -158,7 +158,7 @@ describe('weekly on Monday at 22:00', () => {
 
   test('a flight does not change the date that a log counts from', async () => {
     const user = await startScheduleUser(WEEKLY_AT_22, '01-06 20:00');
-    await user.log({ timeZone: 'Europe/Berlin' });
+    await user.log();
     await user.openAt('01-09 12:00', 'Pacific/Auckland');
 
     expect(user.listReminders()).toEqual(['01-13 22:00']);

@@ -9,10 +9,10 @@ import type { InjectionLog } from '../../types/injectionLog';
 import type { Revision, Schedule, Timing } from '../../types/schedule';
 import { countLogsBefore, type LogGroup } from '../logs/logGroup';
 import { getLogGroup, type LogIndex } from '../logs/logIndex';
-import { getLogTimeZone } from '../logs/logTimeZone';
 import { getLocalEpochDay, resolveLocalTime, toEpochDay, toLocalDate } from '../time/localTime';
 import { addIntervals, type Direction, findIntervalDay } from './interval';
 import { isAheadOfClock } from './recentLog';
+import { getTimeZoneAt } from './scheduleZone';
 import { getSlotDate, getSlotDay, getSlotOrdinal, parseSlotId } from './slotKey';
 import { getAnchorDay, getFirstDay, listTimesOfDay, type PlannedDays } from './timing';
 import { isInBreak } from './weekCycle';
@@ -37,10 +37,10 @@ const getSlotTiming = (schedule: Schedule, slotKey: string): Timing =>
     ({ lastSlotKey }) => getSlotOrdinal(slotKey) <= getSlotOrdinal(lastSlotKey),
   ) ?? schedule;
 
-/** The day that the next interval counts from. It is read in the log's zone, so travel keeps it. */
+/** The day that the next interval counts from. */
 export function getCountedDay(log: InjectionLog, schedule: Schedule | null, source: SlotSource) {
-  const timeZone = getLogTimeZone(log, source.scheduleTimeZone);
   const takenAtMs = Date.parse(log.takenAt);
+  const timeZone = getTimeZoneAt(schedule, takenAtMs, source.scheduleTimeZone);
   const takenDay = getLocalEpochDay(takenAtMs, timeZone);
   const { slotKey } = log;
   if (!slotKey || log.scheduleId !== schedule?.id) return takenDay;

@@ -4,6 +4,7 @@ import type { TrackedSlot } from '../../types/slot';
 import { getLocalDate, resolveLocalTime } from '../time/localTime';
 import { isSkipReplaced, reviseSchedule, startSchedule } from './scheduleRevision';
 import { repeatsLog } from './slotHandover';
+import { findDifferingHomeZone } from './slotNotes';
 import { getSlotDate, parseSlotId } from './slots';
 import { findNextSlot, listPendingSlots, type SlotContext } from './slotStatus';
 import { getCoveringGapMs } from './timing';
@@ -20,6 +21,8 @@ export type SchedulePreview = {
   coveredDate: LocalDate | null;
   /** The date of the open slot whose injection the change moves. */
   movedDate: LocalDate | null;
+  /** The zone of the schedule's times, where the phone shows the first slot at another time. */
+  homeTimeZone: string | null;
   /** The date of the log that a new count starts from. */
   startLogDate: LocalDate | null;
   /** The day that such a count gives, where it has passed and so gets no slot. */
@@ -70,6 +73,7 @@ export function previewSchedule(
     startLog && slots[0]?.status === 'upcoming' && getSlotDate(slots[0].key) > anchorDate;
   return {
     slots,
+    homeTimeZone: findDifferingHomeZone(slots[0]?.dueAtMs ?? context.nowMs, context),
     startLogDate: startLog?.date ?? null,
     passedDate: isPassed && !isCovered && anchorDate <= today ? anchorDate : null,
     coveredDate: isCovered ? anchorDate : null,

@@ -47,6 +47,7 @@ export function createSchedule(
     createdAt: toTimestamp(nowMs),
     changedAt: toTimestamp(nowMs),
     clockJump: null,
+    earlierTimeZones: [],
     notificationIds: [],
     archivedAt: null,
     updatedAt: ZERO_TIMESTAMP,
@@ -107,6 +108,7 @@ function getFirstKey(timing: Timing, { key }: ScheduledSlot, firstFreeDay: numbe
 const createProposal = (schedule: Schedule, change: ScheduleChange, nowMs: number): Schedule => ({
   ...createSchedule(schedule, change.timing, nowMs),
   active: change.active,
+  earlierTimeZones: schedule.earlierTimeZones,
   revisions: listRevisions(schedule).map((revision) => ({ ...revision, endDate: MIN_DATE })),
 });
 

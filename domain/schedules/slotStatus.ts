@@ -1,9 +1,11 @@
-import { HOUR_MS } from '../../constants/time';
+import { HOUR_MS, MAX_ZONE_DIFFERENCE_MS } from '../../constants/time';
 import type { Schedule } from '../../types/schedule';
 import type { Slot, SlotReference, SlotStatus, TimeRange, TrackedSlot } from '../../types/slot';
 import { findSlotLog } from '../logs/logIndex';
+import { getUtcOffsetMs } from '../time/localTime';
 import type { SlotSource } from './countedDays';
 import { findFutureLog, findRecentLog, isAheadOfClock } from './recentLog';
+import { getTimeZoneAt } from './scheduleZone';
 import { findFirst, takeWhile } from './sequence';
 import { getClosesAtMs, getGapMs, type SlotNeighbors } from './slotWindow';
 import {
@@ -53,6 +55,17 @@ function getOpenStatus(slot: Omit<TrackedSlot, 'status'>, context: SlotContext):
   return isOnTime || mayBeTaken || isUnconfirmed(slot, context) ? 'due' : 'overdue';
 }
 
+/** Compares local times, so that travel neither hides nor reveals a slot of the first day. */
+function wasClosedAtCreation(schedule: Schedule, closesAtMs: number, context: SlotContext) {
+  const createdAtMs = Date.parse(schedule.createdAt);
+  if (closesAtMs > createdAtMs + MAX_ZONE_DIFFERENCE_MS) return false;
+  const { scheduleTimeZone } = context;
+  const creationZone = getTimeZoneAt(schedule, createdAtMs, scheduleTimeZone);
+  const offsetChangeMs =
+    getUtcOffsetMs(createdAtMs, scheduleTimeZone) - getUtcOffsetMs(createdAtMs, creationZone);
+  return closesAtMs + offsetChangeMs <= createdAtMs;
+}
+
 /** Null for an unlogged slot that was over when the schedule was created, or that was dropped. */
 function trackSlot(
   schedule: Schedule,
@@ -78,7 +91,7 @@ function trackSlot(
     if (context.skippedSlotIds.has(getSlotId(toSlotReference(slot)))) return 'skipped';
     if (schedule.movedSlotKeys.includes(key)) return 'moved';
     if (schedule.droppedSlotKeys.includes(key)) return null;
-    if (fields.closesAtMs <= Date.parse(schedule.createdAt)) return null;
+    if (wasClosedAtCreation(schedule, fields.closesAtMs, context)) return null;
     if (lastClosedSlotKey && getSlotOrdinal(key) <= getSlotOrdinal(lastClosedSlotKey)) {
       return 'missed';
     }

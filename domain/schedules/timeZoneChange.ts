@@ -1,6 +1,6 @@
 import union from 'lodash/union';
 
-import { DAY_MS, HOUR_MS } from '../../constants/time';
+import { HOUR_MS, MAX_ZONE_DIFFERENCE_MS } from '../../constants/time';
 import type { Schedule } from '../../types/schedule';
 import type { TrackedSlot } from '../../types/slot';
 import { toTimestamp } from '../time/localTime';
@@ -10,8 +10,6 @@ import { findSlot, isSlotPast } from './slots';
 import { listTrackedSlots, type SlotContext } from './slotStatus';
 
 const MAX_DROP_DISTANCE_MS = 12 * HOUR_MS;
-/** No two zones are further apart than this. */
-const MAX_ZONE_DIFFERENCE_MS = 2 * DAY_MS;
 
 /** The unlogged slots that the change has put in the past, right after the last injection. */
 function listDroppedKeys(schedule: Schedule, previousTimeZone: string, context: SlotContext) {
@@ -35,10 +33,16 @@ function listDroppedKeys(schedule: Schedule, previousTimeZone: string, context: 
 
 /** Records what the move from `previousTimeZone` to that of `context` does to the slots. */
 export function applyTimeZoneChange(
-  schedule: Schedule,
+  storedSchedule: Schedule,
   previousTimeZone: string,
   context: SlotContext,
 ): Schedule {
+  // A log of this very instant was still made in the previous zone.
+  const leftZone = { timeZone: previousTimeZone, until: toTimestamp(context.nowMs + 1) };
+  const schedule = {
+    ...storedSchedule,
+    earlierTimeZones: [...storedSchedule.earlierTimeZones, leftZone],
+  };
   if (schedule.archivedAt) return schedule;
   // A dropped slot that the flight back makes upcoming again is planned as before.
   const isPast = (key: string) => isSlotPast(schedule, key, context);

@@ -29,7 +29,8 @@ export function getUtcOffsetMs(instantMs: number, timeZone: string): number {
   return isConstant ? offsetMs : readOffsetMs(instantMs, timeZone);
 }
 
-export const isKnownTimeZone = (timeZone: string): boolean => IANAZone.isValidZone(timeZone);
+/** Luxon caches the answer with the zone. */
+export const isKnownTimeZone = (timeZone: string): boolean => IANAZone.create(timeZone).isValid;
 
 export const toTimestamp = (instantMs: number): string => new Date(instantMs).toISOString();
 

@@ -53,8 +53,10 @@ export function computeTimeZoneChanges(state: AppState): RecordChanges {
     ),
     settings: {
       ...nextSettings,
-      lastTimeZoneChange: { changedAt, offsetChangeMs },
-      hasTimeZoneNotice: countActiveSchedules(state.schedules, selectToday(state)) > 0,
+      lastTimeZoneChange: { changedAt, offsetChangeMs, previousTimeZone: previousZone },
+      hasTimeZoneNotice:
+        timeZone === state.displayTimeZone &&
+        countActiveSchedules(state.schedules, selectToday(state)) > 0,
     },
   };
 }

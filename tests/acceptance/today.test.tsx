@@ -259,7 +259,7 @@ describe('the banners', () => {
     const app = await renderHormoneUser();
     app.services.clock.setTimeZone('America/New_York');
     await app.moveToForeground();
-    await pressButton(/^Your time zone changed/);
+    await pressButton('Got it');
     await app.relaunch();
     expect(screen.queryByText('Your time zone changed')).toBeNull();
   });

@@ -164,6 +164,15 @@ function keepAppClosed({ services, getState }, durationMs, ledger) {
   );
 }
 
+/** Only a change that moves the schedules' zone west allows a second reminder. */
+async function changeZone({ services: { clock }, getState }, ledger, applyChange) {
+  const getOffsetMs = () =>
+    getUtcOffsetMs(clock.getNowMs(), getState().settings.homeTimeZone ?? clock.getTimeZone());
+  const previousOffsetMs = getOffsetMs();
+  await applyChange();
+  if (getOffsetMs() < previousOffsetMs) ledger.allowRepeat('schedule-');
+}
+
 function trackPeakPendingCount(notifications) {
   const { schedule } = notifications;
   const peak = { pendingCount: 0 };
@@ -212,13 +221,15 @@ test.each(CASES)(
       keepAppClosed(store, pickItem(CLOSED_DURATIONS_MS, random) + jitterMs, ledger);
 
       if (random.nextInteger(6) === 0) {
-        const previousOffsetMs = getUtcOffsetMs(clock.getNowMs(), clock.getTimeZone());
-        clock.setTimeZone(pickItem(TIME_ZONES, random));
-        const isWestward = getUtcOffsetMs(clock.getNowMs(), clock.getTimeZone()) < previousOffsetMs;
-        if (isWestward) ledger.allowRepeat('schedule-');
+        await changeZone(store, ledger, () => clock.setTimeZone(pickItem(TIME_ZONES, random)));
       }
       if (random.nextInteger(5) === 0) store = await store.restart();
       else await store.moveToForeground();
+      if (random.nextInteger(25) === 0) {
+        const homeTimeZone = store.getState().settings.homeTimeZone ? null : TIME_ZONES[0];
+        await changeZone(store, ledger, () => store.actions.setHomeTimeZone(homeTimeZone));
+        await store.waitUntilIdle();
+      }
     }
 
     expect(peak.pendingCount).toBeLessThanOrEqual(MAX_PENDING_COUNTS[platform]);

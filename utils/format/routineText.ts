@@ -38,6 +38,7 @@ export const formatRoutineDetails = (
   joinDetails([
     formatCompoundDetails(compound, formatter),
     schedule?.endDate &&
+      schedule.frequency !== 'once' &&
       formatter.t('routines.card.endsOn', {
         date: formatter.formatNearbyDate(schedule.endDate, today, 'dayMonth'),
       }),

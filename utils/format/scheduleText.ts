@@ -38,9 +38,12 @@ const formatWeekdayTime = (weekdays: Weekday[], time: LocalTime, formatter: Form
 
 /** The frequency and the times of day. */
 function listMainDetails(timing: Timing, formatter: Formatter): string[] {
-  const { formatFrequency, formatList, formatTime } = formatter;
+  const { formatDate, formatFrequency, formatList, formatTime } = formatter;
   const { intervalHours, reminderTime } = timing;
   const frequency = formatFrequency(timing);
+  if (timing.frequency === 'once') {
+    return [frequency, formatDate(timing.anchorDate, 'dayMonthYear'), formatTime(reminderTime)];
+  }
   if (hasHalfDayInterval(timing)) {
     const occurrences = listAlternatingOccurrences(timing);
     return intervalHours === WEEK_HOURS / 2
@@ -61,7 +64,6 @@ function listMainDetails(timing: Timing, formatter: Formatter): string[] {
   );
   const hasFixedWeekday =
     intervalHours === WEEK_HOURS &&
-    timing.frequency !== 'once' &&
     !getWeekdays(timing) &&
     !timing.countsFromLastLog;
   const times = hasFixedWeekday

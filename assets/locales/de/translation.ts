@@ -7,6 +7,7 @@ export const loadGerman = once(() => ({
   history: require('./history.json'),
   import: require('./import.json'),
   importTerms: require('./importTerms.json'),
+  homeTime: require('./homeTime.json'),
   legal: require('./legal.json'),
   logForm: require('./logForm.json'),
   logGroup: require('./logGroup.json'),

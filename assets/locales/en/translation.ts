@@ -4,6 +4,7 @@ import format from './format.json';
 import history from './history.json';
 import importText from './import.json';
 import importTerms from './importTerms.json';
+import homeTime from './homeTime.json';
 import legal from './legal.json';
 import logForm from './logForm.json';
 import logGroup from './logGroup.json';
@@ -35,6 +36,7 @@ export const en = {
   history,
   import: importText,
   importTerms,
+  homeTime,
   legal,
   logForm,
   logGroup,

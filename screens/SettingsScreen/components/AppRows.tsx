@@ -7,6 +7,7 @@ import { Row } from '../../../components/rows/Row';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { LANGUAGE_NAMES } from '../../../constants/languageNames';
 import { useAppState } from '../../../hooks/useAppStore';
+import { HomeTimeRow } from './HomeTimeRow';
 
 export function AppRows() {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ export function AppRows() {
         value={language === 'system' ? t('settings.system') : LANGUAGE_NAMES[language]}
         onPress={() => navigation.navigate('Language')}
       />
+      <HomeTimeRow />
     </RowGroup>
   );
 }

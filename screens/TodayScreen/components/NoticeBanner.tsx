@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import Globe from 'lucide-react-native/icons/globe';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { type ComponentProps, memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { Banner } from '../../../components/feedback/Banner';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
 import { useSubmitWithSnackbar } from '../../../hooks/useSubmit';
 import type { Notice } from '../selectNotices';
+import { TimeZoneBanner } from './TimeZoneBanner';
 
 type BannerOptions = Omit<ComponentProps<typeof Banner>, 'title' | 'text'>;
 
@@ -23,7 +23,9 @@ export const NoticeBanner = memo(function NoticeBanner({ notice }: { notice: Not
   const openStorageNotice = () => navigation.navigate('StorageNotice');
   const openReminders = () => navigation.navigate('Reminders');
 
-  const optionsByNotice: Record<Notice, BannerOptions> = {
+  if (notice === 'timeZoneChanged') return <TimeZoneBanner />;
+
+  const optionsByNotice: Record<typeof notice, BannerOptions> = {
     storageProblem: { tone: 'warning', onPress: openStorageNotice },
     safetyCopy: { tone: 'info', icon: LifeBuoy, onPress: () => navigation.navigate('Backup') },
     storageBlocked: { onPress: openStorageNotice },
@@ -34,12 +36,6 @@ export const NoticeBanner = memo(function NoticeBanner({ notice }: { notice: Not
     },
     schedulingFailed: { tone: 'warning', onPress: openReminders },
     exactAlarmsOff: { icon: AlarmClock, onPress: openReminders },
-    timeZoneChanged: {
-      tone: 'info',
-      icon: Globe,
-      actionLabel: t('today.notice.dismiss'),
-      onPress: () => submit(() => actions.updateSettings({ hasTimeZoneNotice: false })),
-    },
   };
 
   return (

@@ -10,6 +10,7 @@ import { MISSING_DATA_VIEWS } from './missingData';
 import { PLAN_VIEWS } from './plans';
 import { REMINDERS_VIEWS } from './reminders';
 import { ROUTINE_VIEWS } from './routines';
+import { SCHEDULE_KIND_VIEWS } from './scheduleKinds';
 import { SETTINGS_VIEWS } from './settings';
 import { SITES_VIEWS } from './sites';
 import { SUPPLY_VIEWS } from './supplies';
@@ -26,6 +27,7 @@ export const ALL_VIEWS = [
   ...MEASUREMENT_VIEWS,
   ...SITES_VIEWS,
   ...ROUTINE_VIEWS,
+  ...SCHEDULE_KIND_VIEWS,
   ...PLAN_VIEWS,
   ...VIAL_VIEWS,
   ...SUPPLY_VIEWS,

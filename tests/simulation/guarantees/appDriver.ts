@@ -35,7 +35,8 @@ export function observeApp(store: TestStore): Observation {
   const card = getCard(store);
   return {
     nowMs,
-    timeZone: state.displayTimeZone,
+    timeZone: state.settings.homeTimeZone ?? state.displayTimeZone,
+    phoneTimeZone: state.displayTimeZone,
     isPaused: schedules[0]?.active === false,
     slots: listTrackedSlots(schedules, range, selectSlotContext(state)).map(
       ({ key, dueAtMs, status }) => ({ key, dueAtMs, status }),

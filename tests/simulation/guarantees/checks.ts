@@ -55,7 +55,7 @@ function* checkNoUrging({ after }: Step) {
   }
   for (const { kind, slotKey, fireAtMs, body } of after.pendingRequests) {
     if (!isQuiet(findSlot(after, slotKey), fireAtMs)) continue;
-    const logTime = toTimeOfDay(findLastLog(after).takenAtMs, after.timeZone);
+    const logTime = toTimeOfDay(findLastLog(after).takenAtMs, after.phoneTimeZone);
     if (kind === 'followUp') yield `a follow-up for ${slotKey} is pending`;
     else if (!body.endsWith(logTime)) yield `the reminder "${body}" does not give ${logTime}`;
   }
@@ -130,8 +130,11 @@ function getBreakLimitMs(
   nextSlot: ObservedSlot | undefined,
   steps: Step[],
 ): number {
+  // A flight moves the slot's instant, and not its local time.
+  const wallClock = toWallClock(slot.dueAtMs, steps.at(-1).after.timeZone);
   const timingStep = steps.findLast(
-    ({ maxDistanceMs, after }) => maxDistanceMs && after.nowMs <= slot.dueAtMs,
+    ({ maxDistanceMs, after }) =>
+      maxDistanceMs && toWallClock(after.nowMs, after.timeZone) <= wallClock,
   );
   const laterSteps = steps.filter(({ after }) => after.nowMs > slot.dueAtMs);
   const isPaused = laterSteps.some(
@@ -196,8 +199,13 @@ function* checkPromises({ type, after, promisedReminderAtMs, promisedNextDate }:
   }
 }
 
+const describeSlots = ({ slots }: Observation) => JSON.stringify(slots);
+
 function* checkFlight({ before, after }: Step) {
   if (after.storedSnoozeCount > before.storedSnoozeCount) yield 'a snooze was stored';
+  const isAtHomeTime = before.timeZone === after.timeZone;
+  if (isAtHomeTime && describeSlots(before) !== describeSlots(after))
+    yield 'home time was not kept';
   const passedSlots = before.slots.filter(({ status }) => status === 'upcoming');
   for (const oldSlot of passedSlots) {
     const slot = findSlot(after, oldSlot.key);

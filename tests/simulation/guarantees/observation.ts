@@ -5,7 +5,9 @@ export type ObservedRequest = { kind: string; slotKey: string; fireAtMs: number;
 /** What one routine shows on the screens, and what the phone has pending for it. */
 export type Observation = {
   nowMs: number;
+  /** The zone whose clock the schedule follows: the phone's, or that of home. */
   timeZone: string;
+  phoneTimeZone: string;
   isPaused: boolean;
   /** Earliest first, up to `HORIZON_MS` ahead. */
   slots: ObservedSlot[];

@@ -187,9 +187,15 @@ const undo: UserAction = async ({ steps }) => {
 
 const fly: UserAction = async ({ store, random, view }) => {
   const timeZone = pickItem(TIME_ZONES, random);
-  if (timeZone === view.timeZone) return null;
+  if (timeZone === view.phoneTimeZone) return null;
   await reopenApp(store, () => store.services.clock.setTimeZone(timeZone));
   return { description: timeZone };
+};
+
+const changeHomeTime: UserAction = async ({ store, random }) => {
+  const homeTimeZone = store.getState().settings.homeTimeZone ? null : pickItem(TIME_ZONES, random);
+  await store.actions.setHomeTimeZone(homeTimeZone);
+  return { description: `to home time ${homeTimeZone}` };
 };
 
 /** Sets the clock wrong, performs one of `actions`, and corrects the clock. */
@@ -240,6 +246,7 @@ const WEIGHTED_ACTIONS: [string, UserAction, number][] = [
   ['resume', resume, 12],
   ['undo', undo, 4],
   ['fly', fly, 2],
+  ['fly', changeHomeTime, 1],
   ['wrongClock', useWrongClock, 1],
 ];
 

@@ -81,7 +81,11 @@ export const convertSchedules: MigrationStep = ({ schedules, settings }) => ({
       droppedSlotKeys: [],
       changedAt: schedule.createdAt,
       clockJump: null,
+      earlierTimeZones: [],
     };
   }),
-  settings: updateRecords(settings, v.object({}), () => ({ lastTimeZoneChange: null })),
+  settings: updateRecords(settings, v.object({}), () => ({
+    lastTimeZoneChange: null,
+    homeTimeZone: null,
+  })),
 });
