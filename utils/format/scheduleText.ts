@@ -63,9 +63,7 @@ function listMainDetails(timing: Timing, formatter: Formatter): string[] {
     ),
   );
   const hasFixedWeekday =
-    intervalHours === WEEK_HOURS &&
-    !getWeekdays(timing) &&
-    !timing.countsFromLastLog;
+    intervalHours === WEEK_HOURS && !getWeekdays(timing) && !timing.countsFromLastLog;
   const times = hasFixedWeekday
     ? formatWeekdayTime([toWeekday(getAnchorDay(timing))], reminderTime, formatter)
     : formatList(

@@ -14,6 +14,7 @@ import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/themeContext';
 import type { CompactText } from '../cardText';
 import { useIsNarrowLayout } from '../useIsNarrowLayout';
+import { ScheduleNote } from './ScheduleNote';
 import { SnoozeNote } from './SnoozeNote';
 
 const QUIET_APPEARANCE = { fill: 'card', lead: 'textSecondary', button: 'text' } as const;
@@ -88,6 +89,7 @@ export const CompactCard = memo(function CompactCard({
           >
             {text.lead}
           </AppText>
+          {dueItem && <ScheduleNote item={dueItem} />}
           <SnoozeNote text={text.snooze} />
         </View>
         {isNarrow && logButton}

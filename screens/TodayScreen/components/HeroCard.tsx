@@ -14,6 +14,7 @@ import { SPACING } from '../../../theme/metrics';
 import type { HeroText } from '../cardText';
 import { getHeroAppearance } from '../heroAppearance';
 import { CardEyebrow, CardMenuButton } from './CardHeader';
+import { ScheduleNote } from './ScheduleNote';
 import { SiteSummary } from './SiteSummary';
 import { SnoozeNote } from './SnoozeNote';
 
@@ -44,6 +45,7 @@ export const HeroCard = memo(function HeroCard({ item, text, onLog, onOpenMenu }
         <AppText variant="caption" color="textSecondary">
           {text.scheduleDetails}
         </AppText>
+        <ScheduleNote item={item} />
         <SnoozeNote text={text.snooze} />
       </View>
       <SiteSummary nextSite={item.nextSite} lastLogText={text.lastLog} isOnTint={fill !== 'card'} />

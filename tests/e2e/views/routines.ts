@@ -4,7 +4,8 @@ import type { TFunction } from 'i18next';
 import { tapButton, tapExactButton, tapTab } from '../helpers/steps';
 import type { View } from './view';
 
-export const tapRadio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).tap();
+export const tapRadio = (page: Page, name: string) =>
+  page.getByRole('radio', { name, exact: true }).tap();
 
 export async function openSetup(page: Page, t: TFunction, questionNumber: number) {
   await tapExactButton(page, t('welcome.accept'));

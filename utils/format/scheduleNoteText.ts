@@ -1,0 +1,28 @@
+import type { DueItem } from '../../domain/history/today';
+import { getLocalDate, getLocalTime } from '../../domain/time/localTime';
+import type { LocalDate } from '../../types/fields';
+import type { Formatter } from './formatter';
+import { joinDetails } from './joinDetails';
+import { formatZoneName } from './logZoneText';
+
+/** "08:00 Berlin time", "Week 3 of 8" or "On a break until 4 Mar". Empty where none applies. */
+export function formatScheduleNote(
+  { slot: { dueAtMs }, homeTimeZone, cycleStatus }: DueItem,
+  today: LocalDate,
+  formatter: Formatter,
+): string {
+  const { t, timeZone, formatNearbyDate, formatTime } = formatter;
+  return joinDetails([
+    homeTimeZone &&
+      t('homeTime.timeInZone', {
+        time: formatTime(getLocalTime(dueAtMs, homeTimeZone)),
+        zone: formatZoneName(homeTimeZone, formatter),
+      }),
+    cycleStatus?.type === 'week' &&
+      t('format.frequency.cycleWeek', { week: cycleStatus.week, weekCount: cycleStatus.weekCount }),
+    cycleStatus?.type === 'break' &&
+      t('format.frequency.onBreak', {
+        date: formatNearbyDate(getLocalDate(dueAtMs, timeZone), today, 'dayMonth'),
+      }),
+  ]);
+}
