@@ -71,14 +71,6 @@ export function CadenceFields({ state }: { state: TimingDraftState }) {
           />
         </FieldPair>
       )}
-      {state.allowedOptions.advanceReminder && (
-        <NumberField
-          state={state}
-          name="advanceDays"
-          label={t('routines.timing.advanceDays')}
-          hint={t('routines.timing.advanceDaysHint')}
-        />
-      )}
     </>
   );
 }

@@ -3,9 +3,10 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import History from 'lucide-react-native/icons/history';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useInvalidSubmitEffect } from '../../hooks/useInvalidSubmitEffect';
+import { SPACING } from '../../theme/metrics';
 import { Banner } from '../feedback/Banner';
 import { DateRow } from '../rows/DateRow';
 import { RowGroup } from '../rows/RowGroup';
@@ -13,11 +14,14 @@ import { SwitchRow } from '../rows/SwitchRow';
 import { TimeRow } from '../rows/TimeRow';
 import { CadenceFields } from './CadenceFields';
 import { EXTRA_TIMES, ExtraTimeRow } from './ExtraTimeRow';
+import { NumberField } from './NumberField';
 import { PatternField } from './PatternField';
 import { TimingPreview } from './TimingPreview';
 import type { TimingDraftState } from './useTimingDraft';
 import { WeekCycleRows } from './WeekCycleRows';
 import { WeekdayTimeRows } from './WeekdayTimeRows';
+
+const CADENCE_FIELDS = ['weekdays', 'interval', 'longInterval', 'onDays', 'offDays'] as const;
 
 type TimingFieldsProps = {
   state: TimingDraftState;
@@ -42,8 +46,8 @@ export function TimingFields({
   const rowsOffsetRef = useRef(0);
 
   useInvalidSubmitEffect(state.invalidSubmitCount, () => {
-    if (getError('weekdays')) onScrollRequest(cadenceOffsetRef.current);
-    else if (!state.firstRefusedNumber) onScrollRequest(rowsOffsetRef.current);
+    const isCadenceRefused = CADENCE_FIELDS.some(getError);
+    onScrollRequest(isCadenceRefused ? cadenceOffsetRef.current : rowsOffsetRef.current);
   });
 
   /** An option that is in use stays visible while the further options are collapsed. */
@@ -90,6 +94,15 @@ export function TimingFields({
               value={draft.reminderTime}
               onChange={(reminderTime) => updateDraft({ reminderTime })}
             />
+            {allowedOptions.advanceReminder && (
+              <NumberField
+                state={state}
+                name="advanceDays"
+                label={t('routines.timing.advanceDays')}
+                hint={t('routines.timing.advanceDaysHint')}
+                style={styles.field}
+              />
+            )}
             {EXTRA_TIMES.slice(0, extraTimeRowCount).map((extraTime, index) => (
               <ExtraTimeRow key={index} state={state} index={index} {...extraTime} />
             ))}
@@ -124,3 +137,7 @@ export function TimingFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

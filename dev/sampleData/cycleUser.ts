@@ -16,13 +16,21 @@ export function createCycleUser(clock: Clock) {
     }) as const;
   return generateRecords(
     [
-      { compound: buildPeptide({ id: 'bpc' }), timing: buildCycleTiming(17, '08:00') },
       {
-        compound: buildPeptide({ id: 'ipamorelin', name: 'Ipamorelin', color: 'teal' }),
+        compound: buildPeptide({ id: 'bpc', defaultAmount: '250' }),
+        timing: buildCycleTiming(17, '08:00'),
+      },
+      {
+        compound: buildPeptide({
+          id: 'ipamorelin',
+          name: 'Ipamorelin',
+          defaultAmount: '200',
+          color: 'teal',
+        }),
         timing: buildCycleTiming(66, '22:00'),
       },
       {
-        compound: buildHormone({ id: 'testosterone' }),
+        compound: buildHormone({ id: 'testosterone', defaultAmount: '200' }),
         timing: {
           frequency: 'long',
           intervalHours: 12 * 168,

@@ -194,3 +194,13 @@ test.each([
 
   expect(user.validateForm(changes).errors).toEqual(expected);
 });
+
+test('a skipped slot that was moved and then paused away does not mark a new one', async () => {
+  const user = await startScheduleUser({ firstDate: '2027-01-11' }, '01-05 12:00');
+  await user.skip();
+  await user.edit({ firstDate: '2027-01-20' });
+  await user.pause();
+  await user.resume({ firstDate: '2027-01-11' });
+
+  expect(user.listReminders()).toEqual(['01-11 08:00']);
+});

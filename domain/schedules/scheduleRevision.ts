@@ -171,7 +171,8 @@ export function reviseSchedule(
       : [],
     closedSlotKeys: listClosedKeys(schedule, context),
     movedSlotKeys: union(
-      schedule.movedSlotKeys,
+      // A moved slot that is not kept must not mark a new one that gets its key.
+      schedule.movedSlotKeys.filter((key) => findLastKey([key, lastKeptKey]) === lastKeptKey),
       movedSlots.map(({ key }) => key),
     ),
     droppedSlotKeys: union(schedule.droppedSlotKeys.filter(isPast), pausedKeys),

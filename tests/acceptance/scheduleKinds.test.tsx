@@ -98,8 +98,7 @@ describe('home time', () => {
     await flyToNewYork(await renderApp({ scenario: 'hormone,notificationsGranted' }));
     await pressButton('Keep Berlin time');
 
-    expect(screen.getByText('Today, 02:00')).toBeOnTheScreen();
-    expect(screen.getByText('08:00 Berlin time')).toBeOnTheScreen();
+    expect(screen.getByText('02:00 here, 08:00 Berlin time')).toBeOnTheScreen();
   });
 
   test('kept in Settings before a flight, Settings names the zone after it', async () => {

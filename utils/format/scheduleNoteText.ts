@@ -5,17 +5,18 @@ import type { Formatter } from './formatter';
 import { joinDetails } from './joinDetails';
 import { formatZoneName } from './logZoneText';
 
-/** "08:00 Berlin time", "Week 3 of 8" or "On a break until 4 Mar". Empty where none applies. */
+/** "02:00 here, 08:00 Berlin time", "Week 3 of 8" or "On a break until 4 Mar". Often empty. */
 export function formatScheduleNote(
   { slot: { dueAtMs }, homeTimeZone, cycleStatus }: DueItem,
   today: LocalDate,
   formatter: Formatter,
 ): string {
-  const { t, timeZone, formatNearbyDate, formatTime } = formatter;
+  const { t, timeZone, formatNearbyDate, formatTime, formatTimeOf } = formatter;
   return joinDetails([
     homeTimeZone &&
-      t('homeTime.timeInZone', {
-        time: formatTime(getLocalTime(dueAtMs, homeTimeZone)),
+      t('homeTime.bothTimes', {
+        localTime: formatTimeOf(dueAtMs),
+        homeTime: formatTime(getLocalTime(dueAtMs, homeTimeZone)),
         zone: formatZoneName(homeTimeZone, formatter),
       }),
     cycleStatus?.type === 'week' &&

@@ -16,6 +16,7 @@ import { SPACING } from '../../../theme/metrics';
 import type { GroupText } from '../cardText';
 import { getHeroAppearance } from '../heroAppearance';
 import { CardEyebrow, CardMenuButton } from './CardHeader';
+import { ScheduleNote } from './ScheduleNote';
 import { SnoozeNote } from './SnoozeNote';
 
 type GroupCardProps = {
@@ -65,6 +66,7 @@ export const GroupCard = memo(function GroupCard(props: GroupCardProps) {
               <AppText variant="caption" color="textSecondary">
                 {text.rows[index]?.detail}
               </AppText>
+              <ScheduleNote item={item} />
               <SnoozeNote text={text.rows[index]?.snooze ?? null} />
             </View>
             <Button

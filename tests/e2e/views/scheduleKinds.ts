@@ -27,9 +27,16 @@ export const SCHEDULE_KIND_VIEWS: View[] = [
     async open(page, t) {
       await openMoreOptions(page, t, t('routines.timing.long'));
       await fillField(page, t('routines.timing.longInterval.weeks'), '12');
+      await scrollToPreview(page, t);
     },
   },
-  { name: 'kinds-once', open: (page, t) => openMoreOptions(page, t, t('format.frequency.once')) },
+  {
+    name: 'kinds-once',
+    async open(page, t) {
+      await openMoreOptions(page, t, t('format.frequency.once'));
+      await scrollToPreview(page, t);
+    },
+  },
   {
     name: 'kinds-week-cycle-error',
     async open(page, t) {
@@ -46,6 +53,7 @@ export const SCHEDULE_KIND_VIEWS: View[] = [
       await tapSwitch(page, t('routines.timing.weekdayTimes'));
       await page.getByRole('checkbox').nth(5).tap();
       await page.getByRole('checkbox').nth(6).tap();
+      await scrollToPreview(page, t);
     },
   },
   {
