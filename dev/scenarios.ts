@@ -64,6 +64,8 @@ const SCENARIOS: Record<string, Scenario> = {
     const lastLogs = logs.splice(-2).map((log) => ({ ...log, timeZone: 'America/New_York' }));
     return seedStorage(storage, { ...records, logs: [...logs, ...lastLogs] });
   },
+  recentBackup: ({ storage, clock }) =>
+    seedStorage(storage, { settings: { lastBackupAt: new Date(clock.getNowMs()).toISOString() } }),
   plainBackups: ({ storage }) => seedStorage(storage, { settings: { isBackupEncrypted: false } }),
   encryptedBackups: ({ storage }) =>
     seedStorage(storage, { settings: { isBackupEncrypted: true, backupKey: SAMPLE_BACKUP_KEY } }),

@@ -54,6 +54,12 @@ export function createMeasuringUser(clock: Clock, { hasPeptide = true } = {}): S
   return {
     ...records,
     logs,
+    // The smaller amounts would leave a remainder in each earlier vial.
+    vials: records.vials.map((vial) =>
+      vial.openedAt < addDays(today, -98)
+        ? { ...vial, archivedAt: getTimestamp(30, '12:00') }
+        : vial,
+    ),
     measurements: [
       ...buildSeries(
         { presetKey: 'totalTestosterone' },

@@ -1,11 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconHeading } from '../../components/content/IconHeading';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
+import { Card } from '../../components/layout/Card';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { findCurrentSchedule } from '../../domain/schedules/timing';
 import { useAppState } from '../../hooks/useAppStore';
@@ -55,8 +58,21 @@ export function RoutineScreen({ route, navigation }: RootScreenProps<'Routine'>)
         />
       }
     >
-      <RoutineStatistics compoundId={compoundId} schedule={schedule} duration={duration} />
-      {duration && <AmountsCard compound={compound} />}
+      {(duration || schedule) && (
+        <RoutineStatistics compoundId={compoundId} schedule={schedule} duration={duration} />
+      )}
+      {duration ? (
+        <AmountsCard compound={compound} />
+      ) : (
+        <Card>
+          <IconHeading
+            icon={ChartLine}
+            tone={compound.color}
+            title={t('history.empty.title')}
+            caption={t('routinePage.empty')}
+          />
+        </Card>
+      )}
       {recentWeeks.rows.length > 0 && (
         <RecentWeeksCard weeks={recentWeeks} color={compound.color} />
       )}

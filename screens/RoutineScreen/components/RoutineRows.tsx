@@ -1,5 +1,6 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { type NavigatorScreenParams, StackActions, useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
@@ -15,6 +16,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
 import { useRoutineStock } from '../../../hooks/useRoutineStock';
 import { useToday } from '../../../hooks/useToday';
+import type { TabParamList } from '../../../navigation/routes';
 import { selectVialForecasts } from '../../../store/stockSelectors';
 import type { Compound } from '../../../types/compound';
 import type { Schedule } from '../../../types/schedule';
@@ -33,12 +35,16 @@ export function RoutineRows({ compound, schedule }: RoutineRowsProps) {
   const today = useToday();
   const compoundId = compound.id;
   const stock = useRoutineStock(compoundId);
-  const runOut = useAppState((state) => selectVialForecasts(state)[compoundId]?.runOut);
+  const forecast = useAppState((state) => selectVialForecasts(state)[compoundId]);
   const nextSite = useAppState((state) => suggestSite(compound, state));
+  const hasLogs = useAppState(({ logIndex }) => logIndex.byCompoundId.has(compoundId));
+
+  const openTab = (params: NavigatorScreenParams<TabParamList>) =>
+    navigation.dispatch(StackActions.popTo('Tabs', params));
 
   function formatSupply({ usableVials: [currentVial], vialToReplace }: RoutineStock): string {
     if (!currentVial) return formatMissingVial(vialToReplace, formatter);
-    const date = runOut?.projectedDepletionDate;
+    const date = forecast?.runOut?.projectedDepletionDate;
     return date
       ? t('routinePage.lastsThrough', { date: formatNearbyDate(date, today, 'dayMonth') })
       : formatter.formatVialRemainder(currentVial);
@@ -69,7 +75,8 @@ export function RoutineRows({ compound, schedule }: RoutineRowsProps) {
           icon={getVialIcon(compound)}
           label={t('routinePage.supply')}
           value={formatSupply(stock)}
-          onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Vials' }))}
+          caption={forecast?.isReorderDue ? t('supplies.reorder.now') : undefined}
+          onPress={() => openTab({ screen: 'Vials' })}
         />
       ) : (
         <Row
@@ -87,12 +94,15 @@ export function RoutineRows({ compound, schedule }: RoutineRowsProps) {
             ? t('routinePage.nextSite', { name: formatSiteName(nextSite) })
             : t('today.card.noSite')
         }
-        onPress={() =>
-          navigation.dispatch(
-            StackActions.popTo('Tabs', { screen: 'Sites', params: { compoundId } }),
-          )
-        }
+        onPress={() => openTab({ screen: 'Sites', params: { compoundId } })}
       />
+      {hasLogs && (
+        <Row
+          icon={CalendarDays}
+          label={t('ui.tabs.history')}
+          onPress={() => openTab({ screen: 'History', params: { compoundId } })}
+        />
+      )}
       {schedule && schedule.frequency !== 'once' && (
         <Row
           icon={CalendarPlus}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppState } from '../../../hooks/useAppStore';
 import { useRoutineStock } from '../../../hooks/useRoutineStock';
-import { selectMeasurementSeries } from '../../../store/measurementSelectors';
+import { selectLatestSeries } from '../../../store/measurementSelectors';
 import { SPACING } from '../../../theme/metrics';
 import { MeasurementTile } from './MeasurementTile';
 import { ProgressCard } from './ProgressCard';
@@ -19,7 +19,7 @@ export const SummaryTiles = memo(function SummaryTiles({
   compoundId: string | null;
 }) {
   const stock = useRoutineStock(compoundId);
-  const latestSeries = useAppState((state) => selectMeasurementSeries(state)[0]);
+  const latestSeries = useAppState(selectLatestSeries);
   if (!stock && !latestSeries) return null;
   return (
     <>

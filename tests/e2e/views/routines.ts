@@ -115,10 +115,10 @@ export const ROUTINE_VIEWS: View[] = [
   { name: 'routines-empty', scenario: 'empty', open: openRoutines },
   { name: 'routines', scenario: 'peptides', open: openRoutines },
   { name: 'routines-long-names', scenario: 'longNames', open: openRoutines },
-  { name: 'routine-hormone', scenario: 'hormone', open: openRoutine },
+  { name: 'routine-hormone', scenario: 'hormoneMeasurements', open: openRoutine },
   {
     name: 'routine-amount-list',
-    scenario: 'hormone',
+    scenario: 'hormoneMeasurements',
     async open(page, t) {
       await openRoutine(page, t);
       await tapExactButton(page, t('routinePage.showList'));
@@ -138,6 +138,11 @@ export const ROUTINE_VIEWS: View[] = [
     name: 'routine-as-needed',
     scenario: 'peptides',
     open: (page, t) => openRoutine(page, t, 'PT-141'),
+  },
+  {
+    name: 'routine-long-name',
+    scenario: 'longNames',
+    open: (page, t) => openRoutine(page, t, 'Testosteronundecanoat[^,]+'),
   },
   {
     name: 'routine-menu',

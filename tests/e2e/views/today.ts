@@ -34,7 +34,7 @@ async function logFirstRoutine(page: Page, t: TFunction) {
 
 export const TODAY_VIEWS: View[] = [
   { name: 'today', scenario: 'mixed,notificationsGranted' },
-  { name: 'today-one-routine', scenario: 'hormoneMeasurements,notificationsGranted' },
+  { name: 'today-one-routine', scenario: 'hormoneMeasurements,recentBackup,notificationsGranted' },
   {
     name: 'today-done',
     scenario: 'hormone,notificationsGranted',
