@@ -56,7 +56,7 @@ export function createMeasuringUser(clock: Clock, { hasPeptide = true } = {}): S
     logs,
     // The smaller amounts would leave a remainder in each earlier vial.
     vials: records.vials.map((vial) =>
-      vial.openedAt < addDays(today, -98)
+      vial.openedAt && vial.openedAt < addDays(today, -98)
         ? { ...vial, archivedAt: getTimestamp(30, '12:00') }
         : vial,
     ),

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../../constants/time';
 import {
   buildLog,
   buildMeasurement,
+  buildNote,
   buildSchedule,
   buildVial,
 } from '../../dev/sampleData/recordBuilders';
@@ -139,6 +140,12 @@ describe('the layout', () => {
     await saveAmount('100');
     expect(listHeadings().slice(0, 4)).toEqual(['Today', 'BPC-157', 'Done today', 'Coming up']);
     expect(screen.getByText('Just logged · next in 3 days')).toBeOnTheScreen();
+  });
+
+  test('a note of today is listed without reading as done', async () => {
+    await renderAppWithRecords({ notes: [buildNote({ takenAt: '2027-01-14T06:00:00.000Z' })] });
+    expect(listHeadings()).toContain('Today so far');
+    expect(screen.getByText('Slept well')).toBeOnTheScreen();
   });
 
   test('a row counts the calendar days to its injection', async () => {

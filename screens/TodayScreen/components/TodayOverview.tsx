@@ -45,6 +45,7 @@ export function TodayOverview() {
   const doneEntries = useDayEntries(useToday()).filter(
     ({ status }) => status !== 'upcoming' && status !== 'due' && status !== 'overdue',
   );
+  const wasAnythingDue = doneEntries.some(({ status }) => status !== 'observed');
 
   const openMenu = useCallback((...group: DueGroup) => setMenu({ group, page: 'actions' }), []);
   const openLogForm = useCallback(
@@ -101,7 +102,7 @@ export function TodayOverview() {
       {!isAnythingDueToday && <DoneToday entries={doneEntries} />}
       {heroItem?.urgency === 'dueLater' && (
         <SectionLabel
-          label={t(`today.section.${doneEntries.length ? 'nothingMoreDue' : 'nothingDue'}`)}
+          label={t(`today.section.${wasAnythingDue ? 'nothingMoreDue' : 'nothingDue'}`)}
         />
       )}
       {heroGroup && renderGroup(heroGroup)}
