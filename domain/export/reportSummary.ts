@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 
 import type { Measurement } from '../../types/measurement';
@@ -12,7 +13,7 @@ import {
 import type { Report } from './report';
 
 /** The lines of text that fit a US Letter page besides its header, headings and footnotes. */
-const PAGE_LINE_COUNT = 36;
+const PAGE_LINE_COUNT = 37;
 /** A row of two charts without their bands. Each band adds a line, and its legend another. */
 const CHART_ROW_LINE_COUNT = 8;
 const CHARTS_PER_ROW = 2;
@@ -55,7 +56,30 @@ export const listTimings = (record: RecordTime, { filter }: Report, source: Timi
 const countGroupLines = ({ measurements, timings }: ResultGroup): number =>
   Math.max(measurements.length, timings.length) + 1;
 
-/** The routines come first, then as many charts and results as fit. The latest result always shows. */
+/** Each name's latest result has precedence over earlier ones. The newest shows even if it does not fit. */
+function selectResultGroups(
+  report: Report,
+  lineCount: number,
+  source: TimingSource,
+): ResultGroup[] {
+  const latestResults = new Set(report.series.map(({ latest }) => latest));
+  const groups = groupResults(
+    report.series.flatMap(({ measurements }) => measurements.slice(-RESULTS_PER_SERIES)),
+  ).map((measurements) => ({
+    measurements,
+    timings: listTimings(measurements[0], report, source),
+  }));
+  const rankedGroups = partition(groups, ({ measurements }) =>
+    measurements.some((measurement) => latestResults.has(measurement)),
+  ).flat();
+  const fittingGroups = rankedGroups.filter(
+    (_group, index) =>
+      index === 0 || sumBy(rankedGroups.slice(0, index + 1), countGroupLines) <= lineCount,
+  );
+  return groups.filter((group) => fittingGroups.includes(group));
+}
+
+/** The routines come first, then as many charts and results as fit. */
 export function summarizeReport(
   report: Report,
   availableChartCount: number,
@@ -75,15 +99,6 @@ export function summarizeReport(
   );
 
   const resultLineCount = PAGE_LINE_COUNT - routineLineCount - chartRowCount * chartRowLineCount;
-  const latestGroups = groupResults(
-    report.series.flatMap(({ measurements }) => measurements.slice(-RESULTS_PER_SERIES)),
-  ).map((measurements) => ({
-    measurements,
-    timings: listTimings(measurements[0], report, source),
-  }));
-  const resultGroups = latestGroups.filter(
-    (_group, index) =>
-      index === 0 || sumBy(latestGroups.slice(0, index + 1), countGroupLines) <= resultLineCount,
-  );
+  const resultGroups = selectResultGroups(report, resultLineCount, source);
   return { changeCount, chartCount: chartRowCount * CHARTS_PER_ROW, resultGroups };
 }

@@ -74,6 +74,15 @@ describe('the first page of a PDF report', () => {
     expect(listReportRows(html).filter((row) => row.includes('Weight'))).toHaveLength(200);
   });
 
+  test("prefers a name's latest result to another's earlier one", async () => {
+    const measurements = times(4, (index) => [
+      buildResult(`01-13 ${10 + index}:00`, 2, { presetKey: null, name: `Name ${index}` }),
+      buildResult(`01-12 ${10 + index}:00`, 1, { presetKey: null, name: `Name ${index}` }),
+    ]).flat();
+    const html = await exportReport({ measurements: [...measurements, RESULTS[0]] });
+    expect(listFirstPageRows(html).at(-1)).toContain('580 ng/dl');
+  });
+
   test('leaves out a result outside the period', async () => {
     const html = await exportReport({ measurements: RESULTS }, { lastDate: '2027-01-12' });
     expect(html).not.toContain('712 ng/dl');

@@ -9,17 +9,24 @@ import type { Compound } from '../../../types/compound';
 import type { Schedule } from '../../../types/schedule';
 import { formatRoutineDetails } from '../../../utils/format/routineText';
 
+/** A longer name would break inside its words in large type. */
+const MAX_LARGE_NAME_LENGTH = 32;
+
 type RoutineHeadingProps = { compound: Compound; schedule: Schedule | null };
 
 export function RoutineHeading({ compound, schedule }: RoutineHeadingProps) {
   const formatter = useFormatter();
   const today = useToday();
+  const name = formatter.formatCompoundName(compound);
   return (
     <View style={styles.heading}>
       <RoutineTile compound={compound} />
       <View style={styles.texts}>
-        <AppText role="heading" variant="figure">
-          {formatter.formatCompoundName(compound)}
+        <AppText
+          role="heading"
+          variant={name.length > MAX_LARGE_NAME_LENGTH ? 'cardTitle' : 'figure'}
+        >
+          {name}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {formatRoutineDetails({ compound, schedule }, today, formatter)}

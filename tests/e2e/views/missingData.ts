@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { tapExactButton, tapButton, waitForText } from '../helpers/steps';
+import { tapButton, tapExactButton, tapTab, waitForText } from '../helpers/steps';
 import { chooseRoutineAction } from './routines';
 import type { View } from './view';
 
@@ -47,7 +47,9 @@ export const MISSING_DATA_VIEWS: View[] = [
       const resumeWrites = await suspendWrites(page);
       await chooseRoutineAction(page, t, t('routines.sheet.deleteRoutine'));
       await confirmDialog(page);
-      await tapExactButton(page, t('routines.sheet.log'));
+      await tapExactButton(page, t('ui.back'));
+      await tapTab(page, t('ui.tabs.today'));
+      await tapExactButton(page, t('today.addEntry'));
       await resumeWrites();
       await waitForText(page, t('logForm.noCompounds.title'));
     },

@@ -29,7 +29,7 @@ export async function openRoutine(page: Page, t: TFunction, name: string = t('fo
 }
 
 /** On a routine's page. */
-export async function chooseMenuAction(page: Page, t: TFunction, label: string) {
+async function chooseMenuAction(page: Page, t: TFunction, label: string) {
   await tapExactButton(page, t('routinePage.menu'));
   await tapExactButton(page, label);
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
@@ -40,7 +40,7 @@ export async function chooseRoutineAction(page: Page, t: TFunction, label: strin
   await chooseMenuAction(page, t, label);
 }
 
-export async function openScheduleForm(page: Page, t: TFunction, name?: string) {
+async function openScheduleForm(page: Page, t: TFunction, name?: string) {
   await openRoutine(page, t, name);
   await tapButton(page, `${t('routinePage.schedule')},`);
 }
