@@ -8,6 +8,7 @@ import { findById } from '../../store/recordLists';
 import { bindUnit } from '../../utils/format/bindUnit';
 import { joinDetails } from '../../utils/format/joinDetails';
 import { describeLogTimeZone } from '../../utils/format/logZoneText';
+import { AppText } from '../content/AppText';
 import { RoutineTile } from '../routine/RoutineTile';
 import { EntryDetail, EntryRow } from './EntryRow';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -42,7 +43,10 @@ export function LogEntryRow({ entry }: { entry: LogEntry }) {
           volume: formatVolume(log.volumeMl),
           concentration: formatConcentration(log.concentrationMgPerMl),
         });
-  const shortVolume = log.volumeMl !== null && `${formatVolume(log.volumeMl)} ml`;
+  const details = joinDetails([
+    log.volumeMl !== null && bindUnit(`${formatVolume(log.volumeMl)} ml`),
+    siteName,
+  ]);
 
   return (
     <SwipeToDelete itemId={log.id} onDelete={() => deleteLog(log)}>
@@ -57,9 +61,10 @@ export function LogEntryRow({ entry }: { entry: LogEntry }) {
         accessibilityActions={[{ name: 'delete', label: t('ui.delete') }]}
         onAccessibilityAction={() => void deleteLog(log)}
       >
-        <EntryDetail
-          text={joinDetails([bindUnit(amount), shortVolume && bindUnit(shortVolume), siteName])}
-        />
+        <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption">{amount}</AppText>
+          {details ? ` · ${details}` : null}
+        </AppText>
         <EntryDetail text={zoneNote} />
         <EntryDetail text={log.note} color="text" />
       </EntryRow>
