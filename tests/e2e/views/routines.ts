@@ -40,7 +40,7 @@ export async function chooseRoutineAction(page: Page, t: TFunction, label: strin
   await chooseMenuAction(page, t, label);
 }
 
-async function openScheduleForm(page: Page, t: TFunction, name?: string) {
+export async function openScheduleForm(page: Page, t: TFunction, name?: string) {
   await openRoutine(page, t, name);
   await tapButton(page, `${t('routinePage.schedule')},`);
 }
