@@ -28,7 +28,12 @@ describe('the version 1 storage fixture', () => {
 
   test('opens with every record', async () => {
     expect(getRecords(await startFixtureStore())).toMatchObject({
-      compounds: storageDump['pinwheel:compounds'].records.map(({ siteIds, ...fields }) => fields),
+      compounds: storageDump['pinwheel:compounds'].records.map(
+        ({ siteIds, defaultAmount, ...fields }) => ({
+          ...fields,
+          plannedAmounts: defaultAmount ? [{ amountText: defaultAmount }] : [],
+        }),
+      ),
       schedules: storageDump['pinwheel:schedules'].records.map((schedule) => ({
         ...omit(withAnchorDate(schedule), 'notificationIds'),
         revisions: schedule.revisions.map(withAnchorDate),

@@ -8,10 +8,11 @@ import {
 } from '../../dev/sampleData/recordBuilders';
 import { renderAppWithRecords } from '../helpers/renderAppWithRecords';
 import { pressButton, setPickerRow } from '../helpers/userSteps/controls';
-import { openLatestEntry, pressSave } from '../helpers/userSteps/logForm';
+import { openLatestEntry, pressSave, saveAmount } from '../helpers/userSteps/logForm';
 import { chooseRoutineAction } from '../helpers/userSteps/routines';
 
 const FEBRUARY_FIRST = '2027-02-01T07:50:00+01:00';
+const NEW_PLAN_NOTE = 'First injection of your new plan: 5 mg (was 4 mg)';
 const RECORDS = {
   compounds: [
     buildHormone({
@@ -56,6 +57,16 @@ test('Undo brings back a removed amount', async () => {
 
   await pressButton('Undo');
   expect(await screen.findByRole('button', { name: '5 mg, From 1 Feb, Now' })).toBeOnTheScreen();
+});
+
+test('the card notes only the first injection under a new plan', async () => {
+  await renderAppWithRecords(RECORDS, FEBRUARY_FIRST);
+  expect(screen.getByText(NEW_PLAN_NOTE)).toBeOnTheScreen();
+
+  await pressButton(/^Log now/);
+  await saveAmount('5');
+  expect(screen.getByText('Weekly · your plan: 5 mg')).toBeOnTheScreen();
+  expect(screen.queryByText(NEW_PLAN_NOTE)).toBeNull();
 });
 
 test('the form shows the new plan and leaves the amount empty', async () => {

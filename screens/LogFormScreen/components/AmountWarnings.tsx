@@ -3,7 +3,7 @@ import { exceedsSyringe, isLikelyVolume } from '../../../domain/logs/amountWarni
 import type { Amount } from '../../../domain/logs/logDraft';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useSettledValue } from '../../../hooks/useSettledValue';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { SyringeMl } from '../../../types/compound';
 
 /** The "1" of "100" is too small as well, so that warning waits for a pause in typing. */
@@ -20,7 +20,7 @@ type AmountWarningsProps = {
 export function AmountWarnings({ amount, syringeMl, usualAmountMg }: AmountWarningsProps) {
   const { t, formatNumber, formatVolume } = useFormatter();
   const isTooSmall = amount !== null && isLikelyVolume(amount, usualAmountMg);
-  const hasTypingPaused = useSettledValue(isTooSmall, TYPING_PAUSE_MS);
+  const hasTypingPaused = useDebouncedValue(isTooSmall, TYPING_PAUSE_MS);
 
   function formatWarning(): string | null {
     if (isTooSmall && hasTypingPaused) return t('logForm.amountInMg');

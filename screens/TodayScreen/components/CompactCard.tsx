@@ -14,6 +14,7 @@ import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/themeContext';
 import type { CompactText } from '../cardText';
 import { useIsNarrowLayout } from '../useIsNarrowLayout';
+import { NewPlanNote } from './NewPlanNote';
 import { ScheduleNote } from './ScheduleNote';
 import { SnoozeNote } from './SnoozeNote';
 
@@ -91,6 +92,7 @@ export const CompactCard = memo(function CompactCard({
           </AppText>
           {dueItem && <ScheduleNote item={dueItem} />}
           <SnoozeNote text={text.snooze} />
+          <NewPlanNote item={item} />
         </View>
         {isNarrow && logButton}
       </View>

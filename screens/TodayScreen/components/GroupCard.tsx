@@ -16,6 +16,7 @@ import { SPACING } from '../../../theme/metrics';
 import type { GroupText } from '../cardText';
 import { getHeroAppearance } from '../heroAppearance';
 import { CardEyebrow, CardMenuButton } from './CardHeader';
+import { NewPlanNote } from './NewPlanNote';
 import { ScheduleNote } from './ScheduleNote';
 import { SnoozeNote } from './SnoozeNote';
 
@@ -68,6 +69,7 @@ export const GroupCard = memo(function GroupCard(props: GroupCardProps) {
               </AppText>
               <ScheduleNote item={item} />
               <SnoozeNote text={text.rows[index]?.snooze ?? null} />
+              <NewPlanNote item={item} />
             </View>
             <Button
               label={t('today.card.logNow')}

@@ -14,6 +14,7 @@ import { SPACING } from '../../../theme/metrics';
 import type { HeroText } from '../cardText';
 import { getHeroAppearance } from '../heroAppearance';
 import { CardEyebrow, CardMenuButton } from './CardHeader';
+import { NewPlanNote } from './NewPlanNote';
 import { ScheduleNote } from './ScheduleNote';
 import { SiteSummary } from './SiteSummary';
 import { SnoozeNote } from './SnoozeNote';
@@ -47,6 +48,7 @@ export const HeroCard = memo(function HeroCard({ item, text, onLog, onOpenMenu }
         </AppText>
         <ScheduleNote item={item} />
         <SnoozeNote text={text.snooze} />
+        <NewPlanNote item={item} />
       </View>
       <SiteSummary nextSite={item.nextSite} lastLogText={text.lastLog} isOnTint={fill !== 'card'} />
       <Button
