@@ -2,6 +2,7 @@ import type { PlanChange } from '../../domain/compounds/planChanges';
 import type { Plan } from '../../domain/compounds/plannedAmounts';
 import type { PlannedAmount } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
+import { bindUnit } from './bindUnit';
 import type { Formatter } from './formatter';
 
 /** "5 mg" or "No planned amount" */
@@ -28,5 +29,10 @@ export function formatUpcomingAmount(
 export function formatPlanChange({ previous, next }: PlanChange, formatter: Formatter): string {
   const amount = formatPlanAmount(next, formatter);
   const previousAmount = formatter.formatPlannedAmount(previous);
-  return previousAmount ? formatter.t('plan.change', { amount, previousAmount }) : amount;
+  return previousAmount
+    ? formatter.t('plan.change', {
+        amount: bindUnit(amount),
+        previousAmount: bindUnit(previousAmount),
+      })
+    : amount;
 }

@@ -54,7 +54,7 @@ export function VolumeTile({
         </AppText>
       </AppText>
       {hasUnitScale && (
-        <AppText variant="cardTitle" color={foreground} isTabular>
+        <AppText variant="label" color={foreground} isTabular>
           {unitText ?? `– ${t('format.unit.units')}`}
         </AppText>
       )}

@@ -4,7 +4,6 @@ import { findNewPlan, getPlanDate } from '../../../domain/compounds/planChanges'
 import type { CompoundSummary, DueItem } from '../../../domain/history/today';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
-import { bindUnit } from '../../../utils/format/bindUnit';
 import { formatPlanChange } from '../../../utils/format/planText';
 import { CardNote } from './CardNote';
 
@@ -16,5 +15,5 @@ export function NewPlanNote({ item }: { item: DueItem | CompoundSummary }) {
   const change = findNewPlan(item.compound, planDate, { lastLog: item.lastLog, timeZone });
   if (!change) return null;
   const text = t('plan.firstInjection', { change: formatPlanChange(change, formatter) });
-  return <CardNote icon={ClipboardList} text={bindUnit(text)} />;
+  return <CardNote icon={ClipboardList} text={text} />;
 }
