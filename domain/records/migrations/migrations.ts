@@ -12,6 +12,7 @@ import { addTimeKnownFlags } from './format2/addTimeKnownFlags';
 import { measureVials } from './format2/measureVials';
 import { addUpdateTimes } from './format2/addUpdateTimes';
 import { convertSchedules } from './format2/convertSchedules';
+import { limitEndDates } from './format2/limitEndDates';
 import type { MigrationContext, MigrationStep, RawCollections } from './migrationStep';
 
 export const FIRST_FORMAT_VERSION = 1;
@@ -21,6 +22,7 @@ const MIGRATIONS: MigrationStep[][] = [
   [
     // Format 2
     addNotificationIds,
+    limitEndDates,
     addBackupSettings,
     addLogTimeZones,
     addTimeKnownFlags,
