@@ -21,18 +21,17 @@ export function useSaveLog(editedLog: InjectionLog | null, allowLeaving: () => v
   // The previous log's confirmation would read as if this one were saved already.
   useEffect(() => showSnackbar(null), [showSnackbar]);
 
-  const undoSave = (saves: LogSave[]) =>
-    submitUndo(() => (editedLog ? actions.restoreLog(editedLog) : actions.undoNewLogs(saves)));
-
   const saveLogs = (saves: LogSave[], message: string) =>
     submit(async () => {
-      await actions.saveLogs(saves);
+      const removedRecords = await actions.saveLogs(saves);
+      const undoSave = () =>
+        editedLog ? actions.restoreLog(editedLog) : actions.undoNewLogs(saves, removedRecords);
       services.playSuccessHaptic();
       allowLeaving();
       navigation.goBack();
       showSnackbar({
         message,
-        action: { label: t('ui.undo'), onPress: () => void undoSave(saves) },
+        action: { label: t('ui.undo'), onPress: () => void submitUndo(undoSave) },
       });
     });
 

@@ -1,3 +1,5 @@
+import unionBy from 'lodash/unionBy';
+
 import { getLocalDate, toTimestamp } from '../../domain/time/localTime';
 import { findLogById, findSlotLog, updateLogIndex } from '../../domain/logs/logIndex';
 import { isTooFarInFuture } from '../../domain/schedules/slotMatching';
@@ -5,7 +7,7 @@ import type { Collections } from '../../domain/records/collections';
 import { diffRecords } from '../../domain/records/recordDiff';
 import type { SlotAnswer } from '../../domain/schedules/slotSelection';
 import { findDisplacedLog, findReplacementLog } from '../../domain/schedules/slotRefill';
-import { getLogSlot, isSameSlot } from '../../domain/schedules/slots';
+import { getLogSlot, getSlotId, isSameSlot } from '../../domain/schedules/slots';
 import { isVialEmptyAt } from '../../domain/logs/logVial';
 import { getStockContext } from '../../domain/supplies/stock';
 import { ZERO_TIMESTAMP } from '../../types/fields';
@@ -19,6 +21,8 @@ import { computeScheduleRestore, computeTimingChanges } from './scheduleActions'
 
 /** A log, with the change that "Count from today" makes to its schedule. */
 export type LogSave = { input: InjectionLogInput; restart?: SlotAnswer['restart'] };
+
+type RemovedSlotRecords = Pick<Collections, 'skippedSlots' | 'snoozedSlots'>;
 
 type ChangeStep = (state: AppState) => Partial<Collections>;
 
@@ -62,8 +66,8 @@ export function createLogActions({ commit, services }: StoreContext) {
     return { logs: storedLog ? updateById(state.logs, log.id, () => log) : state.logs.concat(log) };
   }
 
-  /** Stores all of `saves` or none. */
-  async function saveLogs(saves: LogSave[]): Promise<void> {
+  /** Stores all of `saves` or none. Resolves to the skips and snoozes that their restarts removed. */
+  async function saveLogs(saves: LogSave[]): Promise<RemovedSlotRecords> {
     const steps = saves.flatMap(({ input, restart }): ChangeStep[] => [
       (state) => computeSaveChanges(state, input),
       ...(restart
@@ -71,20 +75,32 @@ export function createLogActions({ commit, services }: StoreContext) {
         : []),
     ]);
     let editFlags: boolean[] = [];
+    let removedRecords: RemovedSlotRecords = { skippedSlots: [], snoozedSlots: [] };
     await commit((state) => {
       editFlags = saves.map(({ input }) => findLogById(state.logIndex, input.id) !== null);
-      return combineSteps(state, steps);
+      const changes = combineSteps(state, steps);
+      const { skippedSlots, snoozedSlots } = { ...state, ...changes };
+      removedRecords = {
+        skippedSlots: diffRecords(state.skippedSlots, skippedSlots).removed,
+        snoozedSlots: diffRecords(state.snoozedSlots, snoozedSlots).removed,
+      };
+      return changes;
     });
     editFlags.forEach((isEdit) => services.telemetry.track('log_saved', { isEdit }));
+    return removedRecords;
   }
 
   /** Reverts all of `saves` or none. */
-  function undoNewLogs(saves: LogSave[]): Promise<void> {
+  function undoNewLogs(saves: LogSave[], removedRecords: RemovedSlotRecords): Promise<void> {
     const steps = saves.flatMap(({ input, restart }): ChangeStep[] => [
       ...(restart ? [(state: AppState) => computeScheduleRestore(state, restart.schedule)] : []),
       ({ logs }) => ({ logs: removeById(logs, input.id) }),
     ]);
-    return commit((state) => combineSteps(state, steps));
+    return commit((state) => ({
+      ...combineSteps(state, steps),
+      skippedSlots: unionBy(state.skippedSlots, removedRecords.skippedSlots, getSlotId),
+      snoozedSlots: unionBy(state.snoozedSlots, removedRecords.snoozedSlots, getSlotId),
+    }));
   }
 
   const deleteLog = (logId: string) =>

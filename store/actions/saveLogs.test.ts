@@ -65,12 +65,24 @@ test('one refused log stores none', async () => {
 
 test('an undo removes every log and reverts the restart', async () => {
   const store = await startStore();
-  await store.actions.saveLogs(SAVES);
+  const removedRecords = await store.actions.saveLogs(SAVES);
 
-  await store.actions.undoNewLogs(SAVES);
+  await store.actions.undoNewLogs(SAVES, removedRecords);
 
   expect(store.getState()).toMatchObject({
     logs: [],
     schedules: [{ anchorDate: '2027-01-04' }, { anchorDate: '2027-01-04' }],
   });
+});
+
+test('an undo brings back a skip that the restart removed', async () => {
+  const store = await startStore();
+  const slot = { scheduleId: 'schedule-2', slotKey: '2027-01-25#0' };
+  await store.actions.skipSlot(slot);
+  const removedRecords = await store.actions.saveLogs(SAVES);
+  expect(store.getState().skippedSlots).toEqual([]);
+
+  await store.actions.undoNewLogs(SAVES, removedRecords);
+
+  expect(store.getState().skippedSlots).toMatchObject([slot]);
 });
