@@ -1,9 +1,9 @@
 import type { Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/content/AppText';
 import { FieldError } from '../../../components/fields/FieldError';
-import { FieldPair } from '../../../components/fields/FieldPair';
+import { FieldPair, usePairedFieldStyle } from '../../../components/fields/FieldPair';
 import { TextField, type TextFieldHandle } from '../../../components/fields/TextField';
 import { RoutineTile } from '../../../components/routine/RoutineTile';
 import { getPlanDate } from '../../../domain/compounds/planChanges';
@@ -21,10 +21,6 @@ import { VialBanners } from '../components/VialBanners';
 import { VialChangeBanner } from '../components/VialChangeBanner';
 import { VolumeTile } from '../components/VolumeTile';
 import type { GroupFormRow } from './useGroupLogForm';
-
-/** At the default text size. Where both do not fit, the field wraps below the name. */
-const MIN_HEADER_WIDTH = 150;
-const MIN_FIELD_WIDTH = 124;
 
 type AmountRowProps = {
   row: GroupFormRow;
@@ -48,18 +44,19 @@ export function AmountRow({
   const { compound, draft, amount, error, slotSelection, vialSelection } = row;
   const { isHormone, concentrationMgPerMl, deadSpaceMl } = row.amountRules;
   const { t, formatCompoundName, formatPlannedAmount, formatUnit } = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const fieldStyle = usePairedFieldStyle();
   const name = formatCompoundName(compound);
   const planDate = getPlanDate(logDate, slotSelection.selectedSlot?.slotKey);
   const plan = formatPlannedAmount(findPlannedAmount(compound, planDate));
   const volumeMl = amount?.volumeMl ?? null;
   const compoundLogs = getLogGroup(otherLogs.byCompoundId, compound.id);
+  const hasVolume = isHormone && concentrationMgPerMl !== null;
   const hasUnit = isHormone || !hasOwnUnit(draft.amountText);
 
   return (
     <View style={styles.row}>
       <FieldPair>
-        <View style={[styles.header, { flexBasis: MIN_HEADER_WIDTH * fontScale }]}>
+        <View style={[styles.header, hasVolume && styles.fullHeader]}>
           <RoutineTile compound={compound} size="small" />
           <View accessible style={styles.texts}>
             <AppText variant="cardTitle">{name}</AppText>
@@ -84,21 +81,20 @@ export function AmountRow({
           submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
           onSubmitEditing={onNext}
           error={error}
+          isLarge={hasVolume}
           isErrorTextHidden
-          style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
+          style={fieldStyle}
         />
-      </FieldPair>
-      <FieldError message={error} />
-      {isHormone && concentrationMgPerMl !== null && (
-        <FieldPair>
+        {hasVolume && (
           <VolumeTile
             amount={amount}
             concentrationMgPerMl={concentrationMgPerMl}
             syringeMl={draft.syringeMl}
             syringeScale={draft.syringeScale}
           />
-        </FieldPair>
-      )}
+        )}
+      </FieldPair>
+      <FieldError message={error} />
       {isHormone && (
         <AmountWarnings
           amount={amount}
@@ -125,13 +121,14 @@ export function AmountRow({
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  // It takes the spare width, so that the fields align. After a long name the field wraps below.
   header: {
-    flexGrow: 4,
+    flexGrow: 100,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
   },
-  texts: { flex: 1 },
-  field: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+  fullHeader: { flexBasis: '100%' },
+  texts: { flexShrink: 1 },
 });
