@@ -15,6 +15,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';
 import type { GroupText } from '../cardText';
 import { getHeroAppearance } from '../heroAppearance';
+import { useIsNarrowLayout } from '../useIsNarrowLayout';
 import { CardEyebrow, CardMenuButton } from './CardHeader';
 import { NewPlanNote } from './NewPlanNote';
 import { ScheduleNote } from './ScheduleNote';
@@ -35,6 +36,7 @@ export const GroupCard = memo(function GroupCard(props: GroupCardProps) {
   const { t, formatCompoundName, formatList } = useFormatter();
   const { fill, accent, headline, button } = getHeroAppearance(group[0]);
   const isOverdue = group[0].urgency === 'overdue';
+  const isNarrow = useIsNarrowLayout();
   const isTinted = fill !== 'card';
   const names = formatList(group.map(({ compound }) => formatCompoundName(compound)));
   const logLabel = t(group.length === 2 ? 'logGroup.logBoth' : 'logGroup.logAll');
@@ -55,6 +57,16 @@ export const GroupCard = memo(function GroupCard(props: GroupCardProps) {
       </View>
       {group.map((item, index) => {
         const name = formatCompoundName(item.compound);
+        const logButton = (
+          <Button
+            label={t('today.card.logNow')}
+            accessibilityLabel={t('today.card.logNowFor', { name })}
+            variant={isOverdue ? 'dangerText' : 'text'}
+            isCompact
+            onPress={() => onLog(item)}
+            style={[styles.rowButton, isNarrow ? styles.buttonBelow : styles.buttonBeside]}
+          />
+        );
         return (
           <View key={item.compound.id} style={styles.row}>
             <RoutineTile
@@ -62,23 +74,19 @@ export const GroupCard = memo(function GroupCard(props: GroupCardProps) {
               size="small"
               fill={isTinted ? 'card' : undefined}
             />
-            <View accessible style={styles.texts}>
-              <AppText variant="cardTitle">{name}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                {text.rows[index]?.detail}
-              </AppText>
-              <ScheduleNote item={item} />
-              <SnoozeNote text={text.rows[index]?.snooze ?? null} />
-              <NewPlanNote item={item} />
+            <View style={styles.texts}>
+              <View accessible>
+                <AppText variant="cardTitle">{name}</AppText>
+                <AppText variant="caption" color="textSecondary">
+                  {text.rows[index]?.detail}
+                </AppText>
+                <ScheduleNote item={item} />
+                <SnoozeNote text={text.rows[index]?.snooze ?? null} />
+                <NewPlanNote item={item} />
+              </View>
+              {isNarrow && logButton}
             </View>
-            <Button
-              label={t('today.card.logNow')}
-              accessibilityLabel={t('today.card.logNowFor', { name })}
-              variant={isOverdue ? 'dangerText' : 'text'}
-              isCompact
-              onPress={() => onLog(item)}
-              style={styles.rowButton}
-            />
+            {!isNarrow && logButton}
           </View>
         );
       })}
@@ -102,5 +110,7 @@ const styles = StyleSheet.create({
   headline: { marginTop: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
-  rowButton: { maxWidth: '35%', paddingHorizontal: SPACING.sm, marginHorizontal: -SPACING.sm },
+  buttonBeside: { maxWidth: '35%' },
+  buttonBelow: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
+  rowButton: { paddingHorizontal: SPACING.sm, marginHorizontal: -SPACING.sm },
 });
