@@ -65,7 +65,7 @@ const getLogSlotDay = (log: InjectionLog | undefined, fallback: number): number 
   log?.slotKey ? getSlotDay(log.slotKey) : fallback;
 
 /** The days of the skipped slots, and of those that were moved out of `revision`. */
-function listSettledDays(schedule: Schedule, revision: Revision, source: SlotSource): number[] {
+function listPinnedDays(schedule: Schedule, revision: Revision, source: SlotSource): number[] {
   const skippedKeys = [...source.skippedSlotIds]
     .map(parseSlotId)
     .flatMap(({ scheduleId, slotKey }) => (scheduleId === schedule.id ? slotKey : []));
@@ -86,7 +86,7 @@ export function createCountedDays(
   const logsByKey = getLogGroup(logIndex.byScheduleId, schedule.id);
   const logsByTime = getLogGroup(logIndex.byCompoundId, schedule.compoundId);
   const firstDay = getFirstDay(revision);
-  const settledDays = listSettledDays(schedule, revision, source);
+  const pinnedDays = listPinnedDays(schedule, revision, source);
   const halfIntervalDays = revision.intervalHours / 24 / 2;
 
   /** The day of the log that the count started from, or of the one before it once that is deleted. */
@@ -140,7 +140,7 @@ export function createCountedDays(
     findCandidateDay(fromDay, direction) {
       const { previousLoggedDay, nextLoggedDay, originDay } = getSegment(fromDay);
       const intervalDay = findIntervalDay(revision, originDay, fromDay, direction);
-      const distances = [previousLoggedDay, nextLoggedDay, intervalDay, ...settledDays]
+      const distances = [previousLoggedDay, nextLoggedDay, intervalDay, ...pinnedDays]
         .map((day) => (day - fromDay) * direction)
         .filter((distance) => distance >= 0);
       return fromDay + Math.min(...distances) * direction;
@@ -148,9 +148,9 @@ export function createCountedDays(
 
     isPlanned(epochDay) {
       const { nextLoggedDay, originDay, firstIntervalDay } = getSegment(epochDay);
-      if (epochDay === nextLoggedDay || settledDays.includes(epochDay)) return true;
+      if (epochDay === nextLoggedDay || pinnedDays.includes(epochDay)) return true;
       // An edited log shifts the intervals, and a slot that kept its day then stands for the nearest.
-      const isReplaced = [nextLoggedDay, ...settledDays].some(
+      const isReplaced = [nextLoggedDay, ...pinnedDays].some(
         (day) => day - halfIntervalDays <= epochDay && epochDay < day + halfIntervalDays,
       );
       return (

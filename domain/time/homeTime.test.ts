@@ -50,6 +50,14 @@ test('a reminder that turning it on passes over fires once', async () => {
   expect(user.listReminders(2)).toEqual(['01-15 05:01', '01-16 02:00']);
 });
 
+test('turning it on right after a flight keeps the reminder that the flight passed over', async () => {
+  const user = await startScheduleUser(DAILY, '01-15 05:00', NEW_YORK);
+  await user.openAt('01-15 10:00', 'Europe/London');
+  await setHome(user, BERLIN);
+
+  expect(user.listReminders()).toEqual(['01-15 10:01']);
+});
+
 test('a punctual log on the local evening before keeps a counted weekday', async () => {
   const user = await startTraveller({ reminderTime: '03:00', countsFromLastLog: true });
   await user.openAt('01-17 21:00');

@@ -4,6 +4,7 @@ import { getUtcOffsetMs, isKnownTimeZone, toTimestamp } from '../../domain/time/
 import { countActiveSchedules } from '../../domain/subscription/limits';
 import { listTargetSlots } from '../../domain/reminders/notificationTarget';
 import { isSnoozeAheadOfClock } from '../../domain/reminders/reminderTime';
+import { getPendingOffsetChangeMs } from '../../domain/reminders/slotPrompts';
 import { reconcileWithClock } from '../../domain/schedules/clockChange';
 import { findTrackedSlot } from '../../domain/schedules/slotStatus';
 import { applyTimeZoneChange } from '../../domain/schedules/timeZoneChange';
@@ -53,7 +54,12 @@ export function computeTimeZoneChanges(state: AppState): RecordChanges {
     ),
     settings: {
       ...nextSettings,
-      lastTimeZoneChange: { changedAt, offsetChangeMs, previousTimeZone: previousZone },
+      lastTimeZoneChange: {
+        changedAt,
+        offsetChangeMs:
+          offsetChangeMs + getPendingOffsetChangeMs(settings.lastTimeZoneChange, nowMs),
+        previousTimeZone: previousZone,
+      },
       hasTimeZoneNotice:
         timeZone === state.displayTimeZone &&
         countActiveSchedules(state.schedules, selectToday(state)) > 0,

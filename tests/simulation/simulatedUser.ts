@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../constants/time';
 import type { Random } from '../../dev/sampleData/random';
 import { buildLog, buildTiming } from '../../dev/sampleData/recordBuilders';
 import { addDays, toTimestamp } from '../../domain/time/localTime';
@@ -42,9 +43,15 @@ export const pickItem = <Item>(items: readonly Item[], random: Random) =>
   items[random.nextInteger(items.length)];
 
 function buildRandomTiming(schedule, today, random) {
+  // A long interval has to last for months to reach its injections.
+  if (schedule.longInterval)
+    return { ...getTiming(schedule), reminderTime: pickItem(TIMES, random) };
   const isRestart = random.nextInteger(3) === 0;
   return buildTiming({
-    ...pickItem(TIMINGS, random),
+    ...pickItem(
+      TIMINGS.filter(({ longInterval }) => !longInterval),
+      random,
+    ),
     reminderTime: pickItem(TIMES, random),
     firstDate: isRestart ? addDays(today, random.nextInteger(4)) : schedule.anchorDate,
   });
@@ -56,7 +63,9 @@ export async function performRandomAction(store: TestStore, random: Random) {
   const state = store.getState();
   const schedule = pickItem(state.schedules, random);
   const type = schedule.active ? pickItem(ACTIONS, random) : pickItem(['resume', 'edit'], random);
-  const pendingSlots = listPendingSlots(schedule, 2, selectSlotContext(state));
+  const pendingSlots = listPendingSlots(schedule, 2, selectSlotContext(state)).filter(
+    ({ dueAtMs }) => !schedule.longInterval || dueAtMs < state.nowMs + 2 * DAY_MS,
+  );
   const trackedSlot = pendingSlots.length ? pickItem(pendingSlots, random) : null;
   const slot = trackedSlot && toSlotReference(trackedSlot);
   const snoozeMinutes = trackedSlot ? listSnoozeMinutes(trackedSlot, state.nowMs) : [];

@@ -1,3 +1,5 @@
+import { DateTime } from 'luxon';
+
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/time';
 import { createRandom } from '../../dev/sampleData/random';
 import { buildHormone, buildSchedule } from '../../dev/sampleData/recordBuilders';
@@ -23,29 +25,54 @@ const CASES = Array.from({ length: getRunCount(1) }, (_, index) => [
 
 const getId = (slot) => getSlotId(toSlotReference(slot));
 
-/** The slots of active schedules from two weeks before `state.nowMs` to eight days after it. */
+/** The slots of active schedules from an interval and two weeks ago to eight days ahead. */
 function listNearbySlots(state) {
-  const range = { fromMs: state.nowMs - 14 * DAY_MS, toMs: state.nowMs + 8 * DAY_MS };
-  const activeSchedules = state.schedules.filter(({ active }) => active);
-  return listTrackedSlots(activeSchedules, range, selectSlotContext(state));
+  return state.schedules
+    .filter(({ active }) => active)
+    .flatMap((schedule) => {
+      const fromMs = state.nowMs - schedule.intervalHours * HOUR_MS - 14 * DAY_MS;
+      const range = { fromMs, toMs: state.nowMs + 8 * DAY_MS };
+      return listTrackedSlots([schedule], range, selectSlotContext(state));
+    });
 }
 
 function getExpectedFireTimeMs(slot, state) {
   const snooze = state.snoozedSlots.find((item) => getSlotId(item) === getId(slot));
   const snoozedUntilMs = snooze ? Date.parse(snooze.snoozedUntil) : 0;
   if (snoozedUntilMs > slot.dueAtMs && snoozedUntilMs < slot.closesAtMs) return snoozedUntilMs;
+  return getCatchUpMs(slot.dueAtMs, state);
+}
 
+function getCatchUpMs(plannedAtMs, state) {
   const { changedAt, offsetChangeMs = 0 } = state.settings.lastTimeZoneChange ?? {};
-  const lateByMs = Date.parse(changedAt) - slot.dueAtMs;
+  const lateByMs = Date.parse(changedAt) - plannedAtMs;
   return lateByMs >= 0 && lateByMs < offsetChangeMs
     ? Date.parse(changedAt) + MINUTE_MS
-    : slot.dueAtMs;
+    : plannedAtMs;
 }
 
 const listExpectedReminders = (state, untilMs) =>
   listNearbySlots(state)
     .filter(isPending)
     .map((slot) => ({ slotId: getId(slot), fireAtMs: getExpectedFireTimeMs(slot, state) }))
+    .filter(({ fireAtMs }) => fireAtMs > state.nowMs && fireAtMs <= untilMs);
+
+const listExpectedAdvanceReminders = (state, untilMs) =>
+  state.schedules
+    .filter(({ active, advanceReminderDayCount }) => active && advanceReminderDayCount)
+    .flatMap((schedule) => {
+      const context = selectSlotContext(state);
+      const range = { fromMs: state.nowMs, toMs: untilMs + 8 * DAY_MS };
+      return listTrackedSlots([schedule], range, context)
+        .filter(isPending)
+        .map((slot) => {
+          const { dueAtMs } = slot;
+          const plannedAtMs = DateTime.fromMillis(dueAtMs, { zone: context.scheduleTimeZone })
+            .minus({ days: schedule.advanceReminderDayCount })
+            .toMillis();
+          return { id: `advance/${getId(slot)}`, fireAtMs: getCatchUpMs(plannedAtMs, state) };
+        });
+    })
     .filter(({ fireAtMs }) => fireAtMs > state.nowMs && fireAtMs <= untilMs);
 
 /** Each slot of each request, with the time from its expected reminder. `slot` may be undefined. */
@@ -152,6 +179,19 @@ function keepAppClosed({ services, getState }, durationMs, ledger) {
     coveredUntilMs <= clock.getNowMs(),
   );
 
+  const firedAdvanceRequests = firedRequests.filter(({ id }) => id.startsWith('advance/'));
+  expect(
+    firedAdvanceRequests
+      .filter(isCovered)
+      .map(({ id }) => id)
+      .sort(),
+  ).toEqual(
+    listExpectedAdvanceReminders(state, clock.getNowMs())
+      .filter(isCovered)
+      .map(({ id }) => id)
+      .sort(),
+  );
+
   expect(firedPrompts.filter((prompt) => !isAllowedPrompt(prompt))).toEqual([]);
   const fireTimesMs = firedRequests
     .filter(({ target }) => listTargetSlots(target).length > 0)
@@ -193,7 +233,7 @@ test.each(CASES)(
   async ({ platform, seed }) => {
     const random = createRandom(seed);
     const ledger = createReminderLedger();
-    // Each platform starts with half of the kinds, and an edit picks from all of them.
+    // Each platform starts with half of the kinds, and an edit can pick others.
     const timings = TIMINGS.filter((_, index) => index % 2 === seed % 2);
     let store = await startStoreWithRecords(
       {

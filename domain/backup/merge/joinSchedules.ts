@@ -60,8 +60,8 @@ function moveLogs(
   const needsSlot = (log: InjectionLog) =>
     log.scheduleId === removed.id ||
     (log.scheduleId === joined.id && log.createdAt >= joined.changedAt && !hasSlot(log));
-  const settledLogs = records.logs.filter((log) => !needsSlot(log));
-  const slotContext = createSlotContext({ ...records, logs: settledLogs }, context);
+  const unchangedLogs = records.logs.filter((log) => !needsSlot(log));
+  const slotContext = createSlotContext({ ...records, logs: unchangedLogs }, context);
 
   function findSlotKey(log: InjectionLog): string | null {
     if (hasSlot(log)) return log.slotKey;
