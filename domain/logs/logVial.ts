@@ -9,7 +9,7 @@ import { MAX_CUSTOM_INTERVAL_HOURS } from '../../constants/limits';
 import { HOUR_MS } from '../../constants/time';
 import type { LocalDate } from '../../types/fields';
 import type { Vial } from '../../types/vial';
-import { isAheadOfClock } from '../schedules/recentLog';
+import { getLatestPresentMs, isAheadOfClock } from '../schedules/recentLog';
 import type { StockContext } from '../supplies/stock';
 import {
   getFinishedAt,
@@ -19,7 +19,6 @@ import {
   type VialStatus,
 } from '../supplies/vials';
 import { findNthLog } from './logGroup';
-import { getLatestPresentMs } from '../schedules/recentLog';
 import { getLogGroup } from './logIndex';
 import { toHundredths } from './volume';
 
