@@ -254,7 +254,7 @@ describe('a site of the user’s own', () => {
     test('keeps its name in History', async () => {
       await openHistory();
 
-      expect(screen.getByText('100 mg · Calf')).toBeOnTheScreen();
+      expect(screen.getByText('100 mg · 0.50 ml · Calf')).toBeOnTheScreen();
     });
   });
 });
