@@ -32,7 +32,7 @@ export const SCREEN_PATHS: ScreenPath[] = [
   createPath('Setup', [button(/^I understand$/)], /^What do you inject/, ''),
   createPath('Today', [], /^Next site$/),
   createPath('LogForm', [button(/^Log now/)], /^Log injection$/),
-  createPath('History', [tab(/^History$/)], /0\.50 ml/),
+  createPath('History', [tab(/^History$/)], /0\.50\sml/),
   createPath('Sites', [SITES], /^Rotation order$/),
   createPath('SiteForm', [SITES, button(/^Add your own site/)], /^New site$/),
   createPath('Routines', [ROUTINES], /^1 active$/),
