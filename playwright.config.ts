@@ -18,7 +18,11 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     baseURL: runningServerUrl ?? PREVIEW_URL,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // A page closes within seconds, before V8's optimizing compilers recover their CPU time.
+      args: ['--js-flags=--max-opt=1'],
+    },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,

@@ -18,6 +18,9 @@ const test = baseTest.extend<{ blockedUrls: string[] }>({
   },
 });
 
+// A new browser context costs more than opening a screen, and these tests share no state.
+test.use({ reuseContext: true });
+
 for (const { screenName, scenario, controls, expectedText } of SCREEN_PATHS) {
   test(`${screenName} opens without an outside request`, async ({ page, blockedUrls }) => {
     await openApp(page, { scenario: `${scenario},billingUnavailable` });
