@@ -90,15 +90,13 @@ export async function submitLogForm(store: TestStore, form, pickAnswer) {
 
   const siteId = editedLog?.siteId ?? getCard(store)?.nextSite?.id ?? null;
   const takenAt = new Date(takenAtMs).toISOString();
-  await actions.saveLog(buildLog({ ...slot, id, takenAt, siteId }));
-  if (restart) await actions.updateSchedule(restart.schedule.id, restart.timing);
+  const saves = [{ input: buildLog({ ...slot, id, takenAt, siteId }), restart }];
+  const removedRecords = await actions.saveLogs(saves);
   return {
     description: `${takenAt} for ${slot?.slotKey ?? 'extra'}${restart ? ', counted from today' : ''}`,
     promisedReminderAtMs: answer?.nextReminderAtMs,
-    async undo() {
-      if (restart) await actions.restoreSchedule(restart.schedule);
-      await (editedLog ? actions.restoreLog(editedLog) : actions.deleteLog(id));
-    },
+    undo: () =>
+      editedLog ? actions.restoreLog(editedLog) : actions.undoNewLogs(saves, removedRecords),
   };
 }
 
