@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -9,14 +9,16 @@ import { Divider } from '../layout/Divider';
 type RowListProps<Item> = {
   items: readonly Item[];
   header: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
   renderRow(item: Item): ReactElement;
 };
 
 /** A `RowGroup` of any length. It fills the panel of a screen that is not scrollable itself. */
-export function RowList<Item>({ items, header, renderRow }: RowListProps<Item>) {
+export function RowList<Item>({ items, header, ref, renderRow }: RowListProps<Item>) {
   const styles = useStyles();
   return (
     <FlashList
+      ref={ref}
       data={items}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

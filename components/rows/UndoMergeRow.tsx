@@ -32,7 +32,7 @@ export function UndoMergeRow({ source, onUndo }: UndoMergeRowProps) {
       <Row
         icon={Undo2}
         label={t(`${source}.undo.label`)}
-        caption={t('restore.undo.caption')}
+        caption={t(`${source}.undo.caption`)}
         isDisabled={isBusy}
         onPress={confirmUndo}
       />

@@ -11,7 +11,7 @@ import { MedTimerBackupSchema, readMedTimerBackup } from './readers/medTimerRead
 import { readMonaBackup } from './readers/monaReader';
 import { MonaBackupSchema } from './readers/monaSchemas';
 import { readWorkbook } from './readers/workbookReader';
-import { findTable } from './table/findTable';
+import { findTables } from './table/findTables';
 import type { Sheet, Table } from './table/tableTypes';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
@@ -32,14 +32,14 @@ const startsWith = (bytes: Uint8Array, signature: number[]): boolean =>
   signature.every((byte, index) => bytes[index] === byte);
 
 function toSpreadsheetFile(sheets: Sheet[], { vocabulary }: ImportContext): ImportFile {
-  const results = sheets.map((sheet) => ({ sheet, table: findTable(sheet, vocabulary) }));
-  const tables = results.flatMap(({ table }) => table ?? []);
+  const results = sheets.map((sheet) => ({ sheet, sheetTables: findTables(sheet, vocabulary) }));
+  const tables = results.flatMap(({ sheetTables }) => sheetTables);
   if (tables.length === 0) throw new ImportError('noTable');
   const rowCount = sumBy(tables, ({ rows }) => rows.length);
   assertRowCount(rowCount);
   if (rowCount === 0) throw new ImportError('noRows');
   const rows = results
-    .filter(({ table }) => !table)
+    .filter(({ sheetTables }) => sheetTables.length === 0)
     .map(({ sheet }) => omitRow({ sheetName: sheet.name, rowNumber: 1 }, 'noTable'));
   return { format: 'spreadsheet', tables, rows, scheduleOffers: [] };
 }

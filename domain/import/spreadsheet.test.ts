@@ -20,6 +20,9 @@ describe('the table', () => {
     ['weekdays beside the dates', ['Day,Date,Dose (mg)', 'Mon,2026-10-05,4.5']],
     ['a volume before the mg', ['Date,Dose (ml),Dose (mg)', '2026-10-05,0.1,4.5']],
     ['the scientific format', ['Date,Dose (mg)', '2026-10-05,4.5E+00']],
+    ['a dated title', ['Exported,2026-11-01', 'Date,mg', '2026-10-05,4.5']],
+    ['a column of unit names', ['Date,Dose,Units', '2026-10-05,4.5,mg']],
+    ['a column of units drawn', ['Date,Dose (mg),Unit', '2026-10-05,4.5,11']],
     ['German headers', ['INJEKTIONSDATUM;Dosis in mg', '5. Okt. 2026;4,5']],
     ['Spanish headers', ['Fecha de inyeccion;Dosis (mg)', '2026-10-05;4,5']],
     ['French headers', ['Jour;Quantite (mg)', '2026-10-05;4,5']],
@@ -49,6 +52,29 @@ describe('the table', () => {
       { compoundId: 'compound-1', amountMg: 50 },
       { compoundId: compounds[0].id, amountText: '250', unit: 'IU' },
     ]);
+  });
+
+  test('below another one has its own columns', async () => {
+    const plan = await planHormone([
+      'Date,mg',
+      '2026-10-05,50',
+      '',
+      'Date,Total T (ng/dl)',
+      '2026-10-08,850',
+    ]);
+    expect(plan).toMatchObject({ logs: [{ amountMg: 50 }], measurements: [{ value: 850 }] });
+  });
+
+  test("beside another one does not get that one's dates", async () => {
+    const plan = await planHormone(['Date,mg,,Date,Weight', '2026-10-05,50,,2026-03-01,80']);
+    expect(plan).toMatchObject({ logs: [{ amountMg: 50 }], measurements: [] });
+  });
+
+  test('keeps the entries above a total that resembles a header', async () => {
+    const lines = ['Tag X,Spalte Y', '2026-10-05,50 mg', 'Testosterone,mg'];
+    expect(
+      listAmounts(await planHormone(lines, { choices: { columnRoles: [['spaltey', 'amount']] } })),
+    ).toEqual([50]);
   });
 
   test('gives a chosen role to one column only', async () => {
@@ -155,6 +181,14 @@ describe('details', () => {
       { presetKey: 'estradiol', comparator: '<', value: 5, unit: 'pg/ml' },
       { presetKey: null, name: 'Ferritin', value: 80 },
     ]);
+  });
+
+  test('a list of results gives a measurement for each row', async () => {
+    const { measurements } = await planFile([
+      'Date,Test,Result,Unit',
+      '2026-10-05,Hematocrit,47,%',
+    ]);
+    expect(measurements).toMatchObject([{ presetKey: 'hematocrit', value: 47, unit: '%' }]);
   });
 
   test('a weight in two numbers is left out', async () => {

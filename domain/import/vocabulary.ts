@@ -1,5 +1,6 @@
 import type { InjectionRoute, PresetKey } from '../../types/compound';
 import type { MeasurementPresetKey } from '../../types/measurement';
+import type { Note } from '../../types/note';
 import type { Site, SiteLocationKey } from '../../types/site';
 import type { ColumnRole } from './table/columnRoles';
 
@@ -8,7 +9,7 @@ export type Side = NonNullable<Site['side']>;
 /** The terms of all the app's languages. Unless noted, a key is the `toNameKey` of a term. */
 export type Vocabulary = {
   columnRoles: Map<string, ColumnRole>;
-  /** The log field under each header of the app's own CSV. */
+  /** The field under each header of the app's own CSV files. */
   exportFields: Map<string, string>;
   /** Words that add nothing to a header or a site's name, such as "injection" and "of". */
   fillerWords: Set<string>;
@@ -18,6 +19,8 @@ export type Vocabulary = {
   presets: Map<string, PresetKey>;
   hormoneStems: string[];
   measurements: Map<string, MeasurementPresetKey>;
+  noteKinds: Map<string, Note['kind']>;
+  severities: Map<string, NonNullable<Note['severity']>>;
   sides: Map<string, Side>;
   /** By `toNameKey` and by `toSiteKey`. */
   sites: Map<string, SiteLocationKey>;
@@ -25,6 +28,8 @@ export type Vocabulary = {
   months: Map<string, number>;
   /** Weekdays, ordinal endings and prepositions. */
   dateFillerWords: Set<string>;
+  /** In the user's language. */
+  presetNames: Record<PresetKey, string>;
   /** Mona's placements, in the user's language. */
   placementNames: Record<string, string>;
 };

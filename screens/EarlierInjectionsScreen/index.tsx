@@ -1,5 +1,7 @@
-import Syringe from 'lucide-react-native/icons/syringe';
+import type { FlashListRef } from '@shopify/flash-list';
 import upperFirst from 'lodash/upperFirst';
+import Syringe from 'lucide-react-native/icons/syringe';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconHeading } from '../../components/content/IconHeading';
@@ -15,6 +17,7 @@ import { DateRow } from '../../components/rows/DateRow';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { RowList } from '../../components/rows/RowList';
 import { MIN_DATE } from '../../constants/limits';
+import type { EarlierDate } from '../../domain/import/earlierInjections';
 import { addDays } from '../../domain/time/localTime';
 import { useAppState } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -43,6 +46,13 @@ function EarlierInjectionsForm({ compound }: { compound: Compound }) {
   const { form, unit, earlierDates, tickedCount, toggleDate, addInjections } =
     useEarlierInjections(compound);
   const { firstDate, amountText, untickedKeys } = form.draft;
+  const listRef = useRef<FlashListRef<EarlierDate>>(null);
+
+  function submitForm() {
+    // The amount's error would be out of view above a long list.
+    if (form.input === null) listRef.current?.scrollToTop();
+    addInjections();
+  }
 
   const header = (
     <>
@@ -99,12 +109,13 @@ function EarlierInjectionsForm({ compound }: { compound: Compound }) {
             }
             isDisabled={tickedCount === 0}
             isBusy={form.isBusy}
-            onPress={addInjections}
+            onPress={submitForm}
           />
         </>
       }
     >
       <RowList
+        ref={listRef}
         items={earlierDates}
         header={header}
         renderRow={({ key, date, index }) => (

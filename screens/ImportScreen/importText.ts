@@ -28,6 +28,13 @@ export const describeOmission = ({ reason, text }: OmittedRow, formatter: Format
 export const formatColumnName = ({ label, index }: Column, { t }: Formatter): string =>
   label || t('import.columns.untitled', { number: index + 1 });
 
+export function describePeriod(period: ImportPlan['period'], { t, formatDate }: Formatter): string {
+  if (!period) return t('import.preview.noDates');
+  const firstDate = formatDate(period.firstDate, 'dayMonthYear');
+  const lastDate = formatDate(period.lastDate, 'dayMonthYear');
+  return firstDate === lastDate ? firstDate : t('import.preview.period', { firstDate, lastDate });
+}
+
 type RecordCounts = Partial<Pick<ImportPlan['records'], 'logs' | 'measurements' | 'notes'>>;
 
 /** "3 entries, 2 measurements and 1 note". Empty where there are none. */

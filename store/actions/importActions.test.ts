@@ -3,6 +3,8 @@ import omit from 'lodash/omit';
 import {
   buildHormone,
   buildLog,
+  buildMeasurement,
+  buildNote,
   buildPeptide,
   buildPeptideLog,
   buildVial,
@@ -174,3 +176,39 @@ test('earlier injections have the typed amount, an unknown time and no volume', 
     },
   ]);
 });
+
+test.each(LANGUAGES)(
+  "the app's own CSV of measurements and notes in %s gives the same records",
+  async (language) => {
+    const timeZone = 'America/Toronto';
+    const source = await startStoreWithRecords({
+      settings: { language },
+      measurements: [
+        buildMeasurement({ comparator: '<', timeZone }),
+        buildMeasurement({
+          id: '2',
+          presetKey: null,
+          name: 'T-score (hip)',
+          value: -1.125,
+          unit: '',
+          timeZone,
+        }),
+      ],
+      notes: [
+        buildNote({ kind: 'sideEffect', severity: 'severe', timeZone }),
+        buildNote({ id: '2', kind: 'text', text: '=x', severity: null, timeZone }),
+      ],
+    });
+    await source.actions.exportLogs('observationCsv', {
+      compoundId: null,
+      firstDate: '2026-01-01',
+      lastDate: '2027-01-14',
+    });
+    const target = await startStore({ scenario: 'empty' });
+    await importText(target, getLastFileText(source));
+
+    const listRecords = ({ measurements, notes }) =>
+      [...measurements, ...notes].map((record) => omit(record, 'id', 'createdAt', 'updatedAt'));
+    expect(listRecords(target.getState())).toEqual(listRecords(source.getState()));
+  },
+);

@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 
 import { SITE_LOCATION_KEYS } from '../../constants/siteCatalog';
 import { toNameKey, toSiteKey, type Vocabulary } from '../../domain/import/vocabulary';
+import type { SEVERITIES } from '../../types/note';
 import { type Language, LANGUAGES } from '../../types/settings';
 import type { SiteLocationKey } from '../../types/site';
 import { getTranslation, type Translation } from '../i18n/i18n';
@@ -95,7 +96,12 @@ export function createVocabulary(language: Language): Vocabulary {
     sides,
     sites: mapSites({ sides, fillerWords }),
     columnRoles: mapTerms(({ importTerms }) => [importTerms.columns]),
-    exportFields: mapTerms<string>((translation) => [translation.export.csvColumn]),
+    exportFields: mapTerms<string>(
+      ({ export: { csvColumn }, measurements: { csv, form, note } }) => [
+        csvColumn,
+        { kind: csv.kind, name: form.name, value: form.value, severity: note.severityLabel },
+      ],
+    ),
     amountUnits: mapTerms<string>(({ importTerms }) => [importTerms.units]),
     routes: mapTerms(({ format, importTerms }) => [format.route, importTerms.routes]),
     notTakenTerms: new Set(listTermKeys(({ importTerms }) => importTerms.notTaken)),
@@ -104,6 +110,11 @@ export function createVocabulary(language: Language): Vocabulary {
     measurements: mapTerms<keyof Translation['measurements']['preset']>(
       ({ measurements, importTerms }) => [measurements.preset, importTerms.measurements],
     ),
+    noteKinds: mapTerms(({ measurements }) => [measurements.note.kind]),
+    severities: mapTerms<(typeof SEVERITIES)[number]>(({ measurements }) => [
+      measurements.note.severity,
+    ]),
+    presetNames: getTranslation(language).format.preset,
     months: mapMonths(),
     dateFillerWords: new Set([
       ...listWeekdayWords(),

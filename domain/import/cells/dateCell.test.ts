@@ -15,6 +15,7 @@ test.each([
   'mardi 31 mars 2026',
   'terça-feira, 31 de março de 2026',
   '46112',
+  '2026-03-31 00:00:00',
 ])('"%s" is 31 March 2026', (text) => {
   expect(parseDateCell(text, VOCABULARY)).toEqual({
     type: 'wallClock',

@@ -102,7 +102,8 @@ export function parseDateCell(cellText: string, vocabulary: Vocabulary): DateCel
   const timeMatch = TIME_PATTERN.exec(spacedText);
   const timeOfDayMs = timeMatch && toTimeOfDayMs(timeMatch);
   if (timeMatch && timeOfDayMs === null) return null;
-  return parseDate(spacedText.replace(TIME_PATTERN, ' '), timeOfDayMs, vocabulary);
+  // A spreadsheet pads a date without a time to midnight.
+  return parseDate(spacedText.replace(TIME_PATTERN, ' '), timeOfDayMs || null, vocabulary);
 }
 
 /** "October" or "October 2026" */

@@ -48,7 +48,7 @@ type TimeSource = {
   /** The phone's zone stands in for one that is empty or unknown. */
   zone: string;
   order?: DateOrder;
-  /** From a column of its own. It replaces the time in `cell`, which is often a padded midnight. */
+  /** From a column of its own. It replaces the time in `cell`. */
   timeOfDayMs?: number | null;
 };
 

@@ -61,7 +61,9 @@ function findDefaultTarget(
   const compound = findCompoundByName(name, compounds, vocabulary);
   if (compound) return { type: 'existing', compoundId: compound.id };
   if (countCharacters(name) > MAX_NAME_LENGTH) return null;
-  return { type: 'new', name, kind: guessKind(row, vocabulary) };
+  const kind = guessKind(row, vocabulary);
+  const presetKey = kind === 'oil' ? vocabulary.presets.get(toNameKey(name)) : undefined;
+  return { type: 'new', name: presetKey ? vocabulary.presetNames[presetKey] : name, kind };
 }
 
 /** `groups` holds the rows by their `getCompoundKey`, as `choices` holds the targets. */

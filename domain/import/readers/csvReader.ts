@@ -5,7 +5,7 @@ import { parse } from 'papaparse';
 import { MAX_IMPORT_ROW_COUNT } from '../../../constants/limits';
 import type { FileSeparator } from '../cells/amountCell';
 import { ImportError } from '../importError';
-import { HEADER_SEARCH_ROW_COUNT } from '../table/findTable';
+import { HEADER_SEARCH_ROW_COUNT } from '../table/findTables';
 import { countKnownHeaders } from '../table/header';
 import type { Sheet } from '../table/tableTypes';
 import type { Vocabulary } from '../vocabulary';

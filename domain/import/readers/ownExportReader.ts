@@ -17,10 +17,14 @@ const ROLES_BY_FIELD: Record<string, ColumnRole> = {
   siteId: 'site',
   note: 'note',
   timeZone: 'timeZone',
+  kind: 'noteKind',
+  name: 'measurementName',
+  value: 'measurementValue',
+  severity: 'severity',
 };
-const IDENTIFYING_FIELDS = ['takenAt', 'amountText', 'amountMg', 'slotKey'];
+const IDENTIFYING_FIELDS = ['takenAt', 'unit', 'createdAt', 'updatedAt'];
 
-/** Null unless `table` is the app's own CSV, in any language. */
+/** Null unless `table` is the app's own CSV of entries, or of measurements and notes, in any language. */
 export function matchOwnExport(table: Table, { exportFields }: Vocabulary): Table | null {
   const fields = table.columns.map(({ label }) => exportFields.get(toNameKey(label)) ?? '');
   if (!IDENTIFYING_FIELDS.every((field) => fields.includes(field))) return null;

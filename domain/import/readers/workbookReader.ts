@@ -4,7 +4,7 @@ import readWorkbookSheets from 'read-excel-file/universal';
 import { MAX_IMPORT_ROW_COUNT, MAX_IMPORT_UNPACKED_BYTES } from '../../../constants/limits';
 import { toTimestamp } from '../../time/localTime';
 import { ImportError } from '../importError';
-import { HEADER_SEARCH_ROW_COUNT } from '../table/findTable';
+import { HEADER_SEARCH_ROW_COUNT } from '../table/findTables';
 import type { Sheet } from '../table/tableTypes';
 
 const SHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
@@ -57,7 +57,7 @@ function repackUncompressed(bytes: Uint8Array): Uint8Array {
 function formatDateCell(date: Date): string {
   const text = toTimestamp(Math.round(date.getTime() / 1000) * 1000).slice(0, 19);
   if (text < FIRST_REAL_DATE) return text.slice(11);
-  return text.replace('T', ' ').replace(' 00:00:00', '');
+  return text.replace('T', ' ');
 }
 
 function formatCell(value: unknown): string {

@@ -17,12 +17,15 @@ export const COLUMN_ROLES = [
   'compoundAndAmount',
   'namedAmount',
   'measurement',
+  'measurementName',
+  'measurementValue',
   'sideEffect',
   'dayNote',
 ] as const;
 
-/** Only the app's own CSV has `amountMg`, and only Shotsy's has `painLevel`. */
-export type ColumnRole = (typeof COLUMN_ROLES)[number] | 'amountMg' | 'painLevel';
+/** Only Shotsy's CSV has `painLevel`, and only the app's own files have the other three. */
+export type ColumnRole =
+  (typeof COLUMN_ROLES)[number] | 'painLevel' | 'amountMg' | 'noteKind' | 'severity';
 
 const REPEATABLE_ROLES: ColumnRole[] = [
   'ignored',

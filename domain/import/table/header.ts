@@ -34,8 +34,9 @@ export function findHeaderRole({ name, unit }: Header, vocabulary: Vocabulary): 
   const words = toWords(name).filter((word) => !fillerWords.has(word));
   const role = columnRoles.get(toNameKey(name)) ?? columnRoles.get(words.join(''));
   const hasAmountUnit = isAmountUnit(unit, vocabulary);
-  // "Medication (mg)" heads amounts, not names.
-  if (role) return role === 'compound' && hasAmountUnit ? 'amount' : role;
+  // "Medication (mg)" and "Test (mg)" head amounts, not names.
+  const isName = role === 'compound' || role === 'measurementName';
+  if (role) return isName && hasAmountUnit ? 'amount' : role;
   if (hasAmountUnit) return words.length === 0 ? 'amount' : 'namedAmount';
   const isMeasurement = measurements.has(toNameKey(name)) || (name && isMeasurementUnit(unit));
   return isMeasurement ? 'measurement' : 'ignored';

@@ -41,21 +41,53 @@ function removeRepeatedRoles(rankedColumns: Column[]): Column[] {
   return sortBy(columns, 'index');
 }
 
+/** "Units" heads either the names of units, or how many were drawn up. */
+function suggestRole(column: Column, vocabulary: Vocabulary): ColumnRole {
+  const role = findHeaderRole(column, vocabulary);
+  const hasNumbers = /\d/.test(column.example);
+  if (role === 'unit' && hasNumbers) return 'ignored';
+  return column.name === '' && column.unit === 'units' && !hasNumbers ? 'unit' : role;
+}
+
+/** A further date header after an empty column starts another table, whose dates are its own. */
+function ignoreNeighboringTable(columns: Column[]): Column[] {
+  const firstDateIndex = columns.findIndex(({ role }) => role === 'date');
+  const neighbor = columns.find(
+    ({ role, index }, position) =>
+      role === 'date' && position > firstDateIndex && columns[position - 1]?.index !== index - 1,
+  );
+  return columns.map((column) =>
+    neighbor && column.index >= neighbor.index ? { ...column, role: 'ignored' } : column,
+  );
+}
+
 function matchByHeaders(table: Table, vocabulary: Vocabulary): Table {
-  const suggested = table.columns.map((column) => ({
-    ...column,
-    role: findHeaderRole(column, vocabulary),
-  }));
+  const suggested = ignoreNeighboringTable(
+    table.columns.map((column) => ({ ...column, role: suggestRole(column, vocabulary) })),
+  );
   const dateColumn = findDateColumn(suggested, table, vocabulary);
-  const hasAmounts = suggested.some(({ role }) => role === 'amount');
-  const hasCompounds = suggested.some(({ role }) => role === 'compound');
+  const hasRole = (...roles: ColumnRole[]) => suggested.some(({ role }) => roles.includes(role));
+  const listsResults =
+    hasRole('measurementValue') &&
+    hasRole('measurementName', 'compound') &&
+    !hasRole('amount', 'namedAmount');
 
   function getRole(column: Column): ColumnRole {
     if (column === dateColumn) return 'date';
-    if (column.role === 'date') return 'ignored';
-    if (column.role !== 'namedAmount') return column.role;
-    if (hasAmounts) return 'ignored';
-    return hasCompounds ? 'amount' : 'namedAmount';
+    switch (column.role) {
+      case 'date':
+        return 'ignored';
+      case 'compound':
+        return listsResults ? 'measurementName' : 'compound';
+      case 'measurementName':
+      case 'measurementValue':
+        return listsResults ? column.role : 'ignored';
+      case 'namedAmount':
+        if (hasRole('amount')) return 'ignored';
+        return hasRole('compound') ? 'amount' : 'namedAmount';
+      default:
+        return column.role;
+    }
   }
   const rankedColumns = sortBy(
     suggested.map((column) => ({ ...column, role: getRole(column) })),

@@ -1,28 +1,18 @@
 import uniqBy from 'lodash/uniqBy';
 
-import type { Note } from '../../../types/note';
-import type { RecordTime } from '../../../types/recordTime';
 import { getLogDate } from '../../logs/logTimeZone';
 import { type FractionListener, mapInChunks } from '../../records/mapInChunks';
 import { type DateCell, type DateOrder, parseDateCell, parseTimeCell } from '../cells/dateCell';
 import { findDateOrder } from '../cells/dateOrder';
-import { parseMeasurementCell } from '../cells/measurementCell';
 import { resolveRowTime, toUnknownTime } from '../cells/rowTime';
-import {
-  type ImportContext,
-  type ImportRow,
-  type NoteRow,
-  omitRow,
-  type RowPosition,
-} from '../importRow';
-import { toNameKey, type Vocabulary } from '../vocabulary';
+import { type ImportContext, omitRow } from '../importRow';
+import type { Vocabulary } from '../vocabulary';
 import type { ColumnRole } from './columnRoles';
 import { applyChosenRoles } from './matchColumns';
 import { readInjections } from './readInjections';
-import { createRowCells, type FilledCell, joinNote, type RowCells } from './rowCells';
+import { readObservations } from './readObservations';
+import { createRowCells, joinNote } from './rowCells';
 import type { Table, TableRow } from './tableTypes';
-
-const MAX_RATING = 10;
 
 export type TableChoices = {
   /** By column id, in the order of choosing. */
@@ -31,46 +21,6 @@ export type TableChoices = {
 };
 
 type DatedRow = { table: Table; row: TableRow; text: string; cell: DateCell | null };
-
-const toSeverity = (rating: number): Note['severity'] =>
-  rating <= 3 ? 'mild' : rating <= 6 ? 'moderate' : 'severe';
-
-/** A cell is the side effect's name, or a rating from 1 to 10 of the one in the header. */
-function readSideEffect(
-  { text, column }: FilledCell,
-  vocabulary: Vocabulary,
-): NoteRow['fields'] | [] {
-  const rating = Number(text);
-  if (rating === 0 || vocabulary.notTakenTerms.has(toNameKey(text))) return [];
-  return Number.isInteger(rating) && rating > 0 && rating <= MAX_RATING
-    ? {
-        kind: 'sideEffect',
-        text: `${column.label} (${rating}/${MAX_RATING})`,
-        severity: toSeverity(rating),
-      }
-    : { kind: 'sideEffect', text, severity: null };
-}
-
-/** The measurements and notes of a row. */
-function readObservations(
-  cells: RowCells,
-  base: { position: RowPosition; time: RecordTime },
-  { table, noteText }: { table: Table; noteText: string },
-  vocabulary: Vocabulary,
-): ImportRow[] {
-  const measurements = cells.listCells('measurement').map(({ text, column }): ImportRow => {
-    const fields = parseMeasurementCell(text, column, table.separator, vocabulary);
-    return fields
-      ? { type: 'measurement', ...base, fields }
-      : omitRow(base.position, 'notANumber', text);
-  });
-  const texts = [noteText, ...cells.listCells('dayNote').map(({ text }) => text)].filter(Boolean);
-  const noteFields = [
-    ...texts.map((text): NoteRow['fields'] => ({ kind: 'text', text, severity: null })),
-    ...cells.listCells('sideEffect').flatMap((cell) => readSideEffect(cell, vocabulary)),
-  ];
-  return measurements.concat(noteFields.map((fields) => ({ type: 'note', ...base, fields })));
-}
 
 function readRow({ table, row, text, cell }: DatedRow, order: DateOrder, context: ImportContext) {
   const { vocabulary } = context;

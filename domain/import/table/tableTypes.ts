@@ -21,7 +21,7 @@ export type TableRow = { rowNumber: number; cells: string[] };
 export type Table = {
   sheetName: string | null;
   separator: FileSeparator;
-  /** Set for the app's own CSV, whose every row is an entry with its amount as typed. */
+  /** Set for the app's own CSV, whose amounts are any text that the user typed. */
   isOwnExport: boolean;
   /** A row with a cell beyond this count has been split at a delimiter inside a cell. */
   cellCount: number;

@@ -1,9 +1,9 @@
 import Syringe from 'lucide-react-native/icons/syringe';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { IconHeading } from '../../../components/content/IconHeading';
 import { ChipGroup } from '../../../components/controls/ChipGroup';
-import { TextField } from '../../../components/fields/TextField';
+import { TextField, type TextFieldHandle } from '../../../components/fields/TextField';
 import { Card } from '../../../components/layout/Card';
 import { RadioRowGroup } from '../../../components/rows/RadioRowGroup';
 import { MAX_NAME_LENGTH } from '../../../constants/limits';
@@ -41,6 +41,7 @@ export function CompoundPage({
   const [value, setValue] = useState(initialValue);
   const [name, setName] = useState(target?.type === 'new' ? target.name : match.name);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const nameRef = useRef<TextFieldHandle>(null);
   const kind = KINDS.find((candidate) => candidate === value);
   const parsedName = parseName(name);
   const title = match.name
@@ -56,7 +57,8 @@ export function CompoundPage({
   async function submitAnswer() {
     setHasSubmitted(true);
     const chosenTarget = getTarget();
-    if (chosenTarget && (await review.setCompoundTarget(match.key, chosenTarget))) onAnswer();
+    if (!chosenTarget) nameRef.current?.focus();
+    else if (await review.setCompoundTarget(match.key, chosenTarget)) onAnswer();
   }
 
   const options = [
@@ -99,12 +101,12 @@ export function CompoundPage({
       />
       {kind && (
         <TextField
+          ref={nameRef}
           label={t('import.compound.name')}
           value={name}
           onChangeText={setName}
           characterLimit={MAX_NAME_LENGTH}
           autoCorrect={false}
-          autoFocus={name === '' && kind === 'peptide'}
           error={hasSubmitted ? nameError : null}
         />
       )}

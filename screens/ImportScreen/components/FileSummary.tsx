@@ -8,25 +8,23 @@ import { isUnreadable } from '../../../domain/import/importRow';
 import type { ImportPlan } from '../../../domain/import/planImport';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';
-import { describeRecords } from '../importText';
+import { describePeriod, describeRecords } from '../importText';
 
 export function FileSummary({ fileName, plan }: { fileName: string; plan: ImportPlan }) {
   const formatter = useFormatter();
-  const { t, formatDate } = formatter;
+  const { t } = formatter;
   const { period, presentCount } = plan;
   const { logs, measurements, notes } = plan.records;
   const unreadableCount = plan.omittedRows.filter(isUnreadable).length;
   const items = describeRecords({ measurements, notes }, formatter);
-  const caption = period
-    ? t('import.preview.period', {
-        firstDate: formatDate(period.firstDate, 'dayMonthYear'),
-        lastDate: formatDate(period.lastDate, 'dayMonthYear'),
-      })
-    : t('import.preview.noDates');
 
   return (
     <Card style={styles.card}>
-      <IconHeading icon={FileSpreadsheet} title={fileName} caption={caption} />
+      <IconHeading
+        icon={FileSpreadsheet}
+        title={fileName}
+        caption={describePeriod(period, formatter)}
+      />
       <View style={styles.counts}>
         <Count count={logs.length} label={t('import.preview.new', { count: logs.length })} />
         <Count count={presentCount} label={t('import.preview.present')} />
