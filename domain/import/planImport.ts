@@ -104,6 +104,8 @@ export async function planImport(
   const omittedRows = rows.filter((row) => row.type === 'omitted').concat(entries.omittedRows);
 
   return {
+    /** The phone's records that the plan was made against. */
+    local: context.local,
     records: { compounds, sites, logs, measurements, notes },
     presentCount: entries.presentCount + presentCount,
     omittedRows: sortBy(omittedRows, ['position.sheetName', 'position.rowNumber']),

@@ -3,11 +3,7 @@ import { useState } from 'react';
 import type { DateOrder } from '../../domain/import/cells/dateCell';
 import type { CompoundTarget } from '../../domain/import/matching/matchCompounds';
 import type { SiteTarget } from '../../domain/import/matching/matchSites';
-import {
-  type ImportChoices,
-  type ImportPlan,
-  NO_IMPORT_CHOICES,
-} from '../../domain/import/planImport';
+import { type ImportChoices, type ImportPlan } from '../../domain/import/planImport';
 import type { ColumnRole } from '../../domain/import/table/columnRoles';
 import { useActions } from '../../hooks/useAppStore';
 import { useProgressSubmit } from '../../hooks/useProgressSubmit';
@@ -18,10 +14,8 @@ export function useImportReview(picked: PickedImport, onImport: (plan: ImportPla
   const actions = useActions();
   const { submit, ...status } = useProgressSubmit();
   const [isSaving, setIsSaving] = useState(false);
-  const [{ choices, plan }, setPreview] = useState({
-    choices: NO_IMPORT_CHOICES,
-    plan: picked.plan,
-  });
+  const [preview, setPreview] = useState(picked.preview);
+  const { choices, plan } = preview;
 
   const updateChoices = (changes: Partial<ImportChoices>) =>
     submit(async (onProgress) => {
@@ -55,7 +49,7 @@ export function useImportReview(picked: PickedImport, onImport: (plan: ImportPla
     importFile: () =>
       submit(async (onProgress) => {
         setIsSaving(true);
-        onImport(await actions.importFile(picked.file, choices, onProgress));
+        onImport(await actions.importFile(picked.file, preview, onProgress));
       }),
   };
 }

@@ -9,7 +9,6 @@ import {
   buildPeptideLog,
   buildVial,
 } from '../../dev/sampleData/recordBuilders';
-import { NO_IMPORT_CHOICES } from '../../domain/import/planImport';
 import { getLastFileText, getRecords } from '../../tests/helpers/backupSteps';
 import { SPREADSHEET_TEXT } from '../../tests/helpers/importSamples';
 import { startStore } from '../../tests/helpers/startStore';
@@ -22,8 +21,8 @@ function pickFile({ actions, services }, text, sizeBytes) {
 }
 
 async function importText(store, text = SPREADSHEET_TEXT) {
-  const { file } = await pickFile(store, text);
-  await store.actions.importFile(file, NO_IMPORT_CHOICES);
+  const { file, preview } = await pickFile(store, text);
+  await store.actions.importFile(file, preview);
 }
 
 test('a file over 20 MB is refused', async () => {
@@ -59,9 +58,9 @@ test('an imported entry uses up neither the open vial nor dead space', async () 
 
 test('an entry that is logged between the preview and the import is not doubled', async () => {
   const store = await startStoreWithRecords();
-  const { file } = await pickFile(store, 'Date,mg\n2027-01-04,100');
+  const { file, preview } = await pickFile(store, 'Date,mg\n2027-01-04,100');
   await store.actions.saveLog(buildLog());
-  await store.actions.importFile(file, NO_IMPORT_CHOICES);
+  await store.actions.importFile(file, preview);
   expect(store.getState().logs).toHaveLength(1);
 });
 

@@ -12,7 +12,11 @@ import {
   planImport,
 } from '../../domain/import/planImport';
 import { type ImportFile, readImportFile } from '../../domain/import/readImportFile';
-import { type Collections, mapCollections } from '../../domain/records/collections';
+import {
+  COLLECTION_NAMES,
+  type Collections,
+  mapCollections,
+} from '../../domain/records/collections';
 import type { FractionListener } from '../../domain/records/mapInChunks';
 import type { Language } from '../../types/settings';
 import { createVocabulary } from '../../utils/import/createVocabulary';
@@ -22,7 +26,8 @@ import type { StoreContext } from '../storeContext';
 import type { FileSource, PickFile } from './filePicker';
 import { createMergeActions } from './mergeActions';
 
-export type PickedImport = { fileName: string; file: ImportFile; plan: ImportPlan };
+type ImportPreview = { choices: ImportChoices; plan: ImportPlan };
+export type PickedImport = { fileName: string; file: ImportFile; preview: ImportPreview };
 
 export function createImportActions(
   context: StoreContext,
@@ -72,7 +77,7 @@ export function createImportActions(
       const plan = await previewImport(picked.file, NO_IMPORT_CHOICES, (fraction) =>
         onProgress?.((1 + fraction) / 2),
       );
-      return { ...picked, plan };
+      return { ...picked, preview: { choices: NO_IMPORT_CHOICES, plan } };
     } catch (error) {
       if (error instanceof ImportError) return error;
       throw error;
@@ -93,14 +98,16 @@ export function createImportActions(
       onProgress,
     );
 
-  /** Plans again, because an injection may have been logged since the preview. */
+  /** Plans again where the records have changed since `preview`, as by logging from a reminder. */
   async function importFile(
     file: ImportFile,
-    choices: ImportChoices,
+    preview: ImportPreview,
     onProgress?: FractionListener,
   ) {
-    const plan = await previewImport(file, choices, (fraction) => onProgress?.(fraction / 2));
-    await saveRecords(plan.records, (fraction) => onProgress?.((1 + fraction) / 2));
+    const state = getCurrentState();
+    const isCurrent = COLLECTION_NAMES.every((name) => preview.plan.local[name] === state[name]);
+    const plan = isCurrent ? preview.plan : await previewImport(file, preview.choices);
+    await saveRecords(plan.records, onProgress);
     return plan;
   }
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { type ImportPlan, NO_IMPORT_CHOICES } from '../../../domain/import/planImport';
+import type { ImportPlan } from '../../../domain/import/planImport';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import type { PickedImport } from '../../../store/actions/importActions';
 import { type ReviewPage, useImportReview } from '../useImportReview';
@@ -23,7 +23,7 @@ export function ImportReview({ picked, onCancel, onImport }: ImportReviewProps) 
   const { plan, choices } = review;
   const [page, setPage] = useState<ReviewPage | null>(null);
   const closePage = () => setPage(null);
-  useDiscardGuard(choices !== NO_IMPORT_CHOICES);
+  useDiscardGuard(choices !== picked.preview.choices);
 
   if (page?.type === 'columns') return <ColumnsPage review={review} onBack={closePage} />;
   if (page?.type === 'sites') return <SitesPage review={review} onBack={closePage} />;
