@@ -1,6 +1,6 @@
 import { MAX_IMPORT_ROW_COUNT } from '../../constants/limits';
 
-export type ImportErrorCode =
+type ImportErrorCode =
   | 'unreadable'
   | 'empty'
   | 'tooLarge'
