@@ -31,6 +31,11 @@ describe('Shotsy', () => {
     expect(measurements).toMatchObject([{ value: 91.2, unit: 'kg', isTimeKnown: false }]);
   });
 
+  test('a row without a date does not hide a column of side effects', async () => {
+    const { notes } = await planRow('Total,,,,,,,,,many,\n2026-09-03,,,,,,,,,5,');
+    expect(notes).toHaveLength(1);
+  });
+
   test('day notes and rated side effects become notes', async () => {
     const { notes } = await planRow('2026-09-03,,,,,,,2,Long day,5,9');
     expect(notes).toMatchObject([

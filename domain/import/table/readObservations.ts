@@ -29,7 +29,11 @@ function readSideEffect({ text, column }: FilledCell, vocabulary: Vocabulary): N
   };
 }
 
-function listNotes({ getText, listCells }: RowCells, noteText: string, vocabulary: Vocabulary): NoteFields[] {
+function listNotes(
+  { getText, listCells }: RowCells,
+  noteText: string,
+  vocabulary: Vocabulary,
+): NoteFields[] {
   const kind = vocabulary.noteKinds.get(toNameKey(getText('noteKind'))) ?? 'text';
   const severity = vocabulary.severities.get(toNameKey(getText('severity'))) ?? null;
   const texts = [noteText, ...listCells('dayNote').map(({ text }) => text)].filter(Boolean);
@@ -40,10 +44,16 @@ function listNotes({ getText, listCells }: RowCells, noteText: string, vocabular
 }
 
 /** A value is named by the header of its column, or by another cell of its row. */
-function listValues({ getText, listCells }: RowCells, { isOwnExport }: Table, vocabulary: Vocabulary) {
+function listValues(
+  { getText, listCells }: RowCells,
+  { isOwnExport }: Table,
+  vocabulary: Vocabulary,
+) {
   const namedValues = listCells('measurementValue').map(({ text, column }) => {
     const nameText = getText('measurementName') || column.name;
-    const { name, unit } = isOwnExport ? { name: nameText, unit: '' } : parseHeader(nameText, vocabulary);
+    const { name, unit } = isOwnExport
+      ? { name: nameText, unit: '' }
+      : parseHeader(nameText, vocabulary);
     return { text, column: { name, unit: getText('unit') || unit || column.unit } };
   });
   return [...listCells('measurement'), ...namedValues];
@@ -58,7 +68,9 @@ export function readObservations(
 ): ImportRow[] {
   const measurements = listValues(cells, table, vocabulary).map(({ text, column }): ImportRow => {
     const fields = parseMeasurementCell(text, column, table.separator, vocabulary);
-    return fields ? { type: 'measurement', ...base, fields } : omitRow(base.position, 'notANumber', text);
+    return fields
+      ? { type: 'measurement', ...base, fields }
+      : omitRow(base.position, 'notANumber', text);
   });
   const notes = listNotes(cells, noteText, vocabulary);
   return measurements.concat(notes.map((fields) => ({ type: 'note', ...base, fields })));
