@@ -129,6 +129,19 @@ async function exportAndBackUp(app: App): Promise<void> {
   await pressButton('Back');
 }
 
+async function importHistory(app: App): Promise<void> {
+  const text = `Date,Compound,Amount,Site\n2026-10-05,${SENTINEL_TEXT},${SENTINEL_NUMBER},${SENTINEL_TEXT}`;
+  app.services.files.setNextPickedFile({ name: `${SENTINEL_TEXT}.csv`, text });
+  await openSettingsRow('Import history');
+  await pressAndWait(app, 'Choose a file');
+  await pressButton(new RegExp(`^“${SENTINEL_TEXT}”`));
+  fillField('Name', `${SENTINEL_TEXT} import`);
+  await pressAndWait(app, 'Continue');
+  await pressAndWait(app, 'Import 1 entry');
+  await pressButton('See my history');
+  await openTab('Today');
+}
+
 async function deleteAndRestore(app: App): Promise<void> {
   const { files } = app.services;
   files.setNextPickedFile({ name: `${SENTINEL_TEXT}.json`, text: files.sharedFiles.at(-1)!.text });
@@ -158,6 +171,7 @@ async function walkEveryFlow() {
   await editPeptideLog();
   await searchHistory();
   await exportAndBackUp(app);
+  await importHistory(app);
   await deleteAndRestore(app);
   lifecycle.emitUncaughtError(new Error(`Cannot read "${PEPTIDE_NAME}"`));
 
