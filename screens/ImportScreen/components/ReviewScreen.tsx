@@ -19,29 +19,22 @@ type ReviewScreenProps = PageProps &
   };
 
 /** The frame of the preview and its pages, with the progress of a running task above the button. */
-export function ReviewScreen({
-  review,
-  onBack,
-  action,
-  error,
-  leadingButton,
-  ...screenProps
-}: ReviewScreenProps) {
+export function ReviewScreen({ review, onBack, action, error, ...screenProps }: ReviewScreenProps) {
   const { t } = useTranslation();
   const { isBusy, isSaving, fraction, errorMessage } = review;
-  const isLocked = isBusy && isSaving;
   const progressLabel = t(isSaving ? 'import.preview.saving' : 'import.preview.updating');
 
-  useAndroidBack(() => {
-    if (!isLocked) onBack();
-  });
+  function goBackUnlessSaving(): void {
+    if (!(isBusy && isSaving)) onBack();
+  }
+
+  useAndroidBack(goBackUnlessSaving);
 
   return (
     <StackScreen
       title={t('import.title')}
       {...screenProps}
-      leadingButton={isLocked ? 'none' : leadingButton}
-      onLeadingPress={onBack}
+      onLeadingPress={goBackUnlessSaving}
       footer={
         <>
           <FieldError message={error ?? errorMessage} />
