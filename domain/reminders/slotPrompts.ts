@@ -29,11 +29,11 @@ export type PromptRecords = {
   settings: Pick<Settings, 'followUpMinutes' | 'lastTimeZoneChange'>;
 };
 
-/** The offset change of `previous` where its reminders have not fired yet, for the next to include. */
+/** The move east of `previous` where its reminders have not fired yet, for the next to include. */
 export function getPendingOffsetChangeMs(previous: Settings['lastTimeZoneChange'], nowMs: number) {
   const isPending =
     previous && Math.abs(nowMs - Date.parse(previous.changedAt)) < CATCH_UP_DELAY_MS;
-  return isPending ? previous.offsetChangeMs : 0;
+  return isPending ? Math.max(0, previous.offsetChangeMs) : 0;
 }
 
 /** A local time that a zone change passed over is made up just after it, if that precedes `endMs`. */
