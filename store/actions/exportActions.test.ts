@@ -72,6 +72,13 @@ describe('CSV', () => {
     ]);
   });
 
+  test('numbers the fourth slot of a day', async () => {
+    const logs = [buildLog({ scheduleId: 'schedule-1', slotKey: '2027-01-04#3' })];
+    expect(await exportCsvRows(seedRecords({ logs }))).toMatchObject([
+      { 'Counts for': '2027-01-04 (4)' },
+    ]);
+  });
+
   test('holds a log whose compound, site, vial and schedule are missing', async () => {
     const references = { siteId: 'a', vialId: 'b', scheduleId: 'c', slotKey: '2027-01-04#0' };
     expect(await exportCsvRows(seedRecords({ logs: [buildLog(references)] }))).toMatchObject([

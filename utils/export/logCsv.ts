@@ -11,7 +11,7 @@ import { formatDecimal } from '../../domain/input/decimal';
 import type { ExportRecords } from '../../domain/export/logExport';
 import { hasOwnUnit } from '../../domain/logs/amountUnit';
 import { getLogTimeZone } from '../../domain/logs/logTimeZone';
-import { getSlotDate } from '../../domain/schedules/slots';
+import { getSlotDate, getSlotIndex } from '../../domain/schedules/slots';
 import type { FractionListener } from '../../domain/records/mapInChunks';
 import { isOpened } from '../../domain/supplies/vials';
 import type { InjectionLog } from '../../types/injectionLog';
@@ -21,7 +21,8 @@ import type { Formatter } from '../format/formatter';
 /** The second slot of a day is written `2027-01-04 (2)`. */
 function formatSlotKey(slotKey: string): string {
   const date = getSlotDate(slotKey);
-  return slotKey.endsWith('#0') ? date : `${date} (2)`;
+  const index = getSlotIndex(slotKey);
+  return index === 0 ? date : `${date} (${index + 1})`;
 }
 
 /** One cell for each field of a log except its id. `isTimeKnown` is part of `takenAt`. */
