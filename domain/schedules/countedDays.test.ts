@@ -174,6 +174,29 @@ test('a late log for an older slot is the last injection', async () => {
   expect(user.listReminders()).toEqual(['01-17 08:00']);
 });
 
+describe('resuming', () => {
+  test('counts from a log that was taken in the pause', async () => {
+    const user = await startLateUser();
+    await user.pause();
+    await user.openAt('01-18 09:00');
+    await user.log(EXTRA);
+    await user.resume();
+
+    expect(user.listReminders(2)).toEqual(['01-23 08:00', '01-28 08:00']);
+  });
+
+  test('does not count from an extra log before the pause', async () => {
+    const user = await startLateUser();
+    await user.openAt('01-12 09:00');
+    await user.log(EXTRA);
+    await user.openAt('01-12 10:00');
+    await user.pause();
+    await user.resume();
+
+    expect(user.listReminders()).toEqual(['01-16 08:00']);
+  });
+});
+
 describe('switching the count on', () => {
   const EVERY_5_DAYS = { ...EVERY_5_DAYS_COUNTED, countsFromLastLog: false };
 
@@ -206,6 +229,16 @@ describe('switching the count on', () => {
     await user.deleteLastLog();
 
     expect(user.listReminders()).toEqual(['01-14 08:00']);
+  });
+
+  test('follows the log that replaces that one', async () => {
+    const user = await startLateUser(EVERY_5_DAYS);
+    await user.edit({ countsFromLastLog: true });
+    await user.deleteLastLog();
+    await user.openAt('01-13 09:00');
+    await user.log();
+
+    expect(user.listReminders()).toEqual(['01-18 08:00']);
   });
 
   test('leaves an overdue slot open where the count has passed too', async () => {

@@ -113,6 +113,15 @@ export function createCountedDays(
     return laterLogs.findLast(isCounted) ?? previousLog;
   }
 
+  /** A slot before `firstDay` is counted from only where it was logged after the start log. */
+  function findCountedDay(previousLog?: InjectionLog, nextLog?: InjectionLog): number | null {
+    if (!previousLog) return findStartDay();
+    const loggedDay = getCountedDay(findLastTakenLog(previousLog, nextLog), schedule, source);
+    if (getLogSlotDay(previousLog, -Infinity) >= firstDay) return loggedDay;
+    const startDay = findStartDay();
+    return startDay === null ? null : Math.max(startDay, loggedDay);
+  }
+
   /** The logged days around `epochDay`, and the day from which the slots between them count. */
   function getSegment(epochDay: number) {
     const index = sortedIndexBy<Pick<InjectionLog, 'slotKey'>>(
@@ -122,13 +131,9 @@ export function createCountedDays(
     );
     const previousLog = findPastLog(logsByKey, index - 1, -1, clockMs);
     const nextLog = findPastLog(logsByKey, index, 1, clockMs);
-    const previousLoggedDay = getLogSlotDay(previousLog, -Infinity);
-    const countedDay =
-      previousLog && previousLoggedDay >= firstDay
-        ? getCountedDay(findLastTakenLog(previousLog, nextLog), schedule, source)
-        : findStartDay();
+    const countedDay = findCountedDay(previousLog, nextLog);
     return {
-      previousLoggedDay,
+      previousLoggedDay: getLogSlotDay(previousLog, -Infinity),
       nextLoggedDay: getLogSlotDay(nextLog, Infinity),
       originDay: countedDay ?? getAnchorDay(revision),
       firstIntervalDay:

@@ -47,8 +47,8 @@ export type TimingDraftContext = {
   nowMs: number;
   scheduleTimeZone: string;
   decimalSeparator: DecimalSeparator;
-  /** The timing that the draft replaces, and the date of its next slot. */
-  previous: { timing: Timing; nextDate: LocalDate } | null;
+  /** The timing that the draft replaces, with the date of its next slot. */
+  previous: { timing: Timing; nextDate: LocalDate; hasLogInPause: boolean } | null;
   /** The compound's latest log, with the date that an interval after it counts from. */
   lastLog: Timing['startLog'];
 };

@@ -29,7 +29,10 @@ const parseNewDraft = (fields: Partial<TimingDraft>) =>
 /** Edits a timing anchored on 4 January whose next slot is on 14 January. */
 function parseEdit(options: TimingOptions, changes: Partial<TimingDraft>) {
   const timing = buildTiming(options);
-  const context = { ...CONTEXT, previous: { timing, nextDate: '2027-01-14' } };
+  const context = {
+    ...CONTEXT,
+    previous: { timing, nextDate: '2027-01-14', hasLogInPause: false },
+  };
   return parseTimingDraft({ ...toTimingDraft(timing, '.'), ...changes }, context);
 }
 

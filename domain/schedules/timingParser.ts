@@ -53,7 +53,8 @@ function hasSamePhase(cadence: Cadence, timing: Timing): boolean {
 
 /**
  * With the date untouched, an edit keeps the stored anchor: moving it to the next slot would shift
- * a half-day interval by 12 hours and restart a cycle. A new count starts from the latest log.
+ * a half-day interval by 12 hours and restart a cycle. A new count starts from the latest log, and so
+ * does one with a log in its pause.
  */
 function resolveStart(draft: TimingDraft, cadence: Cadence, context: TimingDraftContext): Start {
   const { previous, lastLog, decimalSeparator } = context;
@@ -63,7 +64,8 @@ function resolveStart(draft: TimingDraft, cadence: Cadence, context: TimingDraft
   if (draft.firstDate) return start;
 
   const kept = previous && hasSamePhase(cadence, previous.timing) ? previous.timing : null;
-  if (kept?.countsFromLastLog === countsFromLastLog) {
+  const restartsCount = countsFromLastLog && previous?.hasLogInPause;
+  if (kept?.countsFromLastLog === countsFromLastLog && !restartsCount) {
     return { ...start, anchorDate: kept.anchorDate, startLog: kept.startLog };
   }
   if (!countsFromLastLog) return start;

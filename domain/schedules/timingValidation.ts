@@ -2,6 +2,7 @@ import range from 'lodash/range';
 
 import { DAYS_PER_WEEK } from '../../constants/time';
 import type { LocalDate } from '../../types/fields';
+import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule, Timing } from '../../types/schedule';
 import type { DecimalSeparator } from '../input/decimal';
 import { addDays, getLocalDate, toLocalDate } from '../time/localTime';
@@ -22,6 +23,10 @@ type ValidationContext = SlotContext & TimingDraftContext;
 const getScheduleToday = ({ nowMs, scheduleTimeZone }: SlotContext): LocalDate =>
   getLocalDate(nowMs, scheduleTimeZone);
 
+/** A pause has no slots, so a log taken in it fills none and has moved no count. */
+const isLogInPause = (log: InjectionLog | null, { active, changedAt }: Schedule): boolean =>
+  !active && log !== null && log.slotKey === null && log.takenAt > changedAt;
+
 export function createValidationContext(
   { compoundId, schedule }: ScheduleTarget,
   context: SlotContext,
@@ -31,7 +36,11 @@ export function createValidationContext(
   return {
     ...context,
     decimalSeparator,
-    previous: schedule && { timing: schedule, nextDate: findNextDate(schedule, schedule, context) },
+    previous: schedule && {
+      timing: schedule,
+      nextDate: findNextDate(schedule, schedule, context),
+      hasLogInPause: isLogInPause(log, schedule),
+    },
     lastLog: log && { id: log.id, date: toLocalDate(getCountedDay(log, schedule, context)) },
   };
 }
