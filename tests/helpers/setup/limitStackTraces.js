@@ -1,3 +1,3 @@
 // React captures a stack trace for every element that it creates, and Jest raises the limit to 100.
-// Three frames reach from a failed query through a user step to its test. Raise it to debug an error.
-Error.stackTraceLimit = 3;
+// A lower limit breaks jest-expo, which finds a native module's mock through the stack trace.
+Error.stackTraceLimit = 10;
