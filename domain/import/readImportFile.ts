@@ -20,7 +20,7 @@ const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 /** A plain or an encrypted backup, also one that is cut off. */
 const BACKUP_PATTERN = /"format"\s*:\s*"pinwheel-/;
 
-/** `tables` become rows once their columns and date order are settled. */
+/** `tables` become rows once their columns and date order are known. */
 export type ImportFile = {
   format: 'spreadsheet' | 'mona' | 'medTimer';
   tables: Table[];

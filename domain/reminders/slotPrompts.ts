@@ -24,10 +24,12 @@ export type SlotPrompt = {
   recentLog: InjectionLog | null;
 };
 
-export type PromptRecords = {
+export type FireTimeRecords = {
   snoozedSlots: SnoozedSlot[];
-  settings: Pick<Settings, 'followUpMinutes' | 'lastTimeZoneChange'>;
+  settings: Pick<Settings, 'lastTimeZoneChange'>;
 };
+
+export type PromptRecords = FireTimeRecords & { settings: Pick<Settings, 'followUpMinutes'> };
 
 /** The move east of `previous` where its reminders have not fired yet, for the next to include. */
 export function getPendingOffsetChangeMs(previous: Settings['lastTimeZoneChange'], nowMs: number) {
@@ -37,7 +39,11 @@ export function getPendingOffsetChangeMs(previous: Settings['lastTimeZoneChange'
 }
 
 /** A local time that a zone change passed over is made up just after it, if that precedes `endMs`. */
-export function getCatchUpTimeMs(plannedAtMs: number, endMs: number, { settings }: PromptRecords) {
+export function getCatchUpTimeMs(
+  plannedAtMs: number,
+  endMs: number,
+  { settings }: FireTimeRecords,
+) {
   if (!settings.lastTimeZoneChange) return plannedAtMs;
   const { changedAt, offsetChangeMs } = settings.lastTimeZoneChange;
   const changedAtMs = Date.parse(changedAt);
@@ -46,7 +52,8 @@ export function getCatchUpTimeMs(plannedAtMs: number, endMs: number, { settings 
   return isPassedOver && catchUpAtMs < endMs ? catchUpAtMs : plannedAtMs;
 }
 
-function getFireTimeMs(slot: TrackedSlot, records: PromptRecords): number {
+/** When the slot's reminder fires: at its due time, after a snooze, or just after a zone change. */
+export function getFireTimeMs(slot: TrackedSlot, records: FireTimeRecords): number {
   const reminderTimeMs = getReminderTimeMs(slot, records.snoozedSlots);
   const isSnoozed = reminderTimeMs !== slot.dueAtMs;
   return isSnoozed ? reminderTimeMs : getCatchUpTimeMs(slot.dueAtMs, slot.closesAtMs, records);

@@ -141,7 +141,7 @@ function restoreTimeline(schedule: Schedule, jump: ClockJump, context: SlotConte
   return reviseSchedule(restored, { timing, active: schedule.active }, context);
 }
 
-/** Returns to the other timeline where the clock has, and discards it once the clock has settled. */
+/** Returns to the other timeline where the clock has, and discards it after `JUMP_CONFIRMATION_MS`. */
 function resolveJump(schedule: Schedule, context: SlotContext): Schedule {
   const { clockJump: jump } = schedule;
   const { nowMs } = context;

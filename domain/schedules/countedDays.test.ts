@@ -273,6 +273,7 @@ test('each answer to "Which injection was this?" names the reminder counted from
     {
       schedules: [buildSchedule(EVERY_5_DAYS_COUNTED)],
       snoozedSlots: [],
+      settings: { lastTimeZoneChange: null },
       takenAtMs: toInstantMs('01-08 12:00'),
       openedSlot: null,
       editedLog: null,

@@ -39,6 +39,7 @@ function selectAt(takenAt, options = {}) {
     editedLog: options.editedLog ?? null,
     answerId: options.answerId ?? null,
     snoozedSlots: [],
+    settings: { lastTimeZoneChange: options.lastTimeZoneChange ?? null },
   };
   const selection = selectSlot(request, buildContext(now, options));
   return {
@@ -241,4 +242,13 @@ test.each([
   ['01-04 08:06', true],
 ])('at 08:00, %s is too far in the future: %s', (takenAt, expected) => {
   expect(isTooFarInFuture(toInstantMs(takenAt), toInstantMs('01-04 08:00'))).toBe(expected);
+});
+
+test('an answer names the reminder that a flight east makes up', () => {
+  const changedAt = new Date(toInstantMs('01-11 10:00')).toISOString();
+  const lastTimeZoneChange = { changedAt, offsetChangeMs: 6 * 3_600_000 };
+
+  const { answers } = selectAt('01-04 08:00', { now: '01-11 10:00', lastTimeZoneChange });
+
+  expect(describeAnswer(answers[0])).toBe('01-04 08:00 > 01-11 10:01');
 });

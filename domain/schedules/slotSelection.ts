@@ -1,9 +1,8 @@
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule, Timing } from '../../types/schedule';
 import type { SlotReference, TrackedSlot } from '../../types/slot';
-import type { SnoozedSlot } from '../../types/snoozedSlot';
 import { insertLog } from '../logs/logIndex';
-import { getReminderTimeMs } from '../reminders/reminderTime';
+import { type FireTimeRecords, getFireTimeMs } from '../reminders/slotPrompts';
 import { getLocalDate, getToday, toTimestamp } from '../time/localTime';
 import { getTimingCountedFrom } from './countFromToday';
 import { findFirst } from './sequence';
@@ -43,11 +42,11 @@ export type SlotSelection = {
   conflictingLog: InjectionLog | null;
 };
 
-type SelectionRequest = MatchRequest & {
-  snoozedSlots: SnoozedSlot[];
-  /** The user's choice. It lapses when it is no longer offered. */
-  answerId: string | null;
-};
+type SelectionRequest = MatchRequest &
+  FireTimeRecords & {
+    /** The user's choice. It lapses when it is no longer offered. */
+    answerId: string | null;
+  };
 
 const UNSCHEDULED_ANSWER_ID = 'unscheduled';
 const RESTART_ANSWER_ID = 'restart';
@@ -71,7 +70,7 @@ function createAnswer(
   request: SelectionRequest,
   context: SlotContext,
 ): SlotAnswer {
-  const { schedules, snoozedSlots } = request;
+  const { schedules } = request;
   const reference = slot && toSlotReference(slot);
   const schedule = schedules.find(({ archivedAt }) => !archivedAt);
   const savedContext =
@@ -90,13 +89,13 @@ function createAnswer(
   const firstSlot = findOtherPendingSlot(() => true);
   const previousFirstSlot = findOtherPendingSlot(() => true, context);
   const remindedSlot = findOtherPendingSlot(
-    (other) => !turnsMissed(other) && getReminderTimeMs(other, snoozedSlots) > context.nowMs,
+    (other) => !turnsMissed(other) && getFireTimeMs(other, request) > context.nowMs,
   );
   return {
     id: getAnswerId(reference),
     slot: reference && (findTrackedSlot(schedules, reference, context) ?? slot),
     restart: null,
-    nextReminderAtMs: remindedSlot && getReminderTimeMs(remindedSlot, snoozedSlots),
+    nextReminderAtMs: remindedSlot && getFireTimeMs(remindedSlot, request),
     newlyMissedSlot: previousFirstSlot && turnsMissed(previousFirstSlot) ? previousFirstSlot : null,
     remainingSlot: firstSlot && isOpen(firstSlot) && !turnsMissed(firstSlot) ? firstSlot : null,
   };

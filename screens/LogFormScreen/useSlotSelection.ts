@@ -13,16 +13,28 @@ export function useSlotSelection(
 ): SlotSelection {
   const allSchedules = useAppState((state) => state.schedules);
   const snoozedSlots = useAppState((state) => state.snoozedSlots);
+  const lastTimeZoneChange = useAppState((state) => state.settings.lastTimeZoneChange);
 
   return useMemo(() => {
     const request = {
       schedules: allSchedules.filter((schedule) => schedule.compoundId === compoundId),
       takenAtMs: takenAtMs ?? context.nowMs,
       snoozedSlots,
+      settings: { lastTimeZoneChange },
       answerId,
       openedSlot,
       editedLog,
     };
     return selectSlot(request, context);
-  }, [allSchedules, snoozedSlots, compoundId, takenAtMs, answerId, editedLog, openedSlot, context]);
+  }, [
+    allSchedules,
+    snoozedSlots,
+    lastTimeZoneChange,
+    compoundId,
+    takenAtMs,
+    answerId,
+    editedLog,
+    openedSlot,
+    context,
+  ]);
 }

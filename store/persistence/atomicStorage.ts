@@ -11,7 +11,7 @@ const COMMIT_KEY = 'pinwheel:committed';
 export type WriteProgressListener = (fraction: number) => Promise<void>;
 
 /** The text is computed when its turn comes, so that a large write holds one value at a time. */
-export type ValueWrite = { key: string; getText(): string };
+type ValueWrite = { key: string; getText(): string };
 
 const isStagedKey = (key: string): boolean => key.startsWith(STAGED_PREFIX);
 const toStagedKey = (key: string): string => STAGED_PREFIX + key;

@@ -19,19 +19,20 @@ export function useRowSelections(
 ) {
   const today = useToday();
   const records = useAppState(
-    useShallow(({ schedules, snoozedSlots, vials, sites, settings: { sameSitePairs } }) => ({
+    useShallow(({ schedules, snoozedSlots, vials, sites, settings }) => ({
       schedules,
       snoozedSlots,
       vials,
       sites,
-      sameSitePairs,
+      sameSitePairs: settings.sameSitePairs,
+      lastTimeZoneChange: settings.lastTimeZoneChange,
     })),
   );
   const logIds = useMemo(() => rows.map(({ logId }) => logId), [rows]);
   const context = useContextWithoutLogs(slotContext, logIds);
 
   return useMemo(() => {
-    const { schedules, snoozedSlots, vials, sites, sameSitePairs } = records;
+    const { schedules, snoozedSlots, vials, sites, sameSitePairs, lastTimeZoneChange } = records;
     const { nowMs, logIndex } = context;
     const takenAtMs = pickedTimeMs ?? nowMs;
     const logDate = getLocalDate(takenAtMs, context.displayTimeZone);
@@ -47,6 +48,7 @@ export function useRowSelections(
           schedules: schedules.filter(({ compoundId }) => compoundId === compound.id),
           takenAtMs,
           snoozedSlots,
+          settings: { lastTimeZoneChange },
           answerId: draft.answerId,
           openedSlot,
           editedLog: null,

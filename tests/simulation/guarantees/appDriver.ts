@@ -76,12 +76,12 @@ export async function submitLogForm(store: TestStore, form, pickAnswer) {
   const { takenAtMs, openedSlotKey = null, editedLogId = null } = form;
   const { actions, services } = store;
   const state = store.getState();
-  const { schedules, snoozedSlots, logIndex } = state;
+  const { schedules, snoozedSlots, settings, logIndex } = state;
   const editedLog = state.logs.find(({ id }) => id === editedLogId) ?? null;
   const id = editedLogId ?? services.generateId();
   const openedSlot = openedSlotKey && { scheduleId: schedules[0].id, slotKey: openedSlotKey };
   const selection = selectSlot(
-    { schedules, snoozedSlots, takenAtMs, openedSlot, editedLog, answerId: null },
+    { schedules, snoozedSlots, settings, takenAtMs, openedSlot, editedLog, answerId: null },
     { ...selectSlotContext(state), logIndex: removeFromLogIndex(logIndex, id) },
   );
   const answer = selection.questionAnswers && pickAnswer(selection.questionAnswers);
