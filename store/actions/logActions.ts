@@ -18,6 +18,7 @@ import { findById, removeById, updateById, upsertById } from '../recordLists';
 import { selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
 import { computeScheduleRestore, computeTimingChanges } from './scheduleActions';
+import { carryOverUnconfirmedSlots } from './unconfirmedSlots';
 
 /** A log, with the change that "Count from today" makes to its schedule. */
 export type LogSave = { input: InjectionLogInput; restart?: SlotAnswer['restart'] };
@@ -45,17 +46,31 @@ function assertCanSave(input: InjectionLogInput, storedLog: InjectionLog | null,
   }
 }
 
-/** The changes of all `steps` as one. Each step sees the records that the earlier ones leave. */
-function combineSteps(state: AppState, steps: ChangeStep[]): Partial<Collections> {
-  return steps.reduce<Partial<Collections>>((changes, computeChanges) => {
-    const logIndex = changes.logs
-      ? updateLogIndex(state.logIndex, changes.logs, diffRecords(state.logs, changes.logs))
-      : state.logIndex;
-    return { ...changes, ...computeChanges({ ...state, ...changes, logIndex }) };
-  }, {});
+function applyChanges(state: AppState, changes: Partial<Collections>): AppState {
+  const logIndex = changes.logs
+    ? updateLogIndex(state.logIndex, changes.logs, diffRecords(state.logs, changes.logs))
+    : state.logIndex;
+  return { ...state, ...changes, logIndex };
 }
 
+/** The changes of all `steps` as one. Each step sees the records that the earlier ones leave. */
+const combineSteps = (state: AppState, steps: ChangeStep[]) =>
+  steps.reduce<Partial<Collections>>(
+    (changes, computeChanges) => ({ ...changes, ...computeChanges(applyChanges(state, changes)) }),
+    {},
+  );
+
 export function createLogActions({ commit, services }: StoreContext) {
+  const commitLogChanges = (computeChanges: ChangeStep) =>
+    commit((state) => {
+      const changes = computeChanges(state);
+      if (state.settings.unconfirmedSlotIds.length === 0) return changes;
+      return {
+        ...changes,
+        settings: carryOverUnconfirmedSlots(state, applyChanges(state, changes)),
+      };
+    });
+
   /** Adds the log, or replaces the one with the same id, so saving twice stores one log. */
   function computeSaveChanges(state: AppState, input: InjectionLogInput): Partial<Collections> {
     const storedLog = findLogById(state.logIndex, input.id);
@@ -76,7 +91,7 @@ export function createLogActions({ commit, services }: StoreContext) {
     ]);
     let editFlags: boolean[] = [];
     let removedRecords: RemovedSlotRecords = { skippedSlots: [], snoozedSlots: [] };
-    await commit((state) => {
+    await commitLogChanges((state) => {
       editFlags = saves.map(({ input }) => findLogById(state.logIndex, input.id) !== null);
       const changes = combineSteps(state, steps);
       const { skippedSlots, snoozedSlots } = { ...state, ...changes };
@@ -96,7 +111,7 @@ export function createLogActions({ commit, services }: StoreContext) {
       ...(restart ? [(state: AppState) => computeScheduleRestore(state, restart.schedule)] : []),
       ({ logs }) => ({ logs: removeById(logs, input.id) }),
     ]);
-    return commit((state) => ({
+    return commitLogChanges((state) => ({
       ...combineSteps(state, steps),
       skippedSlots: unionBy(state.skippedSlots, removedRecords.skippedSlots, getSlotId),
       snoozedSlots: unionBy(state.snoozedSlots, removedRecords.snoozedSlots, getSlotId),
@@ -104,7 +119,7 @@ export function createLogActions({ commit, services }: StoreContext) {
   }
 
   const deleteLog = (logId: string) =>
-    commit((state) => {
+    commitLogChanges((state) => {
       const replacementLog = findReplacementLog(logId, state.schedules, selectSlotContext(state));
       const logs = removeById(state.logs, logId);
       return { logs: replacementLog ? upsertById(logs, replacementLog) : logs };
@@ -112,7 +127,7 @@ export function createLogActions({ commit, services }: StoreContext) {
 
   /** Undoes a deletion or an edit. Unlike a new log, it may be in the future or of an empty vial. */
   const restoreLog = (log: InjectionLog) =>
-    commit((state) => {
+    commitLogChanges((state) => {
       const displacedLog = findDisplacedLog(log, state);
       const logs = upsertById(state.logs, log);
       return { logs: displacedLog ? upsertById(logs, displacedLog) : logs };
