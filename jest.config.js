@@ -21,6 +21,23 @@ const MAX_WORKER_COUNT = 4;
 /** d3 and its dependency `internmap` are published only as ES modules. */
 const D3_PACKAGES = 'd3-|internmap';
 
+/**
+ * Reading a global in Jest's sandbox is slow, so these are passed to each module as parameters.
+ * Fake timers replace `Date`, and some libraries declare their own `Map` or `Symbol`.
+ */
+const INJECTED_GLOBALS = [
+  'Array',
+  'Boolean',
+  'Error',
+  'JSON',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'RegExp',
+  'String',
+];
+
 const createTestPatterns = (directories) =>
   directories.map((directory) => `<rootDir>/${directory}/${TEST_FILE}`);
 
@@ -40,6 +57,7 @@ const createPhoneProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
   transform: createTransform({ platform }),
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${D3_PACKAGES}|`),
@@ -68,6 +86,7 @@ module.exports = {
       displayName: 'unit',
       testEnvironment: 'node',
       testMatch: [...createTestPatterns(UNIT_DIRECTORIES), '<rootDir>/tests/*.test.ts'],
+      sandboxInjectedGlobals: INJECTED_GLOBALS,
       transform: createTransform({ platform: 'ios', isServer: true }),
       transformIgnorePatterns: [`/node_modules/(?!${D3_PACKAGES})`],
     },
