@@ -16,9 +16,10 @@ import { COLLECTION_NAMES } from '../../domain/records/collections';
 const startFixtureStore = () => startStore({ storedValues: STORED_VALUES, permission: 'granted' });
 
 /** Every anchor of the fixture has the same date in Berlin and in UTC. */
-const withAnchorDate = (timing) => ({
-  ...omit(timing, 'anchorAt', 'anchorTimeZone'),
+const toFormat2Timing = (timing) => ({
+  ...omit(timing, 'anchorAt', 'anchorTimeZone', 'secondReminderTime'),
   anchorDate: timing.anchorAt.slice(0, 10),
+  extraReminderTimes: timing.secondReminderTime ? [timing.secondReminderTime] : [],
 });
 
 describe('the version 1 storage fixture', () => {
@@ -35,8 +36,8 @@ describe('the version 1 storage fixture', () => {
         }),
       ),
       schedules: storageDump['pinwheel:schedules'].records.map((schedule) => ({
-        ...omit(withAnchorDate(schedule), 'notificationIds'),
-        revisions: schedule.revisions.map(withAnchorDate),
+        ...omit(toFormat2Timing(schedule), 'notificationIds'),
+        revisions: schedule.revisions.map(toFormat2Timing),
       })),
       sites: storageDump['pinwheel:sites'].records.map(({ enabled, ...fields }) => fields),
       vials: storageDump['pinwheel:vials'].records.map((vial) =>
