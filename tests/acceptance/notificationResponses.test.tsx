@@ -28,7 +28,7 @@ test.each(['open', 'log'] as const)('"%s" opens the form for its own slot', asyn
   await app.respondToNotification({ action, target });
   await saveAmount('100');
   await pressButton(/^Thu 14 Jan, 08:00/);
-  expect(screen.getByText('Planned for today, 20:00')).toBeOnTheScreen();
+  expect(screen.getByText('Just logged · next in 12 h')).toBeOnTheScreen();
 });
 
 test('a response that launches the app opens the form', async () => {
