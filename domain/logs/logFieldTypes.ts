@@ -3,22 +3,12 @@ import * as v from 'valibot';
 import { TIMESTAMP_PATTERN } from '../../types/fields';
 import { InjectionLogSchema } from '../../types/injectionLog';
 
-type TypeCheck = (value: unknown) => boolean;
-
-const PRIMITIVE_TYPES = ['string', 'number', 'boolean'];
-
-function createTypeCheck(schema: v.GenericSchema): TypeCheck {
-  if (schema.type === 'nullable' && 'wrapped' in schema) {
-    const hasWrappedType = createTypeCheck(schema.wrapped as v.GenericSchema);
-    return (value) => value === null || hasWrappedType(value);
-  }
-  if (PRIMITIVE_TYPES.includes(schema.type)) return (value) => typeof value === schema.type;
-  return (value) => v.is(schema, value);
-}
-
-const FIELD_CHECKS = Object.entries(InjectionLogSchema.entries).map(([name, schema]) => ({
+const FIELDS = Object.entries(InjectionLogSchema.entries).map(([name, schema]) => ({
   name,
-  hasType: createTypeCheck(schema),
+  schema,
+  isNullable: schema.type === 'nullable',
+  /** Equals the result of `typeof` for a string, a number or a boolean. */
+  type: String('wrapped' in schema ? schema.wrapped.type : schema.type),
 }));
 
 /**
@@ -28,8 +18,10 @@ const FIELD_CHECKS = Object.entries(InjectionLogSchema.entries).map(([name, sche
 export function hasLogFieldTypes(value: unknown): value is object {
   if (typeof value !== 'object' || value === null) return false;
   const log = value as Record<string, unknown>;
-  for (const { name, hasType } of FIELD_CHECKS) {
-    if (!hasType(log[name])) return false;
+  for (const field of FIELDS) {
+    const fieldValue = log[field.name];
+    const hasType = fieldValue === null ? field.isNullable : typeof fieldValue === field.type;
+    if (!hasType && !v.is(field.schema, fieldValue)) return false;
   }
   return TIMESTAMP_PATTERN.test(String(log.takenAt));
 }
