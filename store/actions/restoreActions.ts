@@ -27,7 +27,7 @@ function recordRestoredFile(
   return { ...records, settings: { ...records.settings, lastBackupAt: backup.createdAt } };
 }
 
-/** A restore replaces what a damaged key lost, so it also settles the storage notice. */
+/** A restore replaces what a damaged key lost, so it also acknowledges the storage notice. */
 function computeRestoredRecords(state: AppState, backup: Backup, choices?: MergeChoices) {
   const plan = planRestore(state, backup, selectSlotContext(state), choices);
   const records = recordRestoredFile(plan.records, state, backup);

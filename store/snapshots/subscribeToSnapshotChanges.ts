@@ -7,7 +7,7 @@ import type { AppActions } from '../createAppActions';
 import type { StoreContext } from '../storeContext';
 import { isStorageDamaged } from './snapshotActions';
 
-/** Long enough for the first frame, or for the screen that confirms a save, to settle. */
+/** Long enough for the first frame, or for the screen that confirms a save, to be drawn. */
 export const SNAPSHOT_DELAY_MS = 2000;
 
 const selectContents = (state: AppState) => [

@@ -6,7 +6,7 @@ import { getRunCount } from './runCount';
 
 const SEEDS = Array.from({ length: getRunCount(10) }, (_, index) => index + 1);
 const MAX_CALL_DURATION_MS = 20;
-const SETTLE_DURATION_MS = 20_000;
+const SYNC_WAIT_MS = 20_000;
 
 /** Each call takes a random time, so that the next action starts in the middle of a sync. */
 function delayCalls(notifications, random) {
@@ -38,7 +38,7 @@ test.each(SEEDS)('overlapping syncs leave exactly the planned set (seed %i)', as
   void store.actions.syncReminders();
   await changeTime('10:00');
   await store.actions.saveLog(buildSlotLog('2027-01-14#0', '01-14 07:20'));
-  await store.runTimers(SETTLE_DURATION_MS);
+  await store.runTimers(SYNC_WAIT_MS);
 
   const expectedRequests = Array.from({ length: 30 }, (_, index) => {
     const fireAt = new Date(Date.UTC(2027, 0, 15 + index, 9));
@@ -56,7 +56,7 @@ test.each(SEEDS)('Delete all data during a sync leaves no request (seed %i)', as
   const { store } = await startStoreDuringSync(seed);
 
   const deletion = store.actions.deleteAllData();
-  await store.runTimers(SETTLE_DURATION_MS);
+  await store.runTimers(SYNC_WAIT_MS);
   await deletion;
 
   expect(listPendingIds(store)).toEqual([]);
