@@ -1,13 +1,13 @@
 import mapValues from 'lodash/mapValues';
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { createFakeServices } from '../dev/fakeServices';
-import { buildMeasurement, buildNote, buildSupply } from '../dev/sampleData/recordBuilders';
-import { type SampleRecords, seedStorage } from '../dev/sampleData/seedStorage';
+import { createFakeServices } from './fakeServices';
+import { buildMeasurement, buildNote, buildSupply } from './sampleData/recordBuilders';
+import { type SampleRecords, seedStorage } from './sampleData/seedStorage';
 import { createBackup, serializeBackup } from '../domain/backup/backup';
 import { FORMAT_VERSION } from '../domain/records/migrations/migrations';
 import { createAppStore } from '../store/createAppStore';
-import { describeSchemas } from './describeSchemas';
+import { describeSchemas } from '../scripts/describeSchemas';
 
 /** Raise it with the release that first writes a format, whose fixtures are then final. */
 const LAST_RELEASED_VERSION = 1;
