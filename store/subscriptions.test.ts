@@ -52,7 +52,7 @@ describe('telemetry', () => {
     const { actions, services } = await startStoreWithRecords();
 
     await actions.updateSettings({ analyticsEnabled: false });
-    await actions.saveLog(buildPeptideLog());
+    await actions.saveLogs([{ input: buildPeptideLog() }]);
 
     expect(services.telemetry.events).toEqual([{ name: 'app_opened', props: {} }]);
   });
@@ -62,7 +62,7 @@ describe('telemetry', () => {
 
     await actions.addRoutine(buildPeptide(), null);
     await actions.saveVial(buildVial());
-    await actions.saveLog(buildPeptideLog({ note: 'Private' }));
+    await actions.saveLogs([{ input: buildPeptideLog({ note: 'Private' }) }]);
 
     expect(services.telemetry.events.slice(1)).toEqual([
       { name: 'routine_added', props: { hasSchedule: false } },

@@ -93,7 +93,7 @@ describe('an entry of 14 January in Berlin, exported from Tokyo', () => {
 
   async function startInTokyo() {
     const store = await startStoreWithRecords({ schedules: [] }, { time: LOG.takenAt });
-    await store.actions.saveLog(LOG);
+    await store.actions.saveLogs([{ input: LOG }]);
     store.services.clock.setTimeZone('Asia/Tokyo');
     await store.setTime('2027-01-20T12:00:00+09:00');
     return store;
@@ -127,7 +127,7 @@ describe('an entry of 14 January in Berlin, exported from Tokyo', () => {
 
   test('keeps its zone when it is edited', async () => {
     const store = await startInTokyo();
-    await store.actions.saveLog({ ...LOG, note: 'Edited' });
+    await store.actions.saveLogs([{ input: { ...LOG, note: 'Edited' } }]);
     expect(store.getState().logs[0].timeZone).toBe('Europe/Berlin');
   });
 });

@@ -59,7 +59,7 @@ test('an imported entry uses up neither the open vial nor dead space', async () 
 test('an entry that is logged between the preview and the import is not doubled', async () => {
   const store = await startStoreWithRecords();
   const { file, preview } = await pickFile(store, 'Date,mg\n2027-01-04,100');
-  await store.actions.saveLog(buildLog());
+  await store.actions.saveLogs([{ input: buildLog() }]);
   await store.actions.importFile(file, preview);
   expect(store.getState().logs).toHaveLength(1);
 });

@@ -14,7 +14,10 @@ test('a double tap on Save stores one log', async () => {
   const store = await startStoreWithRecords();
   const log = buildSlotLog('2027-01-14#0', '01-14 07:20');
 
-  await Promise.all([store.actions.saveLog(log), store.actions.saveLog(log)]);
+  await Promise.all([
+    store.actions.saveLogs([{ input: log }]),
+    store.actions.saveLogs([{ input: log }]),
+  ]);
 
   expect(getLogs(await store.restart())).toHaveLength(1);
 });
@@ -22,7 +25,7 @@ test('a double tap on Save stores one log', async () => {
 test('an edit keeps the creation time and sets the update time', async () => {
   const store = await startStoreWithRecords({ logs: [buildLog()] });
 
-  await store.actions.saveLog(buildLog({ note: 'Edited' }));
+  await store.actions.saveLogs([{ input: buildLog({ note: 'Edited' }) }]);
 
   expect(getLogs(store)).toMatchObject([
     { createdAt: '2027-01-04T07:00:00.000Z', updatedAt: '2027-01-14T06:20:00.000Z' },
@@ -33,7 +36,7 @@ test('a second log for a logged slot is refused', async () => {
   const log = buildSlotLog('2027-01-14#0', '01-14 07:00');
   const { actions } = await startStoreWithRecords({ logs: [log] });
 
-  await expect(actions.saveLog({ ...log, id: 'log-2' })).rejects.toMatchObject({
+  await expect(actions.saveLogs([{ input: { ...log, id: 'log-2' } }])).rejects.toMatchObject({
     code: 'slotAlreadyLogged',
   });
 });
@@ -42,7 +45,7 @@ test('a time more than five minutes in the future is refused', async () => {
   const { actions } = await startStoreWithRecords();
 
   await expect(
-    actions.saveLog(buildLog({ takenAt: '2027-01-14T06:25:01.000Z' })),
+    actions.saveLogs([{ input: buildLog({ takenAt: '2027-01-14T06:25:01.000Z' }) }]),
   ).rejects.toMatchObject({ code: 'futureTime' });
 });
 
@@ -50,7 +53,7 @@ test('a stored log stays editable after the clock was set back', async () => {
   const log = buildLog({ takenAt: '2027-02-01T07:00:00.000Z' });
   const store = await startStoreWithRecords({ logs: [log] });
 
-  await store.actions.saveLog({ ...log, note: 'Edited' });
+  await store.actions.saveLogs([{ input: { ...log, note: 'Edited' } }]);
 
   expect(getLogs(store)).toMatchObject([{ note: 'Edited' }]);
 });
@@ -58,7 +61,7 @@ test('a stored log stays editable after the clock was set back', async () => {
 test('a late log does not move the schedule', async () => {
   const store = await startStoreWithRecords({}, { time: '2027-01-14T21:00:00+01:00' });
 
-  await store.actions.saveLog(buildSlotLog('2027-01-14#0', '01-14 21:00'));
+  await store.actions.saveLogs([{ input: buildSlotLog('2027-01-14#0', '01-14 21:00') }]);
   await store.waitUntilIdle();
 
   expect(findFireTime(store, 'reminder/schedule-1/2027-01-15#0')).toBe('2027-01-15T07:00:00.000Z');
@@ -107,7 +110,7 @@ describe('a linked vial', () => {
   ])('%s', async (_name, changes, expected) => {
     const store = await startStoreWithRecords({ vials, logs: [log] });
 
-    await store.actions.saveLog({ ...log, ...changes });
+    await store.actions.saveLogs([{ input: { ...log, ...changes } }]);
 
     expect(listRemainders(store)).toEqual(expected);
   });
@@ -115,7 +118,7 @@ describe('a linked vial', () => {
   test('with 0.20 ml takes a log of 0.50, and has 0.20 again once that is deleted', async () => {
     const store = await startStoreWithRecords({ vials: [buildVial({ totalMl: 0.2 })] });
 
-    await store.actions.saveLog(log);
+    await store.actions.saveLogs([{ input: log }]);
     const [remainderAfterLog] = listRemainders(store);
     await store.actions.deleteLog(log.id);
 
@@ -128,7 +131,9 @@ describe('a linked vial', () => {
       logs: [log],
     });
 
-    await expect(store.actions.saveLog({ ...log, id: 'log-2' })).rejects.toMatchObject({
+    await expect(
+      store.actions.saveLogs([{ input: { ...log, id: 'log-2' } }]),
+    ).rejects.toMatchObject({
       code: 'vialEmpty',
     });
   });
@@ -139,7 +144,7 @@ describe('a linked vial', () => {
       logs: [log],
     });
 
-    await store.actions.saveLog({ ...log, note: 'Edited' });
+    await store.actions.saveLogs([{ input: { ...log, note: 'Edited' } }]);
 
     expect(getLogs(store)).toMatchObject([{ note: 'Edited', vialId: 'vial-1' }]);
   });

@@ -135,7 +135,6 @@ export function createLogActions({ commit, services }: StoreContext) {
 
   return {
     saveLogs,
-    saveLog: (input: InjectionLogInput) => saveLogs([{ input }]),
     undoNewLogs,
     deleteLog,
     restoreLog,

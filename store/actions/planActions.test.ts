@@ -65,7 +65,7 @@ test('an amount corrected on the day of setup is no change', async () => {
 
 test('a deleted routine keeps no amount that has not started', async () => {
   const store = await startWithPlan();
-  await store.actions.saveLog(buildLog());
+  await store.actions.saveLogs([{ input: buildLog() }]);
   await store.actions.deleteCompound(HORMONE.id);
   expect(listAmounts(store)).toEqual(['2000-01-01 50']);
 });

@@ -34,7 +34,7 @@ describe('the later change wins', () => {
     await phone.actions.updateCompound({ ...compounds[0], concentrationMgPerMl: 250 });
     const timing = buildTiming({ firstDate: '2027-01-14', reminderTime: '20:00' });
     await phone.actions.updateSchedule(phone.findSchedule().id, timing);
-    await phone.actions.saveLog({ ...logs[0], note: 'Sore' });
+    await phone.actions.saveLogs([{ input: { ...logs[0], note: 'Sore' } }]);
     return { phone, first, second: await phone.makeBackup() };
   }
 

@@ -41,9 +41,9 @@ describe.each([
         ['peptide', siteId, day + 1],
       ]) {
         const takenAt = `2027-01-0${usedDay}T07:00:00.000Z`;
-        await store.actions.saveLog(
-          buildLog({ id: takenAt, compoundId, siteId: usedSiteId, takenAt }),
-        );
+        await store.actions.saveLogs([
+          { input: buildLog({ id: takenAt, compoundId, siteId: usedSiteId, takenAt }) },
+        ]);
       }
     }
 

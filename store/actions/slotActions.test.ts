@@ -102,7 +102,7 @@ describe('a snooze', () => {
   test('does not fire once the slot is logged', async () => {
     const store = await snoozeAt('08:05');
 
-    await store.actions.saveLog(buildSlotLog(SLOT.slotKey));
+    await store.actions.saveLogs([{ input: buildSlotLog(SLOT.slotKey) }]);
     await store.waitUntilIdle();
     await store.advanceTime(3_600_000);
 

@@ -20,7 +20,7 @@ test('a new supply is counted down by later logs only', async () => {
   await store.actions.saveSupply({ ...buildSupply(), remainingCount: 20 });
 
   await store.advanceTime(HOUR_MS);
-  await store.actions.saveLog(LATER_LOG);
+  await store.actions.saveLogs([{ input: LATER_LOG }]);
 
   expect(getRemainingCount(store)).toBe(19);
 });
@@ -31,7 +31,7 @@ test('a changed count per injection applies to later logs only', async () => {
   await store.actions.saveSupply({ id: 'supply-1', name: 'Wipes', uses, remainingCount: null });
 
   await store.advanceTime(HOUR_MS);
-  await store.actions.saveLog(LATER_LOG);
+  await store.actions.saveLogs([{ input: LATER_LOG }]);
 
   expect(getRemainingCount(store)).toBe(26);
 });
@@ -50,7 +50,7 @@ test('a count from a clock that was a year ahead is counted down', async () => {
   const store = await startStoreWithRecords({ supplies });
 
   await store.advanceTime(HOUR_MS);
-  await store.actions.saveLog(LATER_LOG);
+  await store.actions.saveLogs([{ input: LATER_LOG }]);
 
   expect(getRemainingCount(store)).toBe(29);
 });

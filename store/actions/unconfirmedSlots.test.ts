@@ -9,9 +9,9 @@ async function logFirstSlot(takenAt, unconfirmedSlotIds) {
     schedules: [buildSchedule({ countsFromLastLog: true })],
     settings: { unconfirmedSlotIds },
   });
-  await store.actions.saveLog(
-    buildLog({ scheduleId: 'schedule-1', slotKey: '2027-01-04#0', takenAt }),
-  );
+  await store.actions.saveLogs([
+    { input: buildLog({ scheduleId: 'schedule-1', slotKey: '2027-01-04#0', takenAt }) },
+  ]);
   const state = store.getState();
   return listPendingSlots(state.schedules[0], 1, selectSlotContext(state))[0];
 }

@@ -28,7 +28,7 @@ const getStatus = ({ getState }) => selectVialStatuses(getState())[0];
 async function logInAnHour(store) {
   await store.advanceTime(HOUR_MS);
   const takenAt = toTimestamp(store.services.clock.getNowMs());
-  await store.actions.saveLog(buildLog({ id: takenAt, vialId: 'vial-1', takenAt }));
+  await store.actions.saveLogs([{ input: buildLog({ id: takenAt, vialId: 'vial-1', takenAt }) }]);
 }
 
 async function startWithCorrection(amount, logs = []) {
@@ -66,7 +66,7 @@ describe('a correction', () => {
   test('to 0 stays empty after an earlier log is lowered', async () => {
     const store = await startWithCorrection(0, [FIRST_LOG]);
 
-    await store.actions.saveLog({ ...FIRST_LOG, amountMg: 50, volumeMl: 0.25 });
+    await store.actions.saveLogs([{ input: { ...FIRST_LOG, amountMg: 50, volumeMl: 0.25 } }]);
 
     expect(getStatus(store).state).toBe('empty');
   });
@@ -74,8 +74,8 @@ describe('a correction', () => {
   test('to 5.25 stays after two earlier logs are added', async () => {
     const store = await startWithCorrection(5.25);
 
-    await store.actions.saveLog(FIRST_LOG);
-    await store.actions.saveLog(SECOND_LOG);
+    await store.actions.saveLogs([{ input: FIRST_LOG }]);
+    await store.actions.saveLogs([{ input: SECOND_LOG }]);
 
     expect(getStatus(store).remainingAmount).toBe(5.25);
   });

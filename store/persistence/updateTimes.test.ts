@@ -14,13 +14,13 @@ it('dates a changed record with the current time', async () => {
 it('dates a change 1 ms after the previous one where the clock is behind', async () => {
   const log = buildLog({ updatedAt: '2027-06-01T00:00:00.000Z' });
   const { actions, getState } = await startStoreWithRecords({ logs: [log] });
-  await actions.saveLog({ ...log, note: 'Sore' });
+  await actions.saveLogs([{ input: { ...log, note: 'Sore' } }]);
   expect(getState().logs[0].updatedAt).toBe('2027-06-01T00:00:00.001Z');
 });
 
 it('keeps the time of a record that is saved unchanged', async () => {
   const { actions, getState } = await startStoreWithRecords({ logs: [buildLog()] });
-  await actions.saveLog(buildLog());
+  await actions.saveLogs([{ input: buildLog() }]);
   expect(getState().logs[0].updatedAt).toBe('2027-01-04T07:00:00.000Z');
 });
 

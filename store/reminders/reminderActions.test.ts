@@ -145,7 +145,10 @@ describe('permission', () => {
 });
 
 describe.each([
-  ['logging', (actions) => actions.saveLog(buildSlotLog(TODAY_SLOT.slotKey, '01-14 07:20'))],
+  [
+    'logging',
+    (actions) => actions.saveLogs([{ input: buildSlotLog(TODAY_SLOT.slotKey, '01-14 07:20') }]),
+  ],
   ['skipping', (actions) => actions.skipSlot(TODAY_SLOT)],
   ['pausing', (actions) => actions.pauseSchedule('schedule-1')],
   ['deleting the schedule', (actions) => actions.deleteSchedule('schedule-1')],

@@ -11,7 +11,7 @@ const LOW_WARNING_ID = 'vialLow/vial-1';
 describe('the low warning', () => {
   async function logDose(store, id) {
     const takenAt = new Date(store.services.clock.getNowMs() + 1).toISOString();
-    await store.actions.saveLog(buildLog({ id, vialId: 'vial-1', takenAt }));
+    await store.actions.saveLogs([{ input: buildLog({ id, vialId: 'vial-1', takenAt }) }]);
     await store.waitUntilIdle();
   }
 

@@ -128,7 +128,7 @@ describe("a group's Snooze", () => {
 
   test('leaves out a slot that was logged meanwhile', async () => {
     const { store, tapSnooze } = await startWithDeliveredReminder(records);
-    await store.actions.saveLog(buildSlotLog('2027-01-14#0'));
+    await store.actions.saveLogs([{ input: buildSlotLog('2027-01-14#0') }]);
 
     tapSnooze();
     await store.waitUntilIdle();

@@ -39,7 +39,7 @@ const corruptLogs = (storage) => storage.values.set(getPageKey('logs'), '{"versi
 describe('writing', () => {
   test('a launch and a save touch no snapshot until the delay has passed', async () => {
     const store = await startStoreWithRecords();
-    await store.actions.saveLog(buildLog());
+    await store.actions.saveLogs([{ input: buildLog() }]);
     expect(listTexts(store)).toEqual([]);
     await waitForSnapshot(store);
     expect(listLogIds((await readOnlySnapshot(store)).backup)).toEqual(['log-1']);
@@ -71,7 +71,7 @@ describe('writing', () => {
   test('a launch writes the edit that a killed app had not written', async () => {
     const store = await startWithSnapshot();
     store.services.clock.advanceTime(1000);
-    await store.actions.saveLog({ ...LOGS[0], note: 'Edited' });
+    await store.actions.saveLogs([{ input: { ...LOGS[0], note: 'Edited' } }]);
     const restarted = await restartAfter(store, () => {});
     expect((await readOnlySnapshot(restarted)).backup.logs[0].note).toBe('Edited');
   });
@@ -151,7 +151,8 @@ describe('with damaged storage', () => {
   test('the snapshot stays on offer after the notice is dismissed and more is logged', async () => {
     const store = await restartAfter(await startWithSnapshot(), corruptLogs);
     await store.actions.acknowledgeStorageProblems();
-    for (const id of ['third', 'fourth', 'fifth']) await store.actions.saveLog(buildLog({ id }));
+    for (const id of ['third', 'fourth', 'fifth'])
+      await store.actions.saveLogs([{ input: buildLog({ id }) }]);
     await waitForSnapshot(store);
     const restarted = await restartAfter(store, () => {});
     expect(listLogIds(getOffer(restarted).snapshot.backup)).toEqual(['first', 'second']);
@@ -201,7 +202,7 @@ describe('with damaged storage', () => {
 
   test('restoring keeps the entries made since, and ends the offer', async () => {
     const store = await restartAfter(await startWithSnapshot(), corruptLogs);
-    await store.actions.saveLog(buildLog({ id: 'third' }));
+    await store.actions.saveLogs([{ input: buildLog({ id: 'third' }) }]);
     await store.actions.restoreBackup(getOffer(store).snapshot.backup);
     await store.waitUntilIdle();
     expect(listLogIds(store.getState()).sort()).toEqual(['first', 'second', 'third']);
@@ -260,7 +261,7 @@ describe('with damaged storage', () => {
 describe('deleting', () => {
   test('Delete all data leaves no snapshot, even with one pending', async () => {
     const store = await restartAfter(await startWithSnapshot(), corruptLogs);
-    await store.actions.saveLog(buildLog());
+    await store.actions.saveLogs([{ input: buildLog() }]);
     await store.actions.deleteAllData();
     await waitForSnapshot(store);
     expect(listTexts(store)).toEqual([]);

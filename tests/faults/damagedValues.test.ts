@@ -72,7 +72,7 @@ describe.each(STORAGE_KEYS)('the key %s', (key) => {
     test('does not stop a new log from being saved', async () => {
       const { store } = await startWithMutation(key, mutationName);
 
-      await store.actions.saveLog(buildLog({ id: 'new-log' }));
+      await store.actions.saveLogs([{ input: buildLog({ id: 'new-log' }) }]);
 
       expect(getLogIds(await store.restart())).toContain('new-log');
     });
@@ -152,7 +152,9 @@ test('a slot is overdue again once the notice about lost logs is answered', asyn
 
 test('a log saved while a logs key is unreadable joins the others after a retry', async () => {
   const { store } = await startWithFailingRead(LOGS_KEY);
-  await store.actions.saveLog(buildLog({ id: 'new-log', takenAt: '2027-01-12T07:00:00.000Z' }));
+  await store.actions.saveLogs([
+    { input: buildLog({ id: 'new-log', takenAt: '2027-01-12T07:00:00.000Z' }) },
+  ]);
   store.services.storage.clearFailures();
 
   await store.actions.reloadRecords();

@@ -91,7 +91,7 @@ test('a save stores a migration that could not be written at launch', async () =
   const { actions } = await loadStore(services);
   services.storage.clearFailures();
 
-  await actions.saveLog(buildLog({ id: 'new-log', compoundId: 'testosterone' }));
+  await actions.saveLogs([{ input: buildLog({ id: 'new-log', compoundId: 'testosterone' }) }]);
 
   expect(listStoredVersions(services)).toEqual([FORMAT_VERSION]);
 });

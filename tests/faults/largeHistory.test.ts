@@ -26,7 +26,7 @@ async function listWrittenKeys(store, runAction) {
 test('20,000 logs with the longest notes in four-byte characters save and load', async () => {
   const note = '💉'.repeat(MAX_NOTE_LENGTH);
   const store = await startWithLogs(buildLogs(19_999, note));
-  await store.actions.saveLog(buildLog({ id: 'last-log', note }));
+  await store.actions.saveLogs([{ input: buildLog({ id: 'last-log', note }) }]);
 
   const { logIndex } = (await store.restart()).getState();
 
@@ -43,7 +43,7 @@ test('the 251st log goes to a further key', async () => {
   const store = await startWithLogs(buildLogs(250));
 
   const keys = await listWrittenKeys(store, () =>
-    store.actions.saveLog(buildLog({ id: 'new-log' })),
+    store.actions.saveLogs([{ input: buildLog({ id: 'new-log' }) }]),
   );
 
   expect(keys).toEqual(['pinwheel:logs:1']);
@@ -53,7 +53,9 @@ test('editing an old log writes only the key that it was first written to', asyn
   const store = await startWithLogs(buildLogs(600));
 
   const keys = await listWrittenKeys(store, () =>
-    store.actions.saveLog(buildLog({ id: 'log-300', takenAt: '2027-01-13T07:00:00.000Z' })),
+    store.actions.saveLogs([
+      { input: buildLog({ id: 'log-300', takenAt: '2027-01-13T07:00:00.000Z' }) },
+    ]),
   );
 
   expect(keys).toEqual(['pinwheel:logs:1']);
@@ -72,7 +74,7 @@ test('saving a log among 20,000 writes one logs key and the notification ids', a
   const slot = { scheduleId: 'bpc-schedule', slotKey: '2027-01-14#0' };
 
   const keys = await listWrittenKeys(store, () =>
-    store.actions.saveLog(buildLog({ id: 'new-log', compoundId: 'bpc', ...slot })),
+    store.actions.saveLogs([{ input: buildLog({ id: 'new-log', compoundId: 'bpc', ...slot }) }]),
   );
 
   expect(keys).toEqual(['pinwheel:logs:80', 'pinwheel:schedules']);
@@ -81,7 +83,9 @@ test('saving a log among 20,000 writes one logs key and the notification ids', a
 test('a record that the next launch would reject is not confirmed', async () => {
   const store = await startWithLogs([]);
 
-  const saving = store.actions.saveLog(buildLog({ note: 'x'.repeat(MAX_NOTE_LENGTH + 1) }));
+  const saving = store.actions.saveLogs([
+    { input: buildLog({ note: 'x'.repeat(MAX_NOTE_LENGTH + 1) }) },
+  ]);
 
   await expect(saving).rejects.toMatchObject({ code: 'writeFailed' });
 });
@@ -89,7 +93,7 @@ test('a record that the next launch would reject is not confirmed', async () => 
 test('logs saved at the same moment are all stored', async () => {
   const store = await startWithLogs([]);
 
-  await Promise.all(buildLogs(3).map(store.actions.saveLog));
+  await Promise.all(buildLogs(3).map((input) => store.actions.saveLogs([{ input }])));
 
   expect(listLogs((await store.restart()).getState().logIndex.all).length).toBe(3);
 });

@@ -18,7 +18,7 @@ const assertAfterRoundTrip = (assertTexts) =>
       async ([name, amountText, note]) => {
         const firstStore = await startStore({ scenario: 'empty' });
         await firstStore.actions.addRoutine(buildPeptide({ name }), null);
-        await firstStore.actions.saveLog(buildPeptideLog({ amountText, note }));
+        await firstStore.actions.saveLogs([{ input: buildPeptideLog({ amountText, note }) }]);
         const store = await runRoundTrip(await firstStore.restart());
         await assertTexts(store, { name, amountText, note });
         store.stop();

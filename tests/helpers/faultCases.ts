@@ -76,9 +76,9 @@ export const WRITING_ACTIONS: [string, (actions: AppActions) => Promise<unknown>
     skipSlot: (actions) => actions.skipSlot(OVERDUE_SLOT),
     undoSkip: (actions) => actions.undoSkip(SKIPPED_SLOT),
     snoozeSlots: (actions) => actions.snoozeSlots([OVERDUE_SLOT], 30),
-    'saveLog of a new log': (actions) =>
-      actions.saveLog(buildLog({ id: 'log-2', ...OVERDUE_SLOT })),
-    'saveLog of an edit': (actions) => actions.saveLog(buildLog({ note: 'Edited' })),
+    'saveLogs of a new log': (actions) =>
+      actions.saveLogs([{ input: buildLog({ id: 'log-2', ...OVERDUE_SLOT }) }]),
+    'saveLogs of an edit': (actions) => actions.saveLogs([{ input: buildLog({ note: 'Edited' }) }]),
     deleteLog: (actions) => actions.deleteLog('log-1'),
     saveSite: (actions) =>
       actions.saveSite({ id: 'site-2', name: 'Forearm', side: 'L' }, ['compound-1']),

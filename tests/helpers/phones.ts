@@ -54,15 +54,17 @@ export function toPhone(store: Awaited<ReturnType<typeof startStore>>) {
 
     /** Logs now, for the compound's slot of `slotDate` if one is given. */
     saveLog: (slotDate: string | null, { compoundId = 'compound-1', ...fields } = {}) =>
-      actions.saveLog(
-        buildLog({
-          compoundId,
-          scheduleId: slotDate && findSchedule(compoundId).id,
-          slotKey: slotDate && `${slotDate}#0`,
-          takenAt: toTimestamp(services.clock.getNowMs()),
-          ...fields,
-        }),
-      ),
+      actions.saveLogs([
+        {
+          input: buildLog({
+            compoundId,
+            scheduleId: slotDate && findSchedule(compoundId).id,
+            slotKey: slotDate && `${slotDate}#0`,
+            takenAt: toTimestamp(services.clock.getNowMs()),
+            ...fields,
+          }),
+        },
+      ]),
 
     /** An hour passes afterwards, so that a later change has a later time. */
     async makeBackup() {

@@ -86,17 +86,21 @@ export async function startScheduleUser(options, startTime: string, timeZone = '
     ),
     /** Logs the first pending slot now, unless `fields` differ. */
     log: withSync((fields = {}) =>
-      actions.saveLog(
-        buildLog({
-          ...(getPendingSlot() && toSlotReference(getPendingSlot())),
-          id: services.generateId(),
-          takenAt: toTimestamp(services.clock.getNowMs()),
-          ...fields,
-        }),
-      ),
+      actions.saveLogs([
+        {
+          input: buildLog({
+            ...(getPendingSlot() && toSlotReference(getPendingSlot())),
+            id: services.generateId(),
+            takenAt: toTimestamp(services.clock.getNowMs()),
+            ...fields,
+          }),
+        },
+      ]),
     ),
     redateLastLog: withSync((time) =>
-      actions.saveLog({ ...store.getState().logs.at(-1), takenAt: toTimestamp(toInstantMs(time)) }),
+      actions.saveLogs([
+        { input: { ...store.getState().logs.at(-1), takenAt: toTimestamp(toInstantMs(time)) } },
+      ]),
     ),
     deleteLastLog: withSync(() => actions.deleteLog(store.getState().logs.at(-1).id)),
     /** The times of the first `count` pending reminders. */

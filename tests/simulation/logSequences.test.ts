@@ -94,7 +94,7 @@ async function applyCommand(command, { actions }, model) {
   const isNewLink = vial && entries.get(command.id)?.vialId !== vial.id;
   if (isNewLink && recountRemainder(vial, model) === 0) return;
   entries.set(command.id, command);
-  return actions.saveLog(toLog(command));
+  return actions.saveLogs([{ input: toLog(command) }]);
 }
 
 function assertAfterEachCommand(assertState) {

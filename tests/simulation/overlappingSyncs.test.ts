@@ -37,7 +37,7 @@ test.each(SEEDS)('overlapping syncs leave exactly the planned set (seed %i)', as
 
   void store.actions.syncReminders();
   await changeTime('10:00');
-  await store.actions.saveLog(buildSlotLog('2027-01-14#0', '01-14 07:20'));
+  await store.actions.saveLogs([{ input: buildSlotLog('2027-01-14#0', '01-14 07:20') }]);
   await store.runTimers(SYNC_WAIT_MS);
 
   const expectedRequests = Array.from({ length: 30 }, (_, index) => {

@@ -60,7 +60,7 @@ const CHANGES = {
     phone.saveLog(null, { id: phone.services.generateId(), compoundId: compound.id, ...slot }),
   editLog({ actions, getState }, number) {
     const log = pickItem(getState().logs, number);
-    return log && actions.saveLog({ ...log, note: `Note ${number}` });
+    return log && actions.saveLogs([{ input: { ...log, note: `Note ${number}` } }]);
   },
   deleteLog: ({ actions, getState }, number) =>
     actions.deleteLog(pickItem(getState().logs, number)?.id),

@@ -27,7 +27,7 @@ const COMMANDS = {
     actions.saveSite({ id: `own-${index}`, name: `Own ${index}`, side: null }, [id]),
   saveLog: ({ actions, getState }, { id, siteId }, index) =>
     findCompound(getState(), id) &&
-    actions.saveLog(buildLog({ id: `log-${index}`, compoundId: id, siteId })),
+    actions.saveLogs([{ input: buildLog({ id: `log-${index}`, compoundId: id, siteId }) }]),
 };
 
 const commandArbitrary = fc.record({

@@ -72,14 +72,16 @@ export async function performRandomAction(store: TestStore, random: Random) {
 
   const handlers = {
     log: () =>
-      actions.saveLog(
-        buildLog({
-          ...slot,
-          id: services.generateId(),
-          compoundId: schedule.compoundId,
-          takenAt: toTimestamp(state.nowMs),
-        }),
-      ),
+      actions.saveLogs([
+        {
+          input: buildLog({
+            ...slot,
+            id: services.generateId(),
+            compoundId: schedule.compoundId,
+            takenAt: toTimestamp(state.nowMs),
+          }),
+        },
+      ]),
     skip: () => actions.skipSlot(slot),
     snooze: () =>
       snoozeMinutes.length > 0 && actions.snoozeSlots([slot], pickItem(snoozeMinutes, random)),

@@ -86,17 +86,19 @@ const COMMANDS = {
     const hour = model.hour - command.hoursAgo;
     const volume = toVolume(amountMg, vial.concentration);
     model.logs.set(id, { vial, hour, amountMg, volume, deadSpace });
-    return actions.saveLog(
-      buildLog({
-        id,
-        vialId: vial.id,
-        takenAt: new Date(START_MS + hour * HOUR_MS).toISOString(),
-        amountMg,
-        concentrationMgPerMl: vial.concentration,
-        volumeMl: volume / 100,
-        deadSpaceMl: deadSpace / 100,
-      }),
-    );
+    return actions.saveLogs([
+      {
+        input: buildLog({
+          id,
+          vialId: vial.id,
+          takenAt: new Date(START_MS + hour * HOUR_MS).toISOString(),
+          amountMg,
+          concentrationMgPerMl: vial.concentration,
+          volumeMl: volume / 100,
+          deadSpaceMl: deadSpace / 100,
+        }),
+      },
+    ]);
   },
 
   deleteLog(command, { actions }, model) {
