@@ -20,6 +20,11 @@ test('counts from the injection before a draw, not from the one later that morni
   ]);
 });
 
+test('counts from the previous injection where one was taken at the very same moment', () => {
+  const logs = [buildLogAt('2027-01-04T07:00'), buildLogAt('2027-01-07T07:00')];
+  expect(listTimings('2027-01-07T07:00', logs)).toMatchObject([{ logId: '2027-01-04T07:00' }]);
+});
+
 test('has no timing before the first injection', () => {
   expect(listTimings('2027-01-03T06:00', [buildLogAt('2027-01-04T07:00')])).toEqual([]);
 });

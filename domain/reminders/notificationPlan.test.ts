@@ -1,4 +1,9 @@
-import { buildReading, buildSchedule, buildVial } from '../../dev/sampleData/recordBuilders';
+import {
+  buildLog,
+  buildReading,
+  buildSchedule,
+  buildVial,
+} from '../../dev/sampleData/recordBuilders';
 import {
   BERLIN,
   buildContext,
@@ -140,6 +145,18 @@ describe('follow-ups', () => {
     expect(listFollowUps({}, { snoozedSlots }).slice(0, 2)).toEqual(['01-10 10:00', '01-11 10:00']);
   });
 
+  test('do not fire in the day after an extra log', () => {
+    const logs = [buildLog({ takenAt: toBerlinTimestamp('01-04 06:00') })];
+
+    expect(listFollowUps({}, { logs }).slice(0, 2)).toEqual(['01-05 08:00', '01-11 10:00']);
+  });
+
+  test('do not fire for a slot that may have been injected after a backup', () => {
+    const unconfirmedKeys = ['2027-01-04#0'];
+
+    expect(listFollowUps({}, { unconfirmedKeys })[0]).toBe('01-11 10:00');
+  });
+
   test('of the next day are off with the others', () => {
     expect(listFollowUps({}, { followUpMinutes: null })).toEqual([]);
   });
@@ -174,6 +191,14 @@ describe('slots with the same fire time', () => {
     });
 
     expect(upcoming[0].id).toBe('reminder/schedule-2/2027-01-04#0');
+  });
+
+  test('get another id once one of three is logged, so that the delivered group is dismissed', () => {
+    const threeSchedules = [...schedules, buildSchedule(DAILY, { id: 'schedule-3' })];
+    const getGroupId = (logs) =>
+      createPlan('01-04 08:05', { schedules: threeSchedules, logs }).elapsed[0].id;
+
+    expect(getGroupId([buildSlotLog('2027-01-04#0')])).not.toBe(getGroupId([]));
   });
 });
 

@@ -20,6 +20,11 @@ test('an extra log of the same injection takes the slot of a deleted log', async
   expect(listSlotKeys(store)).toEqual([['extra', SLOT_KEY]]);
 });
 
+test('an extra log from two hours before the slot takes it', async () => {
+  const store = await deleteMistypedLog('2027-01-14T05:00:00.000Z');
+  expect(listSlotKeys(store)).toEqual([['extra', SLOT_KEY]]);
+});
+
 test.each([
   ['well before the slot', '2027-01-13T20:00:00.000Z'],
   ['after the slot closed', '2027-01-15T07:00:00.000Z'],

@@ -42,6 +42,12 @@ describe('what remains', () => {
     expect(getStatus({ totalMl: 10, stockReading }, [0.5, 0.29]).remainingAmount).toBe(5.71);
   });
 
+  test('is the reading itself where the last log was taken at the time of the reading', () => {
+    const stockReading = buildReading(6, '2027-01-02T00:00:00.000Z');
+
+    expect(getStatus({ totalMl: 10, stockReading }, [0.5]).remainingAmount).toBe(6);
+  });
+
   test('never exceeds the total', () => {
     expect(getStatus({ totalMl: 5, stockReading: buildReading(8) }).remainingAmount).toBe(5);
   });

@@ -137,6 +137,16 @@ describe('deletions', () => {
     });
   });
 
+  test('a routine that the other phone deleted keeps its name where this phone has a skip', async () => {
+    const oldPhone = await startPhoneWithRoutine();
+    const phone = await startPhone();
+    await phone.restore(await oldPhone.makeBackup());
+    await phone.actions.skipSlot({ scheduleId: phone.findSchedule().id, slotKey: '2027-01-14#0' });
+    await oldPhone.actions.deleteCompound('compound-1');
+    await phone.restore(await oldPhone.makeBackup());
+    expect(phone.getState().compounds).toMatchObject([{ name: 'Testosterone cypionate' }]);
+  });
+
   describe.each([
     ['with', true],
     ['without', false],

@@ -53,6 +53,8 @@ export type ContextOptions = {
   logs?: InjectionLog[];
   /** Slot keys of `schedule-1`. */
   skippedKeys?: string[];
+  /** Slot keys of `schedule-1`. */
+  unconfirmedKeys?: string[];
   timeZone?: string;
   hasLostLogs?: boolean;
 };
@@ -65,7 +67,7 @@ export function buildContext(dateTime: string, options: ContextOptions = {}): Sl
     displayTimeZone: timeZone,
     logIndex: createLogIndex(logs),
     skippedSlotIds: new Set(skippedKeys.map((key) => `schedule-1/${key}`)),
-    unconfirmedSlotIds: [],
+    unconfirmedSlotIds: options.unconfirmedKeys?.map((key) => `schedule-1/${key}`) ?? [],
     hasLostLogs,
   };
 }

@@ -58,6 +58,12 @@ test('a reminder soon after a log gives its time, relative to the day that it fi
   expect(composePrompts([reminder]).body).toBe('Planned for 08:00. Last logged yesterday, 21:00');
 });
 
+test('a neutral vial warning does not mention the sealed vials', () => {
+  const notification = { kind: 'vialLow', vialStatus: { vial: buildVial() }, sealedCount: 2 };
+
+  expect(composeRequest(notification, [], englishFormatter).body).toBe(composeKind('vialLow').body);
+});
+
 test.each([
   ['en', /inject|dose|vial|testosterone|thigh|\bmg\b|\bml\b/i],
   ['de', /injekt|injiz|spritz|dosis|dosen|ampulle|präparat|testosteron|\bmg\b|\bml\b/i],

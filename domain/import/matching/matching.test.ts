@@ -129,6 +129,13 @@ describe('entries that are already here', () => {
     expect(await planRows(twoRows, { logs })).toMatchObject({ logs: [], presentCount: 2 });
   });
 
+  test('an imported entry accounts for no other row of its date and amount', async () => {
+    const { logs } = await planRows(twoRows.slice(0, 1));
+    expect((await planRows(twoRows, { logs })).logs).toMatchObject([
+      { takenAt: '2026-10-05T17:05:00.000Z' },
+    ]);
+  });
+
   test('a routine that the user has renamed is not added again', async () => {
     const rows = ['2026-10-05,hCG,250 IU,'];
     const first = await planRows(rows);
