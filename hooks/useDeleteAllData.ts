@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useActions } from './useAppStore';
+import { useAppStore } from './useAppStore';
 import { useConfirm, useDialog } from './useConfirm';
 import { useSnackbar } from './useSnackbar';
 
@@ -12,10 +11,12 @@ type DeletionHandlers = {
   onFailure(message: string): void;
 };
 
-/** Deleting clears the accepted disclaimer, which makes the navigator return to Welcome. */
+/**
+ * Deleting clears the accepted disclaimer, which makes the navigator return to Welcome. It also
+ * resets the language, so texts come from `i18n.t`, which follows that change.
+ */
 export function useDeleteAllData({ onBackUp, onDeleted, onFailure }: DeletionHandlers) {
-  const { t } = useTranslation();
-  const actions = useActions();
+  const { actions, i18n } = useAppStore();
   const showDialog = useDialog();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
@@ -23,10 +24,10 @@ export function useDeleteAllData({ onBackUp, onDeleted, onFailure }: DeletionHan
 
   const confirmRetry = () =>
     confirm({
-      title: t('settings.deleteAll.incomplete.title'),
-      message: t('settings.deleteAll.incomplete.message'),
-      confirmLabel: t('ui.tryAgain'),
-      cancelLabel: t('ui.close'),
+      title: i18n.t('settings.deleteAll.incomplete.title'),
+      message: i18n.t('settings.deleteAll.incomplete.message'),
+      confirmLabel: i18n.t('ui.tryAgain'),
+      cancelLabel: i18n.t('ui.close'),
     });
 
   async function deleteAllData(): Promise<void> {
@@ -35,10 +36,10 @@ export function useDeleteAllData({ onBackUp, onDeleted, onFailure }: DeletionHan
       while (!(await actions.deleteAllData())) {
         if (!(await confirmRetry())) return;
       }
-      showSnackbar({ message: t('settings.deleteAll.done') });
+      showSnackbar({ message: i18n.t('settings.deleteAll.done') });
       onDeleted?.();
     } catch {
-      onFailure(t('settings.deleteAll.failed'));
+      onFailure(i18n.t('settings.deleteAll.failed'));
     } finally {
       setIsDeleting(false);
     }
@@ -46,10 +47,10 @@ export function useDeleteAllData({ onBackUp, onDeleted, onFailure }: DeletionHan
 
   async function confirmDeletion(): Promise<void> {
     const choice = await showDialog({
-      title: t('settings.deleteAll.title'),
-      message: t('settings.deleteAll.message'),
-      alternativeLabel: t('settings.deleteAll.backUp'),
-      confirmLabel: t('settings.deleteAll.confirm'),
+      title: i18n.t('settings.deleteAll.title'),
+      message: i18n.t('settings.deleteAll.message'),
+      alternativeLabel: i18n.t('settings.deleteAll.backUp'),
+      confirmLabel: i18n.t('settings.deleteAll.confirm'),
       isDestructive: true,
     });
     if (choice === 'alternative') onBackUp();

@@ -15,7 +15,8 @@ function renderUseSubmit() {
       <I18nextProvider i18n={appStore.i18n}>{children}</I18nextProvider>
     </AppStoreContext>
   );
-  return { services, result: renderHook(useSubmit, { wrapper: Providers }).result };
+  const { result } = renderHook(useSubmit, { wrapper: Providers });
+  return { services, i18n: appStore.i18n, result };
 }
 
 describe('useSubmit', () => {
@@ -30,6 +31,13 @@ describe('useSubmit', () => {
     const { result } = renderUseSubmit();
     await act(() => result.current.submit(() => Promise.reject(new ActionError('vialEmpty'))));
     expect(result.current.errorMessage).toBe('That vial is empty. Choose another vial, or none.');
+  });
+
+  it('translates errorMessage again after a change of language', async () => {
+    const { result, i18n } = renderUseSubmit();
+    await act(() => result.current.submit(() => Promise.reject(new ActionError('vialEmpty'))));
+    await act(() => i18n.changeLanguage('de'));
+    expect(result.current.errorMessage).toBe(i18n.t('ui.errors.vialEmpty', { lng: 'de' }));
   });
 
   it('clears errorMessage on the next attempt', async () => {

@@ -2,14 +2,14 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionError } from '../store/actionError';
-import { useServices } from './useAppStore';
+import { useAppStore, useServices } from './useAppStore';
 import { useSnackbar } from './useSnackbar';
 
 type Task = () => Promise<unknown>;
+type ErrorKey = `ui.errors.${ActionError['code'] | 'unexpected'}`;
 
 /** `submit` ignores a call while a task runs, never rejects, and resolves to true on success. */
-function useExclusiveTask(onFailure: (message: string) => void) {
-  const { t } = useTranslation();
+function useExclusiveTask(onFailure: (errorKey: ErrorKey) => void) {
   const { telemetry } = useServices();
   const [isBusy, setIsBusy] = useState(false);
   // State alone would let two taps in one frame both start a task.
@@ -25,7 +25,7 @@ function useExclusiveTask(onFailure: (message: string) => void) {
     } catch (error) {
       const isExpected = error instanceof ActionError;
       if (!isExpected) telemetry.captureError(error);
-      onFailure(t(`ui.errors.${isExpected ? error.code : 'unexpected'}`));
+      onFailure(`ui.errors.${isExpected ? error.code : 'unexpected'}`);
       return false;
     } finally {
       isRunningRef.current = false;
@@ -38,19 +38,22 @@ function useExclusiveTask(onFailure: (message: string) => void) {
 
 /** For a form, which shows `errorMessage` beside its button until the next attempt. */
 export function useSubmit() {
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const exclusiveTask = useExclusiveTask(setErrorMessage);
+  const { t } = useTranslation();
+  const [errorKey, setErrorKey] = useState<ErrorKey | null>(null);
+  const exclusiveTask = useExclusiveTask(setErrorKey);
 
   function submit(task: Task): Promise<boolean> {
-    setErrorMessage(null);
+    setErrorKey(null);
     return exclusiveTask.submit(task);
   }
 
-  return { submit, isBusy: exclusiveTask.isBusy, errorMessage };
+  return { submit, isBusy: exclusiveTask.isBusy, errorMessage: errorKey && t(errorKey) };
 }
 
 /** For an action outside a form, whose failure shows in the snackbar. */
 export function useSubmitWithSnackbar() {
+  const { i18n } = useAppStore();
   const showSnackbar = useSnackbar();
-  return useExclusiveTask((message) => showSnackbar({ message }));
+  // `i18n.t` follows a language that the task has set.
+  return useExclusiveTask((errorKey) => showSnackbar({ message: i18n.t(errorKey) }));
 }

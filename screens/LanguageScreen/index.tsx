@@ -5,11 +5,19 @@ import { RadioRowGroup } from '../../components/rows/RadioRowGroup';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { LANGUAGE_NAMES } from '../../constants/languageNames';
 import { useSetting } from '../../hooks/useSetting';
+import { useSnackbar } from '../../hooks/useSnackbar';
 import { LANGUAGES } from '../../types/settings';
 
 export function LanguageScreen() {
   const { t } = useTranslation();
   const [language, saveLanguage] = useSetting('language');
+  const showSnackbar = useSnackbar();
+
+  function changeLanguage(nextLanguage: typeof language): void {
+    // A visible snackbar holds text in the previous language.
+    showSnackbar(null);
+    void saveLanguage(nextLanguage);
+  }
 
   return (
     <StackScreen title={t('settings.language.title')}>
@@ -20,7 +28,7 @@ export function LanguageScreen() {
           ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
         ]}
         value={language}
-        onChange={saveLanguage}
+        onChange={changeLanguage}
       />
       <Banner
         tone="info"
