@@ -6,7 +6,7 @@ import * as v from 'valibot';
 import type { FractionListener } from '../records/mapInChunks';
 import { assertRowCount, ImportError } from './importError';
 import { type ImportContext, type ImportRow, omitRow, type ScheduleOffer } from './importRow';
-import { readCsv } from './readers/csvReader';
+import { readCsv, verifySeparator } from './readers/csvReader';
 import { MedTimerBackupSchema, readMedTimerBackup } from './readers/medTimerReader';
 import { readMonaBackup } from './readers/monaReader';
 import { MonaBackupSchema } from './readers/monaSchemas';
@@ -73,7 +73,8 @@ export async function readImportFile(
   if (typeof text !== 'string') throw new ImportError('notUtf8');
   if (text.trim() === '') throw new ImportError('empty');
   if (!text.trimStart().startsWith('{')) {
-    return toSpreadsheetFile([readCsv(text, context.vocabulary)], context);
+    const file = toSpreadsheetFile([readCsv(text, context.vocabulary)], context);
+    return { ...file, tables: file.tables.map(verifySeparator) };
   }
   const contents = await readJson(text, context, onProgress);
   if (contents.rows.length === 0) throw new ImportError('noRows');

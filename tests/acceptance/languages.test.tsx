@@ -139,3 +139,26 @@ describe('in German', () => {
     expect(await exportGermanPdf()).toContain(expected);
   });
 });
+
+describe('in Spanish on an English phone in Mexico', () => {
+  async function enterSpanishAmount(amountText: string) {
+    await renderApp({ scenario: 'hormone', locale: { languageTags: ['en-MX'] } });
+    await openSettingsRow('Language');
+    await selectLanguage('Español');
+    await pressButton('Atrás');
+    await pressButton('Atrás');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Registrar inyección' })[0]!);
+    fireEvent.changeText(screen.getByLabelText('Cantidad'), amountText);
+  }
+
+  test('a volume has a decimal point', async () => {
+    await enterSpanishAmount('100');
+    expect(screen.getByText('0.50 ml')).toBeOnTheScreen();
+  });
+
+  test('an amount typed as 1,125 is refused', async () => {
+    await enterSpanishAmount('1,125');
+    await pressButton('Guardar');
+    expect(screen.getByText(/^Podrían ser miles o decimales/)).toBeOnTheScreen();
+  });
+});

@@ -47,6 +47,41 @@ test("an unsupported language falls back to English with the phone's decimal sep
   });
 });
 
-test("a language other than the phone's brings its own decimal separator", () => {
-  expect(resolveOptions({ language: 'de' }).decimalSeparator).toBe(',');
+test("the phone's number format overrides that of its language", () => {
+  expect(resolveOptions({}, { decimalSeparator: ',' }).decimalSeparator).toBe(',');
+});
+
+describe("a language other than the phone's", () => {
+  const resolveSeparator = (language, languageTags) =>
+    resolveOptions({ language }, { languageTags }).decimalSeparator;
+
+  test.each([
+    ['en', ['de-DE', 'en-ZA'], ','],
+    ['en', ['de-DE', 'en-GB'], '.'],
+    ['de', ['en-US', 'de-CH'], '.'],
+    ['de', ['en-US', 'de-AT'], ','],
+    ['es', ['en-US', 'es-MX'], '.'],
+    ['es', ['en-US', 'es-419'], '.'],
+    ['es', ['en-US', 'es-ES'], ','],
+  ])('%s among %j takes "%s" from its listed region', (language, languageTags, expected) => {
+    expect(resolveSeparator(language, languageTags)).toBe(expected);
+  });
+
+  test.each([
+    ['es', 'en-MX', '.'],
+    ['es', 'en-US', '.'],
+    ['es', 'zh-Hant-MX', '.'],
+    ['de', 'fr-CH', '.'],
+    ['en', 'de-DE', ','],
+  ])('%s on a phone in %s takes "%s" from that region', (language, languageTag, expected) => {
+    expect(resolveSeparator(language, [languageTag])).toBe(expected);
+  });
+
+  test.each([
+    ['de', 'en-US', ','],
+    ['pt', 'en', ','],
+    ['en', 'fr', '.'],
+  ])('%s has no variant for %s and takes its usual "%s"', (language, languageTag, expected) => {
+    expect(resolveSeparator(language, [languageTag])).toBe(expected);
+  });
 });

@@ -1,3 +1,6 @@
+import compact from 'lodash/compact';
+import memoize from 'lodash/memoize';
+
 import type { DecimalSeparator } from '../../domain/input/decimal';
 import type { DeviceLocale } from '../../services/locale';
 import type { Weekday } from '../../types/schedule';
@@ -16,6 +19,24 @@ export type DisplayOptions = {
 const findLanguage = (languageTag: string): Language | undefined =>
   LANGUAGES.find((language) => language === languageTag.split('-')[0]);
 
+/** `MX` in `es-MX`, `419` in `es-419` and `TW` in `zh-Hant-TW`. Hermes has no `Intl.Locale`. */
+const findRegion = (languageTag: string): string | undefined =>
+  /^[a-z]+(?:-[A-Z][a-z]{3})?-([A-Z]{2}|\d{3})\b/.exec(languageTag)?.[1];
+
+/**
+ * Memoized, because the options are resolved on every state change. Hermes has
+ * `NumberFormat.formatToParts` on Android only.
+ */
+const getDecimalSeparator = memoize((languageTag: string): DecimalSeparator =>
+  new Intl.NumberFormat(languageTag).format(0.5).includes(',') ? ',' : '.',
+);
+
+/** That of `languageTag`, in the phone's region unless the tag names its own. */
+function getRegionalSeparator(languageTag: string, { languageTags }: DeviceLocale) {
+  const region = [languageTag, ...languageTags].map(findRegion).find(Boolean);
+  return getDecimalSeparator(compact([findLanguage(languageTag), region]).join('-'));
+}
+
 export function resolveDisplayOptions(
   preferences: Preferences,
   locale: DeviceLocale,
@@ -23,12 +44,16 @@ export function resolveDisplayOptions(
 ): DisplayOptions {
   const deviceLanguage = locale.languageTags.map(findLanguage).find(Boolean) ?? 'en';
   const language = preferences.language === 'system' ? deviceLanguage : preferences.language;
-  const languageSeparator = language === 'en' ? '.' : ',';
+  const languageTag = locale.languageTags.find((tag) => findLanguage(tag) === language) ?? language;
   const { timeFormat, firstWeekday } = preferences;
   return {
     language,
-    languageTag: locale.languageTags.find((tag) => findLanguage(tag) === language) ?? language,
-    decimalSeparator: language === deviceLanguage ? locale.decimalSeparator : languageSeparator,
+    languageTag,
+    // The phone's own separator includes a number format that the user has set there.
+    decimalSeparator:
+      language === deviceLanguage
+        ? locale.decimalSeparator
+        : getRegionalSeparator(languageTag, locale),
     uses24HourClock: timeFormat === 'system' ? locale.uses24HourClock : timeFormat === '24h',
     firstWeekday: firstWeekday === 'system' ? locale.firstWeekday : firstWeekday,
     timeZone,

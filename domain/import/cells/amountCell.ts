@@ -10,7 +10,7 @@ const VOLUME_PATTERN = new RegExp(String.raw`${NUMBER}\s*(?:ml|cc|units?)\b`, 'i
 /** Any other word or number could change the meaning, as in "2 x 50 mg" or "50 mg a week". */
 const MG_PATTERN = new RegExp(String.raw`^[\s(=/]*(${NUMBER})\s*mg[\s()=/.,]*$`, 'i');
 
-/** Null where the file does not show its separator, which leaves `1.250` and `1,250` unreadable. */
+/** Null where the file does not show its separator, which leaves `1.125` and `1,125` unreadable. */
 export type FileSeparator = DecimalSeparator | null;
 
 /** Without a `separator`, `text` has to be unambiguous under both. */

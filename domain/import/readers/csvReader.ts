@@ -7,11 +7,12 @@ import type { FileSeparator } from '../cells/amountCell';
 import { ImportError } from '../importError';
 import { HEADER_SEARCH_ROW_COUNT } from '../table/findTables';
 import { countKnownHeaders } from '../table/header';
-import type { Sheet } from '../table/tableTypes';
+import type { Sheet, Table } from '../table/tableTypes';
 import type { Vocabulary } from '../vocabulary';
 
 /** A spreadsheet writes semicolons where the comma is its decimal separator. */
 const SEPARATORS_BY_DELIMITER: Record<string, FileSeparator> = { ',': '.', ';': ',' };
+const OTHER_DECIMAL_PATTERNS = { '.': /^\d+,\d\d?$/, ',': /^\d+\.\d\d?$/ };
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 100_000;
 /** A number in a cell with the scientific format: `2.5E+01`. */
@@ -61,4 +62,15 @@ export function readCsv(fileText: string, vocabulary: Vocabulary): Sheet {
     rows: data.map((cells) => cells.map(cleanCell)),
     separator: SEPARATORS_BY_DELIMITER[meta.delimiter] ?? null,
   };
+}
+
+/**
+ * The delimiter can mislead, as commas between cells such as `"4,5"` do. The separator is then
+ * unknown. The app's own export is exempt, because it holds amounts as they were typed.
+ */
+export function verifySeparator(table: Table): Table {
+  if (table.separator === null || table.isOwnExport) return table;
+  const pattern = OTHER_DECIMAL_PATTERNS[table.separator];
+  const isContradicted = table.rows.some(({ cells }) => cells.some((cell) => pattern.test(cell)));
+  return isContradicted ? { ...table, separator: null } : table;
 }
