@@ -5,7 +5,7 @@ import { useAppState } from '../../hooks/useAppStore';
 import { useDeleteLog } from '../../hooks/useDeleteLog';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findById } from '../../store/recordLists';
-import { bindUnit } from '../../utils/format/bindUnit';
+import { bindUnits } from '../../utils/format/bindUnits';
 import { joinDetails } from '../../utils/format/joinDetails';
 import { describeLogTimeZone } from '../../utils/format/logZoneText';
 import { AppText } from '../content/AppText';
@@ -44,7 +44,7 @@ export function LogEntryRow({ entry }: { entry: LogEntry }) {
           concentration: formatConcentration(log.concentrationMgPerMl),
         });
   const details = joinDetails([
-    log.volumeMl !== null && bindUnit(`${formatVolume(log.volumeMl)} ml`),
+    log.volumeMl !== null && bindUnits(`${formatVolume(log.volumeMl)} ml`),
     siteName,
   ]);
 

@@ -14,14 +14,12 @@ import {
 } from '../../domain/history/today';
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
+import { bindUnits } from '../../utils/format/bindUnits';
 import { formatNearbyTime } from '../../utils/format/formatNearbyTime';
 import type { Formatter } from '../../utils/format/formatter';
 import { joinDetails } from '../../utils/format/joinDetails';
 
 const INLINE = { isInline: true };
-
-/** Keeps a number on one line with its unit, and a time with its "AM". */
-const bindUnits = (text: string): string => text.replace(/(\d) (?!·)/g, '$1\u00a0');
 
 /** The text of the cards on Today at the instant `nowMs`. */
 export function createCardText(formatter: Formatter, nowMs: number) {

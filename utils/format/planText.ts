@@ -2,7 +2,7 @@ import type { PlanChange } from '../../domain/compounds/planChanges';
 import type { Plan } from '../../domain/compounds/plannedAmounts';
 import type { PlannedAmount } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
-import { bindUnit } from './bindUnit';
+import { bindUnits } from './bindUnits';
 import type { Formatter } from './formatter';
 
 /** "5 mg" or "No planned amount" */
@@ -31,8 +31,8 @@ export function formatPlanChange({ previous, next }: PlanChange, formatter: Form
   const previousAmount = formatter.formatPlannedAmount(previous);
   return previousAmount
     ? formatter.t('plan.change', {
-        amount: bindUnit(amount),
-        previousAmount: bindUnit(previousAmount),
+        amount: bindUnits(amount),
+        previousAmount: bindUnits(previousAmount),
       })
     : amount;
 }

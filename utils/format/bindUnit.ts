@@ -1,2 +1,0 @@
-/** Keeps the unit that ends `text` on the line of its number. */
-export const bindUnit = (text: string): string => text.replace(/ (?=\S+$)/, '\u00a0');
