@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../services/storage';
+import { exceedsByteCount } from '../store/persistence/pageSize';
 
 /** Android writes a larger value and then cannot read it back. */
 const MAX_READABLE_BYTE_COUNT = 2 * 1024 * 1024;
@@ -48,7 +49,7 @@ export function createFakeStorage(initialValues: Record<string, string> = {}): F
     async readValue(key) {
       if (unreadableKeys.has(key)) throw new Error(`Simulated failure to read key "${key}"`);
       const value = values.get(key) ?? null;
-      if (value !== null && new TextEncoder().encode(value).length > MAX_READABLE_BYTE_COUNT) {
+      if (value !== null && exceedsByteCount(value, MAX_READABLE_BYTE_COUNT)) {
         throw new Error(`The value of key "${key}" exceeds ${MAX_READABLE_BYTE_COUNT} bytes`);
       }
       return value;

@@ -6,17 +6,14 @@ import { encodeValue } from './storedValue';
 
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
-function isOversized(records: object[]): boolean {
-  const text = encodeValue(records);
-  return (
-    text.length * MAX_BYTES_PER_CODE_UNIT > MAX_STORED_VALUE_BYTES &&
-    new TextEncoder().encode(text).length > MAX_STORED_VALUE_BYTES
-  );
-}
+/** Whether `text` has more than `byteCount` bytes in UTF-8. A short text is not encoded. */
+export const exceedsByteCount = (text: string, byteCount: number): boolean =>
+  text.length * MAX_BYTES_PER_CODE_UNIT > byteCount &&
+  new TextEncoder().encode(text).length > byteCount;
 
 /** Halves `records` until each part fits one value. */
 function divideRecords(records: object[], storageKey: string): object[][] {
-  if (!isOversized(records)) return [records];
+  if (!exceedsByteCount(encodeValue(records), MAX_STORED_VALUE_BYTES)) return [records];
   if (records.length === 1) {
     const message = `A record of key "${storageKey}" exceeds ${MAX_STORED_VALUE_BYTES} bytes`;
     throw new ActionError('writeFailed', new RangeError(message));
