@@ -1,8 +1,7 @@
 import pLimit from 'p-limit';
 
 import { canUndoMerge } from '../domain/backup/merge/undoMerge';
-import type { StoredRecords } from '../domain/records/collections';
-import { stampChanges } from '../domain/records/stampChanges';
+import { stampChanges, type StampedChanges } from '../domain/records/stampChanges';
 import type { AppServices } from '../services/appServices';
 import type { AppState, AppStateStore, RecordChanges } from './appState';
 import { createAtomicStorage, type WriteProgressListener } from './persistence/atomicStorage';
@@ -26,7 +25,7 @@ export function createStoreContext(
 
   /** Like `commit`, for changes that bring their own `updatedAt` values and tombstones. */
   const commitStamped = (
-    computeChanges: (state: AppState) => Partial<StoredRecords>,
+    computeChanges: (state: AppState) => StampedChanges,
     onProgress?: WriteProgressListener,
   ) =>
     runInStorageQueue(() => {

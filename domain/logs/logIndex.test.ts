@@ -33,7 +33,7 @@ test('an edit does not reorder two logs with the same time', () => {
   const edited = { ...earlier, note: 'Edited' };
   const diff = { removed: [earlier], added: [edited] };
 
-  const index = updateLogIndex(buildIndex([later, earlier]), [later, edited], diff);
+  const index = updateLogIndex(buildIndex([later, earlier]), diff);
 
   expect(listLogs(index.all).map(({ id }) => id)).toEqual(['z', 'a']);
 });
@@ -41,9 +41,19 @@ test('an edit does not reorder two logs with the same time', () => {
 test('a backdated log is indexed as a new index would', () => {
   const logs = [FIRST, THIRD, SECOND];
 
-  const index = updateLogIndex(buildIndex([FIRST, THIRD]), logs, { removed: [], added: [SECOND] });
+  const index = updateLogIndex(buildIndex([FIRST, THIRD]), { removed: [], added: [SECOND] });
 
   expect(index).toEqual(createLogIndex(logs));
+});
+
+test('a log is found by its id after others have been inserted and removed', () => {
+  const index = updateLogIndex(buildIndex([FIRST, THIRD]), { removed: [FIRST], added: [SECOND] });
+
+  expect([FIRST, SECOND, THIRD].map(({ id }) => findLogById(index, id))).toEqual([
+    null,
+    SECOND,
+    THIRD,
+  ]);
 });
 
 test('removing the only log leaves no group', () => {

@@ -1,8 +1,9 @@
 import sortedIndexBy from 'lodash/sortedIndexBy';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 
 import type { InjectionLog } from '../../types/injectionLog';
 import type { SlotReference } from '../../types/slot';
-import type { RecordDiff } from '../records/recordDiff';
+import { excludeRecords, type RecordDiff } from '../records/recordDiff';
 import type { LogGroup } from './logGroup';
 
 type LogGroups = ReadonlyMap<string, LogGroup>;
@@ -14,6 +15,8 @@ type Times = Pick<InjectionLog, 'takenAt' | 'createdAt'>;
 /** The logs as sorted arrays, so that a screen finds its logs by binary search. */
 export type LogIndex = {
   all: LogGroup;
+  /** The id of each log of `all`, so that a search by id is one native call. */
+  ids: readonly string[];
   byCompoundId: LogGroups;
   bySiteId: LogGroups;
   byVialId: LogGroups;
@@ -21,12 +24,14 @@ export type LogIndex = {
   byScheduleId: LogGroups;
 };
 
+export type LogDiff = RecordDiff<InjectionLog>;
+
 const NO_LOGS: LogGroup = [];
 /** Each single update copies its groups, so a larger diff builds the index again. */
 const MAX_SINGLE_UPDATE_COUNT = 20;
 
 const compareText = (first: string, second: string): number =>
-  Number(first > second) - Number(first < second);
+  first < second ? -1 : Number(first > second);
 
 /** Logs taken at the same time keep the order in which they were created. */
 const compareTimes: Comparator<Times> = (first, second) =>
@@ -37,8 +42,10 @@ const compareSlotKeys: LogComparator = (first, second) =>
 
 /** Stored logs are usually in order, and Hermes's sort is no faster on sorted input. */
 function sortLogs<Item>(logs: readonly Item[], compare: Comparator<Item>): readonly Item[] {
-  const isSorted = logs.every((log, index) => compare(logs[index - 1] ?? log, log) <= 0);
-  return isSorted ? logs : [...logs].sort(compare);
+  for (let index = 1; index < logs.length; index++) {
+    if (compare(logs[index - 1] as Item, logs[index] as Item) > 0) return [...logs].sort(compare);
+  }
+  return logs;
 }
 
 /** Logs, measurements or notes, oldest first. */
@@ -47,13 +54,13 @@ export const sortByTime = <Item extends Times>(records: readonly Item[]): readon
 
 function groupLogs(logs: LogGroup, field: GroupField): Map<string, InjectionLog[]> {
   const groups = new Map<string, InjectionLog[]>();
-  for (const log of logs) {
+  logs.forEach((log) => {
     const id = log[field];
-    if (id === null) continue;
+    if (id === null) return;
     const group = groups.get(id);
     if (group) group.push(log);
     else groups.set(id, [log]);
-  }
+  });
   return groups;
 }
 
@@ -62,6 +69,7 @@ export function createLogIndex(logs: readonly InjectionLog[]): LogIndex {
   const scheduleGroups = [...groupLogs(all, 'scheduleId')];
   return {
     all,
+    ids: all.map(({ id }) => id),
     byCompoundId: groupLogs(all, 'compoundId'),
     bySiteId: groupLogs(all, 'siteId'),
     byVialId: groupLogs(all, 'vialId'),
@@ -78,7 +86,7 @@ function updateGroupsOfLog(
   index: LogIndex,
   log: InjectionLog,
   updateGroup: (group: LogGroup, compare: LogComparator) => LogGroup,
-): LogIndex {
+): Omit<LogIndex, 'ids'> {
   function updateGroups(groups: LogGroups, id: string | null, compare: LogComparator): LogGroups {
     if (id === null) return groups;
     const group = updateGroup(getLogGroup(groups, id), compare);
@@ -95,30 +103,45 @@ function updateGroupsOfLog(
   };
 }
 
-export const insertLog = (index: LogIndex, log: InjectionLog): LogIndex =>
-  updateGroupsOfLog(index, log, (group, compare) => {
-    const insertIndex = group.findLastIndex((other) => compare(other, log) <= 0) + 1;
-    return group.slice(0, insertIndex).concat(log, group.slice(insertIndex));
-  });
+const insertAt = <Item>(items: readonly Item[], index: number, item: Item): Item[] =>
+  items.slice(0, index).concat([item], items.slice(index));
 
-const removeLog = (index: LogIndex, log: InjectionLog): LogIndex =>
-  updateGroupsOfLog(index, log, (group) => {
-    const logIndex = group.lastIndexOf(log);
-    return group.slice(0, logIndex).concat(group.slice(logIndex + 1));
-  });
+const removeAt = <Item>(items: readonly Item[], index: number): Item[] =>
+  items.slice(0, index).concat(items.slice(index + 1));
 
-/** The index of `logs`, given the `index` of the logs before `diff`. */
-export function updateLogIndex(
-  index: LogIndex,
-  logs: readonly InjectionLog[],
-  { removed, added }: RecordDiff<InjectionLog>,
-): LogIndex {
-  if (removed.length + added.length > MAX_SINGLE_UPDATE_COUNT) return createLogIndex(logs);
-  return added.reduce(insertLog, removed.reduce(removeLog, index));
+export function insertLog(index: LogIndex, log: InjectionLog): LogIndex {
+  const groups = updateGroupsOfLog(index, log, (group, compare) => {
+    const insertIndex = sortedLastIndexBy(group, log, (other) => compare(other, log));
+    return insertAt(group, insertIndex, log);
+  });
+  return { ...groups, ids: insertAt(index.ids, groups.all.lastIndexOf(log), log.id) };
+}
+
+const removeLog = (index: LogIndex, log: InjectionLog): LogIndex => ({
+  ...updateGroupsOfLog(index, log, (group) => removeAt(group, group.lastIndexOf(log))),
+  ids: removeAt(index.ids, index.all.lastIndexOf(log)),
+});
+
+export function updateLogIndex(index: LogIndex, { removed, added }: LogDiff): LogIndex {
+  return removed.length + added.length > MAX_SINGLE_UPDATE_COUNT
+    ? createLogIndex(excludeRecords(index.all, removed).concat(added))
+    : added.reduce(insertLog, removed.reduce(removeLog, index));
 }
 
 export const findLogById = (index: LogIndex, logId: string): InjectionLog | null =>
-  index.all.findLast(({ id }) => id === logId) ?? null;
+  index.all[index.ids.lastIndexOf(logId)] ?? null;
+
+/** Adds each of `savedLogs` in place of the log with its id, and removes those of `deletedIds`. */
+export const createLogDiff = (
+  index: LogIndex,
+  savedLogs: InjectionLog[],
+  deletedIds: string[] = [],
+): LogDiff => ({
+  removed: [...savedLogs.map(({ id }) => id), ...deletedIds].flatMap(
+    (id) => findLogById(index, id) ?? [],
+  ),
+  added: savedLogs,
+});
 
 export function removeFromLogIndex(index: LogIndex, logId: string): LogIndex {
   const log = findLogById(index, logId);

@@ -3,6 +3,7 @@ import partition from 'lodash/partition';
 
 import { PREFERENCE_NAMES, type Settings } from '../../types/settings';
 import type { Tombstone } from '../../types/tombstone';
+import type { LogDiff } from '../logs/logIndex';
 import {
   COLLECTION_NAMES,
   type CollectionName,
@@ -10,7 +11,7 @@ import {
   type RecordOf,
   type StoredRecords,
 } from './collections';
-import { diffRecords } from './recordDiff';
+import { diffRecords, type RecordDiff } from './recordDiff';
 import {
   getNextUpdatedAt,
   getTombstoneId,
@@ -21,17 +22,25 @@ import {
 type Unstamped<Name extends CollectionName> = Omit<RecordOf<Name>, 'updatedAt'>;
 
 /** The next value of each collection that changes. A record's `updatedAt` is ignored. */
-export type RecordChanges = { [Name in CollectionName]?: Unstamped<Name>[] } & {
+type CollectionChanges = { [Name in CollectionName]?: Unstamped<Name>[] };
+
+/** A change to the logs is a diff, so that a save does not compare the whole history. */
+export type RecordChanges = Omit<CollectionChanges, 'logs'> & {
+  logs?: never;
+  logDiff?: LogDiff;
   settings?: Settings;
 };
 
-function stampCollection<Name extends CollectionName>(
+/** Changes with their own `updatedAt` values and tombstones. A merge has `logs` and no `logDiff`. */
+export type StampedChanges = Partial<StoredRecords> & { logDiff?: LogDiff };
+
+/** Returns a stamped copy of each added record, by that record, and the next `tombstones`. */
+function stampDiff<Name extends CollectionName>(
   name: Name,
-  { previous, next }: Record<'previous' | 'next', RecordOf<Name>[]>,
+  { removed, added }: RecordDiff<RecordOf<Name>>,
   tombstones: Tombstone[],
   nowMs: number,
 ) {
-  const { removed, added } = diffRecords(previous, next);
   const removedById = new Map(removed.map((record) => [getTombstoneId(name, record), record]));
   const addedIds = new Set(added.map((record) => getTombstoneId(name, record)));
   const [obsoleteTombstones, keptTombstones] = partition(
@@ -54,10 +63,7 @@ function stampCollection<Name extends CollectionName>(
   const newTombstones = [...removedById]
     .filter(([id]) => !addedIds.has(id))
     .map(([id, record]) => ({ id, updatedAt: getNextUpdatedAt(record.updatedAt, nowMs) }));
-  return {
-    records: added.length ? next.map((record) => stampedRecords.get(record) ?? record) : next,
-    tombstones: keptTombstones.concat(newTombstones),
-  };
+  return { stampedRecords, tombstones: keptTombstones.concat(newTombstones) };
 }
 
 function stampPreferences(previous: Settings, next: Settings, nowMs: number): Settings {
@@ -73,9 +79,9 @@ function stampPreferences(previous: Settings, next: Settings, nowMs: number): Se
 /** Sets `updatedAt` on each record that the user added or changed, and a tombstone for each removal. */
 export function stampRecords(
   stored: Collections,
-  changes: RecordChanges,
+  changes: CollectionChanges,
   nowMs: number,
-): Partial<Collections> {
+): Partial<Collections> & Pick<Collections, 'tombstones'> {
   const stamped: Partial<Collections> = {};
   let { tombstones } = stored;
   for (const name of COLLECTION_NAMES) {
@@ -83,18 +89,30 @@ export function stampRecords(
     // Only the added records can lack `updatedAt`, and each of them gets one.
     const next = changes[name] as Collections[typeof name] | undefined;
     if (!next || next === stored[name]) continue;
-    const result = stampCollection(name, { previous: stored[name], next }, tombstones, nowMs);
-    Object.assign(stamped, { [name]: result.records });
+    const diff = diffRecords<RecordOf<typeof name>>(stored[name], next);
+    const result = stampDiff(name, diff, tombstones, nowMs);
+    const records = next.map((record) => result.stampedRecords.get(record) ?? record);
+    Object.assign(stamped, { [name]: records });
     tombstones = result.tombstones;
   }
   return { ...stamped, tombstones };
 }
 
-export const stampChanges = (
+export function stampChanges(
   stored: StoredRecords,
   changes: RecordChanges,
   nowMs: number,
-): Partial<StoredRecords> => ({
-  ...stampRecords(stored, changes, nowMs),
-  settings: stampPreferences(stored.settings, changes.settings ?? stored.settings, nowMs),
-});
+): StampedChanges {
+  const collections = stampRecords(stored, changes, nowMs);
+  const settings = stampPreferences(stored.settings, changes.settings ?? stored.settings, nowMs);
+  const { logDiff } = changes;
+  if (!logDiff) return { ...collections, settings };
+
+  const { stampedRecords, tombstones } = stampDiff('logs', logDiff, collections.tombstones, nowMs);
+  return {
+    ...collections,
+    settings,
+    tombstones,
+    logDiff: { removed: logDiff.removed, added: [...stampedRecords.values()] },
+  };
+}

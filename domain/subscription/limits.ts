@@ -1,10 +1,9 @@
 import { FREE_SCHEDULE_LIMIT, FREE_VIAL_LIMIT } from '../../constants/limits';
 import type { LocalDate } from '../../types/fields';
-import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';
 import type { Settings } from '../../types/settings';
 import type { Vial } from '../../types/vial';
-import { createLogIndex } from '../logs/logIndex';
+import { type LogDiff, updateLogIndex } from '../logs/logIndex';
 import { getScheduleState, type ScheduleStateFields } from '../schedules/timing';
 import type { StockContext } from '../supplies/stock';
 import { listUsableVials } from '../supplies/vials';
@@ -38,11 +37,11 @@ export const canAddVial = ({ vials, settings }: LimitRecords, context: StockCont
 /** Only a change that puts a further vial in use can exceed the limit, so a lapse locks nothing. */
 export function exceedsVialLimit(
   { vials, settings }: LimitRecords,
-  next: { vials: Vial[]; logs?: InjectionLog[] },
+  next: { vials: Vial[]; logDiff?: LogDiff },
   context: StockContext,
 ): boolean {
   if (settings.isPro) return false;
-  const logIndex = next.logs ? createLogIndex(next.logs) : context.logIndex;
+  const logIndex = next.logDiff ? updateLogIndex(context.logIndex, next.logDiff) : context.logIndex;
   const nextCount = countUsableVials(next.vials, { ...context, logIndex });
   return nextCount > Math.max(FREE_VIAL_LIMIT, countUsableVials(vials, context));
 }

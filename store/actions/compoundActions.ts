@@ -104,7 +104,7 @@ export function createCompoundActions({ commit, services }: StoreContext) {
       if (!compound) return {};
       return hasLogs(state, compoundId) || isCollectionBlocked(state.storageProblems, 'logs')
         ? computeArchiveChanges(state, compound)
-        : removeCompoundRecords(state, compoundId);
+        : omit(removeCompoundRecords(state, compoundId), 'logs');
     });
 
   return { addRoutine, updateCompound, deleteCompound };

@@ -1,10 +1,17 @@
+import compact from 'lodash/compact';
 import unionBy from 'lodash/unionBy';
 
 import { getLocalDate, toTimestamp } from '../../domain/time/localTime';
-import { findLogById, findSlotLog, updateLogIndex } from '../../domain/logs/logIndex';
+import {
+  createLogDiff,
+  findLogById,
+  findSlotLog,
+  type LogDiff,
+  updateLogIndex,
+} from '../../domain/logs/logIndex';
 import { isTooFarInFuture } from '../../domain/schedules/slotMatching';
 import type { Collections } from '../../domain/records/collections';
-import { diffRecords } from '../../domain/records/recordDiff';
+import { diffRecords, joinDiffs } from '../../domain/records/recordDiff';
 import type { SlotAnswer } from '../../domain/schedules/slotSelection';
 import { findDisplacedLog, findReplacementLog } from '../../domain/schedules/slotRefill';
 import { getLogSlot, getSlotId, isSameSlot } from '../../domain/schedules/slots';
@@ -14,7 +21,7 @@ import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { InjectionLog, InjectionLogInput } from '../../types/injectionLog';
 import { ActionError } from '../actionError';
 import type { AppState } from '../appState';
-import { findById, removeById, updateById, upsertById } from '../recordLists';
+import { findById } from '../recordLists';
 import { selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
 import { computeScheduleRestore, computeTimingChanges } from './scheduleActions';
@@ -25,7 +32,11 @@ export type LogSave = { input: InjectionLogInput; restart?: SlotAnswer['restart'
 
 type RemovedSlotRecords = Pick<Collections, 'skippedSlots' | 'snoozedSlots'>;
 
-type ChangeStep = (state: AppState) => Partial<Collections>;
+type StepChanges = Partial<Omit<Collections, 'logs'>> & { logDiff?: LogDiff };
+
+type ChangeStep = (state: AppState) => StepChanges;
+
+const NO_LOG_DIFF: LogDiff = { removed: [], added: [] };
 
 /** Checks only what `input` changes, so that a stored log always stays editable. */
 function assertCanSave(input: InjectionLogInput, storedLog: InjectionLog | null, state: AppState) {
@@ -46,19 +57,23 @@ function assertCanSave(input: InjectionLogInput, storedLog: InjectionLog | null,
   }
 }
 
-function applyChanges(state: AppState, changes: Partial<Collections>): AppState {
-  const logIndex = changes.logs
-    ? updateLogIndex(state.logIndex, changes.logs, diffRecords(state.logs, changes.logs))
-    : state.logIndex;
-  return { ...state, ...changes, logIndex };
-}
+/** Of the logs, only `logIndex` follows `logDiff`. No step reads `logs`. */
+const applyChanges = (
+  state: AppState,
+  { logDiff = NO_LOG_DIFF, ...changes }: StepChanges,
+): AppState => ({
+  ...state,
+  ...changes,
+  logIndex: updateLogIndex(state.logIndex, logDiff),
+});
 
 /** The changes of all `steps` as one. Each step sees the records that the earlier ones leave. */
 const combineSteps = (state: AppState, steps: ChangeStep[]) =>
-  steps.reduce<Partial<Collections>>(
-    (changes, computeChanges) => ({ ...changes, ...computeChanges(applyChanges(state, changes)) }),
-    {},
-  );
+  steps.reduce<StepChanges>((changes, computeChanges) => {
+    const stepChanges = computeChanges(applyChanges(state, changes));
+    const logDiff = joinDiffs(changes.logDiff ?? NO_LOG_DIFF, stepChanges.logDiff ?? NO_LOG_DIFF);
+    return { ...changes, ...stepChanges, logDiff };
+  }, {});
 
 export function createLogActions({ commit, services }: StoreContext) {
   const commitLogChanges = (computeChanges: ChangeStep) =>
@@ -72,13 +87,13 @@ export function createLogActions({ commit, services }: StoreContext) {
     });
 
   /** Adds the log, or replaces the one with the same id, so saving twice stores one log. */
-  function computeSaveChanges(state: AppState, input: InjectionLogInput): Partial<Collections> {
+  function computeSaveChanges(state: AppState, input: InjectionLogInput): StepChanges {
     const storedLog = findLogById(state.logIndex, input.id);
     assertCanSave(input, storedLog, state);
     const createdAt = storedLog?.createdAt ?? toTimestamp(state.nowMs);
     const timeZone = storedLog ? storedLog.timeZone : services.clock.getTimeZone();
     const log = { ...input, timeZone, createdAt, updatedAt: ZERO_TIMESTAMP };
-    return { logs: storedLog ? updateById(state.logs, log.id, () => log) : state.logs.concat(log) };
+    return { logDiff: { removed: compact([storedLog]), added: [log] } };
   }
 
   /** Stores all of `saves` or none. Resolves to the skips and snoozes that their restarts removed. */
@@ -109,7 +124,7 @@ export function createLogActions({ commit, services }: StoreContext) {
   function undoNewLogs(saves: LogSave[], removedRecords: RemovedSlotRecords): Promise<void> {
     const steps = saves.flatMap(({ input, restart }): ChangeStep[] => [
       ...(restart ? [(state: AppState) => computeScheduleRestore(state, restart.schedule)] : []),
-      ({ logs }) => ({ logs: removeById(logs, input.id) }),
+      ({ logIndex }) => ({ logDiff: createLogDiff(logIndex, [], [input.id]) }),
     ]);
     return commitLogChanges((state) => ({
       ...combineSteps(state, steps),
@@ -121,16 +136,14 @@ export function createLogActions({ commit, services }: StoreContext) {
   const deleteLog = (logId: string) =>
     commitLogChanges((state) => {
       const replacementLog = findReplacementLog(logId, state.schedules, selectSlotContext(state));
-      const logs = removeById(state.logs, logId);
-      return { logs: replacementLog ? upsertById(logs, replacementLog) : logs };
+      return { logDiff: createLogDiff(state.logIndex, compact([replacementLog]), [logId]) };
     });
 
   /** Undoes a deletion or an edit. Unlike a new log, it may be in the future or of an empty vial. */
   const restoreLog = (log: InjectionLog) =>
     commitLogChanges((state) => {
       const displacedLog = findDisplacedLog(log, state);
-      const logs = upsertById(state.logs, log);
-      return { logs: displacedLog ? upsertById(logs, displacedLog) : logs };
+      return { logDiff: createLogDiff(state.logIndex, compact([log, displacedLog])) };
     });
 
   return {

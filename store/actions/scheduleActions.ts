@@ -18,6 +18,8 @@ import { selectSlotContext } from '../selectors';
 import type { StoreContext } from '../storeContext';
 import { assertWithinScheduleLimit } from './scheduleLimit';
 
+type ScheduleChanges = Partial<Pick<Collections, 'schedules' | 'skippedSlots' | 'snoozedSlots'>>;
+
 /** Also drops the snoozes and skips of the slots that the change replaces. */
 function computeRevisionChanges(before: Schedule, change: ScheduleChange, state: AppState) {
   const context = selectSlotContext(state);
@@ -34,8 +36,8 @@ function computeRevisionChanges(before: Schedule, change: ScheduleChange, state:
 function computeScheduleChanges(
   state: AppState,
   scheduleId: string,
-  computeChanges: (schedule: Schedule, state: AppState) => Partial<Collections>,
-): Partial<Collections> {
+  computeChanges: (schedule: Schedule, state: AppState) => ScheduleChanges,
+): ScheduleChanges {
   const stored = findById(state.schedules, scheduleId);
   if (!stored || stored.archivedAt) return {};
   return computeChanges(prepareForChange(stored, selectSlotContext(state)), state);
@@ -56,7 +58,7 @@ export const computeScheduleRestore = (state: AppState, schedule: Schedule) =>
 export function createScheduleActions({ commit, services }: StoreContext) {
   const changeSchedule = (
     scheduleId: string,
-    computeChanges: (schedule: Schedule, state: AppState) => Partial<Collections>,
+    computeChanges: (schedule: Schedule, state: AppState) => ScheduleChanges,
   ) => commit((state) => computeScheduleChanges(state, scheduleId, computeChanges));
 
   /** Leaves the snoozes and skips as they are, so that undoing a pause brings them back. */

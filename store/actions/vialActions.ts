@@ -1,12 +1,12 @@
 import partition from 'lodash/partition';
 import times from 'lodash/times';
 
+import { createLogDiff, type LogDiff } from '../../domain/logs/logIndex';
 import { exceedsVialLimit } from '../../domain/subscription/limits';
 import { createSealedVial, openVial, resealVial } from '../../domain/supplies/sealedVials';
 import { getStockContext } from '../../domain/supplies/stock';
 import { correctVial, getVialUnit, isOpened, listCorrectedLogs } from '../../domain/supplies/vials';
 import { toTimestamp } from '../../domain/time/localTime';
-import type { InjectionLog } from '../../types/injectionLog';
 import type { Vial, VialInput, VialLabel } from '../../types/vial';
 import { ActionError } from '../actionError';
 import type { AppState } from '../appState';
@@ -14,7 +14,7 @@ import { isCollectionBlocked } from '../persistence/storageProblems';
 import { findById, removeById, updateById, upsertById } from '../recordLists';
 import type { StoreContext } from '../storeContext';
 
-type VialChanges = { vials: Vial[]; logs?: InjectionLog[] };
+type VialChanges = { vials: Vial[]; logDiff?: LogDiff };
 
 const mayHaveLogs = (state: AppState, vialId: string): boolean =>
   state.logIndex.byVialId.has(vialId) || isCollectionBlocked(state.storageProblems, 'logs');
@@ -32,10 +32,8 @@ function applyVialInput(input: VialInput, { vials, nowMs }: AppState): Vial {
   return { ...stored, ...input, stockReading: hasSameUnit ? stored.stockReading : null };
 }
 
-function correctLogs(vial: Vial, { logs, logIndex }: AppState): InjectionLog[] {
-  const correctedLogs = new Map(listCorrectedLogs(vial, logIndex).map((log) => [log.id, log]));
-  return logs.map((log) => correctedLogs.get(log.id) ?? log);
-}
+const correctLogs = (vial: Vial, { logIndex }: AppState): LogDiff =>
+  createLogDiff(logIndex, listCorrectedLogs(vial, logIndex));
 
 export function createVialActions({ commit, services, store }: StoreContext) {
   /** Every vial action commits through this, the one check of the free limit. */
@@ -60,7 +58,7 @@ export function createVialActions({ commit, services, store }: StoreContext) {
       const vial = applyVialInput(input, state);
       return {
         vials: upsertById(state.vials, vial),
-        ...(correctsLogs && { logs: correctLogs(vial, state) }),
+        ...(correctsLogs && { logDiff: correctLogs(vial, state) }),
       };
     });
     if (isNew) services.telemetry.track('vial_added', {});

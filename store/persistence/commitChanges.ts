@@ -1,9 +1,9 @@
-import difference from 'lodash/difference';
 import * as v from 'valibot';
 
-import { updateLogIndex } from '../../domain/logs/logIndex';
-import type { StoredRecords } from '../../domain/records/collections';
-import { diffRecords } from '../../domain/records/recordDiff';
+import { type LogDiff, updateLogIndex } from '../../domain/logs/logIndex';
+import { diffRecords, excludeRecords, type RecordDiff } from '../../domain/records/recordDiff';
+import type { StampedChanges } from '../../domain/records/stampChanges';
+import type { InjectionLog } from '../../types/injectionLog';
 import { ActionError } from '../actionError';
 import type { AppState, AppStateStore } from '../appState';
 import type { AtomicStorage, WriteProgressListener } from './atomicStorage';
@@ -42,23 +42,42 @@ function getMinNewPageNumber({ storageProblems }: AppState, name: StoredCollecti
   return Math.max(-1, ...blockedPageNumbers) + 1;
 }
 
-function computePages(state: AppState, next: AppState, names: StoredCollectionName[]): Page[] {
-  return names.reduce((pages, name) => {
+function applyDiff(
+  state: AppState,
+  pages: Page[],
+  name: StoredCollectionName,
+  diff: RecordDiff<object>,
+): Page[] {
+  // A record that the next launch would reject must not be confirmed.
+  for (const record of diff.added) {
+    const result = v.safeParse(STORED_COLLECTIONS[name].schema, record);
+    if (!result.success) throw new ActionError('writeFailed', new v.ValiError(result.issues));
+  }
+  return applyDiffToPages(pages, name, diff, getMinNewPageNumber(state, name));
+}
+
+function computePages(
+  state: AppState,
+  next: AppState,
+  names: StoredCollectionName[],
+  logDiff: LogDiff,
+): Page[] {
+  const changedPages = names.reduce((pages, name) => {
     // The pages, unlike the state, lack the built-in sites and placeholders that were never stored.
     const diff = diffRecords(listPageRecords(pages, name), toRecordList(next[name]));
-    // A record that the next launch would reject must not be confirmed.
-    for (const record of diff.added) {
-      const result = v.safeParse(STORED_COLLECTIONS[name].schema, record);
-      if (!result.success) throw new ActionError('writeFailed', new v.ValiError(result.issues));
-    }
-    return applyDiffToPages(pages, name, diff, getMinNewPageNumber(state, name));
+    return applyDiff(state, pages, name, diff);
   }, state.pages);
+  return splitOversizedPages(
+    applyDiff(state, changedPages, 'logs', logDiff),
+    state.isMigrationPending ? [] : state.pages,
+    (name) => getMinNewPageNumber(state, name),
+  );
 }
 
 /** A migration is stored whole, and only once it has read every key. */
 function listPagesToWrite(state: AppState, pages: Page[]): Page[] {
   const blockedKeys = listBlockedKeys(state.storageProblems);
-  const changedPages = difference(pages, state.pages);
+  const changedPages = excludeRecords(pages, state.pages);
   const isBlocked = changedPages.some(
     (page) =>
       blockedKeys.includes(getKeyOfPage(page)) ||
@@ -71,17 +90,16 @@ function listPagesToWrite(state: AppState, pages: Page[]): Page[] {
 /** Writes all of `changes` or none, and then updates the state. */
 export async function commitChanges(
   { store, storage, nowMs }: { store: AppStateStore; storage: AtomicStorage; nowMs: number },
-  changes: Partial<StoredRecords>,
+  changes: StampedChanges,
   onProgress?: WriteProgressListener,
 ): Promise<void> {
   const state = store.getState();
   const next = { ...state, ...changes };
-  const changedNames = STORED_COLLECTION_NAMES.filter((name) => hasChanged(state, next, name));
-  const pages = splitOversizedPages(
-    computePages(state, next, changedNames),
-    state.isMigrationPending ? [] : state.pages,
-    (name) => getMinNewPageNumber(state, name),
+  const changedNames = STORED_COLLECTION_NAMES.filter(
+    (name) => name !== 'logs' && hasChanged(state, next, name),
   );
+  const logDiff = changes.logDiff ?? diffRecords(state.logs, next.logs);
+  const pages = computePages(state, next, changedNames, logDiff);
   const writes = listPagesToWrite(state, pages).map((page) => ({
     key: getKeyOfPage(page),
     getText: () => encodeValue(page.records),
@@ -95,9 +113,10 @@ export async function commitChanges(
   }
   store.setState({
     ...Object.fromEntries(changedNames.map((name) => [name, next[name]])),
-    logIndex: changedNames.includes('logs')
-      ? updateLogIndex(state.logIndex, next.logs, diffRecords(state.logs, next.logs))
-      : state.logIndex,
+    ...(logDiff.removed.length + logDiff.added.length > 0 && {
+      logs: changes.logs ?? (listPageRecords(pages, 'logs') as InjectionLog[]),
+      logIndex: updateLogIndex(state.logIndex, logDiff),
+    }),
     pages,
     isMigrationPending: false,
     nowMs,

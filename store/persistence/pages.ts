@@ -5,6 +5,9 @@ import type { RecordDiff } from '../../domain/records/recordDiff';
 import { getPageKey, type PageLocation } from './storageKeys';
 import { STORED_COLLECTIONS, type StoredCollectionName } from './storedCollections';
 
+/** Up to this many records, a native search for each is faster than one loop over a page. */
+const MAX_NATIVE_SEARCH_COUNT = 8;
+
 /** The records of one storage key. */
 export type Page = PageLocation & { records: object[] };
 
@@ -61,9 +64,13 @@ export function applyDiffToPages(
   const removedIds = new Set(removed.map(getId));
   const addedRecordsById = new Map(added.map((record) => [getId(record), record]));
 
+  const hasRemovedRecord = ({ records }: Page): boolean =>
+    removed.length <= MAX_NATIVE_SEARCH_COUNT
+      ? removed.some((record) => records.includes(record))
+      : records.some((record) => removedRecords.has(record));
+
   function updatePage(page: Page): Page {
-    if (page.collection !== collection || removed.length === 0) return page;
-    if (!page.records.some((record) => removedRecords.has(record))) return page;
+    if (page.collection !== collection || !hasRemovedRecord(page)) return page;
     const records = page.records.flatMap((record) =>
       removedRecords.has(record) ? (addedRecordsById.get(getId(record)) ?? []) : record,
     );

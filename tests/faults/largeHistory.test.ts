@@ -97,3 +97,25 @@ test('logs saved at the same moment are all stored', async () => {
 
   expect(listLogs((await store.restart()).getState().logIndex.all).length).toBe(3);
 });
+
+/** Counts the logs of which `runAction` reads a field. */
+async function countReadLogs(store, runAction) {
+  const readLogs = new Set();
+  for (const log of store.getState().logs) {
+    for (const [field, value] of Object.entries(log)) {
+      Object.defineProperty(log, field, { get: () => readLogs.add(log) && value });
+    }
+  }
+  await runAction(store.actions);
+  return readLogs.size;
+}
+
+test.each([
+  ['a new log', (actions) => actions.saveLogs([{ input: buildLog({ id: 'new-log' }) }])],
+  ['an edit', (actions) => actions.saveLogs([{ input: buildLog({ id: 'log-3', note: 'Sore' }) }])],
+  ['a deletion', (actions) => actions.deleteLog('log-3')],
+])('%s among 2,000 logs reads little more than the logs of its page', async (_name, runAction) => {
+  const store = await startWithLogs(buildLogs(2000));
+
+  expect(await countReadLogs(store, runAction)).toBeLessThan(300);
+});

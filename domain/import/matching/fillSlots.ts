@@ -5,7 +5,7 @@ import type { InjectionLog } from '../../../types/injectionLog';
 import type { Schedule } from '../../../types/schedule';
 import type { TrackedSlot } from '../../../types/slot';
 import { listLogs } from '../../logs/logGroup';
-import { updateLogIndex } from '../../logs/logIndex';
+import { insertLog } from '../../logs/logIndex';
 import { getLogDate } from '../../logs/logTimeZone';
 import { ON_TIME_TOLERANCE_MS } from '../../schedules/slotMatching';
 import { getSlotDate, listRevisions, toSlotReference } from '../../schedules/slots';
@@ -60,7 +60,7 @@ function listCountedLogs(
   let [log] = listFillingLogs(logs, schedules, fromMs, context);
   while (log) {
     countedLogs.push(log);
-    logIndex = updateLogIndex(logIndex, logIndex.all.concat(log), { removed: [], added: [log] });
+    logIndex = insertLog(logIndex, log);
     const takenAtMs = Date.parse(log.takenAt);
     const laterLogs = listLogs(logs, { fromMs: takenAtMs + 1, toMs: context.nowMs + DAY_MS });
     [log] = listFillingLogs(laterLogs, schedules, takenAtMs, { ...context, logIndex });
