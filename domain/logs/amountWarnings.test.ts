@@ -1,5 +1,6 @@
 import { buildLog } from '../../dev/sampleData/recordBuilders';
 import { exceedsSyringe, findUsualAmountMg, isLikelyVolume } from './amountWarnings';
+import { calculateVolumeMl } from './volume';
 
 const buildDailyLogs = (amountsMg: number[]) =>
   amountsMg.map((amountMg, index) =>
@@ -7,13 +8,24 @@ const buildDailyLogs = (amountsMg: number[]) =>
   );
 
 test.each([
-  [0.3, 0.3, false],
-  [0.31, 0.3, true],
-  [0.51, 0.5, true],
-  [5, null, false],
-] as const)('%p ml exceeds a syringe of %p ml: %p', (volumeMl, syringeMl, expected) => {
-  expect(exceedsSyringe(volumeMl, syringeMl)).toBe(expected);
-});
+  [12, 0.3, 'ml', false],
+  [12.4, 0.3, 'ml', true],
+  [20.4, 0.5, 'ml', true],
+  [200, null, 'ml', false],
+  [12, 0.3, 'u100', false],
+  // 30.5 units, but 0.30 ml.
+  [12.15, 0.3, 'u100', true],
+] as const)(
+  '%p mg at 40 mg/ml exceeds a %p ml syringe with a %s scale: %p',
+  (amountMg, syringeMl, syringeScale, expected) => {
+    const amount = {
+      amountMg,
+      concentrationMgPerMl: 40,
+      volumeMl: calculateVolumeMl(amountMg, 40),
+    };
+    expect(exceedsSyringe(amount, { syringeMl, syringeScale })).toBe(expected);
+  },
+);
 
 test.each([
   [1, 50, true],

@@ -1,15 +1,22 @@
 import sortBy from 'lodash/sortBy';
 
-import type { SyringeMl } from '../../types/compound';
+import type { Syringe } from '../../types/compound';
 import type { InjectionLog } from '../../types/injectionLog';
 import { countLogsBefore, type LogGroup } from './logGroup';
+import { getSyringeCapacity, getSyringeReading, type HormoneAmount } from './volume';
 
 const RECENT_LOG_COUNT = 3;
 /** A volume typed as the amount is smaller by the concentration, usually 20 to 250 mg/ml. */
 const MIN_SUSPICIOUS_RATIO = 15;
 
-export const exceedsSyringe = (volumeMl: number | null, syringeMl: SyringeMl | null): boolean =>
-  volumeMl !== null && syringeMl !== null && volumeMl > syringeMl;
+/** Compares on the syringe's own scale, because half a unit is finer than the rounded volume. */
+export const exceedsSyringe = (
+  amount: HormoneAmount | null,
+  { syringeMl, syringeScale }: Syringe,
+): boolean =>
+  amount !== null &&
+  syringeMl !== null &&
+  getSyringeReading(amount, syringeScale) > getSyringeCapacity(syringeMl, syringeScale);
 
 /**
  * The median of the last logs before `takenAtMs`, or of the latest ones where that is null, so that

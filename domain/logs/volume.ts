@@ -1,4 +1,5 @@
 import { U100_UNITS_PER_ML } from '../../constants/syringes';
+import type { SyringeMl, SyringeScale } from '../../types/compound';
 import type { InjectionLog } from '../../types/injectionLog';
 
 /** Rounds half up in decimal terms: 12 significant digits drop the binary representation error. */
@@ -18,3 +19,13 @@ export const calculateSyringeUnits = ({
   amountMg === null || concentrationMgPerMl === null
     ? null
     : roundHalfUp((amountMg / concentrationMgPerMl) * U100_UNITS_PER_ML * 2) / 2;
+
+export type HormoneAmount = Pick<InjectionLog, 'amountMg' | 'concentrationMgPerMl' | 'volumeMl'>;
+
+/** What `amount` reads on `scale`, in units or in ml. Zero where it has no volume. */
+export const getSyringeReading = (amount: HormoneAmount, scale: SyringeScale): number =>
+  (scale === 'u100' ? calculateSyringeUnits(amount) : amount.volumeMl) ?? 0;
+
+/** The last mark of `scale`, in units or in ml. */
+export const getSyringeCapacity = (syringeMl: SyringeMl, scale: SyringeScale): number =>
+  scale === 'u100' ? syringeMl * U100_UNITS_PER_ML : syringeMl;

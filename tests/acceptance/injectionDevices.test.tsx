@@ -23,9 +23,9 @@ describe('an insulin syringe', () => {
     expect(screen.getByText('12.5 units')).toBeOnTheScreen();
   });
 
-  test('has the size warning', async () => {
-    await enterWithSyringe('20');
-    expect(screen.getByText('0.50 ml exceeds 0.3 ml syringe')).toBeOnTheScreen();
+  test('has the size warning, in units', async () => {
+    await enterWithSyringe('12.15');
+    expect(screen.getByText('30.5 units exceeds 0.3 ml syringe')).toBeOnTheScreen();
   });
 
   test('is stored with the entry', async () => {

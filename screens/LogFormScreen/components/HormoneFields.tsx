@@ -65,7 +65,11 @@ export function HormoneFields({
         )}
       </FieldPair>
       <FieldError message={error} />
-      <AmountWarnings amount={amount} syringeMl={syringeMl} usualAmountMg={usualAmountMg} />
+      <AmountWarnings
+        amount={amount}
+        syringe={{ syringeMl, syringeScale }}
+        usualAmountMg={usualAmountMg}
+      />
       {concentrationMgPerMl !== null && syringeMl !== null && (
         <SyringeDrawing amount={amount} syringeMl={syringeMl} syringeScale={syringeScale} />
       )}

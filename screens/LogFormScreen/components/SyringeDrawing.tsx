@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Line, Rect } from 'react-native-svg';
 
 import { AppText } from '../../../components/content/AppText';
-import { U100_SCALE_NAME, U100_UNITS_PER_ML } from '../../../constants/syringes';
+import { U100_SCALE_NAME } from '../../../constants/syringes';
 import { exceedsSyringe } from '../../../domain/logs/amountWarnings';
 import type { Amount } from '../../../domain/logs/logDraft';
-import { calculateSyringeUnits } from '../../../domain/logs/volume';
+import { getSyringeCapacity, getSyringeReading } from '../../../domain/logs/volume';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useTheme } from '../../../theme/themeContext';
 import { COLUMN_MAX_FONT_SCALE } from '../../../theme/typography';
@@ -40,8 +40,8 @@ export function SyringeDrawing({ amount, syringeMl, syringeScale }: SyringeDrawi
   const { colors } = useTheme();
   const { t, formatNumber } = useFormatter();
   const hasUnitScale = syringeScale === 'u100';
-  const capacity = hasUnitScale ? syringeMl * U100_UNITS_PER_ML : syringeMl;
-  const reading = (amount && (hasUnitScale ? calculateSyringeUnits(amount) : amount.volumeMl)) ?? 0;
+  const capacity = getSyringeCapacity(syringeMl, syringeScale);
+  const reading = amount ? getSyringeReading(amount, syringeScale) : 0;
   const fillWidth = Math.min(1, reading / capacity) * SCALE_WIDTH;
   const stopperX = BARREL.x + fillWidth;
   const { intervalCount, ticksPerInterval } = GRADUATIONS[syringeMl];
@@ -81,7 +81,7 @@ export function SyringeDrawing({ amount, syringeMl, syringeScale }: SyringeDrawi
               rx={0}
               width={fillWidth}
               fill={
-                exceedsSyringe(amount?.volumeMl ?? null, syringeMl)
+                exceedsSyringe(amount, { syringeMl, syringeScale })
                   ? colors.warningAccent
                   : colors.accent
               }

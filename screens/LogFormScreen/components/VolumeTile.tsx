@@ -31,7 +31,7 @@ export function VolumeTile({
 }: VolumeTileProps) {
   const { t, formatConcentration, formatSyringeUnits, formatVolume } = useFormatter();
   const volumeMl = amount?.volumeMl ?? null;
-  const isOverCapacity = exceedsSyringe(volumeMl, syringeMl);
+  const isOverCapacity = exceedsSyringe(amount, { syringeMl, syringeScale });
   const { colors } = useTheme();
   const { fill, foreground } = useToneColors(isOverCapacity ? 'warning' : 'primary');
   const fieldStyle = usePairedFieldStyle();

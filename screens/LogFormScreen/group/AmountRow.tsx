@@ -98,7 +98,7 @@ export function AmountRow({
       {isHormone && (
         <AmountWarnings
           amount={amount}
-          syringeMl={draft.syringeMl}
+          syringe={draft}
           usualAmountMg={findUsualAmountMg(compoundLogs, draft.takenAtMs)}
         />
       )}
