@@ -63,15 +63,18 @@ describe('an edit', () => {
     ]);
   });
 
-  test('keeps both slots of an earlier day that a clock change swapped', () => {
+  test('keeps both slots of its day where a clock change skipped the first', () => {
     const history = createScheduleHistory({
       ...DAILY,
       reminderTime: '02:30',
       extraReminderTimes: ['03:00'],
     });
-    history.edit('03-29 12:00', { extraReminderTimes: [] });
+    history.edit('03-28 12:00', { extraReminderTimes: [] });
 
-    expect(history.listStatuses('03-28')).toEqual(['03-28#1 03:00 missed', '03-28#0 03:30 missed']);
+    expect(history.listStatuses('03-28')).toEqual([
+      '03-28#0 01:59 missed',
+      '03-28#1 03:00 overdue',
+    ]);
   });
 
   test('replaces an earlier edit of the same day', () => {

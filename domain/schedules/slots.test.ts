@@ -102,6 +102,17 @@ describe('clock changes', () => {
     ]);
   });
 
+  test.each([
+    ['of its day', BERLIN, ['02:30', '03:00'], ['03-28#0 01:59', '03-28#1 03:00']],
+    ['that it would meet', BERLIN, ['02:00', '03:00'], ['03-28#0 01:59', '03-28#1 03:00']],
+    ['of the next day', 'America/Nuuk', ['00:00', '23:30'], ['03-27#1 22:59', '03-28#0 00:00']],
+  ])('a skipped time stops a minute before a slot %s', (_name, timeZone, times, expected) => {
+    const [reminderTime, ...extraReminderTimes] = times;
+    const schedule = buildSchedule({ ...DAILY, reminderTime, extraReminderTimes });
+
+    expect(describeSlots(schedule, '03-27', '03-28', timeZone).join()).toContain(expected.join());
+  });
+
   test('a repeated time has one slot, at its first occurrence', () => {
     expect(listUtcTimes({ ...DAILY, reminderTime: '02:30' }, '10-31', '10-31', BERLIN)).toEqual([
       '2027-10-31T00:30',

@@ -1,7 +1,8 @@
+import { DAY_MS, MINUTE_MS } from '../../constants/time';
 import type { InjectionLogInput } from '../../types/injectionLog';
 import type { Revision, Schedule } from '../../types/schedule';
 import type { Slot, SlotReference, TimeRange } from '../../types/slot';
-import { getLocalEpochDay, resolveWallClock } from '../time/localTime';
+import { getLocalEpochDay, getUtcOffsetMs, resolveWallClock } from '../time/localTime';
 import { createCountedDays, type SlotSource } from './countedDays';
 import type { Direction } from './interval';
 import { findFirst, takeWhile } from './sequence';
@@ -65,7 +66,13 @@ const listPeriods = (schedule: Schedule, source: SlotSource): Period[] =>
     };
   });
 
-function listDaySlots(scheduleId: string, periods: Period[], epochDay: number, timeZone: string) {
+/** In the order of their keys. */
+function resolveDaySlots(
+  scheduleId: string,
+  periods: Period[],
+  epochDay: number,
+  timeZone: string,
+) {
   const slots: ScheduledSlot[] = [];
   for (const { revision, firstDay, lastDay, isPlanned } of periods) {
     if (epochDay < firstDay || epochDay > lastDay || !isPlanned(epochDay)) continue;
@@ -80,7 +87,27 @@ function listDaySlots(scheduleId: string, periods: Period[], epochDay: number, t
       slots.push({ scheduleId, key, dueAtMs, minuteOfDay, cadenceDay, revision });
     });
   }
-  return slots.sort((first, second) => first.dueAtMs - second.dueAtMs);
+  return slots;
+}
+
+/**
+ * A time that a clock change skips moves forward, and could overtake a later slot of its day or the
+ * next. It stops a minute before that slot, because edits rely on keys being in the order of time.
+ */
+function listDaySlots(scheduleId: string, periods: Period[], epochDay: number, timeZone: string) {
+  const slots = resolveDaySlots(scheduleId, periods, epochDay, timeZone);
+  const hasSkippedTime = ({ dueAtMs, minuteOfDay }: ScheduledSlot) =>
+    dueAtMs + getUtcOffsetMs(dueAtMs, timeZone) !== epochDay * DAY_MS + minuteOfDay * MINUTE_MS;
+  if (!slots.some(hasSkippedTime))
+    return slots.sort((first, second) => first.dueAtMs - second.dueAtMs);
+
+  const sequence = [...slots, ...resolveDaySlots(scheduleId, periods, epochDay + 1, timeZone)];
+  return slots.map((slot, index) => {
+    const limitsMs = sequence
+      .slice(index)
+      .map(({ dueAtMs }, distance) => dueAtMs - distance * MINUTE_MS);
+    return { ...slot, dueAtMs: Math.min(...limitsMs) };
+  });
 }
 
 /** The nearest day from `fromDay` on in `direction` that can have a slot. Infinite where none can. */

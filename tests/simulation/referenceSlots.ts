@@ -124,5 +124,9 @@ export function listReferenceSlots(timing: ReferenceTiming, periods: OffsetPerio
     originMs = Date.parse(`${countedDate}T${times[0]}Z`);
     stepIndex = 0;
   }
-  return slots.sort((first, second) => first.dueAtMs - second.dueAtMs);
+  // Only a skipped time can reach the slot after it.
+  for (let index = slots.length - 2; index >= 0; index--) {
+    slots[index].dueAtMs = Math.min(slots[index].dueAtMs, slots[index + 1].dueAtMs - MINUTE_MS);
+  }
+  return slots;
 }
