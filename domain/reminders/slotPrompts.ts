@@ -7,11 +7,11 @@ import type { SnoozedSlot } from '../../types/snoozedSlot';
 import { findRecentLog } from '../schedules/recentLog';
 import { getSlotId, toSlotReference } from '../schedules/slots';
 import { isUnconfirmed, iteratePendingSlots, type SlotContext } from '../schedules/slotStatus';
+import { CATCH_UP_DELAY_MS } from '../schedules/timeZoneChange';
 import { getReminderTimeMs } from './reminderTime';
 
 const REMINDERS_PER_SCHEDULE = 30;
 const FOLLOWED_UP_SLOTS_PER_SCHEDULE = 2;
-const CATCH_UP_DELAY_MS = MINUTE_MS;
 /** Three calendar days, which a clock change can shorten by an hour. */
 const MIN_NEXT_DAY_GAP_MS = 3 * DAY_MS - HOUR_MS;
 

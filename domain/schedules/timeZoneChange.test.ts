@@ -26,6 +26,20 @@ describe('from New York to Tokyo with 08:00 and 20:00, opened at 15:00', () => {
   });
 });
 
+test.each([
+  ['19:58', '01-15#0 08:00 overdue', '01-15 19:59'],
+  ['19:59', '01-15#0 08:00 missed', '01-15 20:00'],
+])(
+  'a slot that is passed over at %s, before the next at 20:00, is reminded or missed',
+  async (time, expectedStatus, expectedReminder) => {
+    const user = await startScheduleUser(TWICE_DAILY, '01-14 21:00', NEW_YORK);
+    await user.openAt(`01-15 ${time}`, 'Asia/Tokyo');
+
+    expect(user.listStatuses('01-15')[0]).toBe(expectedStatus);
+    expect(user.listReminders()).toEqual([expectedReminder]);
+  },
+);
+
 describe('daily at 20:00, logged in Los Angeles and opened in Auckland', () => {
   async function flyToAuckland(arrivalTime) {
     const user = await startScheduleUser(

@@ -1,20 +1,21 @@
 import union from 'lodash/union';
 
-import { HOUR_MS, MAX_ZONE_DIFFERENCE_MS } from '../../constants/time';
+import { HOUR_MS, MAX_ZONE_DIFFERENCE_MS, MINUTE_MS } from '../../constants/time';
 import type { Schedule } from '../../types/schedule';
 import type { TrackedSlot } from '../../types/slot';
 import { toTimestamp } from '../time/localTime';
 import { findLogSince } from './recentLog';
 import { listClosedKeys } from './scheduleRevision';
 import { findSlot, isSlotPast } from './slots';
-import { listTrackedSlots, type SlotContext } from './slotStatus';
+import { isOpen, listPendingSlots, listTrackedSlots, type SlotContext } from './slotStatus';
 
+/** How long after a change a slot that it passed over is reminded. */
+export const CATCH_UP_DELAY_MS = MINUTE_MS;
 const MAX_DROP_DISTANCE_MS = 12 * HOUR_MS;
 
 /** The unlogged slots that the change has put in the past, right after the last injection. */
-function listDroppedKeys(schedule: Schedule, previousTimeZone: string, context: SlotContext) {
+function listDroppedKeys(schedule: Schedule, previousContext: SlotContext, context: SlotContext) {
   const { nowMs } = context;
-  const previousContext = { ...context, scheduleTimeZone: previousTimeZone };
   const lastLog = findLogSince(schedule.compoundId, 0, context);
   if (!lastLog) return [];
   const takenAtMs = Date.parse(lastLog.takenAt);
@@ -29,6 +30,17 @@ function listDroppedKeys(schedule: Schedule, previousTimeZone: string, context: 
   return listTrackedSlots([schedule], { fromMs: takenAtMs - MAX_ZONE_DIFFERENCE_MS, toMs }, context)
     .filter(isDropped)
     .map(({ key }) => key);
+}
+
+/**
+ * The open slot that the change has passed over, where it would close before its reminder. It is
+ * missed at once: prompting it would invite a second injection when the next slot falls due.
+ */
+function listClosingKeys(schedule: Schedule, previousContext: SlotContext, context: SlotContext) {
+  return listPendingSlots(schedule, 1, context)
+    .filter((slot) => isOpen(slot) && slot.closesAtMs <= context.nowMs + CATCH_UP_DELAY_MS)
+    .map(({ key }) => key)
+    .filter((key) => !isSlotPast(schedule, key, previousContext));
 }
 
 /** Records what the move from `previousTimeZone` to that of `context` does to the slots. */
@@ -49,15 +61,16 @@ export function applyTimeZoneChange(
   const current = schedule.active
     ? { ...schedule, droppedSlotKeys: schedule.droppedSlotKeys.filter(isPast) }
     : schedule;
+  const previousContext = { ...context, scheduleTimeZone: previousTimeZone };
   return {
     ...current,
-    closedSlotKeys: listClosedKeys(current, {
-      ...context,
-      scheduleTimeZone: previousTimeZone,
-    }),
+    closedSlotKeys: union(
+      listClosedKeys(current, previousContext),
+      listClosingKeys(current, previousContext, context),
+    ),
     droppedSlotKeys: union(
       current.droppedSlotKeys,
-      listDroppedKeys(current, previousTimeZone, context),
+      listDroppedKeys(current, previousContext, context),
     ),
     changedAt: toTimestamp(context.nowMs),
   };
