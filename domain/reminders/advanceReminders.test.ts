@@ -1,5 +1,7 @@
+import { buildHormone, buildSchedule } from '../../dev/sampleData/recordBuilders';
 import { startScheduleUser } from '../../tests/helpers/scheduleUser';
 import { EVERY_12_WEEKS, toInstantMs } from '../../tests/helpers/slotFixtures';
+import { startStoreWithRecords } from '../../tests/helpers/startStoreWithRecords';
 
 const WEEK_AHEAD = { ...EVERY_12_WEEKS, advanceReminderDayCount: 7 };
 
@@ -37,4 +39,27 @@ test('one that a flight east passes over fires just after it', async () => {
   await user.openAt('03-22 12:00', 'Asia/Tokyo');
 
   expect(findAdvanceRequest(user).fireAtMs).toBe(toInstantMs('03-22 12:01', 'Asia/Tokyo'));
+});
+
+test('two in the same minute share a notification, with a line for each date', async () => {
+  const timings = [
+    { ...WEEK_AHEAD, firstDate: '2027-01-25' },
+    { ...EVERY_12_WEEKS, firstDate: '2027-01-21', advanceReminderDayCount: 3 },
+  ];
+  const { services } = await startStoreWithRecords({
+    compounds: timings.map((_, index) => buildHormone({ id: `compound-${index}` })),
+    schedules: timings.map((timing, index) =>
+      buildSchedule(timing, { id: `schedule-${index}`, compoundId: `compound-${index}` }),
+    ),
+  });
+
+  const requests = services.notifications.getPendingRequests();
+
+  expect(requests.filter(({ fireAtMs }) => fireAtMs === toInstantMs('01-18 08:00'))).toMatchObject([
+    {
+      title: '2 reminders',
+      body: 'Coming up: planned for Mon 25 Jan, 08:00\nComing up: planned for Thu 21 Jan, 08:00',
+      target: { type: 'app' },
+    },
+  ]);
 });

@@ -6,7 +6,7 @@ import { addDays, resolveLocalTime } from '../time/localTime';
 import { getCatchUpTimeMs, type PromptRecords, type SlotPrompt } from './slotPrompts';
 
 /** It announces a slot, and so offers no Log, Snooze or Skip. */
-export type AdvanceReminder = { id: string; fireAtMs: number; kind: 'advance'; slot: TrackedSlot };
+export type AdvanceReminder = { id: string; fireAtMs: number; slot: TrackedSlot };
 
 /** One for each slot that `prompts` reminds of and that is not yet due, at its time of day. */
 export function planAdvanceReminders(
@@ -24,7 +24,6 @@ export function planAdvanceReminders(
       return {
         id: `advance/${getSlotId(toSlotReference(slot))}`,
         fireAtMs: getCatchUpTimeMs(plannedAtMs, slot.dueAtMs, records),
-        kind: 'advance',
         slot,
       };
     });

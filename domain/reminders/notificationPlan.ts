@@ -24,7 +24,7 @@ const RESERVED_REQUEST_COUNT = RENEWAL_DAY_OFFSETS.length + 1;
 
 export type PlannedNotification = { id: string; fireAtMs: number } & (
   | { kind: 'slots'; prompts: SlotPrompt[] }
-  | AdvanceReminder
+  | { kind: 'advance'; prompts: AdvanceReminder[] }
   | StockNotification
   | { kind: 'renewal' }
 );
@@ -40,16 +40,21 @@ type NotificationPlan = {
 
 type PlanRecords = StockRecords & PromptRecords & { schedules: Schedule[] };
 
+const GROUP_ID_PREFIXES = { slots: 'group', advance: 'advanceGroup' };
+
 /**
  * One notification for each fire time. A group's id changes with its size, so that a delivered one
  * is dismissed as soon as it names a slot that is logged.
  */
-function groupPrompts(allPrompts: SlotPrompt[]): PlannedNotification[] {
+function groupPrompts<
+  Prompt extends SlotPrompt | AdvanceReminder,
+  Kind extends 'slots' | 'advance',
+>(allPrompts: Prompt[], kind: Kind) {
   const promptsByTime = groupBy(allPrompts, 'fireAtMs');
   return uniqBy(allPrompts, 'fireAtMs').map(({ id, fireAtMs }) => {
     const prompts = promptsByTime[fireAtMs] ?? [];
-    const groupId = `group/${fireAtMs}/${prompts.length}`;
-    return { id: prompts.length === 1 ? id : groupId, fireAtMs, kind: 'slots', prompts };
+    const groupId = `${GROUP_ID_PREFIXES[kind]}/${fireAtMs}/${prompts.length}`;
+    return { id: prompts.length === 1 ? id : groupId, fireAtMs, kind, prompts };
   });
 }
 
@@ -74,10 +79,16 @@ export function planNotifications(
       advanceReminders: planAdvanceReminders(schedule, plan.prompts, records, context),
     };
   });
-  const [candidates, elapsed] = partition(
+  const [candidates, elapsed] = partition<PlannedNotification>(
     [
-      ...groupPrompts(schedulePlans.flatMap(({ prompts }) => prompts)),
-      ...schedulePlans.flatMap(({ advanceReminders }) => advanceReminders),
+      ...groupPrompts(
+        schedulePlans.flatMap(({ prompts }) => prompts),
+        'slots',
+      ),
+      ...groupPrompts(
+        schedulePlans.flatMap(({ advanceReminders }) => advanceReminders),
+        'advance',
+      ),
       ...planStockNotifications(records, context),
     ],
     isUpcoming,

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import { DateTime } from 'luxon';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/time';
@@ -74,6 +75,11 @@ const listExpectedAdvanceReminders = (state, untilMs) =>
         });
     })
     .filter(({ fireAtMs }) => fireAtMs > state.nowMs && fireAtMs <= untilMs);
+
+const getAdvanceRequestId = (reminders) =>
+  reminders.length === 1
+    ? reminders[0].id
+    : `advanceGroup/${reminders[0].fireAtMs}/${reminders.length}`;
 
 /** Each slot of each request, with the time from its expected reminder. `slot` may be undefined. */
 function listPrompts(requests, state) {
@@ -179,18 +185,16 @@ function keepAppClosed({ services, getState }, durationMs, ledger) {
     coveredUntilMs <= clock.getNowMs(),
   );
 
-  const firedAdvanceRequests = firedRequests.filter(({ id }) => id.startsWith('advance/'));
+  const firedAdvanceRequests = firedRequests.filter(({ id }) => id.startsWith('advance'));
+  const expectedAdvanceGroups = Object.values(
+    groupBy(listExpectedAdvanceReminders(state, clock.getNowMs()).filter(isCovered), 'fireAtMs'),
+  );
   expect(
     firedAdvanceRequests
       .filter(isCovered)
       .map(({ id }) => id)
       .sort(),
-  ).toEqual(
-    listExpectedAdvanceReminders(state, clock.getNowMs())
-      .filter(isCovered)
-      .map(({ id }) => id)
-      .sort(),
-  );
+  ).toEqual(expectedAdvanceGroups.map(getAdvanceRequestId).sort());
 
   expect(firedPrompts.filter((prompt) => !isAllowedPrompt(prompt))).toEqual([]);
   const fireTimesMs = firedRequests

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 
+import type { AdvanceReminder } from '../../domain/reminders/advanceReminders';
 import {
   TEST_NOTIFICATION_ID,
   type PlannedNotification,
@@ -40,18 +41,26 @@ function formatPrompt({ kind, fireAtMs, slot, recentLog }: SlotPrompt, formatter
   return t('notification.reminderAfterLog', { planned, when });
 }
 
+function formatAdvanceReminder({ fireAtMs, slot }: AdvanceReminder, formatter: Formatter) {
+  const { t, timeZone, formatRelativeDateTime } = formatter;
+  const fireDate = getLocalDate(fireAtMs, timeZone);
+  const when = formatRelativeDateTime(slot.dueAtMs, fireDate, { isInline: true });
+  return t('notification.advance', { when });
+}
+
 /** Prompts with the same text share a line. Where the lines differ, each names its compounds. */
-function formatPrompts(
-  prompts: SlotPrompt[],
+function formatPrompts<Prompt extends SlotPrompt | AdvanceReminder>(
+  prompts: Prompt[],
+  formatLine: (prompt: Prompt, formatter: Formatter) => string,
   findName: (compoundId: string) => string | null,
   formatter: Formatter,
 ) {
   const { t, formatList } = formatter;
-  const formatNames = (items: SlotPrompt[]) => {
+  const formatNames = (items: Prompt[]) => {
     const names = items.flatMap(({ slot }) => findName(slot.compoundId) ?? []);
     return names.length > 0 ? formatList(names) : null;
   };
-  const groups = Object.entries(groupBy(prompts, (prompt) => formatPrompt(prompt, formatter)));
+  const groups = Object.entries(groupBy(prompts, (prompt) => formatLine(prompt, formatter)));
   const lines = groups.map(([text, items]) => {
     const names = groups.length > 1 && formatNames(items);
     return names ? `${names} · ${text}` : text;
@@ -80,19 +89,11 @@ export function composeRequest(
     case 'slots': {
       const { prompts } = notification;
       const target = createSlotTarget(prompts.map(({ slot }) => toSlotReference(slot)));
-      return { id, fireAtMs, ...formatPrompts(prompts, findName, formatter), target };
+      return { id, fireAtMs, ...formatPrompts(prompts, formatPrompt, findName, formatter), target };
     }
     case 'advance': {
-      const { compoundId, dueAtMs } = notification.slot;
-      const fireDate = getLocalDate(fireAtMs, formatter.timeZone);
-      const when = formatter.formatRelativeDateTime(dueAtMs, fireDate, { isInline: true });
-      return {
-        id,
-        fireAtMs,
-        title: findName(compoundId) ?? t('notification.title'),
-        body: t('notification.advance', { when }),
-        target: { type: 'app' },
-      };
+      const text = formatPrompts(notification.prompts, formatAdvanceReminder, findName, formatter);
+      return { id, fireAtMs, ...text, target: { type: 'app' } };
     }
     case 'vialLow':
     case 'vialExpiry': {
