@@ -1,5 +1,7 @@
 // The expected values are what the release that wrote format 1 shows on 2027-01-14 at 07:20 in Berlin.
 
+import maxBy from 'lodash/maxBy';
+
 import { listTimelineEntries } from '../domain/history/timeline';
 import { listRotationSites, suggestSite } from '../domain/sites/rotation';
 import { toTimestamp } from '../domain/time/localTime';
@@ -43,6 +45,18 @@ describe.each([
       ['vial-doses', 'low', 2],
       ['vial-archived', 'archived', 4.94],
     ]);
+  });
+
+  test('keeps a corrected remainder when the last entry of its vial is moved later', async () => {
+    const { actions, getState } = await openFixture();
+    const lastLog = maxBy(
+      getState().logs.filter(({ vialId }) => vialId === 'vial-ml'),
+      'takenAt',
+    );
+
+    await actions.saveLog({ ...lastLog, takenAt: toTimestamp(getState().nowMs) });
+
+    expect(selectVialStatuses(getState())[0].remainingAmount).toBe(8.8);
   });
 
   test.each([
