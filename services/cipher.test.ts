@@ -17,10 +17,14 @@ test('generates 128 bits in hexadecimal', async () => {
   expect(await createDeviceCipher().generateKey()).toBe('128:hex');
 });
 
-test('encrypts UTF-8 bytes, and returns nonce, ciphertext and tag in base64', async () => {
-  expect(await createDeviceCipher().encryptText('ä', 'ab')).toBe('combined:base64');
-  const [bytes, key] = aesEncryptAsync.mock.calls[0];
+test('encrypts the UTF-8 bytes of the text with the hexadecimal key', async () => {
+  await createDeviceCipher().encryptText('ä', 'ab');
+  const [bytes, key] = aesEncryptAsync.mock.lastCall;
   expect([[...bytes], key]).toEqual([[0xc3, 0xa4], 'hex:ab']);
+});
+
+test('returns nonce, ciphertext and tag in base64', async () => {
+  expect(await createDeviceCipher().encryptText('ä', 'ab')).toBe('combined:base64');
 });
 
 test('splits the first 12 bytes off as the nonce', async () => {

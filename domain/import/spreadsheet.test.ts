@@ -216,12 +216,19 @@ describe('a workbook', () => {
     ]);
   });
 
-  test('is read across its sheets, and lists one without a table', async () => {
-    const toRows = (date) => [HEADER, [date, '', 'Test C', 50]];
+  const toSheetRows = (date) => [HEADER, [date, '', 'Test C', 50]];
+
+  test('is read across its sheets', async () => {
     const plan = await planFile(
-      buildWorkbook({ About: [['Hello']], A: toRows('2025-10-05'), B: toRows('2026-10-05') }),
+      buildWorkbook({ A: toSheetRows('2025-10-05'), B: toSheetRows('2026-10-05') }),
     );
     expect(listDates(plan)).toEqual(['2025-10-05', '2026-10-05']);
+  });
+
+  test('lists a sheet without a table as left out', async () => {
+    const plan = await planFile(
+      buildWorkbook({ About: [['Hello']], A: toSheetRows('2025-10-05') }),
+    );
     expect(plan.omittedRows).toMatchObject([
       { position: { sheetName: 'About' }, reason: 'noTable' },
     ]);

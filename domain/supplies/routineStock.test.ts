@@ -22,17 +22,21 @@ test.each([
   expect(getStock([buildVial(fields), SEALED]).vialToOpen).toBe(expected);
 });
 
-test('sealed vials are opened by their printed date, and expired ones never', () => {
-  const vials = [null, '2027-09-01', '2027-01-13', '2027-03-01'].map((expiresAt) => ({
-    ...SEALED,
-    expiresAt,
-  }));
+const listOpeningOrder = (expiryDates) =>
+  getStock(expiryDates.map((expiresAt) => ({ ...SEALED, expiresAt }))).sealedVials.map(
+    ({ expiresAt }) => expiresAt,
+  );
 
-  expect(getStock(vials).sealedVials.map(({ expiresAt }) => expiresAt)).toEqual([
+test('sealed vials are opened by their printed date', () => {
+  expect(listOpeningOrder([null, '2027-09-01', '2027-03-01'])).toEqual([
     '2027-03-01',
     '2027-09-01',
     null,
   ]);
+});
+
+test('an expired sealed vial is never opened', () => {
+  expect(listOpeningOrder(['2027-01-13'])).toEqual([]);
 });
 
 test('sealed vials with the same label are one refill', () => {

@@ -35,11 +35,17 @@ test('a flight raises no notice while home time is kept', async () => {
   expect(user.store.getState().settings.hasTimeZoneNotice).toBe(false);
 });
 
-test('turning it off returns to the local time, without a notice', async () => {
+test('turning it off returns to the local time', async () => {
   const user = await startTraveller();
   await setHome(user, null);
 
   expect(user.listReminders()).toEqual(['01-15 08:00']);
+});
+
+test('turning it off shows no notice of a zone change', async () => {
+  const user = await startTraveller();
+  await setHome(user, null);
+
   expect(user.store.getState().settings.hasTimeZoneNotice).toBe(false);
 });
 

@@ -60,7 +60,7 @@ describe('the first page of a PDF report', () => {
     ]);
   });
 
-  test('keeps a lab result among daily weights, which follow in full', async () => {
+  describe('among daily weights', () => {
     const weights = times(200, (index) =>
       buildMeasurement({
         id: `weight-${index}`,
@@ -69,9 +69,16 @@ describe('the first page of a PDF report', () => {
         takenAt: toTimestamp(Date.parse('2027-01-14T05:00:00Z') - index * DAY_MS),
       }),
     );
-    const html = await exportReport({ measurements: [...weights, RESULTS[0]] });
-    expect(listFirstPageRows(html).at(-1)).toContain('580 ng/dl');
-    expect(listReportRows(html).filter((row) => row.includes('Weight'))).toHaveLength(200);
+    const measurements = [...weights, RESULTS[0]];
+
+    test('keeps a lab result', async () => {
+      expect(listFirstPageRows(await exportReport({ measurements })).at(-1)).toContain('580 ng/dl');
+    });
+
+    test('is followed by every weight', async () => {
+      const rows = listReportRows(await exportReport({ measurements }));
+      expect(rows.filter((row) => row.includes('Weight'))).toHaveLength(200);
+    });
   });
 
   test("prefers a name's latest result to another's earlier one", async () => {

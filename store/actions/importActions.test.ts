@@ -30,11 +30,17 @@ test('a file over 20 MB is refused', async () => {
   expect(await pickFile(store, SPREADSHEET_TEXT, 20_000_001)).toMatchObject({ code: 'tooLarge' });
 });
 
-test('an import is stored, and starts no schedule', async () => {
+test('an import is stored', async () => {
   const store = await startStore({ scenario: 'empty' });
   await importText(store);
-  const { logs, schedules } = (await store.restart()).getState();
-  expect([logs.map(({ amountMg }) => amountMg), schedules]).toEqual([[50, 50, 55], []]);
+  const { logs } = (await store.restart()).getState();
+  expect(logs.map(({ amountMg }) => amountMg)).toEqual([50, 50, 55]);
+});
+
+test('an import starts no schedule', async () => {
+  const store = await startStore({ scenario: 'empty' });
+  await importText(store);
+  expect(store.getState().schedules).toEqual([]);
 });
 
 test('importing a file twice adds nothing', async () => {

@@ -115,14 +115,23 @@ describe('a linked vial', () => {
     expect(listRemainders(store)).toEqual(expected);
   });
 
-  test('with 0.20 ml takes a log of 0.50, and has 0.20 again once that is deleted', async () => {
+  test('with 0.20 ml takes a log of 0.50', async () => {
     const store = await startStoreWithRecords({ vials: [buildVial({ totalMl: 0.2 })] });
 
     await store.actions.saveLogs([{ input: log }]);
-    const [remainderAfterLog] = listRemainders(store);
+
+    expect(listRemainders(store)).toEqual([0]);
+  });
+
+  test('of 0.20 ml has 0.20 again once a log of 0.50 is deleted', async () => {
+    const store = await startStoreWithRecords({
+      vials: [buildVial({ totalMl: 0.2 })],
+      logs: [log],
+    });
+
     await store.actions.deleteLog(log.id);
 
-    expect([remainderAfterLog, ...listRemainders(store)]).toEqual([0, 0.2]);
+    expect(listRemainders(store)).toEqual([0.2]);
   });
 
   test('that is empty refuses a further log', async () => {

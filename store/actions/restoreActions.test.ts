@@ -161,10 +161,15 @@ describe('deletions', () => {
       return { phone, backup, reminderIds };
     }
 
-    test('stays deleted by default, and is offered', async () => {
+    test('stays deleted by default', async () => {
       const { phone, backup } = await deleteRoutine();
       await phone.restore(backup);
       expect(listPendingIds(phone)).toEqual([]);
+    });
+
+    test('is still offered after a restore that left it deleted', async () => {
+      const { phone, backup } = await deleteRoutine();
+      await phone.restore(backup);
       expect(listIds(phone.planRestore(backup).deleted.compounds)).toEqual(['compound-1']);
     });
 
@@ -289,15 +294,24 @@ describe('after damage', () => {
     expect(damagedPhone.getState().compounds).toMatchObject([{ name: 'Testosterone cypionate' }]);
   });
 
-  test('a restore of the entries clears the notice and shows the overdue injection', async () => {
+  async function restoreLostLogs() {
     const phone = await startPhoneWithRoutine();
     await phone.saveLog('2027-01-14');
     await phone.setTime('2027-01-22T12:00:00+01:00');
     const backup = await phone.makeBackup();
     const damagedPhone = await restartWithDamage(phone, 'pinwheel:logs:0');
     await damagedPhone.restore(backup);
-    expect(damagedPhone.getState().storageProblems).toMatchObject([{ isAcknowledged: true }]);
-    expect(getDueItem(await damagedPhone.restart()).urgency).toBe('overdue');
+    return damagedPhone;
+  }
+
+  test('a restore of the entries clears the notice', async () => {
+    const phone = await restoreLostLogs();
+    expect(phone.getState().storageProblems).toMatchObject([{ isAcknowledged: true }]);
+  });
+
+  test('a restore of the entries shows the overdue injection', async () => {
+    const phone = await restoreLostLogs();
+    expect(getDueItem(await phone.restart()).urgency).toBe('overdue');
   });
 });
 

@@ -61,7 +61,10 @@ it('dates only the preference that changed', async () => {
   expect(getState().settings.preferencesUpdatedAt).toEqual({ colorScheme: NOW });
 });
 
-it('gives the records of a format 1 backup its time, and a built-in site at its default position zero', () => {
+it('gives the records of a format 1 backup its time', () => {
   expect(BACKUP.compounds[0].updatedAt).toBe(BACKUP.createdAt);
+});
+
+it('gives a built-in site at its default position in a format 1 backup the time zero', () => {
   expect(BACKUP.sites.find(({ id }) => id === 'thigh-L').updatedAt).toBe(ZERO);
 });

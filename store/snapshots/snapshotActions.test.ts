@@ -107,17 +107,33 @@ describe('writing', () => {
 });
 
 describe('with wiped storage', () => {
-  test('restoring the snapshot brings back the records, the reminders and the settings', async () => {
+  describe('restoring the snapshot', () => {
     const settings = { analyticsEnabled: false, backupKey: KEY, isBackupEncrypted: true };
-    const store = await restartAfter(await startWithSnapshot({ settings }), wipeStorage);
-    await store.actions.restoreSnapshot(getOffer(store).snapshot);
-    await store.waitUntilIdle();
-    expect(getOffer(store)).toEqual({ status: 'none' });
-    expect(store.services.notifications.getPendingRequests()).not.toEqual([]);
 
-    const restarted = await store.restart();
-    expect(restarted.getState().logs).toEqual(LOGS);
-    expect(restarted.getState().settings).toMatchObject({ ...settings, disclaimerAccepted: true });
+    async function restoreAfterWipe() {
+      const store = await restartAfter(await startWithSnapshot({ settings }), wipeStorage);
+      await store.actions.restoreSnapshot(getOffer(store).snapshot);
+      await store.waitUntilIdle();
+      return store;
+    }
+
+    test('ends the offer', async () => {
+      expect(getOffer(await restoreAfterWipe())).toEqual({ status: 'none' });
+    });
+
+    test('sets the reminders again', async () => {
+      const store = await restoreAfterWipe();
+      expect(store.services.notifications.getPendingRequests()).not.toEqual([]);
+    });
+
+    test('stores the records and the settings', async () => {
+      const restarted = await (await restoreAfterWipe()).restart();
+      expect(restarted.getState().logs).toEqual(LOGS);
+      expect(restarted.getState().settings).toMatchObject({
+        ...settings,
+        disclaimerAccepted: true,
+      });
+    });
   });
 
   test('the app locks if the snapshot had the lock on', async () => {
@@ -133,17 +149,27 @@ describe('with wiped storage', () => {
     expect(listLogIds(getOffer(restarted).snapshot.backup)).toEqual(['first', 'second']);
   });
 
-  test('an unreadable snapshot is kept, locks the app, and can be tried again', async () => {
-    const store = await startWithSnapshot();
-    store.services.snapshotFiles.failCalls('readText');
-    const restarted = await restartAfter(store, wipeStorage);
-    expect(restarted.getState()).toMatchObject({
-      isLocked: true,
-      snapshotOffer: { status: 'unreadable' },
+  describe('an unreadable snapshot', () => {
+    async function restartWithUnreadableSnapshot() {
+      const store = await startWithSnapshot();
+      store.services.snapshotFiles.failCalls('readText');
+      return restartAfter(store, wipeStorage);
+    }
+
+    test('locks the app', async () => {
+      const store = await restartWithUnreadableSnapshot();
+      expect(store.getState()).toMatchObject({
+        isLocked: true,
+        snapshotOffer: { status: 'unreadable' },
+      });
     });
-    store.services.snapshotFiles.failCalls();
-    await restarted.actions.checkSnapshots();
-    expect(getOffer(restarted).status).toBe('available');
+
+    test('is offered once a further attempt can read it', async () => {
+      const store = await restartWithUnreadableSnapshot();
+      store.services.snapshotFiles.failCalls();
+      await store.actions.checkSnapshots();
+      expect(getOffer(store).status).toBe('available');
+    });
   });
 });
 
@@ -200,13 +226,21 @@ describe('with damaged storage', () => {
     expect(listTexts(store)).toHaveLength(2);
   });
 
-  test('restoring keeps the entries made since, and ends the offer', async () => {
+  async function restoreAfterNewLog() {
     const store = await restartAfter(await startWithSnapshot(), corruptLogs);
     await store.actions.saveLogs([{ input: buildLog({ id: 'third' }) }]);
     await store.actions.restoreBackup(getOffer(store).snapshot.backup);
     await store.waitUntilIdle();
+    return store;
+  }
+
+  test('restoring keeps the entries made since', async () => {
+    const store = await restoreAfterNewLog();
     expect(listLogIds(store.getState()).sort()).toEqual(['first', 'second', 'third']);
-    expect(getOffer(store)).toEqual({ status: 'none' });
+  });
+
+  test('restoring ends the offer', async () => {
+    expect(getOffer(await restoreAfterNewLog())).toEqual({ status: 'none' });
   });
 
   test('the offer ends when a failed read succeeds', async () => {

@@ -85,13 +85,22 @@ test('joins bands that are too narrow to tell apart', () => {
   expect(listLabels(bands)).toEqual(['']);
 });
 
-test('draws 20,000 results with at most four points a pixel, and keeps their outlier', () => {
+describe('a line of 20,000 results', () => {
   const values = Array.from({ length: 20_000 }, (_, index) => 80 + (index % 7));
   values[12_345] = 200;
   const { linePath, markers, plot } = chartResults(values, { gapMs: HOUR_MS }).geometry;
-  expect(linePath.split('L').length).toBeLessThan(4 * size.width);
-  expect(linePath).toContain(`,${plot.top}L`);
-  expect(markers).toEqual([]);
+
+  test('has at most four points a pixel', () => {
+    expect(linePath.split('L').length).toBeLessThan(4 * size.width);
+  });
+
+  test('keeps an outlier', () => {
+    expect(linePath).toContain(`,${plot.top}L`);
+  });
+
+  test('has no markers', () => {
+    expect(markers).toEqual([]);
+  });
 });
 
 test('starts the axis of amounts at zero', () => {
