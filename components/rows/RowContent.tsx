@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 import { AppText } from '../content/AppText';
 import { Icon, type IconComponent } from '../content/Icon';
+import { rowStyles } from './rowStyles';
 
 export type RowContentProps = {
   label: string;
   icon?: IconComponent;
   caption?: string;
   value?: string;
+  isValueWarning?: boolean;
   isDanger?: boolean;
   trailing?: ReactNode;
 };
@@ -18,17 +20,18 @@ export const describeRow = ({ label, value, caption }: RowContentProps): string 
   [label, value, caption].filter(Boolean).join(', ');
 
 /** The layout of every kind of row. The value wraps below the label when both do not fit. */
-export function RowContent({ label, icon, caption, value, isDanger, trailing }: RowContentProps) {
+export function RowContent(props: RowContentProps) {
+  const { label, icon, caption, value, isValueWarning, isDanger, trailing } = props;
   return (
-    <View style={styles.row}>
+    <View style={rowStyles.row}>
       {icon && <Icon icon={icon} color={isDanger ? 'danger' : 'textSecondary'} />}
-      <View style={styles.texts}>
+      <View style={rowStyles.content}>
         <View style={styles.labelLine}>
           <AppText color={isDanger ? 'danger' : 'text'} style={styles.text}>
             {label}
           </AppText>
           {value ? (
-            <AppText color="textSecondary" style={styles.text}>
+            <AppText color={isValueWarning ? 'warning' : 'textSecondary'} style={styles.text}>
               {value}
             </AppText>
           ) : null}
@@ -45,14 +48,6 @@ export function RowContent({ label, icon, caption, value, isDanger, trailing }: 
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZES.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-  },
-  texts: { flex: 1, paddingVertical: SPACING.md },
   labelLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,9 +2,10 @@ import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SIZES, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 import { AppText } from '../content/AppText';
 import { Touchable } from '../controls/Touchable';
+import { rowStyles } from '../rows/rowStyles';
 
 /** `trailing` goes below the text where it would leave less than this. */
 const MIN_TEXT_WIDTH = 120;
@@ -26,9 +27,9 @@ export function StockRow(props: StockRowProps) {
   const { title, caption, isCaptionWarning, leading, trailing, spokenValue, onPress } = props;
   const { fontScale } = useWindowDimensions();
   const content = (
-    <View style={styles.row}>
+    <View style={rowStyles.row}>
       {leading}
-      <View style={styles.content}>
+      <View style={[rowStyles.content, styles.content]}>
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText weight="semibold">{title}</AppText>
           {caption ? (
@@ -57,20 +58,6 @@ export function StockRow(props: StockRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZES.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.sm,
-  },
+  content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/content/AppText';
 import { Icon } from '../../../components/content/Icon';
 import { Touchable } from '../../../components/controls/Touchable';
+import { rowStyles } from '../../../components/rows/rowStyles';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useTimingLines } from '../../../hooks/useTimingLines';
 import { useToday } from '../../../hooks/useToday';
-import { SIZES, SPACING } from '../../../theme/metrics';
+import { SPACING } from '../../../theme/metrics';
 import type { Measurement } from '../../../types/measurement';
 import { formatResult } from '../../../utils/format/measurementText';
 
@@ -23,9 +24,9 @@ export function ResultRow({ measurement }: { measurement: Measurement }) {
     <Touchable
       aria-label={[result, time, ...timingLines].join(', ')}
       onPress={() => navigation.navigate('MeasurementForm', { measurementId: measurement.id })}
-      style={styles.row}
+      style={rowStyles.row}
     >
-      <View style={styles.texts}>
+      <View style={rowStyles.content}>
         <View style={styles.titleLine}>
           <AppText variant="cardTitle" isTabular style={styles.text}>
             {result}
@@ -40,22 +41,12 @@ export function ResultRow({ measurement }: { measurement: Measurement }) {
           </AppText>
         )}
       </View>
-      <Icon icon={ChevronRight} color="textSecondary" size={SIZES.smallIcon} />
+      <Icon icon={ChevronRight} color="textSecondary" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZES.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
-  texts: { flex: 1 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -31,6 +31,7 @@ export function PrivacyRows() {
         icon={Bell}
         label={t('settings.notifications.label')}
         value={t(`settings.notifications.${notificationStatus}`)}
+        isValueWarning={notificationStatus === 'needsAttention'}
         onPress={() => navigation.navigate('Reminders')}
       />
       <SwitchRow
