@@ -1,5 +1,3 @@
-import Package from 'lucide-react-native/icons/package';
-
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import type { SupplyStatus } from '../../store/stockSelectors';
@@ -8,6 +6,7 @@ import { formatRunOut } from '../../utils/format/vialText';
 import { AppText } from '../content/AppText';
 import { IconTile } from '../content/IconTile';
 import { StockRow } from './StockRow';
+import { getSupplyIcon } from './supplyIcon';
 
 export function SupplyRow({ status, onPress }: { status: SupplyStatus; onPress?(): void }) {
   const { supply, remainingCount, runOut, isReorderDue } = status;
@@ -16,7 +15,13 @@ export function SupplyRow({ status, onPress }: { status: SupplyStatus; onPress?(
   const today = useToday();
   return (
     <StockRow
-      leading={<IconTile icon={Package} size="small" tone={isReorderDue ? 'warning' : 'slate'} />}
+      leading={
+        <IconTile
+          icon={getSupplyIcon(supply.name)}
+          size="small"
+          tone={isReorderDue ? 'warning' : 'slate'}
+        />
+      }
       title={supply.name}
       caption={joinDetails([
         isReorderDue ? t('supplies.reorder.badge') : null,

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Hash from 'lucide-react-native/icons/hash';
-import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -11,6 +10,7 @@ import { SectionLabel } from '../../../components/layout/SectionLabel';
 import { ActionSheet, type SheetAction } from '../../../components/overlays/ActionSheet';
 import { Row } from '../../../components/rows/Row';
 import { RowGroup } from '../../../components/rows/RowGroup';
+import { getSupplyIcon } from '../../../components/vial/supplyIcon';
 import { SupplyRow } from '../../../components/vial/SupplyRow';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
 import { useConfirm } from '../../../hooks/useConfirm';
@@ -82,7 +82,8 @@ export function SupplyList() {
         <ActionSheet
           isOpen
           onClose={() => setSelectedId(null)}
-          icon={Package}
+          icon={getSupplyIcon(selectedStatus.supply.name)}
+          iconTone="slate"
           title={selectedStatus.supply.name}
           subtitle={t('supplies.countLeft', { count: selectedStatus.remainingCount })}
           actions={listActions(selectedStatus.supply.id)}
