@@ -3,7 +3,6 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { listInjectionTimings } from '../domain/measurements/injectionTiming';
 import type { RecordTime } from '../types/recordTime';
-import { bindUnits } from '../utils/format/bindUnits';
 import { describeTiming } from '../utils/format/measurementText';
 import { useAppState } from './useAppStore';
 import { useFormatter } from './useFormatter';
@@ -22,7 +21,7 @@ export function useTimingLines({ takenAt, isTimeKnown, timeZone }: RecordTime): 
   return useMemo(
     () =>
       listInjectionTimings({ takenAt, isTimeKnown, timeZone }, source).map((timing) =>
-        bindUnits(describeTiming(timing, source.compounds, formatter)),
+        describeTiming(timing, source.compounds, formatter),
       ),
     [takenAt, isTimeKnown, timeZone, source, formatter],
   );

@@ -10,6 +10,7 @@ import {
   type TextVariant,
   TYPOGRAPHY,
 } from '../../theme/typography';
+import { bindUnits } from '../../utils/format/bindUnits';
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -27,6 +28,7 @@ export const AppText = memo(function AppText({
   align,
   isTabular,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
@@ -42,7 +44,9 @@ export const AppText = memo(function AppText({
         isTabular && styles.tabular,
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? bindUnits(children) : children}
+    </Text>
   );
 });
 

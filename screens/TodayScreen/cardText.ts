@@ -14,7 +14,6 @@ import {
 } from '../../domain/history/today';
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
-import { bindUnits } from '../../utils/format/bindUnits';
 import { formatNearbyTime } from '../../utils/format/formatNearbyTime';
 import type { Formatter } from '../../utils/format/formatter';
 import { joinDetails } from '../../utils/format/joinDetails';
@@ -136,20 +135,18 @@ export function createCardText(formatter: Formatter, nowMs: number) {
   }
 
   const getHeroText = (item: DueItem) => ({
-    dueTime: bindUnits(item.recentLog ? formatPlannedTime(item) : formatDueTime(item)),
-    headline: bindUnits(
-      item.recentLog ? formatRecentLog(item.recentLog, 'card') : formatStatus(item),
-    ),
-    scheduleDetails: bindUnits(formatScheduleDetails(item)),
+    dueTime: item.recentLog ? formatPlannedTime(item) : formatDueTime(item),
+    headline: item.recentLog ? formatRecentLog(item.recentLog, 'card') : formatStatus(item),
+    scheduleDetails: formatScheduleDetails(item),
     snooze: formatSnooze(item),
-    lastLog: bindUnits(formatLastLog(item)),
+    lastLog: formatLastLog(item),
   });
 
   /** `lead` is the line below the name. */
   const getCompactText = (item: DueItem | CompoundSummary) =>
     'slot' in item
-      ? { lead: bindUnits(joinDetails(listCompactDetails(item))), snooze: formatSnooze(item) }
-      : { lead: bindUnits(formatLastLogSentence(item)), snooze: null };
+      ? { lead: joinDetails(listCompactDetails(item)), snooze: formatSnooze(item) }
+      : { lead: formatLastLogSentence(item), snooze: null };
 
   /** After an injection the card leads with the latest log of any of its routines. */
   function getGroupText(group: DueGroup) {
@@ -158,12 +155,10 @@ export function createCardText(formatter: Formatter, nowMs: number) {
     const snoozes = group.map(formatSnooze);
     const sharedSnooze = uniq(snoozes).length === 1 ? formatSnooze(leadItem) : null;
     const rows = group.map((item) => ({
-      detail: bindUnits(
-        joinDetails([
-          formatter.formatFrequency(item.schedule),
-          item.nextSite && formatter.formatSiteName(item.nextSite),
-        ]),
-      ),
+      detail: joinDetails([
+        formatter.formatFrequency(item.schedule),
+        item.nextSite && formatter.formatSiteName(item.nextSite),
+      ]),
       snooze: sharedSnooze ? null : formatSnooze(item),
     }));
     return { dueTime, headline, snooze: sharedSnooze, rows };

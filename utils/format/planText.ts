@@ -2,7 +2,6 @@ import type { PlanChange } from '../../domain/compounds/planChanges';
 import type { Plan } from '../../domain/compounds/plannedAmounts';
 import type { PlannedAmount } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
-import { bindUnits } from './bindUnits';
 import type { Formatter } from './formatter';
 
 /** "5 mg" or "No planned amount" */
@@ -29,10 +28,5 @@ export function formatUpcomingAmount(
 export function formatPlanChange({ previous, next }: PlanChange, formatter: Formatter): string {
   const amount = formatPlanAmount(next, formatter);
   const previousAmount = formatter.formatPlannedAmount(previous);
-  return previousAmount
-    ? formatter.t('plan.change', {
-        amount: bindUnits(amount),
-        previousAmount: bindUnits(previousAmount),
-      })
-    : amount;
+  return previousAmount ? formatter.t('plan.change', { amount, previousAmount }) : amount;
 }
