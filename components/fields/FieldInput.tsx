@@ -20,7 +20,7 @@ const MAX_DISPLAY_DIGIT_COUNT = 3;
 
 export type FieldInputProps = Omit<TextInputProps, 'style' | 'maxLength' | 'value'> & {
   value: string;
-  /** A unit, which follows the last character of the value. */
+  /** A unit, which follows a large value and otherwise ends the line. */
   suffix?: string;
   /** Sets the value in display type, for an amount. */
   isLarge?: boolean;
@@ -61,7 +61,7 @@ export function FieldInput({
   if (!suffix) return input;
 
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, isLarge && styles.largeLine]}>
       {/* An invisible copy of the value positions the suffix. The input lies over the whole line. */}
       <AppText
         aria-hidden
@@ -105,8 +105,9 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: FONT_FAMILIES.regular,
     textAlignVertical: 'top',
   },
+  line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
   // The negative margin lends the box's right padding to a long amount.
-  line: { flexDirection: 'row', alignItems: 'baseline', marginRight: -SPACING.sm },
+  largeLine: { justifyContent: 'flex-start', marginRight: -SPACING.sm },
   copy: { flexShrink: 1, paddingRight: CARET_CLEARANCE, opacity: 0 },
   suffix: { paddingLeft: 2 },
   overlay: { ...StyleSheet.absoluteFill, width: '100%', paddingVertical: 0 },

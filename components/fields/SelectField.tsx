@@ -59,7 +59,8 @@ export function SelectField<Value extends string | number | null>({
             {label}
           </AppText>
           <AppText
-            weight="semibold"
+            variant="cardTitle"
+            weight="medium"
             color={selectedOption ? 'text' : 'textSecondary'}
             maxFontSizeMultiplier={LONG_WORD_MAX_FONT_SCALE}
           >
@@ -115,8 +116,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.lg - SIZES.selectedBorder,
-    paddingRight: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    paddingRight: SPACING.md - SIZES.selectedBorder,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.field,
     borderWidth: SIZES.selectedBorder,
     borderColor: colors.transparent,

@@ -53,6 +53,7 @@ export function TextField({
         style={[
           styles.box,
           { backgroundColor: colors[fill] },
+          isErrorTextHidden && styles.stretched,
           isFocused && styles.focused,
           error ? styles.invalid : null,
         ]}
@@ -93,7 +94,6 @@ export function TextField({
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: SPACING.xs },
   box: {
-    flexGrow: 1,
     minHeight: SIZES.control,
     paddingHorizontal: SPACING.lg - SIZES.selectedBorder,
     paddingVertical: SPACING.sm,
@@ -101,6 +101,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: SIZES.selectedBorder,
     borderColor: colors.transparent,
   },
+  // As tall as its neighbour in a pair, which then has no error text either.
+  stretched: { flexGrow: 1 },
   focused: { borderColor: colors.primary, backgroundColor: colors.card },
   invalid: { borderColor: colors.danger },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
