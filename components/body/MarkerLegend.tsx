@@ -44,8 +44,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.xs,
   },
-  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
+  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: RADIUS.pill, borderWidth: 1 },
 });

@@ -26,7 +26,8 @@ export function SiteMarker({
   const outwardOffset = x < FIGURE_WIDTH / 2 ? -BADGE_OFFSET : BADGE_OFFSET;
 
   function formatDayCount(): string {
-    if (daysSinceUse === null) return '–';
+    // Beside a check mark, a dash would read as a button that removes the site.
+    if (daysSinceUse === null) return isChecked ? '' : '–';
     if (daysSinceUse > MAX_DAY_COUNT) return `${MAX_DAY_COUNT}+`;
     return t('sites.shortDayCount', { days: daysSinceUse });
   }

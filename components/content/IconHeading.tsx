@@ -6,12 +6,18 @@ import { AppText } from './AppText';
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 
-type IconHeadingProps = { icon: IconComponent; tone?: Tone; title: string; caption: string };
+type IconHeadingProps = {
+  icon: IconComponent;
+  tone?: Tone;
+  size?: 'small' | 'medium';
+  title: string;
+  caption: string;
+};
 
-export function IconHeading({ icon, tone = 'primary', title, caption }: IconHeadingProps) {
+export function IconHeading({ icon, tone = 'primary', size, title, caption }: IconHeadingProps) {
   return (
     <View style={styles.header}>
-      <IconTile icon={icon} tone={tone} />
+      <IconTile icon={icon} tone={tone} size={size} />
       <View style={styles.texts}>
         <AppText role="heading" variant="cardTitle">
           {title}
@@ -25,6 +31,6 @@ export function IconHeading({ icon, tone = 'primary', title, caption }: IconHead
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
+  header: { flexDirection: 'row', gap: SPACING.md },
+  texts: { flex: 1, justifyContent: 'center' },
 });

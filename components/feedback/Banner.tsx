@@ -44,7 +44,7 @@ export function Banner({
       fill={fill}
       onPress={onPress}
       accessibilityLabel={[title, text, actionLabel].filter(Boolean).join(', ')}
-      style={styles.banner}
+      style={[styles.banner, children ? styles.bannerWithButtons : null]}
     >
       <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
       <View style={styles.content}>
@@ -78,6 +78,8 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  // The buttons have their own padding.
+  bannerWithButtons: { alignItems: 'flex-start', paddingBottom: SPACING.xs },
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -87,6 +89,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   texts: { flexGrow: 1, flexShrink: 1 },
-  buttons: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  buttons: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', marginLeft: -SPACING.md },
   action: { flexShrink: 1 },
 });

@@ -42,7 +42,7 @@ export const StackHeader = memo(function StackHeader({
           />
         )}
       </View>
-      <View style={styles.center}>
+      <View style={[styles.center, title ? styles.titled : null]}>
         {headerCenter}
         {title ? (
           <AppText
@@ -71,4 +71,6 @@ const styles = StyleSheet.create({
   },
   side: { minWidth: SIZES.touchTarget },
   center: { flex: 1, alignItems: 'center' },
+  // The header keeps its height while a busy screen hides the leading button.
+  titled: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
 });

@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   disclaimer: { gap: SPACING.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flexGrow: 1, flexShrink: 1 },
-  analytics: { paddingLeft: SPACING.md },
+  analytics: { paddingHorizontal: SPACING.md },
   privacyLink: { alignSelf: 'flex-start' },
 });

@@ -107,7 +107,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingVertical: SPACING.md,
-    paddingLeft: SPACING.md,
   },
   texts: { flex: 1, marginRight: -SPACING.sm },
 });

@@ -3,12 +3,11 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/content/AppText';
+import { IconHeading } from '../../../components/content/IconHeading';
 import { Button } from '../../../components/controls/Button';
 import { Card } from '../../../components/layout/Card';
-import { IconTile } from '../../../components/content/IconTile';
 import { useAppState, useAppStore } from '../../../hooks/useAppStore';
 import { useSnackbar } from '../../../hooks/useSnackbar';
 import { useSubmitWithSnackbar } from '../../../hooks/useSubmit';
@@ -62,17 +61,11 @@ export function ProblemCard() {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.message}>
-        <IconTile {...APPEARANCES[problem]} />
-        <View style={styles.texts}>
-          <AppText role="heading" variant="cardTitle">
-            {t(`reminders.problem.${problem}.title`)}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t(`reminders.problem.${problem}.text`)}
-          </AppText>
-        </View>
-      </View>
+      <IconHeading
+        {...APPEARANCES[problem]}
+        title={t(`reminders.problem.${problem}.title`)}
+        caption={t(`reminders.problem.${problem}.text`)}
+      />
       <Button
         label={t(`reminders.problem.${problem}.action`)}
         isBusy={isBusy}
@@ -84,6 +77,4 @@ export function ProblemCard() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  message: { flexDirection: 'row', gap: SPACING.md },
-  texts: { flex: 1 },
 });

@@ -31,7 +31,12 @@ export const BackupReminder = memo(function BackupReminder() {
 
   return (
     <Card style={styles.card}>
-      <IconHeading icon={Archive} title={t('backup.reminder.title')} caption={caption} />
+      <IconHeading
+        icon={Archive}
+        size="small"
+        title={t('backup.reminder.title')}
+        caption={caption}
+      />
       <View style={styles.actions}>
         <Button
           label={t('backup.reminder.postpone')}

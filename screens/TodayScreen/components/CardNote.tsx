@@ -16,6 +16,6 @@ export function CardNote({ icon, text }: { icon: IconComponent; text: string }) 
 }
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.xs },
+  note: { flexDirection: 'row', gap: SPACING.xs, marginTop: SPACING.xs },
   text: { flex: 1 },
 });

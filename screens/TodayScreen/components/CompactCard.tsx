@@ -65,7 +65,13 @@ export const CompactCard = memo(function CompactCard({
   );
 
   return (
-    <View style={[styles.row, { backgroundColor: colors[appearance.fill] }]}>
+    <View
+      style={[
+        styles.row,
+        isNarrow && styles.stackedRow,
+        { backgroundColor: colors[appearance.fill] },
+      ]}
+    >
       {dueItem && (
         <Touchable
           aria-label={t('today.card.moreActions', { name })}
@@ -109,6 +115,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     paddingVertical: SPACING.md,
   },
+  stackedRow: { alignItems: 'flex-start', paddingRight: SPACING.lg },
   content: { flex: 1, marginLeft: SPACING.md, pointerEvents: 'box-none' },
   buttonBelow: { alignSelf: 'flex-start', marginLeft: -SPACING.md, marginBottom: -SPACING.sm },
   passive: { pointerEvents: 'none' },

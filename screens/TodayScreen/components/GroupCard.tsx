@@ -68,7 +68,7 @@ export const GroupCard = memo(function GroupCard(props: GroupCardProps) {
           />
         );
         return (
-          <View key={item.compound.id} style={styles.row}>
+          <View key={item.compound.id} style={[styles.row, isNarrow && styles.stackedRow]}>
             <RoutineTile
               compound={item.compound}
               size="small"
@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   listed: { borderRadius: 0 },
   headline: { marginTop: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stackedRow: { alignItems: 'flex-start' },
   texts: { flex: 1 },
   buttonBeside: { maxWidth: '35%' },
   buttonBelow: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
