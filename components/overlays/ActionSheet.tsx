@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import type { Tone } from '../../theme/tones';
 import { AppText } from '../content/AppText';
 import { Divider } from '../layout/Divider';
@@ -14,7 +14,8 @@ const MIN_WINDOW_HEIGHT_FOR_ICON = 640;
 
 export type SheetAction = {
   label: string;
-  icon: IconComponent;
+  /** Omit it from all actions where they would share one. */
+  icon?: IconComponent;
   tone?: Tone;
   onPress(): void;
 };
@@ -66,10 +67,13 @@ export function ActionSheet({
             }}
             style={styles.action}
           >
-            <IconTile icon={action.icon} tone={action.tone ?? 'primary'} size="small" />
+            {action.icon && (
+              <IconTile icon={action.icon} tone={action.tone ?? 'primary'} size="small" />
+            )}
             <AppText
               variant="cardTitle"
               color={action.tone === 'danger' ? 'danger' : 'text'}
+              align={action.icon ? undefined : 'center'}
               style={styles.label}
             >
               {action.label}
@@ -86,6 +90,7 @@ const styles = StyleSheet.create({
   divider: { marginHorizontal: SPACING.sm },
   actions: { gap: SPACING.xs },
   action: {
+    minHeight: SIZES.control,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.lg,

@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import upperFirst from 'lodash/upperFirst';
-import Syringe from 'lucide-react-native/icons/syringe';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +11,7 @@ import { TextField } from '../../components/fields/TextField';
 import { Card } from '../../components/layout/Card';
 import { SectionLabel } from '../../components/layout/SectionLabel';
 import { StackScreen } from '../../components/layout/StackScreen';
+import { getRoutineIcon } from '../../components/routine/routineIcons';
 import { CheckboxRow } from '../../components/rows/CheckboxRow';
 import { DateRow } from '../../components/rows/DateRow';
 import { RowGroup } from '../../components/rows/RowGroup';
@@ -58,7 +58,7 @@ function EarlierInjectionsForm({ compound }: { compound: Compound }) {
     <>
       <Card>
         <IconHeading
-          icon={Syringe}
+          icon={getRoutineIcon(compound)}
           tone={compound.color}
           title={formatCompoundName(compound)}
           caption={t('import.earlier.note')}

@@ -1,15 +1,15 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/content/AppText';
-import { Button } from '../../components/controls/Button';
+import { Note } from '../../components/content/Note';
 import { MultiChipGroup } from '../../components/controls/ChipGroup';
-import { FieldError } from '../../components/fields/FieldError';
 import { MissingRecord } from '../../components/feedback/MissingRecord';
 import { SectionLabel } from '../../components/layout/SectionLabel';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
-import { StackScreen } from '../../components/layout/StackScreen';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { Row } from '../../components/rows/Row';
+import { RowGroup } from '../../components/rows/RowGroup';
 import { TextField } from '../../components/fields/TextField';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { listOrderedSites } from '../../domain/sites/siteCatalog';
@@ -50,15 +50,10 @@ function SiteForm({ site, compoundId }: SiteFormProps) {
   ] as const;
 
   return (
-    <StackScreen
+    <FormScreen
       title={t(site ? 'sites.form.editTitle' : 'sites.form.addTitle')}
-      leadingButton="close"
-      footer={
-        <>
-          <FieldError message={form.errorMessage} />
-          <Button label={t('ui.save')} isBusy={form.isBusy} onPress={form.saveForm} />
-        </>
-      }
+      form={{ isBusy: form.isBusy, saveError: form.errorMessage }}
+      onSave={form.saveForm}
     >
       <TextField
         label={t('sites.form.name')}
@@ -87,17 +82,17 @@ function SiteForm({ site, compoundId }: SiteFormProps) {
           />
         </>
       )}
-      <AppText variant="caption" color="textSecondary">
-        {t('sites.form.explanation')}
-      </AppText>
+      <Note text={t('sites.form.explanation')} />
       {site && (
-        <Button
-          label={t('sites.actions.delete')}
-          icon={Trash}
-          variant="dangerText"
-          onPress={form.deleteAndClose}
-        />
+        <RowGroup>
+          <Row
+            icon={Trash2}
+            label={t('sites.actions.delete')}
+            isDanger
+            onPress={form.deleteAndClose}
+          />
+        </RowGroup>
       )}
-    </StackScreen>
+    </FormScreen>
   );
 }

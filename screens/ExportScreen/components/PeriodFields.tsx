@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup } from '../../../components/controls/ChipGroup';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { DateRow } from '../../../components/rows/DateRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { SectionLabel } from '../../../components/layout/SectionLabel';
@@ -27,11 +27,12 @@ export function PeriodFields({ period, preset, onChange }: PeriodFieldsProps) {
   return (
     <>
       <SectionLabel label={t('export.period')} />
-      <ChipGroup
+      <SegmentedControl
         accessibilityLabel={t('export.period')}
         options={EXPORT_PRESETS.map((value) => ({ value, label: t(`export.preset.${value}`) }))}
         value={preset}
         onChange={onChange}
+        isCompact
       />
       <RowGroup>
         {PERIOD_ENDS.map((end) => (

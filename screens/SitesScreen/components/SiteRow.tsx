@@ -11,6 +11,7 @@ import type { SiteSummary } from '../../../domain/sites/siteList';
 import { RECENT_USE_WEEK_COUNT } from '../../../domain/sites/siteUse';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SPACING } from '../../../theme/metrics';
+import { TYPOGRAPHY } from '../../../theme/typography';
 import type { Compound } from '../../../types/compound';
 import { joinDetails } from '../../../utils/format/joinDetails';
 import { useLastUseText } from '../useLastUseText';
@@ -95,7 +96,9 @@ export function SiteRow({
         <View style={styles.line}>
           {compounds.map((compound) => (
             <View key={compound.id} style={[styles.routine, styles.shrinking]}>
-              <ColorDot color={compound.color} />
+              <View style={styles.dot}>
+                <ColorDot color={compound.color} />
+              </View>
               <AppText variant="caption" color="textSecondary" style={styles.shrinking}>
                 {describeRoutine(compound)}
               </AppText>
@@ -111,7 +114,7 @@ export function SiteRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingRight: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingRight: SPACING.lg },
   texts: {
     flex: 1,
     paddingVertical: SPACING.sm + 2,
@@ -119,6 +122,7 @@ const styles = StyleSheet.create({
   },
   inset: { paddingLeft: SPACING.lg },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  routine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  routine: { flexDirection: 'row', gap: SPACING.xs },
+  dot: { height: TYPOGRAPHY.caption.lineHeight, justifyContent: 'center' },
   shrinking: { flexShrink: 1, maxWidth: '100%' },
 });

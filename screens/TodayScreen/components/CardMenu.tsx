@@ -81,13 +81,17 @@ export function CardMenu({ menu, onChange }: CardMenuProps) {
       minutes < 60
         ? t('today.menu.minutes', { count: minutes })
         : t('today.menu.hours', { count: minutes / 60 }),
-    icon: AlarmClock,
     onPress: () => snoozeSlots(slots, minutes),
   }));
 
   const content =
     page === 'snooze'
-      ? { title: t('today.menu.snoozeTitle'), subtitle: name, actions: snoozeActions }
+      ? {
+          title: t('today.menu.snoozeTitle'),
+          subtitle: name,
+          icon: AlarmClock,
+          actions: snoozeActions,
+        }
       : {
           title: name,
           subtitle: isSingle
