@@ -47,7 +47,7 @@ test('Today and the form say that a vial expired and the spare has another stren
 
   openLogForm();
 
-  expect(screen.getByText('Another strength than last time')).toBeOnTheScreen();
+  expect(screen.getByText('Different strength from last time')).toBeOnTheScreen();
   expect(screen.getByText(EXPIRY_NOTICE)).toBeOnTheScreen();
 });
 

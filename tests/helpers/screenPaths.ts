@@ -34,7 +34,7 @@ export const SCREEN_PATHS: ScreenPath[] = [
   createPath('LogForm', [button(/^Log now/)], /^Log injection$/),
   createPath('History', [tab(/^History$/)], /0\.50\sml/),
   createPath('Sites', [SITES], /^Rotation order$/),
-  createPath('SiteForm', [SITES, button(/^Add your own site/)], /^New site$/),
+  createPath('SiteForm', [SITES, button(/^Add your own site/)], /^Add site$/),
   createPath('Routines', [ROUTINES], /^1 active$/),
   createPath('Routine', [ROUTINES, ROUTINE_CARD], /^Last 12 weeks$/),
   createPath('CompoundForm', [ROUTINES, button(/^Add compound/)], /^Planned amount/),
