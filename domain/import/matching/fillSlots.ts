@@ -1,90 +1,74 @@
 import groupBy from 'lodash/groupBy';
 
-import { DAY_MS } from '../../../constants/time';
+import { DAY_MS, HOUR_MS } from '../../../constants/time';
 import type { InjectionLog } from '../../../types/injectionLog';
 import type { Schedule } from '../../../types/schedule';
 import type { TrackedSlot } from '../../../types/slot';
-import { listLogs } from '../../logs/logGroup';
 import { insertLog } from '../../logs/logIndex';
 import { getLogDate } from '../../logs/logTimeZone';
-import { ON_TIME_TOLERANCE_MS } from '../../schedules/slotMatching';
+import { matchLogToSlots } from '../../schedules/slotMatching';
 import { getSlotDate, listRevisions, toSlotReference } from '../../schedules/slots';
-import { isOpen, isPending, listTrackedSlots, type SlotContext } from '../../schedules/slotStatus';
+import type { SlotContext } from '../../schedules/slotStatus';
 
-/** `log` is already known to lie within half a gap of `slot`. */
-function belongsToSlot(log: InjectionLog, slot: TrackedSlot, timeZone: string): boolean {
-  const isOnItsDay = slot.gapMs >= DAY_MS && getLogDate(log, timeZone) === getSlotDate(slot.key);
-  const isOnTimeOrLate = Date.parse(log.takenAt) >= slot.dueAtMs - ON_TIME_TOLERANCE_MS;
+const getDistanceMs = (log: InjectionLog, slot: TrackedSlot): number =>
+  Math.abs(Date.parse(log.takenAt) - slot.dueAtMs);
+
+/**
+ * The slot that the log form would give `log`. Where the form would ask, the answer is one that
+ * fills a slot, because an unfilled one would prompt the same injection again.
+ */
+function findSlotToFill(
+  { log, nextLog }: { log: InjectionLog; nextLog: InjectionLog | undefined },
+  schedules: Schedule[],
+  context: SlotContext,
+): TrackedSlot | undefined {
+  const takenAtMs = Date.parse(log.takenAt);
+  const request = { schedules, takenAtMs, openedSlot: null, editedLog: null };
+  const { slotsInRange, candidateSlots } = matchLogToSlots(request, context);
+  const date = getLogDate(log, context.displayTimeZone);
+  const slotOfDate = candidateSlots.find(({ key }) => getSlotDate(key) === date);
+  if (slotOfDate && !log.isTimeKnown) return slotOfDate;
+
   // A log without a time may be half a day off, which matters only in a short gap.
-  return isOnItsDay || (isOnTimeOrLate && (log.isTimeKnown || slot.gapMs > 2 * DAY_MS));
+  const slots = slotsInRange.filter(({ gapMs }) => log.isTimeKnown || gapMs > 2 * DAY_MS);
+  const dueSlot = slots.findLast(({ dueAtMs }) => dueAtMs <= takenAtMs);
+  const upcomingSlot = slots.find(({ dueAtMs }) => dueAtMs > takenAtMs);
+  if (!upcomingSlot) return dueSlot;
+
+  const distanceMs = getDistanceMs(log, upcomingSlot);
+  if (nextLog && getDistanceMs(nextLog, upcomingSlot) < distanceMs) return dueSlot;
+  const isClearlyEarly = upcomingSlot === slotOfDate || distanceMs <= upcomingSlot.gapMs / 4;
+  return isClearlyEarly ? upcomingSlot : (dueSlot ?? upcomingSlot);
 }
 
-/** The logs that plainly belong to a slot due from `fromMs` on, each with that slot filled in. */
-function listFillingLogs(
-  logs: InjectionLog[],
-  schedules: Schedule[],
-  fromMs: number,
-  context: SlotContext,
-): InjectionLog[] {
-  const fillingLogs: InjectionLog[] = [];
-  for (const slot of listTrackedSlots(
-    schedules,
-    { fromMs, toMs: context.nowMs + DAY_MS },
-    context,
-  )) {
-    if (slot.log || !(isPending(slot) || slot.status === 'missed')) continue;
-    const { dueAtMs, gapMs } = slot;
-    const [log, otherLog] = listLogs(logs, {
-      fromMs: dueAtMs - gapMs / 2,
-      toMs: dueAtMs + gapMs / 2,
-    });
-    if (log && !otherLog && belongsToSlot(log, slot, context.displayTimeZone)) {
-      fillingLogs.push({ ...log, ...toSlotReference(slot) });
-    } else if (isOpen(slot)) {
-      // Filling the slot after an open one would turn that one into a miss.
-      break;
-    }
-  }
-  return fillingLogs;
-}
-
-/** Where a schedule counts from the last log, each filled slot moves the later ones. */
-function listCountedLogs(
-  logs: InjectionLog[],
-  schedules: Schedule[],
-  fromMs: number,
-  context: SlotContext,
-): InjectionLog[] {
-  const countedLogs: InjectionLog[] = [];
-  let { logIndex } = context;
-  let [log] = listFillingLogs(logs, schedules, fromMs, context);
-  while (log) {
-    countedLogs.push(log);
-    logIndex = insertLog(logIndex, log);
-    const takenAtMs = Date.parse(log.takenAt);
-    const laterLogs = listLogs(logs, { fromMs: takenAtMs + 1, toMs: context.nowMs + DAY_MS });
-    [log] = listFillingLogs(laterLogs, schedules, takenAtMs, { ...context, logIndex });
-  }
-  return countedLogs;
-}
-
-function fillCompoundSlots(logs: InjectionLog[], schedules: Schedule[], context: SlotContext) {
+/** No slot of `schedules` is in range of a log taken before this instant. */
+function getEarliestMatchMs(schedules: Schedule[]): number {
   const startDates = schedules.flatMap(({ createdAt, anchorDate }) => [createdAt, anchorDate]);
-  const fromMs = Math.min(...startDates.map(Date.parse)) - DAY_MS;
-  const isCounted = schedules
-    .flatMap(listRevisions)
-    .some(({ countsFromLastLog }) => countsFromLastLog);
-  return (isCounted ? listCountedLogs : listFillingLogs)(logs, schedules, fromMs, context);
+  const intervalsHours = schedules.flatMap(listRevisions).map(({ intervalHours }) => intervalHours);
+  return Math.min(...startDates.map(Date.parse)) - 2 * Math.max(...intervalsHours) * HOUR_MS;
 }
 
-/** `logs` must be in order of time. Those that do not plainly belong to a slot stay unscheduled. */
+/** Matches one compound's `logs` in turn, since a filled slot can move the later ones. */
+function listFillingLogs(logs: InjectionLog[], schedules: Schedule[], context: SlotContext) {
+  const fromMs = getEarliestMatchMs(schedules);
+  const recentLogs = logs.filter(({ takenAt }) => Date.parse(takenAt) >= fromMs);
+  let { logIndex } = context;
+  return recentLogs.flatMap((log, index) => {
+    const nextLog = recentLogs[index + 1];
+    const slot = findSlotToFill({ log, nextLog }, schedules, { ...context, logIndex });
+    if (!slot) return [];
+    const fillingLog = { ...log, ...toSlotReference(slot) };
+    logIndex = insertLog(logIndex, fillingLog);
+    return fillingLog;
+  });
+}
+
+/** `logs` must be in order of time. Those with no slot in range stay unscheduled. */
 export function fillSlots(logs: InjectionLog[], schedules: Schedule[], context: SlotContext) {
   const logsByCompoundId = groupBy(logs, 'compoundId');
   const fillingLogs = Object.entries(groupBy(schedules, 'compoundId')).flatMap(
-    ([compoundId, ownSchedules]) => {
-      const ownLogs = logsByCompoundId[compoundId];
-      return ownLogs ? fillCompoundSlots(ownLogs, ownSchedules, context) : [];
-    },
+    ([compoundId, ownSchedules]) =>
+      listFillingLogs(logsByCompoundId[compoundId] ?? [], ownSchedules, context),
   );
   const fillingLogsById = new Map(fillingLogs.map((log) => [log.id, log]));
   return logs.map((log) => fillingLogsById.get(log.id) ?? log);

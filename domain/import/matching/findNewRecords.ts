@@ -1,10 +1,17 @@
 import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
 
+import { DAY_MS, HOUR_MS } from '../../../constants/time';
 import type { RecordTime } from '../../../types/recordTime';
 import { getLogDate } from '../../logs/logTimeZone';
 
 type TimedRecord = RecordTime & { id: string };
+type TimeMatcher = (record: RecordTime, row: RecordTime) => boolean;
+
+/** How far two apps' times of one event can differ. */
+const SAME_TIME_TOLERANCE_MS = HOUR_MS;
+/** One local date spans up to three UTC days across all zones. */
+const DAY_OFFSETS = [-2, -1, 0, 1, 2];
 
 /** 32-bit FNV-1a. */
 function hashText(text: string): string {
@@ -30,9 +37,22 @@ export function createRowIdGenerator(timeZone: string) {
   };
 }
 
+const getDistanceMs = (first: RecordTime, second: RecordTime): number =>
+  Math.abs(Date.parse(first.takenAt) - Date.parse(second.takenAt));
+
+/** Each way in which a stored record and a row can be one event, the most certain first. */
+const listTimeMatchers = (timeZone: string): TimeMatcher[] => [
+  (record, row) =>
+    record.isTimeKnown && row.isTimeKnown && getDistanceMs(record, row) <= SAME_TIME_TOLERANCE_MS,
+  (record, row) => getLogDate(record, timeZone) === getLogDate(row, timeZone),
+  // A record made abroad can have another date in the zone of the row.
+  (record, row) =>
+    getLogDate({ ...record, timeZone: row.timeZone }, timeZone) === getLogDate(row, timeZone),
+];
+
 /**
  * Those of `incoming` that `stored` lacks. Each stored record accounts for at most one: that with
- * its id, or else the nearest in time among those with its date and `getContentKey`.
+ * its id, or else the nearest among those with its `getContentKey` and its time or date.
  */
 export function findNewRecords<Item extends TimedRecord>(
   incoming: Item[],
@@ -44,15 +64,27 @@ export function findNewRecords<Item extends TimedRecord>(
   const storedIds = new Set(stored.map(({ id }) => id));
   const incomingIds = new Set(incoming.map(({ id }) => id));
   const unmatched = new Set(incoming.filter(({ id }) => !storedIds.has(id)));
-  const getKey = (record: Item) => `${getLogDate(record, timeZone)} ${getContentKey(record)}`;
-  const groups = groupBy([...unmatched], getKey);
+  const getUtcDay = ({ takenAt }: Item) => Math.floor(Date.parse(takenAt) / DAY_MS);
+  const groups = groupBy([...unmatched], (row) => `${getUtcDay(row)} ${getContentKey(row)}`);
 
-  for (const record of stored) {
-    if (incomingIds.has(record.id)) continue;
-    const candidates = groups[getKey(record)]?.filter((candidate) => unmatched.has(candidate));
-    const takenAtMs = Date.parse(record.takenAt);
-    const nearest = minBy(candidates, ({ takenAt }) => Math.abs(Date.parse(takenAt) - takenAtMs));
-    if (nearest) unmatched.delete(nearest);
+  function listNearbyRows(record: Item): Item[] {
+    const day = getUtcDay(record);
+    const contentKey = getContentKey(record);
+    return DAY_OFFSETS.flatMap((offset) => groups[`${day + offset} ${contentKey}`] ?? []);
+  }
+
+  /** Whether `record` accounts for one of `rows`, which is then no longer unmatched. */
+  function takeNearestRow(record: Item, rows: Item[], isMatch: TimeMatcher): boolean {
+    const candidates = rows.filter((row) => unmatched.has(row) && isMatch(record, row));
+    const nearest = minBy(candidates, (row) => getDistanceMs(record, row));
+    return nearest !== undefined && unmatched.delete(nearest);
+  }
+
+  let remaining = stored
+    .filter(({ id }) => !incomingIds.has(id))
+    .map((record) => ({ record, rows: listNearbyRows(record) }));
+  for (const isMatch of listTimeMatchers(timeZone)) {
+    remaining = remaining.filter(({ record, rows }) => !takeNearestRow(record, rows, isMatch));
   }
   return [...unmatched];
 }

@@ -107,6 +107,34 @@ describe('entries that are already here', () => {
     });
   });
 
+  test.each([
+    ['its instant in the zone of the phone', '2026-10-06 05:30'],
+    ['its local time', '2026-10-05 23:30'],
+    ['its local date', '2026-10-05'],
+    ['its date in the zone of the phone', '2026-10-06'],
+  ])('an entry made abroad before midnight accounts for a row with %s', async (_name, when) => {
+    const takenAt = '2026-10-06T03:30:00.000Z';
+    const logs = [buildLog({ takenAt, timeZone: 'America/New_York', amountMg: 3 })];
+    expect((await planRows([`${when},Test C,3 mg,`], { logs })).logs).toEqual([]);
+  });
+
+  test('an entry made abroad accounts for the row of its local date before any other', async () => {
+    const takenAt = '2026-10-05T15:30:00.000Z';
+    const logs = [buildLog({ takenAt, timeZone: 'Asia/Tokyo', amountMg: 3 })];
+    const plan = await planRows(['2026-10-05,Test C,3 mg,', '2026-10-06,Test C,3 mg,'], { logs });
+    expect(plan.logs).toMatchObject([{ takenAt: '2026-10-05T10:00:00.000Z' }]);
+  });
+
+  test('an entry just before midnight accounts for a row just after it', async () => {
+    const logs = [buildLog({ takenAt: '2026-10-05T21:58:00.000Z', amountMg: 3 })];
+    expect((await planRows(['2026-10-06 00:03,Test C,3 mg,'], { logs })).logs).toEqual([]);
+  });
+
+  test('the same amount on the next date is a new entry', async () => {
+    const logs = [buildLog({ takenAt: '2026-10-05T18:00:00.000Z', amountMg: 3 })];
+    expect((await planRows(['2026-10-06 08:00,Test C,3 mg,'], { logs })).logs).toHaveLength(1);
+  });
+
   test('another amount on the same date is a new entry', async () => {
     const logs = [buildLog({ takenAt: '2026-10-05T17:00:00.000Z', amountMg: 4 })];
     expect((await planRows(twoRows, { logs })).logs).toHaveLength(2);
@@ -157,10 +185,28 @@ describe('slots', () => {
     ['on the day of an overdue slot fills it', WEEKLY, ['2027-01-11'], ['2027-01-11#0']],
     ['a day late fills it', WEEKLY, ['2027-01-12 09:00'], ['2027-01-11#0']],
     ['on the day of a missed slot fills it', WEEKLY, ['2027-01-04'], ['2027-01-04#0']],
-    ['a day early fills none', WEEKLY, ['2027-01-10'], [null]],
+    ['a day early fills it', WEEKLY, ['2027-01-10'], ['2027-01-11#0']],
+    ['four days late fills the late slot, not the next', WEEKLY, ['2027-01-08'], ['2027-01-04#0']],
+    [
+      'three days early fills the next slot once the last is filled',
+      WEEKLY,
+      ['2027-01-04', '2027-01-08'],
+      ['2027-01-04#0', '2027-01-11#0'],
+    ],
+    [
+      'that is early leaves the slot to a nearer one',
+      WEEKLY,
+      ['2027-01-04', '2027-01-09', '2027-01-11'],
+      ['2027-01-04#0', null, '2027-01-11#0'],
+    ],
     ['before the schedule fills none', WEEKLY, ['2026-12-28'], [null]],
-    ['beside another near the slot fills none', WEEKLY, ['2027-01-11', '2027-01-12'], [null, null]],
-    ['without a time fills no slot of the day before', DAILY, ['2027-01-14'], [null]],
+    [
+      'after the one that fills the slot is extra',
+      WEEKLY,
+      ['2027-01-11', '2027-01-12'],
+      ['2027-01-11#0', null],
+    ],
+    ['without a time fills the slot of its date', DAILY, ['2027-01-14'], ['2027-01-14#0']],
   ])('an entry %s', async (_name, timing, dates, expectedKeys) => {
     const rows = dates.map((date) => `${date},Test C,50 mg,`);
     const { logs } = await planRows(rows, { schedules: [buildSchedule(timing)] });
@@ -178,9 +224,9 @@ describe('slots', () => {
     ]);
   });
 
-  test('an entry fills no slot whose predecessor would then be missed', async () => {
+  test('an entry a few hours early fills its own slot, not the overdue one', async () => {
     const options = { schedules: [buildSchedule(DAILY)], now: '2027-01-14T15:00:00Z' };
     const { logs } = await planRows(['2027-01-14 15:00,Test C,50 mg,'], options);
-    expect(logs[0].slotKey).toBeNull();
+    expect(logs[0].slotKey).toBe('2027-01-14#0');
   });
 });
