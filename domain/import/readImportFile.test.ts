@@ -34,6 +34,8 @@ test.each([
   ['noRows', 'Date,mg'],
   ['invalidJson', '{"metadata":'],
   ['unknownJson', '{"a":1}'],
+  ['unknownJson', '[{"date":"2026-10-05","mg":5}]'],
+  ['unknownJson', '```json\n{"a":1}\n```'],
   ['isBackup', '{"format":"pinwheel-backup"}'],
   ['isBackup', '{"format":"pinwheel-encrypted-backup"}'],
 ])('a file is refused as %s', async (code, content) => {
@@ -50,4 +52,17 @@ test.each([3, 28])('a Mona backup of version %d is refused with that version', a
     code: 'monaVersion',
     number,
   });
+});
+
+test('a file in a Markdown code block is read, with the row numbers of the file', async () => {
+  const lines = [
+    'Here it is:',
+    '```csv',
+    'Date,Compound,mg',
+    '2026-10-05,B12,5',
+    'soon,B12,5',
+    '```',
+  ];
+  const { logs, omissions } = await planFile(lines);
+  expect([logs.length, omissions]).toEqual([1, [[5, 'notADate']]]);
 });

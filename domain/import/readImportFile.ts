@@ -3,6 +3,7 @@ import isError from 'lodash/isError';
 import sumBy from 'lodash/sumBy';
 import * as v from 'valibot';
 
+import { removeCodeFence } from '../input/codeFence';
 import type { FractionListener } from '../records/mapInChunks';
 import { assertRowCount, ImportError } from './importError';
 import { type ImportContext, type ImportRow, omitRow, type ScheduleOffer } from './importRow';
@@ -19,6 +20,8 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 /** A plain or an encrypted backup, also one that is cut off. */
 const BACKUP_PATTERN = /"format"\s*:\s*"pinwheel-/;
+/** An object, or an array of objects or arrays. A CSV title may start with a bracket too. */
+const JSON_START_PATTERN = /^\s*(\{|\[\s*[{[\]])/;
 
 /** `tables` become rows once their columns and date order are known. */
 export type ImportFile = {
@@ -69,10 +72,11 @@ export async function readImportFile(
   if (startsWith(bytes, COMPOUND_FILE_SIGNATURE)) throw new ImportError('notXlsx');
 
   // Expo's `TextDecoder` knows no other encoding.
-  const text = attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  if (typeof text !== 'string') throw new ImportError('notUtf8');
+  const fileText = attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  if (typeof fileText !== 'string') throw new ImportError('notUtf8');
+  const text = removeCodeFence(fileText);
   if (text.trim() === '') throw new ImportError('empty');
-  if (!text.trimStart().startsWith('{')) {
+  if (!JSON_START_PATTERN.test(text)) {
     const file = toSpreadsheetFile([readCsv(text, context.vocabulary)], context);
     return { ...file, tables: file.tables.map(verifySeparator) };
   }

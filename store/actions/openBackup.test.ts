@@ -98,3 +98,8 @@ test('the file that a new phone restores counts as its last backup', async () =>
   await store.actions.restoreBackup(result.backup);
   expect(store.getState().settings.lastBackupAt).toBe(result.backup.createdAt);
 });
+
+test('a backup in a Markdown code block opens', async () => {
+  const { result } = await pickFile('```json\n' + BACKUP_TEXT + '\n```\n');
+  expect(result).toMatchObject({ ok: true });
+});

@@ -6,6 +6,7 @@ import {
   isEncryptedBackup,
   parseEnvelope,
 } from '../../domain/backup/encryptedBackup';
+import { removeCodeFence } from '../../domain/input/codeFence';
 import type { FractionListener } from '../../domain/records/mapInChunks';
 import type { StoreContext } from '../storeContext';
 
@@ -44,8 +45,9 @@ export function createBackupOpener({ store, services, commit, reportError }: Sto
 
   /** Tries the phone's own key on an encrypted file. */
   async function openBackup(fileText: string, onProgress?: FractionListener): Promise<OpenResult> {
-    if (!isEncryptedBackup(fileText)) return parseText(fileText, onProgress);
-    const parsed = parseEnvelope(fileText);
+    const text = removeCodeFence(fileText);
+    if (!isEncryptedBackup(text)) return parseText(text, onProgress);
+    const parsed = parseEnvelope(text);
     if (!parsed.ok) return parsed;
     const { backupKey } = store.getState().settings;
     return backupKey
