@@ -64,6 +64,12 @@ describe('findNewPlan', () => {
     expect(findAfterLog('2027-02-08', '2027-01-31', { slotKey: '2027-02-01#0' })).toBeNull();
   });
 
+  test('finds nothing where a first plan repeats the amount of the last log', () => {
+    const lastLog = buildLog({ takenAt: '2027-01-25T08:00:00.000Z', amountText: '5' });
+    const plan = { plannedAmounts: [FEBRUARY] };
+    expect(findNewPlan(plan, '2027-02-01', { lastLog, timeZone: 'UTC' })).toBeNull();
+  });
+
   test('finds the change after a log of the previous amount on its start date', () => {
     expect(findAfterLog('2027-02-08', '2027-02-01', { amountText: '2.5' })).toEqual(CHANGE);
   });

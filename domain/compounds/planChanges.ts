@@ -1,6 +1,7 @@
 import type { PlannedAmount } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
+import { isSameAmountText } from '../logs/amountUnit';
 import { getLogDate } from '../logs/logTimeZone';
 import { getSlotDate } from '../schedules/slots';
 import { isSameAmount, type Plan } from './plannedAmounts';
@@ -41,11 +42,13 @@ export function findNewPlan(
   const change = listPlanChanges(plan).findLast(({ startDate }) => startDate <= planDate);
   if (!change?.next) return null;
   if (!lastLog) return change;
+  // A first plan that repeats the last log only writes down what was already being injected.
+  if (!change.previous && isSameAmountText(lastLog, change.next)) return null;
   const lastDate = getPlanDate(getLogDate(lastLog, timeZone), lastLog.slotKey);
   // A plan has no time of day, so on its first day only the amount shows that a log came before it.
   const isLogEarlier =
     lastDate === change.startDate
-      ? lastLog.amountText === change.previous?.amountText
+      ? change.previous !== null && isSameAmountText(lastLog, change.previous)
       : lastDate < change.startDate;
   return isLogEarlier ? change : null;
 }

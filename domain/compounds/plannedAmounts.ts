@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { Compound, PlannedAmount } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
+import { isSameAmountText } from '../logs/amountUnit';
 
 export type Plan = Pick<Compound, 'plannedAmounts'>;
 
@@ -14,7 +15,7 @@ export function findPlannedAmount({ plannedAmounts }: Plan, date: LocalDate): Pl
 /** Null and an empty `amountText` both mean that no amount is planned. */
 export const isSameAmount = (first: PlannedAmount | null, second: PlannedAmount | null): boolean =>
   first?.amountText && second?.amountText
-    ? first.amountText === second.amountText && first.unit === second.unit
+    ? isSameAmountText(first, second)
     : !first?.amountText && !second?.amountText;
 
 export const removePlannedAmount = (plannedAmounts: PlannedAmount[], startDate: LocalDate) =>

@@ -28,6 +28,10 @@ test('compares the amounts of a peptide as text', () => {
   expect(listRuns({ 0: '2.5', 7: '2.50' })).toHaveLength(2);
 });
 
+test('an amount that names its unit continues the run of the same amount in that unit', () => {
+  expect(listRuns({ 0: '250 mcg', 7: '250', 14: '250mcg' })).toHaveLength(1);
+});
+
 test('one missed week is no pause', () => {
   expect(listRuns({ 0: '5', 7: '5', 21: '5', 28: '5' })).toEqual([['5', 4, 0, 35]]);
 });

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { DAY_MS } from '../../constants/time';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { TimeRange } from '../../types/slot';
+import { isSameAmountText } from './amountUnit';
 import { countLogsBefore, type LogGroup } from './logGroup';
 
 /** The number of logs on each side of a log that decide its usual gap. */
@@ -37,8 +38,7 @@ export const isPause = (logs: LogGroup, index: number, elapsedMs: number): boole
 /** A peptide's amounts are compared as text, and never parsed. */
 const hasSameAmount = (first: InjectionLog, second: InjectionLog): boolean =>
   first.amountMg === second.amountMg &&
-  (first.amountMg !== null ||
-    (first.amountText === second.amountText && first.unit === second.unit));
+  (first.amountMg !== null || isSameAmountText(first, second));
 
 /**
  * The runs of one compound's `logs` that reach into `range`, cut to it, oldest first. Before a
