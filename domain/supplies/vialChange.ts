@@ -14,7 +14,7 @@ export type VialChange = {
 
 type NextLog = { compoundId: string; vialId: string | null; concentrationMgPerMl: number | null };
 
-/** Null where `next` has the vial and the concentration of the last log. */
+/** Null where `next` has neither another vial nor another concentration than the last log. */
 export function findVialChange(
   next: NextLog,
   statuses: VialStatus[],
@@ -36,7 +36,7 @@ export function findVialChange(
     previousValue && nextValue && previousValue !== nextValue
       ? { previous: previousValue, next: nextValue }
       : null;
-  const isSameVial = next.vialId === (lastVial?.vial.id ?? null);
-  if (isSameVial && !concentrations) return null;
-  return { previousVial: isSameVial ? null : (lastVial ?? null), concentrations };
+  // A log without a vial, such as an imported one, may have come from this very vial.
+  const previousVial = lastVial && lastVial.vial.id !== next.vialId ? lastVial : null;
+  return previousVial || concentrations ? { previousVial, concentrations } : null;
 }
