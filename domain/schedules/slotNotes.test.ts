@@ -18,3 +18,11 @@ test.each([
 
   expect(getCycleStatus(schedule, slot, context)).toEqual(expected);
 });
+
+test('the break shows once the next injection belongs to the next cycle', () => {
+  const schedule = buildSchedule({ ...TWICE_WEEKLY, weekCycle });
+  const context = buildContext('02-26 12:00');
+  const [, nextSlot] = listPendingSlots(schedule, 2, context);
+
+  expect(getCycleStatus(schedule, nextSlot, context)).toEqual({ type: 'break' });
+});
