@@ -44,6 +44,17 @@ describe('a new timing', () => {
     });
   });
 
+  it.each([
+    ['an interval after the last log', 'weekly', '2027-01-08', '2027-01-15'],
+    ['four days after the last log for every 3.5 days', 'every3_5', '2027-01-11', '2027-01-15'],
+    ['today where the last log is longer ago', 'weekly', '2027-01-01', '2027-01-12'],
+  ])('starts %s', (_name, pattern, date, anchorDate) => {
+    const context = { ...CONTEXT, lastLog: { id: 'log-1', date } };
+    expect(parseTimingDraft({ ...NEW_TIMING_DRAFT, pattern }, context)).toMatchObject({
+      timing: { anchorDate },
+    });
+  });
+
   it('is null for "as needed"', () => {
     expect(parseNewDraft({ pattern: 'asNeeded' })).toEqual({ ok: true, timing: null });
   });

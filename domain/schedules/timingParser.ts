@@ -51,6 +51,15 @@ function hasSamePhase(cadence: Cadence, timing: Timing): boolean {
   );
 }
 
+/** A new schedule continues the logs: its first slot is no sooner than an interval after the last. */
+function resolveNewAnchorDate(draft: TimingDraft, cadence: Cadence, context: TimingDraftContext) {
+  const { lastLog } = context;
+  const earliestDate = resolveFirstDate(draft, context);
+  if (!lastLog || cadence.weekdays || cadence.frequency === 'once') return earliestDate;
+  const nextDay = Math.ceil(addIntervals(cadence, toEpochDay(lastLog.date), 1));
+  return toLocalDate(Math.max(nextDay, toEpochDay(earliestDate)));
+}
+
 /**
  * With the date untouched, an edit keeps the stored anchor: moving it to the next slot would shift
  * a half-day interval by 12 hours and restart a cycle. A new count starts from the latest log, and so
@@ -68,7 +77,11 @@ function resolveStart(draft: TimingDraft, cadence: Cadence, context: TimingDraft
   if (kept?.countsFromLastLog === countsFromLastLog && !restartsCount) {
     return { ...start, anchorDate: kept.anchorDate, startLog: kept.startLog };
   }
-  if (!countsFromLastLog) return start;
+  if (!countsFromLastLog) {
+    return previous
+      ? start
+      : { ...start, anchorDate: resolveNewAnchorDate(draft, cadence, context) };
+  }
   if (!lastLog) return { ...start, anchorDate: kept?.anchorDate ?? start.anchorDate };
   const anchorDate = toLocalDate(addIntervals(cadence, toEpochDay(lastLog.date), 1));
   return { ...start, anchorDate, startLog: lastLog };
