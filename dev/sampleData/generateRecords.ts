@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 import { findPlannedAmount } from '../../domain/compounds/plannedAmounts';
 import { addDays, getLocalDate, toTimestamp } from '../../domain/time/localTime';
-import { listSlots, toSlotReference } from '../../domain/schedules/slots';
+import { toSlotReference } from '../../domain/schedules/slots';
 import { createLogIndex } from '../../domain/logs/logIndex';
 import { calculateVolumeMl } from '../../domain/logs/volume';
 import type { Clock } from '../../services/clock';
@@ -13,6 +13,7 @@ import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';
 import type { SkippedSlot } from '../../types/skippedSlot';
 import type { Vial } from '../../types/vial';
+import { listSlots } from './listSlots';
 import { createRandom, type Random } from './random';
 import {
   buildLog,

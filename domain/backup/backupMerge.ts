@@ -8,7 +8,7 @@ import { getLogSlot, getSlotId, toSlotReference } from '../schedules/slots';
 import {
   findTrackedSlot,
   isOpen,
-  listPendingSlots,
+  listFirstPendingSlots,
   type SlotContext,
 } from '../schedules/slotStatus';
 import type { Backup } from './backupTypes';
@@ -32,8 +32,7 @@ function listUnconfirmedSlotIds(
   context: MergeContext,
 ): string[] {
   const slotContext = createSlotContext(merged, context);
-  return merged.schedules
-    .flatMap((schedule) => listPendingSlots(schedule, 1, slotContext))
+  return listFirstPendingSlots(merged.schedules, slotContext)
     .filter(isOpen)
     .flatMap((slot) => {
       const slotId = getSlotId(toSlotReference(slot));

@@ -17,7 +17,7 @@ import {
 } from '../records/collections';
 import { getTombstoneId } from '../records/recordVersions';
 import { getLogSlot, getSlotId, isSameSlot, toSlotReference } from '../schedules/slots';
-import { listPendingSlots, type SlotContext } from '../schedules/slotStatus';
+import { listFirstPendingSlots, type SlotContext } from '../schedules/slotStatus';
 import { createBackup, parseBackup, serializeBackup } from './backup';
 import type { Backup } from './backupTypes';
 
@@ -56,8 +56,8 @@ export const hasSlotLog = ({ logs }: Backup, slot: SlotReference): boolean =>
 
 /** The ids of the current slots that the phone has pending and `backup` has logged. */
 export const listLostSlotIds = (schedules: Schedule[], backup: Backup, context: SlotContext) =>
-  schedules
-    .flatMap((schedule) => listPendingSlots(schedule, 1, context).map(toSlotReference))
+  listFirstPendingSlots(schedules, context)
+    .map(toSlotReference)
     .filter((slot) => hasSlotLog(backup, slot))
     .map(getSlotId);
 

@@ -1,7 +1,7 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
 
-import { HOUR_MS } from '../../constants/time';
+import { MAX_ZONE_DIFFERENCE_MS } from '../../constants/time';
 import type { Compound } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
 import type { RecordTime } from '../../types/recordTime';
@@ -32,9 +32,6 @@ export type ExportRecords = {
 };
 
 type LogSource = { logIndex: LogIndex; displayTimeZone: string };
-
-/** From UTC−12 to UTC+14. */
-const MAX_ZONE_DIFFERENCE_MS = 26 * HOUR_MS;
 
 const getRangeAround = (instantMs: number) => ({
   fromMs: instantMs - MAX_ZONE_DIFFERENCE_MS,

@@ -10,6 +10,7 @@ import { isMeasurement, type Observation } from '../../types/observation';
 import type { Schedule } from '../../types/schedule';
 import type { SlotReference, TrackedSlot } from '../../types/slot';
 import { listPlanChanges, type PlanChange } from '../compounds/planChanges';
+import { countsAsPlanned } from '../history/dayStatus';
 import { filterSchedules } from '../history/timeline';
 import { type AmountRun, listAmountRuns } from '../logs/amountRuns';
 import { getLogDate } from '../logs/logTimeZone';
@@ -108,9 +109,7 @@ export function createReport(
   function createRoutine(compound: Compound): ReportRoutine {
     const schedules = filterSchedules(records.schedules, { compoundId: compound.id });
     const logs = periodLogs.filter(({ compoundId }) => compoundId === compound.id);
-    const slots = listTrackedSlots(schedules, range, context).filter(
-      ({ status }) => status !== 'upcoming' && status !== 'moved',
-    );
+    const slots = listTrackedSlots(schedules, range, context).filter(countsAsPlanned);
     const listSlotKeys = (status: TrackedSlot['status']) =>
       slots.filter((slot) => slot.status === status).map(({ key }) => key);
     const events = listPlanEvents({ schedules, slots, logs }, context.displayTimeZone);

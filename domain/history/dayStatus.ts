@@ -51,10 +51,13 @@ export function listDayStatuses(
   });
 }
 
-/** Upcoming and moved slots are in neither count. */
+/** An upcoming slot is not due yet, and a moved one counts at its new time. */
+export const countsAsPlanned = ({ status }: { status: SlotStatus }): boolean =>
+  status !== 'upcoming' && status !== 'moved';
+
 export const countSlots = (slots: readonly { status: SlotStatus }[]) => ({
   loggedCount: slots.filter(({ status }) => status === 'logged').length,
-  plannedCount: slots.filter(({ status }) => status !== 'upcoming' && status !== 'moved').length,
+  plannedCount: slots.filter(countsAsPlanned).length,
 });
 
 /** Counts the slots in `range`. A log without a slot is in neither count. */

@@ -11,7 +11,12 @@ import type { TimeRange } from '../../types/slot';
 import { getDateRange, getLocalDate, getLocalEpochDay, getToday } from '../time/localTime';
 import { findNthLog, getLastTakenAt } from '../logs/logGroup';
 import { takeWhile } from '../schedules/sequence';
-import { getSlotDate, iterateSlotsBackward, iterateSlotsFrom } from '../schedules/slots';
+import {
+  getSlotDate,
+  iterateSlotsBackward,
+  iterateSlotsFrom,
+  parseSlotId,
+} from '../schedules/slots';
 import type { SlotContext } from '../schedules/slotStatus';
 import { listPlanChangeEntries } from './planChangeEntries';
 import {
@@ -88,7 +93,7 @@ function findPageStartMs(
 function getHistoryEndMs(query: HistoryQuery, context: SlotContext): number {
   const today = getToday(context);
   const skippedDates = [...context.skippedSlotIds].map((slotId) =>
-    getSlotDate(slotId.slice(slotId.lastIndexOf('/') + 1)),
+    getSlotDate(parseSlotId(slotId).slotKey),
   );
   const { toMs } = getDateRange(
     today,

@@ -2,7 +2,7 @@ import min from 'lodash/min';
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 
-import { DAY_MS, DAYS_PER_WEEK } from '../../constants/time';
+import { DAY_MS, DAYS_PER_WEEK, UNKNOWN_TIME } from '../../constants/time';
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule, Timing } from '../../types/schedule';
@@ -87,7 +87,7 @@ export function listEarlierDates(
     .flatMap((epochDay): EarlierDate[] => {
       const occurrences = listOccurrences(timing, epochDay);
       const date = toLocalDate(epochDay);
-      const noonMs = resolveLocalTime(date, '12:00', displayTimeZone);
+      const noonMs = resolveLocalTime(date, UNKNOWN_TIME, displayTimeZone);
       const logCount = countLogs(logs, { fromMs: noonMs - halfGapMs, toMs: noonMs + halfGapMs });
       return range(logCount, occurrences.length, 1).map((index) => ({
         key: `${date}#${index}`,

@@ -86,5 +86,13 @@ export const omitRow = (position: RowPosition, reason: OmissionReason, text = ''
   text,
 });
 
+/** Null `fields` mean that `text` is no number. */
+export const toMeasurementRow = (
+  base: Pick<MeasurementRow, 'position' | 'time'>,
+  fields: MeasurementRow['fields'] | null,
+  text: string,
+): ImportRow =>
+  fields ? { type: 'measurement', ...base, fields } : omitRow(base.position, 'notANumber', text);
+
 export const isUnreadable = ({ reason }: OmittedRow): boolean =>
   !EXCLUSION_REASONS.some((exclusionReason) => exclusionReason === reason);

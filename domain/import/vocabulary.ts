@@ -2,6 +2,7 @@ import type { InjectionRoute, PresetKey } from '../../types/compound';
 import type { MeasurementPresetKey } from '../../types/measurement';
 import type { Note } from '../../types/note';
 import type { Site, SiteLocationKey } from '../../types/site';
+import { foldText } from '../input/searchText';
 import type { ColumnRole } from './table/columnRoles';
 
 export type Side = NonNullable<Site['side']>;
@@ -36,12 +37,7 @@ export type Vocabulary = {
 
 /** In lower case, without accents or punctuation. */
 export const toWords = (text: string): string[] =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/ß/g, 'ss')
-    .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  foldText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 
 /** Equal for names that differ only in case, accents, punctuation or spacing. */
 export const toNameKey = (text: string): string => toWords(text).join('') || text.trim();

@@ -1,10 +1,14 @@
-/** Removes the differences that a search ignores: case, accents and the decimal separator. */
-export const toSearchText = (text: string): string =>
+/** In lower case and without accents. */
+export const foldText = (text: string): string =>
   text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replaceAll('ß', 'ss')
+    .replaceAll('ß', 'ss');
+
+/** Removes the differences that a search ignores: case, accents and the decimal separator. */
+export const toSearchText = (text: string): string =>
+  foldText(text)
     .replaceAll('’', "'")
     .replace(/(\d),(?=\d)/g, '$1.');
 

@@ -10,10 +10,10 @@ import type { SlotReference } from '../../types/slot';
 import type { Vial } from '../../types/vial';
 import { type DecimalSeparator, formatDecimal, parseDecimal } from '../input/decimal';
 import { type FieldResult, parseConcentration, parseText } from '../input/fieldValidation';
+import { isTooFarInFuture } from '../schedules/recentLog';
 import { toTimestamp } from '../time/localTime';
 import { findLatestLog } from './logIndex';
-import { isTooFarInFuture } from '../schedules/slotMatching';
-import { listPendingSlots, type SlotContext } from '../schedules/slotStatus';
+import { listFirstPendingSlots, type SlotContext } from '../schedules/slotStatus';
 import { calculateVolumeMl } from './volume';
 
 /** The state of the log form. */
@@ -106,8 +106,7 @@ export function findLikelyCompound(
   context: SlotContext,
 ): Compound | null {
   const currentCompounds = compounds.filter((compound) => !compound.archivedAt);
-  const pendingSlots = schedules.flatMap((schedule) => listPendingSlots(schedule, 1, context));
-  const firstSlot = minBy(pendingSlots, 'dueAtMs');
+  const firstSlot = minBy(listFirstPendingSlots(schedules, context), 'dueAtMs');
   return (
     currentCompounds.find(({ id }) => id === firstSlot?.compoundId) ??
     maxBy(

@@ -1,6 +1,6 @@
-import type { LocalDate } from '../../types/fields';
+import { type LocalDate, type LocalTime } from '../../types/fields';
 import type { RecordTime } from '../../types/recordTime';
-import { getLocalDate, getUtcOffsetMs, isKnownTimeZone } from '../time/localTime';
+import { getLocalDate, getLocalTime, getUtcOffsetMs, isKnownTimeZone } from '../time/localTime';
 
 /** `displayTimeZone` stands in where the log has no zone, or one that this phone does not know. */
 export const getLogTimeZone = ({ timeZone }: RecordTime, displayTimeZone: string): string =>
@@ -8,6 +8,9 @@ export const getLogTimeZone = ({ timeZone }: RecordTime, displayTimeZone: string
 
 export const getLogDate = (log: RecordTime, displayTimeZone: string): LocalDate =>
   getLocalDate(Date.parse(log.takenAt), getLogTimeZone(log, displayTimeZone));
+
+export const getLogTime = (log: RecordTime, displayTimeZone: string): LocalTime =>
+  getLocalTime(Date.parse(log.takenAt), getLogTimeZone(log, displayTimeZone));
 
 /** The log's zone if its clocks showed another time than `displayTimeZone`, otherwise null. */
 export function findDifferingTimeZone(log: RecordTime, displayTimeZone: string): string | null {

@@ -4,6 +4,7 @@ import maxBy from 'lodash/maxBy';
 import min from 'lodash/min';
 import minBy from 'lodash/minBy';
 import orderBy from 'lodash/orderBy';
+import sortBy from 'lodash/sortBy';
 
 import { MAX_CUSTOM_INTERVAL_HOURS } from '../../constants/limits';
 import { HOUR_MS } from '../../constants/time';
@@ -84,6 +85,12 @@ function findLastUsedVial(candidates: VialStatus[], instantMs: number, context: 
 export function findCurrentVial(statuses: VialStatus[], context: StockContext): VialStatus | null {
   const latestMs = getLatestPresentMs(context.nowMs);
   return findLastUsedVial(statuses.filter(isUsable), latestMs, context);
+}
+
+/** The usable vials in the order of use: the current one, then the oldest. */
+export function listVialsByNextUse(statuses: VialStatus[], context: StockContext): VialStatus[] {
+  const currentVial = findCurrentVial(statuses, context);
+  return sortBy(statuses.filter(isUsable), (status) => status !== currentVial, 'vial.openedAt');
 }
 
 /** The vial that was in use at `time`, else the current one. */

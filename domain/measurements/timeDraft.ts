@@ -1,9 +1,8 @@
+import { UNKNOWN_TIME } from '../../constants/time';
 import type { RecordTime } from '../../types/recordTime';
 import type { FieldResult } from '../input/fieldValidation';
-import { isTooFarInFuture } from '../schedules/slotMatching';
+import { isTooFarInFuture } from '../schedules/recentLog';
 import { getLocalDate, resolveLocalTime, toTimestamp } from '../time/localTime';
-
-const UNKNOWN_TIME = '12:00';
 
 /** The time in the form of a measurement or a note. */
 export type TimeDraft = { takenAtMs: number; isTimeKnown: boolean; isTimeEdited: boolean };

@@ -5,23 +5,23 @@ import {
   MAX_LONG_INTERVAL_COUNTS,
   MIN_INTERVAL_HOURS,
 } from '../../constants/limits';
+import { HOURS_PER_WEEK } from '../../constants/time';
 import type { IntervalUnit } from '../../types/schedule';
 import { parseDecimal, type DecimalSeparator } from '../input/decimal';
 import { parseWholeNumber } from '../input/fieldValidation';
 import type { Cadence } from './timing';
 import { resolveWeekdays, type TimingDraft, type TimingDraftContext } from './timingDraft';
 
-const WEEK_HOURS = 168;
 /** A single injection stays open for as long as a weekly one. */
 const FIXED_INTERVAL_HOURS = {
-  weekly: WEEK_HOURS,
+  weekly: HOURS_PER_WEEK,
   twiceWeekly: 84,
   every3_5: 84,
   daily: 24,
-  once: WEEK_HOURS,
+  once: HOURS_PER_WEEK,
 };
 /** A month's hours are nominal. */
-const UNIT_HOURS = { days: 24, weeks: WEEK_HOURS, months: 720 };
+const UNIT_HOURS = { days: 24, weeks: HOURS_PER_WEEK, months: 720 };
 
 export type CadenceErrors = {
   interval?: 'intervalRange';
@@ -83,7 +83,7 @@ function parseCycle(draft: TimingDraft, separator: DecimalSeparator): CadenceRes
 }
 
 const getNominalIntervalHours = (weekdayCount: number): number =>
-  Math.round(WEEK_HOURS / weekdayCount / INTERVAL_STEP_HOURS) * INTERVAL_STEP_HOURS;
+  Math.round(HOURS_PER_WEEK / weekdayCount / INTERVAL_STEP_HOURS) * INTERVAL_STEP_HOURS;
 
 export function parseCadence(draft: TimingDraft, context: TimingDraftContext): CadenceResult {
   const { pattern } = draft;

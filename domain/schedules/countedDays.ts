@@ -32,7 +32,7 @@ export type SlotSource = {
 };
 
 /** The timing that planned the slot with `slotKey`. */
-const getSlotTiming = (schedule: Schedule, slotKey: string): Timing =>
+export const getSlotTiming = (schedule: Schedule, slotKey: string): Timing =>
   schedule.revisions.find(
     ({ lastSlotKey }) => getSlotOrdinal(slotKey) <= getSlotOrdinal(lastSlotKey),
   ) ?? schedule;

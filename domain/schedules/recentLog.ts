@@ -8,9 +8,12 @@ import { findLatestLog, getLogGroup, type LogIndex } from '../logs/logIndex';
 export const getLatestPresentMs = (nowMs: number): number =>
   nowMs + MAX_FUTURE_LOG_MINUTES * MINUTE_MS;
 
-/** Whether `timestamp` lies further ahead of `nowMs` than two correct clocks can differ. */
+/** Whether `instantMs` lies further ahead of `nowMs` than two correct clocks can differ. */
+export const isTooFarInFuture = (instantMs: number, nowMs: number): boolean =>
+  instantMs > getLatestPresentMs(nowMs);
+
 export const isAheadOfClock = (timestamp: string, nowMs: number): boolean =>
-  Date.parse(timestamp) > getLatestPresentMs(nowMs);
+  isTooFarInFuture(Date.parse(timestamp), nowMs);
 
 /** The compound's latest log that precedes `instantMs` by less than `durationMs`. */
 export function findLogWithin(

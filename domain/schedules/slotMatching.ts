@@ -8,7 +8,7 @@ import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';
 import type { SlotReference, TrackedSlot } from '../../types/slot';
 import { getLocalDate } from '../time/localTime';
-import { findLogWithin, getLatestPresentMs } from './recentLog';
+import { findLogWithin } from './recentLog';
 import { findFirst } from './sequence';
 import { getLogSlot, getSlotId, toSlotReference } from './slots';
 import { findTrackedSlot, isOpen, iterateCurrentSlots, type SlotContext } from './slotStatus';
@@ -36,9 +36,6 @@ type SlotMatch = {
   /** The log that already fills the nearest slot, or one taken so near that this may repeat it. */
   conflictingLog: InjectionLog | null;
 };
-
-export const isTooFarInFuture = (takenAtMs: number, nowMs: number): boolean =>
-  takenAtMs > getLatestPresentMs(nowMs);
 
 const isWithinHalfGap = (slot: TrackedSlot, instantMs: number): boolean =>
   Math.abs(instantMs - slot.dueAtMs) <= slot.gapMs / 2;

@@ -11,8 +11,8 @@ import {
   TWICE_WEEKLY,
 } from '../../tests/helpers/slotFixtures';
 import { getLocalDate, getLocalTime } from '../time/localTime';
+import { isTooFarInFuture } from './recentLog';
 import { pauseSchedule } from './scheduleRevision';
-import { isTooFarInFuture } from './slotMatching';
 import { selectSlot } from './slotSelection';
 
 const MONDAY = '2027-01-04#0';

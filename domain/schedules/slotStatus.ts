@@ -164,6 +164,10 @@ export function* iteratePendingSlots(schedule: Schedule, context: SlotContext) {
 export const listPendingSlots = (schedule: Schedule, count: number, context: SlotContext) =>
   takeWhile(iteratePendingSlots(schedule, context), (_slot, index) => index < count);
 
+/** The first pending slot of each of `schedules` that has one. */
+export const listFirstPendingSlots = (schedules: readonly Schedule[], context: SlotContext) =>
+  schedules.flatMap((schedule) => listPendingSlots(schedule, 1, context));
+
 /** The first pending slot that is not yet due, other than the one with `excludedSlotKey`. */
 export const findNextSlot = (schedule: Schedule, context: SlotContext, excludedSlotKey?: string) =>
   findFirst(

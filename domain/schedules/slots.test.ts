@@ -1,3 +1,4 @@
+import { listSlots } from '../../dev/sampleData/listSlots';
 import { buildSchedule } from '../../dev/sampleData/recordBuilders';
 import {
   BERLIN,
@@ -9,7 +10,7 @@ import {
   TWICE_WEEKLY,
 } from '../../tests/helpers/slotFixtures';
 import { toTimestamp } from '../time/localTime';
-import { findSlot, listSlots } from './slots';
+import { findSlot } from './slots';
 
 function listUtcTimes(options, firstDate, lastDate, timeZone) {
   const schedule = buildSchedule(options);

@@ -1,11 +1,11 @@
 import { DAY_MS, MINUTE_MS } from '../../constants/time';
 import type { InjectionLogInput } from '../../types/injectionLog';
 import type { Revision, Schedule } from '../../types/schedule';
-import type { Slot, SlotReference, TimeRange } from '../../types/slot';
+import type { Slot, SlotReference } from '../../types/slot';
 import { getLocalEpochDay, getUtcOffsetMs, resolveWallClock } from '../time/localTime';
 import { createCountedDays, type SlotSource } from './countedDays';
 import type { Direction } from './interval';
-import { findFirst, takeWhile } from './sequence';
+import { findFirst } from './sequence';
 import { getSlotDay, getSlotOrdinal, toSlotKey } from './slotKey';
 import {
   createFixedDays,
@@ -150,13 +150,6 @@ export function* iterateSlotsFrom(schedule: Schedule, fromMs: number, source: Sl
   for (const slot of iterateSlots(schedule, startDay, source)) {
     if (slot.dueAtMs >= fromMs) yield slot;
   }
-}
-
-export function listSlots(schedule: Schedule, range: TimeRange, source: SlotSource): Slot[] {
-  const slots = iterateSlotsFrom(schedule, range.fromMs, source);
-  return takeWhile(slots, (slot) => slot.dueAtMs < range.toMs).map(
-    ({ scheduleId, key, dueAtMs }) => ({ scheduleId, key, dueAtMs }),
-  );
 }
 
 export function findSlot(schedule: Schedule, slotKey: string, source: SlotSource) {

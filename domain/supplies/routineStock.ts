@@ -1,10 +1,9 @@
 import orderBy from 'lodash/orderBy';
-import sortBy from 'lodash/sortBy';
 
 import type { Compound } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
 import type { Vial } from '../../types/vial';
-import { findCurrentVial, findVialToReplace } from '../logs/logVial';
+import { findVialToReplace, listVialsByNextUse } from '../logs/logVial';
 import { addDays } from '../time/localTime';
 import { listRefills, listSealedVials, type Refill } from './sealedVials';
 import type { StockContext } from './stock';
@@ -51,12 +50,8 @@ export function getRoutineStock(
   context: StockContext,
 ): RoutineStock {
   const statuses = listVialStatuses(listCompoundVials(vials, compound.id), context);
-  const currentVial = findCurrentVial(statuses, context);
-  const usableVials = sortBy(
-    statuses.filter(isUsable),
-    (status) => status !== currentVial,
-    ({ vial }) => vial.openedAt,
-  );
+  const usableVials = listVialsByNextUse(statuses, context);
+  const [currentVial = null] = usableVials;
   const sealedVials = listSealedVials(vials, compound.id, context.today);
   const needsNextVial = usableVials.every((status) => isAboutToEnd(status, context.today));
   return {

@@ -1,11 +1,10 @@
 import max from 'lodash/max';
-import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import type { LocalDate } from '../../types/fields';
 import type { Schedule } from '../../types/schedule';
 import type { Vial } from '../../types/vial';
-import { findCurrentVial } from '../logs/logVial';
+import { listVialsByNextUse } from '../logs/logVial';
 import { getSlotDate } from '../schedules/slots';
 import { listPendingSlots, type SlotContext } from '../schedules/slotStatus';
 import { findCurrentSchedule } from '../schedules/timing';
@@ -54,19 +53,16 @@ export const toRunOut = (dates: LocalDate[], coveredCount: number): RunOut | nul
 /** In the order of use. Null where the volume of a dose is unknown. */
 function listProjectedVials(vials: Vial[], compoundId: string, context: StockContext) {
   const statuses = listUsableVials(listCompoundVials(vials, compoundId), context);
-  const currentVial = findCurrentVial(statuses, context);
   const sealedVials = listSealedVials(vials, compoundId, context.today);
   const allVials = [...statuses.map(({ vial }) => vial), ...sealedVials];
   if (allVials.some((vial) => getDoseHundredths(vial, context) === 0)) return null;
 
   const { useWithinDayCount } = getCarriedFields(vials, compoundId);
   return [
-    ...sortBy(statuses, (status) => status !== currentVial, 'vial.openedAt').map(
-      (status): ProjectedVial => ({
-        doseCount: status.remainingDoseCount ?? 0,
-        getLastDate: () => status.useByDate,
-      }),
-    ),
+    ...listVialsByNextUse(statuses, context).map((status): ProjectedVial => ({
+      doseCount: status.remainingDoseCount ?? 0,
+      getLastDate: () => status.useByDate,
+    })),
     ...sealedVials.map((vial): ProjectedVial => ({
       doseCount: Math.floor(toHundredths(getTotalAmount(vial)) / getDoseHundredths(vial, context)),
       getLastDate: (openedAt) => getUseByDate({ ...vial, openedAt, useWithinDayCount }),

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import unionBy from 'lodash/unionBy';
 
+import { isTooFarInFuture } from '../../domain/schedules/recentLog';
 import { getLocalDate, toTimestamp } from '../../domain/time/localTime';
 import {
   createLogDiff,
@@ -9,7 +10,6 @@ import {
   type LogDiff,
   updateLogIndex,
 } from '../../domain/logs/logIndex';
-import { isTooFarInFuture } from '../../domain/schedules/slotMatching';
 import type { Collections } from '../../domain/records/collections';
 import { diffRecords, joinDiffs } from '../../domain/records/recordDiff';
 import type { SlotAnswer } from '../../domain/schedules/slotSelection';

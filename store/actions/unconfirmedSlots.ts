@@ -1,15 +1,13 @@
 import union from 'lodash/union';
 
 import { getSlotId, toSlotReference } from '../../domain/schedules/slots';
-import { isOpen, isUnconfirmed, listPendingSlots } from '../../domain/schedules/slotStatus';
+import { isOpen, isUnconfirmed, listFirstPendingSlots } from '../../domain/schedules/slotStatus';
 import type { Settings } from '../../types/settings';
 import type { AppState } from '../appState';
 import { selectSlotContext } from '../selectors';
 
 const listOpenSlots = (state: AppState) =>
-  state.schedules
-    .flatMap((schedule) => listPendingSlots(schedule, 1, selectSlotContext(state)))
-    .filter(isOpen);
+  listFirstPendingSlots(state.schedules, selectSlotContext(state)).filter(isOpen);
 
 /**
  * A log moves the slots that are counted from it. Where that replaces an unconfirmed slot by another

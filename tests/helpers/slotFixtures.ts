@@ -1,7 +1,7 @@
+import { listSlots } from '../../dev/sampleData/listSlots';
 import { buildLog, type TimingOptions } from '../../dev/sampleData/recordBuilders';
 import { getLocalTime, resolveLocalTime, toTimestamp } from '../../domain/time/localTime';
 import { createLogIndex } from '../../domain/logs/logIndex';
-import { listSlots } from '../../domain/schedules/slots';
 import type { SlotContext } from '../../domain/schedules/slotStatus';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule } from '../../types/schedule';

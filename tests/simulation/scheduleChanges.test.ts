@@ -3,12 +3,13 @@ import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 
 import { DAY_MS, HOUR_MS } from '../../constants/time';
+import { listSlots } from '../../dev/sampleData/listSlots';
 import { buildLog, buildSchedule, buildTiming } from '../../dev/sampleData/recordBuilders';
 import { addDays, getLocalDate, toTimestamp } from '../../domain/time/localTime';
 import { listLogs } from '../../domain/logs/logGroup';
 import { createLogIndex } from '../../domain/logs/logIndex';
 import { pauseSchedule, reviseSchedule } from '../../domain/schedules/scheduleRevision';
-import { findSlot, getSlotId, listSlots, toSlotReference } from '../../domain/schedules/slots';
+import { findSlot, getSlotId, toSlotReference } from '../../domain/schedules/slots';
 import { listPendingSlots, listTrackedSlots } from '../../domain/schedules/slotStatus';
 import { applyTimeZoneChange } from '../../domain/schedules/timeZoneChange';
 import { getTiming } from '../../domain/schedules/timing';

@@ -1,5 +1,5 @@
+import { listSlots } from '../../dev/sampleData/listSlots';
 import { buildLog, buildSchedule } from '../../dev/sampleData/recordBuilders';
-import { listSlots } from '../../domain/schedules/slots';
 import { buildContext, EVERY_12_WEEKS, MONTHLY, TWICE_WEEKLY } from '../helpers/slotFixtures';
 import { listOffsetPeriods, listReferenceSlots, type ReferenceTiming } from './referenceSlots';
 

@@ -11,6 +11,7 @@ import { formatDecimal } from '../../domain/input/decimal';
 import type { ExportRecords } from '../../domain/export/logExport';
 import { hasOwnUnit } from '../../domain/logs/amountUnit';
 import { getLogTimeZone } from '../../domain/logs/logTimeZone';
+import { getSlotTiming } from '../../domain/schedules/countedDays';
 import { getSlotDate, getSlotIndex } from '../../domain/schedules/slots';
 import type { FractionListener } from '../../domain/records/mapInChunks';
 import { isOpened } from '../../domain/supplies/vials';
@@ -54,8 +55,7 @@ function createCellGetters(records: ExportRecords, formatter: Formatter) {
     if (scheduleId === null || slotKey === null) return null;
     const schedule = records.schedules.find(({ id }) => id === scheduleId);
     if (!schedule) return unknownName;
-    const revision = schedule.revisions.find(({ lastSlotKey }) => slotKey <= lastSlotKey);
-    return formatFrequency(revision ?? schedule);
+    return formatFrequency(getSlotTiming(schedule, slotKey));
   }
 
   return {

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
 
-import { getLocalTime, toEpochDay, toWeekday } from '../../domain/time/localTime';
+import { toEpochDay, toWeekday } from '../../domain/time/localTime';
 import type { ExportRecords } from '../../domain/export/logExport';
 import type { Report } from '../../domain/export/report';
 import {
@@ -11,7 +11,7 @@ import {
   summarizeReport,
 } from '../../domain/export/reportSummary';
 import type { TimingSource } from '../../domain/measurements/injectionTiming';
-import { findDifferingTimeZone, getLogDate, getLogTimeZone } from '../../domain/logs/logTimeZone';
+import { findDifferingTimeZone, getLogDate, getLogTime } from '../../domain/logs/logTimeZone';
 import { type FractionListener, mapInChunks } from '../../domain/records/mapInChunks';
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
@@ -59,7 +59,7 @@ async function renderLogs(
   // Dates stay in ISO form, which reads the same in every country and needs no `Intl` call.
   function renderLog(log: InjectionLog): string {
     const date = getLogDate(log, timeZone);
-    const time = getLocalTime(Date.parse(log.takenAt), getLogTimeZone(log, timeZone));
+    const time = getLogTime(log, timeZone);
     const differingTimeZone = findDifferingTimeZone(log, timeZone);
     const zoneName = differingTimeZone && formatZoneName(differingTimeZone, context);
     const weekday = context.formatWeekday(toWeekday(toEpochDay(date)), 'short');

@@ -1,7 +1,6 @@
 import type { ResultGroup } from '../../domain/export/reportSummary';
-import { getLogDate, getLogTimeZone } from '../../domain/logs/logTimeZone';
+import { getLogDate, getLogTime } from '../../domain/logs/logTimeZone';
 import type { InjectionTiming } from '../../domain/measurements/injectionTiming';
-import { getLocalTime } from '../../domain/time/localTime';
 import type { Measurement } from '../../types/measurement';
 import type { Note } from '../../types/note';
 import type { RecordTime } from '../../types/recordTime';
@@ -11,7 +10,7 @@ import { type Cell, EMPTY_CELL, renderRow, renderTable } from './reportMarkup';
 import type { ReportContext } from './reportRoutines';
 
 function describeTime(record: RecordTime, { timeZone, formatTime }: ReportContext): Cell {
-  const time = getLocalTime(Date.parse(record.takenAt), getLogTimeZone(record, timeZone));
+  const time = getLogTime(record, timeZone);
   return { lines: [[getLogDate(record, timeZone), record.isTimeKnown ? formatTime(time) : '']] };
 }
 

@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
 
-import { MINUTE_MS } from '../../constants/time';
+import { HOURS_PER_WEEK, MINUTE_MS } from '../../constants/time';
 import {
   getAnchorDay,
   getWeekdays,
@@ -14,8 +14,6 @@ import type { LocalTime } from '../../types/fields';
 import type { Timing, Weekday } from '../../types/schedule';
 import type { Formatter } from './formatter';
 import { joinDetails } from './joinDetails';
-
-const WEEK_HOURS = 168;
 
 /** The weekday and time of the two injections between which a half-day interval alternates. */
 function listAlternatingOccurrences(timing: Timing) {
@@ -46,7 +44,7 @@ function listMainDetails(timing: Timing, formatter: Formatter): string[] {
   }
   if (hasHalfDayInterval(timing)) {
     const occurrences = listAlternatingOccurrences(timing);
-    return intervalHours === WEEK_HOURS / 2
+    return intervalHours === HOURS_PER_WEEK / 2
       ? [
           formatList(
             occurrences.map(({ weekday, time }) => formatWeekdayTime([weekday], time, formatter)),
@@ -63,7 +61,7 @@ function listMainDetails(timing: Timing, formatter: Formatter): string[] {
     ),
   );
   const hasFixedWeekday =
-    intervalHours === WEEK_HOURS && !getWeekdays(timing) && !timing.countsFromLastLog;
+    intervalHours === HOURS_PER_WEEK && !getWeekdays(timing) && !timing.countsFromLastLog;
   const times = hasFixedWeekday
     ? formatWeekdayTime([toWeekday(getAnchorDay(timing))], reminderTime, formatter)
     : formatList(

@@ -1,9 +1,9 @@
 import memoize from 'lodash/memoize';
 
-import { MINUTE_MS } from '../../../constants/time';
+import { MINUTE_MS, UNKNOWN_TIME } from '../../../constants/time';
 import type { LocalDate } from '../../../types/fields';
 import type { RecordTime } from '../../../types/recordTime';
-import { isTooFarInFuture } from '../../schedules/slotMatching';
+import { isTooFarInFuture } from '../../schedules/recentLog';
 import {
   getLocalDate,
   isKnownTimeZone,
@@ -28,7 +28,7 @@ export const toKnownTime = (instantMs: number, { nowMs, timeZone }: Moment): Rec
 
 /** Noon of `date`, or now if that is earlier. */
 export const toUnknownTime = (date: LocalDate, { nowMs, timeZone }: Moment): RecordTime => ({
-  takenAt: toTimestamp(Math.min(resolveLocalTime(date, '12:00', timeZone), nowMs)),
+  takenAt: toTimestamp(Math.min(resolveLocalTime(date, UNKNOWN_TIME, timeZone), nowMs)),
   isTimeKnown: false,
   timeZone,
 });

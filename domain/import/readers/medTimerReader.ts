@@ -12,12 +12,12 @@ import {
   type RowPosition,
 } from '../importRow';
 import { toNameKey } from '../vocabulary';
+import { TextSchema } from './textSchema';
 
 const STOCK_EVENT_TYPES = ['OUT_OF_STOCK', 'EXPIRATION_DATE', 'REFILL'];
 
 export const MedTimerBackupSchema = v.object({ events: v.object({ list: v.array(v.unknown()) }) });
 
-const TextSchema = v.pipe(v.nullish(v.string(), ''), v.trim());
 const EventSchema = v.object({
   medicineName: TextSchema,
   amount: TextSchema,

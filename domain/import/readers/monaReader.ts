@@ -17,6 +17,7 @@ import {
   NO_SYRINGE,
   omitRow,
   type RowPosition,
+  toMeasurementRow,
 } from '../importRow';
 import { listMonaScheduleOffers } from './monaSchedules';
 import {
@@ -102,9 +103,7 @@ function listResults(
       '.',
       vocabulary,
     );
-    return fields
-      ? { type: 'measurement', ...base, fields }
-      : omitRow(base.position, 'notANumber', text);
+    return toMeasurementRow(base, fields, text);
   });
 }
 

@@ -5,6 +5,7 @@ import upperFirst from 'lodash/upperFirst';
 import * as v from 'valibot';
 
 import { LocalDateSchema } from '../../../types/fields';
+import { TextSchema } from './textSchema';
 
 /** From this version on, an intake has its instant in UTC and its zone beside it. */
 export const MIN_MONA_VERSION = 4;
@@ -32,7 +33,6 @@ const createJsonSchema = <Schema extends v.GenericSchema>(schema: Schema) =>
   v.pipe(v.string(), v.parseJson(), schema);
 
 const TableSchema = v.optional(v.array(v.unknown()), []);
-const TextSchema = v.pipe(v.nullish(v.string(), ''), v.trim());
 
 export const MonaBackupSchema = v.object({
   metadata: v.object({ database_version: v.number() }),

@@ -1,6 +1,6 @@
 import type { Note } from '../../../types/note';
 import { parseMeasurementCell } from '../cells/measurementCell';
-import { type ImportRow, type NoteRow, omitRow } from '../importRow';
+import { type ImportRow, type NoteRow, toMeasurementRow } from '../importRow';
 import { toNameKey, type Vocabulary } from '../vocabulary';
 import { parseHeader } from './header';
 import type { FilledCell, RowCells } from './rowCells';
@@ -68,9 +68,7 @@ export function readObservations(
 ): ImportRow[] {
   const measurements = listValues(cells, table, vocabulary).map(({ text, column }): ImportRow => {
     const fields = parseMeasurementCell(text, column, table.separator, vocabulary);
-    return fields
-      ? { type: 'measurement', ...base, fields }
-      : omitRow(base.position, 'notANumber', text);
+    return toMeasurementRow(base, fields, text);
   });
   const notes = listNotes(cells, noteText, vocabulary);
   return measurements.concat(notes.map((fields) => ({ type: 'note', ...base, fields })));

@@ -6,8 +6,7 @@ import { SectionLabel } from '../../../components/layout/SectionLabel';
 import { RoutineTile } from '../../../components/routine/RoutineTile';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import type { ImportPlan } from '../../../domain/import/planImport';
-import { getLogDate, getLogTimeZone } from '../../../domain/logs/logTimeZone';
-import { getLocalTime } from '../../../domain/time/localTime';
+import { getLogDate, getLogTime } from '../../../domain/logs/logTimeZone';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { findById } from '../../../store/recordLists';
@@ -34,7 +33,7 @@ export function FirstEntries({ records }: Pick<ImportPlan, 'records'>) {
       <RowGroup>
         {records.logs.slice(0, SHOWN_LOG_COUNT).map((log) => {
           const compound = findById(compounds, log.compoundId);
-          const time = getLocalTime(Date.parse(log.takenAt), getLogTimeZone(log, timeZone));
+          const time = getLogTime(log, timeZone);
           return (
             <View key={log.id} accessible style={styles.row}>
               <RoutineTile compound={compound} size="small" />

@@ -4,7 +4,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import type { TextFieldHandle } from '../../../components/fields/TextField';
 import { getAmountRules, parseAmount, parseNote, toLogInput } from '../../../domain/logs/logDraft';
-import { isTooFarInFuture } from '../../../domain/schedules/slotMatching';
+import { isTooFarInFuture } from '../../../domain/schedules/recentLog';
 import type { SlotContext } from '../../../domain/schedules/slotStatus';
 import { setSameSite } from '../../../domain/sites/groupSites';
 import { useAppStore } from '../../../hooks/useAppStore';
