@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 
 import { BodyDiagram } from '../../components/body/BodyDiagram';
 import type { BodyView } from '../../components/body/bodyGeometry';
@@ -30,6 +30,7 @@ export function SitesScreen({ route, navigation }: TabRouteProps<'Sites'>) {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffsetY = useScrollOffset(scrollRef);
   const { compounds, compound, groups, ...rotation } = useSiteRotation({ route, navigation });
   const rotationIds = groups.rotation.map(({ site }) => site.id);
   const commands = useSiteCommands(compound, rotationIds);
@@ -75,7 +76,7 @@ export function SitesScreen({ route, navigation }: TabRouteProps<'Sites'>) {
         <RotationList
           key={compound.id}
           summaries={groups.rotation}
-          scrollRef={scrollRef}
+          scrollContainer={{ ref: scrollRef, offsetY: scrollOffsetY }}
           {...listProps}
         />
       ) : (

@@ -39,6 +39,18 @@ test('dragging a site by its handle reorders the rotation', async ({ page }) => 
   await expect(page.getByRole('button', { name: 'Left thigh, number 2' })).toBeVisible();
 });
 
+test('a dropped site can be dragged back up', async ({ page }) => {
+  await openSites(page, 'hormone');
+  await dragFirstSitePast(page, 'thigh-R', 80);
+  await page.getByRole('button', { name: 'Left thigh, number 2' }).waitFor();
+
+  const touch = await startTouch(page, await getCenter(getHandle(page, 'thigh-L')));
+  await touch.moveBy({ y: -80 });
+  await touch.release();
+
+  await expect(page.getByRole('button', { name: 'Left thigh, number 1' })).toBeVisible();
+});
+
 test('holding a site at the edge scrolls to positions out of view', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openSites(page, 'hormone');

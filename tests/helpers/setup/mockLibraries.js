@@ -26,7 +26,7 @@ jest.mock('expo-font', () => ({
 
 require('react-native-reanimated').setUpTests();
 
-// A sortable list's auto-scroll needs a view tag, which React Native's ScrollView mock lacks.
+// `useScrollOffset` needs a view tag, which React Native's ScrollView mock lacks.
 require('react-native').ScrollView.prototype.getScrollableNode.mockReturnValue(1);
 
 // Testing Library recognises only iOS's switch, whose state is `value` where Android's is `on`.
