@@ -1,4 +1,5 @@
-import { scaleLinear, scaleUtc } from 'd3-scale';
+import { nice, ticks as listTicks } from 'd3-array';
+import { utcTicks } from 'd3-time';
 import max from 'lodash/max';
 import min from 'lodash/min';
 
@@ -24,19 +25,17 @@ export function listValueTicks(values: number[], startsAtZero: boolean): number[
   if (lowest === undefined || highest === undefined) return [];
   const margin = lowest === highest ? Math.abs(highest) * CONSTANT_VALUE_MARGIN || 1 : 0;
   const bottom = startsAtZero || lowest === 0 ? 0 : lowest - margin;
-  return scaleLinear()
-    .domain([bottom, highest + margin])
-    .nice(VALUE_TICK_COUNT)
-    .ticks(VALUE_TICK_COUNT);
+  return listTicks(...nice(bottom, highest + margin, VALUE_TICK_COUNT), VALUE_TICK_COUNT);
 }
 
 /** At most `maxCount` evenly spaced starts of local days, months or years. */
 export function listDateTicks(range: TimeRange, timeZone: string, maxCount: number): DateTick[] {
   const offsetMs = getUtcOffsetMs(range.toMs, timeZone);
-  const ticks = scaleUtc()
-    .domain([range.fromMs + offsetMs, range.toMs + offsetMs - 1])
-    .ticks(DATE_TICK_COUNT)
-    .map((tick) => ({ timeMs: tick.getTime() - offsetMs, date: tick.toISOString().slice(0, 10) }));
+  const ticks = utcTicks(
+    new Date(range.fromMs + offsetMs),
+    new Date(range.toMs + offsetMs - 1),
+    DATE_TICK_COUNT,
+  ).map((tick) => ({ timeMs: tick.getTime() - offsetMs, date: tick.toISOString().slice(0, 10) }));
 
   const hasOnlyMonths = ticks.every(({ date }) => date.endsWith('-01'));
   const showsYears = range.toMs - range.fromMs > MAX_YEARLESS_DURATION_MS;

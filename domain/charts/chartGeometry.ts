@@ -1,13 +1,3 @@
-import { scaleLinear } from 'd3-scale';
-import {
-  area,
-  curveLinear,
-  curveStepAfter,
-  line,
-  symbol,
-  symbolCircle,
-  symbolTriangle,
-} from 'd3-shape';
 import clamp from 'lodash/clamp';
 import max from 'lodash/max';
 
@@ -16,7 +6,16 @@ import type { LocalDate } from '../../types/fields';
 import type { MeasurementValue } from '../../types/measurement';
 import type { TimeRange } from '../../types/slot';
 import { type DateTickUnit, listDateTicks, listValueTicks } from './chartAxes';
+import { createLinearScale } from './linearScale';
 import { reducePoints } from './reducePoints';
+import {
+  addStepCorners,
+  createAreaPath,
+  createCirclePath,
+  createLinePath,
+  createTrianglePath,
+  type Position,
+} from './svgPaths';
 
 /** The mean width of a character in units of the font size, since no text can be measured here. */
 const CHARACTER_WIDTH_EM = 0.58;
@@ -50,7 +49,6 @@ type ChartInput = ChartSize & {
   formatDate(date: LocalDate, unit: DateTickUnit): string;
 };
 
-type Position = { x: number; y: number };
 type Scale = (value: number) => number;
 
 const estimateTextWidth = (text: string, fontSize: number): number =>
@@ -60,7 +58,7 @@ const estimateTextWidth = (text: string, fontSize: number): number =>
 function createMarker({ x, y, comparator }: ChartPoint & Position, markerArea: number) {
   const angle = comparator === '<' || comparator === '≤' ? 180 : 0;
   return {
-    path: symbol(comparator ? symbolTriangle : symbolCircle, markerArea)() ?? '',
+    path: comparator ? createTrianglePath(markerArea) : createCirclePath(markerArea),
     transform: `translate(${x} ${y}) rotate(${angle})`,
   };
 }
@@ -98,11 +96,14 @@ export function computeChartGeometry(input: ChartInput) {
   );
   const left = labelWidth === undefined ? 0 : labelWidth + GAP;
   const plot = { left, right: width, top: GAP, bottom: GAP + plotHeight };
-  const getX = scaleLinear(
+  const getX = createLinearScale(
     [range.fromMs, range.toMs],
     [left + HORIZONTAL_INSET, width - HORIZONTAL_INSET],
   );
-  const getY = scaleLinear([tickValues[0] ?? 0, tickValues.at(-1) ?? 1], [plot.bottom, plot.top]);
+  const getY = createLinearScale(
+    [tickValues[0] ?? 0, tickValues.at(-1) ?? 1],
+    [plot.bottom, plot.top],
+  );
 
   const locatePoint = (point: ChartPoint) => ({
     ...point,
@@ -110,16 +111,7 @@ export function computeChartGeometry(input: ChartInput) {
     y: getY(point.value),
   });
   const lines = segments.map((points) => reducePoints(points.map(locatePoint)));
-  const curve = isStep ? curveStepAfter : curveLinear;
-  const drawLine = line<Position>(
-    ({ x }) => x,
-    ({ y }) => y,
-  ).curve(curve);
-  const drawArea = area<Position>(
-    ({ x }) => x,
-    plot.bottom,
-    ({ y }) => y,
-  ).curve(curve);
+  const outlines = isStep ? lines.map(addStepCorners) : lines;
   const points = lines.flat();
   const hasMarkers = !isStep && points.length * MIN_MARKER_SPACING <= width - left;
 
@@ -140,8 +132,10 @@ export function computeChartGeometry(input: ChartInput) {
       const position = locatePoint(point);
       return { ...position, ...createMarker(position, SELECTED_MARKER_AREA) };
     },
-    linePath: lines.map(drawLine).join(''),
-    areaPath: isStep ? lines.map(drawArea).join('') : '',
+    linePath: outlines.map(createLinePath).join(''),
+    areaPath: isStep
+      ? outlines.map((outline) => createAreaPath(outline, plot.bottom)).join('')
+      : '',
     /** A line without length, as that of a single log, shows only as its marker. */
     markers: (hasMarkers
       ? points

@@ -1,7 +1,6 @@
-import { scaleLinear } from 'd3-scale';
-import { line } from 'd3-shape';
-
 import type { ChartPoint } from './chartGeometry';
+import { createLinearScale } from './linearScale';
+import { createLinePath } from './svgPaths';
 
 type SparklineSize = { width: number; height: number; inset: number };
 
@@ -12,11 +11,15 @@ export function computeSparklineGeometry(points: ChartPoint[], size: SparklineSi
   const lastPoint = points.at(-1);
   if (!firstPoint || !lastPoint) return null;
   const values = points.map(({ value }) => value);
-  // A scale whose domain is a single value maps it to the middle of the range.
-  const getX = scaleLinear([firstPoint.timeMs, lastPoint.timeMs], [inset, width - inset]);
-  const getY = scaleLinear([Math.min(...values), Math.max(...values)], [height - inset, inset]);
+  const getX = createLinearScale([firstPoint.timeMs, lastPoint.timeMs], [inset, width - inset]);
+  const getY = createLinearScale(
+    [Math.min(...values), Math.max(...values)],
+    [height - inset, inset],
+  );
   return {
-    linePath: line()(points.map(({ timeMs, value }) => [getX(timeMs), getY(value)])) ?? '',
+    linePath: createLinePath(
+      points.map(({ timeMs, value }) => ({ x: getX(timeMs), y: getY(value) })),
+    ),
     lastX: getX(lastPoint.timeMs),
     lastY: getY(lastPoint.value),
   };
