@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
-import { openSettings, sendIntent } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 /** Android freezes a channel's settings when it is created, so new settings need a new id. */
 export const CHANNELS = {
@@ -38,8 +37,8 @@ export async function isReminderChannelDisabled(): Promise<boolean> {
 }
 
 export function openReminderChannelSettings(): Promise<void> {
-  if (Number(Platform.Version) < MIN_CHANNEL_API_LEVEL) return openSettings();
-  return sendIntent('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [
+  if (Number(Platform.Version) < MIN_CHANNEL_API_LEVEL) return Linking.openSettings();
+  return Linking.sendIntent('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [
     {
       key: 'android.provider.extra.APP_PACKAGE',
       value: Constants.expoConfig?.android?.package ?? '',

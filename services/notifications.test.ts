@@ -1,13 +1,11 @@
-import { openSettings, sendIntent } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import * as exactAlarm from '../modules/exact-alarm/exactAlarmModule';
 import { createDeviceNotifications } from './notifications';
 
 jest.mock('expo-constants', () => ({ expoConfig: require('../app.json').expo }));
 jest.mock('expo-task-manager', () => ({}));
-jest.mock('expo-linking', () => ({ openSettings: jest.fn(), sendIntent: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { NONE: 2, DEFAULT: 5, HIGH: 6 },
   IosAuthorizationStatus: { PROVISIONAL: 3 },
@@ -154,16 +152,19 @@ if (Platform.OS === 'android') {
   test("opens the reminder channel's settings", async () => {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(26);
     await notifications.openReminderChannelSettings();
-    expect(sendIntent).toHaveBeenCalledWith('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [
-      { key: 'android.provider.extra.APP_PACKAGE', value: 'app.pinwheel.tracker' },
-      { key: 'android.provider.extra.CHANNEL_ID', value: 'reminders-v2' },
-    ]);
+    expect(Linking.sendIntent).toHaveBeenCalledWith(
+      'android.settings.CHANNEL_NOTIFICATION_SETTINGS',
+      [
+        { key: 'android.provider.extra.APP_PACKAGE', value: 'app.pinwheel.tracker' },
+        { key: 'android.provider.extra.CHANNEL_ID', value: 'reminders-v2' },
+      ],
+    );
   });
 
   test("opens the app's settings on Android 7, which has no channels", async () => {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(25);
     await notifications.openReminderChannelSettings();
-    expect(openSettings).toHaveBeenCalledTimes(1);
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 }
 
@@ -199,7 +200,7 @@ describe('permission', () => {
 
   test("opens the app's system settings", async () => {
     await notifications.openSystemSettings();
-    expect(openSettings).toHaveBeenCalledTimes(1);
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -1,6 +1,5 @@
-import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { exactAlarmModule } from '../modules/exact-alarm/exactAlarmModule';
 import type {
@@ -125,7 +124,7 @@ export function createDeviceNotifications(): NotificationService {
     getPermission: async () => resolvePermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => resolvePermission(await Notifications.requestPermissionsAsync()),
     canScheduleExactAlarms: () => exactAlarmModule?.canScheduleExactAlarms() ?? true,
-    openSystemSettings: () => openSettings(),
+    openSystemSettings: () => Linking.openSettings(),
     openExactAlarmSettings: async () => exactAlarmModule?.openSettings(),
     openReminderChannelSettings,
     async listPending() {
