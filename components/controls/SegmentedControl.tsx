@@ -17,7 +17,7 @@ type SegmentedControlProps<Value> = SingleChoiceProps<Value> & {
   isCompact?: boolean;
 };
 
-export function SegmentedControl<Value extends string | number>({
+export function SegmentedControl<Value extends string | number | null>({
   accessibilityLabel,
   options,
   value,
@@ -38,7 +38,7 @@ export function SegmentedControl<Value extends string | number>({
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.value}
+            key={String(option.value)}
             role="radio"
             aria-label={option.accessibilityLabel}
             aria-checked={isSelected}

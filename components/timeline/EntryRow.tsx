@@ -9,7 +9,7 @@ import { Badge } from '../content/Badge';
 import { Touchable } from '../controls/Touchable';
 
 /** The mean width of a character of the title, at the default text size. */
-const TITLE_CHARACTER_WIDTH = 9;
+const TITLE_CHARACTER_WIDTH = 8.25;
 
 type EntryRowProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
   tile: ReactNode;

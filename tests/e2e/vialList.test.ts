@@ -14,6 +14,6 @@ test('scrolling continues past the first page of finished vials', async ({ page 
 
   await expect(async () => {
     await page.mouse.wheel(0, 1000);
-    await expect(page.getByText(/Opened .* 2025/).first()).toBeAttached({ timeout: 100 });
+    await expect(page.getByText(/Opened .*\s2025/).first()).toBeAttached({ timeout: 100 });
   }).toPass({ intervals: [100] });
 });

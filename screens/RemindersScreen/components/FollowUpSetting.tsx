@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/content/AppText';
 import { Card } from '../../../components/layout/Card';
-import { ChipGroup } from '../../../components/controls/ChipGroup';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { SectionLabel } from '../../../components/layout/SectionLabel';
 import { MINUTE_MS } from '../../../constants/time';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
@@ -26,11 +26,12 @@ export function FollowUpSetting() {
     <>
       <SectionLabel label={t('reminders.followUp.title')} />
       <Card style={styles.card}>
-        <ChipGroup
+        <SegmentedControl
           accessibilityLabel={t('reminders.followUp.title')}
           options={options}
           value={followUpMinutes}
           onChange={(minutes) => submit(() => actions.updateSettings({ followUpMinutes: minutes }))}
+          isCompact
         />
         <AppText variant="caption" color="textSecondary">
           {t('reminders.followUp.caption')}
