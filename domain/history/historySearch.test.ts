@@ -74,3 +74,12 @@ test('reads each distinct text once, however many logs and searches there are', 
 
   expect(describeSpy).toHaveBeenCalledTimes(2);
 });
+
+test('a search that fills its page reads no older log', () => {
+  const logs = buildManyLogs(1000).map((log) => ({ ...log, note: `Note ${log.id}` }));
+  const describeSpy = jest.fn(describeRecord);
+
+  search(createSearchIndex([logs], describeSpy), 'note', { entryCount: 30 });
+
+  expect(describeSpy).toHaveBeenCalledTimes(31);
+});

@@ -1,4 +1,4 @@
-import once from 'lodash/once';
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 
 import type { InjectionLog } from '../../types/injectionLog';
@@ -9,17 +9,20 @@ import { type CompoundFilter, toLogEntry, toObservationEntry } from './timeline'
 
 export type SearchedRecord = InjectionLog | Observation;
 
-/** Records that read the same, newest first. Their text is built when a search first reaches it. */
-type SearchGroup = { compoundId: string | null; records: SearchedRecord[]; getText(): string };
+/** Records ordered by `takenAt`. `getText` builds a record's text when a search first reaches it. */
+type SearchList = {
+  records: readonly SearchedRecord[];
+  getText(record: SearchedRecord, index: number): string;
+};
 
-/** The group with the latest record comes first. */
-type SearchIndex = SearchGroup[];
+type SearchIndex = SearchList[];
 
 type SearchQuery = CompoundFilter & { text: string; entryCount: number };
 
 export const isLog = (record: SearchedRecord): record is InjectionLog => 'compoundId' in record;
 
-function getGroupKey(record: SearchedRecord): string {
+/** Equal for two records that read the same. */
+function getTextKey(record: SearchedRecord): string {
   if (isLog(record)) {
     const { compoundId, siteId, amountText, unit, volumeMl, note } = record;
     return `${compoundId}\n${siteId}\n${amountText}\n${unit}\n${volumeMl}\n${note}`;
@@ -29,44 +32,47 @@ function getGroupKey(record: SearchedRecord): string {
 }
 
 /**
- * Most logs repeat a routine, an amount and a site, so a search reads one text for each distinct
+ * Most logs repeat a routine, an amount and a site, so one text is built for each distinct
  * combination and not one for each record. Each of `recordLists` is ordered by `takenAt`.
  */
 export function createSearchIndex(
   recordLists: (readonly SearchedRecord[])[],
   describeRecord: (record: SearchedRecord) => string,
 ): SearchIndex {
-  const groups = new Map<string, SearchGroup>();
-  for (const record of recordLists.flat().reverse()) {
-    const key = getGroupKey(record);
-    const group = groups.get(key);
-    if (group) {
-      group.records.push(record);
-    } else {
-      const compoundId = isLog(record) ? record.compoundId : null;
-      const getText = once(() => toSearchText(describeRecord(record)));
-      groups.set(key, { compoundId, records: [record], getText });
-    }
-  }
-  return sortBy([...groups.values()], ({ records }) => records[0]?.takenAt).reverse();
+  const buildText = memoize(
+    (record: SearchedRecord) => toSearchText(describeRecord(record)),
+    getTextKey,
+  );
+  return recordLists.map((records) => {
+    const texts = new Array<string | undefined>(records.length);
+    return { records, getText: (record, index) => (texts[index] ??= buildText(record)) };
+  });
 }
 
-/** The latest `entryCount` records that contain every word of `text`. */
+/** The latest `entryCount` records that contain every word of `text`. It reads no older ones. */
 export function searchHistory(
   index: SearchIndex,
   { text, compoundId, entryCount }: SearchQuery,
   timeZone: string,
 ): HistoryPage {
-  const isMatch = createTextMatcher(text);
-  const matches: SearchedRecord[][] = [];
-  // One match more than a page tells whether another page follows.
-  for (const group of index) {
-    if (matches.length > entryCount) break;
-    if ((!compoundId || group.compoundId === compoundId) && isMatch(group.getText())) {
-      matches.push(group.records.slice(0, entryCount + 1));
+  const isMatch = memoize(createTextMatcher(text));
+
+  function listMatches({ records, getText }: SearchList): SearchedRecord[] {
+    const matches: SearchedRecord[] = [];
+    // One match more than a page tells whether another page follows.
+    for (
+      let recordIndex = records.length - 1;
+      recordIndex >= 0 && matches.length <= entryCount;
+      recordIndex--
+    ) {
+      const record = records[recordIndex] as SearchedRecord;
+      const isListed = !compoundId || (isLog(record) && record.compoundId === compoundId);
+      if (isListed && isMatch(getText(record, recordIndex))) matches.push(record);
     }
+    return matches.reverse();
   }
-  const records = sortBy(matches.flat(), 'takenAt');
+
+  const records = sortBy(index.flatMap(listMatches), 'takenAt');
   const entries = records
     .slice(-entryCount)
     .map((record) => (isLog(record) ? toLogEntry(record) : toObservationEntry(record)));
