@@ -1,6 +1,8 @@
+import type { Clock } from '../services/clock';
 import { getPageKey } from '../store/persistence/storageKeys';
 import type { FakeServices } from './fakeServices';
 import { createLargeMeasurements, createMeasuringUser } from './sampleData/sampleMeasurements';
+import { createLargeCountingUser } from './sampleData/countingUser';
 import { createCycleUser } from './sampleData/cycleUser';
 import { createPlanUser } from './sampleData/planUser';
 import {
@@ -18,12 +20,21 @@ import {
   createVialStateUser,
 } from './sampleData/sampleUsers';
 import { seedSnapshot } from './sampleData/seedSnapshot';
-import { seedStorage } from './sampleData/seedStorage';
+import { type SampleRecords, seedStorage } from './sampleData/seedStorage';
 
 export const SAMPLE_BACKUP_KEY = '7c41e0b9a25d38f6c90b14de6a7f5283';
 
 /** Seeds or breaks the services before `App` mounts. */
 type Scenario = (services: FakeServices, searchParams: URLSearchParams) => void | Promise<void>;
+
+/** Takes its size from the `logs` parameter, and its random numbers from `seed`. */
+const createLargeScenario =
+  (createRecords: (clock: Clock, logCount: number, seed: number) => SampleRecords): Scenario =>
+  ({ storage, clock }, searchParams) => {
+    const logCount = Number(searchParams.get('logs') ?? 20_000);
+    const seed = Number(searchParams.get('seed') ?? 1);
+    return seedStorage(storage, createRecords(clock, logCount, seed));
+  };
 
 const SCENARIOS: Record<string, Scenario> = {
   empty: ({ storage }) => seedStorage(storage),
@@ -49,11 +60,8 @@ const SCENARIOS: Record<string, Scenario> = {
     return seedStorage(storage, { ...records, logs: unlinkedLogs, vials: [] });
   },
   longNames: ({ storage, clock }) => seedStorage(storage, createLongNameUser(clock)),
-  large({ storage, clock }, searchParams) {
-    const logCount = Number(searchParams.get('logs') ?? 20_000);
-    const seed = Number(searchParams.get('seed') ?? 1);
-    return seedStorage(storage, createLargeHistory(clock, logCount, seed));
-  },
+  large: createLargeScenario(createLargeHistory),
+  largeCounting: createLargeScenario(createLargeCountingUser),
   locked: ({ storage }) => seedStorage(storage, { settings: { appLockEnabled: true } }),
   timeZoneChanged: ({ storage }) =>
     seedStorage(storage, { settings: { reminderTimeZone: 'Atlantic/Azores' } }),

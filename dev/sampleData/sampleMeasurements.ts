@@ -82,15 +82,19 @@ export function createMeasuringUser(clock: Clock, { hasPeptide = true } = {}): S
   };
 }
 
-/** 20,000 logs, and as many weights over about the same time. */
-export const createLargeMeasurements = (clock: Clock): SampleRecords => ({
-  ...createLargeHistory(clock, LARGE_RECORD_COUNT, 1),
-  measurements: Array.from({ length: LARGE_RECORD_COUNT }, (_, index) =>
+/** One weight every `intervalHours`, until that long before now. */
+export const createWeights = (clock: Clock, count: number, intervalHours: number): Measurement[] =>
+  Array.from({ length: count }, (_, index) =>
     buildMeasurement({
       ...WEIGHT,
       id: `weight-${index}`,
-      takenAt: toTimestamp(clock.getNowMs() - (LARGE_RECORD_COUNT - index) * 9 * HOUR_MS),
+      takenAt: toTimestamp(clock.getNowMs() - (count - index) * intervalHours * HOUR_MS),
       value: Math.round(820 + 40 * Math.sin(index / 900) + 6 * Math.sin(index)) / 10,
     }),
-  ),
+  );
+
+/** 20,000 logs, and as many weights over about the same time. */
+export const createLargeMeasurements = (clock: Clock): SampleRecords => ({
+  ...createLargeHistory(clock, LARGE_RECORD_COUNT, 1),
+  measurements: createWeights(clock, LARGE_RECORD_COUNT, 9),
 });

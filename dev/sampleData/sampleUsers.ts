@@ -64,7 +64,7 @@ export const createPeptideUser = (clock: Clock) => generateRecords(listPeptideRo
 
 const MORNING_TIMING = { ...DAILY, startedDaysAgo: 16 };
 
-const TOGETHER_ROUTINES: SampleRoutine[] = [
+export const TOGETHER_ROUTINES: SampleRoutine[] = [
   {
     compound: buildBellyPeptide('cjc', 'CJC-1295', '100', 'mcg'),
     timing: MORNING_TIMING,
