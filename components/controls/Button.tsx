@@ -11,7 +11,6 @@ const VARIANTS = {
   primary: { fill: 'primary', foreground: 'onPrimary' },
   tinted: { fill: 'primaryTint', foreground: 'primary' },
   danger: { fill: 'danger', foreground: 'onDanger' },
-  dangerTinted: { fill: 'dangerTint', foreground: 'danger' },
   text: { fill: 'transparent', foreground: 'primary' },
   secondaryText: { fill: 'transparent', foreground: 'textSecondary' },
   dangerText: { fill: 'transparent', foreground: 'danger' },

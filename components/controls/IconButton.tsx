@@ -14,7 +14,6 @@ type IconButtonProps = {
   isPlain?: boolean;
   /** Set it on a button that unfolds something. */
   isExpanded?: boolean;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -25,22 +24,19 @@ export function IconButton({
   onPress,
   isPlain,
   isExpanded,
-  isDisabled,
   style,
 }: IconButtonProps) {
   const { fill, foreground } = useToneColors(isExpanded ? 'primary' : 'neutral');
-  const enabledColor = isPlain ? 'textSecondary' : foreground;
   return (
     <Touchable
       aria-label={accessibilityLabel}
       accessibilityHint={accessibilityHint}
       aria-expanded={isExpanded}
-      disabled={isDisabled}
       onPress={() => onPress()}
       fill={isPlain ? 'transparent' : fill}
       style={[styles.button, style]}
     >
-      <Icon icon={icon} color={isDisabled ? 'divider' : enabledColor} />
+      <Icon icon={icon} color={isPlain ? 'textSecondary' : foreground} />
     </Touchable>
   );
 }

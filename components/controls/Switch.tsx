@@ -7,11 +7,10 @@ export type SwitchProps = {
   accessibilityLabel: string;
   isOn: boolean;
   onChange(isOn: boolean): void;
-  isDisabled?: boolean;
 };
 
 /** The phone's switch is lower than a touch target, so the area around it toggles it too. */
-export function Switch({ accessibilityLabel, isOn, onChange, isDisabled }: SwitchProps) {
+export function Switch({ accessibilityLabel, isOn, onChange }: SwitchProps) {
   const { colors } = useTheme();
   // Android's thumb is larger than its track and carries the colour.
   const colorProps = Platform.select({
@@ -30,7 +29,6 @@ export function Switch({ accessibilityLabel, isOn, onChange, isDisabled }: Switc
     <Pressable
       accessible={false}
       focusable={false}
-      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
       style={styles.target}
     >
@@ -38,7 +36,6 @@ export function Switch({ accessibilityLabel, isOn, onChange, isDisabled }: Switc
         {...colorProps}
         accessibilityLabel={accessibilityLabel}
         value={isOn}
-        disabled={isDisabled}
         onValueChange={onChange}
       />
     </Pressable>

@@ -11,7 +11,6 @@ import { useTheme } from '../../theme/themeContext';
 import { useNeutralFill } from '../../theme/tones';
 import { LONG_WORD_MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../content/AppText';
-import { FieldError } from './FieldError';
 import { Icon } from '../content/Icon';
 import type { SingleChoiceProps } from '../controls/option';
 
@@ -20,9 +19,6 @@ const MIN_WIDTH = 140;
 
 type SelectFieldProps<Value> = Omit<SingleChoiceProps<Value>, 'accessibilityLabel'> & {
   label: string;
-  /** Shown while no option has `value`. */
-  placeholder?: string;
-  error?: string | null;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -32,8 +28,6 @@ export function SelectField<Value extends string | number | null>({
   options,
   value,
   onChange,
-  placeholder,
-  error,
   style,
 }: SelectFieldProps<Value>) {
   const { t } = useTranslation();
@@ -43,7 +37,7 @@ export function SelectField<Value extends string | number | null>({
   const isConcealed = useAppState(selectIsConcealed);
   const fill = useNeutralFill();
   const selectedOption = options.find((option) => option.value === value);
-  const valueLabel = selectedOption?.label ?? placeholder ?? t('ui.choose');
+  const valueLabel = selectedOption?.label ?? t('ui.choose');
 
   // The library also calls this when `value` or `items` change, which is no choice of the user's.
   function handleValueChange(itemValue: string) {
@@ -52,8 +46,8 @@ export function SelectField<Value extends string | number | null>({
   }
 
   return (
-    <View style={[styles.field, style]}>
-      <View style={[styles.box, { backgroundColor: colors[fill] }, error ? styles.invalid : null]}>
+    <View style={style}>
+      <View style={[styles.box, { backgroundColor: colors[fill] }]}>
         <View aria-hidden style={styles.texts}>
           <AppText variant="caption" color="textSecondary">
             {label}
@@ -92,7 +86,6 @@ export function SelectField<Value extends string | number | null>({
           <View />
         </PickerSelect>
       </View>
-      <FieldError message={error} />
     </View>
   );
 }
@@ -108,7 +101,6 @@ const describeIosTarget = (label: string, valueLabel: string) =>
   });
 
 const useStyles = createThemedStyles((colors) => ({
-  field: { gap: SPACING.xs },
   box: {
     flexGrow: 1,
     minWidth: MIN_WIDTH,
@@ -122,7 +114,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: SIZES.selectedBorder,
     borderColor: colors.transparent,
   },
-  invalid: { borderColor: colors.danger },
   texts: { flexGrow: 1, flexShrink: 1 },
 }));
 

@@ -7,15 +7,9 @@ type SwitchRowProps = Pick<RowContentProps, 'label' | 'icon' | 'caption'> &
 
 /** A tap anywhere on the row toggles the switch, which is the control for a screen reader. */
 export function SwitchRow({ label, icon, caption, ...switchProps }: SwitchRowProps) {
-  const { isOn, isDisabled, onChange } = switchProps;
+  const { isOn, onChange } = switchProps;
   return (
-    <Touchable
-      role="none"
-      accessible={false}
-      focusable={false}
-      disabled={isDisabled}
-      onPress={() => onChange(!isOn)}
-    >
+    <Touchable role="none" accessible={false} focusable={false} onPress={() => onChange(!isOn)}>
       <RowContent
         label={label}
         icon={icon}
