@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import findKey from 'lodash/findKey';
-import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -8,6 +7,7 @@ import type { DecimalSeparator } from '../domain/input/decimal';
 import type { FieldResult } from '../domain/input/fieldValidation';
 import { formatFieldError } from '../utils/i18n/fieldError';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useDraft } from './useDraft';
 import { useFormatter } from './useFormatter';
 import { useSnackbar } from './useSnackbar';
 import { useSubmit } from './useSubmit';
@@ -33,12 +33,11 @@ export function useDraftForm<Draft extends object, Field extends string, Input>(
   const { decimalSeparator } = useFormatter();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const [initialDraft] = useState(() => createDraft(decimalSeparator));
-  const [draft, setDraft] = useState(initialDraft);
+  const { draft, isDirty, updateDraft } = useDraft(() => createDraft(decimalSeparator));
   const formatter = useVialFormatter(getCompoundId?.(draft));
   const [isSaveRefused, setIsSaveRefused] = useState(false);
   const [handles] = useState(() => new Map<string, Focusable | null>());
-  const { allowLeaving } = useDiscardGuard(!isEqual(draft, initialDraft));
+  const { allowLeaving } = useDiscardGuard(isDirty);
   const { submit, isBusy, errorMessage } = useSubmit();
   const { fields, input } = parseDraft(draft, decimalSeparator);
 
@@ -67,7 +66,7 @@ export function useDraftForm<Draft extends object, Field extends string, Input>(
     input,
     isBusy,
     saveError: errorMessage,
-    updateDraft: (changes: Partial<Draft>) => setDraft((current) => ({ ...current, ...changes })),
+    updateDraft,
     getFieldProps,
     submitInput,
     allowLeaving,

@@ -1,9 +1,9 @@
-import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import { useState } from 'react';
 
 import { type CompoundDraft, parseCompoundDraft } from '../../domain/compounds/compoundDraft';
 import { useServices } from '../../hooks/useAppStore';
+import { useDraft } from '../../hooks/useDraft';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatFieldError } from '../../utils/i18n/fieldError';
 
@@ -14,8 +14,7 @@ export function useCompoundDraft(createDraft: () => CompoundDraft, compoundId?: 
   const formatter = useFormatter();
   const { generateId } = useServices();
   const [id] = useState(() => compoundId ?? generateId());
-  const [initialDraft] = useState(createDraft);
-  const [draft, setDraft] = useState(initialDraft);
+  const { draft, initialDraft, isDirty, updateDraft } = useDraft(createDraft);
   const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
   const { fields, input } = parseCompoundDraft(draft, id, formatter.decimalSeparator);
 
@@ -27,10 +26,9 @@ export function useCompoundDraft(createDraft: () => CompoundDraft, compoundId?: 
     errors: mapValues(fields, (field) =>
       invalidSubmitCount > 0 ? formatFieldError(field, formatter) : undefined,
     ),
-    isDirty: !isEqual(draft, initialDraft),
+    isDirty,
     isAmountEdited: AMOUNT_FIELDS.some((field) => draft[field] !== initialDraft[field]),
-    updateDraft: (changes: Partial<CompoundDraft>) =>
-      setDraft((current) => ({ ...current, ...changes })),
+    updateDraft,
     /** Shows the errors and focuses the first refused field. */
     revealErrors: () => setInvalidSubmitCount((count) => count + 1),
     hideErrors: () => setInvalidSubmitCount(0),

@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 
 import { parseCadence } from '../../domain/schedules/cadenceParser';
@@ -24,6 +23,7 @@ import {
   createValidationContext,
   validateTimingDraft,
 } from '../../domain/schedules/timingValidation';
+import { useDraft } from '../../hooks/useDraft';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSlotContext } from '../../hooks/useSlotContext';
 import type { LocalDate } from '../../types/fields';
@@ -50,8 +50,7 @@ export function useTimingDraft(
   const { schedule } = target;
   const { t, decimalSeparator, formatList, formatWeekday } = useFormatter();
   const slotContext = useSlotContext();
-  const [initialDraft] = useState(createDraft);
-  const [draft, setDraft] = useState(initialDraft);
+  const { draft, isDirty, updateDraft } = useDraft(createDraft);
   const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
 
   const context = createValidationContext(target, slotContext, decimalSeparator);
@@ -68,9 +67,6 @@ export function useTimingDraft(
 
   const showsChosenDate = draft.firstDate !== null && (isRestart || !result.ok);
   const displayedDate = showsChosenDate ? resolveFirstDate(draft, context) : getNextDate(draft);
-
-  const updateDraft = (changes: Partial<TimingDraft>) =>
-    setDraft((current) => ({ ...current, ...changes }));
 
   /** Choosing the date that the schedule already has next is no change, so its anchor stays. */
   function selectDate(date: LocalDate) {
@@ -106,7 +102,7 @@ export function useTimingDraft(
       timing?.weekCycle?.startDate ?? resolveWeekCycleStart(draft, displayedDate, context),
     firstRefusedNumber: (Object.keys(NUMBER_FIELDS) as NumberFieldName[]).find(getError),
     preview: timing && previewSchedule(timing, target, slotContext),
-    isDirty: !isEqual(draft, initialDraft),
+    isDirty,
     getError,
     updateDraft,
     selectDate,

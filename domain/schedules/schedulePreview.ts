@@ -1,8 +1,9 @@
 import type { LocalDate } from '../../types/fields';
 import type { Schedule, Timing } from '../../types/schedule';
 import type { TrackedSlot } from '../../types/slot';
-import { getLocalDate, resolveLocalTime } from '../time/localTime';
+import { resolveLocalTime } from '../time/localTime';
 import { isSkipReplaced, reviseSchedule, startSchedule } from './scheduleRevision';
+import { getScheduleToday } from './scheduleZone';
 import { repeatsLog } from './slotHandover';
 import { findDifferingHomeZone } from './slotNotes';
 import { getSlotDate, parseSlotId } from './slots';
@@ -61,7 +62,7 @@ export function previewSchedule(
   const saved = simulateSave(timing, target, context);
   const slots = listPendingSlots(saved.schedule, PREVIEW_SLOT_COUNT, saved.context);
   const { anchorDate } = timing;
-  const today = getLocalDate(context.nowMs, context.scheduleTimeZone);
+  const today = getScheduleToday(context);
   const isCovered =
     anchorDate >= today &&
     !slots.some(({ key }) => getSlotDate(key) === anchorDate) &&

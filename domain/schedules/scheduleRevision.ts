@@ -5,8 +5,9 @@ import { MIN_DATE } from '../../constants/limits';
 import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { Revision, Schedule, Timing } from '../../types/schedule';
 import type { SlotReference } from '../../types/slot';
-import { getLocalDate, getLocalEpochDay, toEpochDay, toTimestamp } from '../time/localTime';
+import { getLocalEpochDay, toEpochDay, toTimestamp } from '../time/localTime';
 import { addIntervals } from './interval';
+import { getScheduleToday } from './scheduleZone';
 import { findFirst } from './sequence';
 import { planHandover, repeatsLog } from './slotHandover';
 import {
@@ -115,7 +116,7 @@ const createProposal = (schedule: Schedule, change: ScheduleChange, nowMs: numbe
 /** A restart replaces the skips of days to come, which would otherwise hold a counted slot's day. */
 function omitReplacedSkips(schedule: Schedule, timing: Timing, context: SlotContext) {
   if (schedule.anchorDate === timing.anchorDate) return context.skippedSlotIds;
-  const today = getLocalDate(context.nowMs, context.scheduleTimeZone);
+  const today = getScheduleToday(context);
   const isReplaced = (date: string) => date > today && date >= timing.anchorDate;
   return new Set(
     [...context.skippedSlotIds].filter((id) => !isReplaced(getSlotDate(parseSlotId(id).slotKey))),
@@ -158,7 +159,7 @@ export function reviseSchedule(
   // A slot that was logged early stays in a pause only for as long as its log does.
   const pausedKeys = active ? [] : keptSlots.map(({ key }) => key).filter((key) => !isPast(key));
 
-  const today = getLocalDate(context.nowMs, context.scheduleTimeZone);
+  const today = getScheduleToday(context);
   const wasRunning = getScheduleState(schedule, today) === 'active';
   const endsInPause = !active || getScheduleState(schedule, today) === 'ended';
   return {

@@ -1,5 +1,6 @@
+import type { LocalDate } from '../../types/fields';
 import type { Schedule } from '../../types/schedule';
-import { isKnownTimeZone, toTimestamp } from '../time/localTime';
+import { getLocalDate, isKnownTimeZone, toTimestamp } from '../time/localTime';
 
 /** The zone that `schedule` followed at `instantMs`, which later travel does not change. */
 export function getTimeZoneAt(schedule: Schedule | null, instantMs: number, currentZone: string) {
@@ -7,3 +8,7 @@ export function getTimeZoneAt(schedule: Schedule | null, instantMs: number, curr
   const timeZone = schedule?.earlierTimeZones.find(({ until }) => timestamp < until)?.timeZone;
   return timeZone && isKnownTimeZone(timeZone) ? timeZone : currentZone;
 }
+
+/** The current date in the schedules' zone, which under home time can differ from the phone's. */
+export const getScheduleToday = (moment: { nowMs: number; scheduleTimeZone: string }): LocalDate =>
+  getLocalDate(moment.nowMs, moment.scheduleTimeZone);

@@ -7,9 +7,10 @@ import { MAX_ADVANCE_REMINDER_DAY_COUNT, MAX_CYCLE_WEEK_COUNT } from '../../cons
 import { DAYS_PER_WEEK } from '../../constants/time';
 import type { LocalDate } from '../../types/fields';
 import type { Timing } from '../../types/schedule';
-import { getLocalDate, toEpochDay, toLocalDate, toWeekday } from '../time/localTime';
+import { toEpochDay, toLocalDate, toWeekday } from '../time/localTime';
 import { type CadenceErrors, parseCadence, parseCount } from './cadenceParser';
 import { addIntervals, hasSameInterval } from './interval';
+import { getScheduleToday } from './scheduleZone';
 import { type Cadence, getWeekdays, listTimesOfDay, type TimesOfDay } from './timing';
 import {
   getAllowedOptions,
@@ -150,7 +151,7 @@ function validateTimes(times: TimesOfDay): TimingErrors {
 export function parseTimingDraft(draft: TimingDraft, context: TimingDraftContext): TimingResult {
   if (draft.pattern === 'asNeeded') return { ok: true, timing: null };
 
-  const { nowMs, scheduleTimeZone, previous } = context;
+  const { previous } = context;
   const { cadence, errors: cadenceErrors } = parseCadence(draft, context);
   const start = cadence && resolveStart(draft, cadence, context);
   const keepsAnchor = !draft.firstDate && start?.anchorDate === previous?.timing.anchorDate;
@@ -173,7 +174,7 @@ export function parseTimingDraft(draft: TimingDraft, context: TimingDraftContext
     errors.firstDate = 'weekdayNotChosen';
   }
   const chosenEndDate = draft.pattern === 'once' ? null : draft.endDate;
-  if (chosenEndDate && chosenEndDate < getLocalDate(nowMs, scheduleTimeZone)) {
+  if (chosenEndDate && chosenEndDate < getScheduleToday(context)) {
     errors.endDate = 'endPassed';
   } else if (chosenEndDate && chosenEndDate < firstDate && !keepsAnchor) {
     errors.endDate = 'endBeforeStart';

@@ -1,11 +1,10 @@
 import range from 'lodash/range';
 
 import { DAYS_PER_WEEK } from '../../constants/time';
-import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Schedule, Timing } from '../../types/schedule';
 import type { DecimalSeparator } from '../input/decimal';
-import { addDays, getLocalDate, toLocalDate } from '../time/localTime';
+import { addDays, toLocalDate } from '../time/localTime';
 import { getCountedDay } from './countedDays';
 import { findLogSince } from './recentLog';
 import {
@@ -14,14 +13,12 @@ import {
   previewSchedule,
   type ScheduleTarget,
 } from './schedulePreview';
+import { getScheduleToday } from './scheduleZone';
 import { isOpen, type SlotContext } from './slotStatus';
 import { type TimingDraft, type TimingDraftContext, toRestartDraft } from './timingDraft';
 import { parseTimingDraft, type TimingErrors, type TimingResult } from './timingParser';
 
 type ValidationContext = SlotContext & TimingDraftContext;
-
-const getScheduleToday = ({ nowMs, scheduleTimeZone }: SlotContext): LocalDate =>
-  getLocalDate(nowMs, scheduleTimeZone);
 
 /** A pause has no slots, so a log taken in it fills none and has moved no count. */
 const isLogInPause = (log: InjectionLog | null, { active, changedAt }: Schedule): boolean =>
