@@ -160,6 +160,11 @@ describe('details', () => {
     expect(logs.map(({ volumeMl }) => volumeMl)).toEqual([null, 0.2]);
   });
 
+  test('a strength in another unit than mg/ml gives no volume', async () => {
+    const { logs } = await planHormone(['Date,mg,Strength (%)', '2026-10-05,50,20']);
+    expect(logs).toMatchObject([{ concentrationMgPerMl: null, volumeMl: null }]);
+  });
+
   test('a cell that its column cannot read goes into the note', async () => {
     const { logs } = await planHormone(['Date,Time,mg,Note', '2026-10-05,evening,5,=1+1']);
     expect(logs).toMatchObject([{ isTimeKnown: false, note: '=1+1\nTime: evening' }]);

@@ -127,6 +127,15 @@ describe('every 5 days, logged on 11 January for the 9th', () => {
     expect(user.listReminders()).toEqual(['01-16 08:00']);
   });
 
+  test('a log for the next slot that is dated ahead moves no later slot', async () => {
+    const user = await startLateUser();
+    await user.openAt('01-18 09:00');
+    await user.log();
+    await user.openAt('01-11 10:00');
+
+    expect(user.listReminders(2)).toEqual(['01-16 08:00', '01-21 08:00']);
+  });
+
   test('switching the count off keeps the next date', async () => {
     const user = await startLateUser();
     await user.edit({ countsFromLastLog: false });

@@ -1,4 +1,4 @@
-import { buildLog, buildSchedule } from '../../dev/sampleData/recordBuilders';
+import { buildLog, buildSchedule, buildTiming } from '../../dev/sampleData/recordBuilders';
 import {
   BERLIN,
   buildContext,
@@ -12,7 +12,7 @@ import {
 } from '../../tests/helpers/slotFixtures';
 import { getLocalDate, getLocalTime } from '../time/localTime';
 import { isTooFarInFuture } from './recentLog';
-import { pauseSchedule } from './scheduleRevision';
+import { pauseSchedule, reviseSchedule } from './scheduleRevision';
 import { selectSlot } from './slotSelection';
 
 const MONDAY = '2027-01-04#0';
@@ -86,6 +86,16 @@ describe('Save asks', () => {
     expect(selectAt('01-04 05:59').outcome).toEqual([
       '01-04 08:00 > 01-11 08:00',
       'extra > 01-04 08:00',
+    ]);
+  });
+
+  test('more than half a gap before the slot that an overdue injection was moved to', () => {
+    const change = { timing: buildTiming({ firstDate: '2027-01-10' }), active: true };
+    const schedules = [reviseSchedule(buildSchedule(), change, buildContext('01-05 12:00'))];
+
+    expect(selectAt('01-05 13:00', { schedules }).outcome).toEqual([
+      '01-10 08:00 > 01-17 08:00',
+      'extra > 01-10 08:00',
     ]);
   });
 

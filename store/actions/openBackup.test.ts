@@ -64,6 +64,12 @@ test('a phone without a key keeps the one that opened a file', async () => {
   expect(store.getState().settings).toMatchObject({ backupKey: KEY, isBackupEncrypted: null });
 });
 
+test('a phone with a key of its own keeps it after opening a file with another', async () => {
+  const { store, result } = await pickFile(await shareBackupText(KEY), OTHER_KEY);
+  await store.actions.openEncryptedBackup(result.envelope, KEY);
+  expect(store.getState().settings.backupKey).toBe(OTHER_KEY);
+});
+
 test.each([
   ['a wrong key', (text) => text, OTHER_KEY, 'keyRequired'],
   ['a changed nonce', (text) => changeCharacter(text, 'data', 3), KEY, 'truncated'],

@@ -128,6 +128,14 @@ describe('a snooze', () => {
     );
   });
 
+  test('gives way to an edit of the time of a slot that is not yet due', async () => {
+    const store = await snoozeAt('07:20', 120);
+
+    await editSchedule(store, { reminderTime: '09:00' });
+
+    expect(findFireTime(store, REMINDER_ID)).toBe('2027-01-14T08:00:00.000Z');
+  });
+
   test('removes the snoozes of slots that are over', async () => {
     const store = await snoozeAt('08:05');
     await store.setTime('2027-01-15T08:05:00+01:00');

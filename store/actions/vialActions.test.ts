@@ -210,6 +210,14 @@ describe('a refill', () => {
   });
 });
 
+test('a vial that has logs cannot be sealed again', async () => {
+  const { actions, getState } = await startStoreWithRecords({ vials: [TEN_ML], logs: [FIRST_LOG] });
+
+  await actions.resealVial('vial-1');
+
+  expect(getState().vials).toMatchObject([{ openedAt: TEN_ML.openedAt }]);
+});
+
 describe('with two vials in use on the free plan', () => {
   const TWO_VIALS = [buildVial({ id: 'first' }), buildVial({ id: 'second' })];
   const startWithThirdVial = (fields, logs = []) =>
