@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../../constants/time';
 import { buildMeasurement } from '../../dev/sampleData/recordBuilders';
-import { createResultDraft, parseMeasurementDraft } from './measurementDraft';
+import { createResultDraft, parseMeasurementDraft, toggleMinusSign } from './measurementDraft';
 import { listMeasurementSeries } from './measurementSeries';
 import { listNameSuggestions, renameResult } from './nameSuggestions';
 import { createTimeDraft } from './timeDraft';
@@ -59,4 +59,13 @@ test('a name brings the unit that it last had', () => {
 
 test('renaming never changes the unit of an entered value', () => {
   expect(renameResult(WEIGHT, 'SHBG', listSuggestions()).unit).toBe('kg');
+});
+
+test.each([
+  ['', '-'],
+  ['1,2', '-1,2'],
+  ['<2', '<-2'],
+  ['<-2', '<2'],
+])('toggling the minus sign turns "%s" into "%s"', (valueText, expected) => {
+  expect(toggleMinusSign(valueText)).toBe(expected);
 });

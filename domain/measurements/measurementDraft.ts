@@ -43,6 +43,14 @@ export const toResultDraft = (
 export const toggleComparator = (valueText: string, comparator: '<' | '>'): string =>
   (valueText.startsWith(comparator) ? '' : comparator) + valueText.replace(/^\s*[<>≤≥]=?/, '');
 
+export const hasMinusSign = (valueText: string): boolean => /[-−]/.test(valueText);
+
+/** Adds a minus sign after the comparator, if any, or removes the one that is there. */
+export const toggleMinusSign = (valueText: string): string =>
+  hasMinusSign(valueText)
+    ? valueText.replace(/[-−]/, '')
+    : valueText.replace(/^\s*([<>≤≥]=?)?\s*/, '$1-');
+
 export const getResultFieldName = (resultId: string, field: 'name' | 'value' | 'unit'): string =>
   `${resultId}/${field}`;
 

@@ -46,6 +46,18 @@ test('saves the results of one blood draw from one form', async () => {
   expect(queryRow(/^Ferritin, 09:00, 96.5, 3 days 1 h after/)).toBeOnTheScreen();
 });
 
+test('a negative result needs no minus key', async () => {
+  await renderRoutine();
+  await openForm('Measurement');
+  fillLastField('Name', 'T-score');
+  fillLastField('Value', '1.2');
+  await pressButton('Negative number');
+  await pressSave();
+
+  await openHistory();
+  expect(queryRow(/^T-score, 09:00, -1.2,/)).toBeOnTheScreen();
+});
+
 test('Undo removes every result of the draw', async () => {
   await renderRoutine();
   await saveBloodDraw();

@@ -12,8 +12,10 @@ import { Card } from '../../../components/layout/Card';
 import { MAX_NAME_LENGTH } from '../../../constants/limits';
 import {
   getResultFieldName,
+  hasMinusSign,
   type ResultDraft,
   toggleComparator,
+  toggleMinusSign,
 } from '../../../domain/measurements/measurementDraft';
 import {
   findNameSuggestion,
@@ -24,7 +26,7 @@ import type { FieldProps } from '../../../hooks/useDraftForm';
 import { SPACING } from '../../../theme/metrics';
 import { NameChips } from './NameChips';
 
-/** A decimal keypad has neither sign. */
+/** A decimal keypad has neither of these signs, and on iOS no minus sign. */
 const COMPARATORS = [
   { sign: '<', labelKey: 'below' },
   { sign: '>', labelKey: 'above' },
@@ -128,6 +130,17 @@ export function ResultCard(props: ResultCardProps) {
                 }
               />
             ))}
+            {/* None of the presets can be negative. */}
+            {result.presetKey === null && (
+              <Chip
+                label="−"
+                accessibilityLabel={t('measurements.form.negative')}
+                isSelected={hasMinusSign(result.valueText)}
+                onPress={() =>
+                  onChange({ ...result, valueText: toggleMinusSign(result.valueText) })
+                }
+              />
+            )}
           </View>
           <View style={styles.chips}>
             {units.map((unit) => (
