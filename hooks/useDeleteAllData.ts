@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useAppStore } from './useAppStore';
 import { useConfirm, useDialog } from './useConfirm';
 import { useSnackbar } from './useSnackbar';
+import { useVialFormatter } from './useVialFormatter';
 
 type DeletionHandlers = {
   /** The user wants a backup first. */
@@ -13,10 +14,11 @@ type DeletionHandlers = {
 
 /**
  * Deleting clears the accepted disclaimer, which makes the navigator return to Welcome. It also
- * resets the language, so texts come from `i18n.t`, which follows that change.
+ * resets the language, so the texts after it come from `i18n.t`, which follows that change.
  */
 export function useDeleteAllData({ onBackUp, onDeleted, onFailure }: DeletionHandlers) {
   const { actions, i18n } = useAppStore();
+  const { t } = useVialFormatter();
   const showDialog = useDialog();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
@@ -47,10 +49,10 @@ export function useDeleteAllData({ onBackUp, onDeleted, onFailure }: DeletionHan
 
   async function confirmDeletion(): Promise<void> {
     const choice = await showDialog({
-      title: i18n.t('settings.deleteAll.title'),
-      message: i18n.t('settings.deleteAll.message'),
-      alternativeLabel: i18n.t('settings.deleteAll.backUp'),
-      confirmLabel: i18n.t('settings.deleteAll.confirm'),
+      title: t('settings.deleteAll.title'),
+      message: t('settings.deleteAll.message'),
+      alternativeLabel: t('settings.deleteAll.backUp'),
+      confirmLabel: t('settings.deleteAll.confirm'),
       isDestructive: true,
     });
     if (choice === 'alternative') onBackUp();

@@ -2,8 +2,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionError } from '../store/actionError';
+import { applyPenWording } from '../utils/format/penWording';
 import { useAppStore, useServices } from './useAppStore';
 import { useSnackbar } from './useSnackbar';
+import { useIsPen } from './useVialFormatter';
 
 type Task = () => Promise<unknown>;
 type ErrorKey = `ui.errors.${ActionError['code'] | 'unexpected'}`;
@@ -38,7 +40,7 @@ function useExclusiveTask(onFailure: (errorKey: ErrorKey) => void) {
 
 /** For a form, which shows `errorMessage` beside its button until the next attempt. */
 export function useSubmit() {
-  const { t } = useTranslation();
+  const { t } = applyPenWording(useTranslation(), { isPen: useIsPen() });
   const [errorKey, setErrorKey] = useState<ErrorKey | null>(null);
   const exclusiveTask = useExclusiveTask(setErrorKey);
 

@@ -8,9 +8,9 @@ import { resolveNotificationResponse } from '../domain/reminders/notificationRes
 import { NOTIFICATION_SNOOZE_MINUTES } from '../domain/reminders/reminderTime';
 import { toSlotReference } from '../domain/schedules/slots';
 import { useAppState, useAppStore } from '../hooks/useAppStore';
-import { useFormatter } from '../hooks/useFormatter';
 import { useSlotActions } from '../hooks/useSlotActions';
 import { useSnackbar } from '../hooks/useSnackbar';
+import { useVialFormatter } from '../hooks/useVialFormatter';
 import type { AppState } from '../store/appState';
 import { selectSlotContext, selectToday } from '../store/selectors';
 import type { InjectionLog } from '../types/injectionLog';
@@ -25,7 +25,7 @@ type NotificationResponseHandlerProps = { navigation: NavigationContainerRef<Roo
 /** Acts once on each tap on a notification. Mount it only when `navigation` is ready. */
 export function NotificationResponseHandler({ navigation }: NotificationResponseHandlerProps) {
   const { state: store, actions } = useAppStore();
-  const { t, formatRelativeDate, formatTimeOf, timeZone } = useFormatter();
+  const { t, formatRelativeDate, formatTimeOf, timeZone } = useVialFormatter();
   const showSnackbar = useSnackbar();
   const { skipSlot, snoozeSlots } = useSlotActions();
   const { dismissAll: dismissSheets } = useBottomSheetModal();

@@ -5,11 +5,11 @@ import {
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
-import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useTranslation } from 'react-i18next';
 
 import type { IconComponent } from '../components/content/Icon';
+import { getVialIcon } from '../components/routine/routineIcons';
+import { useIsPen, useVialFormatter } from '../hooks/useVialFormatter';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { RoutinesScreen } from '../screens/RoutinesScreen';
 import { SitesScreen } from '../screens/SitesScreen';
@@ -27,7 +27,8 @@ const createTabOptions = (title: string, Glyph: IconComponent): BottomTabNavigat
 });
 
 export function TabNavigator() {
-  const { t } = useTranslation();
+  const { t } = useVialFormatter();
+  const isPen = useIsPen();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -57,7 +58,7 @@ export function TabNavigator() {
       <Tab.Screen
         name="Vials"
         getComponent={() => VialsScreen}
-        options={createTabOptions(t('ui.tabs.vials'), PillBottle)}
+        options={createTabOptions(t('ui.tabs.vials'), getVialIcon({ isPen }))}
       />
     </Tab.Navigator>
   );

@@ -3,7 +3,7 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 import type { GlyphProps } from '../content/Icon';
 
 /** An injection pen on Lucide's 24-point grid. Lucide's own pen is one for writing. */
-export function PenIcon({ color, size, strokeWidth }: GlyphProps) {
+export function PenIcon({ color, size, strokeWidth = 2 }: GlyphProps) {
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24">
       <G

@@ -5,7 +5,7 @@ import type { Compound } from '../../types/compound';
 import type { IconComponent } from '../content/Icon';
 import { PenIcon } from './PenIcon';
 
-type OptionalCompound = Compound | null | undefined;
+type OptionalCompound = Pick<Compound, 'isPen'> | null | undefined;
 
 export const getRoutineIcon = (compound: OptionalCompound): IconComponent =>
   compound?.isPen ? PenIcon : Syringe;

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import Archive from 'lucide-react-native/icons/archive';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +10,7 @@ import { VialActionSheet } from '../../components/vial/VialActionSheet';
 import { VialCard } from '../../components/vial/VialCard';
 import { listFinishedVials } from '../../domain/supplies/routineStock';
 import { useAppState } from '../../hooks/useAppStore';
+import { useVialFormatter } from '../../hooks/useVialFormatter';
 import { useVialStatus } from '../../hooks/useVialStatus';
 import { selectVialStatuses } from '../../store/stockSelectors';
 import { SPACING } from '../../theme/metrics';
@@ -19,7 +19,7 @@ import { SPACING } from '../../theme/metrics';
 const PAGE_SIZE = 20;
 
 export function FinishedVialsScreen() {
-  const { t } = useTranslation();
+  const { t } = useVialFormatter();
   const insets = useSafeAreaInsets();
   const statuses = useAppState(selectVialStatuses);
   const finishedVials = useMemo(() => listFinishedVials(statuses), [statuses]);

@@ -11,7 +11,6 @@ import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { LabelFields } from '../../components/vial/LabelFields';
 import { useAppState } from '../../hooks/useAppStore';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { useVialFormatter } from '../../hooks/useVialFormatter';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -21,7 +20,7 @@ import { useRefillForm } from './useRefillForm';
 
 /** Adds sealed vials, or edits the refill that the route's `vialId` belongs to. */
 export function RefillFormScreen({ route: { params } }: RootScreenProps<'RefillForm'>) {
-  const { t } = useFormatter();
+  const { t } = useVialFormatter();
   const compound = useAppState((state) => findById(state.compounds, params.compoundId));
   if (compound) return <RefillForm compound={compound} vialId={params.vialId} />;
   return (

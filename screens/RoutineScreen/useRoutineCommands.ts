@@ -7,10 +7,12 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSubmitWithSnackbar } from '../../hooks/useSubmit';
 import type { Compound } from '../../types/compound';
 import type { Schedule } from '../../types/schedule';
+import { applyPenWording } from '../../utils/format/penWording';
 
 /** The changes that need no form, with their confirmations and snackbars. */
 export function useRoutineCommands() {
-  const { t, formatCompoundName } = useFormatter();
+  const formatter = useFormatter();
+  const { t, formatCompoundName } = formatter;
   const { state } = useAppStore();
   const actions = useActions();
   const confirm = useConfirm();
@@ -42,12 +44,13 @@ export function useRoutineCommands() {
   }
 
   async function deleteRoutine(compound: Compound) {
+    const wording = applyPenWording(formatter, compound);
     const count = countLogs(getLogGroup(state.getState().logIndex.byCompoundId, compound.id));
     const isConfirmed = await confirmDeletion(
       t('routines.deleteRoutine.title', { name: formatCompoundName(compound) }),
       count > 0
-        ? t('routines.deleteRoutine.messageWithEntries', { count })
-        : t('routines.deleteRoutine.messageWithoutEntries'),
+        ? wording.t('routines.deleteRoutine.messageWithEntries', { count })
+        : wording.t('routines.deleteRoutine.messageWithoutEntries'),
     );
     if (isConfirmed && (await submit(() => actions.deleteCompound(compound.id)))) {
       showSnackbar({ message: t('routines.deleteRoutine.done') });

@@ -2,7 +2,6 @@ import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
 import sortBy from 'lodash/sortBy';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -10,12 +9,14 @@ import { TabScreen } from '../../components/layout/TabScreen';
 import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { NoCompoundsState } from '../../components/vial/NoCompoundsState';
+import { PenDrawing } from '../../components/vial/PenDrawing';
 import { VialActionSheet } from '../../components/vial/VialActionSheet';
 import { VialDrawing } from '../../components/vial/VialDrawing';
 import { isUntracked } from '../../domain/supplies/routineStock';
 import { isUsable } from '../../domain/supplies/vials';
 import { useAppState } from '../../hooks/useAppStore';
 import { useLimitedNavigation } from '../../hooks/useLimitedNavigation';
+import { useIsPen, useVialFormatter } from '../../hooks/useVialFormatter';
 import { useVialStatus } from '../../hooks/useVialStatus';
 import type { TabRouteProps } from '../../navigation/routes';
 import { selectRoutineStocks, selectVialStatuses } from '../../store/stockSelectors';
@@ -26,7 +27,8 @@ const ILLUSTRATION_FILL_RATIO = 0.6;
 
 /** The route's `vialId` is the vial whose sheet is open, so another screen can open one too. */
 export function VialsScreen({ route, navigation }: TabRouteProps<'Vials'>) {
-  const { t } = useTranslation();
+  const { t } = useVialFormatter();
+  const Drawing = useIsPen() ? PenDrawing : VialDrawing;
   const navigateWithinLimit = useLimitedNavigation();
   const stocks = useAppState(selectRoutineStocks);
   const statuses = useAppState(selectVialStatuses);
@@ -45,7 +47,7 @@ export function VialsScreen({ route, navigation }: TabRouteProps<'Vials'>) {
         {stocks.length > 0 ? (
           <>
             <EmptyState
-              illustration={<VialDrawing fillRatio={ILLUSTRATION_FILL_RATIO} />}
+              illustration={<Drawing fillRatio={ILLUSTRATION_FILL_RATIO} />}
               title={t('vials.noVials.title')}
               message={t('vials.noVials.message')}
               action={{ label: t('vials.add'), icon: Plus, onPress: addVial }}

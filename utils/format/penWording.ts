@@ -1,13 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import type { Compound } from '../../types/compound';
-import type { Formatter } from './formatter';
 
 /** For a pen, `t` prefers the text that `pens.json` has under the same key. */
-export function applyPenWording(
-  formatter: Formatter,
+export function applyPenWording<Translator extends { t: TFunction }>(
+  formatter: Translator,
   compound: Pick<Compound, 'isPen'> | null | undefined,
-): Formatter {
+): Translator {
   if (!compound?.isPen) return formatter;
   // i18next takes the first key that exists. Its types accept no computed key.
   const translateFirst = formatter.t as (keys: string[], options?: object) => string;

@@ -1,12 +1,12 @@
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppLogo } from '../../../components/content/AppLogo';
 import { AppText } from '../../../components/content/AppText';
 import { IconHeading } from '../../../components/content/IconHeading';
+import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import { SPACING } from '../../../theme/metrics';
 
 const LOGO_SIZE = 64;
@@ -17,7 +17,7 @@ const FEATURES = [
 ] as const;
 
 export function OfferHeader({ reason }: { reason: string }) {
-  const { t } = useTranslation();
+  const { t } = useVialFormatter();
   return (
     <View style={styles.header}>
       <AppLogo size={LOGO_SIZE} />

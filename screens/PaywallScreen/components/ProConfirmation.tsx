@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { AppLogo } from '../../../components/content/AppLogo';
 import { Button } from '../../../components/controls/Button';
@@ -7,11 +6,12 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { StackScreen } from '../../../components/layout/StackScreen';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useSubscriptionManagement } from '../../../hooks/useSubscriptionManagement';
+import { useVialFormatter } from '../../../hooks/useVialFormatter';
 
 const LOGO_SIZE = 76;
 
 export function ProConfirmation({ isNewSubscription }: { isNewSubscription: boolean }) {
-  const { t } = useTranslation();
+  const { t } = useVialFormatter();
   const navigation = useNavigation();
   const openSubscriptionManagement = useSubscriptionManagement();
   const textKey = isNewSubscription ? 'paywall.success' : 'paywall.alreadyPro';

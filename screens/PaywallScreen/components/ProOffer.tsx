@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -8,6 +7,7 @@ import { Button } from '../../../components/controls/Button';
 import { StackScreen } from '../../../components/layout/StackScreen';
 import { Snackbar } from '../../../components/overlays/Snackbar';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import type { RootStackParamList } from '../../../navigation/routes';
 import type { PlanId } from '../../../services/billing';
 import { SPACING } from '../../../theme/metrics';
@@ -26,7 +26,7 @@ type ProOfferProps = {
 
 /** The purchase button scrolls with the plans, so it is never shown apart from their prices. */
 export function ProOffer({ trigger, transaction }: ProOfferProps) {
-  const { t } = useTranslation();
+  const { t } = useVialFormatter();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { request, reloadPlans } = usePlans();
   const { runningType, outcome, purchasePlan, restorePurchases } = transaction;

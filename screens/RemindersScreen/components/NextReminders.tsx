@@ -11,8 +11,8 @@ import {
   listNextReminders,
 } from '../../../domain/reminders/pendingReminders';
 import { useAppState } from '../../../hooks/useAppStore';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
+import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import { isReminderSyncBlocked } from '../../../store/persistence/storageProblems';
 import { findById } from '../../../store/recordLists';
 import { selectAreRemindersOff } from '../../../store/selectors';
@@ -23,7 +23,7 @@ const VISIBLE_REMINDER_COUNT = 5;
 
 export function NextReminders() {
   const { t, timeZone, formatCompoundName, formatList, formatNearbyDate, formatRelativeDateTime } =
-    useFormatter();
+    useVialFormatter();
   const today = useToday();
   const nowMs = useAppState((state) => state.nowMs);
   const schedules = useAppState((state) => state.schedules);

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { FREE_SCHEDULE_LIMIT, FREE_VIAL_LIMIT } from '../../../constants/limits';
 import { countActiveSchedules } from '../../../domain/subscription/limits';
 import { isUsable } from '../../../domain/supplies/vials';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
+import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import { selectVialStatuses } from '../../../store/stockSelectors';
 import { PlanCard } from './PlanCard';
 
 export function FreePlanCard() {
-  const { t } = useTranslation();
+  const { t } = useVialFormatter();
   const navigation = useNavigation();
   const today = useToday();
   const scheduleCount = useAppState(({ schedules }) => countActiveSchedules(schedules, today));

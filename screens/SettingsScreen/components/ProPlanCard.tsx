@@ -1,12 +1,12 @@
 import { getLocalDate } from '../../../domain/time/localTime';
 import { useAppState } from '../../../hooks/useAppStore';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useSubscriptionManagement } from '../../../hooks/useSubscriptionManagement';
 import { useToday } from '../../../hooks/useToday';
+import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import { PlanCard } from './PlanCard';
 
 export function ProPlanCard() {
-  const { t, timeZone, formatNearbyDate } = useFormatter();
+  const { t, timeZone, formatNearbyDate } = useVialFormatter();
   const today = useToday();
   const openSubscriptionManagement = useSubscriptionManagement();
   const proExpiresAt = useAppState((state) => state.settings.proExpiresAt);
