@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  buildHormone,
+  buildPeptide,
   buildReading,
   buildSchedule,
   buildSupply,
@@ -39,6 +41,15 @@ describe('sealed vials', () => {
 
     openLogForm();
     expect(screen.getByRole('button', { name: 'Vial, 10 doses left' })).toBeOnTheScreen();
+  });
+
+  test('are not offered on Today in the weeks off', async () => {
+    const weekCycle = { onWeekCount: 1, offWeekCount: 4, startDate: '2027-01-04' };
+    const schedules = [buildSchedule({ firstDate: '2027-01-04', weekCycle })];
+    await renderAppWithRecords({ schedules, vials: [LOW_VIAL, SEALED] });
+
+    expect(screen.getByText(/vial: 2 doses left/)).toBeOnTheScreen();
+    expect(screen.queryByText('Open next vial')).toBeNull();
   });
 
   test('are opened with one tap in Vials, which can be undone', async () => {
@@ -149,4 +160,16 @@ describe('a counted supply', () => {
 
     expect(screen.queryByText('Syringes: time to reorder')).toBeNull();
   });
+});
+
+test('a new vial starts with the routine that has none', async () => {
+  const compounds = [buildHormone(), buildPeptide({ id: 'compound-2' })];
+  await renderAppWithRecords({ compounds, vials: [buildVial()] });
+  openVials();
+  await pressButton('Add vial');
+  fillField('Total doses', '20');
+
+  await pressSave();
+
+  expect(screen.getByRole('button', { name: /^BPC-157, 20 doses left/ })).toBeOnTheScreen();
 });

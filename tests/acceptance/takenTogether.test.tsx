@@ -179,3 +179,13 @@ describe('a grouped reminder', () => {
     expect(screen.getByRole('button', { name: /^Compound, BPC-157/ })).toBeOnTheScreen();
   });
 });
+
+test('the Vials row has a part for the routine without a vial', async () => {
+  await renderTwoRoutines({
+    vials: [buildVial({ compoundId: 'compound-2', concentrationMgPerMl: null })],
+  });
+
+  await pressButton(/^Log both/);
+
+  expect(screen.getByRole('button', { name: 'Vials, No vial · 10 doses left' })).toBeOnTheScreen();
+});

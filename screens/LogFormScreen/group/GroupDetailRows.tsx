@@ -1,13 +1,14 @@
 import uniq from 'lodash/uniq';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/content/AppText';
+import { getVialIcon } from '../../../components/routine/routineIcons';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';
 import { joinDetails } from '../../../utils/format/joinDetails';
+import { applyPenWording } from '../../../utils/format/penWording';
 import { CountsForChoices, useSelectionText } from '../components/CountsForRow';
 import { ExpandableRow } from '../components/ExpandableRow';
 import { VialRow } from '../components/VialRow';
@@ -37,21 +38,26 @@ export function GroupCountsForRow({ rows }: DetailRowProps) {
 }
 
 export function GroupVialsRow({ rows }: DetailRowProps) {
-  const { t, formatCompoundName, formatList, formatNumber, formatVialRemainder } = useFormatter();
+  const container = { isPen: rows.every(({ compound }) => compound.isPen) };
+  const formatter = applyPenWording(useFormatter(), container);
+  const { t, formatCompoundName, formatList, formatNumber, formatVialRemainder } = formatter;
   const statuses = rows.flatMap(({ vialSelection }) => vialSelection.statusWithoutLog ?? []);
 
-  /** "14 and 9 doses left", or each remainder with its own unit. */
+  const formatRemainder = ({ vialSelection: { statusWithoutLog } }: GroupFormRow) =>
+    statusWithoutLog ? formatVialRemainder(statusWithoutLog) : t('logForm.vial.none');
+
+  /** "14 and 9 doses left", or one part for each row, in their order. */
   function formatValue(): string {
     if (statuses.length === 0) return t('logGroup.noVials');
-    if (statuses.length === 1 || statuses.some(({ unit }) => unit !== 'doses')) {
-      return joinDetails(statuses.map(formatVialRemainder));
+    if (statuses.length < rows.length || statuses.some(({ unit }) => unit !== 'doses')) {
+      return joinDetails(rows.map(formatRemainder));
     }
     const counts = formatList(statuses.map(({ remainingAmount }) => formatNumber(remainingAmount)));
     return t('logGroup.dosesLeft', { counts });
   }
 
   return (
-    <ExpandableRow icon={PillBottle} label={t('logGroup.vials')} value={formatValue()}>
+    <ExpandableRow icon={getVialIcon(container)} label={t('logGroup.vials')} value={formatValue()}>
       {rows.map(({ compound, vialSelection, updateDraft }) => (
         <VialRow
           key={compound.id}

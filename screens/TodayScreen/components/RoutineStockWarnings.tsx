@@ -3,8 +3,10 @@ import compact from 'lodash/compact';
 
 import { Banner } from '../../../components/feedback/Banner';
 import { findCurrentSchedule, getScheduleState } from '../../../domain/schedules/timing';
+import { isInBreak } from '../../../domain/schedules/weekCycle';
 import { hasFutureOpening, type RoutineStock } from '../../../domain/supplies/routineStock';
 import { isExpiringSoon, type VialStatus } from '../../../domain/supplies/vials';
+import { toEpochDay } from '../../../domain/time/localTime';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
 import { useToday } from '../../../hooks/useToday';
@@ -28,10 +30,11 @@ export function RoutineStockWarnings({ stock }: { stock: RoutineStock }) {
   const today = useToday();
   const { openVial } = useVialCommands(compoundId);
   const forecast = useAppState((state) => selectVialForecasts(state)[compoundId]);
-  const isScheduled = useAppState(({ schedules }) => {
-    const schedule = findCurrentSchedule(schedules, compoundId);
-    return schedule ? getScheduleState(schedule, today) === 'active' : false;
-  });
+  const schedule = useAppState(({ schedules }) => findCurrentSchedule(schedules, compoundId));
+  const isScheduled = schedule ? getScheduleState(schedule, today) === 'active' : false;
+  // Opening a vial starts its use-by period, which the weeks off would use up.
+  const isOpeningDeferred =
+    vialToOpen !== null && isInBreak(schedule?.weekCycle ?? null, toEpochDay(today));
 
   const name = formatCompoundName(compound);
   const sealedText =
@@ -43,10 +46,11 @@ export function RoutineStockWarnings({ stock }: { stock: RoutineStock }) {
   const endingVials = usableVials.filter(
     (status) => status.state === 'low' || isExpiringSoon(status, today),
   );
-  const openAction = vialToOpen && {
-    actionLabel: t('supplies.openNext'),
-    onPress: () => openVial(vialToOpen),
-  };
+  const openAction = vialToOpen &&
+    !isOpeningDeferred && {
+      actionLabel: t('supplies.openNext'),
+      onPress: () => openVial(vialToOpen),
+    };
   const showVial = (vialId: string | undefined) =>
     navigation.navigate('Tabs', { screen: 'Vials', params: { vialId } });
 
@@ -78,7 +82,8 @@ export function RoutineStockWarnings({ stock }: { stock: RoutineStock }) {
   }
 
   function renderReplacement() {
-    if (usableVials.length > 0 || !isScheduled || !(vialToReplace || vialToOpen)) return null;
+    if (!isScheduled || isOpeningDeferred) return null;
+    if (usableVials.length > 0 || !(vialToReplace || vialToOpen)) return null;
     const endedKey = vialToReplace?.state === 'empty' ? 'today.vial.empty' : 'today.vial.expired';
     return (
       <Banner
