@@ -121,3 +121,13 @@ test.each([
 test('the expiry warning is three days before the use-by date', () => {
   expect(getExpiryWarningDate(getStatus({ expiresAt: '2027-03-02' }))).toBe('2027-02-27');
 });
+
+test.each([
+  ['less than a dose left, after a log from another vial', 0.7, 'vial-2', 'empty'],
+  ['less than a dose left, after a log without a vial', 0.7, null, 'low'],
+  ['a whole dose left, after a log from another vial', 1, 'vial-2', 'low'],
+])('the state of a vial with %s', (_name, totalMl, nextVialId, expected) => {
+  const logs = [buildVialLog('vial-1', '01-04 08:00'), buildVialLog(nextVialId, '01-11 08:00')];
+
+  expect(buildVialStatus({ totalMl }, logs).state).toBe(expected);
+});

@@ -6,7 +6,7 @@ import { EXPIRY_WARNING_DAY_COUNT } from '../../constants/limits';
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { OpenedVial, Vial, VialLabel, VialUnit } from '../../types/vial';
-import type { LogGroup } from '../logs/logGroup';
+import { findNthLog, type LogGroup } from '../logs/logGroup';
 import { getLogGroup, type LogIndex } from '../logs/logIndex';
 import { calculateVolumeMl, toHundredths } from '../logs/volume';
 import { isAheadOfClock } from '../schedules/recentLog';
@@ -97,15 +97,25 @@ function getRemainingHundredths(vial: Vial, logIndex: LogIndex): number {
   return hundredths;
 }
 
+/** Less is left than `lastLog` drew, and the compound's next log came from another vial. */
+function isResidue(vial: Vial, lastLog: InjectionLog | null, logIndex: LogIndex): boolean {
+  if (!lastLog || vial.totalMl === null) return false;
+  if (getRemainingHundredths(vial, logIndex) >= getDrawnHundredths(lastLog)) return false;
+  const compoundLogs = getLogGroup(logIndex.byCompoundId, vial.compoundId);
+  const nextLog = findNthLog(compoundLogs, 1, 'from', Date.parse(lastLog.takenAt) + 1);
+  return Boolean(nextLog?.vialId) && nextLog?.vialId !== vial.id;
+}
+
 export function getVialStatus(vial: OpenedVial, context: StockContext): VialStatus {
   const { logIndex, nowMs, today } = context;
   const remainingHundredths = getRemainingHundredths(vial, logIndex);
   const doseHundredths = getDoseHundredths(vial, context);
   const useByDate = getUseByDate(vial);
+  const lastLog = findLastLog(getLogGroup(logIndex.byVialId, vial.id), nowMs);
 
   const getState = (): VialState => {
     if (vial.archivedAt) return 'archived';
-    if (remainingHundredths === 0) return 'empty';
+    if (remainingHundredths === 0 || isResidue(vial, lastLog, logIndex)) return 'empty';
     if (useByDate && useByDate < today) return 'expired';
     return remainingHundredths <= vial.lowThreshold * doseHundredths ? 'low' : 'active';
   };
@@ -118,7 +128,7 @@ export function getVialStatus(vial: OpenedVial, context: StockContext): VialStat
     remainingAmount: remainingHundredths / 100,
     remainingDoseCount: doseHundredths ? Math.floor(remainingHundredths / doseHundredths) : null,
     useByDate,
-    lastUsedAt: findLastLog(getLogGroup(logIndex.byVialId, vial.id), nowMs)?.takenAt ?? null,
+    lastUsedAt: lastLog?.takenAt ?? null,
   };
 }
 
@@ -139,9 +149,15 @@ export function listUsableVials(vials: Vial[], context: StockContext): VialStatu
 }
 
 /** When the vial was archived or ran empty. Null while it is neither. */
-export function getFinishedAt({ vial, remainingAmount, lastUsedAt }: VialStatus): string | null {
+export function getFinishedAt({
+  vial,
+  state,
+  remainingAmount,
+  lastUsedAt,
+}: VialStatus): string | null {
+  const isEmpty = remainingAmount === 0 || state === 'empty';
   const emptiedAt = max(compact([lastUsedAt, vial.stockReading?.measuredAt]));
-  return min(compact([vial.archivedAt, remainingAmount === 0 && emptiedAt])) ?? null;
+  return min(compact([vial.archivedAt, isEmpty && emptiedAt])) ?? null;
 }
 
 /** Gives the vial a reading that leaves exactly `remainingAmount`. */

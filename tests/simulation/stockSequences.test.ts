@@ -56,8 +56,16 @@ function recountSupply({ supply, logs }) {
   return Math.max(0, supply.count - laterLogs.length * supply.countPerInjection);
 }
 
+/** Whether `vial` holds less than its last log drew, and a later log came from another vial. */
+function isResidue(vial, model) {
+  const logs = [...model.logs.values()].sort((first, second) => first.hour - second.hour);
+  const lastLog = logs.findLast((log) => log.vial === vial);
+  const hasLaterLog = lastLog && logs.at(-1).hour > lastLog.hour;
+  return hasLaterLog && recountVial(vial, model) < lastLog.volume + lastLog.deadSpace;
+}
+
 const countVialsInUse = (model) =>
-  model.vials.filter((vial) => recountVial(vial, model) > 0).length;
+  model.vials.filter((vial) => recountVial(vial, model) > 0 && !isResidue(vial, model)).length;
 
 /** Expects a refusal, and restores the model, where `changeModel` puts a third vial in use. */
 async function applyWithinLimit(model, runAction, changeModel) {
