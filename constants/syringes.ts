@@ -2,6 +2,7 @@
 export const SYRINGES = [
   { syringeMl: 1, syringeScale: 'ml' },
   { syringeMl: 3, syringeScale: 'ml' },
+  { syringeMl: 5, syringeScale: 'ml' },
   { syringeMl: 0.3, syringeScale: 'u100' },
   { syringeMl: 0.5, syringeScale: 'u100' },
   { syringeMl: 1, syringeScale: 'u100' },

@@ -13,7 +13,7 @@ import {
 } from './fields';
 
 export const RouteSchema = v.picklist(['IM', 'SC']);
-export const SyringeMlSchema = v.picklist([0.3, 0.5, 1, 3]);
+export const SyringeMlSchema = v.picklist([0.3, 0.5, 1, 3, 5]);
 /** `u100` is an insulin syringe, marked with 100 units per ml. */
 export const SyringeScaleSchema = v.picklist(['ml', 'u100']);
 

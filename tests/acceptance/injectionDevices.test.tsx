@@ -35,6 +35,16 @@ describe('an insulin syringe', () => {
   });
 });
 
+test('a 5 ml syringe holds the 4 ml of a long-acting injection', async () => {
+  const app = await renderAppWithRecords();
+  openLogForm();
+  selectOption('Syringe', '5');
+  enterAmount('800');
+  expect(screen.queryByText(/exceeds/)).toBeNull();
+  await pressSave();
+  expect(app.readStoredLogs()).toMatchObject([{ volumeMl: 4, syringeMl: 5 }]);
+});
+
 describe('the "mg, not ml" warning after entries of 50 mg', () => {
   async function typeAmount(amountText) {
     await renderAppWithRecords({ logs: [buildLog({ amountText: '50', amountMg: 50 })] });

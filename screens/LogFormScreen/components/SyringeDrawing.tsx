@@ -25,6 +25,7 @@ const GRADUATIONS = {
   0.5: { intervalCount: 5, ticksPerInterval: 5 },
   1: { intervalCount: 2, ticksPerInterval: 5 },
   3: { intervalCount: 2, ticksPerInterval: 3 },
+  5: { intervalCount: 5, ticksPerInterval: 5 },
 };
 
 const toPercent = (x: number) => `${(x / WIDTH) * 100}%` as const;
