@@ -89,11 +89,18 @@ describe("an entry's own concentration", () => {
   async function saveWithConcentration(text) {
     const app = await renderAppWithRecords();
     openLogForm();
-    await pressButton('Concentration, 200 mg/ml');
+    await pressButton(/^At 200 mg\/ml/);
     enterConcentration(text);
     await saveAmount('100');
     return app;
   }
+
+  test('has no row until it is changed', async () => {
+    await renderAppWithRecords();
+    openLogForm();
+
+    expect(screen.queryByText('Concentration')).toBeNull();
+  });
 
   test('sets its volume', async () => {
     const app = await saveWithConcentration('250');

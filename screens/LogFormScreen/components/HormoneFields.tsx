@@ -26,7 +26,7 @@ type HormoneFieldsProps = {
 };
 
 export function HormoneFields({
-  draft: { amountText, route, syringeMl, syringeScale },
+  draft: { amountText, concentrationText, route, syringeMl, syringeScale },
   concentrationMgPerMl,
   amount,
   usualAmountMg,
@@ -36,7 +36,7 @@ export function HormoneFields({
   amountRef,
   onChange,
 }: HormoneFieldsProps) {
-  const { t } = useFormatter();
+  const { t, formatNumber } = useFormatter();
   const fieldStyle = usePairedFieldStyle();
 
   return (
@@ -61,6 +61,11 @@ export function HormoneFields({
             concentrationMgPerMl={concentrationMgPerMl}
             syringeMl={syringeMl}
             syringeScale={syringeScale}
+            onEditConcentration={() =>
+              onChange({
+                concentrationText: concentrationText ?? formatNumber(concentrationMgPerMl),
+              })
+            }
           />
         )}
       </FieldPair>

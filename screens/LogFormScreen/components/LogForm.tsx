@@ -37,6 +37,13 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
   const { editedLog } = props.start;
   const isNewLog = editedLog === null;
   const volumeMl = form.amount?.volumeMl ?? null;
+  const { concentrationMgPerMl } = form.amountRules;
+  const vial = vialSelection.statusWithoutLog?.vial;
+  // Otherwise the volume tile states it, and a tap on the tile edits it.
+  const showsConcentration =
+    draft.concentrationText !== undefined ||
+    concentrationMgPerMl === null ||
+    concentrationMgPerMl !== (vial?.concentrationMgPerMl ?? concentrationMgPerMl);
   const amountProps = {
     draft,
     amountRef,
@@ -80,7 +87,7 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
         <VialChangeBanner
           compoundId={compound.id}
           selection={vialSelection}
-          concentrationMgPerMl={form.amountRules.concentrationMgPerMl}
+          concentrationMgPerMl={concentrationMgPerMl}
         />
       )}
       {/* Above the amount, where the keyboard cannot cover them. */}
@@ -102,7 +109,7 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
         {form.amountRules.isHormone ? (
           <HormoneFields
             {...amountProps}
-            concentrationMgPerMl={form.amountRules.concentrationMgPerMl}
+            concentrationMgPerMl={concentrationMgPerMl}
             amount={form.amount}
             usualAmountMg={form.usualAmountMg}
             isPen={compound.isPen}
@@ -130,11 +137,11 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
           <CountsForRow selection={slotSelection} onChange={updateDraft} />
         )}
         <VialRow compoundId={compound.id} selection={vialSelection} onChange={updateDraft} />
-        {form.amountRules.isHormone && (
+        {form.amountRules.isHormone && showsConcentration && (
           <ConcentrationRow
-            concentrationMgPerMl={form.amountRules.concentrationMgPerMl}
+            concentrationMgPerMl={concentrationMgPerMl}
             typedText={draft.concentrationText}
-            vial={vialSelection.statusWithoutLog?.vial}
+            vial={vial}
             error={errors.concentration}
             onChange={updateDraft}
           />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/content/AppText';
+import { Touchable } from '../../../components/controls/Touchable';
 import { usePairedFieldStyle } from '../../../components/fields/FieldPair';
 import { exceedsSyringe } from '../../../domain/logs/amountWarnings';
 import type { Amount } from '../../../domain/logs/logDraft';
@@ -21,6 +22,8 @@ type VolumeTileProps = Syringe & {
   /** Null while the typed amount is empty or invalid. */
   amount: Amount | null;
   concentrationMgPerMl: number;
+  /** Makes the tile a button. */
+  onEditConcentration?(): void;
 };
 
 export function VolumeTile({
@@ -28,6 +31,7 @@ export function VolumeTile({
   concentrationMgPerMl,
   syringeMl,
   syringeScale,
+  onEditConcentration,
 }: VolumeTileProps) {
   const { t, formatConcentration, formatSyringeUnits, formatVolume } = useFormatter();
   const volumeMl = amount?.volumeMl ?? null;
@@ -42,9 +46,14 @@ export function VolumeTile({
   const unitText = unitCount === null ? null : formatSyringeUnits(unitCount);
   useChangeAnnouncement(volumeMl === null ? null : joinDetails([`${volumeText} ml`, unitText]));
 
-  return (
-    <View accessible style={[styles.tile, fieldStyle, { backgroundColor: colors[fill] }]}>
-      <AppText variant="caption" color="textSecondary">
+  const tileStyle = [styles.tile, fieldStyle, { backgroundColor: colors[fill] }];
+  const content = (
+    <>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        style={onEditConcentration && styles.editable}
+      >
         {t('logForm.atConcentration', { concentration: formatConcentration(concentrationMgPerMl) })}
       </AppText>
       <AppText variant="display" color={foreground} isTabular style={isLong && styles.longVolume}>
@@ -58,6 +67,20 @@ export function VolumeTile({
           {unitText ?? `– ${t('format.unit.units')}`}
         </AppText>
       )}
+    </>
+  );
+
+  return onEditConcentration ? (
+    <Touchable
+      accessibilityHint={t('vials.form.concentration')}
+      onPress={onEditConcentration}
+      style={tileStyle}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={tileStyle}>
+      {content}
     </View>
   );
 }
@@ -70,6 +93,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + SIZES.selectedBorder,
     borderRadius: RADIUS.field,
   },
+  editable: { textDecorationLine: 'underline' },
   longVolume: { fontSize: LONG_AMOUNT_FONT_SIZE },
   // A nested line height would replace that of the whole line on a phone.
   unit: { lineHeight: undefined, letterSpacing: 0 },
