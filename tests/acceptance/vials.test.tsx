@@ -13,6 +13,7 @@ import { pressSave } from '../helpers/userSteps/logForm';
 import { chooseVialAction, openFinishedVials, openVials } from '../helpers/userSteps/vials';
 
 const VIAL_CARD = /^Testosterone cypionate, /;
+const USE_WITHIN_LABEL = 'Use within this many days of opening';
 const PURCHASE_DURATION_MS = 500;
 const TWO_VIALS = [buildVial(), buildVial({ id: 'vial-2' })];
 
@@ -66,6 +67,22 @@ describe('the form', () => {
     openVials();
     await pressButton('Add vial');
     expect(screen.getByLabelText('Concentration')).toHaveDisplayValue('200');
+  });
+
+  test('keeps the days after opening under More options', async () => {
+    await renderAppWithRecords();
+    openVials();
+    await pressButton('Add vial');
+    expect(screen.queryByLabelText(USE_WITHIN_LABEL)).toBeNull();
+    await pressButton('More options');
+    expect(screen.getByLabelText(USE_WITHIN_LABEL)).toBeOnTheScreen();
+  });
+
+  test('shows the days after opening that it carries over from the last vial', async () => {
+    await renderAppWithRecords({ vials: [buildVial({ useWithinDayCount: 28 })] });
+    openVials();
+    await pressButton('Add vial');
+    expect(screen.getByLabelText(USE_WITHIN_LABEL)).toHaveDisplayValue('28');
   });
 
   test('refuses an opening after the expiry', async () => {

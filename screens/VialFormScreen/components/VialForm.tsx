@@ -1,5 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
+import { MoreOptions } from '../../../components/controls/MoreOptions';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
@@ -66,14 +67,6 @@ export function VialForm(options: VialFormOptions) {
         />
       </RowGroup>
       <TextField
-        label={t('vials.form.useWithin')}
-        value={draft.useWithinText}
-        onChangeText={(useWithinText) => updateDraft({ useWithinText })}
-        hint={t('vials.form.useWithinHint')}
-        inputMode="numeric"
-        {...getFieldProps('useWithin')}
-      />
-      <TextField
         label={t('vials.form.lowThreshold')}
         value={draft.lowThresholdText}
         onChangeText={(lowThresholdText) => updateDraft({ lowThresholdText })}
@@ -83,6 +76,17 @@ export function VialForm(options: VialFormOptions) {
         inputMode="numeric"
         {...getFieldProps('lowThreshold')}
       />
+      {/* Another compound can bring the days of its last vial, which must not be hidden. */}
+      <MoreOptions key={compound.id} startsExpanded={draft.useWithinText !== ''}>
+        <TextField
+          label={t('vials.form.useWithin')}
+          value={draft.useWithinText}
+          onChangeText={(useWithinText) => updateDraft({ useWithinText })}
+          hint={t('vials.form.useWithinHint')}
+          inputMode="numeric"
+          {...getFieldProps('useWithin')}
+        />
+      </MoreOptions>
     </FormScreen>
   );
 }
