@@ -106,6 +106,11 @@ describe('getTodayPlan', () => {
     expect(getFirstItem('01-05 09:00')?.followingSlot?.key).toBe('2027-01-11#0');
   });
 
+  test('an overdue item names no following slot where logging it would move that', () => {
+    const schedules = [buildSchedule({ countsFromLastLog: true })];
+    expect(getFirstItem('01-05 09:00', { schedules })?.followingSlot).toBeNull();
+  });
+
   test('the next site follows the last logged one', () => {
     const logs = [buildLog({ siteId: 'thigh-L' })];
     expect(getFirstItem('01-05 09:00', {}, { logs })).toMatchObject({

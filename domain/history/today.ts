@@ -50,7 +50,7 @@ export type DueItem = CompoundSummary & {
   urgency: Urgency;
   /** A log so recent that the card leads with it and urges nothing. */
   recentLog: InjectionLog | null;
-  /** The slot after a `slot` that is overdue or unconfirmed. */
+  /** The slot after a `slot` that is overdue or unconfirmed, unless a log would move it. */
   followingSlot: TrackedSlot | null;
   /** The time of a reminder that is still to come and differs from the due time. */
   snoozedUntilMs: number | null;
@@ -120,7 +120,7 @@ function findDueSlot(schedule: Schedule, snoozedSlots: SnoozedSlot[], context: S
     slot,
     urgency,
     recentLog,
-    followingSlot: isLate ? findNextSlot(schedule, context) : null,
+    followingSlot: isLate && !schedule.countsFromLastLog ? findNextSlot(schedule, context) : null,
     snoozedUntilMs: isSnoozed ? reminderTimeMs : null,
     cycleStatus: getCycleStatus(schedule, slot, context),
     homeTimeZone: findDifferingHomeZone(slot.dueAtMs, context),

@@ -25,7 +25,13 @@ export function createCardText(formatter: Formatter, nowMs: number) {
   const { t, timeZone, formatDuration, formatRelativeDateTime } = formatter;
   const today = getLocalDate(nowMs, timeZone);
 
-  const formatCountdown = (dueAtMs: number) => formatDuration(getCountdownMs(dueAtMs, nowMs));
+  /** "2 days 5 h", or calendar days beyond a week. */
+  function formatCountdown(dueAtMs: number): string {
+    const countdownMs = getCountdownMs(dueAtMs, nowMs);
+    return countdownMs > DAYS_PER_WEEK * DAY_MS
+      ? formatRoundedCountdown(dueAtMs)
+      : formatDuration(countdownMs);
+  }
 
   /** "Last logged 11 h ago" */
   function formatRecentLog({ takenAt }: InjectionLog, layout: 'card' | 'row'): string {

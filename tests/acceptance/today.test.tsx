@@ -28,6 +28,12 @@ describe('the cards', () => {
     expect(screen.getByText('In 39 min')).toBeOnTheScreen();
   });
 
+  test('beyond a week the countdown is in calendar days', async () => {
+    const schedule = buildSchedule({ firstDate: '2027-03-25', reminderTime: '06:00' });
+    await renderAppWithRecords({ schedules: [schedule] });
+    expect(screen.getByText('In 70 days')).toBeOnTheScreen();
+  });
+
   test('after logging, the hero leads with that entry and names the next injection', async () => {
     await renderHormoneUser();
     await pressLogNow(TESTOSTERONE);
