@@ -54,7 +54,7 @@ describe.each([
       'takenAt',
     );
 
-    await actions.saveLog({ ...lastLog, takenAt: toTimestamp(getState().nowMs) });
+    await actions.saveLogs([{ input: { ...lastLog, takenAt: toTimestamp(getState().nowMs) } }]);
 
     expect(selectVialStatuses(getState())[0].remainingAmount).toBe(8.8);
   });
