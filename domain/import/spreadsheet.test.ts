@@ -161,7 +161,7 @@ describe('details', () => {
   });
 
   test('a strength in another unit than mg/ml gives no volume', async () => {
-    const { logs } = await planHormone(['Date,mg,Strength (%)', '2026-10-05,50,20']);
+    const { logs } = await planHormone(['Date,mg,Concentration (%)', '2026-10-05,50,20']);
     expect(logs).toMatchObject([{ concentrationMgPerMl: null, volumeMl: null }]);
   });
 
