@@ -190,14 +190,22 @@ test('an ended schedule that is resumed has no slots for the days between', () =
   ]);
 });
 
-test('a deleted schedule keeps its past slots and has no further ones', () => {
-  const history = createScheduleHistory();
-  history.log('01-04#0');
-  history.archive('01-20 12:00');
+describe('a deleted schedule', () => {
+  function createDeletedSchedule() {
+    const history = createScheduleHistory();
+    history.log('01-04#0');
+    history.archive('01-20 12:00');
+    return history;
+  }
 
-  expect(history.listStatuses('01-04', '02-28').slice(0, 2)).toEqual([
-    '01-04#0 08:00 logged',
-    '01-11#0 08:00 missed',
-  ]);
-  expect(history.listStatuses('01-20', '02-28')).toEqual([]);
+  test('keeps its past slots', () => {
+    expect(createDeletedSchedule().listStatuses('01-04', '02-28').slice(0, 2)).toEqual([
+      '01-04#0 08:00 logged',
+      '01-11#0 08:00 missed',
+    ]);
+  });
+
+  test('has no further slots', () => {
+    expect(createDeletedSchedule().listStatuses('01-20', '02-28')).toEqual([]);
+  });
 });

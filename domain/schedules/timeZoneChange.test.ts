@@ -70,10 +70,18 @@ describe('daily at 20:00, logged in Los Angeles and opened in Auckland', () => {
   });
 });
 
-test('flying west leaves a missed slot missed and reminds the unlogged one again', async () => {
-  const user = await startScheduleUser(DAILY, '01-06 09:00');
-  await user.openAt('01-06 04:00', NEW_YORK);
+describe('flying west', () => {
+  async function flyToNewYork() {
+    const user = await startScheduleUser(DAILY, '01-06 09:00');
+    await user.openAt('01-06 04:00', NEW_YORK);
+    return user;
+  }
 
-  expect(user.listStatuses('01-05')).toEqual(['01-05#0 08:00 missed']);
-  expect(user.listReminders()).toEqual(['01-06 08:00']);
+  test('leaves a missed slot missed', async () => {
+    expect((await flyToNewYork()).listStatuses('01-05')).toEqual(['01-05#0 08:00 missed']);
+  });
+
+  test('reminds the unlogged slot again', async () => {
+    expect((await flyToNewYork()).listReminders()).toEqual(['01-06 08:00']);
+  });
 });
