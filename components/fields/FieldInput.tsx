@@ -20,8 +20,10 @@ const MAX_DISPLAY_DIGIT_COUNT = 3;
 
 export type FieldInputProps = Omit<TextInputProps, 'style' | 'maxLength' | 'value'> & {
   value: string;
-  /** A unit, which follows a large value and otherwise ends the line. */
+  /** A unit, which follows the last character of the value. */
   suffix?: string;
+  /** Moves `suffix` to the end of the line, for a column of fields. */
+  isSuffixTrailing?: boolean;
   /** Sets the value in display type, for an amount. */
   isLarge?: boolean;
 };
@@ -29,6 +31,7 @@ export type FieldInputProps = Omit<TextInputProps, 'style' | 'maxLength' | 'valu
 /** The value line of a `TextField`. */
 export function FieldInput({
   suffix,
+  isSuffixTrailing,
   isLarge,
   ...inputProps
 }: FieldInputProps & { ref: Ref<TextInput> }) {
@@ -61,7 +64,7 @@ export function FieldInput({
   if (!suffix) return input;
 
   return (
-    <View style={[styles.line, isLarge && styles.largeLine]}>
+    <View style={[styles.line, isSuffixTrailing && styles.spreadLine]}>
       {/* An invisible copy of the value positions the suffix. The input lies over the whole line. */}
       <AppText
         aria-hidden
@@ -105,9 +108,9 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: FONT_FAMILIES.regular,
     textAlignVertical: 'top',
   },
-  line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
   // The negative margin lends the box's right padding to a long amount.
-  largeLine: { justifyContent: 'flex-start', marginRight: -SPACING.sm },
+  line: { flexDirection: 'row', alignItems: 'baseline', marginRight: -SPACING.sm },
+  spreadLine: { justifyContent: 'space-between', marginRight: 0 },
   copy: { flexShrink: 1, paddingRight: CARET_CLEARANCE, opacity: 0 },
   suffix: { paddingLeft: 2 },
   overlay: { ...StyleSheet.absoluteFill, width: '100%', paddingVertical: 0 },

@@ -31,6 +31,11 @@ type ActionSheetProps = {
   actions: readonly SheetAction[];
 };
 
+function getLabelColor({ icon, tone }: SheetAction) {
+  if (tone === 'danger') return 'danger';
+  return icon ? 'text' : 'primary';
+}
+
 export function ActionSheet({
   isOpen,
   onClose,
@@ -72,7 +77,7 @@ export function ActionSheet({
             )}
             <AppText
               variant="cardTitle"
-              color={action.tone === 'danger' ? 'danger' : 'text'}
+              color={getLabelColor(action)}
               align={action.icon ? undefined : 'center'}
               style={styles.label}
             >

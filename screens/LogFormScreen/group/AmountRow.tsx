@@ -82,6 +82,7 @@ export function AmountRow({
           onSubmitEditing={onNext}
           error={error}
           isLarge={hasVolume}
+          isSuffixTrailing={!hasVolume}
           isErrorTextHidden
           style={fieldStyle}
         />
