@@ -9,7 +9,7 @@ import { findById } from '../../store/recordLists';
 import { SPACING } from '../../theme/metrics';
 import type { Tone } from '../../theme/tones';
 import { TYPOGRAPHY } from '../../theme/typography';
-import { listVialLines } from '../../utils/format/vialText';
+import { formatVialState, listVialLines } from '../../utils/format/vialText';
 import { AppText } from '../content/AppText';
 import { Badge } from '../content/Badge';
 import { Card } from '../layout/Card';
@@ -38,7 +38,7 @@ export function VialCard({ status, isReorderDue, onPress }: VialCardProps) {
   const name = formatCompoundName(compound);
   const lines = listVialLines(status, useToday(), formatter);
   const reorderBadge = isReorderDue ? t('supplies.reorder.badge') : null;
-  const badge = state === 'active' ? reorderBadge : t(`vials.state.${state}`);
+  const badge = formatVialState(status, formatter) ?? reorderBadge;
   const spokenParts = [name, badge, formatVialRemainder(status), ...lines.map(({ text }) => text)];
 
   return (

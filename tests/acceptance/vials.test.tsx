@@ -6,6 +6,7 @@ import {
   buildSchedule,
   buildVial,
 } from '../../dev/sampleData/recordBuilders';
+import { buildVialLog } from '../helpers/buildVialStatus';
 import { renderApp } from '../helpers/renderApp';
 import { renderAppWithRecords } from '../helpers/renderAppWithRecords';
 import { pressButton, setPickerRow } from '../helpers/userSteps/controls';
@@ -33,6 +34,15 @@ describe('the list', () => {
     expect(new Set(badges.map((badge) => badge.props.children))).toEqual(
       new Set(['Empty', 'Expired', 'Archived']),
     );
+  });
+
+  test('lists a residue as used up once the next vial has an entry', async () => {
+    await renderAppWithRecords({
+      vials: [buildVial({ totalMl: 0.7 }), buildVial({ id: 'vial-2', totalMl: 5 })],
+      logs: [buildVialLog('vial-1', '01-04 08:00'), buildVialLog('vial-2', '01-11 08:00')],
+    });
+    await openFinishedVials();
+    expect(screen.getByRole('button', { name: /, Used up, 0.20.ml left/ })).toBeOnTheScreen();
   });
 
   test("counts a ml vial's doses along the schedule", async () => {

@@ -29,6 +29,12 @@ export function formatVialDates(
 export const formatVialConcentration = (vial: VialLabel, { formatConcentration }: Formatter) =>
   vial.concentrationMgPerMl === null ? null : formatConcentration(vial.concentrationMgPerMl);
 
+/** Null for an active vial. One that counts as empty can still show a residue. */
+export function formatVialState({ state, remainingAmount }: VialStatus, { t }: Formatter) {
+  if (state === 'active') return null;
+  return t(`vials.state.${state === 'empty' && remainingAmount > 0 ? 'residue' : state}`);
+}
+
 /** The lines below a vial's remainder. */
 export function listVialLines(status: VialStatus, today: LocalDate, formatter: Formatter) {
   const { opened, expiry, lastUsed } = formatVialDates(status, today, formatter);

@@ -15,7 +15,11 @@ import { useToday } from '../../../hooks/useToday';
 import { useVialFormatter } from '../../../hooks/useVialFormatter';
 import { findById } from '../../../store/recordLists';
 import { joinDetails } from '../../../utils/format/joinDetails';
-import { formatVialConcentration, formatVialDates } from '../../../utils/format/vialText';
+import {
+  formatVialConcentration,
+  formatVialDates,
+  formatVialState,
+} from '../../../utils/format/vialText';
 import type { UpdateLogDraft } from '../useLogDraft';
 import { useVialChoice } from '../useVialChoice';
 
@@ -77,7 +81,7 @@ export const VialRow = memo(function VialRow({
                 <RadioRow
                   key={status.vial.id}
                   label={formatVialRemainder(status)}
-                  value={status.state === 'active' ? undefined : t(`vials.state.${status.state}`)}
+                  value={formatVialState(status, formatter) ?? undefined}
                   caption={joinDetails([
                     formatVialConcentration(status.vial, formatter),
                     opened,
