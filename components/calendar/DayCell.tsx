@@ -7,6 +7,7 @@ import { RADIUS, SIZES, SPACING } from '../../theme/metrics';
 import { COLUMN_MAX_FONT_SCALE } from '../../theme/typography';
 import type { LocalDate } from '../../types/fields';
 import type { SlotStatus } from '../../types/slot';
+import { joinSpokenDetails } from '../../utils/format/joinDetails';
 import { AppText } from '../content/AppText';
 import { DayStatusMark } from './DayStatusMark';
 import { Touchable } from '../controls/Touchable';
@@ -51,7 +52,7 @@ export const DayCell = memo(function DayCell({
   return (
     <Touchable
       role="radio"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinSpokenDetails(labelParts)}
       aria-checked={isSelected}
       onPress={() => onPress(date)}
       fill={isSelected ? 'primaryTint' : 'transparent'}

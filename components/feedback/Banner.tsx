@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../theme/metrics';
 import { useToneColors } from '../../theme/tones';
+import { joinSpokenDetails } from '../../utils/format/joinDetails';
 import { AppText } from '../content/AppText';
 import { Card } from '../layout/Card';
 import { Icon, type IconComponent } from '../content/Icon';
@@ -43,7 +44,7 @@ export function Banner({
     <Card
       fill={fill}
       onPress={onPress}
-      accessibilityLabel={[title, text, actionLabel].filter(Boolean).join(', ')}
+      accessibilityLabel={joinSpokenDetails([title, text, actionLabel])}
       style={[styles.banner, children ? styles.bannerWithButtons : null]}
     >
       <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={foreground} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
+import { joinSpokenDetails } from '../../utils/format/joinDetails';
 import { AppText } from '../content/AppText';
 import { Icon, type IconComponent } from '../content/Icon';
 import { rowStyles } from './rowStyles';
@@ -17,7 +18,7 @@ export type RowContentProps = {
 };
 
 export const describeRow = ({ label, value, caption }: RowContentProps): string =>
-  [label, value, caption].filter(Boolean).join(', ');
+  joinSpokenDetails([label, value, caption]);
 
 /** The layout of every kind of row. The value wraps below the label when both do not fit. */
 export function RowContent(props: RowContentProps) {

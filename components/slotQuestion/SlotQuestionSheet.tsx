@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SlotAnswer } from '../../domain/schedules/slotSelection';
 import { RADIUS, SPACING } from '../../theme/metrics';
+import { joinSpokenDetails } from '../../utils/format/joinDetails';
 import { AppText } from '../content/AppText';
 import { IconTile } from '../content/IconTile';
 import { Touchable } from '../controls/Touchable';
@@ -49,7 +50,7 @@ export function SlotQuestionSheet({
           return (
             <Touchable
               key={answer.id}
-              aria-label={[label, nextReminder, effect].filter(Boolean).join(', ')}
+              aria-label={joinSpokenDetails([label, nextReminder, effect])}
               onPress={() => onAnswer(answer)}
               fill="panel"
               style={styles.answer}

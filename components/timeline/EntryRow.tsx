@@ -4,6 +4,7 @@ import { type AccessibilityProps, StyleSheet, useWindowDimensions, View } from '
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
 import { COLUMN_MAX_FONT_SCALE } from '../../theme/typography';
+import { joinSpokenDetails } from '../../utils/format/joinDetails';
 import { AppText } from '../content/AppText';
 import { Badge } from '../content/Badge';
 import { Touchable } from '../controls/Touchable';
@@ -44,7 +45,7 @@ export function EntryRow({
   const maxWordLength = Math.max(...title.split(/\s/).map((word) => word.length));
   const flexBasis = maxWordLength * TITLE_CHARACTER_WIDTH * fontScale;
   const time = instantMs === null ? '' : formatTimeOf(instantMs);
-  const label = [title, spokenStatus, time, ...spokenDetails, badge].filter(Boolean).join(', ');
+  const label = joinSpokenDetails([title, spokenStatus, time, ...spokenDetails, badge]);
 
   const content = (
     <>

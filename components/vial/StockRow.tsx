@@ -1,8 +1,8 @@
-import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
+import { joinSpokenDetails } from '../../utils/format/joinDetails';
 import { AppText } from '../content/AppText';
 import { Touchable } from '../controls/Touchable';
 import { rowStyles } from '../rows/rowStyles';
@@ -49,7 +49,7 @@ export function StockRow(props: StockRowProps) {
   if (!onPress) return content;
   return (
     <Touchable
-      aria-label={compact([title, spokenValue, caption]).join(', ')}
+      aria-label={joinSpokenDetails([title, spokenValue, caption])}
       onPress={() => onPress()}
     >
       {content}

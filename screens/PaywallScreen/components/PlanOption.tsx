@@ -10,6 +10,7 @@ import { Touchable } from '../../../components/controls/Touchable';
 import type { Plan } from '../../../services/billing';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RADIUS, SIZES, SPACING } from '../../../theme/metrics';
+import { joinSpokenDetails } from '../../../utils/format/joinDetails';
 import { formatTrial } from '../planText';
 
 const RADIO_SIZE = 24;
@@ -26,7 +27,7 @@ export function PlanOption({ plan, isSelected, isDisabled, onPress }: PlanOption
   return (
     <Touchable
       role="radio"
-      aria-label={[name, plan.displayPrice, billing, trial].filter(Boolean).join(', ')}
+      aria-label={joinSpokenDetails([name, plan.displayPrice, billing, trial])}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}

@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import compact from 'lodash/compact';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/content/AppText';
@@ -14,6 +13,7 @@ import { RADIUS, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/themeContext';
 import type { Compound } from '../../../types/compound';
 import type { LocalDate } from '../../../types/fields';
+import { joinSpokenDetails } from '../../../utils/format/joinDetails';
 import { formatPlanAmount } from '../../../utils/format/planText';
 
 const DOT_SIZE = 14;
@@ -51,7 +51,7 @@ export function PlanSteps({ compound: { plannedAmounts, color }, onPress }: Plan
         return (
           <Touchable
             key={startDate}
-            aria-label={compact([amount, dates, badge]).join(', ')}
+            aria-label={joinSpokenDetails([amount, dates, badge])}
             onPress={() => onPress(startDate)}
             style={styles.step}
           >

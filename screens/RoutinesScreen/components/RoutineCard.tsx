@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';
 import type { Compound } from '../../../types/compound';
 import type { Schedule } from '../../../types/schedule';
+import { joinSpokenDetails } from '../../../utils/format/joinDetails';
 import { formatRoutineDetails } from '../../../utils/format/routineText';
 import { formatSchedule } from '../../../utils/format/scheduleText';
 
@@ -40,7 +40,7 @@ export const RoutineCard = memo(function RoutineCard({
   return (
     <Card
       onPress={() => onPress(compound.id)}
-      accessibilityLabel={compact([name, badge, times, details]).join(', ')}
+      accessibilityLabel={joinSpokenDetails([name, badge, times, details])}
       style={styles.card}
     >
       <RoutineTile compound={compound} />

@@ -13,7 +13,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { TYPOGRAPHY } from '../../../theme/typography';
 import type { Compound } from '../../../types/compound';
-import { joinDetails } from '../../../utils/format/joinDetails';
+import { joinDetails, joinSpokenDetails } from '../../../utils/format/joinDetails';
 import { useLastUseText } from '../useLastUseText';
 import type { SiteCommands } from '../useSiteCommands';
 
@@ -58,7 +58,7 @@ export function SiteRow({
 
   const labelParts = [
     name,
-    number && t('sites.spoken.number', { number }),
+    number ? t('sites.spoken.number', { number }) : null,
     when ? t('sites.spoken.lastUsed', { when }) : t('sites.spoken.notUsed'),
     uses,
     ...compounds.map(describeRoutine),
@@ -71,7 +71,7 @@ export function SiteRow({
     <View style={styles.row}>
       {dragHandle}
       <Touchable
-        aria-label={labelParts.filter(Boolean).join(', ')}
+        aria-label={joinSpokenDetails(labelParts)}
         accessibilityActions={moveCommands.map((command) => ({
           name: command.name,
           label: t(`sites.actions.${command.name}`),

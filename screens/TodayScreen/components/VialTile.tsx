@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import compact from 'lodash/compact';
 
 import { AppText } from '../../../components/content/AppText';
 import { PenDrawing } from '../../../components/vial/PenDrawing';
@@ -7,6 +6,7 @@ import { VialDrawing } from '../../../components/vial/VialDrawing';
 import { isUntracked, type RoutineStock } from '../../../domain/supplies/routineStock';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
+import { joinSpokenDetails } from '../../../utils/format/joinDetails';
 import { applyPenWording } from '../../../utils/format/penWording';
 import { SummaryTile } from './SummaryTile';
 
@@ -29,7 +29,7 @@ export function VialTile({ stock }: { stock: RoutineStock }) {
   return (
     <SummaryTile
       label={t('logForm.vial.label')}
-      spokenValue={compact([vial ? formatVialRemainder(vial) : missingText, sealedText]).join(', ')}
+      spokenValue={joinSpokenDetails([vial ? formatVialRemainder(vial) : missingText, sealedText])}
       leading={
         <Drawing
           size="medium"

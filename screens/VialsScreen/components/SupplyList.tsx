@@ -13,33 +13,25 @@ import { RowGroup } from '../../../components/rows/RowGroup';
 import { getSupplyIcon } from '../../../components/vial/supplyIcon';
 import { SupplyRow } from '../../../components/vial/SupplyRow';
 import { useActions, useAppState } from '../../../hooks/useAppStore';
-import { useConfirm } from '../../../hooks/useConfirm';
-import { useSnackbar } from '../../../hooks/useSnackbar';
-import { useSubmitWithSnackbar } from '../../../hooks/useSubmit';
+import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
 import { selectSupplyStatuses } from '../../../store/stockSelectors';
 
 export function SupplyList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = useActions();
-  const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
-  const { submit } = useSubmitWithSnackbar();
+  const deleteRecord = useDeleteRecord();
   const statuses = useAppState(selectSupplyStatuses);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedStatus = statuses.find(({ supply }) => supply.id === selectedId);
 
-  async function deleteSupply(supplyId: string) {
-    const isConfirmed = await confirm({
+  const deleteSupply = (supplyId: string) =>
+    deleteRecord({
       title: t('supplies.deleteDialog.title'),
       message: t('supplies.deleteDialog.message'),
-      confirmLabel: t('ui.delete'),
-      isDestructive: true,
+      doneMessage: t('supplies.deleted'),
+      onDelete: () => actions.deleteSupply(supplyId),
     });
-    if (isConfirmed && (await submit(() => actions.deleteSupply(supplyId)))) {
-      showSnackbar({ message: t('supplies.deleted') });
-    }
-  }
 
   const listActions = (supplyId: string): SheetAction[] => [
     {
