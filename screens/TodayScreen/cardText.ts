@@ -17,6 +17,7 @@ import type { InjectionLog } from '../../types/injectionLog';
 import { formatNearbyTime } from '../../utils/format/formatNearbyTime';
 import type { Formatter } from '../../utils/format/formatter';
 import { joinDetails } from '../../utils/format/joinDetails';
+import { formatScheduleNote } from '../../utils/format/scheduleNoteText';
 
 const INLINE = { isInline: true };
 
@@ -162,7 +163,7 @@ export function createCardText(formatter: Formatter, nowMs: number) {
     const sharedSnooze = uniq(snoozes).length === 1 ? formatSnooze(leadItem) : null;
     const rows = group.map((item) => ({
       detail: joinDetails([
-        formatter.formatFrequency(item.schedule),
+        formatScheduleNote(item, today, formatter) || formatter.formatFrequency(item.schedule),
         item.nextSite && formatter.formatSiteName(item.nextSite),
       ]),
       snooze: sharedSnooze ? null : formatSnooze(item),

@@ -189,3 +189,10 @@ test('the Vials row has a part for the routine without a vial', async () => {
 
   expect(screen.getByRole('button', { name: 'Vials, No vial · 10 doses left' })).toBeOnTheScreen();
 });
+
+test('a row of the card names the week of a cycle in place of the frequency', async () => {
+  const weekCycle = { onWeekCount: 8, offWeekCount: 4, startDate: '2026-12-28' };
+  await renderTwoRoutines({}, { ...DAILY, firstDate: '2027-01-14', weekCycle });
+
+  expect(screen.getAllByText(/^Week 3 of 8 · /)).toHaveLength(2);
+});

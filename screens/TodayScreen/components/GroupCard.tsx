@@ -18,7 +18,6 @@ import { getHeroAppearance } from '../heroAppearance';
 import { useIsNarrowLayout } from '../useIsNarrowLayout';
 import { CardEyebrow, CardMenuButton } from './CardHeader';
 import { NewPlanNote } from './NewPlanNote';
-import { ScheduleNote } from './ScheduleNote';
 import { SnoozeNote } from './SnoozeNote';
 
 type GroupCardProps = {
@@ -80,7 +79,6 @@ export const GroupCard = memo(function GroupCard(props: GroupCardProps) {
                 <AppText variant="caption" color="textSecondary">
                   {text.rows[index]?.detail}
                 </AppText>
-                <ScheduleNote item={item} />
                 <SnoozeNote text={text.rows[index]?.snooze ?? null} />
                 <NewPlanNote item={item} />
               </View>
