@@ -58,6 +58,15 @@ test('a negative result needs no minus key', async () => {
   expect(queryRow(/^T-score, 09:00, -1.2,/)).toBeOnTheScreen();
 });
 
+test("a weight's row in History has no timing line, so that daily weights stay compact", async () => {
+  const weight = buildMeasurement({ presetKey: 'weight', value: 82.4, unit: 'kg' });
+  await renderRoutine({ measurements: [weight] });
+
+  await openHistory();
+
+  expect(queryRow('Weight, 07:40, 82.4 kg')).toBeOnTheScreen();
+});
+
 test('Undo removes every result of the draw', async () => {
   await renderRoutine();
   await saveBloodDraw();
