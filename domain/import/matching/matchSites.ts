@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { MAX_IMPORT_NAME_COUNT, MAX_NAME_LENGTH } from '../../../constants/limits';
 import { countCharacters } from '../../../types/fields';
 import type { Site } from '../../../types/site';
-import { toNameKey, toSiteKey, type Vocabulary } from '../vocabulary';
+import { toNameKey, toSiteKey, toWords, type Vocabulary } from '../vocabulary';
 
 export type SiteTarget = { type: 'existing'; siteId: string } | { type: 'new' } | { type: 'note' };
 
@@ -23,7 +23,7 @@ function findDefaultTarget(name: string, sites: Site[], vocabulary: Vocabulary):
     keys.map((key) => vocabulary.sites.get(key)).find(Boolean);
   if (siteId) return { type: 'existing', siteId };
   // A dash stands for no site.
-  return canNameSite(name) && /[\p{L}\p{N}]/u.test(name) ? { type: 'new' } : { type: 'note' };
+  return canNameSite(name) && toWords(name).length > 0 ? { type: 'new' } : { type: 'note' };
 }
 
 /** By each of `names` as written. A name past `MAX_IMPORT_NAME_COUNT` has no match. */

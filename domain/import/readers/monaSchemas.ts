@@ -1,5 +1,4 @@
 import compact from 'lodash/compact';
-import lowerCase from 'lodash/lowerCase';
 import mapKeys from 'lodash/mapKeys';
 import upperFirst from 'lodash/upperFirst';
 import * as v from 'valibot';
@@ -116,6 +115,8 @@ export const ScheduleSchema = createRowSchema({
   ),
 });
 
+const splitCamelCase = (text: string): string => text.replace(/\B[A-Z]/g, ' $&').toLowerCase();
+
 /** "Estradiol enanthate" */
 export const getMedicationName = ({ molecule, ester }: v.InferOutput<typeof MedicationSchema>) =>
-  upperFirst(compact([molecule.name, lowerCase(ester)]).join(' '));
+  upperFirst(compact([molecule.name, splitCamelCase(ester)]).join(' '));
