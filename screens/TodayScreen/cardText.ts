@@ -164,7 +164,9 @@ export function createCardText(formatter: Formatter, nowMs: number) {
     const rows = group.map((item) => ({
       detail: joinDetails([
         formatScheduleNote(item, today, formatter) || formatter.formatFrequency(item.schedule),
-        item.nextSite && formatter.formatSiteName(item.nextSite),
+        item.cycleStatus?.type !== 'break' &&
+          item.nextSite &&
+          formatter.formatSiteName(item.nextSite),
       ]),
       snooze: sharedSnooze ? null : formatSnooze(item),
     }));

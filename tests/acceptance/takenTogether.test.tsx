@@ -196,3 +196,10 @@ test('a row of the card names the week of a cycle in place of the frequency', as
 
   expect(screen.getAllByText(/^Week 3 of 8 · /)).toHaveLength(2);
 });
+
+test('a row of the card names no site in the weeks off', async () => {
+  const weekCycle = { onWeekCount: 1, offWeekCount: 4, startDate: '2027-01-04' };
+  await renderTwoRoutines({}, { ...DAILY, firstDate: '2027-01-04', weekCycle });
+
+  expect(screen.getAllByText('On a break until 8 Feb')).toHaveLength(2);
+});
