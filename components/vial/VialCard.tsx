@@ -9,6 +9,7 @@ import { findById } from '../../store/recordLists';
 import { SPACING } from '../../theme/metrics';
 import type { Tone } from '../../theme/tones';
 import { TYPOGRAPHY } from '../../theme/typography';
+import { joinSpokenDetails } from '../../utils/format/joinDetails';
 import { formatVialState, listVialLines } from '../../utils/format/vialText';
 import { AppText } from '../content/AppText';
 import { Badge } from '../content/Badge';
@@ -42,11 +43,7 @@ export function VialCard({ status, isReorderDue, onPress }: VialCardProps) {
   const spokenParts = [name, badge, formatVialRemainder(status), ...lines.map(({ text }) => text)];
 
   return (
-    <Card
-      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card accessibilityLabel={joinSpokenDetails(spokenParts)} onPress={onPress} style={styles.card}>
       <Drawing fillRatio={remainingAmount / totalAmount} liquidColor={liquidColor} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
