@@ -18,6 +18,7 @@ export function createFakeLifecycle(): FakeLifecycle {
       errorListeners.add(listener);
       return () => errorListeners.delete(listener);
     },
+    waitUntilIdle: () => Promise.resolve(),
 
     emitState: (state) => stateListeners.forEach((listener) => listener(state)),
     emitUncaughtError: (error) => errorListeners.forEach((listener) => listener(error)),

@@ -2,10 +2,20 @@ import { AppState } from 'react-native';
 
 export type LifecycleState = 'active' | 'inactive' | 'background';
 
+const IDLE_TIMEOUT_MS = 500;
+
 export interface Lifecycle {
   subscribeToState(listener: (state: LifecycleState) => void): () => void;
   subscribeToUncaughtErrors(listener: (error: unknown) => void): () => void;
+  /** Resolves once pending renders and touches have been handled. */
+  waitUntilIdle(): Promise<void>;
 }
+
+/** Unlike a timer, an idle callback also runs while an Android app is in the background. */
+export const waitUntilIdle = () =>
+  new Promise<void>((resolve) => {
+    requestIdleCallback(() => resolve(), { timeout: IDLE_TIMEOUT_MS });
+  });
 
 export function createDeviceLifecycle(): Lifecycle {
   return {
@@ -27,5 +37,7 @@ export function createDeviceLifecycle(): Lifecycle {
       });
       return () => ErrorUtils.setGlobalHandler(previousHandler);
     },
+
+    waitUntilIdle,
   };
 }

@@ -1,12 +1,12 @@
 import random from 'lodash/random';
 
 import type { AppServices } from '../../services/appServices';
+import { waitUntilIdle } from '../../services/lifecycle';
 import { createDeviceStorage } from '../../services/storage';
-import { yieldToUi } from '../../domain/records/mapInChunks';
 import { createFakeClock } from '../fakeClock';
 import { createFakeFiles } from '../fakeFiles';
 import { createIdGenerator } from '../fakeIds';
-import { createFakeNotifications, type FakeNotifications } from '../fakeNotifications';
+import { createFakeNotifications } from '../fakeNotifications';
 import { createFakeServices, type FakeServices } from '../fakeServices';
 import { applyScenarios } from '../scenarios';
 import { BrowserPicker } from './BrowserPicker';
@@ -46,20 +46,12 @@ function createBrowserFakes(): FakeServices {
   forwardLifecycleEvents(fakes.lifecycle);
   return {
     ...fakes,
-    notifications: deferPermissionReply(fakes.notifications),
+    lifecycle: { ...fakes.lifecycle, waitUntilIdle },
     files: createFakeFiles(browserFileTransport),
     dateTimePicker: { presentation: 'inline', Picker: BrowserPicker },
     generateId: createIdGenerator(random(MAX_ID_SEED)),
     copyText: (text) => navigator.clipboard.writeText(text),
   };
-}
-
-/**
- * A native module replies in a later task, so on a phone a reminder sync, which asks for the
- * permission first, never delays the screen that confirms a save.
- */
-function deferPermissionReply(notifications: FakeNotifications): FakeNotifications {
-  return { ...notifications, getPermission: () => yieldToUi().then(notifications.getPermission) };
 }
 
 function addPersistence(fakes: FakeServices): AppServices {

@@ -77,6 +77,8 @@ export function createReminderActions(context: StoreContext, { runWithSystemUi }
     const permission = await notifications.getPermission();
     const canScheduleExactAlarms = notifications.canScheduleExactAlarms();
     updateStatus({ permission, canScheduleExactAlarms });
+    // Planning must not delay the first screen, or the one that confirms a save.
+    await services.lifecycle.waitUntilIdle();
     const { loadStatus, storageProblems } = store.getState();
     if (loadStatus !== 'ready' || isReminderSyncBlocked(storageProblems)) return;
 

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AfterFirstFrame } from '../../../components/layout/AfterFirstFrame';
 import { Card } from '../../../components/layout/Card';
 import { IconButton } from '../../../components/controls/IconButton';
 import { RecordKindSwitch } from '../../../components/measurement/RecordKindSwitch';
@@ -118,36 +119,38 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
           <PeptideFields key={compound.id} {...amountProps} />
         )}
       </Card>
-      <SiteCard
-        siteId={draft.siteId}
-        compound={compound}
-        otherLogs={otherLogs}
-        isNewLog={isNewLog}
-        onChange={updateDraft}
-      />
-      <RowGroup>
-        <WhenRow
-          isTimeKnown={draft.isTimeKnown}
-          startsOpen={props.start.opensTimePicker}
-          takenAtMs={form.takenAtMs}
-          error={errors.time}
-          onChange={form.changeTime}
+      <AfterFirstFrame>
+        <SiteCard
+          siteId={draft.siteId}
+          compound={compound}
+          otherLogs={otherLogs}
+          isNewLog={isNewLog}
+          onChange={updateDraft}
         />
-        {slotSelection.answers.some(({ slot }) => slot) && (
-          <CountsForRow selection={slotSelection} onChange={updateDraft} />
-        )}
-        <VialRow compoundId={compound.id} selection={vialSelection} onChange={updateDraft} />
-        {form.amountRules.isHormone && showsConcentration && (
-          <ConcentrationRow
-            concentrationMgPerMl={concentrationMgPerMl}
-            typedText={draft.concentrationText}
-            vial={vial}
-            error={errors.concentration}
-            onChange={updateDraft}
+        <RowGroup>
+          <WhenRow
+            isTimeKnown={draft.isTimeKnown}
+            startsOpen={props.start.opensTimePicker}
+            takenAtMs={form.takenAtMs}
+            error={errors.time}
+            onChange={form.changeTime}
           />
-        )}
-        <NoteRow note={draft.note} error={errors.note} onChange={updateDraft} />
-      </RowGroup>
+          {slotSelection.answers.some(({ slot }) => slot) && (
+            <CountsForRow selection={slotSelection} onChange={updateDraft} />
+          )}
+          <VialRow compoundId={compound.id} selection={vialSelection} onChange={updateDraft} />
+          {form.amountRules.isHormone && showsConcentration && (
+            <ConcentrationRow
+              concentrationMgPerMl={concentrationMgPerMl}
+              typedText={draft.concentrationText}
+              vial={vial}
+              error={errors.concentration}
+              onChange={updateDraft}
+            />
+          )}
+          <NoteRow note={draft.note} error={errors.note} onChange={updateDraft} />
+        </RowGroup>
+      </AfterFirstFrame>
     </StackScreen>
   );
 });

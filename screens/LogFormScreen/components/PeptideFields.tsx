@@ -3,6 +3,7 @@ import { memo, type Ref, useState } from 'react';
 
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField, type TextFieldHandle } from '../../../components/fields/TextField';
+import { AfterFirstFrame } from '../../../components/layout/AfterFirstFrame';
 import { MAX_AMOUNT_LENGTH } from '../../../constants/limits';
 import { PEPTIDE_UNITS } from '../../../constants/presets';
 import { hasOwnUnit } from '../../../domain/logs/amountUnit';
@@ -47,7 +48,9 @@ export function PeptideFields({
         isLarge
         error={error}
       />
-      {!hasOwnUnit(draft.amountText) && <UnitField unit={draft.unit} onChange={onChange} />}
+      <AfterFirstFrame>
+        {!hasOwnUnit(draft.amountText) && <UnitField unit={draft.unit} onChange={onChange} />}
+      </AfterFirstFrame>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { AppText } from '../../../components/content/AppText';
+import { AfterFirstFrame } from '../../../components/layout/AfterFirstFrame';
 import { StackScreen } from '../../../components/layout/StackScreen';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { WhenRow } from '../../../components/rows/WhenRow';
@@ -72,28 +73,30 @@ export function GroupLogForm(props: GroupLogFormProps) {
           <AddRoutineRow compounds={otherCompounds} onAdd={form.addCompound} />
         )}
       </RowGroup>
-      <GroupSites
-        rows={rows}
-        isSameSite={form.isSameSite}
-        otherLogs={otherLogs}
-        onSameSiteChange={form.changeSameSite}
-        onSharedSiteChange={form.changeSharedSite}
-      />
-      <RowGroup>
-        <WhenRow
-          isTimeKnown
-          takenAtMs={form.takenAtMs}
-          error={errors.time}
-          onChange={form.changeTime}
+      <AfterFirstFrame>
+        <GroupSites
+          rows={rows}
+          isSameSite={form.isSameSite}
+          otherLogs={otherLogs}
+          onSameSiteChange={form.changeSameSite}
+          onSharedSiteChange={form.changeSharedSite}
         />
-        {scheduledRows.length > 0 && <GroupCountsForRow rows={scheduledRows} />}
-        <GroupVialsRow rows={rows} />
-        <NoteRow
-          note={form.noteText}
-          error={errors.note}
-          onChange={({ note = '' }) => form.changeNote(note)}
-        />
-      </RowGroup>
+        <RowGroup>
+          <WhenRow
+            isTimeKnown
+            takenAtMs={form.takenAtMs}
+            error={errors.time}
+            onChange={form.changeTime}
+          />
+          {scheduledRows.length > 0 && <GroupCountsForRow rows={scheduledRows} />}
+          <GroupVialsRow rows={rows} />
+          <NoteRow
+            note={form.noteText}
+            error={errors.note}
+            onChange={({ note = '' }) => form.changeNote(note)}
+          />
+        </RowGroup>
+      </AfterFirstFrame>
     </StackScreen>
   );
 }

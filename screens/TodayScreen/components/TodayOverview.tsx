@@ -3,6 +3,7 @@ import { Children, type PropsWithChildren, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
+import { AfterFirstFrame } from '../../../components/layout/AfterFirstFrame';
 import { SectionLabel } from '../../../components/layout/SectionLabel';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import type { DueGroup } from '../../../domain/history/dueGroups';
@@ -110,14 +111,16 @@ export function TodayOverview() {
         <NoticeBanner key={notice} notice={notice} />
       ))}
       {!heroItem && <NoPlanState plan={plan} />}
-      {PAST_URGENCIES.map(renderSection)}
-      {isAnythingDueToday && <DoneToday entries={doneEntries} />}
-      {COMING_URGENCIES.map(renderSection)}
-      <Section label={t('today.section.asNeeded')}>{plan.asNeededItems.map(renderCard)}</Section>
-      <StockWarnings />
-      <SummaryTiles compoundId={plan.onlyCompoundId} />
-      <BackupReminder />
-      <CardMenu menu={menu} onChange={setMenu} />
+      <AfterFirstFrame>
+        {PAST_URGENCIES.map(renderSection)}
+        {isAnythingDueToday && <DoneToday entries={doneEntries} />}
+        {COMING_URGENCIES.map(renderSection)}
+        <Section label={t('today.section.asNeeded')}>{plan.asNeededItems.map(renderCard)}</Section>
+        <StockWarnings />
+        <SummaryTiles compoundId={plan.onlyCompoundId} />
+        <BackupReminder />
+        <CardMenu menu={menu} onChange={setMenu} />
+      </AfterFirstFrame>
     </>
   );
 }
