@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppearanceScreen } from '../screens/AppearanceScreen';
@@ -41,8 +42,10 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+type RootStackProps = { isDisclaimerAccepted: boolean };
+
 /** `getComponent` defers a screen's modules until it first opens, as Metro inlines named imports. */
-export function RootStack({ isDisclaimerAccepted }: { isDisclaimerAccepted: boolean }) {
+export const RootStack = memo(function RootStack({ isDisclaimerAccepted }: RootStackProps) {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
@@ -101,4 +104,4 @@ export function RootStack({ isDisclaimerAccepted }: { isDisclaimerAccepted: bool
       <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
     </Stack.Navigator>
   );
-}
+});

@@ -10,6 +10,8 @@ import { COLUMN_MAX_FONT_SCALE } from '../theme/typography';
 
 const ICON_SIZE = 22;
 
+export const getTabColor = (isFocused: boolean) => (isFocused ? 'primary' : 'textSecondary');
+
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -21,7 +23,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       {state.routes.map((route, index) => {
         const options = descriptors[route.key]?.options;
         const isFocused = index === state.index;
-        const color = isFocused ? 'primary' : 'textSecondary';
+        const color = getTabColor(isFocused);
 
         function handlePress(event: GestureResponderEvent) {
           if (!acceptTap(route.key, event)) return;

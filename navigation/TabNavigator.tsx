@@ -7,7 +7,7 @@ import House from 'lucide-react-native/icons/house';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Repeat from 'lucide-react-native/icons/repeat';
 
-import type { IconComponent } from '../components/content/Icon';
+import { Icon, type IconComponent } from '../components/content/Icon';
 import { getVialIcon } from '../components/routine/routineIcons';
 import { useIsPen, useVialFormatter } from '../hooks/useVialFormatter';
 import { HistoryScreen } from '../screens/HistoryScreen';
@@ -16,14 +16,14 @@ import { SitesScreen } from '../screens/SitesScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { VialsScreen } from '../screens/VialsScreen';
 import type { TabParamList } from './routes';
-import { TabBar } from './TabBar';
+import { getTabColor, TabBar } from './TabBar';
 import { TabStoreProvider } from './TabStoreProvider';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const createTabOptions = (title: string, Glyph: IconComponent): BottomTabNavigationOptions => ({
+const createTabOptions = (title: string, icon: IconComponent): BottomTabNavigationOptions => ({
   title,
-  tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} />,
+  tabBarIcon: ({ focused, size }) => <Icon icon={icon} color={getTabColor(focused)} size={size} />,
 });
 
 export function TabNavigator() {

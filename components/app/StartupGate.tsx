@@ -1,18 +1,18 @@
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type PropsWithChildren, useEffect } from 'react';
 
 import { useAppState } from '../../hooks/useAppStore';
 import { isStorageEmpty } from '../../store/selectors';
-import { FONT_SOURCES } from '../../theme/fonts';
 import { LoadFailure } from './LoadFailure';
 
 /**
  * Hides the splash screen, which the entry point keeps open, once the fonts and the records have
  * loaded or failed. They load in parallel.
  */
-export function StartupGate({ children }: PropsWithChildren) {
-  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+export function StartupGate({
+  areFontsPending,
+  children,
+}: PropsWithChildren<{ areFontsPending: boolean }>) {
   const loadStatus = useAppState((state) => state.loadStatus);
   // Empty storage may be a wipe, which must not show Welcome.
   const awaitsSnapshotCheck = useAppState(
@@ -21,8 +21,7 @@ export function StartupGate({ children }: PropsWithChildren) {
       isStorageEmpty(state) &&
       state.snapshotOffer.status === 'checking',
   );
-  const isStartupComplete =
-    (areFontsLoaded || fontError !== null) && loadStatus !== 'loading' && !awaitsSnapshotCheck;
+  const isStartupComplete = !areFontsPending && loadStatus !== 'loading' && !awaitsSnapshotCheck;
 
   useEffect(() => {
     if (isStartupComplete) void SplashScreen.hideAsync();

@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize';
 import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -60,11 +59,8 @@ export function createReminderActions(context: StoreContext, { runWithSystemUi }
     const plan = planNotifications(state, selectSlotContext(state), notifications.maxPendingCount);
     const namedCompounds = state.settings.showNamesInNotifications ? state.compounds : [];
     const formatter = context.getFormatter();
-    // Up to 450 requests share a few texts, and translating costs more than planning.
-    const t = memoize(formatter.t, (...parameters: unknown[]) => JSON.stringify(parameters));
-    const cachingFormatter = { ...formatter, t };
     const toRequest = (item: PlannedNotification) =>
-      composeRequest(item, namedCompounds, cachingFormatter);
+      composeRequest(item, namedCompounds, formatter);
     return {
       upcomingRequests: plan.upcoming.map(toRequest),
       elapsedRequests: plan.elapsed.map(toRequest),

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import memoize from 'lodash/memoize';
-import { DateTime } from 'luxon';
 
 import { MINUTE_MS, MINUTES_PER_DAY } from '../../constants/time';
 import { addDays, countDaysBetween, getLocalDate, getLocalTime } from '../../domain/time/localTime';
@@ -45,8 +44,12 @@ export function createDateFormatter(t: TFunction, options: DisplayOptions) {
   const { languageTag, timeZone, uses24HourClock } = options;
 
   /** Formats wall-clock values in UTC, so that no zone can shift them. */
-  const formatIso = (text: string, format: Intl.DateTimeFormatOptions) =>
-    DateTime.fromISO(text, { zone: 'utc', locale: languageTag }).toLocaleString(format);
+  const getFormat = memoize(
+    (style: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(languageTag, { ...style, timeZone: 'UTC' }),
+  );
+  const formatIso = (text: string, style: Intl.DateTimeFormatOptions) =>
+    getFormat(style).format(Date.parse(text));
 
   const formatDate = memoize(
     (date: LocalDate, style: DateStyle): string => formatIso(date, DATE_STYLES[style]),
@@ -54,7 +57,7 @@ export function createDateFormatter(t: TFunction, options: DisplayOptions) {
   );
 
   const formatTime = memoize((time: LocalTime): string =>
-    uses24HourClock ? time : formatIso(`${SUNDAY_DATE}T${time}`, TWELVE_HOUR_STYLE),
+    uses24HourClock ? time : formatIso(`${SUNDAY_DATE}T${time}Z`, TWELVE_HOUR_STYLE),
   );
 
   const formatTimeOf = (instantMs: number) => formatTime(getLocalTime(instantMs, timeZone));
