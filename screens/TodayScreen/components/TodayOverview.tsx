@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { AfterFirstFrame } from '../../../components/layout/AfterFirstFrame';
+import { DeferredContent } from '../../../components/layout/DeferredContent';
 import { SectionLabel } from '../../../components/layout/SectionLabel';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import type { DueGroup } from '../../../domain/history/dueGroups';
@@ -111,16 +112,16 @@ export function TodayOverview() {
         <NoticeBanner key={notice} notice={notice} />
       ))}
       {!heroItem && <NoPlanState plan={plan} />}
-      <AfterFirstFrame>
-        {PAST_URGENCIES.map(renderSection)}
-        {isAnythingDueToday && <DoneToday entries={doneEntries} />}
+      <DeferredContent>{PAST_URGENCIES.map(renderSection)}</DeferredContent>
+      <AfterFirstFrame>{isAnythingDueToday && <DoneToday entries={doneEntries} />}</AfterFirstFrame>
+      <DeferredContent>
         {COMING_URGENCIES.map(renderSection)}
         <Section label={t('today.section.asNeeded')}>{plan.asNeededItems.map(renderCard)}</Section>
         <StockWarnings />
         <SummaryTiles compoundId={plan.onlyCompoundId} />
         <BackupReminder />
-        <CardMenu menu={menu} onChange={setMenu} />
-      </AfterFirstFrame>
+      </DeferredContent>
+      <CardMenu menu={menu} onChange={setMenu} />
     </>
   );
 }
