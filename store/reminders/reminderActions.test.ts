@@ -247,3 +247,17 @@ test('reminders are scheduled although storage is full', async () => {
 
   expect(listPendingIds(store)).toHaveLength(FULL_COUNT);
 });
+
+test('a sync changes no notification until the app is idle', async () => {
+  const store = await startStoreWithRecords();
+  const { lifecycle, notifications } = store.services;
+  await notifications.cancelAll();
+  let countBeforeIdle;
+  lifecycle.waitUntilIdle = async () => {
+    countBeforeIdle = listPendingIds(store).length;
+  };
+
+  await store.actions.syncReminders();
+
+  expect([countBeforeIdle, listPendingIds(store).length]).toEqual([0, FULL_COUNT]);
+});
