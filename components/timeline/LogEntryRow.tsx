@@ -20,9 +20,7 @@ export function LogEntryRow({ entry }: { entry: LogEntry }) {
   const navigation = useNavigation();
   const deleteLog = useDeleteLog();
   const compound = useAppState(({ compounds }) => findById(compounds, log.compoundId));
-  const siteName = useAppState(({ sites }) =>
-    log.siteId === null ? '' : formatSiteName(findById(sites, log.siteId)),
-  );
+  const site = useAppState(({ sites }) => findById(sites, log.siteId));
   // An "as needed" compound has no slot that a log could be extra to.
   const isUnscheduled = useAppState(
     ({ schedules }) =>
@@ -34,6 +32,7 @@ export function LogEntryRow({ entry }: { entry: LogEntry }) {
           (archivedAt === null || log.takenAt < archivedAt),
       ),
   );
+  const siteName = log.siteId === null ? '' : formatSiteName(site);
   const amount = formatAmount(log);
   const zoneNote = describeLogTimeZone(log, formatter);
   const volume =

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -22,9 +22,14 @@ type SwipeToDeleteProps = {
   children: ReactNode;
 };
 
-/** Uses one gesture and one shared value, because a `ReanimatedSwipeable` in each row slows a list. */
+/**
+ * Uses one gesture and one shared value, because a `ReanimatedSwipeable` in each row slows a list.
+ * Its parent must clip it, as `GroupedRow` does.
+ */
 export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps) {
   const styles = useStyles();
+  // The icon is costly to mount, and most rows are never swiped.
+  const [hasBeenSwiped, setHasBeenSwiped] = useState(false);
   const offsetX = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
@@ -38,6 +43,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
   const swipeGesture = Gesture.Pan()
     .activeOffsetX(-SIZES.swipeSlop)
     .failOffsetY([-SIZES.swipeSlop, SIZES.swipeSlop])
+    .onStart(() => scheduleOnRN(setHasBeenSwiped, true))
     .onUpdate(({ translationX }) => offsetX.set(Math.min(translationX, 0)))
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const projectedX = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
@@ -48,20 +54,15 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
 
   return (
     <GestureDetector gesture={swipeGesture}>
-      <View style={styles.container}>
-        <Animated.View style={offsetStyle}>
-          {children}
-          <View style={styles.action}>
-            <Icon icon={Trash} color="onDanger" />
-          </View>
-        </Animated.View>
-      </View>
+      <Animated.View style={offsetStyle}>
+        {children}
+        <View style={styles.action}>{hasBeenSwiped && <Icon icon={Trash} color="onDanger" />}</View>
+      </Animated.View>
     </GestureDetector>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { overflow: 'hidden' },
   // As wide as the row, so that it fills the gap of a longer swipe.
   action: {
     position: 'absolute',

@@ -13,6 +13,8 @@ import type { LocalDate } from '../../types/fields';
 import { type HistoryItem, useHistoryPage } from './useHistoryPage';
 
 const PAGE_SIZE = 30;
+/** Fills the screen of a phone. */
+const FIRST_FRAME_ENTRY_COUNT = 9;
 /** About one screen of entries. */
 const NEWER_STEP_ENTRY_COUNT = 7;
 
@@ -42,8 +44,11 @@ export function useHistoryList(params: TabParamList['History']) {
 
   // Deferred, so that typing never waits for the list.
   const searchedText = useDeferredValue(searchText?.trim() ?? '');
+  // A new list paints the rows in view first. The rest of its page follows in a background render.
+  const listKey = `${compoundId}/${selectedDate}`;
+  const isFirstFrame = useDeferredValue(listKey, '') !== listKey;
   const { items, hasOlderEntries } = useHistoryPage(
-    { compoundId, selectedDate, entryCount },
+    { compoundId, selectedDate, entryCount: isFirstFrame ? FIRST_FRAME_ENTRY_COUNT : entryCount },
     searchedText,
   );
 
@@ -78,7 +83,7 @@ export function useHistoryList(params: TabParamList['History']) {
   }
 
   function showOlderEntries() {
-    if (hasOlderEntries) setEntryCount(entryCount + PAGE_SIZE);
+    if (hasOlderEntries && !isFirstFrame) setEntryCount(entryCount + PAGE_SIZE);
   }
 
   return {
