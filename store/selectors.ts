@@ -1,5 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 import isEqual from 'lodash/isEqual';
+import max from 'lodash/max';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { getHomeTimeZone } from '../domain/time/homeTime';
@@ -7,7 +8,7 @@ import { getToday } from '../domain/time/localTime';
 import { isAheadOfClock } from '../domain/schedules/recentLog';
 import { getSlotId } from '../domain/schedules/slots';
 import type { SlotContext } from '../domain/schedules/slotStatus';
-import type { LocalDate } from '../types/fields';
+import { type LocalDate, ZERO_TIMESTAMP } from '../types/fields';
 import type { Schedule } from '../types/schedule';
 import { resolveDisplayOptions } from '../utils/i18n/displayOptions';
 import { createFormatter, type Formatter } from '../utils/format/formatter';
@@ -45,9 +46,20 @@ export const selectAreRemindersOff = ({ reminderStatus: { permission } }: AppSta
 export const selectScheduleTimeZone = (state: AppState): string =>
   getHomeTimeZone(state.settings) ?? state.displayTimeZone;
 
-/** A skip that a wrong clock has dated in the future holds back no reminder. */
+const selectLastSkippedAt = createSelector(
+  ({ skippedSlots }) => ({ skippedSlots }),
+  ({ skippedSlots }) => max(skippedSlots.map(({ createdAt }) => createdAt)) ?? ZERO_TIMESTAMP,
+);
+
+/**
+ * A skip that a wrong clock has dated in the future holds back no reminder. Without such a skip,
+ * the result does not depend on the time, and a tick or a save keeps it.
+ */
 const selectSkippedSlotIds = createSelector(
-  ({ skippedSlots, nowMs }) => ({ skippedSlots, nowMs }),
+  (state) => ({
+    skippedSlots: state.skippedSlots,
+    nowMs: isAheadOfClock(selectLastSkippedAt(state), state.nowMs) ? state.nowMs : Infinity,
+  }),
   ({ skippedSlots, nowMs }) =>
     new Set(
       skippedSlots.filter(({ createdAt }) => !isAheadOfClock(createdAt, nowMs)).map(getSlotId),

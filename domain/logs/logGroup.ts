@@ -1,10 +1,10 @@
 import minBy from 'lodash/minBy';
-import sortedIndexBy from 'lodash/sortedIndexBy';
 
 import type { InjectionLog } from '../../types/injectionLog';
 import type { RecordTime } from '../../types/recordTime';
 import type { TimeRange } from '../../types/slot';
 import { toTimestamp } from '../time/localTime';
+import { bisect } from './bisect';
 
 /** Logs ordered by `takenAt`, oldest first. */
 export type LogGroup = readonly InjectionLog[];
@@ -13,12 +13,10 @@ export type LogGroup = readonly InjectionLog[];
 type SortedRecords = readonly RecordTime[];
 
 /** The number of logs taken before `instantMs`, which is the index of the first later one. */
-export const countLogsBefore = (group: SortedRecords, instantMs: number): number =>
-  sortedIndexBy<Pick<InjectionLog, 'takenAt'>>(
-    group,
-    { takenAt: toTimestamp(instantMs) },
-    (log) => log.takenAt,
-  );
+export function countLogsBefore(group: SortedRecords, instantMs: number): number {
+  const timestamp = toTimestamp(instantMs);
+  return bisect(group, ({ takenAt }) => takenAt < timestamp);
+}
 
 /** The logs taken in `range`, or all of them, oldest first. */
 export const listLogs = <Item extends RecordTime>(

@@ -1,9 +1,7 @@
-import sortedIndexBy from 'lodash/sortedIndexBy';
-import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
-
 import type { InjectionLog } from '../../types/injectionLog';
 import type { SlotReference } from '../../types/slot';
 import { excludeRecords, type RecordDiff } from '../records/recordDiff';
+import { bisect } from './bisect';
 import type { LogGroup } from './logGroup';
 
 type LogGroups = ReadonlyMap<string, LogGroup>;
@@ -111,7 +109,7 @@ const removeAt = <Item>(items: readonly Item[], index: number): Item[] =>
 
 export function insertLog(index: LogIndex, log: InjectionLog): LogIndex {
   const groups = updateGroupsOfLog(index, log, (group, compare) => {
-    const insertIndex = sortedLastIndexBy(group, log, (other) => compare(other, log));
+    const insertIndex = bisect(group, (other) => compare(other, log) <= 0);
     return insertAt(group, insertIndex, log);
   });
   return { ...groups, ids: insertAt(index.ids, groups.all.lastIndexOf(log), log.id) };
@@ -151,9 +149,12 @@ export function removeFromLogIndex(index: LogIndex, logId: string): LogIndex {
 export const findLatestLog = (groups: LogGroups, id: string): InjectionLog | null =>
   getLogGroup(groups, id).at(-1) ?? null;
 
+/** The index of the first log of a `byScheduleId` group whose key is not below `slotKey`. */
+export const findSlotKeyIndex = (group: LogGroup, slotKey: string): number =>
+  bisect(group, (log) => (log.slotKey ?? '') < slotKey);
+
 export function findSlotLog(index: LogIndex, { scheduleId, slotKey }: SlotReference) {
   const group = getLogGroup(index.byScheduleId, scheduleId);
-  const getKey = (log: Pick<InjectionLog, 'slotKey'>) => log.slotKey ?? '';
-  const log = group[sortedIndexBy(group, { slotKey }, getKey)];
+  const log = group[findSlotKeyIndex(group, slotKey)];
   return log?.slotKey === slotKey ? log : null;
 }

@@ -2,18 +2,18 @@
 // logged, skipped or moved slot keeps its day, and the others lie whole intervals after the log
 // before them. Each query reads only the logs around its day, however long the history is.
 
-import sortedIndexBy from 'lodash/sortedIndexBy';
-
 import { HOUR_MS } from '../../constants/time';
 import type { InjectionLog } from '../../types/injectionLog';
 import type { Revision, Schedule, Timing } from '../../types/schedule';
+import { bisect } from '../logs/bisect';
 import { countLogsBefore, type LogGroup } from '../logs/logGroup';
-import { getLogGroup, type LogIndex } from '../logs/logIndex';
+import { findSlotKeyIndex, getLogGroup, type LogIndex } from '../logs/logIndex';
 import { getLocalEpochDay, resolveLocalTime, toEpochDay, toLocalDate } from '../time/localTime';
 import { addIntervals, type Direction, findIntervalDay } from './interval';
 import { isAheadOfClock } from './recentLog';
 import { getTimeZoneAt } from './scheduleZone';
-import { getSlotDate, getSlotDay, getSlotOrdinal, parseSlotId } from './slotKey';
+import { listSkippedDays } from './skippedDays';
+import { getSlotDate, getSlotDay, getSlotOrdinal } from './slotKey';
 import { getAnchorDay, getFirstDay, listTimesOfDay, type PlannedDays } from './timing';
 import { isInBreak } from './weekCycle';
 
@@ -64,18 +64,9 @@ function findPastLog(logs: LogGroup, startIndex: number, direction: Direction, c
 const getLogSlotDay = (log: InjectionLog | undefined, fallback: number): number =>
   log?.slotKey ? getSlotDay(log.slotKey) : fallback;
 
-/** The days of the skipped slots, and of those that were moved out of `revision`. */
-function listPinnedDays(schedule: Schedule, revision: Revision, source: SlotSource): number[] {
-  const skippedKeys = [...source.skippedSlotIds]
-    .map(parseSlotId)
-    .flatMap(({ scheduleId, slotKey }) => (scheduleId === schedule.id ? slotKey : []));
-  const movedKeys = schedule.movedSlotKeys.filter(
-    (key) => getSlotTiming(schedule, key) === revision,
-  );
-  return [...skippedKeys, ...movedKeys]
-    .map(getSlotDay)
-    .filter((day) => day >= getFirstDay(revision));
-}
+/** The days of the slots that were moved out of `revision`. */
+const listMovedDays = (schedule: Schedule, revision: Revision): number[] =>
+  schedule.movedSlotKeys.filter((key) => getSlotTiming(schedule, key) === revision).map(getSlotDay);
 
 export function createCountedDays(
   schedule: Schedule,
@@ -86,8 +77,16 @@ export function createCountedDays(
   const logsByKey = getLogGroup(logIndex.byScheduleId, schedule.id);
   const logsByTime = getLogGroup(logIndex.byCompoundId, schedule.compoundId);
   const firstDay = getFirstDay(revision);
-  const pinnedDays = listPinnedDays(schedule, revision, source);
+  const skippedDays = listSkippedDays(source.skippedSlotIds, schedule.id);
+  const movedDays = listMovedDays(schedule, revision);
   const halfIntervalDays = revision.intervalHours / 24 / 2;
+
+  /** The days of the moved slots, of the last skip before `epochDay` and of the first from it on. */
+  function listPinnedDays(epochDay: number): number[] {
+    const index = bisect(skippedDays, (day) => day < epochDay);
+    const nearbyDays = skippedDays.slice(Math.max(0, index - 1), index + 1);
+    return [...nearbyDays, ...movedDays].filter((day) => day >= firstDay);
+  }
 
   /** The day of the log that the count started from, or of the one before it once that is deleted. */
   function findStartDay(): number | null {
@@ -124,11 +123,7 @@ export function createCountedDays(
 
   /** The logged days around `epochDay`, and the day from which the slots between them count. */
   function getSegment(epochDay: number) {
-    const index = sortedIndexBy<Pick<InjectionLog, 'slotKey'>>(
-      logsByKey,
-      { slotKey: toLocalDate(epochDay) },
-      ({ slotKey }) => slotKey,
-    );
+    const index = findSlotKeyIndex(logsByKey, toLocalDate(epochDay));
     const previousLog = findPastLog(logsByKey, index - 1, -1, clockMs);
     const nextLog = findPastLog(logsByKey, index, 1, clockMs);
     const countedDay = findCountedDay(previousLog, nextLog);
@@ -145,7 +140,7 @@ export function createCountedDays(
     findCandidateDay(fromDay, direction) {
       const { previousLoggedDay, nextLoggedDay, originDay } = getSegment(fromDay);
       const intervalDay = findIntervalDay(revision, originDay, fromDay, direction);
-      const distances = [previousLoggedDay, nextLoggedDay, intervalDay, ...pinnedDays]
+      const distances = [previousLoggedDay, nextLoggedDay, intervalDay, ...listPinnedDays(fromDay)]
         .map((day) => (day - fromDay) * direction)
         .filter((distance) => distance >= 0);
       return fromDay + Math.min(...distances) * direction;
@@ -153,6 +148,7 @@ export function createCountedDays(
 
     isPlanned(epochDay) {
       const { nextLoggedDay, originDay, firstIntervalDay } = getSegment(epochDay);
+      const pinnedDays = listPinnedDays(epochDay);
       if (epochDay === nextLoggedDay || pinnedDays.includes(epochDay)) return true;
       // An edited log shifts the intervals, and a slot that kept its day then stands for the nearest.
       const isReplaced = [nextLoggedDay, ...pinnedDays].some(
