@@ -8,7 +8,7 @@ import type { FakeServices } from '../fakeServices';
 export async function seedSnapshot(services: FakeServices): Promise<void> {
   const { records } = await loadRecords(
     { storage: createAtomicStorage(services.storage), services },
-    { blockedKeys: [], defersOldLogs: false },
+    { blockedKeys: [], defersOldPages: false },
   );
   const createdAtMs = services.clock.getNowMs();
   const name = getSnapshotFileName({

@@ -1,17 +1,16 @@
 import partition from 'lodash/partition';
-import * as v from 'valibot';
 
-import { mapInChunks, yieldToUi } from '../../domain/records/mapInChunks';
-import { InjectionLogSchema } from '../../types/injectionLog';
 import { ActionError } from '../actionError';
 import { createEmptyRecords } from '../initialState';
 import { loadRecords } from '../persistence/loadRecords';
+import type { Page } from '../persistence/pages';
 import { getPageKey, isAppKey } from '../persistence/storageKeys';
 import { isBlocking, listBlockedKeys, type StorageProblem } from '../persistence/storageProblems';
+import { isValidPage } from '../persistence/validatePages';
 import type { StoreContext } from '../storeContext';
 
 export function createStorageActions(context: StoreContext) {
-  const { store, storage, runInStorageQueue, reportError } = context;
+  const { store, services, storage, runInStorageQueue, reportError } = context;
   let deferredValidation: Promise<void> = Promise.resolve();
 
   const runRemoval = (removeKeys: () => Promise<void>) =>
@@ -19,24 +18,25 @@ export function createStorageActions(context: StoreContext) {
       throw new ActionError('writeFailed', error);
     });
 
-  /** Runs after the first frame. An invalid log causes a load that validates and repairs every page. */
-  async function validateOldLogs(logs: object[]): Promise<void> {
-    await yieldToUi();
-    const results = await mapInChunks(logs, (log) => v.is(InjectionLogSchema, log));
-    if (results.includes(false)) await reloadRecords();
+  /** Runs between renders. An invalid record causes a load that validates and repairs every page. */
+  async function validateOldPages(pages: Page[]): Promise<void> {
+    for (const page of pages) {
+      await services.lifecycle.waitUntilIdle();
+      if (!isValidPage(page)) return reloadRecords();
+    }
   }
 
   async function loadIntoState(): Promise<void> {
     const { loadStatus, storageProblems } = store.getState();
     const isFirstLoad = loadStatus !== 'ready';
     try {
-      const { records, unvalidatedLogs } = await loadRecords(context, {
+      const { records, unvalidatedPages } = await loadRecords(context, {
         blockedKeys: listBlockedKeys(storageProblems),
-        defersOldLogs: isFirstLoad,
+        defersOldPages: isFirstLoad,
       });
       const isLocked = isFirstLoad ? records.settings.appLockEnabled : store.getState().isLocked;
       store.setState({ ...records, isLocked, loadStatus: 'ready' });
-      if (unvalidatedLogs.length > 0) deferredValidation = validateOldLogs(unvalidatedLogs);
+      if (unvalidatedPages.length > 0) deferredValidation = validateOldPages(unvalidatedPages);
     } catch (error) {
       reportError(error);
       if (isFirstLoad) store.setState({ loadStatus: 'failed' });

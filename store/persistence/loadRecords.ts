@@ -21,7 +21,7 @@ type LoadSource = { storage: AtomicStorage; services: AppServices };
 type LoadOptions = {
   /** Keys that failed in an earlier load. They stay blocked until a read returns their value. */
   blockedKeys: string[];
-  defersOldLogs: boolean;
+  defersOldPages: boolean;
 };
 
 const listRecoveryCopies = (keys: string[]): FoundProblem[] =>
@@ -68,8 +68,8 @@ function createRecords(pages: Page[], hasStoredKeys: boolean, nowMs: number) {
 /** Rejects only if the keys cannot be listed. An older format is migrated in memory only. */
 export async function loadRecords(
   source: LoadSource,
-  { blockedKeys, defersOldLogs }: LoadOptions,
-): Promise<{ records: LoadedRecords; unvalidatedLogs: object[] }> {
+  { blockedKeys, defersOldPages }: LoadOptions,
+): Promise<{ records: LoadedRecords; unvalidatedPages: Page[] }> {
   const { storage, services } = source;
   const keys = [...new Set([...(await storage.listKeys()).filter(isAppKey), ...blockedKeys])];
   const { rawPages, blockingProblems } = await readPages(storage, keys);
@@ -77,9 +77,9 @@ export async function loadRecords(
   const nowMs = services.clock.getNowMs();
   const context = { timestamp: toTimestamp(nowMs), timeZone: services.clock.getTimeZone() };
   const isMigrationPending = rawPages.some(({ version }) => version < FORMAT_VERSION);
-  const { pages, damagedPages, unvalidatedLogs } = isMigrationPending
+  const { pages, damagedPages, unvalidatedPages } = isMigrationPending
     ? migratePages(rawPages, context)
-    : validatePages(rawPages, defersOldLogs);
+    : validatePages(rawPages, defersOldPages);
 
   const problems = [...listRecoveryCopies(keys), ...blockingProblems];
   for (const damagedPage of damagedPages) {
@@ -97,6 +97,6 @@ export async function loadRecords(
   }));
   return {
     records: { ...records, pages, isMigrationPending, storageProblems, lastMerge: null },
-    unvalidatedLogs,
+    unvalidatedPages,
   };
 }

@@ -51,5 +51,5 @@ export function migratePages(rawPages: RawPage[], context: MigrationContext): Lo
   const emptyPages = differenceBy(rawPages, filledPages, getKeyOfPage).map(
     ({ collection, pageNumber }) => ({ collection, pageNumber, records: [] }),
   );
-  return { pages: [...filledPages, ...emptyPages], damagedPages, unvalidatedLogs: [] };
+  return { pages: [...filledPages, ...emptyPages], damagedPages, unvalidatedPages: [] };
 }

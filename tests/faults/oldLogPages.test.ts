@@ -1,19 +1,29 @@
 import times from 'lodash/times';
 
 import { createFakeServices } from '../../dev/fakeServices';
-import { buildHormone, buildLog } from '../../dev/sampleData/recordBuilders';
+import { buildHormone, buildLog, buildMeasurement } from '../../dev/sampleData/recordBuilders';
 import { seedStorage } from '../../dev/sampleData/seedStorage';
+import { yieldToUi } from '../../domain/records/mapInChunks';
 import { createAppStore } from '../../store/createAppStore';
 
-/** Loads 300 logs, of which the first has `fields`, and stops where the first frame is drawn. */
-async function loadWithOldLog(fields) {
+/** Stops where the first frame is drawn. */
+async function loadRecords(records) {
   const services = createFakeServices();
-  const logs = times(300, (index) => buildLog({ id: `log-${index}`, ...(index === 0 && fields) }));
-  await seedStorage(services.storage, { compounds: [buildHormone()], logs });
+  services.lifecycle.waitUntilIdle = yieldToUi;
+  await seedStorage(services.storage, { compounds: [buildHormone()], ...records });
   const { actions, state } = createAppStore(services);
   await actions.reloadRecords();
   return { actions, getState: state.getState };
 }
+
+/** Two pages of records, of which the first record has `fields`. */
+const buildTwoPages = (buildRecord, fields) =>
+  times(300, (index) => buildRecord({ id: `record-${index}`, ...(index === 0 && fields) }));
+
+const loadWithOldLog = (fields) => loadRecords({ logs: buildTwoPages(buildLog, fields) });
+
+const loadWithOldMeasurement = (fields) =>
+  loadRecords({ measurements: buildTwoPages(buildMeasurement, fields) });
 
 test.each([
   { takenAt: 'yesterday' },
@@ -51,4 +61,20 @@ test('an invalid log in an old page leaves the index after the first frame', asy
   await actions.waitForValidation();
 
   expect(getState().logIndex.all.length).toBe(299);
+});
+
+test('an old measurement whose value is text is left out before the first frame', async () => {
+  const { getState } = await loadWithOldMeasurement({ value: '82' });
+
+  expect(getState().measurements.length).toBe(299);
+});
+
+test('an invalid measurement in an old page is reported after the first frame', async () => {
+  const { actions, getState } = await loadWithOldMeasurement({ id: '' });
+
+  await actions.waitForValidation();
+
+  expect(getState().storageProblems).toMatchObject([
+    { kind: 'invalidRecords', collection: 'measurements' },
+  ]);
 });
