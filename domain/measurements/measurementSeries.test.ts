@@ -7,7 +7,15 @@ const listValues = (fieldsList) =>
   );
 
 test('keeps different units of one name apart', () => {
-  expect(listValues([{ value: 712 }, { value: 24, unit: 'nmol/l' }])).toEqual([[24], [712]]);
+  expect(listValues([{ value: 712 }, { value: 24, unit: 'nmol/l' }])).toEqual([[712], [24]]);
+});
+
+test('lists the results of one draw in the order entered', () => {
+  const results = [
+    { name: 'Ferritin', value: 1 },
+    { name: 'Albumin', value: 2 },
+  ];
+  expect(listValues(results)).toEqual([[1], [2]]);
 });
 
 test('ignores the case of a name and a unit', () => {

@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import orderBy from 'lodash/orderBy';
 
 import type { Measurement, MeasurementName } from '../../types/measurement';
 import type { ChartPoint } from '../charts/chartGeometry';
@@ -12,14 +13,12 @@ export type MeasurementSeries = { id: string; latest: Measurement; measurements:
 const getSeriesId = ({ presetKey, name, unit }: MeasurementName & { unit: string }) =>
   [presetKey, normalizeName(name), normalizeName(unit.normalize('NFKC'))].join('\n');
 
-/** The series with the latest result comes first. */
+/** The series with the latest result comes first, or the one entered first where two tie. */
 export function listMeasurementSeries(measurements: readonly Measurement[]): MeasurementSeries[] {
-  const groups = groupBy([...sortByTime(measurements)].reverse(), getSeriesId);
-  return Object.entries(groups).map(([id, group]) => ({
-    id,
-    latest: group[0]!,
-    measurements: group.reverse(),
-  }));
+  const series = Object.entries(groupBy(sortByTime(measurements), getSeriesId)).map(
+    ([id, group]) => ({ id, latest: group.at(-1)!, measurements: group }),
+  );
+  return orderBy(series, ({ latest }) => latest.takenAt, 'desc');
 }
 
 export const toChartPoint = ({ takenAt, value, comparator }: Measurement): ChartPoint => ({

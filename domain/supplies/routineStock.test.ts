@@ -4,7 +4,12 @@ import {
   buildVialLog,
   buildVialStatus,
 } from '../../tests/helpers/buildVialStatus';
-import { getRoutineStock, hasFutureOpening, listFinishedVials } from './routineStock';
+import {
+  getRoutineStock,
+  hasFutureOpening,
+  isNextVialDue,
+  listFinishedVials,
+} from './routineStock';
 
 const SEALED = buildVial({ id: 'sealed', openedAt: null });
 
@@ -100,3 +105,15 @@ test('finished vials come newest first, archived ones last', () => {
     'archived',
   ]);
 });
+
+test.each([
+  ['a sealed vial', 7, true, [SEALED]],
+  ['a sealed vial', 8, false, [SEALED]],
+  ['no sealed vial', 14, true, []],
+  ['no sealed vial', 15, false, []],
+])(
+  'with %s and %i days to the injection, the next vial is due: %s',
+  (_name, dayCount, isDue, vials) => {
+    expect(isNextVialDue(getStock(vials), dayCount, 14)).toBe(isDue);
+  },
+);

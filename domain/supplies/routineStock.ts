@@ -1,5 +1,6 @@
 import orderBy from 'lodash/orderBy';
 
+import { DAYS_PER_WEEK } from '../../constants/time';
 import type { Compound } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
 import type { Vial } from '../../types/vial';
@@ -63,6 +64,18 @@ export function getRoutineStock(
     vialToReplace: findVialToReplace(statuses),
     change: currentVial && findNotableChange(currentVial, statuses, context),
   };
+}
+
+/**
+ * Whether the next injection is near enough to ask for its vial. A sealed one is opened in the last
+ * week, because opening starts its use-by period. One that must be bought follows the reorder lead.
+ */
+export function isNextVialDue(
+  { vialToOpen }: RoutineStock,
+  daysUntilInjection: number,
+  reorderLeadDayCount: number,
+): boolean {
+  return daysUntilInjection <= Math.max(DAYS_PER_WEEK, vialToOpen ? 0 : reorderLeadDayCount);
 }
 
 /** The routine has no vial in use, sealed or waiting to be replaced. */

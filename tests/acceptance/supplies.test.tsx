@@ -52,6 +52,14 @@ describe('sealed vials', () => {
     expect(screen.queryByText('Open next vial')).toBeNull();
   });
 
+  test('are not asked for on Today ten weeks before the next injection', async () => {
+    const schedules = [buildSchedule({ firstDate: '2027-03-25' })];
+    const emptyVial = buildVial({ stockReading: buildReading(0) });
+    await renderAppWithRecords({ schedules, vials: [emptyVial, SEALED] });
+
+    expect(screen.queryByRole('button', { name: /Open next vial/ })).toBeNull();
+  });
+
   test('are opened with one tap in Vials, which can be undone', async () => {
     await renderAppWithRecords({ vials: [LOW_VIAL, SEALED] });
     openVials();

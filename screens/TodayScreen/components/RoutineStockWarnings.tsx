@@ -2,16 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import compact from 'lodash/compact';
 
 import { Banner } from '../../../components/feedback/Banner';
+import { listPendingSlots } from '../../../domain/schedules/slotStatus';
 import { findCurrentSchedule, getScheduleState } from '../../../domain/schedules/timing';
-import { isInBreak } from '../../../domain/schedules/weekCycle';
-import { hasFutureOpening, type RoutineStock } from '../../../domain/supplies/routineStock';
+import {
+  hasFutureOpening,
+  isNextVialDue,
+  type RoutineStock,
+} from '../../../domain/supplies/routineStock';
 import { isExpiringSoon, type VialStatus } from '../../../domain/supplies/vials';
-import { toEpochDay } from '../../../domain/time/localTime';
+import { countDaysBetween, getLocalDate } from '../../../domain/time/localTime';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useLimitedNavigation } from '../../../hooks/useLimitedNavigation';
 import { useToday } from '../../../hooks/useToday';
 import { useVialCommands } from '../../../hooks/useVialCommands';
 import { useVialFormatter } from '../../../hooks/useVialFormatter';
+import { selectSlotContext } from '../../../store/selectors';
 import { selectVialForecasts } from '../../../store/stockSelectors';
 import { joinDetails } from '../../../utils/format/joinDetails';
 import {
@@ -32,9 +37,12 @@ export function RoutineStockWarnings({ stock }: { stock: RoutineStock }) {
   const forecast = useAppState((state) => selectVialForecasts(state)[compoundId]);
   const schedule = useAppState(({ schedules }) => findCurrentSchedule(schedules, compoundId));
   const isScheduled = schedule ? getScheduleState(schedule, today) === 'active' : false;
-  // Opening a vial starts its use-by period, which the weeks off would use up.
-  const isOpeningDeferred =
-    vialToOpen !== null && isInBreak(schedule?.weekCycle ?? null, toEpochDay(today));
+  const isTooEarly = useAppState((state) => {
+    const [slot] = schedule ? listPendingSlots(schedule, 1, selectSlotContext(state)) : [];
+    if (!slot) return false;
+    const dayCount = countDaysBetween(today, getLocalDate(slot.dueAtMs, state.displayTimeZone));
+    return !isNextVialDue(stock, dayCount, state.settings.reorderLeadDayCount);
+  });
 
   const name = formatCompoundName(compound);
   const sealedText =
@@ -47,7 +55,7 @@ export function RoutineStockWarnings({ stock }: { stock: RoutineStock }) {
     (status) => status.state === 'low' || isExpiringSoon(status, today),
   );
   const openAction = vialToOpen &&
-    !isOpeningDeferred && {
+    !isTooEarly && {
       actionLabel: t('supplies.openNext'),
       onPress: () => openVial(vialToOpen),
     };
@@ -82,7 +90,7 @@ export function RoutineStockWarnings({ stock }: { stock: RoutineStock }) {
   }
 
   function renderReplacement() {
-    if (!isScheduled || isOpeningDeferred) return null;
+    if (!isScheduled || isTooEarly) return null;
     if (usableVials.length > 0 || !(vialToReplace || vialToOpen)) return null;
     const endedKey = vialToReplace?.state === 'empty' ? 'today.vial.empty' : 'today.vial.expired';
     return (
