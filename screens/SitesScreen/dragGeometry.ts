@@ -4,7 +4,7 @@ const AUTO_SCROLL_MARGIN = 75;
 const MAX_AUTO_SCROLL_VELOCITY = 1;
 
 /** The vertical range of the scroll view on the screen. */
-export type Viewport = { top: number; bottom: number };
+type Viewport = { top: number; bottom: number };
 
 /** The translation that moves the row at `fromIndex` to `toIndex`. */
 export function getDropOffset(rowHeights: number[], fromIndex: number, toIndex: number): number {
