@@ -90,6 +90,12 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   texts: { flexGrow: 1, flexShrink: 1 },
-  buttons: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', marginLeft: -SPACING.md },
+  buttons: {
+    flexBasis: '100%',
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -SPACING.md,
+  },
   action: { flexShrink: 1 },
 });
