@@ -19,6 +19,8 @@ type AppTextProps = TextProps & {
   align?: 'center' | 'right';
   /** Gives digits equal widths, for times and amounts. */
   isTabular?: boolean;
+  /** Leaves the spaces as they are, for an amount that is kept as typed. */
+  isVerbatim?: boolean;
 };
 
 export const AppText = memo(function AppText({
@@ -27,6 +29,7 @@ export const AppText = memo(function AppText({
   weight,
   align,
   isTabular,
+  isVerbatim,
   style,
   children,
   ...textProps
@@ -45,7 +48,7 @@ export const AppText = memo(function AppText({
         style,
       ]}
     >
-      {typeof children === 'string' ? bindUnits(children) : children}
+      {typeof children === 'string' && !isVerbatim ? bindUnits(children) : children}
     </Text>
   );
 });

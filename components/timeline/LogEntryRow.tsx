@@ -61,7 +61,9 @@ export function LogEntryRow({ entry }: { entry: LogEntry }) {
         onAccessibilityAction={() => void deleteLog(log)}
       >
         <AppText variant="caption" color="textSecondary">
-          <AppText variant="caption">{amount}</AppText>
+          <AppText variant="caption" isVerbatim>
+            {amount}
+          </AppText>
           {details ? ` · ${details}` : null}
         </AppText>
         <EntryDetail text={zoneNote} />
