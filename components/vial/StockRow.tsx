@@ -28,7 +28,7 @@ export function StockRow(props: StockRowProps) {
   const { fontScale } = useWindowDimensions();
   const content = (
     <View style={rowStyles.row}>
-      {leading}
+      {leading && <View style={styles.leading}>{leading}</View>}
       <View style={[rowStyles.content, styles.content]}>
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText weight="semibold">{title}</AppText>
@@ -58,6 +58,7 @@ export function StockRow(props: StockRowProps) {
 }
 
 const styles = StyleSheet.create({
+  leading: { paddingVertical: SPACING.md },
   content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   texts: { flexGrow: 1, flexShrink: 1 },
 });
