@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { Clock } from '../../services/clock';
 import { generateRecords, type SampleRoutine } from './generateRecords';
-import { buildHormone } from './recordBuilders';
+import { buildHormone, buildPlannedAmount } from './recordBuilders';
 import { createWeights } from './sampleMeasurements';
 import { TOGETHER_ROUTINES } from './sampleUsers';
 
@@ -11,7 +11,7 @@ const ESTRADIOL_INTERVAL_DAY_COUNT = 5;
 const SLOTS_PER_LOG = 1.25;
 
 const ESTRADIOL: SampleRoutine = {
-  compound: buildHormone({ id: 'estradiol', presetKey: 'ev', defaultAmount: '4', color: 'pink' }),
+  compound: buildHormone({ id: 'estradiol', presetKey: 'ev', plannedAmounts: [buildPlannedAmount('1970-01-01', '4', { isInitial: true })], color: 'pink' }),
   timing: {
     frequency: 'custom',
     intervalHours: ESTRADIOL_INTERVAL_DAY_COUNT * 24,
@@ -21,6 +21,9 @@ const ESTRADIOL: SampleRoutine = {
   },
   dosesPerVial: 30,
 };
+
+/** With 27 doses, each vial in use has as many left at 200, 2,000 and 20,000 logs. */
+const PEPTIDES = TOGETHER_ROUTINES.map((routine) => ({ ...routine, dosesPerVial: 27 }));
 
 /** The last `logCount` logs of `routine`, whose next slot is today. */
 function generateRoutine(routine: SampleRoutine, clock: Clock, logCount: number, seed: number) {
@@ -37,7 +40,7 @@ function generateRoutine(routine: SampleRoutine, clock: Clock, logCount: number,
 export function createLargeCountingUser(clock: Clock, logCount: number, seed: number) {
   const estradiolLogCount = Math.round(logCount / 10);
   const peptideLogCount = Math.round((logCount - estradiolLogCount) / 2);
-  const histories = [...TOGETHER_ROUTINES, ESTRADIOL].map((routine, index, { length }) => {
+  const histories = [...PEPTIDES, ESTRADIOL].map((routine, index, { length }) => {
     const routineLogCount = routine === ESTRADIOL ? estradiolLogCount : peptideLogCount;
     return generateRoutine(routine, clock, routineLogCount, seed * length + index);
   });
