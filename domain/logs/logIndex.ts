@@ -5,7 +5,6 @@ import { bisect } from './bisect';
 import type { LogGroup } from './logGroup';
 
 type LogGroups = ReadonlyMap<string, LogGroup>;
-type GroupField = 'compoundId' | 'siteId' | 'vialId' | 'scheduleId';
 type Comparator<Item> = (first: Item, second: Item) => number;
 type LogComparator = Comparator<InjectionLog>;
 type Times = Pick<InjectionLog, 'takenAt' | 'createdAt'>;
@@ -29,14 +28,19 @@ const NO_LOGS: LogGroup = [];
 const MAX_SINGLE_UPDATE_COUNT = 20;
 
 const compareText = (first: string, second: string): number =>
-  first < second ? -1 : Number(first > second);
+  Number(first > second) - Number(first < second);
 
 /** Logs taken at the same time keep the order in which they were created. */
-const compareTimes: Comparator<Times> = (first, second) =>
-  compareText(first.takenAt, second.takenAt) || compareText(first.createdAt, second.createdAt);
+function compareTimes(first: Times, second: Times): number {
+  if (first.takenAt < second.takenAt) return -1;
+  return first.takenAt > second.takenAt ? 1 : compareText(first.createdAt, second.createdAt);
+}
 
-const compareSlotKeys: LogComparator = (first, second) =>
-  compareText(first.slotKey ?? '', second.slotKey ?? '');
+function compareSlotKeys(first: InjectionLog, second: InjectionLog): number {
+  const firstKey = first.slotKey ?? '';
+  const secondKey = second.slotKey ?? '';
+  return firstKey < secondKey ? -1 : Number(firstKey > secondKey);
+}
 
 /** Stored logs are usually in order, and Hermes's sort is no faster on sorted input. */
 function sortLogs<Item>(logs: readonly Item[], compare: Comparator<Item>): readonly Item[] {
@@ -50,31 +54,36 @@ function sortLogs<Item>(logs: readonly Item[], compare: Comparator<Item>): reado
 export const sortByTime = <Item extends Times>(records: readonly Item[]): readonly Item[] =>
   sortLogs<Item>(records, compareTimes);
 
-function groupLogs(logs: LogGroup, field: GroupField): Map<string, InjectionLog[]> {
-  const groups = new Map<string, InjectionLog[]>();
-  logs.forEach((log) => {
-    const id = log[field];
-    if (id === null) return;
-    const group = groups.get(id);
-    if (group) group.push(log);
-    else groups.set(id, [log]);
-  });
-  return groups;
+function addToGroup(
+  groups: Map<string, InjectionLog[]>,
+  id: string | null,
+  log: InjectionLog,
+): void {
+  if (id === null) return;
+  const group = groups.get(id);
+  if (group) group.push(log);
+  else groups.set(id, [log]);
 }
 
+/** It delays the first frame, so it fills every group in one pass. */
 export function createLogIndex(logs: readonly InjectionLog[]): LogIndex {
   const all = sortByTime(logs);
-  const scheduleGroups = [...groupLogs(all, 'scheduleId')];
-  return {
-    all,
-    ids: all.map(({ id }) => id),
-    byCompoundId: groupLogs(all, 'compoundId'),
-    bySiteId: groupLogs(all, 'siteId'),
-    byVialId: groupLogs(all, 'vialId'),
-    byScheduleId: new Map(
-      scheduleGroups.map(([id, group]) => [id, sortLogs(group, compareSlotKeys)]),
-    ),
-  };
+  const ids: string[] = [];
+  const byCompoundId = new Map<string, InjectionLog[]>();
+  const bySiteId = new Map<string, InjectionLog[]>();
+  const byVialId = new Map<string, InjectionLog[]>();
+  const scheduleGroups = new Map<string, InjectionLog[]>();
+  all.forEach((log) => {
+    ids.push(log.id);
+    addToGroup(byCompoundId, log.compoundId, log);
+    addToGroup(bySiteId, log.siteId, log);
+    addToGroup(byVialId, log.vialId, log);
+    addToGroup(scheduleGroups, log.scheduleId, log);
+  });
+  const byScheduleId = new Map(
+    [...scheduleGroups].map(([id, group]) => [id, sortLogs(group, compareSlotKeys)]),
+  );
+  return { all, ids, byCompoundId, bySiteId, byVialId, byScheduleId };
 }
 
 export const getLogGroup = (groups: LogGroups, id: string): LogGroup => groups.get(id) ?? NO_LOGS;

@@ -1,7 +1,3 @@
-import compact from 'lodash/compact';
-import max from 'lodash/max';
-import min from 'lodash/min';
-
 import { EXPIRY_WARNING_DAY_COUNT } from '../../constants/limits';
 import type { LocalDate } from '../../types/fields';
 import type { InjectionLog } from '../../types/injectionLog';
@@ -42,17 +38,27 @@ export const getVialUnit = (vial: VialLabel): VialUnit => (vial.totalMl === null
 
 export const getTotalAmount = (vial: VialLabel): number => vial.totalMl ?? vial.totalDoses ?? 0;
 
+// These run for every vial of the history, where Lodash's `min` and `max` would slow the log form.
+const getEarlier = (first: string | null, second: string | null): string | null =>
+  first === null || (second !== null && second < first) ? second : first;
+
+const getLater = (first: string | null, second: string | null): string | null =>
+  first === null || (second !== null && second > first) ? second : first;
+
 /** The earlier of the printed date and the user's limit after opening. */
 export function getUseByDate(
   vial: Pick<OpenedVial, 'openedAt' | 'expiresAt' | 'useWithinDayCount'>,
 ): LocalDate | null {
   const { openedAt, expiresAt, useWithinDayCount } = vial;
   const userDate = useWithinDayCount === null ? null : addDays(openedAt, useWithinDayCount);
-  return min(compact([expiresAt, userDate])) ?? null;
+  return getEarlier(expiresAt, userDate);
 }
 
 /** Both volumes are stored in whole hundredths, so plain rounding is exact. */
-const getDrawnHundredths = ({ volumeMl, deadSpaceMl }: InjectionLog): number =>
+const getDrawnHundredths = ({
+  volumeMl,
+  deadSpaceMl,
+}: Pick<InjectionLog, 'volumeMl' | 'deadSpaceMl'>): number =>
   Math.round(((volumeMl ?? 0) + deadSpaceMl) * 100);
 
 export const listVialUsages = (vial: Vial, logIndex: LogIndex): StockUsage[] => [
@@ -75,7 +81,7 @@ export function getDoseHundredths(vial: VialLabel, { logIndex, nowMs }: StockCon
     log.amountMg && vial.concentrationMgPerMl
       ? calculateVolumeMl(log.amountMg, vial.concentrationMgPerMl)
       : log.volumeMl;
-  return getDrawnHundredths({ ...log, volumeMl });
+  return getDrawnHundredths({ volumeMl, deadSpaceMl: log.deadSpaceMl });
 }
 
 /** Without it, every minute tick would sum the logs of every vial again. */
@@ -156,8 +162,8 @@ export function getFinishedAt({
   lastUsedAt,
 }: VialStatus): string | null {
   const isEmpty = remainingAmount === 0 || state === 'empty';
-  const emptiedAt = max(compact([lastUsedAt, vial.stockReading?.measuredAt]));
-  return min(compact([vial.archivedAt, isEmpty && emptiedAt])) ?? null;
+  const emptiedAt = getLater(lastUsedAt, vial.stockReading?.measuredAt ?? null);
+  return getEarlier(vial.archivedAt, isEmpty ? emptiedAt : null);
 }
 
 /** Gives the vial a reading that leaves exactly `remainingAmount`. */
