@@ -11,7 +11,12 @@ const ESTRADIOL_INTERVAL_DAY_COUNT = 5;
 const SLOTS_PER_LOG = 1.25;
 
 const ESTRADIOL: SampleRoutine = {
-  compound: buildHormone({ id: 'estradiol', presetKey: 'ev', plannedAmounts: [buildPlannedAmount('1970-01-01', '4', { isInitial: true })], color: 'pink' }),
+  compound: buildHormone({
+    id: 'estradiol',
+    presetKey: 'ev',
+    plannedAmounts: [buildPlannedAmount('1970-01-01', '4', { isInitial: true })],
+    color: 'pink',
+  }),
   timing: {
     frequency: 'custom',
     intervalHours: ESTRADIOL_INTERVAL_DAY_COUNT * 24,
