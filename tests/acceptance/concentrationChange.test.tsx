@@ -40,6 +40,19 @@ test('an entry moved to a vial of half the strength has twice the volume, and bo
   expect(screen.getByText('4.00 of 5 ml left')).toBeOnTheScreen();
 });
 
+test('an entry can be moved back to the vial that it left with a residue', async () => {
+  const lastLog = buildVialLog('B', '01-13 08:00', { concentrationMgPerMl: 100, volumeMl: 1 });
+  const vials = [{ ...VIAL_A, totalMl: 0.95 }, VIAL_B];
+  const app = await renderAppWithRecords({ vials, logs: [LOG_FROM_A, lastLog] });
+  openLatestEntry();
+  await pressButton(/^Vial, /);
+  fireEvent.press(screen.getByRole('radio', { name: /^0\.45 ml left/ }));
+
+  await pressSave();
+
+  expect(app.readStoredLogs().at(-1)).toMatchObject({ vialId: 'A', volumeMl: 0.5 });
+});
+
 test('Today and the form say that a vial expired and the spare has another strength', async () => {
   const vials = [{ ...VIAL_A, expiresAt: '2027-01-13' }, VIAL_B];
   await renderAppWithRecords({ vials, logs: [LOG_FROM_A] });
@@ -100,6 +113,28 @@ describe("an entry's own concentration", () => {
     openLogForm();
 
     expect(screen.queryByText('Concentration')).toBeNull();
+  });
+
+  test("follows the date's vial where its field was only opened", async () => {
+    const logs = [LOG_FROM_A, buildVialLog('B', '01-11 08:00', { concentrationMgPerMl: 100 })];
+    const app = await renderAppWithRecords({ vials: [VIAL_A, VIAL_B], logs });
+    openLogForm();
+    await pressButton(/^At 100 mg\/ml/);
+    pickLogTime('2027-01-07', '08:00');
+
+    await saveAmount('100');
+
+    expect(app.readStoredLogs().at(-1)).toMatchObject({ vialId: 'A', volumeMl: 0.5 });
+  });
+
+  test('leaves the warning about another strength where its field was only opened', async () => {
+    const vials = [{ ...VIAL_A, expiresAt: '2027-01-13' }, VIAL_B];
+    await renderAppWithRecords({ vials, logs: [LOG_FROM_A] });
+    openLogForm();
+
+    await pressButton(/^At 100 mg\/ml/);
+
+    expect(screen.getByText('Different strength from last time')).toBeOnTheScreen();
   });
 
   test('sets its volume', async () => {

@@ -14,14 +14,19 @@ type ConcentrationRowProps = {
   concentrationMgPerMl: number | null;
   /** Undefined until the user changes the concentration. */
   typedText: string | undefined;
+  isEditing: boolean;
   vial: Vial | undefined;
   error: string | undefined;
+  onEdit(): void;
   onChange: UpdateLogDraft;
 };
 
-/** The log's concentration. A tap turns it into a field that changes it for this log only. */
+/**
+ * The log's concentration. A tap turns it into a field that changes it for this log only. Until
+ * the user types there, the value keeps following the vial.
+ */
 export const ConcentrationRow = memo(function ConcentrationRow(props: ConcentrationRowProps) {
-  const { concentrationMgPerMl, typedText, vial, error, onChange } = props;
+  const { concentrationMgPerMl, typedText, isEditing, vial, error, onEdit, onChange } = props;
   const { t, formatConcentration, formatNumber } = useVialFormatter(vial?.compoundId);
   const vialValue = vial?.concentrationMgPerMl;
   const mismatchText =
@@ -29,22 +34,21 @@ export const ConcentrationRow = memo(function ConcentrationRow(props: Concentrat
       ? t('logForm.vial.ownStrength', { concentration: formatConcentration(vialValue) })
       : undefined;
 
-  if (typedText === undefined) {
-    const initialText = concentrationMgPerMl ? formatNumber(concentrationMgPerMl) : '';
+  if (!isEditing) {
     return (
       <Row
         icon={FlaskConical}
         label={t('vials.form.concentration')}
         value={concentrationMgPerMl ? formatConcentration(concentrationMgPerMl) : t('ui.notSet')}
         caption={mismatchText}
-        onPress={() => onChange({ concentrationText: initialText })}
+        onPress={onEdit}
       />
     );
   }
   return (
     <TextField
       label={t('vials.form.concentration')}
-      value={typedText}
+      value={typedText ?? (concentrationMgPerMl ? formatNumber(concentrationMgPerMl) : '')}
       onChangeText={(concentrationText) => onChange({ concentrationText })}
       hint={mismatchText ?? t('logForm.vial.onlyThisEntry')}
       suffix={`${HORMONE_UNIT}/ml`}

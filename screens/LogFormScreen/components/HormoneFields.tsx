@@ -23,10 +23,11 @@ type HormoneFieldsProps = {
   autoFocus: boolean;
   amountRef: Ref<TextFieldHandle>;
   onChange: UpdateLogDraft;
+  onEditConcentration(): void;
 };
 
 export function HormoneFields({
-  draft: { amountText, concentrationText, route, syringeMl, syringeScale },
+  draft: { amountText, route, syringeMl, syringeScale },
   concentrationMgPerMl,
   amount,
   usualAmountMg,
@@ -35,8 +36,9 @@ export function HormoneFields({
   autoFocus,
   amountRef,
   onChange,
+  onEditConcentration,
 }: HormoneFieldsProps) {
-  const { t, formatNumber } = useFormatter();
+  const { t } = useFormatter();
   const fieldStyle = usePairedFieldStyle();
 
   return (
@@ -61,11 +63,7 @@ export function HormoneFields({
             concentrationMgPerMl={concentrationMgPerMl}
             syringeMl={syringeMl}
             syringeScale={syringeScale}
-            onEditConcentration={() =>
-              onChange({
-                concentrationText: concentrationText ?? formatNumber(concentrationMgPerMl),
-              })
-            }
+            onEditConcentration={onEditConcentration}
           />
         )}
       </FieldPair>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -40,9 +40,11 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
   const volumeMl = form.amount?.volumeMl ?? null;
   const { concentrationMgPerMl } = form.amountRules;
   const vial = vialSelection.statusWithoutLog?.vial;
+  const [isEditingConcentration, setIsEditingConcentration] = useState(false);
+  const editConcentration = useCallback(() => setIsEditingConcentration(true), []);
   // Otherwise the volume tile states it, and a tap on the tile edits it.
   const showsConcentration =
-    draft.concentrationText !== undefined ||
+    isEditingConcentration ||
     concentrationMgPerMl === null ||
     concentrationMgPerMl !== (vial?.concentrationMgPerMl ?? concentrationMgPerMl);
   const amountProps = {
@@ -114,6 +116,7 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
             amount={form.amount}
             usualAmountMg={form.usualAmountMg}
             isPen={compound.isPen}
+            onEditConcentration={editConcentration}
           />
         ) : (
           <PeptideFields key={compound.id} {...amountProps} />
@@ -143,8 +146,10 @@ export const LogForm = memo(function LogForm(props: LogFormProps) {
             <ConcentrationRow
               concentrationMgPerMl={concentrationMgPerMl}
               typedText={draft.concentrationText}
+              isEditing={isEditingConcentration}
               vial={vial}
               error={errors.concentration}
+              onEdit={editConcentration}
               onChange={updateDraft}
             />
           )}

@@ -52,7 +52,7 @@ export const CONCENTRATION_VIEWS: View[] = [
     scenario: 'hormone',
     async open(page, t) {
       await openLogForm(page, t);
-      await tapButton(page, t('vials.form.concentration'));
+      await tapButton(page, t('logForm.atConcentration', { concentration: '200 mg/ml' }));
       await page.getByRole('textbox', { name: t('vials.form.concentration') }).fill('100');
     },
   },
