@@ -137,6 +137,19 @@ describe('listLinkableVials', () => {
   test('lists a vial that was archived after the log', () => {
     expect(listIds('01-07 08:00')).toContain('archived');
   });
+
+  test.each([
+    ['for 30 days after its last log', '02-03 08:00', ['residue']],
+    ['no longer after 30 days', '02-03 08:01', []],
+  ])('lists a vial with a residue %s', (_name, dateTime, expected) => {
+    const logs = [buildVialLog('residue', '01-04 08:00'), buildVialLog('next', '01-11 08:00')];
+    const status = buildVialStatus({ id: 'residue', totalMl: 0.8 }, logs);
+    const time = { ...toLogTime(dateTime), linkedVialIds: [] };
+
+    const statuses = listLinkableVials([status], time, buildStockContext(logs));
+
+    expect(statuses.map(({ vial }) => vial.id)).toEqual(expected);
+  });
 });
 
 describe('findVialToReplace', () => {

@@ -14,6 +14,7 @@ import { getLatestPresentMs, isAheadOfClock } from '../schedules/recentLog';
 import type { StockContext } from '../supplies/stock';
 import {
   getFinishedAt,
+  hasResidue,
   isUsable,
   listCompoundVials,
   listVialStatuses,
@@ -34,9 +35,17 @@ function isFinishedLater(status: VialStatus, { takenAtMs }: LogTime, nowMs: numb
   );
 }
 
+/** Finished no more than the longest custom interval before the log was taken. */
+function isFinishedRecently(status: VialStatus, { takenAtMs }: LogTime): boolean {
+  const finishedAt = getFinishedAt(status);
+  return (
+    finishedAt !== null && takenAtMs <= Date.parse(finishedAt) + MAX_CUSTOM_INTERVAL_HOURS * HOUR_MS
+  );
+}
+
 /**
  * A forgotten log between a vial's last log and the opening of the next one came from the earlier
- * vial, although that counts as finished. The limit is the longest custom interval.
+ * vial, although that counts as finished.
  */
 function isAwaitingSuccessor(
   status: VialStatus,
@@ -44,13 +53,7 @@ function isAwaitingSuccessor(
   time: LogTime,
   today: LocalDate,
 ): boolean {
-  const finishedAt = getFinishedAt(status);
-  if (
-    !finishedAt ||
-    time.takenAtMs > Date.parse(finishedAt) + MAX_CUSTOM_INTERVAL_HOURS * HOUR_MS
-  ) {
-    return false;
-  }
+  if (!isFinishedRecently(status, time)) return false;
   const openingDates = statuses.map(({ vial }) => vial.openedAt);
   const nextOpeningDate = min(openingDates.filter((date) => date > status.vial.openedAt));
   return nextOpeningDate !== undefined && time.date < nextOpeningDate && nextOpeningDate <= today;
@@ -106,7 +109,10 @@ export function findVialForNewLog(statuses: VialStatus[], time: LogTime, context
   return findLastUsedVial(vialsInUse, time.takenAtMs, context) ?? currentVial;
 }
 
-/** The vials that a log may link, usable ones first. `linkedVialIds` are listed in any state. */
+/**
+ * The vials that a log may link, usable ones first. `linkedVialIds` are listed in any state. A
+ * recent residue is listed too, because the user may still draw it.
+ */
 export function listLinkableVials(
   statuses: VialStatus[],
   { linkedVialIds, ...time }: LogTime & { linkedVialIds: (string | null)[] },
@@ -115,6 +121,7 @@ export function listLinkableVials(
   const isLinkable = (status: VialStatus) =>
     linkedVialIds.includes(status.vial.id) ||
     getFinishedAt(status) === null ||
+    (hasResidue(status) && isFinishedRecently(status, time)) ||
     (status.vial.openedAt <= time.date && canLinkVial(status, statuses, time, context));
   return orderBy(
     statuses.filter(isLinkable),

@@ -140,6 +140,10 @@ export function getVialStatus(vial: OpenedVial, context: StockContext): VialStat
 
 export const isUsable = ({ state }: VialStatus): boolean => state === 'active' || state === 'low';
 
+/** The vial counts as empty, although something is left in it. */
+export const hasResidue = ({ state, remainingAmount }: VialStatus): boolean =>
+  state === 'empty' && remainingAmount > 0;
+
 export const listCompoundVials = (vials: Vial[], compoundId: string): Vial[] =>
   vials.filter((vial) => vial.compoundId === compoundId);
 

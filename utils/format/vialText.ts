@@ -1,7 +1,7 @@
 import type { RoutineStock } from '../../domain/supplies/routineStock';
 import type { RunOut } from '../../domain/supplies/runOut';
 import type { VialChange } from '../../domain/supplies/vialChange';
-import { isExpiringSoon, type VialStatus } from '../../domain/supplies/vials';
+import { hasResidue, isExpiringSoon, type VialStatus } from '../../domain/supplies/vials';
 import { getLocalDate } from '../../domain/time/localTime';
 import type { LocalDate } from '../../types/fields';
 import type { VialLabel } from '../../types/vial';
@@ -30,9 +30,9 @@ export const formatVialConcentration = (vial: VialLabel, { formatConcentration }
   vial.concentrationMgPerMl === null ? null : formatConcentration(vial.concentrationMgPerMl);
 
 /** Null for an active vial. One that counts as empty can still show a residue. */
-export function formatVialState({ state, remainingAmount }: VialStatus, { t }: Formatter) {
-  if (state === 'active') return null;
-  return t(`vials.state.${state === 'empty' && remainingAmount > 0 ? 'residue' : state}`);
+export function formatVialState(status: VialStatus, { t }: Formatter) {
+  if (status.state === 'active') return null;
+  return t(`vials.state.${hasResidue(status) ? 'residue' : status.state}`);
 }
 
 /** The lines below a vial's remainder. */
