@@ -26,6 +26,7 @@ import { useToday } from '../../../hooks/useToday';
 import { MOTION_MS, RADIUS, SIZES, SPACING } from '../../../theme/metrics';
 import { COLUMN_MAX_FONT_SCALE } from '../../../theme/typography';
 import type { LocalDate } from '../../../types/fields';
+import { joinSpokenDetails } from '../../../utils/format/joinDetails';
 import { MonthGrid } from './MonthGrid';
 import { MonthPickerSheet } from './MonthPickerSheet';
 
@@ -71,9 +72,7 @@ export function MonthCalendar({ compoundId, selectedDate, onSelectDate }: MonthC
           onPress={() => setMonth(addMonths(firstDate, -1))}
         />
         <Touchable
-          aria-label={[title, summary, t('history.calendar.chooseMonth')]
-            .filter(Boolean)
-            .join(', ')}
+          aria-label={joinSpokenDetails([title, summary, t('history.calendar.chooseMonth')])}
           onPress={() => setIsPickerOpen(true)}
           style={styles.monthButton}
         >

@@ -17,7 +17,7 @@ import { RADIUS, SIZES, SPACING } from '../../../theme/metrics';
 import type { Compound } from '../../../types/compound';
 import type { LocalDate } from '../../../types/fields';
 import { bindUnits } from '../../../utils/format/bindUnits';
-import { joinDetails } from '../../../utils/format/joinDetails';
+import { joinDetails, joinSpokenDetails } from '../../../utils/format/joinDetails';
 
 type CompoundHeaderProps = {
   compound: Compound;
@@ -78,7 +78,7 @@ export const CompoundHeader = memo(function CompoundHeader({
   return (
     <>
       <Touchable
-        aria-label={[t('logForm.compound.label'), name, caption].join(', ')}
+        aria-label={joinSpokenDetails([t('logForm.compound.label'), name, caption])}
         onPress={() => setIsPicking(true)}
         style={[styles.line, styles.button]}
       >

@@ -16,7 +16,7 @@ import { useToday } from '../../../hooks/useToday';
 import { findById } from '../../../store/recordLists';
 import { SPACING } from '../../../theme/metrics';
 import type { Compound } from '../../../types/compound';
-import { joinDetails } from '../../../utils/format/joinDetails';
+import { joinDetails, joinSpokenDetails } from '../../../utils/format/joinDetails';
 import type { UpdateLogDraft } from '../useLogDraft';
 
 type SiteCardProps = {
@@ -65,9 +65,7 @@ export const SiteCard = memo(function SiteCard({
   return (
     <>
       <Card
-        accessibilityLabel={[t('logForm.site.label'), label, name, caption]
-          .filter(Boolean)
-          .join(', ')}
+        accessibilityLabel={joinSpokenDetails([t('logForm.site.label'), label, name, caption])}
         onPress={() => setIsPicking(true)}
         style={styles.card}
       >

@@ -11,6 +11,7 @@ import { useTimingLines } from '../../../hooks/useTimingLines';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';
 import type { Measurement } from '../../../types/measurement';
+import { joinSpokenDetails } from '../../../utils/format/joinDetails';
 import { formatResult } from '../../../utils/format/measurementText';
 
 export function ResultRow({ measurement }: { measurement: Measurement }) {
@@ -22,7 +23,7 @@ export function ResultRow({ measurement }: { measurement: Measurement }) {
 
   return (
     <Touchable
-      aria-label={[result, time, ...timingLines].join(', ')}
+      aria-label={joinSpokenDetails([result, time, ...timingLines])}
       onPress={() => navigation.navigate('MeasurementForm', { measurementId: measurement.id })}
       style={rowStyles.row}
     >

@@ -12,7 +12,7 @@ import type { MeasurementSeries } from '../../../domain/measurements/measurement
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme/metrics';
-import { joinDetails } from '../../../utils/format/joinDetails';
+import { joinDetails, joinSpokenDetails } from '../../../utils/format/joinDetails';
 import { formatMeasurementName, formatResult } from '../../../utils/format/measurementText';
 
 const SPARKLINE_WIDTH = 64;
@@ -37,7 +37,7 @@ export function SeriesRow({ series }: { series: MeasurementSeries }) {
 
   return (
     <Touchable
-      aria-label={[name, ...details].join(', ')}
+      aria-label={joinSpokenDetails([name, ...details])}
       onPress={() => navigation.navigate('Measurement', { seriesId: series.id })}
       style={styles.row}
     >
