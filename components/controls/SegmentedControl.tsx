@@ -62,7 +62,8 @@ export function SegmentedControl<Value extends string | number | null>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: RADIUS.field },
+  // With large text a segment wraps before a word breaks.
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.field },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

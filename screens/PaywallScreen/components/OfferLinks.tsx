@@ -18,20 +18,23 @@ export function OfferLinks({ isRestoring, isDisabled, onRestore }: OfferLinksPro
         isBusy={isRestoring}
         onPress={onRestore}
       />
-      <Button
-        {...linkProps}
-        label={t('paywall.terms')}
-        onPress={() => navigation.navigate('Terms')}
-      />
-      <Button
-        {...linkProps}
-        label={t('paywall.privacy')}
-        onPress={() => navigation.navigate('Privacy')}
-      />
+      {/* The two legal links wrap together. */}
+      <View style={styles.links}>
+        <Button
+          {...linkProps}
+          label={t('paywall.terms')}
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <Button
+          {...linkProps}
+          label={t('paywall.privacy')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  links: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });
