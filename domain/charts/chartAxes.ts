@@ -1,11 +1,12 @@
+import { nice, ticks as listTicks } from 'd3-array';
+import { utcTicks } from 'd3-time';
 import max from 'lodash/max';
 import min from 'lodash/min';
 
 import { DAY_MS } from '../../constants/time';
 import type { LocalDate } from '../../types/fields';
 import type { TimeRange } from '../../types/slot';
-import { getUtcOffsetMs, toEpochDay } from '../time/localTime';
-import { listRoundDates, listRoundValues } from './ticks';
+import { getUtcOffsetMs } from '../time/localTime';
 
 const VALUE_TICK_COUNT = 3;
 const DATE_TICK_COUNT = 7;
@@ -27,18 +28,17 @@ export function listValueTicks(values: number[], startsAtZero: boolean): number[
   const isConstant = highest - lowest <= Math.abs(highest) * RELATIVE_TOLERANCE;
   const margin = isConstant ? Math.abs(highest) * CONSTANT_VALUE_MARGIN || 1 : 0;
   const bottom = startsAtZero || lowest === 0 ? 0 : lowest - margin;
-  return listRoundValues(bottom, highest + margin, VALUE_TICK_COUNT);
+  return listTicks(...nice(bottom, highest + margin, VALUE_TICK_COUNT), VALUE_TICK_COUNT);
 }
 
 /** At most `maxCount` evenly spaced starts of local days, months or years. */
 export function listDateTicks(range: TimeRange, timeZone: string, maxCount: number): DateTick[] {
   const offsetMs = getUtcOffsetMs(range.toMs, timeZone);
-  const firstDay = Math.ceil((range.fromMs + offsetMs) / DAY_MS);
-  const lastDay = Math.floor((range.toMs + offsetMs - 1) / DAY_MS);
-  const ticks = listRoundDates(firstDay, lastDay, DATE_TICK_COUNT).map((date) => ({
-    timeMs: toEpochDay(date) * DAY_MS - offsetMs,
-    date,
-  }));
+  const ticks = utcTicks(
+    new Date(range.fromMs + offsetMs),
+    new Date(range.toMs + offsetMs - 1),
+    DATE_TICK_COUNT,
+  ).map((tick) => ({ timeMs: tick.getTime() - offsetMs, date: tick.toISOString().slice(0, 10) }));
 
   const hasOnlyMonths = ticks.every(({ date }) => date.endsWith('-01'));
   const showsYears = range.toMs - range.fromMs > MAX_YEARLESS_DURATION_MS;
