@@ -1,7 +1,7 @@
 const path = require('node:path');
 const { createTransformer } = require('babel-jest');
 
-const PRESET = 'expo/internal/babel-preset';
+const PRESET = 'babel-preset-expo';
 const TEST_CODE = [path.join(__dirname, '../..'), /\.test\.tsx?$/];
 
 /**
