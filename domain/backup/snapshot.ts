@@ -1,6 +1,5 @@
 import attempt from 'lodash/attempt';
 import chunk from 'lodash/chunk';
-import omit from 'lodash/omit';
 import sumBy from 'lodash/sumBy';
 import * as v from 'valibot';
 
@@ -15,6 +14,7 @@ import {
   type Collections,
   type StoredRecords,
 } from '../records/collections';
+import { omitKeys } from '../records/omitKeys';
 import { getTombstoneId } from '../records/recordVersions';
 import { getLogSlot, getSlotId, isSameSlot, toSlotReference } from '../schedules/slots';
 import { listFirstPendingSlots, type SlotContext } from '../schedules/slotStatus';
@@ -65,7 +65,7 @@ export const listLostSlotIds = (schedules: Schedule[], backup: Backup, context: 
 export function* serializeSnapshot(records: StoredRecords, nowMs: number): Generator<string> {
   const backup = createBackup(records, nowMs);
   const settingsLine = JSON.stringify(getDeviceSettings(records.settings));
-  const unclosedBackupText = serializeBackup(omit(backup, COLLECTION_NAMES)).slice(0, -1);
+  const unclosedBackupText = serializeBackup(omitKeys(backup, COLLECTION_NAMES)).slice(0, -1);
   let part = `${settingsLine}\n${unclosedBackupText}`;
   for (const name of COLLECTION_NAMES) {
     part += `,"${name}":[`;

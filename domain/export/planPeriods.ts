@@ -1,10 +1,10 @@
 import isEqual from 'lodash/isEqual';
-import omit from 'lodash/omit';
 
 import type { Compound, PlannedAmount } from '../../types/compound';
 import type { LocalDate } from '../../types/fields';
 import type { Revision } from '../../types/schedule';
 import { findPlannedAmount, isSameAmount } from '../compounds/plannedAmounts';
+import { omitKeys } from '../records/omitKeys';
 import { getTiming } from '../schedules/timing';
 
 /** A due slot, or a log of a routine that had none. */
@@ -32,14 +32,14 @@ export type PlanPeriod = {
 /** The report prints times of day only for several a day, so no other time starts a period. */
 const getPrintedFields = (revision: Revision | null) =>
   revision && {
-    ...omit(getTiming(revision), [
+    ...omitKeys(getTiming(revision), [
       'anchorDate',
       'startLog',
       'endDate',
       'weekdayTimes',
       'advanceReminderDayCount',
-      'weekCycle.startDate',
     ]),
+    weekCycle: revision.weekCycle && omitKeys(revision.weekCycle, ['startDate']),
     reminderTime: revision.extraReminderTimes.length > 0 && revision.reminderTime,
   };
 

@@ -1,10 +1,10 @@
 import isEqual from 'lodash/isEqual';
-import omit from 'lodash/omit';
 
 import { ZERO_TIMESTAMP } from '../../types/fields';
 import type { Tombstone } from '../../types/tombstone';
 import { toTimestamp } from '../time/localTime';
 import { type CollectionName, COLLECTIONS, type RecordOf } from './collections';
+import { omitKeys } from './omitKeys';
 
 /** `nowMs`, or 1 ms after `previous` if that is later, so that a wrong clock cannot reorder changes. */
 export const getNextUpdatedAt = (previous: string | undefined, nowMs: number): string =>
@@ -23,7 +23,7 @@ function listAppFields(name: CollectionName): string[] {
 
 /** The fields that only the user changes. */
 export const omitAppFields = (name: CollectionName, record: object): object =>
-  omit(record, listAppFields(name));
+  omitKeys(record, listAppFields(name));
 
 /** Copies no record, because a restore compares every log. */
 export function hasSameUserFields<Name extends CollectionName>(

@@ -1,12 +1,11 @@
 // A clock that has gone back was wrong either before or after, and the records cannot tell which.
 // So a schedule works from the new time at once, and keeps its earlier timeline until that is known.
 
-import omit from 'lodash/omit';
-
 import { DAY_MS } from '../../constants/time';
 import type { LocalDate } from '../../types/fields';
 import type { Schedule, Timing } from '../../types/schedule';
 import { findLatestLog } from '../logs/logIndex';
+import { omitKeys } from '../records/omitKeys';
 import { addDays, getLocalEpochDay, toTimestamp } from '../time/localTime';
 import { isAheadOfClock } from './recentLog';
 import { archiveSchedule, reviseSchedule } from './scheduleRevision';
@@ -32,15 +31,14 @@ const isFarAhead = (timestamp: string, nowMs: number): boolean =>
   Date.parse(timestamp) - nowMs > MIN_JUMP_MS;
 
 const getTimeline = (schedule: Schedule): ClockJump['timeline'] =>
-  omit(
-    schedule,
+  omitKeys(schedule, [
     'id',
     'compoundId',
     'clockJump',
     'earlierTimeZones',
     'notificationIds',
     'updatedAt',
-  );
+  ]);
 
 /** With a passed anchor, such a timing would have no slot for months, or none at all. */
 const isSparse = (timing: Timing): boolean =>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import omit from 'lodash/omit';
 
 import { useCompoundDraft } from '../../components/compoundFields/useCompoundDraft';
 import { createCompoundDraft, toCompoundDraft } from '../../domain/compounds/compoundDraft';
 import { findPlannedAmount } from '../../domain/compounds/plannedAmounts';
+import { omitKeys } from '../../domain/records/omitKeys';
 import { useActions } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -39,7 +39,7 @@ export function useCompoundForm(compound: Compound | undefined) {
     if (compound && !state.isDirty) return navigation.goBack();
     await submit(async () => {
       await (compound
-        ? actions.updateCompound(state.isAmountEdited ? input : omit(input, 'defaultAmount'))
+        ? actions.updateCompound(state.isAmountEdited ? input : omitKeys(input, ['defaultAmount']))
         : actions.addRoutine(input, null));
       allowLeaving();
       navigation.goBack();

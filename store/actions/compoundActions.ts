@@ -1,10 +1,9 @@
-import omit from 'lodash/omit';
-
 import { toTimestamp } from '../../domain/time/localTime';
 import { isPlaceholderCompound } from '../../domain/compounds/placeholderCompounds';
 import { removeCompoundRecords } from '../../domain/records/collections';
 import { setPlannedAmount } from '../../domain/compounds/plannedAmounts';
 import { getNextRoutineColor } from '../../domain/compounds/routineColor';
+import { omitKeys } from '../../domain/records/omitKeys';
 import { selectRotationSites } from '../../domain/sites/rotation';
 import { archiveSchedule, createSchedule } from '../../domain/schedules/scheduleRevision';
 import { findCurrentSchedule } from '../../domain/schedules/timing';
@@ -50,7 +49,7 @@ function computeSaveChanges(state: AppState, input: CompoundInput): RecordChange
   const stored = findById(state.compounds, input.id);
   const fields = { ...input, ...(stored && hasLogs(state, stored.id) && getFixedFields(stored)) };
   const compounds = upsertById(state.compounds, {
-    ...omit(fields, 'defaultAmount'),
+    ...omitKeys(fields, ['defaultAmount']),
     ...selectRotationSites(stored, input.siteIds, state.compounds),
     plannedAmounts: computePlannedAmounts(stored, fields, selectToday(state)),
     color: input.color ?? getNextRoutineColor(state.compounds),
@@ -104,7 +103,7 @@ export function createCompoundActions({ commit, services }: StoreContext) {
       if (!compound) return {};
       return hasLogs(state, compoundId) || isCollectionBlocked(state.storageProblems, 'logs')
         ? computeArchiveChanges(state, compound)
-        : omit(removeCompoundRecords(state, compoundId), 'logs');
+        : omitKeys(removeCompoundRecords(state, compoundId), ['logs']);
     });
 
   return { addRoutine, updateCompound, deleteCompound };

@@ -1,8 +1,8 @@
 import mapValues from 'lodash/mapValues';
-import omit from 'lodash/omit';
 import * as v from 'valibot';
 
 import { type MigrationStep, updateRecords } from '../migrationStep';
+import { omitKeys } from '../../omitKeys';
 
 const ZERO_TIMESTAMP = '1970-01-01T00:00:00.000Z';
 
@@ -40,7 +40,7 @@ const isUntouchedDefault = ({ id, name, order }: v.InferInput<typeof RecordField
 
 /** Format 1 dates only the changes of logs. */
 export const addUpdateTimes: MigrationStep = (collections, { timestamp }) => ({
-  ...mapValues(omit(collections, 'logs', 'settings'), (records) =>
+  ...mapValues(omitKeys(collections, ['logs', 'settings']), (records) =>
     updateRecords(records, RecordFieldsSchema, (record) => ({
       updatedAt: isUntouchedDefault(record) ? ZERO_TIMESTAMP : timestamp,
     })),
