@@ -65,12 +65,22 @@ test('a lock that was on is offered at once', async () => {
   expect(screen.getByRole('switch', { name: 'App lock' })).toBeChecked();
 });
 
-test('an injection from after the backup is asked about, and is overdue after "No"', async () => {
+async function restoreBeforeInjection() {
   const app = await openBackup({ scenario: 'empty' });
   const [schedule] = BACKUP.schedules;
   const records = { schedules: [schedule], logs: [], skippedSlots: [], snoozedSlots: [] };
   const createdAt = '2027-01-10T12:00:00.000Z';
   await restoreBackupFile(app, serializeBackup({ ...BACKUP, ...records, createdAt }));
+  return app;
+}
+
+test('the question about an injection from after the backup offers no "Log now"', async () => {
+  await restoreBeforeInjection();
+  expect(screen.queryByRole('button', { name: 'Log now: Testosterone cypionate' })).toBeNull();
+});
+
+test('an injection from after the backup is asked about, and is overdue after "No"', async () => {
+  const app = await restoreBeforeInjection();
   expect(screen.queryByText(/overdue/i)).toBeNull();
   await pressFileButton(app, /^No, not yet/);
   expect(screen.getAllByText(/overdue/i)[0]).toBeOnTheScreen();

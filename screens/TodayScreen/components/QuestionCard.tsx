@@ -57,13 +57,16 @@ export const QuestionCard = memo(function QuestionCard({
             onPress={onPress}
           />
         ))}
-        <Button
-          label={t('today.card.logNow')}
-          accessibilityLabel={t('today.card.logNowFor', { name })}
-          variant="text"
-          isCompact
-          onPress={() => onLog(item)}
-        />
+        {/* Beside "Was this one injected?" it would read as a third answer. */}
+        {question.type === 'futureLog' && (
+          <Button
+            label={t('today.card.logNow')}
+            accessibilityLabel={t('today.card.logNowFor', { name })}
+            variant="text"
+            isCompact
+            onPress={() => onLog(item)}
+          />
+        )}
       </View>
       {'slot' in item && <CardMenuButton name={name} onPress={() => onOpenMenu(item)} />}
     </Card>
@@ -71,7 +74,7 @@ export const QuestionCard = memo(function QuestionCard({
 }, isEqual);
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  card: { gap: SPACING.md },
   texts: { gap: SPACING.xs },
   buttons: { gap: SPACING.sm },
 });
