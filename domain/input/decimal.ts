@@ -17,13 +17,6 @@ const normalizeDigits = (text: string, decimalSeparator: DecimalSeparator): stri
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace('\u066b', decimalSeparator);
 
-/**
- * `1,125` is a decimal only where the comma is the separator. `1,250` never is: a decimal needs no
- * final zero, and the writer may be used to the other separator.
- */
-const couldBeThousands = (text: string, decimalSeparator: DecimalSeparator): boolean =>
-  /^[1-9]\d{0,2}[.,]\d{3}$/.test(text) && (!text.includes(decimalSeparator) || text.endsWith('0'));
-
 function findSyntaxError(
   text: string,
   decimalSeparator: DecimalSeparator,
@@ -32,7 +25,8 @@ function findSyntaxError(
   if (/^[-−–]\s*[.,]?\d/.test(text)) return 'negative';
   if (/^[\d.,]+e[-+]?\d+$/i.test(text)) return 'exponent';
   if (!/^(\d+[.,]?\d*|[.,]\d+)$/.test(text)) return 'notANumber';
-  return couldBeThousands(text, decimalSeparator) ? 'ambiguous' : null;
+  const couldBeThousands = /^[1-9]\d{0,2}[.,]\d{3}$/.test(text) && !text.includes(decimalSeparator);
+  return couldBeThousands ? 'ambiguous' : null;
 }
 
 export function parseNonNegativeDecimal(

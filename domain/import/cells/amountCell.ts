@@ -36,7 +36,11 @@ export const isAmount = (text: string): boolean =>
 
 /** The mg that `text` states, or that it counts where it is a bare number and `unit` is mg. */
 export function findAmountMg(text: string, unit: string, separator: FileSeparator): number | null {
-  if (!hasOwnUnit(text)) return unit === HORMONE_UNIT ? parseNumber(text, separator) : null;
+  if (!hasOwnUnit(text)) {
+    // A file's separator is inferred, and a final zero as in `1.000` suggests thousands.
+    const trustedSeparator = /[.,]\d\d0$/.test(text) ? null : separator;
+    return unit === HORMONE_UNIT ? parseNumber(text, trustedSeparator) : null;
+  }
   const mgText = text
     .normalize('NFKC')
     .replace(CONCENTRATION_PATTERN, '')
