@@ -85,3 +85,8 @@ describe("a language other than the phone's", () => {
     expect(resolveSeparator(language, [languageTag])).toBe(expected);
   });
 });
+
+test("the language tag leaves out the phone's regional preferences", () => {
+  const languageTags = ['en-US-u-fw-mon-mu-celsius'];
+  expect(resolveOptions({}, { languageTags }).languageTag).toBe('en-US');
+});

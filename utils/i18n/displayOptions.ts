@@ -19,6 +19,9 @@ export type DisplayOptions = {
 const findLanguage = (languageTag: string): Language | undefined =>
   LANGUAGES.find((language) => language === languageTag.split('-')[0]);
 
+/** Android 14 appends regional preferences, as in `en-US-u-fw-mon`, which `Intl` need not accept. */
+const removeExtensions = (languageTag: string): string => languageTag.replace(/-[a-z]-.*/, '');
+
 /** `MX` in `es-MX`, `419` in `es-419` and `TW` in `zh-Hant-TW`. Hermes has no `Intl.Locale`. */
 const findRegion = (languageTag: string): string | undefined =>
   /^[a-z]+(?:-[A-Z][a-z]{3})?-([A-Z]{2}|\d{3})\b/.exec(languageTag)?.[1];
@@ -44,7 +47,9 @@ export function resolveDisplayOptions(
 ): DisplayOptions {
   const deviceLanguage = locale.languageTags.map(findLanguage).find(Boolean) ?? 'en';
   const language = preferences.language === 'system' ? deviceLanguage : preferences.language;
-  const languageTag = locale.languageTags.find((tag) => findLanguage(tag) === language) ?? language;
+  const languageTag = removeExtensions(
+    locale.languageTags.find((tag) => findLanguage(tag) === language) ?? language,
+  );
   const { timeFormat, firstWeekday } = preferences;
   return {
     language,
