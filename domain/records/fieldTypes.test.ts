@@ -11,7 +11,7 @@ const VALUES = [undefined, null, true, 1, [], {}];
 describe.each([
   ['a log', hasLogFieldTypes, InjectionLogSchema, buildLog()],
   ['a measurement', hasMeasurementFieldTypes, MeasurementSchema, buildMeasurement()],
-])('%s', (_name, hasFieldTypes, schema: v.ObjectSchema<any, undefined>, record) => {
+])('%s', (_name, hasFieldTypes, schema: v.ObjectSchema<v.ObjectEntries, undefined>, record) => {
   const fields = Object.keys(schema.entries);
 
   test.each(fields)('accepts the same types in %s as its schema', (field) => {
