@@ -1,9 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { findNewerDate } from '../../domain/history/historyPages';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { TabParamList } from '../../navigation/routes';
 import type { AppState } from '../../store/appState';
 import { selectObservations } from '../../store/measurementSelectors';
@@ -42,11 +43,12 @@ export function useHistoryList(params: TabParamList['History']) {
   const compound = compounds.length > 1 ? findById(compounds, selectedCompoundId) : undefined;
   const compoundId = compound?.id;
 
-  // Deferred, so that typing never waits for the list.
-  const searchedText = useDeferredValue(searchText?.trim() ?? '');
-  // A new list paints the rows in view first. The rest of its page follows in a background render.
+  // The list follows a keystroke in a later render. `useDeferredValue` would let React abandon that
+  // render, which crashes FlashList, because it updates its layouts while rendering.
+  const searchedText = useDebouncedValue(searchText?.trim() ?? '', 0);
+  // A new list paints the rows in view first. The rest of its page follows in a later render.
   const listKey = `${compoundId}/${selectedDate}`;
-  const isFirstFrame = useDeferredValue(listKey, '') !== listKey;
+  const isFirstFrame = useDebouncedValue(listKey, 0, '') !== listKey;
   const { items, hasOlderEntries } = useHistoryPage(
     { compoundId, selectedDate, entryCount: isFirstFrame ? FIRST_FRAME_ENTRY_COUNT : entryCount },
     searchedText,

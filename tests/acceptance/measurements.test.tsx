@@ -142,10 +142,11 @@ test('History’s chart button leads to a chart with a spoken summary', async ()
 });
 
 test('a search leaves only the matching rows', async () => {
-  await renderRoutine({ measurements: [buildMeasurement()], notes: [buildNote()] });
+  const app = await renderRoutine({ measurements: [buildMeasurement()], notes: [buildNote()] });
   await openHistory();
 
   fillLastField('Search', 'slept');
+  await app.runTimers();
 
   expect(queryRow(/^Slept well/)).toBeOnTheScreen();
   expect(queryRow(RESULT_ROW)).toBeNull();

@@ -73,3 +73,20 @@ test('scrolling continues past the first page to the oldest entry', async ({ pag
     });
   }).toPass({ intervals: [100] });
 });
+
+test('taps while the first rows are still arriving leave the list intact', async ({ page }) => {
+  await openApp(page, { scenario: 'mixed' });
+  const calendarTaps = page.evaluate(async () => {
+    for (let tapCount = 0; tapCount < 20;) {
+      await scheduler.postTask(() => {});
+      const button = document.querySelector<HTMLElement>('[aria-label=Calendar]');
+      button?.click();
+      if (button || document.body.innerText.includes('went wrong')) tapCount++;
+    }
+  });
+
+  await page.getByRole('tab', { name: 'History' }).tap();
+  await calendarTaps;
+
+  await expect(getEntries(page).first()).toBeVisible();
+});
