@@ -16,7 +16,6 @@ import { findById } from '../../../store/recordLists';
 import { RADIUS, SIZES, SPACING } from '../../../theme/metrics';
 import type { Compound } from '../../../types/compound';
 import type { LocalDate } from '../../../types/fields';
-import { bindUnits } from '../../../utils/format/bindUnits';
 import { joinDetails, joinSpokenDetails } from '../../../utils/format/joinDetails';
 
 type CompoundHeaderProps = {
@@ -51,7 +50,7 @@ export const CompoundHeader = memo(function CompoundHeader({
   function formatCaption(): string | null {
     const amount = formatPlannedAmount(findPlannedAmount(compound, planDate));
     if (!isNewLog) return amount && t('logForm.compound.planAlone', { amount });
-    const plan = amount && t('logForm.compound.plan', { amount: bindUnits(amount) });
+    const plan = amount && t('logForm.compound.plan', { amount });
     return joinDetails([formatLastLogged(compound), plan]);
   }
 
