@@ -1,10 +1,9 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
-
 import { MissingRecord } from '../../components/feedback/MissingRecord';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { getRoutineIcon } from '../../components/routine/routineIcons';
 import { DateRow } from '../../components/rows/DateRow';
+import { DeleteRow } from '../../components/rows/DeleteRow';
 import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { MAX_AMOUNT_LENGTH } from '../../constants/limits';
@@ -72,14 +71,10 @@ function PlannedAmountForm({ compound, startDate }: PlannedAmountFormProps) {
         />
       </RowGroup>
       {editedAmount && (
-        <RowGroup>
-          <Row
-            icon={Trash2}
-            label={t('plan.form.delete')}
-            isDanger
-            onPress={() => void form.deleteAmount(editedAmount)}
-          />
-        </RowGroup>
+        <DeleteRow
+          label={t('plan.form.delete')}
+          onPress={() => void form.deleteAmount(editedAmount)}
+        />
       )}
     </FormScreen>
   );

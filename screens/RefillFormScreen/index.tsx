@@ -1,5 +1,4 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { MissingRecord } from '../../components/feedback/MissingRecord';
 import { TextField } from '../../components/fields/TextField';
@@ -7,6 +6,7 @@ import { FormScreen } from '../../components/layout/FormScreen';
 import { SectionLabel } from '../../components/layout/SectionLabel';
 import { getRoutineIcon } from '../../components/routine/routineIcons';
 import { DateRow } from '../../components/rows/DateRow';
+import { DeleteRow } from '../../components/rows/DeleteRow';
 import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { LabelFields } from '../../components/vial/LabelFields';
@@ -68,14 +68,7 @@ function RefillForm({ compound, vialId }: { compound: Compound; vialId: string |
         />
       </RowGroup>
       {form.isEditing && (
-        <RowGroup>
-          <Row
-            icon={Trash2}
-            label={t('supplies.refill.delete')}
-            isDanger
-            onPress={form.handleDelete}
-          />
-        </RowGroup>
+        <DeleteRow label={t('supplies.refill.delete')} onPress={form.handleDelete} />
       )}
     </FormScreen>
   );

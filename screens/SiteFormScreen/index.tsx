@@ -1,4 +1,3 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +7,7 @@ import { MissingRecord } from '../../components/feedback/MissingRecord';
 import { SectionLabel } from '../../components/layout/SectionLabel';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { FormScreen } from '../../components/layout/FormScreen';
-import { Row } from '../../components/rows/Row';
-import { RowGroup } from '../../components/rows/RowGroup';
+import { DeleteRow } from '../../components/rows/DeleteRow';
 import { TextField } from '../../components/fields/TextField';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { listOrderedSites } from '../../domain/sites/siteCatalog';
@@ -83,16 +81,7 @@ function SiteForm({ site, compoundId }: SiteFormProps) {
         </>
       )}
       <Note text={t('sites.form.explanation')} />
-      {site && (
-        <RowGroup>
-          <Row
-            icon={Trash2}
-            label={t('sites.actions.delete')}
-            isDanger
-            onPress={form.deleteAndClose}
-          />
-        </RowGroup>
-      )}
+      {site && <DeleteRow label={t('sites.actions.delete')} onPress={form.deleteAndClose} />}
     </FormScreen>
   );
 }
